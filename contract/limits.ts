@@ -1,0 +1,16 @@
+const KB = 1024;
+const MB = 1024 * KB;
+const GB = 1024 * MB;
+
+export const LIMITS = {
+  jsonBodyBytes: 256 * KB,
+  webhookBodyBytes: 10 * MB,
+  rideFileBytes: 100 * MB,
+  archiveBytes: 2 * GB,
+  archiveUnpackedBytes: 20 * GB,
+  archiveEntries: 200_000,
+  archiveNesting: 2,
+  nameChars: 120,
+  reasonChars: 500,
+  passwordChars: { min: 8, max: 200 },
+} as const;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { providerField } from './connections';
+import { dateField } from './fields';
+import { currentFitnessSchema, detectedFtpSchema } from './fitness';
+import { offerSchema, planChangeSchema, planHeadShape, timeOffSchema } from './plans';
+import { celebrationSchema } from './records';
+import { rideSummarySchema } from './rides';
+import type { Routes } from './route';
+import { subscriptionSchema } from './subscription';
+import { workoutSchema } from './workouts';
+
+const todaySchema = z.object({
+  date: dateField,
+  plan: z.object(planHeadShape),
+  planSummary: z
+    .object({ workoutsDone: z.int(), workoutsPlanned: z.int(), completedTss: z.int(), plannedTss: z.int() })
+    .nullable()
+    .describe('Set once the plan has ended.'),
+  workouts: z.array(workoutSchema),
+  nextWorkout: workoutSchema.nullable(),
+  timeOff: timeOffSchema.nullable().describe('The time off that covers today.'),
+  latestChange: planChangeSchema.nullable(),
+  offers: z.array(offerSchema),
+  fitness: currentFitnessSchema,
+  latestRide: rideSummarySchema.nullable().describe('The latest scored ride, or else the latest ride.'),
+  detectedFtp: detectedFtpSchema.nullable(),
+  celebrations: z.array(celebrationSchema),
+  reconnect: z.array(providerField).describe('Sources whose link has expired or was revoked.'),
+  subscription: subscriptionSchema,
+});
+export type Today = z.infer<typeof todaySchema>;
+
+export const todayRoutes = {
+  getToday: {
+    method: 'GET',
+    path: '/today',
+    summary: 'Everything the Today screen shows',
+    access: 'subscriber',
+    reply: todaySchema,
+  },
+} as const satisfies Routes;

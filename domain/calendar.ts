@@ -1,0 +1,49 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
+import { getDay } from 'date-fns/getDay';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+/** A day on the rider's own calendar, as YYYY-MM-DD. Such strings sort and compare in date order. */
+export type LocalDate = string;
+
+export function toLocalDate(date: Date): LocalDate {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function localDateAt(instant: Date, timeZone: string): LocalDate {
+  return toLocalDate(new TZDate(instant, timeZone));
+}
+
+/** The instant at which `date` begins in `timeZone`. */
+export function midnightOf(date: LocalDate, timeZone: string): Date {
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(new TZDate(year, month - 1, day, timeZone).getTime());
+}
+
+export function plusDays(date: LocalDate, days: number): LocalDate {
+  return toLocalDate(addDays(parseISO(date), days));
+}
+
+/** Positive when `to` is the later date. */
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+/** Both ends included; empty when `to` is before `from`. */
+export function datesThrough(from: LocalDate, to: LocalDate): LocalDate[] {
+  return to < from ? [] : eachDayOfInterval({ start: parseISO(from), end: parseISO(to) }).map(toLocalDate);
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: LocalDate): number {
+  return getDay(parseISO(date));
+}
+
+/** Training weeks run from Monday to Sunday. */
+export function mondayOf(date: LocalDate): LocalDate {
+  return toLocalDate(startOfISOWeek(parseISO(date)));
+}

@@ -1,0 +1,20 @@
+/** Marks a second with no power reading. Coasting is 0. */
+export const NO_POWER = -1;
+/** Marks a second with no heart rate. */
+export const NO_HR = 0;
+
+/** Unbroken riding between two pauses. */
+export interface Stretch {
+  /** Unix seconds. */
+  start: number;
+  sec: number;
+}
+
+/** A cleaned ride at 1 Hz in riding time: the stretches laid end to end. */
+export interface RideSamples {
+  stretches: Stretch[];
+  /** Watts; null when the ride has no usable power at all. */
+  power: Int16Array | null;
+  /** Beats per minute; null when the ride has none. */
+  hr: Uint8Array | null;
+}
