@@ -1,3 +1,5 @@
+import { sumOf } from '@/domain/numbers';
+
 /** Marks a second with no power reading. Coasting is 0. */
 export const NO_POWER = -1;
 /** Marks a second with no heart rate. */
@@ -17,4 +19,14 @@ export interface RideSamples {
   power: Int16Array | null;
   /** Beats per minute; null when the ride has none. */
   hr: Uint8Array | null;
+}
+
+export function ridingSecOf(stretches: readonly Stretch[]): number {
+  return sumOf(stretches, ({ sec }) => sec);
+}
+
+/** Clock time from the first sample to the end of the last, pauses included. */
+export function elapsedSecOf(stretches: readonly Stretch[]): number {
+  const last = stretches[stretches.length - 1];
+  return last.start + last.sec - stretches[0].start;
 }
