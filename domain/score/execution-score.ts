@@ -10,6 +10,7 @@ export interface IntervalResult {
   /** The mean of the seconds ridden; null when none were. */
   ridden: number | null;
   inBandPct: number;
+  /** 'unridden' also covers an interval in which the sensor recorded nothing. */
   verdict: 'in' | 'under' | 'over' | 'unridden';
 }
 

@@ -1,0 +1,158 @@
+import {
+  averageFact,
+  easyPace,
+  type Evidence,
+  evidenceOf,
+  heaviest,
+  isRidden,
+  type Measured,
+  minutes,
+  nameOf,
+  timeFact,
+} from './evidence';
+import { didTheWork, meanOver, missedEfforts, type RideReview } from './ride-review';
+
+/** Of the planned duration, either way. */
+const ON_TIME_WITHIN = 0.15;
+const STEADY_FROM_IN_BAND = 0.7;
+
+export type LessonKind =
+  | 'stopped'
+  | 'tooEasy'
+  | 'tooShort'
+  | 'dropout'
+  | 'faded'
+  | 'effortTooHard'
+  | 'easyTooHard'
+  | 'tooLong'
+  | 'uneven'
+  | 'beatTarget'
+  | 'onTarget';
+
+/** The one thing most worth saying about a ride. */
+export interface Lesson {
+  kind: LessonKind;
+  summary: string;
+  /** What was measured, as a sentence. */
+  fact: string;
+  /** The figure to ride to next time, with its unit. */
+  aim: string;
+}
+
+/** From the gravest fault to the slightest. */
+const CHECKS = [
+  leftOutEfforts,
+  cutShort,
+  lostSignal,
+  faded,
+  offTarget,
+  easyTooHard,
+  ranLong,
+  uneven,
+  beatTarget,
+];
+
+export function lessonOf(review: RideReview): Lesson {
+  const evidence = evidenceOf(review);
+  return CHECKS.map((check) => check(evidence)).find((lesson) => lesson !== null) ?? onTarget(evidence);
+}
+
+function leftOutEfforts(evidence: Evidence): Lesson | null {
+  const { efforts, amount } = evidence;
+  const missed = missedEfforts(evidence);
+  if (missed.length === 0) return null;
+  const completed = efforts.filter(({ isCompleted }) => isCompleted).length;
+  const summary =
+    efforts.length === 1 ? 'fell short of the effort' : `completed ${completed} of ${efforts.length} efforts`;
+  const [first] = missed;
+  const aim = amount(first.band.low);
+  return missed.every(isRidden) && first.verdict === 'under'
+    ? { kind: 'tooEasy', summary, fact: `You ${summary}. ${averageFact(missed[0], evidence)}`, aim }
+    : { kind: 'stopped', summary, fact: `You ${summary}. ${timeFact(evidence)}`, aim };
+}
+
+function cutShort(evidence: Evidence): Lesson | null {
+  const shortSec = evidence.plannedSec - evidence.durationSec;
+  if (shortSec <= evidence.plannedSec * ON_TIME_WITHIN) return null;
+  const aim = `${minutes(shortSec)} at ${easyPace(evidence)}`;
+  return { kind: 'tooShort', summary: `${minutes(shortSec)} short`, fact: timeFact(evidence), aim };
+}
+
+function lostSignal({ efforts, amount }: Evidence): Lesson | null {
+  const lost = efforts.find(({ isDropout }) => isDropout);
+  if (!lost) return null;
+  const fact = `Your sensor recorded nothing in effort ${efforts.indexOf(lost) + 1}, so the score leaves it out.`;
+  return { kind: 'dropout', summary: 'the sensor dropped out', fact, aim: amount(lost.band.midpoint) };
+}
+
+function faded({ efforts, main, amount }: Evidence): Lesson | null {
+  if (efforts.length === 0 || main.length < 2) return null;
+  const [first, last] = [main[0], main[main.length - 1]];
+  if (first.verdict === 'under' || last.verdict !== 'under') return null;
+  const fact = `The last effort slipped to ${amount(last.ridden)}, under the ${amount(last.band.low)} where its band starts.`;
+  return { kind: 'faded', summary: 'faded in the last effort', fact, aim: amount(first.band.low) };
+}
+
+function offTarget(evidence: Evidence): Lesson | null {
+  const { main, family, amount } = evidence;
+  // Easing off in a warm-up, a cool-down or a recovery ride costs no training.
+  const mustReach = (interval: Measured): boolean =>
+    interval.band.isWork || !didTheWork(evidence) || (family !== 'recovery' && interval === heaviest(main));
+  const worst = heaviest(
+    main.filter((each) =>
+      each.verdict === 'under' ? mustReach(each) : each.verdict === 'over' && each.band.isWork,
+    ),
+  );
+  if (!worst) return null;
+  const fact = averageFact(worst, evidence);
+  return worst.verdict === 'under'
+    ? { kind: 'tooEasy', summary: 'under target', fact, aim: amount(worst.band.low) }
+    : { kind: 'effortTooHard', summary: 'over target', fact, aim: amount(worst.band.high) };
+}
+
+function easyTooHard(evidence: Evidence): Lesson | null {
+  const worst = heaviest(evidence.measured.filter(({ band, verdict }) => !band.isWork && verdict === 'over'));
+  if (!worst) return null;
+  const fact = averageFact(worst, evidence);
+  return {
+    kind: 'easyTooHard',
+    summary: 'easy riding too hard',
+    fact,
+    aim: evidence.amount(worst.band.high),
+  };
+}
+
+function ranLong(evidence: Evidence): Lesson | null {
+  const extraSec = evidence.durationSec - evidence.plannedSec;
+  if (extraSec <= evidence.plannedSec * ON_TIME_WITHIN) return null;
+  const summary = `${minutes(extraSec)} over`;
+  return { kind: 'tooLong', summary, fact: timeFact(evidence), aim: easyPace(evidence) };
+}
+
+function uneven(evidence: Evidence): Lesson | null {
+  const { main, amount } = evidence;
+  const worst = heaviest(
+    main.filter((each) => each.verdict === 'in' && each.inBandShare < STEADY_FROM_IN_BAND),
+  );
+  if (!worst || meanOver(main, ({ inBandShare }) => inBandShare) >= STEADY_FROM_IN_BAND) return null;
+  const fact = `${nameOf(worst, evidence)} was right on average, but only ${Math.round(100 * worst.inBandShare)}% of it was in the band.`;
+  return { kind: 'uneven', summary: 'unevenly paced', fact, aim: amount(worst.band.midpoint) };
+}
+
+function beatTarget(evidence: Evidence): Lesson | null {
+  const best = heaviest(evidence.main.filter(({ band, ridden }) => band.isOpenAbove && ridden > band.high));
+  if (!best) return null;
+  const aim = evidence.amount(best.ridden);
+  const fact = `${nameOf(best, evidence)} beat its target at ${aim}.`;
+  return { kind: 'beatTarget', summary: 'beat the target', fact, aim };
+}
+
+function onTarget(evidence: Evidence): Lesson {
+  const key = heaviest(evidence.main);
+  return {
+    kind: 'onTarget',
+    summary: evidence.efforts.length > 0 ? 'every effort completed' : 'kept it easy',
+    fact: key ? averageFact(key, evidence) : timeFact(evidence),
+    aim: key ? evidence.amount(key.band.midpoint) : `${easyPace(evidence)} in the easy riding`,
+  };
+}
