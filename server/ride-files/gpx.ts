@@ -1,0 +1,55 @@
+import type { Refusal } from '@/domain/ride/refusal';
+
+import { type Activity, MAX_RECORDS } from './activity';
+import { REFUSALS } from './refusals';
+import { ANOTHER_SPORT, type Sport, sportNamed } from './sport';
+import type { TrackPoint } from './track';
+import { walkXml } from './xml';
+import { addPoint, blankPoint, readPointElement, xmlNumber } from './xml-point';
+
+/** Strava's older exports give the sport as a number. */
+const STRAVA_SPORTS: Record<string, string | undefined> = {
+  1: 'ride',
+  4: 'hike',
+  9: 'run',
+  10: 'walk',
+  16: 'swim',
+  17: 'virtual ride',
+  18: 'e-bike ride',
+};
+
+function sportOf(type: string, creator: string): Sport {
+  if (!/^\d+$/.test(type) || !/strava/i.test(creator)) return sportNamed(type);
+  const name = STRAVA_SPORTS[type];
+  return name ? sportNamed(name) : ANOTHER_SPORT;
+}
+
+export function readGpx(xml: string): Activity[] | Refusal {
+  const activities: Activity[] = [];
+  let creator = '';
+  let point: TrackPoint | null = null;
+  let hasPlaces = false;
+
+  walkXml(xml, {
+    isFull: () => activities.length > MAX_RECORDS,
+    open({ name, attributes }) {
+      if (name === 'gpx') creator = attributes.creator?.replace('StravaGPX', 'Strava') ?? '';
+      else if (name === 'trk') activities.push({ sport: 'unnamed', device: creator, track: [] });
+      else if (name === 'trkpt')
+        point = { ...blankPoint(), lat: xmlNumber(attributes.lat), lon: xmlNumber(attributes.lon) };
+    },
+    close({ name, parent }, text) {
+      hasPlaces ||= name === 'trkpt' || name === 'rtept';
+      const activity = activities.at(-1);
+      if (!activity) return;
+      if (point && name === 'trkpt') {
+        addPoint(activity, point);
+        point = null;
+      } else if (point) readPointElement(activity, point, name, text);
+      else if (name === 'name' && parent === 'trk') activity.name = text;
+      else if (name === 'type' && parent === 'trk') activity.sport = sportOf(text, creator);
+    },
+  });
+  const hasTimes = activities.some(({ track }) => track.length > 0);
+  return hasPlaces && !hasTimes ? REFUSALS.course : activities;
+}

@@ -1,0 +1,49 @@
+import type { Activity } from './activity';
+import type { TrackPoint } from './track';
+
+const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?) ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
+
+/** The elements of a TCX or GPX point, and of the extensions in use, with what each holds. */
+const POINT_FIELDS = new Map<string, Exclude<keyof TrackPoint, 'time'>>([
+  ['watts', 'power'],
+  ['power', 'power'],
+  ['powerinwatts', 'power'],
+  ['hr', 'hr'],
+  ['heartrate', 'hr'],
+  ['heartratebpm', 'hr'],
+  ['distancemeters', 'odometerM'],
+  ['altitudemeters', 'altitudeM'],
+  ['ele', 'altitudeM'],
+  ['latitudedegrees', 'lat'],
+  ['longitudedegrees', 'lon'],
+]);
+
+/** Some tools write numbers with their locale's decimal comma. */
+export function xmlNumber(text = ''): number | null {
+  const value = Number(text.replace(',', '.'));
+  return text !== '' && Number.isFinite(value) ? value : null;
+}
+
+export function blankPoint(): TrackPoint {
+  return { time: NaN, power: null, hr: null, odometerM: null, altitudeM: null, lat: null, lon: null };
+}
+
+/** Both formats mean UTC where they name no zone, and a time in UTC says nothing of the local clock. */
+function readTime(activity: Activity, point: TrackPoint, text: string): void {
+  const match = ISO_TIME.exec(text);
+  if (!match) return;
+  const [, date, clock, sign, hours = 0, minutes = 0] = match;
+  const offsetSec = (sign === '-' ? -1 : 1) * (Number(hours) * 3600 + Number(minutes) * 60);
+  point.time = Date.parse(`${date}T${clock}Z`) / 1000 - offsetSec;
+  activity.utcOffsetSec ??= offsetSec || null;
+}
+
+export function readPointElement(activity: Activity, point: TrackPoint, name: string, text: string): void {
+  const field = POINT_FIELDS.get(name);
+  if (field) point[field] ??= xmlNumber(text);
+  else if (name === 'time' && Number.isNaN(point.time)) readTime(activity, point, text);
+}
+
+export function addPoint(activity: Activity, point: TrackPoint): void {
+  if (!Number.isNaN(point.time)) activity.track.push(point);
+}
