@@ -62,6 +62,8 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
     },
   },
+  // Drizzle infers each column's type from its builder.
+  { files: ['server/db/schema/**'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['{bench,dev,scripts}/**', 'server/commands/**'], rules: { 'no-console': 'off' } },
 ]);

@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   onboarding_required: 409,
   already_onboarded: 409,
   no_longer_applies: 409,
+  not_offered: 409,
   too_large: 413,
   unsupported_type: 415,
   purchase_refused: 422,

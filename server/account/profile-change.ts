@@ -1,0 +1,16 @@
+import type { z } from 'zod';
+
+import { type profileChangeSchema, thresholdsProblem } from '@/contract/account';
+
+import { ApiError } from '../http/api-error';
+import { followProfile } from '../plans/follow-profile';
+import { type RiderScope, updateProfile } from '../riders/rider-scope';
+
+export async function changeProfile(
+  before: RiderScope,
+  change: z.output<typeof profileChangeSchema>,
+): Promise<void> {
+  const problem = thresholdsProblem({ ...before.profile, ...change });
+  if (problem) throw new ApiError('invalid_input', problem.message);
+  await followProfile(await updateProfile(before, change), before.profile);
+}

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+
+import type { Account } from '@/contract/account';
+import { localDateAt } from '@/domain/calendar';
+
+import type { ServerContext } from '../context';
+import { profiles, subscriptions } from '../db/schema/riders';
+import { users } from '../db/schema/users';
+import { signedOut } from '../http/api-error';
+import { readGoal } from '../plans/goals';
+import { readAvailability } from '../riders/availability';
+import { subscriptionAt } from '../subscription/subscription-state';
+
+export async function readAccount({ db, clock }: ServerContext, riderId: string): Promise<Account> {
+  const { weightKg, level, timeZone, units, ftpW, thresholdHr, maxHr, personaId, notificationsOn } = profiles;
+  const [[account], availability, goal] = await Promise.all([
+    db
+      .select({
+        email: users.email,
+        profile: { weightKg, level, timeZone, units, ftpW, thresholdHr, maxHr, personaId, notificationsOn },
+        terms: subscriptions,
+      })
+      .from(users)
+      .leftJoin(profiles, eq(profiles.userId, users.id))
+      .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
+      .where(eq(users.id, riderId)),
+    readAvailability(db, riderId),
+    readGoal(db, riderId),
+  ]);
+  if (!account) throw signedOut();
+
+  const { email, profile, terms } = account;
+  const now = clock.now();
+  const today = localDateAt(now, profile?.timeZone ?? 'UTC');
+  return {
+    id: riderId,
+    email,
+    today,
+    profile,
+    availability,
+    goal,
+    subscription: terms && subscriptionAt(now, terms),
+  };
+}

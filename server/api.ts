@@ -1,0 +1,70 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { LIMITS } from '@/contract/limits';
+import { type RouteName, routes } from '@/contract/routes';
+
+import type { ServerContext } from './context';
+import { handlers } from './handlers';
+import { ApiError } from './http/api-error';
+import { replyWithError } from './http/error-replies';
+import { registerRoute } from './http/register-route';
+import { serveWebApp } from './http/web-app';
+import { registerSourceEndpoints } from './sources/endpoints';
+
+export async function buildApi(ctx: ServerContext): Promise<FastifyInstance> {
+  const { settings } = ctx;
+  const app = fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    // Fastify's own request lines hold whole URLs, and so OAuth codes and webhook secrets.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: settings.TRUSTED_PROXIES,
+    frameworkErrors: replyWithError,
+  });
+  app.decorateRequest('caller', null);
+  app.setValidatorCompiler(validatorCompiler);
+  // Replies are typed by the contract and checked against it in tests, not again on every call.
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'There is no such route.');
+  });
+  app.addHook('onRequest', async ({ headers }) => {
+    // Many clients name JSON on every call, also on one with no body, which Fastify would refuse.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+  });
+  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'Request');
+  });
+
+  await app.register(helmet, {
+    // Sentry's address is the app's own setting, and a first trial may run over plain HTTP.
+    contentSecurityPolicy: {
+      directives: { connectSrc: ["'self'", 'https:', 'blob:'], upgradeInsecureRequests: null },
+    },
+    // A source's consent page opens as a pop-up, which must be able to hand its result back.
+    crossOriginOpenerPolicy: false,
+  });
+  await app.register(cors, {
+    origin: settings.WEB_ORIGINS,
+    credentials: true,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['content-disposition'],
+    maxAge: 3600,
+  });
+  await app.register(cookie);
+  await app.register(multipart);
+  await app.register(compress, { encodings: ['gzip'], threshold: 8 * 1024, globalDecompression: false });
+  await serveWebApp(app, settings.WEB_DIR);
+
+  for (const name of Object.keys(routes) as RouteName[])
+    registerRoute(app, ctx, routes[name], handlers[name]);
+  registerSourceEndpoints(app, ctx);
+  return app;
+}

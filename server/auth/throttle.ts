@@ -1,0 +1,59 @@
+import { getTableName, inArray, lt } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import type { ServerContext } from '../context';
+import { throttles } from '../db/schema/auth';
+import { ApiError } from '../http/api-error';
+import { keyedHash } from './secrets';
+
+interface Allowance {
+  name: string;
+  tries: number;
+  perSec: number;
+}
+
+export const SIGN_IN_TRIES: Allowance = { name: 'sign-in', tries: 10, perSec: 15 * 60 };
+export const CODE_REQUESTS: Allowance = { name: 'reset-code', tries: 5, perSec: 3600 };
+
+export function addressAllowance({ settings }: ServerContext): Allowance {
+  return { name: 'address', tries: settings.AUTH_REQUESTS_PER_HOUR, perSec: 3600 };
+}
+
+function keyFor(ctx: ServerContext, allowance: Allowance, subject: string): string {
+  return `${allowance.name}:${keyedHash(ctx.settings, subject)}`;
+}
+
+/** Counts one try for `subject`, in PostgreSQL so that the limit holds across processes. */
+export async function spendTry(ctx: ServerContext, allowance: Allowance, subject: string): Promise<void> {
+  const limiter = new RateLimiterPostgres({
+    storeClient: ctx.db.$client,
+    storeType: 'pool',
+    tableName: getTableName(throttles),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: '',
+    points: allowance.tries,
+    duration: allowance.perSec,
+  });
+  await limiter.consume(keyFor(ctx, allowance, subject)).catch((refusal: unknown) => {
+    if (!(refusal instanceof RateLimiterRes)) throw refusal;
+    throw new ApiError(
+      'too_many_tries',
+      `Too many tries. Wait ${Math.ceil(refusal.msBeforeNext / 60_000)} min and try again.`,
+    );
+  });
+}
+
+export async function forgetTries(
+  ctx: ServerContext,
+  allowances: Allowance[],
+  subject: string,
+): Promise<void> {
+  const keys = allowances.map((allowance) => keyFor(ctx, allowance, subject));
+  await ctx.db.delete(throttles).where(inArray(throttles.key, keys));
+}
+
+export async function removeLapsedThrottles({ db }: ServerContext): Promise<void> {
+  // The limiter keeps time by the system's clock, not by the one handed in.
+  await db.delete(throttles).where(lt(throttles.expire, Date.now()));
+}

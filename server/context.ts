@@ -1,0 +1,28 @@
+import type { Logger } from 'pino';
+
+import { type Database, openDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { createLog } from './log';
+import type { Services } from './services';
+import type { Settings } from './settings';
+
+/** Everything a route or a job may use. */
+export interface ServerContext extends Services {
+  settings: Settings;
+  db: Database;
+  log: Logger;
+}
+
+export async function openContext(
+  settings: Settings,
+  services: Services,
+  log: Logger = createLog(settings.LOG_LEVEL),
+): Promise<ServerContext> {
+  const db = openDatabase(settings, log);
+  await migrateDatabase(db);
+  return { ...services, settings, db, log };
+}
+
+export async function closeContext({ db }: ServerContext): Promise<void> {
+  await db.$client.end();
+}

@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+import { Logger, type RunnerOptions, type Task } from 'graphile-worker';
+
+import type { ServerContext } from '../context';
+import { users } from '../db/schema/users';
+import { describeFault } from '../log';
+import type { Job, JobPayload } from './job';
+
+function taskFor(ctx: ServerContext, job: Job): Task {
+  return async (given, { job: { attempts, max_attempts } }) => {
+    const payload = given as JobPayload;
+    try {
+      await job.run(ctx, payload, { number: attempts, isLast: attempts >= max_attempts });
+    } catch (err) {
+      const riderIsGone =
+        payload.riderId && (await ctx.db.$count(users, eq(users.id, payload.riderId))) === 0;
+      if (riderIsGone) return;
+      ctx.log.error({ err, job: job.name, attempt: attempts }, 'A job failed');
+      // The queue stores and logs the message of whatever is thrown.
+      throw new Error(describeFault(err).type);
+    }
+  };
+}
+
+export function runnerOptions(ctx: ServerContext, jobs: Job[]): RunnerOptions {
+  return {
+    pgPool: ctx.db.$client,
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, taskFor(ctx, job)])),
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message, meta) => {
+      const isQueueFault = level === 'error' && !meta?.failure;
+      ctx.log[isQueueFault ? 'warn' : 'debug'](message);
+    }),
+  };
+}

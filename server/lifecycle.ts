@@ -1,0 +1,27 @@
+import { SetupError } from './settings';
+
+const SHUTDOWN_LIMIT_MS = 25_000;
+
+export type Stop = () => Promise<unknown>;
+
+/** Ends the process: with one plain message for a wrong setting, and with the whole error for anything else. */
+export function exitWithFault(error: unknown): never {
+  if (!(error instanceof SetupError)) throw error;
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
+}
+
+/** Runs until a signal comes or the parent process goes, then lets the work in hand finish. */
+export function runUntilStopped(start: () => Promise<Stop>): void {
+  const stopAsked = new Promise((resolve) => {
+    for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, resolve);
+  });
+  start()
+    .then(async (stop) => {
+      await stopAsked;
+      setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS);
+      await stop();
+      process.exit();
+    })
+    .catch(exitWithFault);
+}

@@ -1,0 +1,38 @@
+import { fork } from 'node:child_process';
+
+import { buildApi } from './api';
+import { tieTo } from './child-process';
+import { closeContext, openContext, type ServerContext } from './context';
+import { runUntilStopped, type Stop } from './lifecycle';
+import { configuredServices } from './services';
+import { loadEnvironment, readSettings, SetupError } from './settings';
+import { startWorker } from './worker';
+
+async function startApi(ctx: ServerContext): Promise<Stop> {
+  const api = await buildApi(ctx);
+  await api.listen({ port: ctx.settings.PORT, host: ctx.settings.HOST });
+  return () => api.close();
+}
+
+/** The worker gets a process of its own, so that decoding rides never holds up a request. */
+async function startBoth(ctx: ServerContext): Promise<Stop> {
+  const stopApi = await startApi(ctx);
+  const stopWorker = tieTo(fork(process.argv[1], ['worker']));
+  return () => Promise.all([stopApi(), stopWorker()]);
+}
+
+const ROLES = new Map<string | undefined, (ctx: ServerContext) => Promise<Stop>>([
+  [undefined, startBoth],
+  ['api', startApi],
+  ['worker', async (ctx) => startWorker(ctx).stop],
+]);
+
+runUntilStopped(async () => {
+  const start = ROLES.get(process.argv[2]);
+  if (!start) throw new SetupError('Give "api" or "worker", or nothing to run both.');
+
+  const environment = loadEnvironment();
+  const ctx = await openContext(readSettings(environment), configuredServices(environment));
+  const stop = await start(ctx);
+  return () => stop().then(() => closeContext(ctx));
+});

@@ -1,0 +1,34 @@
+import type { Coach } from '@/domain/plan/coach';
+
+import { type Mailer, smtpMailer } from './mail/mailer';
+import { gatewayPushSender, type PushSender } from './push/push-sender';
+import { type Environment, readSettings } from './settings';
+import { configuredSources, type RideSources } from './sources/configured-sources';
+import type { ReceiptChecker } from './subscription/receipt-checker';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** The clock and the outside world, handed in by an entry point. Null means that the service is off. */
+export interface Services {
+  clock: Clock;
+  coach: Coach;
+  mailer: Mailer | null;
+  push: PushSender | null;
+  sources: RideSources;
+  receipts: ReceiptChecker | null;
+}
+
+/** The real services, each on only where the environment names its server. */
+export function configuredServices(environment: Environment): Services {
+  const { SMTP_URL, MAIL_FROM, PUSH_GATEWAY_URL, PUSH_IOS_TOPIC } = readSettings(environment);
+  return {
+    clock: { now: () => new Date() },
+    coach: null as never,
+    mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : null,
+    push: PUSH_GATEWAY_URL ? gatewayPushSender(PUSH_GATEWAY_URL, PUSH_IOS_TOPIC) : null,
+    sources: configuredSources(environment),
+    receipts: null,
+  };
+}

@@ -1,0 +1,10 @@
+export interface Purchase {
+  /** The same through every renewal of one subscription. */
+  id: string;
+  paidUntil: Date;
+}
+
+export interface ReceiptChecker {
+  /** Asks the store. Null means that the receipt is not a true one. */
+  check(receipt: string): Promise<Purchase | null>;
+}

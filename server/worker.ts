@@ -1,0 +1,14 @@
+import { authJobs } from './auth/jobs';
+import type { ServerContext } from './context';
+import { importJobs } from './imports/jobs';
+import type { Job } from './jobs/job';
+import { type JobRunner, runJobs } from './jobs/runner';
+import { planJobs } from './plans/jobs';
+import { sourceJobs } from './sources/jobs';
+import { trainingJobs } from './training/jobs';
+
+export const jobs: Job[] = [...authJobs, ...planJobs, ...importJobs, ...trainingJobs, ...sourceJobs];
+
+export function startWorker(ctx: ServerContext): JobRunner {
+  return runJobs(ctx, jobs);
+}
