@@ -1,0 +1,17 @@
+// Stands in for an app store: it issues the receipts that the local billing sends, and vouches for them.
+import { randomUUID } from 'node:crypto';
+
+import { addMonths } from 'date-fns/addMonths';
+
+import type { ReceiptChecker } from '@/server/subscription/receipt-checker';
+
+export function issueReceipt(now: Date): string {
+  return `local:${randomUUID()}:${addMonths(now, 1).getTime()}`;
+}
+
+export const localReceipts: ReceiptChecker = {
+  async check(receipt) {
+    const [, id, paidUntil] = /^local:([\w-]{36}):(\d{13})$/.exec(receipt) ?? [];
+    return id ? { id, paidUntil: new Date(Number(paidUntil)) } : null;
+  },
+};
