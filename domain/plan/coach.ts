@@ -51,6 +51,8 @@ export interface PlanDraft {
   workouts: DatedWorkout[];
   /** What the plan gave up to stay safe, in sentences for the rider. */
   tradeOffs: string[];
+  /** The last day that a language model wrote. Later days, or all when null, are the built-in coach's. */
+  modelWroteThrough: LocalDate | null;
 }
 
 /** One broken rule. */
@@ -60,6 +62,17 @@ export interface Violation {
   date: LocalDate;
   /** Plain words, fit both for a rider's warning and for a coach's second try. */
   message: string;
+}
+
+/** Thrown by a coach that has no draft to offer. Its message is for the rider. */
+export class DraftError extends Error {
+  constructor(
+    message: string,
+    /** What the coach should do differently on a second try. */
+    readonly objections: string[] = [],
+  ) {
+    super(message);
+  }
 }
 
 export interface Coach {

@@ -1,0 +1,21 @@
+import { totalSec } from './intensity';
+import { renderNote } from './note-figures';
+import { plannedStress } from './planned-stress';
+import { shownInterval } from './targets';
+import type { Calibration, PrescribedWorkout, WorkoutDesign } from './workout';
+
+/** Works a design out for one rider. Any other fields, such as an id or a date, are kept. */
+export function prescribe<Design extends WorkoutDesign>(
+  design: Design,
+  calibration: Calibration,
+): Design & PrescribedWorkout {
+  const intervals = design.steps.map((step) => shownInterval(step, calibration));
+  const figures = {
+    ...design,
+    calibration,
+    intervals,
+    plannedTss: plannedStress(intervals),
+    plannedSec: totalSec(intervals),
+  };
+  return { ...figures, note: renderNote(figures) };
+}
