@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { CHANGE_AUTHORS, OFFER_KINDS } from '@/domain/adaptation/plan-state';
 import { COACH_KINDS, PHASES } from '@/domain/plan/coach';
 import { TIME_OFF_KINDS } from '@/domain/rider';
 
@@ -21,7 +22,7 @@ export type TimeOffEntry = z.infer<typeof timeOffSchema>;
 export const planChangeSchema = z.object({
   id: idField,
   madeOn: dateField,
-  madeBy: z.enum(['coach', 'rider']),
+  madeBy: z.enum(CHANGE_AUTHORS),
   title: z.string().describe('What changed.'),
   cause: z.string().describe('Why, in plain words.'),
   before: z.string(),
@@ -31,7 +32,7 @@ export const planChangeSchema = z.object({
 });
 export type PlanChange = z.infer<typeof planChangeSchema>;
 
-const offerKind = z.enum(['lower_targets', 'rebuild']);
+const offerKind = z.enum(OFFER_KINDS);
 export const offerSchema = z.object({ kind: offerKind, title: z.string(), reason: z.string() });
 export type Offer = z.infer<typeof offerSchema>;
 
@@ -64,7 +65,7 @@ export const planHeadShape = {
 
 const planSchema = z.object({
   ...planHeadShape,
-  writtenBy: z.enum(COACH_KINDS),
+  writtenBy: z.enum(COACH_KINDS).describe('The coach that wrote the workouts now at hand.'),
   assumedCtl: z.number().describe('The starting fitness that the planner used.'),
   completedTss: z.int(),
   plannedTss: z.int(),

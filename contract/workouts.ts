@@ -6,9 +6,7 @@ import { RANGES } from '@/domain/rider';
 import { dateField, idField, idParams, quantity, riderText } from './fields';
 import { LIMITS } from './limits';
 import type { Routes } from './route';
-
-export const WORKOUT_FILE_FORMATS = ['fit', 'zwo', 'erg', 'mrc'] as const;
-export type WorkoutFileFormat = (typeof WORKOUT_FILE_FORMATS)[number];
+import { WORKOUT_FILE_FORMATS } from './workout-files';
 
 const sessionShape = {
   title: z.string(),
