@@ -1,0 +1,58 @@
+const light = {
+  page: '#FFFFFF',
+  card: '#F9F9FA',
+  well: '#F0F0F2',
+  line: '#E1E1E5',
+  edge: '#85858D',
+  ink: '#0C0C0E',
+  soft: '#3D3D43',
+  muted: '#66666E',
+  accent: '#C4125F',
+  accentWash: '#FDECF3',
+  onInk: '#FFFFFF',
+  good: '#17754A',
+  caution: '#985600',
+  bad: '#BE2A1A',
+  z1: '#838A96',
+  z2: '#2F82DE',
+  z3: '#1C9966',
+  z4: '#B98300',
+  z5: '#E4620F',
+  z6: '#D12F2F',
+  z7: '#7F45D6',
+  ctl: '#1C5FD0',
+  atl: '#8A5CD6',
+  tsb: '#0B7A80',
+};
+
+export type ColorToken = keyof typeof light;
+export type Palette = Record<ColorToken, string>;
+
+const dark: Palette = {
+  page: '#0B0B0D',
+  card: '#161619',
+  well: '#222226',
+  line: '#2C2C31',
+  edge: '#74747D',
+  ink: '#FAFAFB',
+  soft: '#C6C6CC',
+  muted: '#9A9AA3',
+  accent: '#FF72AC',
+  accentWash: '#321320',
+  onInk: '#0C0C0E',
+  good: '#45CB8A',
+  caution: '#F2B441',
+  bad: '#FF7B6B',
+  z1: '#8D95A3',
+  z2: '#55A3F5',
+  z3: '#3CC489',
+  z4: '#F0C03C',
+  z5: '#FF8D3F',
+  z6: '#FA5C5C',
+  z7: '#AE85F7',
+  ctl: '#68A5FF',
+  atl: '#B99AF7',
+  tsb: '#3CC6CC',
+};
+
+export const PALETTES = { light, dark };

@@ -1,0 +1,22 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Account, Profile } from '@/contract/account';
+import { apiQuery } from '@/lib/backend/api-query';
+
+export function useAccountQuery(): UseQueryResult<Account> {
+  return useQuery({ ...apiQuery('getAccount'), refetchOnMount: false });
+}
+
+/** For screens behind sign-in, which open only once the account has loaded. */
+export function useAccount(): Account {
+  const { data } = useAccountQuery();
+  if (!data) throw new Error('The account is read outside the signed-in screens.');
+  return data;
+}
+
+/** For screens behind onboarding. */
+export function useProfile(): Profile {
+  const { profile } = useAccount();
+  if (!profile) throw new Error('The profile is read before onboarding.');
+  return profile;
+}

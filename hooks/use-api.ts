@@ -1,0 +1,49 @@
+import {
+  hashKey,
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { ReplyOf, RouteName } from '@/contract/routes';
+import { api, type InputArgs } from '@/lib/backend/api';
+
+/** Screens stay mounted behind one another, so coming back to one has to ask again. */
+export function useRefetchOnFocus(queryKey: QueryKey): void {
+  const client = useQueryClient();
+  const hash = hashKey(queryKey);
+  useFocusEffect(
+    useCallback(() => {
+      void client.refetchQueries(
+        { type: 'active', stale: true, predicate: ({ queryHash }) => queryHash === hash },
+        { cancelRefetch: false },
+      );
+    }, [client, hash]),
+  );
+}
+
+/** `useQuery` for what a screen shows: it is also refreshed whenever the rider returns to that screen. */
+export function useScreenQuery<Reply, Data = Reply, Key extends QueryKey = QueryKey>(
+  options: UseQueryOptions<Reply, Error, Data, Key>,
+): UseQueryResult<Data> {
+  const query = useQuery(options);
+  useRefetchOnFocus(options.queryKey);
+  return query;
+}
+
+export type ApiMutation<Name extends RouteName> = UseMutationResult<ReplyOf<Name>, Error, InputArgs<Name>[0]>;
+
+/** Rides, plan and fitness all bear on each other, so any change refreshes everything on show. */
+export function useApiMutation<Name extends RouteName>(name: Name): ApiMutation<Name> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => api(name, ...([input] as InputArgs<Name>)),
+    onSuccess: () => void client.invalidateQueries(),
+  });
+}

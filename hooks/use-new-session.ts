@@ -1,0 +1,17 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { InputOf } from '@/contract/routes';
+import { api } from '@/lib/backend/api';
+import { CLIENT } from '@/lib/session/device-credential';
+import { beginSession } from '@/lib/session/session';
+
+type SessionRoute = 'signUp' | 'logIn' | 'resetPassword';
+
+/** Signs a rider in through any of the routes that answer with a session. */
+export function useNewSession(
+  route: SessionRoute,
+): UseMutationResult<void, Error, InputOf<SessionRoute>['body']> {
+  return useMutation({
+    mutationFn: async (body) => beginSession(await api(route, { body: { ...body, client: CLIENT } })),
+  });
+}

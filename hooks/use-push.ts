@@ -1,0 +1,50 @@
+import { skipToken, useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { router, usePathname } from 'expo-router';
+import { use, useEffect } from 'react';
+
+import { api } from '@/lib/backend/api';
+import type { PushToken } from '@/lib/push/push';
+import { ServicesContext } from '@/lib/services';
+
+import { useProfile } from './use-account';
+
+/** Its data is null while the device withholds permission. */
+export function usePushToken(): UseQueryResult<PushToken | null> {
+  const { push } = use(ServicesContext);
+  return useQuery({ queryKey: ['pushToken'], queryFn: push ? () => push.getToken() : skipToken });
+}
+
+/** Asks for permission once notifications are wanted, and tells the server this device's token. */
+export function usePushRegistration(): void {
+  const { push } = use(ServicesContext);
+  const { notificationsOn } = useProfile();
+  const shouldAsk = usePathname() !== '/onboarding' && notificationsOn;
+  const { data: token, refetch } = usePushToken();
+  const { mutate: saveToken } = useMutation({
+    mutationFn: (body: PushToken) => api('savePushToken', { body }),
+    networkMode: 'online',
+    retry: 3,
+  });
+
+  useEffect(() => {
+    if (shouldAsk) void push?.requestPermission().then(() => refetch());
+  }, [push, shouldAsk, refetch]);
+
+  useEffect(() => {
+    if (token) saveToken(token);
+  }, [token, saveToken]);
+}
+
+/** A push means that a ride has arrived, and tapping it opens that ride. */
+export function usePushEvents(): void {
+  const { push } = use(ServicesContext);
+  const client = useQueryClient();
+  useEffect(
+    () =>
+      push?.onReceive(({ rideId, wasTapped }) => {
+        void client.invalidateQueries();
+        if (wasTapped && rideId) router.push({ pathname: '/rides/[id]', params: { id: rideId } });
+      }),
+    [push, client],
+  );
+}

@@ -1,0 +1,36 @@
+import type { ErrorEvent } from '@sentry/react-native';
+
+let sentry: Promise<{ captureException(error: unknown): string }> | undefined;
+
+/** Keeps what failed and where. Any free text may quote a rider's data, so even the error's message goes. */
+function scrubEvent(event: ErrorEvent): ErrorEvent {
+  const { type, event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta } = event;
+  const values = event.exception?.values?.map(({ type, stacktrace, mechanism }) => ({
+    type,
+    stacktrace,
+    mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
+  }));
+  const build = { platform, release, dist, environment, sdk, debug_meta };
+  return {
+    type,
+    event_id,
+    timestamp,
+    level,
+    ...build,
+    contexts: { os: event.contexts?.os },
+    exception: { values },
+  };
+}
+
+/** Sentry is large, so it is loaded only when there is somewhere to report to. */
+export function startCrashReports(dsn: string | undefined): void {
+  if (!dsn) return;
+  sentry = import('@sentry/react-native').then((Sentry) => {
+    Sentry.init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: scrubEvent });
+    return Sentry;
+  });
+}
+
+export function reportCrash(error: unknown): void {
+  void sentry?.then((Sentry) => Sentry.captureException(error));
+}
