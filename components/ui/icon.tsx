@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+
+import type { ColorToken } from '@/constants/colors';
+import { useColors } from '@/hooks/use-colors';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: ColorToken;
+}
+
+/** Decorative: the words beside it, or its button's label, carry the meaning. */
+export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactNode {
+  return <Ionicons name={name} size={size} color={useColors()[tone]} aria-hidden />;
+}

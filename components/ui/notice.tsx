@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type Action, Button } from './button';
+import { Card } from './card';
+import type { IconName } from './icon';
+import { type DiscTone, IconDisc } from './icon-disc';
+import { Text } from './text';
+
+interface NoticeProps {
+  icon: IconName;
+  tone?: DiscTone;
+  title: string;
+  message?: string;
+  actions?: Action[];
+}
+
+/** Something on a screen that wants the rider's attention or answer. */
+export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps): ReactNode {
+  return (
+    <Card outlined className="gap-3">
+      <View className="flex-row gap-3">
+        <IconDisc name={icon} tone={tone} />
+        <View className="flex-1 justify-center gap-0.5">
+          <Text variant="rowTitle">{title}</Text>
+          {message ? <Text variant="secondary">{message}</Text> : null}
+        </View>
+      </View>
+      {actions.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {actions.map((action) => (
+            <Button key={action.label} variant="quiet" className="grow" {...action} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH } from '@/constants/shape';
+
+import { Entrance } from './entrance';
+
+interface OverlayProps {
+  label: string;
+  placement: 'bottom' | 'centre';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** What sheets and dialogs share: the scrim, Android's back button, Escape, and room for the keyboard. */
+export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Entrance style={{ flex: 1 }}>
+        <View
+          className="absolute inset-0 bg-scrim"
+          onStartShouldSetResponder={() => true}
+          // A tap meant to put the keyboard away must not lose what was typed.
+          onResponderRelease={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={{
+            flex: 1,
+            paddingTop: top + 16,
+            justifyContent: placement === 'bottom' ? 'flex-end' : 'center',
+          }}
+        >
+          <Entrance
+            rise={32}
+            style={{ flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}
+          >
+            {children}
+          </Entrance>
+        </KeyboardAvoidingView>
+      </Entrance>
+    </Modal>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
+import { Text } from './text';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Overlay label={title} placement="bottom" onClose={onClose}>
+      <View
+        className="shrink rounded-t-sheet border border-b-0 border-line bg-page"
+        style={{ paddingBottom: bottom }}
+      >
+        <View className="flex-row items-start gap-3 px-5 pb-3 pt-5">
+          <View className="min-h-11 flex-1 justify-center">
+            <Text role="heading" variant="stat">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="secondary" tone="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3 px-5 pb-5 pt-1"
+        >
+          {children}
+        </ScrollView>
+        {footer && <View className="gap-2 px-5 pb-4">{footer}</View>}
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { clamp } from '@/domain/numbers';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface StepperProps {
+  /** Spoken as "Decrease …" and "Increase …". */
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  min: number;
+  max: number;
+  step: number;
+  format: (value: number) => string;
+}
+
+export function Stepper({ label, value, onChange, min, max, step, format }: StepperProps): ReactNode {
+  const moveBy = (change: number): void => onChange(clamp(value + change, min, max));
+  return (
+    <View className="flex-row items-center">
+      <IconButton
+        icon="remove"
+        label={`Decrease ${label}`}
+        disabled={value <= min}
+        onPress={() => moveBy(-step)}
+      />
+      <Text variant="rowTitle" aria-live="polite" className="min-w-[68px] text-center">
+        {format(value)}
+      </Text>
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        disabled={value >= max}
+        onPress={() => moveBy(step)}
+      />
+    </View>
+  );
+}
