@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Carries the typed address to "Forgot password". As a route parameter it would land in browser history. */
+export const useResetEmail = create<string>(() => '');

@@ -1,0 +1,28 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { useColorScheme, View } from 'react-native';
+
+import { PALETTES } from '@/constants/colors';
+
+const LIGHT = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.page } };
+const DARK = { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.page } };
+
+/** The themed ground that replaces the splash screen. In a wide window the app is a column on it. */
+export function AppFrame({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  return (
+    <ThemeProvider value={useColorScheme() === 'dark' ? DARK : LIGHT}>
+      <StatusBar style="auto" />
+      <View className="flex-1 items-center bg-card">
+        <View className="w-full max-w-column flex-1 overflow-hidden border-line bg-page sm:border-x">
+          {children}
+        </View>
+      </View>
+    </ThemeProvider>
+  );
+}

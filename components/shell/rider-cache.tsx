@@ -1,0 +1,43 @@
+import type { DehydrateOptions } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { createPersister } from '@/lib/cache/persister';
+import { createQueryClient } from '@/lib/cache/query-client';
+import { useSession } from '@/lib/session/session';
+
+const EVERY_REPLY: DehydrateOptions = { shouldDehydrateQuery: ({ state }) => state.data !== undefined };
+
+interface RiderCacheProps {
+  riderId: string | null;
+  children: ReactNode;
+}
+
+/** One rider's server data, removed when their session ends. Key it by the rider, so that no two share it. */
+export function RiderCache({ riderId, children }: RiderCacheProps): ReactNode {
+  const [client] = useState(createQueryClient);
+  const [persister] = useState(() => createPersister(riderId));
+
+  useEffect(
+    () =>
+      useSession.subscribe((session) => {
+        if (session.riderId !== riderId) void persister.removeClient();
+      }),
+    [persister, riderId],
+  );
+
+  return (
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={{
+        persister,
+        maxAge: Infinity,
+        buster: Constants.expoConfig?.version,
+        dehydrateOptions: EVERY_REPLY,
+      }}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { useAppStart } from '@/hooks/use-app-start';
+import { useSession } from '@/lib/session/session';
+
+import { AccountGate } from './account-gate';
+import { AppFrame } from './app-frame';
+import { RiderCache } from './rider-cache';
+import { RootStack } from './root-stack';
+
+export function RootLayout(): ReactNode {
+  const isReady = useAppStart();
+  const riderId = useSession((session) => session.riderId);
+  if (!isReady) return null;
+  return (
+    <AppFrame>
+      <RiderCache key={riderId} riderId={riderId}>
+        {riderId ? <AccountGate /> : <RootStack account={null} />}
+      </RiderCache>
+    </AppFrame>
+  );
+}

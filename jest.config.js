@@ -1,0 +1,32 @@
+const SHIPPED_UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+];
+
+function projectFor(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/lib', '<rootDir>/hooks', '<rootDir>/components'],
+    testMatch: ['**/__tests__/*.test.{ts,tsx}'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  // With a cold cache, a file's first test waits for every screen it opens to be compiled.
+  testTimeout: 180_000,
+};

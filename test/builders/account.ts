@@ -1,0 +1,63 @@
+import type { Account, Profile } from '@/contract/account';
+import type { Session } from '@/contract/auth';
+import type { Subscription } from '@/contract/subscription';
+
+export const RIDER_ID = '00000000-0000-4000-8000-00000000000a';
+/** A Thursday. */
+export const TODAY = '2027-05-13';
+
+export function aProfile(changes: Partial<Profile> = {}): Profile {
+  return {
+    weightKg: 72,
+    level: 'intermediate',
+    timeZone: 'Europe/London',
+    units: 'metric',
+    ftpW: 250,
+    thresholdHr: 160,
+    maxHr: 180,
+    personaId: 'data',
+    notificationsOn: true,
+    ...changes,
+  };
+}
+
+export function aSubscription(changes: Partial<Subscription> = {}): Subscription {
+  return {
+    state: 'trial',
+    trialEndsAt: '2027-05-23T12:00:00.000Z',
+    renewsAt: null,
+    daysLeft: 10,
+    ...changes,
+  };
+}
+
+export function anAccount(changes: Partial<Account> = {}): Account {
+  return {
+    id: RIDER_ID,
+    email: 'rider@example.com',
+    today: TODAY,
+    profile: aProfile(),
+    availability: [
+      { weekday: 2, minutes: 75, isGroupRide: false },
+      { weekday: 4, minutes: 75, isGroupRide: false },
+      { weekday: 6, minutes: 150, isGroupRide: false },
+    ],
+    goal: {
+      kind: 'event',
+      eventName: 'Three Valleys Sportive',
+      eventDate: '2027-06-20',
+      eventType: 'sportive',
+    },
+    subscription: aSubscription(),
+    ...changes,
+  };
+}
+
+/** Signed up, and not yet through onboarding. */
+export function aNewAccount(): Account {
+  return anAccount({ profile: null, availability: [], goal: null, subscription: null });
+}
+
+export function aSession(changes: Partial<Session> = {}): Session {
+  return { token: 'session-token', riderId: RIDER_ID, deviceCredential: 'device-credential', ...changes };
+}
