@@ -19,6 +19,7 @@ const EFFORTS = [
 const EFFORT_EVERY_SEC = 900;
 /** Of the ride's load. */
 const MOST_SPENT_ON_EFFORTS = 0.55;
+const BLUNTING_SEC = 5;
 const CRUISING = { share: 0.6, sec: 1200 };
 
 /** An unstructured outdoor ride whose normalized power comes near `intensity` times FTP. */
@@ -46,9 +47,9 @@ export function recordRide({ sec, watts }: { sec: number; watts: number }, outin
   );
 }
 
-/** Grows with the fourth power of watts, as normalized power does. */
+/** Like normalized power, it grows with the fourth power of watts and blunts the shortest bursts. */
 function loadOf(legs: Leg[]): number {
-  return sumOf(legs, ({ sec, watts }) => sec * watts ** 4);
+  return sumOf(legs, ({ sec, watts }) => sec * ((watts * sec) / (sec + BLUNTING_SEC)) ** 4);
 }
 
 function effortsWithin(budget: { sec: number; load: number }, ftpW: number, chance: Chance): Leg[] {

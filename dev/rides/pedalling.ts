@@ -4,8 +4,8 @@ const TRAINER = { lagSec: 2.5, noise: 0.03 };
 /** Deviations from the intended power: stroke to stroke, and over a minute as the road rolls. */
 const ROAD = { effort: { stroke: 0.09, roll: 0.03 }, easy: { stroke: 0.16, roll: 0.08 } };
 const COAST = { everySec: 240, leastSec: 3, mostSec: 25, oneInEndsInStop: 6 };
-/** Riders push a little harder between coasts. */
-const COASTING_MADE_UP = 1.05;
+/** Getting back up to speed after a coast starts at twice the power, and dies away. */
+const KICK_KEPT_EACH_SEC = 0.88;
 
 /** What a rider means to do for a while. */
 export interface Leg {
@@ -43,8 +43,8 @@ export function pedalOutdoors(legs: Leg[], chance: Chance): RiddenSecond[] {
   const roll = chance.wander(60);
   return legs.flatMap(({ sec, watts, isEffort }) => {
     const road = isEffort ? ROAD.effort : ROAD.easy;
-    const intended = isEffort ? watts : watts * COASTING_MADE_UP;
     let coastSec = 0;
+    let kick = 0;
     return repeat(sec, (): RiddenSecond => {
       if (coastSec > 0) {
         const isStop = --coastSec === 0 && chance.oneIn(COAST.oneInEndsInStop);
@@ -52,8 +52,11 @@ export function pedalOutdoors(legs: Leg[], chance: Chance): RiddenSecond[] {
       }
       if (!isEffort && chance.oneIn(COAST.everySec)) {
         coastSec = Math.round(chance.between(COAST.leastSec, COAST.mostSec));
+        kick = 1;
+        return { watts: 0 };
       }
-      return { watts: Math.max(0, intended * (1 + road.stroke * stroke() + road.roll * roll())) };
+      kick *= KICK_KEPT_EACH_SEC;
+      return { watts: Math.max(0, watts * (1 + kick + road.stroke * stroke() + road.roll * roll())) };
     });
   });
 }
