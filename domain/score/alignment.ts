@@ -1,13 +1,12 @@
 import { sumOf } from '../numbers';
 import { heartRatePct } from '../plan/targets';
 import { type Band, distanceFrom, type Gauge, settlingSec } from './bands';
+import { type Placement, placeSlot, type Slot } from './slot-placement';
 
 const FIXED_EASY_UP_TO_SEC = 60;
 const MAX_STRETCH_SEC = 600;
 /** For each second stretched or shrunk, in % of threshold. */
 const STRETCH_COST_PCT = { power: 2, hr: 1 };
-/** A second with no reading costs this many stretches: enough that easy riding shrinks to fit a short ride. */
-const UNREAD_COST_IN_STRETCHES = 1.5;
 /** What riding before or after the workout is taken to look like, in % of threshold. */
 const SPIN_PCT = { power: 50, hr: heartRatePct(50) };
 
@@ -17,35 +16,26 @@ export interface Span {
   sec: number;
 }
 
-interface Slot {
-  midpoint: number;
-  plannedSec: number;
-  minSec: number;
-  maxSec: number;
-}
-
 /** Finds the planned intervals in a ride, in order, where they differ least from what was ridden. */
 export function align(bands: Band[], values: Float64Array, { basis, threshold }: Gauge): Span[] {
-  const slots = slotsFor(bands, (SPIN_PCT[basis] * threshold) / 100);
-  const plannedSec = sumOf(bands, (band) => band.sec);
-  const timeline = timelineOf(values, plannedSec);
-  const stretchCost = (STRETCH_COST_PCT[basis] * threshold) / 100;
+  const spin = (SPIN_PCT[basis] * threshold) / 100;
+  const timeline = timelineOf(values, bands, spin);
+  const perSecondStretched = (STRETCH_COST_PCT[basis] * threshold) / 100;
+  const misfits = new Map<number, Float64Array>();
 
-  // costs[t] is the least cost of laying the slots so far over the first t seconds.
   let costs: Float64Array = new Float64Array(timeline.length + 1).fill(Infinity, 1);
-  const startsByEnd = slots.map((slot) => {
-    const misfit = runningMisfit(timeline, slot.midpoint, stretchCost * UNREAD_COST_IN_STRETCHES);
-    const settling = settlingSec(basis, slot.plannedSec);
-    for (let start = 0; start + settling < costs.length; start++) costs[start] -= misfit[start + settling];
-    const cheapest = cheapestStarts(costs, slot, stretchCost);
-    costs = cheapest.costs;
-    for (let end = 0; end < costs.length; end++) costs[end] += misfit[end];
-    return cheapest.starts;
+  const startFinders = slotsFor(bands, spin).map((slot) => {
+    const misfit = misfits.get(slot.midpoint) ?? runningMisfit(timeline, slot.midpoint);
+    misfits.set(slot.midpoint, misfit);
+    const prices = { misfit, settlingSec: settlingSec(basis, slot.plannedSec), perSecondStretched };
+    const placement = placeSlot(costs, slot, prices);
+    costs = placement.costs;
+    return placement.startFor;
   });
 
   let end = values.length;
   for (let later = end; later < costs.length; later++) if (costs[later] < costs[end]) end = later;
-  return spansEndingAt(end, startsByEnd).slice(1, -1);
+  return spansEndingAt(end, startFinders).slice(1, -1);
 }
 
 /** A slot for each band, between two that take the spare riding when the workout opens or closes on an effort. */
@@ -67,61 +57,29 @@ function slotsFor(bands: Band[], spin: number): Slot[] {
 }
 
 /**
- * The ride, then room for whatever wasn't ridden. That room counts as 0 only from the planned end:
- * any sooner, and it would be cheaper to find the efforts that a rider dropped in their warm-up.
+ * The ride, then room for whatever wasn't ridden. Up to the planned end that room looks like the warm-up:
+ * were it 0, it would be cheaper to find the efforts that a rider dropped in the warm-up that they rode.
  */
-function timelineOf(values: Float64Array, plannedSec: number): Float64Array {
-  const timeline = new Float64Array(values.length + plannedSec).fill(NaN, 0, plannedSec);
+function timelineOf(values: Float64Array, bands: Band[], spin: number): Float64Array {
+  const plannedSec = sumOf(bands, (band) => band.sec);
+  const warmUp = bands[0].isWork ? spin : bands[0].midpoint;
+  const timeline = new Float64Array(values.length + plannedSec).fill(warmUp, 0, plannedSec);
   timeline.set(values);
   return timeline;
 }
 
-function runningMisfit(timeline: Float64Array, midpoint: number, unreadCost: number): Float64Array {
+function runningMisfit(timeline: Float64Array, midpoint: number): Float64Array {
   const sums = new Float64Array(timeline.length + 1);
   for (let second = 0; second < timeline.length; second++) {
     const value = timeline[second];
-    sums[second + 1] = sums[second] + (Number.isNaN(value) ? unreadCost : distanceFrom(midpoint, value));
+    sums[second + 1] = sums[second] + (Number.isNaN(value) ? 0 : distanceFrom(midpoint, value));
   }
   return sums;
 }
 
-/** For each second at which the slot could end, its cheapest start once stretching or shrinking is paid for. */
-function cheapestStarts(
-  startCosts: Float64Array,
-  { plannedSec, minSec, maxSec }: Slot,
-  stretchCost: number,
-): { costs: Float64Array; starts: Int32Array } {
-  const costs = new Float64Array(startCosts.length).fill(Infinity);
-  const starts = new Int32Array(startCosts.length);
-  const queue = new Int32Array(startCosts.length);
-
-  // On either side of the planned length the cost is linear in the start, so a sliding minimum finds the best.
-  function sweep(shortest: number, longest: number, slope: number): void {
-    const costOf = (start: number, end: number): number =>
-      startCosts[start] + slope * (end - start - plannedSec);
-    let head = 0;
-    let tail = 0;
-    for (let end = shortest; end < costs.length; end++) {
-      const latest = end - shortest;
-      while (tail > head && costOf(queue[tail - 1], end) > costOf(latest, end)) tail--;
-      queue[tail++] = latest;
-      if (end - queue[head] > longest) head++;
-      const cost = costOf(queue[head], end);
-      if (cost < costs[end]) {
-        costs[end] = cost;
-        starts[end] = queue[head];
-      }
-    }
-  }
-
-  sweep(plannedSec, maxSec, stretchCost);
-  if (minSec < plannedSec) sweep(minSec, plannedSec, -stretchCost);
-  return { costs, starts };
-}
-
-function spansEndingAt(lastEnd: number, startsByEnd: Int32Array[]): Span[] {
-  return startsByEnd.reduceRight<Span[]>((later, starts) => {
+function spansEndingAt(lastEnd: number, startFinders: Placement['startFor'][]): Span[] {
+  return startFinders.reduceRight<Span[]>((later, startFor) => {
     const end = later[0]?.startSec ?? lastEnd;
-    return [{ startSec: starts[end], sec: end - starts[end] }, ...later];
+    return [{ startSec: startFor(end), sec: end - startFor(end) }, ...later];
   }, []);
 }

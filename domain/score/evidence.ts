@@ -1,5 +1,7 @@
 import type { JudgedInterval } from './judged-interval';
-import type { RideReview } from './ride-review';
+import { meanOver, type RideReview } from './ride-review';
+
+const PATTERN_FROM_LOAD = 0.25;
 
 export type Measured = JudgedInterval & { ridden: number };
 
@@ -29,6 +31,15 @@ export function isRidden(interval: JudgedInterval): interval is Measured {
 /** The interval with the most planned load; among equals, the one furthest from its target. */
 export function heaviest(intervals: Measured[]): Measured | undefined {
   return [...intervals].sort((a, b) => b.band.load - a.band.load || b.error - a.error)[0];
+}
+
+/** The best example of a fault, unless it touches too little of the workout to be worth a word. */
+export function worstOfPattern(
+  { main }: Evidence,
+  hasFault: (interval: JudgedInterval) => boolean,
+): Measured | undefined {
+  const faultyShare = meanOver(main, (interval) => Number(hasFault(interval)), 'load');
+  return faultyShare >= PATTERN_FROM_LOAD ? heaviest(main.filter(hasFault)) : undefined;
 }
 
 export function minutes(sec: number): string {

@@ -5,12 +5,12 @@ import {
   evidenceOf,
   heaviest,
   isRidden,
-  type Measured,
   minutes,
   nameOf,
   timeFact,
+  worstOfPattern,
 } from './evidence';
-import { didTheWork, meanOver, missedEfforts, type RideReview } from './ride-review';
+import { missedEfforts, type RideReview } from './ride-review';
 
 /** Of the planned duration, either way. */
 const ON_TIME_WITHIN = 0.15;
@@ -45,7 +45,8 @@ const CHECKS = [
   cutShort,
   lostSignal,
   faded,
-  offTarget,
+  underTarget,
+  effortTooHard,
   easyTooHard,
   ranLong,
   uneven,
@@ -93,21 +94,18 @@ function faded({ efforts, main, amount }: Evidence): Lesson | null {
   return { kind: 'faded', summary: 'faded in the last effort', fact, aim: amount(first.band.low) };
 }
 
-function offTarget(evidence: Evidence): Lesson | null {
-  const { main, family, amount } = evidence;
-  // Easing off in a warm-up, a cool-down or a recovery ride costs no training.
-  const mustReach = (interval: Measured): boolean =>
-    interval.band.isWork || !didTheWork(evidence) || (family !== 'recovery' && interval === heaviest(main));
-  const worst = heaviest(
-    main.filter((each) =>
-      each.verdict === 'under' ? mustReach(each) : each.verdict === 'over' && each.band.isWork,
-    ),
-  );
+function underTarget(evidence: Evidence): Lesson | null {
+  const worst = worstOfPattern(evidence, ({ verdict }) => verdict === 'under');
+  if (!worst || evidence.family === 'recovery') return null;
+  const fact = averageFact(worst, evidence);
+  return { kind: 'tooEasy', summary: 'under target', fact, aim: evidence.amount(worst.band.low) };
+}
+
+function effortTooHard(evidence: Evidence): Lesson | null {
+  const worst = worstOfPattern(evidence, ({ band, verdict }) => band.isWork && verdict === 'over');
   if (!worst) return null;
   const fact = averageFact(worst, evidence);
-  return worst.verdict === 'under'
-    ? { kind: 'tooEasy', summary: 'under target', fact, aim: amount(worst.band.low) }
-    : { kind: 'effortTooHard', summary: 'over target', fact, aim: amount(worst.band.high) };
+  return { kind: 'effortTooHard', summary: 'over target', fact, aim: evidence.amount(worst.band.high) };
 }
 
 function easyTooHard(evidence: Evidence): Lesson | null {
@@ -130,17 +128,18 @@ function ranLong(evidence: Evidence): Lesson | null {
 }
 
 function uneven(evidence: Evidence): Lesson | null {
-  const { main, amount } = evidence;
-  const worst = heaviest(
-    main.filter((each) => each.verdict === 'in' && each.inBandShare < STEADY_FROM_IN_BAND),
+  const worst = worstOfPattern(
+    evidence,
+    (each) => each.verdict === 'in' && each.inBandShare < STEADY_FROM_IN_BAND,
   );
-  if (!worst || meanOver(main, ({ inBandShare }) => inBandShare) >= STEADY_FROM_IN_BAND) return null;
+  if (!worst) return null;
   const fact = `${nameOf(worst, evidence)} was right on average, but only ${Math.round(100 * worst.inBandShare)}% of it was in the band.`;
-  return { kind: 'uneven', summary: 'unevenly paced', fact, aim: amount(worst.band.midpoint) };
+  return { kind: 'uneven', summary: 'unevenly paced', fact, aim: evidence.amount(worst.band.midpoint) };
 }
 
 function beatTarget(evidence: Evidence): Lesson | null {
-  const best = heaviest(evidence.main.filter(({ band, ridden }) => band.isOpenAbove && ridden > band.high));
+  const beaten = evidence.main.filter(({ band, ridden }) => band.isOpenAbove && ridden > band.high);
+  const best = heaviest(beaten.sort((a, b) => b.ridden - a.ridden));
   if (!best) return null;
   const aim = evidence.amount(best.ridden);
   const fact = `${nameOf(best, evidence)} beat its target at ${aim}.`;
@@ -148,11 +147,13 @@ function beatTarget(evidence: Evidence): Lesson | null {
 }
 
 function onTarget(evidence: Evidence): Lesson {
-  const key = heaviest(evidence.main);
-  return {
-    kind: 'onTarget',
-    summary: evidence.efforts.length > 0 ? 'every effort completed' : 'kept it easy',
-    fact: key ? averageFact(key, evidence) : timeFact(evidence),
-    aim: key ? evidence.amount(key.band.midpoint) : `${easyPace(evidence)} in the easy riding`,
-  };
+  const { efforts, main, amount } = evidence;
+  const summary = efforts.length > 0 ? 'every effort completed' : 'kept it easy';
+  const key = heaviest(main.filter(({ verdict }) => verdict === 'in'));
+  const facts = [
+    efforts.length > 1 ? `You completed ${efforts.length} of ${efforts.length} efforts.` : timeFact(evidence),
+    ...(key ? [averageFact(key, evidence)] : []),
+  ];
+  const aim = key ? amount(key.band.midpoint) : `an easy pace of ${easyPace(evidence)}`;
+  return { kind: 'onTarget', summary, fact: facts.join(' '), aim };
 }
