@@ -12,24 +12,44 @@ export interface BestPower {
   watts: number;
 }
 
-/** Each sample's second on the clock, counted from the ride's start. */
-function clockOf(stretches: Stretch[], sampleCount: number): Uint32Array {
-  const clock = new Uint32Array(sampleCount);
-  let index = 0;
-  for (const { start, sec } of stretches) {
-    const offset = start - stretches[0].start;
-    for (let within = 0; within < sec; within++) clock[index++] = offset + within;
+interface Work {
+  /** Joules done before each sample, and at last in the whole ride. */
+  before: Int32Array;
+  peakWatts: number;
+  /** `first` is the index of the stretch's first sample. */
+  stretches: (Stretch & { first: number })[];
+}
+
+function workOf(stretches: Stretch[], power: Int16Array): Work {
+  const before = new Int32Array(power.length + 1);
+  let peakWatts = 1;
+  for (let sec = 0; sec < power.length; sec++) {
+    before[sec + 1] = before[sec] + Math.max(0, power[sec]);
+    peakWatts = Math.max(peakWatts, power[sec]);
   }
-  return clock;
+  const placed: Work['stretches'] = [];
+  let first = 0;
+  for (const { start, sec } of stretches) {
+    placed.push({ start, sec, first });
+    first += sec;
+  }
+  return { before, peakWatts, stretches: placed };
 }
 
 /** A window that opens in a pause loses nothing by moving on to the next sample, so only those are tried. */
-function mostWork(workBefore: Int32Array, clock: Uint32Array, windowSec: number): number {
+function mostWork({ before, peakWatts, stretches }: Work, windowSec: number): number {
   let most = 0;
-  for (let first = 0, end = 0; end < clock.length; first++) {
-    const closesAt = clock[first] + windowSec;
-    while (end < clock.length && clock[end] < closesAt) end++;
-    most = Math.max(most, workBefore[end] - workBefore[first]);
+  let closing = 0;
+  for (const { start, sec, first } of stretches) {
+    for (let within = 0; within < sec; within++) {
+      const closesAt = start + within + windowSec;
+      while (closing + 1 < stretches.length && stretches[closing + 1].start < closesAt) closing++;
+      const last = stretches[closing];
+      const work = before[last.first + Math.min(last.sec, closesAt - last.start)] - before[first + within];
+      if (work >= most) most = work;
+      // Each second that the window moves gains it the peak at most, so this many can't catch up.
+      else within += Math.floor((most - work) / peakWatts);
+    }
   }
   return most;
 }
@@ -40,13 +60,9 @@ function mostWork(workBefore: Int32Array, clock: Uint32Array, windowSec: number)
  */
 export function bestPowerCurve({ stretches, power }: RideSamples): BestPower[] {
   if (!power) return [];
-  const workBefore = new Int32Array(power.length + 1);
-  for (let sec = 0; sec < power.length; sec++)
-    workBefore[sec + 1] = workBefore[sec] + Math.max(0, power[sec]);
-
-  const clock = clockOf(stretches, power.length);
+  const work = workOf(stretches, power);
   return CURVE_DURATIONS_SEC.filter((sec) => sec <= elapsedSecOf(stretches)).map((sec) => ({
     sec,
-    watts: Math.round(mostWork(workBefore, clock, sec) / sec),
+    watts: Math.round(mostWork(work, sec) / sec),
   }));
 }

@@ -1,6 +1,6 @@
 import { sumOf } from '@/domain/numbers';
 import { MAX_RIDING_SEC } from '@/domain/ride/clean-ride';
-import type { Recording } from '@/domain/ride/recording';
+import type { RecordedPoint, Recording } from '@/domain/ride/recording';
 import type { Refusal } from '@/domain/ride/refusal';
 
 import { REFUSALS } from './refusals';
@@ -16,6 +16,10 @@ const SAME_RIDE_WITHIN_SEC = 3600;
 export interface Activity extends Partial<Omit<Recording, 'points' | 'isEbike'>> {
   sport: Sport;
   track: TrackPoint[];
+}
+
+export function isRecorded({ track }: Activity): boolean {
+  return track.length > 0;
 }
 
 function continues(earlier: Activity, later: Activity): boolean {
@@ -35,12 +39,14 @@ function groupParts(activities: Activity[]): Activity[][] {
 
 function toRecording(parts: Activity[]): Recording {
   const [{ name = null, device = null, utcOffsetSec = null, sport }] = parts;
+  const points: RecordedPoint[] = [];
+  for (const { track } of parts) for (const { time, power, hr } of track) points.push({ time, power, hr });
   return {
     name,
     device,
     utcOffsetSec,
     isEbike: sport === 'ebike',
-    points: parts.flatMap(({ track }) => track.map(({ time, power, hr }) => ({ time, power, hr }))),
+    points,
     timerStops: parts.flatMap(({ timerStops }) => timerStops ?? []),
     timerSec: parts.every(({ timerSec }) => timerSec) ? sumOf(parts, ({ timerSec }) => timerSec ?? 0) : null,
     distanceM: sumOf(parts, ({ distanceM, track }) => distanceM || trackDistanceM(track)),
@@ -50,7 +56,7 @@ function toRecording(parts: Activity[]): Recording {
 
 /** The rides among a file's activities, or why there is none. */
 export function ridesAmong(activities: Activity[]): Recording[] | Refusal {
-  const recorded = groupParts(activities.filter(({ track }) => track.length > 0));
+  const recorded = groupParts(activities.filter(isRecorded));
   const rides = recorded.filter(([{ sport }]) => typeof sport === 'string');
   if (rides.length > MAX_RIDES) return { refusal: `One file can hold at most ${MAX_RIDES} rides.` };
   if (rides.length > 0) return rides.map(toRecording);

@@ -1,6 +1,6 @@
 import type { Refusal } from '@/domain/ride/refusal';
 
-import { type Activity, MAX_RECORDS } from './activity';
+import { type Activity, isRecorded, MAX_RECORDS } from './activity';
 import { REFUSALS } from './refusals';
 import { ANOTHER_SPORT, type Sport, sportNamed } from './sport';
 import type { TrackPoint } from './track';
@@ -30,7 +30,7 @@ export function readGpx(xml: string): Activity[] | Refusal {
   let point: TrackPoint | null = null;
   let hasPlaces = false;
 
-  walkXml(xml, {
+  const isWhole = walkXml(xml, {
     isFull: () => activities.length > MAX_RECORDS,
     open({ name, attributes }) {
       if (name === 'gpx') creator = attributes.creator?.replace('StravaGPX', 'Strava') ?? '';
@@ -46,10 +46,15 @@ export function readGpx(xml: string): Activity[] | Refusal {
         addPoint(activity, point);
         point = null;
       } else if (point) readPointElement(activity, point, name, text);
-      else if (name === 'name' && parent === 'trk') activity.name = text;
       else if (name === 'type' && parent === 'trk') activity.sport = sportOf(text, creator);
+      else if (name === 'name' && parent === 'trk') {
+        activity.name = text;
+        // Runkeeper writes no type, and names every track after its sport.
+        if (/runkeeper/i.test(creator)) activity.sport = sportNamed(text);
+      }
     },
   });
-  const hasTimes = activities.some(({ track }) => track.length > 0);
-  return hasPlaces && !hasTimes ? REFUSALS.course : activities;
+  if (activities.some(isRecorded)) return activities;
+  if (!isWhole) return REFUSALS.damaged;
+  return hasPlaces ? REFUSALS.course : REFUSALS.noActivity;
 }

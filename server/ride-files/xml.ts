@@ -19,8 +19,8 @@ interface XmlVisitor {
   close(element: XmlElement, text: string): void;
 }
 
-/** Visits every element up to the point where the document ends, whether or not it ends properly. */
-export function walkXml(xml: string, visitor: XmlVisitor): void {
+/** Visits every element that can be read. False when the document is cut off or damaged. */
+export function walkXml(xml: string, visitor: XmlVisitor): boolean {
   const parser = new SaxesParser({ xmlns: false, position: false });
   const path: XmlElement[] = [];
   let text = '';
@@ -43,7 +43,8 @@ export function walkXml(xml: string, visitor: XmlVisitor): void {
   });
 
   for (let at = 0; at < xml.length; at += CHUNK_CHARS) {
-    if (faults > MAX_FAULTS || path.length > MAX_DEPTH || visitor.isFull()) return;
+    if (faults > MAX_FAULTS || path.length > MAX_DEPTH || visitor.isFull()) return false;
     parser.write(xml.slice(at, at + CHUNK_CHARS));
   }
+  return path.length === 0;
 }
