@@ -1,14 +1,12 @@
 // Starting figures for a rider who has no measured ones yet.
 import type { Fitness } from '../load/fitness';
 import { sumOf } from '../numbers';
-import type { DayAvailability, Level } from '../rider';
-import { RANGES } from '../rider';
+import { type DayAvailability, type Level, RANGES } from '../rider';
 import type { TargetBasis } from './workout';
 
-/**
- * A rider in training holds a CTL of about 7 for each weekly hour. Free hours are not hours already
- * ridden, so less is assumed, and only for as many hours as such a rider usually has behind them.
- */
+const CTL_PER_HOUR_IN_TRAINING = 7;
+
+/** Free hours are not hours already ridden, so each counts for less than in training, and only up to a point. */
 const TYPICAL: Record<Level, { wattsPerKg: number; ctlPerHour: number; mostHours: number }> = {
   beginner: { wattsPerKg: 2.0, ctlPerHour: 4.75, mostHours: 5 },
   intermediate: { wattsPerKg: 2.7, ctlPerHour: 5, mostHours: 9 },
@@ -16,8 +14,8 @@ const TYPICAL: Record<Level, { wattsPerKg: number; ctlPerHour: number; mostHours
   competitive: { wattsPerKg: 4.1, ctlPerHour: 5.5, mostHours: 15 },
 };
 
-/** The heart-rate formula gives the same riding this much more TSS. */
-const HEART_RATE_LOAD_RATIO = 1.4;
+/** The heart-rate formula gives the same riding more TSS. */
+const LOAD_RATIO: Record<TargetBasis, number> = { power: 1, hr: 1.4 };
 
 export function estimateFtp(level: Level, weightKg: number): number {
   return Math.min(RANGES.ftpW.max, Math.round(TYPICAL[level].wattsPerKg * weightKg));
@@ -35,6 +33,11 @@ export function estimateThresholdHr(maxHr: number): number {
 export function estimateFitness(level: Level, availability: DayAvailability[], basis: TargetBasis): Fitness {
   const { ctlPerHour, mostHours } = TYPICAL[level];
   const hours = Math.min(mostHours, sumOf(availability, (day) => day.minutes) / 60);
-  const ctl = Math.round(hours * ctlPerHour * (basis === 'hr' ? HEART_RATE_LOAD_RATIO : 1));
+  const ctl = Math.round(hours * ctlPerHour * LOAD_RATIO[basis]);
   return { ctl, atl: ctl };
+}
+
+/** The riding time a week that usually goes with a CTL. */
+export function estimateWeeklyMinutes(ctl: number, basis: TargetBasis): number {
+  return (60 * ctl) / (CTL_PER_HOUR_IN_TRAINING * LOAD_RATIO[basis]);
 }

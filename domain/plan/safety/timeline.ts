@@ -73,7 +73,7 @@ export function comingDays({ from, end, goal, fitness }: PlanBrief, workouts: Da
   const firstWeekday = weekdayOf(from);
 
   return loads.map(({ date, tss, ctl, atl }, index) => {
-    const isEvent = goal.kind === 'event' && date === end;
+    const isEvent = goal.kind === 'event' && date === goal.eventDate;
     return {
       date,
       weekday: (firstWeekday + index) % 7,

@@ -1,0 +1,58 @@
+// How the plan eases back in after illness or a long time away.
+import { daysBetween, type LocalDate, plusDays } from '@/domain/calendar';
+import type { TimeOff } from '@/domain/rider';
+
+import { illnesses } from '../safety/illness';
+
+/** The days after `after`, through `through`. */
+interface Stretch {
+  after: LocalDate;
+  through: LocalDate;
+}
+
+/** Seven days that may hold only `share` of the weekly load from before the time off began. */
+export interface LightWeek extends Stretch {
+  offSince: LocalDate;
+  share: number;
+}
+
+export interface Comebacks {
+  easySpells: Stretch[];
+  lightWeeks: LightWeek[];
+}
+
+/** The first is well under the 60% allowed, because the week it replaces may itself have been a light one. */
+const SHARES_AFTER_ILLNESS = [0.45, 0.9];
+const SHARES_AFTER_TRAVEL = [0.9];
+const LONG_TRAVEL_DAYS = 7;
+const EASY_DAYS_AFTER_TRAVEL = 2;
+
+function lightWeeksAfter({ from, to }: Pick<TimeOff, 'from' | 'to'>, shares: number[]): LightWeek[] {
+  return shares.map((share, week) => ({
+    offSince: from,
+    after: plusDays(to, 7 * week),
+    through: plusDays(to, 7 * week + 7),
+    share,
+  }));
+}
+
+export function comebacksFrom(timeOff: TimeOff[]): Comebacks {
+  const spells = illnesses(timeOff);
+  const trips = timeOff.filter(
+    ({ kind, from, to }) => kind === 'away' && daysBetween(from, to) + 1 >= LONG_TRAVEL_DAYS,
+  );
+  return {
+    easySpells: [
+      ...spells.map(({ to, easyThrough }) => ({ after: to, through: easyThrough })),
+      ...trips.map(({ to }) => ({ after: to, through: plusDays(to, EASY_DAYS_AFTER_TRAVEL) })),
+    ],
+    lightWeeks: [
+      ...spells.flatMap((spell) => (spell.lightThrough ? lightWeeksAfter(spell, SHARES_AFTER_ILLNESS) : [])),
+      ...trips.flatMap((trip) => lightWeeksAfter(trip, SHARES_AFTER_TRAVEL)),
+    ],
+  };
+}
+
+export function covers({ after, through }: Stretch, date: LocalDate): boolean {
+  return after < date && date <= through;
+}

@@ -1,0 +1,50 @@
+// How much work a key session asks for.
+import { sumOf } from '@/domain/numbers';
+
+import { PHASES } from '../coach';
+import { workSec } from '../intensity';
+import { LEVEL_LIMITS } from '../level-limits';
+import { INTERVAL_FAMILIES, type IntervalFamily, isIntervalFamily } from '../sessions/interval-families';
+import { demandOf, type SetWish } from '../sessions/set-choice';
+import type { Stint } from './ledger';
+
+/** How far back sessions still count as what the rider is used to. */
+const MEMORY_DAYS = 56;
+const SETS_NOT_TO_REPEAT = 2;
+const MOST_GROWTH = 1.3;
+const COMEBACK_SHARE = 0.75;
+
+/** The set that `progress` through the season calls for, but never far beyond what the rider has lately done. */
+export function wishFor({ brief, ledger, days }: Stint, family: IntervalFamily, progress: number): SetWish {
+  const limits = LEVEL_LIMITS[brief.level];
+  const { dose, pcts } = INTERVAL_FAMILIES[family];
+  const { first, most } = dose(limits);
+  const sessions = ledger.days.slice(-MEMORY_DAYS).flatMap((day) => day.sessions);
+  // Families that share a dose, such as threshold and over-unders, prepare the rider for each other.
+  const alike = sessions.filter(
+    (session) => isIntervalFamily(session.family) && INTERVAL_FAMILIES[session.family].dose === dose,
+  );
+  const latest = alike.filter((session) => session.family === family).slice(-SETS_NOT_TO_REPEAT);
+  const usedTo = Math.max(0, ...alike.map(({ steps }) => workSec(steps) / 60));
+  const workMinutes = Math.min(first + progress * (most - first), Math.max(first, MOST_GROWTH * usedTo));
+  return {
+    family,
+    workMinutes: days.some((day) => day.isComeback)
+      ? Math.max(first, COMEBACK_SHARE * workMinutes)
+      : workMinutes,
+    pct: pcts[Math.min(PHASES.indexOf(days[0].week.phase), pcts.length - 1)],
+    last: latest.map(demandOf).at(-1),
+    recentTitles: latest.map(({ title }) => title),
+  };
+}
+
+export function scaledWish(wish: SetWish, share: number): SetWish {
+  return { ...wish, workMinutes: share * wish.workMinutes };
+}
+
+/** Scales down the sets at threshold or above until together they ask for no more than `hardMinutes`. */
+export function withinHardMinutes(wishes: SetWish[], hardMinutes: number): SetWish[] {
+  const counts = ({ family }: SetWish): boolean => family !== 'tempo' && family !== 'sweet_spot';
+  const share = Math.min(1, hardMinutes / sumOf(wishes.filter(counts), (wish) => wish.workMinutes));
+  return wishes.map((wish) => (counts(wish) ? scaledWish(wish, share) : wish));
+}

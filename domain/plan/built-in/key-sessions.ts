@@ -1,0 +1,96 @@
+import { sumOf } from '@/domain/numbers';
+
+import { LEVEL_LIMITS } from '../level-limits';
+import { INTERVAL_FAMILIES, type IntervalFamily } from '../sessions/interval-families';
+import { scaledWish, wishFor, withinHardMinutes } from './doses';
+import type { Stint } from './ledger';
+import { aimOf, familiesFor } from './menus';
+import type { PlanDay } from './plan-days';
+import { HARD_SHARE, polarizedFloor } from './polarized';
+import { type Ride, rideOn } from './ride';
+
+/** What a week's sessions of intervals may add up to. */
+export interface Allowance {
+  /** The persona's own limit on minutes at threshold or above. */
+  hardMinutes: number;
+  /** Of the work that the season's progress calls for. */
+  workShare: number;
+  longestMinutes: number;
+}
+
+interface Order {
+  families: IntervalFamily[];
+  progress: number;
+}
+
+/** Less hard work than this is not worth a day of its own. */
+const LEAST_SESSION_MINUTES = 12;
+const ROOM_FOR_ANY_SET_MINUTES = 90;
+
+/** The biggest set goes on the longest day. The rides keep the order of the families. */
+function ridesFor(
+  stint: Stint,
+  days: PlanDay[],
+  { families, progress }: Order,
+  allowance: Allowance,
+): Ride[] {
+  const wishes = withinHardMinutes(
+    families.map((family) => scaledWish(wishFor(stint, family, progress), allowance.workShare)),
+    Math.min(allowance.hardMinutes, LEVEL_LIMITS[stint.brief.level].hardMinutesPerWeek),
+  );
+  const biggestFirst = [...wishes].sort((a, b) => b.workMinutes - a.workMinutes);
+  const roomIn = ({ minutes }: PlanDay): number => Math.min(minutes, ROOM_FOR_ANY_SET_MINUTES);
+  const longestFirst = [...days].sort((a, b) => roomIn(b) - roomIn(a));
+  const rides: Ride[] = [];
+  for (const wish of wishes) {
+    const day = longestFirst[biggestFirst.indexOf(wish)];
+    const twins = rides.map(({ session }) => session).filter(({ family }) => family === wish.family);
+    const recipe = { ...wish, recentTitles: [...wish.recentTitles, ...twins.map(({ title }) => title)] };
+    rides.push(rideOn(day, recipe, Math.min(day.minutes, allowance.longestMinutes), stint.brief));
+  }
+  return rides;
+}
+
+/** Ways to fit more hard minutes in: bigger sets, and then threshold work in place of shorter efforts. */
+function fullerOrders({ families, progress }: Order): Order[] {
+  const holdsAsMuch = (family: IntervalFamily): boolean =>
+    INTERVAL_FAMILIES[family].dose === INTERVAL_FAMILIES.threshold.dose;
+  const exchanged = families.map((_, count) =>
+    families.map((family, index) =>
+      index < families.length - 1 - count || holdsAsMuch(family) ? family : 'threshold',
+    ),
+  );
+  return [families, ...exchanged].flatMap((choice) =>
+    [progress, (progress + 1) / 2, 1].map((step) => ({ families: choice, progress: step })),
+  );
+}
+
+/** Sessions of intervals for some or all of `days`, the most important first. */
+export function keySessions(stint: Stint, days: PlanDay[], allowance: Allowance): Ride[] {
+  const { brief } = stint;
+  const { week } = stint.days[stint.days.length - 1];
+  const worthwhile = Math.floor(allowance.hardMinutes / LEAST_SESSION_MINUTES);
+  const hasTest = stint.days.some(({ role }) => role === 'test');
+  const count = Math.min(days.length, Math.max(hasTest ? 0 : 1, worthwhile));
+  const usual = { families: familiesFor(brief, week, count), progress: week.progress };
+  const hasFloor =
+    brief.personaId === 'polarized' &&
+    aimOf(brief.goal) !== 'sprint' &&
+    week.block > 0 &&
+    week.phase !== 'taper' &&
+    !hasTest;
+  if (!hasFloor) return ridesFor(stint, days, usual, allowance);
+
+  const floor = polarizedFloor(brief.level, allowance.hardMinutes / HARD_SHARE.aim, count);
+  let fullest: Ride[] = [];
+  for (const order of fullerOrders(usual)) {
+    const rides = ridesFor(stint, days, order, allowance);
+    if (hardMinutesOf(rides) >= floor) return rides;
+    if (hardMinutesOf(rides) > hardMinutesOf(fullest)) fullest = rides;
+  }
+  return fullest;
+}
+
+function hardMinutesOf(rides: Ride[]): number {
+  return sumOf(rides, ({ hardSec }) => hardSec) / 60;
+}

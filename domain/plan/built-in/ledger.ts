@@ -1,0 +1,94 @@
+// The day-by-day record of what has been ridden and planned so far.
+import type { LocalDate } from '@/domain/calendar';
+import { type Fitness, loadAfter } from '@/domain/load/fitness';
+import { sumOf } from '@/domain/numbers';
+
+import type { PlanBrief } from '../coach';
+import { cappedHardSec } from '../intensity';
+import { pastDays } from '../safety/timeline';
+import type { Session } from '../sessions/steps';
+import type { PlanDay } from './plan-days';
+import type { Ride } from './ride';
+
+export interface LedgerDay {
+  date: LocalDate;
+  weekday: number;
+  sessions: Session[];
+  tss: number;
+  minutes: number;
+  hardSec: number;
+  isHard: boolean;
+  ctlBefore: number;
+  /** As `tss` and `ctlBefore`, had all planned targets been raised once. */
+  raisedTss: number;
+  raisedCtlBefore: number;
+}
+
+export interface Ledger {
+  days: LedgerDay[];
+  /** On the evening of the last day: as planned, and with raised targets. */
+  fitness: Fitness;
+  raised: Fitness;
+}
+
+/** What a stretch of consecutive days is planned from. `ledger` ends the day before them. */
+export interface Stint {
+  brief: PlanBrief;
+  ledger: Ledger;
+  days: PlanDay[];
+}
+
+/** Targets 3% higher give about 6% more TSS; the rest allows for the rounding of targets and of TSS. */
+function mostTssAfterRaise(tss: number): number {
+  return tss > 0 ? 1.07 * tss + 1 : 0;
+}
+
+export function openLedger(brief: PlanBrief): Ledger {
+  const days = pastDays(brief).map(({ date, weekday, workouts, tss, isHard, ctlBefore }) => ({
+    date,
+    weekday,
+    sessions: workouts,
+    tss,
+    minutes: sumOf(workouts, ({ plannedSec }) => plannedSec) / 60,
+    hardSec: sumOf(workouts, cappedHardSec),
+    isHard,
+    ctlBefore,
+    raisedTss: tss,
+    raisedCtlBefore: ctlBefore,
+  }));
+  return { days, fitness: brief.fitness, raised: brief.fitness };
+}
+
+export function enterDay({ days, fitness, raised }: Ledger, { date, weekday }: PlanDay, ride?: Ride): Ledger {
+  const { tss = 0, minutes = 0, hardSec = 0, isHard = false } = ride ?? {};
+  const raisedTss = mostTssAfterRaise(tss);
+  const day = {
+    date,
+    weekday,
+    sessions: ride ? [ride.session] : [],
+    tss,
+    minutes,
+    hardSec,
+    isHard,
+    ctlBefore: fitness.ctl,
+    raisedTss,
+    raisedCtlBefore: raised.ctl,
+  };
+  return {
+    days: [...days, day],
+    fitness: loadAfter(fitness, date, tss),
+    raised: loadAfter(raised, date, raisedTss),
+  };
+}
+
+export function enterRides({ ledger, days }: Stint, rides: Ride[]): Ledger {
+  return days.reduce(
+    (soFar, day) =>
+      enterDay(
+        soFar,
+        day,
+        rides.find((ride) => ride.day === day),
+      ),
+    ledger,
+  );
+}

@@ -1,0 +1,52 @@
+import { workSec } from '../intensity';
+import type { Stint } from './ledger';
+import { longestRideMinutes } from './long-ride';
+import { HARD_SHARE, personaHardMinutes } from './polarized';
+import type { Ride } from './ride';
+import { shareOfWeek, usableMinutes } from './routine';
+import { minutesOf, tssOf } from './totals';
+import { trimToFit, trimTowards } from './trim';
+import { draftWeek } from './week-draft';
+
+/** Loading weeks must run this far above CTL just to hold it through the recovery weeks. */
+const HOLDING_RATIO = 1.12;
+const GAIN_PER_BLOCK = 1.02;
+
+/** How far a week goes from merely holding fitness (0) to all that time and safety allow (1). */
+function fullnessOf({ days }: Stint): number {
+  return Math.min(1, 0.15 + 1.1 * days[0].week.progress);
+}
+
+function targetTss(stint: Stint, mostTss: number): number {
+  const { brief, ledger, days } = stint;
+  const share = shareOfWeek(brief, days);
+  const holding = share * 7 * HOLDING_RATIO * ledger.fitness.ctl;
+  const blockDays = 7 * days[0].week.blockWeeks;
+  const blockAgo = ledger.days.slice(-blockDays, 7 - blockDays).filter(({ date }) => date >= brief.from);
+  return Math.max(
+    holding + fullnessOf(stint) * (mostTss - holding),
+    share * GAIN_PER_BLOCK * tssOf(blockAgo),
+  );
+}
+
+function balancedWeek(stint: Stint, weekMinutes: number): Ride[] {
+  const { brief, days } = stint;
+  const longDay = days.find((day) => day.isLongDay) ?? days[0];
+  const drafted = draftWeek(stint, {
+    hardMinutes: personaHardMinutes(brief.personaId, weekMinutes),
+    workShare: 1,
+    longestMinutes: longestRideMinutes(brief, longDay, fullnessOf(stint)),
+  });
+  const fullest = trimToFit(stint, drafted, (rides) => minutesOf(rides) > usableMinutes(brief));
+  const rides = trimTowards(stint, fullest, targetTss(stint, tssOf(fullest)));
+
+  // Trimming takes easy time first, which can leave a polarized week with too much hard work for its length.
+  const minutes = minutesOf(rides);
+  const workMinutes = workSec(rides.flatMap(({ session }) => session.steps)) / 60;
+  const isLopsided = brief.personaId === 'polarized' && workMinutes > HARD_SHARE.most * minutes;
+  return isLopsided && minutes < weekMinutes ? balancedWeek(stint, minutes) : rides;
+}
+
+export function planLoadingWeek(stint: Stint): Ride[] {
+  return balancedWeek(stint, Math.min(minutesOf(stint.days), usableMinutes(stint.brief)));
+}

@@ -1,0 +1,68 @@
+// The planner's own reading of the load rules. It is stricter than the validator's: fitness may not rise too fast
+// over any seven days, and everything is judged with targets already raised once.
+import { sumOf } from '@/domain/numbers';
+
+import type { PlanBrief } from '../coach';
+import { LEVEL_LIMITS } from '../level-limits';
+import { isBigRide } from '../safety/day-rules';
+import { weeklyLoadBefore } from '../safety/illness';
+import { covers, type LightWeek } from './comebacks';
+import { enterDay, type Ledger, type LedgerDay, type Stint } from './ledger';
+import type { Ride } from './ride';
+import { minutesOf, tssOf } from './totals';
+
+/** Slack for the rides before a raise, which never earn exactly what was planned. */
+const MARGIN = { ctl: 0.2, tsb: 1, tss: 2 } as const;
+/** Fatigue on one morning is mostly the work of this many days. */
+const FATIGUE_DAYS = 3;
+
+function isTooHeavy(week: LightWeek, days: LedgerDay[]): boolean {
+  const lastWeekBefore = days.filter(({ date }) => date < week.offSince).slice(-7);
+  const usual = weeklyLoadBefore(week.offSince, days);
+  const earlier = lastWeekBefore.length === 7 ? Math.min(usual, 1.3 * tssOf(lastWeekBefore) || usual) : usual;
+  return sumOf(days, (day) => (covers(week, day.date) ? day.raisedTss : 0)) > week.share * earlier;
+}
+
+/** How many days, ending with that of `ride`, together break a limit; 0 if none do. `ledger` ends with the ride. */
+function overloadedSpan(brief: PlanBrief, { days, raised }: Ledger, ride: Ride): number {
+  const limits = LEVEL_LIMITS[brief.level];
+  const daysIntoWeek = ((ride.day.weekday + 6) % 7) + 1;
+  const week = days.slice(-daysIntoWeek);
+  const today = days[days.length - 1];
+  const yesterday = days.at(-2);
+  const events = Number(ride.day.week.hasEvent);
+
+  const isAfterStrain =
+    yesterday && (yesterday.isHard || isBigRide(yesterday.raisedTss, yesterday.ctlBefore));
+  const hardDays = events + sumOf(week, (day) => Number(day.isHard));
+  if (ride.isHard && (isAfterStrain || hardDays > limits.hardDaysPerWeek)) return 1;
+  if (ride.hardSec > 0 && sumOf(week, (day) => day.hardSec) > limits.hardMinutesPerWeek * 60) return 1;
+  if (ride.day.isBeforeHardDay && isBigRide(today.raisedTss + MARGIN.tss, today.ctlBefore)) return 1;
+  if (events + sumOf(week, (day) => Number(day.tss + day.minutes > 0)) === 7) return 1;
+  if (minutesOf(week) > limits.hoursPerWeek * 60) return daysIntoWeek;
+
+  const weekAgo = days.slice(-7).find(({ date }) => date >= brief.from) ?? today;
+  const rise = raised.ctl - Math.min(weekAgo.raisedCtlBefore, week[0].raisedCtlBefore);
+  if (rise > limits.ctlRisePerWeek - MARGIN.ctl) return 7;
+  return raised.ctl - raised.atl < limits.lowestTsb + MARGIN.tsb ? FATIGUE_DAYS : 0;
+}
+
+/** The rides behind the first broken limit; shortening any of them helps. Empty when all is safe. */
+export function overloadingRides({ brief, ledger, days }: Stint, rides: Ride[]): Ride[] {
+  const older = ledger.days.slice(0, -7);
+  let recent = { ...ledger, days: ledger.days.slice(-7) };
+  for (const day of days) {
+    const ride = rides.find((candidate) => candidate.day === day);
+    recent = enterDay(recent, day, ride);
+    if (!ride) continue;
+    const heavyWeek = day.lightWeeks.find((week) => isTooHeavy(week, [...older, ...recent.days]));
+    if (heavyWeek) return rides.filter((other) => covers(heavyWeek, other.day.date));
+    const span = overloadedSpan(brief, recent, ride);
+    if (span > 0) {
+      return rides.filter(
+        ({ day: { daysToEnd } }) => daysToEnd >= day.daysToEnd && daysToEnd < day.daysToEnd + span,
+      );
+    }
+  }
+  return [];
+}

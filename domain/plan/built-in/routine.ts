@@ -1,0 +1,117 @@
+// What each weekday is for. It stays the same all season, so that the rider can build a life around it.
+import { sumOf } from '@/domain/numbers';
+import type { DayAvailability } from '@/domain/rider';
+
+import type { PlanBrief } from '../coach';
+import { LEVEL_LIMITS } from '../level-limits';
+import { LONG_RIDE_MINUTES } from '../sessions/steady-rides';
+import { polarizedFloor } from './polarized';
+import { minutesOf } from './totals';
+
+export interface RoutineDay extends DayAvailability {
+  role: 'intervals' | 'group' | 'easy';
+  isLongDay: boolean;
+}
+
+/** Beyond this, more time adds nothing to a session of intervals. */
+const AMPLE_MINUTES = 75;
+/** A day this long can hold a ride that rules out a hard day after it. */
+const BIG_DAY_MINUTES = 135;
+
+const POINTS = {
+  groupRide: 1000,
+  hardDay: 10,
+  ampleTime: 10,
+  polarizedMinute: 3,
+  tooFewEasyDays: -30,
+  onLongDay: -8,
+  thirdOnLongDay: -25,
+  afterLongDay: -25,
+  afterBigDay: -5,
+  beforeLongDay: -1.5,
+  twoDaysAfterHard: -0.5,
+} as const;
+
+function mondayFirst({ weekday }: DayAvailability): number {
+  return (weekday + 6) % 7;
+}
+
+function daysEarlier(
+  days: DayAvailability[],
+  day: DayAvailability,
+  gap: number,
+): DayAvailability | undefined {
+  return days.find(({ weekday }) => (weekday + gap) % 7 === day.weekday);
+}
+
+/** At most six days, the longest first. A rider who is free all week rests on the shortest. */
+function ridingDays(availability: DayAvailability[]): DayAvailability[] {
+  const longestFirst = [...availability].sort(
+    (a, b) => b.minutes - a.minutes || mondayFirst(b) - mondayFirst(a),
+  );
+  if (longestFirst.length < 7) return longestFirst;
+  const dayOff = longestFirst.findLast((day) => !day.isGroupRide) ?? longestFirst[6];
+  return longestFirst.filter((day) => day !== dayOff);
+}
+
+/** The minutes a week that a plan may fill. */
+export function usableMinutes({ availability, level }: PlanBrief): number {
+  return Math.min(minutesOf(ridingDays(availability)), LEVEL_LIMITS[level].hoursPerWeek * 60);
+}
+
+/** How much of a usual week's riding time `days` hold: under 1 in a part-week, or with time off. */
+export function shareOfWeek({ availability }: PlanBrief, days: { minutes: number }[]): number {
+  return minutesOf(days) / minutesOf(ridingDays(availability));
+}
+
+/** Roughly the hard minutes in a threshold session on the longest of `days` and VO2 max sessions on the rest. */
+function hardMinutesIn(days: DayAvailability[], { level }: PlanBrief): number {
+  const { thresholdMinutes, vo2Minutes } = LEVEL_LIMITS[level];
+  return sumOf(days, (day) =>
+    day === days[0]
+      ? Math.min(0.5 * day.minutes, 0.9 * thresholdMinutes.most)
+      : Math.min(0.35 * day.minutes, 0.9 * vo2Minutes.most),
+  );
+}
+
+function pointsFor(hardDays: DayAvailability[], days: DayAvailability[], brief: PlanBrief): number {
+  const [longDay] = days;
+  const intervalDays = hardDays.filter((day) => !day.isGroupRide);
+  let points = POINTS.groupRide * (hardDays.length - intervalDays.length);
+  for (const day of intervalDays) {
+    const dayBefore = daysEarlier(days, day, 1);
+    points += POINTS.hardDay + POINTS.ampleTime * Math.min(1, day.minutes / AMPLE_MINUTES);
+    if (daysEarlier(hardDays, day, 2)) points += POINTS.twoDaysAfterHard;
+    if (day === daysEarlier(days, longDay, 1)) points += POINTS.beforeLongDay;
+    if (day === longDay && day.minutes >= LONG_RIDE_MINUTES) {
+      points += hardDays.length > 2 ? POINTS.thirdOnLongDay : POINTS.onLongDay;
+    }
+    if (dayBefore && dayBefore.minutes >= BIG_DAY_MINUTES) {
+      points += dayBefore === longDay ? POINTS.afterLongDay : POINTS.afterBigDay;
+    }
+  }
+  if (hardDays.length > 2 && hardDays.length === days.length) points += POINTS.tooFewEasyDays;
+  if (brief.personaId !== 'polarized') return points;
+  const floor = polarizedFloor(brief.level, usableMinutes(brief), LEVEL_LIMITS[brief.level].hardDaysPerWeek);
+  return points + POINTS.polarizedMinute * Math.min(floor, hardMinutesIn(intervalDays, brief));
+}
+
+/** Tries every safe choice of hard days, and keeps the best. A group ride left out becomes an easy day. */
+export function weeklyRoutine(brief: PlanBrief): RoutineDay[] {
+  const days = ridingDays(brief.availability);
+  const [hardDays] = days
+    .reduce<DayAvailability[][]>(
+      (choices, day) => [...choices, ...choices.map((rest) => [...rest, day])],
+      [[]],
+    )
+    .filter((choice) => choice.length <= LEVEL_LIMITS[brief.level].hardDaysPerWeek)
+    .filter((choice) => choice.length > 0 && !choice.some((day) => daysEarlier(choice, day, 1)))
+    // Of equal choices, those early in the week and away from the long day come first.
+    .reverse()
+    .sort((a, b) => pointsFor(b, days, brief) - pointsFor(a, days, brief));
+
+  return days.map((day) => {
+    const hardRole = day.isGroupRide ? 'group' : 'intervals';
+    return { ...day, role: hardDays.includes(day) ? hardRole : 'easy', isLongDay: day === days[0] };
+  });
+}

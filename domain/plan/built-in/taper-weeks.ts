@@ -1,0 +1,51 @@
+// The two weeks before an event at their fullest: less work, at the usual intensity.
+import type { Recipe } from '../sessions/recipe';
+import { scaledWish, wishFor } from './doses';
+import { appointments, openHardDays } from './hard-days';
+import type { Stint } from './ledger';
+import { longestRideMinutes } from './long-ride';
+import { familiesFor } from './menus';
+import type { PlanDay } from './plan-days';
+import { personaHardMinutes } from './polarized';
+import { type Ride, rideOn } from './ride';
+import { usableMinutes } from './routine';
+import { daysWithout, draftWeek, easyRecipe } from './week-draft';
+
+const WORK_SHARE = { easing: 0.65, final: 0.45 } as const;
+/** Nothing is hard, and rides are the first to be cut, on this many days before the event. */
+const QUIET_DAYS = 2;
+const QUIET_CORE_MINUTES = 30;
+
+export function draftEasingWeek(stint: Stint): Ride[] {
+  const { brief, days } = stint;
+  return draftWeek(stint, {
+    hardMinutes: personaHardMinutes(brief.personaId, WORK_SHARE.easing * usableMinutes(brief)),
+    workShare: WORK_SHARE.easing,
+    longestMinutes: longestRideMinutes(brief, days[0], 1),
+  });
+}
+
+/** One last short session of the goal's own work, or the rider's group ride, where a hard day is left. */
+function sharpener(stint: Stint): Ride[] {
+  const { brief } = stint;
+  const day = openHardDays(stint).findLast(({ daysToEnd }) => daysToEnd > QUIET_DAYS);
+  if (!day) return [];
+  if (day.role === 'group') return appointments(stint, [day]);
+  const [family] = familiesFor(brief, stint.days[stint.days.length - 1].week, 1);
+  const wish = scaledWish(wishFor(stint, family, 1), WORK_SHARE.final);
+  return [rideOn(day, wish, day.minutes, brief)];
+}
+
+export function draftFinalWeek(stint: Stint): Ride[] {
+  const hard = sharpener(stint);
+  const easyDays = daysWithout(hard, stint.days);
+  const openersDay = easyDays.findLast((day) => !day.isComeback);
+  const rideFor = (day: PlanDay): Ride => {
+    const recipe: Recipe = day === openersDay ? wishFor(stint, 'openers', 1) : easyRecipe(day);
+    const ride = rideOn(day, recipe, day.minutes, stint.brief);
+    // The extra minute keeps the openers when another ride of the same length has to go.
+    const coreMinutes = day.daysToEnd > QUIET_DAYS ? ride.coreMinutes : QUIET_CORE_MINUTES;
+    return { ...ride, coreMinutes: coreMinutes + Number(day === openersDay) };
+  };
+  return [...easyDays.map(rideFor), ...hard];
+}

@@ -1,0 +1,9 @@
+import { sumOf } from '@/domain/numbers';
+
+export function tssOf(items: readonly { tss: number }[]): number {
+  return sumOf(items, ({ tss }) => tss);
+}
+
+export function minutesOf(items: readonly { minutes: number }[]): number {
+  return sumOf(items, ({ minutes }) => minutes);
+}

@@ -1,0 +1,79 @@
+// What the plan gave up, and why, in sentences for the rider.
+import { sumOf } from '@/domain/numbers';
+
+import type { PlanBrief } from '../coach';
+import { LEVEL_LIMITS } from '../level-limits';
+import { calendarWeeks } from '../safety/timeline';
+import type { LedgerDay } from './ledger';
+import { buildsToDistance } from './long-ride';
+import { type RoutineDay, usableMinutes } from './routine';
+import { minutesOf } from './totals';
+
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+/** Fewer planned days than this say nothing about how far the season builds. */
+const LEAST_DAYS_TO_JUDGE = 28;
+
+function hoursText(minutes: number): string {
+  const hours = Math.round(minutes / 6) / 10;
+  return `${hours} ${hours === 1 ? 'hour' : 'hours'}`;
+}
+
+function routineTradeOffs({ availability, level }: PlanBrief, routine: RoutineDay[]): string[] {
+  const { hoursPerWeek, hardDaysPerWeek } = LEVEL_LIMITS[level];
+  const dayOff = availability.find((day) => !routine.some(({ weekday }) => weekday === day.weekday));
+  const hardDays = routine.filter(({ role }) => role !== 'easy');
+  const sentences = routine
+    .filter(({ isGroupRide, role }) => isGroupRide && role === 'easy')
+    .map(
+      ({ weekday }) =>
+        `${WEEKDAYS[weekday]}'s group ride is planned as an easy ride, because another hard day there wouldn't be safe.`,
+    );
+
+  if (dayOff) sentences.push(`${WEEKDAYS[dayOff.weekday]} is kept free, because every week needs a day off.`);
+  if (minutesOf(routine) > hoursPerWeek * 60) {
+    sentences.push(`Weeks stop at ${hoursPerWeek} hours, the most that is safe at your level.`);
+  }
+  if (hardDays.every(({ role }) => role === 'group')) {
+    sentences.push('Group riding takes up your hard days, so the plan adds no interval sessions.');
+  } else if (hardDays.length === 1 && hardDaysPerWeek > 1 && routine.length > 1) {
+    sentences.push('You get one hard day a week, because your training days leave no rest before a second.');
+  }
+  return sentences;
+}
+
+function loadTradeOffs(brief: PlanBrief, planned: LedgerDay[]): string[] {
+  const weeks = calendarWeeks(planned);
+  const biggestWeek = Math.max(...weeks.map(minutesOf));
+  const longestRide = Math.max(...planned.map(({ minutes }) => minutes));
+  const hardShares = weeks.map((week) => sumOf(week, ({ hardSec }) => hardSec) / 60 / biggestWeek);
+  const sentences: string[] = [];
+
+  if (biggestWeek < 0.8 * usableMinutes(brief)) {
+    sentences.push(
+      `Your biggest week is ${hoursText(biggestWeek)}, less than you have, because building faster from your present fitness wouldn't be safe.`,
+    );
+  } else if (
+    planned[LEAST_DAYS_TO_JUDGE - 1].ctlBefore < 0.85 * brief.fitness.ctl &&
+    brief.timeOff.length === 0
+  ) {
+    sentences.push(
+      'Your training days hold less than you have been riding, so expect your fitness figure to drift down.',
+    );
+  }
+  if (buildsToDistance(brief) && brief.availability.some(({ minutes }) => longestRide < 0.9 * minutes)) {
+    sentences.push(
+      `Your longest ride is ${hoursText(longestRide)}, because a longer one would leave you too tired.`,
+    );
+  }
+  if (brief.personaId === 'polarized' && Math.max(...hardShares) < 0.15) {
+    sentences.push(
+      'Hard riding stays well under a fifth of your time, because your hard days can safely hold no more.',
+    );
+  }
+  return sentences;
+}
+
+export function tradeOffs(brief: PlanBrief, routine: RoutineDay[], planned: LedgerDay[]): string[] {
+  const canJudgeLoad = planned.length >= LEAST_DAYS_TO_JUDGE && minutesOf(planned) > 0;
+  return [...routineTradeOffs(brief, routine), ...(canJudgeLoad ? loadTradeOffs(brief, planned) : [])];
+}

@@ -1,0 +1,57 @@
+// A week is drafted at its fullest, then shortened a few minutes at a time until it fits.
+import type { Ability } from '../sessions/set-choice';
+import { SHORTEST_RIDE_MINUTES } from '../sessions/steps';
+import type { Stint } from './ledger';
+import { overloadingRides } from './overload';
+import { buildRide, type Ride } from './ride';
+import { tssOf } from './totals';
+
+/** Under this, a rider with plenty of days is better off resting. */
+const SHORTEST_OF_MANY_RIDES = { minutes: 30, fromRides: 4 } as const;
+
+/** Longer rides move in rounder steps. */
+function shortened(ride: Ride, ability: Ability): Ride {
+  const step = ride.minutes > 90 ? 15 : 5;
+  return buildRide({ ...ride, minutes: step * (Math.ceil(ride.minutes / step) - 1) }, ability);
+}
+
+function withMostToSpare(rides: Ride[]): Ride {
+  return rides.reduce((most, ride) =>
+    ride.minutes / ride.coreMinutes > most.minutes / most.coreMinutes ? ride : most,
+  );
+}
+
+/** Shortens or drops rides until they are safe and no longer `isTooMuch`. */
+export function trimToFit(stint: Stint, drafted: Ride[], isTooMuch?: (rides: Ride[]) => boolean): Ride[] {
+  const { minutes, fromRides } = SHORTEST_OF_MANY_RIDES;
+  const shortest = drafted.length >= fromRides ? minutes : SHORTEST_RIDE_MINUTES;
+  const rides = [...drafted];
+  for (;;) {
+    const suspects = isTooMuch?.(rides) ? rides : overloadingRides(stint, rides);
+    if (suspects.length === 0) return rides;
+    const ride = withMostToSpare(suspects);
+    if (ride.minutes <= shortest) {
+      // Starting again gives the other rides back whatever the dropped one frees.
+      return trimToFit(
+        stint,
+        drafted.filter(({ day }) => day !== ride.day),
+        isTooMuch,
+      );
+    }
+    rides[rides.indexOf(ride)] = shortened(ride, stint.brief);
+  }
+}
+
+/** Comes as near to `tss` as it can from above, without cutting into any ride's core. */
+export function trimTowards(stint: Stint, drafted: Ride[], tss: number): Ride[] {
+  const rides = [...drafted];
+  const settled = new Set<Ride>();
+  while (settled.size < rides.length) {
+    const ride = withMostToSpare(rides.filter((candidate) => !settled.has(candidate)));
+    const shorter = ride.minutes > ride.coreMinutes && !ride.isFixed ? shortened(ride, stint.brief) : null;
+    if (!shorter || shorter.minutes < ride.coreMinutes || tssOf(rides) - ride.tss + shorter.tss < tss)
+      settled.add(ride);
+    else rides[rides.indexOf(ride)] = shorter;
+  }
+  return trimToFit(stint, rides);
+}

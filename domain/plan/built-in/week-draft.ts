@@ -1,0 +1,68 @@
+// A week of training at its fullest, before any trimming.
+import { workSec } from '../intensity';
+import type { Recipe } from '../sessions/recipe';
+import { appointments, openHardDays } from './hard-days';
+import { type Allowance, keySessions } from './key-sessions';
+import type { Stint } from './ledger';
+import { isLongRideKey, isPeakLongDay, spareTempoMinutes } from './long-ride';
+import type { PlanDay } from './plan-days';
+import { type Ride, rideOn } from './ride';
+
+const MOST_KEY_SESSIONS = 2;
+const SPIN = { fromRidingDays: 5, mostMinutes: 75 } as const;
+const LONG_CORE = { share: 0.6, mostMinutes: 150 } as const;
+
+export function easyRecipe({ role, daysToEnd }: PlanDay): Recipe {
+  return role === 'spin' ? { family: 'recovery' } : { family: 'endurance', turn: daysToEnd };
+}
+
+export function daysWithout(rides: Ride[], days: PlanDay[]): PlanDay[] {
+  return days.filter((day) => day.minutes > 0 && !rides.some((ride) => ride.day === day));
+}
+
+/** In a busy week, the shortest easy day after a hard one is a recovery spin. */
+function spinDay(easyDays: PlanDay[], hardRides: Ride[]): PlanDay | undefined {
+  if (easyDays.length + hardRides.length < SPIN.fromRidingDays) return undefined;
+  return easyDays
+    .filter((day) => !day.isLongDay && day.minutes <= SPIN.mostMinutes)
+    .filter((day) => hardRides.some((ride) => ride.day.daysToEnd === day.daysToEnd + 1))
+    .sort((a, b) => a.minutes - b.minutes)
+    .at(0);
+}
+
+function asLongRide({ brief }: Stint, ride: Ride): Ride {
+  const isPeak = isPeakLongDay(brief, ride.day);
+  const core = (isPeak ? 1.5 : 1) * Math.min(LONG_CORE.share * ride.minutes, LONG_CORE.mostMinutes);
+  return {
+    ...ride,
+    coreMinutes: Math.max(ride.coreMinutes, core),
+    isFixed: ride.isFixed || isLongRideKey(brief),
+    isKey: ride.isKey || (isLongRideKey(brief) && ride.day.role !== 'group'),
+  };
+}
+
+export function draftWeek(stint: Stint, allowance: Allowance): Ride[] {
+  const { brief, days } = stint;
+  const hardDays = openHardDays(stint);
+  const fixed = appointments(stint, hardDays, allowance.hardMinutes);
+  const testMinutes = workSec(fixed.flatMap(({ session }) => session.steps)) / 60;
+  const intervals = keySessions(
+    stint,
+    hardDays.filter(({ role }) => role === 'intervals'),
+    { ...allowance, hardMinutes: allowance.hardMinutes - testMinutes },
+  );
+  const keys = intervals.filter((ride) => ride.isHard).slice(0, MOST_KEY_SESSIONS - Number(testMinutes > 0));
+  const hardRides = [...fixed, ...intervals.map((ride) => ({ ...ride, isKey: keys.includes(ride) }))];
+
+  const easyDays = daysWithout(hardRides, days);
+  const spin = spinDay(easyDays, hardRides);
+  const recipeFor = (day: PlanDay): Recipe => {
+    if (day === spin) return { family: 'recovery' };
+    if (!day.isLongDay) return easyRecipe(day);
+    return { family: 'long_ride', turn: day.week.index, tempoMinutes: spareTempoMinutes(brief, intervals) };
+  };
+  const easyRides = easyDays.map((day) =>
+    rideOn(day, recipeFor(day), Math.min(day.minutes, allowance.longestMinutes), brief),
+  );
+  return [...hardRides, ...easyRides].map((ride) => (ride.day.isLongDay ? asLongRide(stint, ride) : ride));
+}

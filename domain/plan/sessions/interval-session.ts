@@ -1,0 +1,45 @@
+import { totalSec } from '../intensity';
+import { LEAST_COOL_DOWN_SEC, LEAST_WARM_UP_SEC } from '../safety/session-rules';
+import type { Step } from '../workout';
+import { INTERVAL_FAMILIES, type IntervalFamily, type SetShape } from './interval-families';
+import { EASY_PCT, easyStep, recoveryStep, repeated, type Session, steadySteps, toFives } from './steps';
+
+export interface IntervalSet extends SetShape {
+  family: IntervalFamily;
+  pct: number;
+}
+
+const MOST_EXTRA_WARM_UP_MINUTES = 5;
+const LEAST_ENDURANCE_MINUTES = 10;
+/** From here the endurance riding is named in the title, and some of it comes before the efforts. */
+const LONG_ENDURANCE_MINUTES = 45;
+
+function setSteps({ family, repeats, effortSec, restSec, pct }: IntervalSet): Step[] {
+  return repeated(repeats, INTERVAL_FAMILIES[family].effort(effortSec, pct), [recoveryStep(restSec)]);
+}
+
+/** The shortest ride that holds the set. */
+export function leastMinutesFor(set: IntervalSet): number {
+  return (LEAST_WARM_UP_SEC + totalSec(setSteps(set)) + LEAST_COOL_DOWN_SEC) / 60;
+}
+
+/** Spare time goes to the warm-up, then to endurance riding, and what is left to the cool-down. */
+export function intervalSession(set: IntervalSet, minutes: number): Session {
+  const spare = Math.max(0, minutes - leastMinutesFor(set));
+  const extraWarmUp = Math.min(MOST_EXTRA_WARM_UP_MINUTES, Math.floor(spare));
+  const endurance =
+    spare - extraWarmUp < LEAST_ENDURANCE_MINUTES ? 0 : toFives(spare - extraWarmUp, Math.floor);
+  const isLong = endurance >= LONG_ENDURANCE_MINUTES;
+  const before = isLong ? toFives(endurance / 3) : 0;
+  return {
+    title: `${INTERVAL_FAMILIES[set.family].title(set)}${isLong ? ' + endurance' : ''}`,
+    family: set.family,
+    steps: [
+      easyStep(LEAST_WARM_UP_SEC + extraWarmUp * 60, EASY_PCT.warmUp),
+      ...steadySteps(before * 60, EASY_PCT.endurance),
+      ...setSteps(set),
+      ...steadySteps((endurance - before) * 60, EASY_PCT.endurance),
+      recoveryStep(LEAST_COOL_DOWN_SEC + Math.round((spare - extraWarmUp - endurance) * 60)),
+    ],
+  };
+}
