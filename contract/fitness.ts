@@ -1,16 +1,17 @@
 import { z } from 'zod';
 
+import { THRESHOLD_KINDS } from '@/domain/load/thresholds';
+
 import { dateField, ftpField, idField, idParams, thresholdHrField } from './fields';
 import type { Routes } from './route';
 
 export const FITNESS_RANGES = ['6w', '3m', '1y'] as const;
 export const CURVE_PERIODS = ['28d', '90d', '1y', 'all'] as const;
-export const THRESHOLD_KINDS = ['ftp', 'threshold_hr'] as const;
 export const THRESHOLD_SOURCES = ['manual', 'detected', 'estimated'] as const;
 
 export type FitnessRange = (typeof FITNESS_RANGES)[number];
 export type CurvePeriod = (typeof CURVE_PERIODS)[number];
-export type ThresholdKind = (typeof THRESHOLD_KINDS)[number];
+export type { ThresholdKind } from '@/domain/load/thresholds';
 
 const loadShape = { ctl: z.number(), atl: z.number(), tsb: z.number() };
 const dailyLoads = z.array(z.object({ date: dateField, tss: z.number(), ...loadShape }));
@@ -34,7 +35,9 @@ const thresholdEntrySchema = z.object({
 });
 export type ThresholdEntry = z.infer<typeof thresholdEntrySchema>;
 
-const effectiveDate = dateField.optional().describe('Today if left out. It may not be in the future.');
+const effectiveDate = dateField
+  .optional()
+  .describe('If left out, today for a new entry and unchanged for a correction. Never in the future.');
 export const newThresholdSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('ftp'), value: ftpField, effectiveDate }),
   z.object({ kind: z.literal('threshold_hr'), value: thresholdHrField, effectiveDate }),
@@ -42,7 +45,7 @@ export const newThresholdSchema = z.discriminatedUnion('kind', [
 
 const fitnessSchema = z.object({
   current: currentFitnessSchema,
-  days: dailyLoads.describe('Oldest first, up to today.'),
+  days: dailyLoads.describe('Every day of the range, oldest first, up to today. Zero before the first ride.'),
   forecast: dailyLoads.describe("From tomorrow to the plan's end, if the plan is ridden."),
   event: z.object({ name: z.string(), date: dateField }).nullable(),
   detectedFtp: detectedFtpSchema.nullable(),

@@ -39,12 +39,15 @@ export function loadSeries(
   return series;
 }
 
+/** What `loadAfter` leaves after so many days without a ride, in one step. */
+export function afterRest({ ctl, atl }: Fitness, days: number): Fitness {
+  return { ctl: ctl * (1 - 1 / CTL_DAYS) ** days, atl: atl * (1 - 1 / ATL_DAYS) ** days };
+}
+
 /** CTL and ATL start at 0 and so read low at first. This undoes that for a history of `days` days. */
 export function correctedFitness({ ctl, atl }: Fitness, days: number): Fitness {
-  return {
-    ctl: ctl / (1 - (1 - 1 / CTL_DAYS) ** days),
-    atl: atl / (1 - (1 - 1 / ATL_DAYS) ** days),
-  };
+  const unseen = afterRest({ ctl: 1, atl: 1 }, days);
+  return { ctl: ctl / (1 - unseen.ctl), atl: atl / (1 - unseen.atl) };
 }
 
 /** Days of history before corrected values are trusted for planning and advice. */

@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { plusDays } from '@/domain/calendar';
+
+import { everyDayOf, riddenLoads } from '../daily-loads';
+import { formToday, trustedFitness } from '../form';
+
+const START = '2027-01-01';
+
+function loadsOf(dailyTss: number[]) {
+  const days = dailyTss.map((tss, index) => ({ date: plusDays(START, index), tss }));
+  const ridden = days.filter(({ tss }) => tss > 0);
+  return everyDayOf(riddenLoads(undefined, ridden), START, days.at(-1)!.date);
+}
+
+function formAfter(...spells: [days: number, tss: number][]) {
+  const [yesterday, today] = loadsOf(spells.flatMap(([days, tss]) => Array(days).fill(tss))).slice(-2);
+  return formToday(yesterday, today, START);
+}
+
+test('keeping only ridden days gives the values of the day-by-day formulas', () => {
+  const dailyTss = fc.array(fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 400 })), {
+    minLength: 1,
+    size: 'medium',
+  });
+  fc.assert(
+    fc.property(dailyTss, (given) => {
+      let [ctl, atl] = [0, 0];
+      loadsOf(given).forEach((day, index) => {
+        const tsb = ctl - atl;
+        ctl += (given[index] - ctl) / 42;
+        atl += (given[index] - atl) / 7;
+        expect(Math.hypot(day.ctl - ctl, day.atl - atl, day.tsb - tsb)).toBeLessThan(1e-9);
+      });
+    }),
+  );
+});
+
+test('fitness is trusted from day 21, corrected for its start at 0', () => {
+  const days = loadsOf(Array(21).fill(70));
+  expect(trustedFitness(days[19], START)).toBeNull();
+  expect(trustedFitness(days[20], START)).toEqual({ ctl: expect.closeTo(70), atl: expect.closeTo(70) });
+});
+
+test('a steady rider with a short history reads as balanced, however low the plain TSB', () => {
+  const form = formAfter([25, 80]);
+  expect(form.tsb).toBeLessThan(-40);
+  expect(form).toMatchObject({
+    isCalibrating: true,
+    reading: expect.stringMatching(/^Balanced.*tomorrow's form/),
+  });
+});
+
+test('calibration ends after 90 days', () => {
+  expect([formAfter([90, 60]).isCalibrating, formAfter([91, 60]).isCalibrating]).toEqual([true, false]);
+});
+
+test('there is no advice without load, or in the first three weeks', () => {
+  expect(formAfter([30, 0]).reading).toContain('first ride');
+  expect(formAfter([20, 200]).reading).toContain('Too early');
+});
+
+test.each([
+  { days: 7, tss: 150, reading: 'Very tired' },
+  { days: 7, tss: 100, reading: 'builds fitness' },
+  { days: 7, tss: 40, reading: 'ready for a hard ride' },
+  { days: 8, tss: 0, reading: 'Very fresh' },
+  { days: 300, tss: 0, reading: 'Ease back in' },
+])('$days days at $tss TSS after months at 70 read as $reading', ({ days, tss, reading }) => {
+  expect(formAfter([120, 70], [days, tss]).reading).toContain(reading);
+});
