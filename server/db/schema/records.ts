@@ -41,8 +41,8 @@ export const celebrations = pgTable(
     /** The day of the ride or workout that earned it. */
     date: date().notNull(),
     rideId: rideColumn(),
-    /** The number of records or of workouts, or the CTL. */
-    figure: integer().notNull(),
+    /** A completed week's number of workouts, or a fitness high's CTL. */
+    figure: integer().notNull().default(0),
     state: text({ enum: ['new', 'seen', 'dismissed'] })
       .notNull()
       .default('new'),

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
-  customType,
   date,
   doublePrecision,
   index,
@@ -20,9 +19,11 @@ import { RIDE_PROVIDERS } from '@/domain/ride/recording';
 import type { Stretch } from '@/domain/ride/samples';
 import type { ExecutionScore, IntervalResult } from '@/domain/score/execution-score';
 
+import { bytes } from '../bytes-column';
+import { workouts } from './plans';
 import { instant, ownId, riderColumn } from './users';
 
-const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+const workoutColumn = () => uuid().references(() => workouts.id, { onDelete: 'set null' });
 
 /** Where a recording came from and the seconds it covers: all it takes to know the ride again. */
 const identity = () => ({
@@ -67,12 +68,12 @@ export const rides = pgTable(
     tss: doublePrecision().notNull(),
     tssBasis: text({ enum: TSS_BASES }).notNull(),
     working: jsonb().$type<TssWorking>(),
-    plannedWorkoutId: uuid(),
+    plannedWorkoutId: workoutColumn(),
     score: jsonb().$type<Omit<ExecutionScore, 'intervals'>>(),
     intervalResults: jsonb().$type<IntervalResult[]>().notNull().default([]),
 
     isPowerExcluded: boolean().notNull().default(false),
-    linkedWorkoutId: uuid(),
+    linkedWorkoutId: workoutColumn(),
     isUnlinked: boolean().notNull().default(false),
     /** The FTP that its best 20 minutes suggest. */
     impliedFtpW: integer(),
@@ -94,6 +95,9 @@ export const rides = pgTable(
     index('rides_declined_ftp_index')
       .on(table.userId, table.impliedFtpW)
       .where(sql`is_ftp_declined`),
+    index('rides_fresh_index')
+      .on(table.userId)
+      .where(sql`is_fresh`),
     index().on(table.plannedWorkoutId),
     index().on(table.linkedWorkoutId),
   ],

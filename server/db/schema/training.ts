@@ -1,6 +1,7 @@
-import { date, doublePrecision, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { date, doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import { THRESHOLD_KINDS, THRESHOLD_SOURCES } from '@/contract/fitness';
+import { THRESHOLD_SOURCES } from '@/contract/fitness';
+import { THRESHOLD_KINDS } from '@/domain/load/thresholds';
 
 import { ownId, riderColumn } from './users';
 
@@ -14,8 +15,10 @@ export const thresholdEntries = pgTable(
     value: integer().notNull(),
     source: text({ enum: THRESHOLD_SOURCES }).notNull(),
     effectiveDate: date().notNull(),
+    /** Orders the entries of one day. */
+    sequence: integer().generatedAlwaysAsIdentity(),
   },
-  (table) => [uniqueIndex().on(table.userId, table.kind, table.effectiveDate)],
+  (table) => [index().on(table.userId)],
 );
 
 /** A row for each day with a ride. A day of rest follows from the row before it, so no row waits on the clock. */

@@ -1,0 +1,99 @@
+import { and, between, desc, eq, gte, lt, max, min, sql, type SQLWrapper } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+
+import { type LocalDate, plusDays } from '@/domain/calendar';
+import { everyDayOf, riddenLoads } from '@/domain/load/daily-loads';
+import type { DailyLoad, Fitness } from '@/domain/load/fitness';
+import { type Form, formToday, trustedFitness } from '@/domain/load/form';
+
+import type { Queryable } from '../db/database';
+import { jsonRows } from '../db/json-select';
+import { rides } from '../db/schema/rides';
+import { dailyLoads } from '../db/schema/training';
+import type { RiderScope } from '../riders/rider-scope';
+import { selectOnce, type Subqueries, subquery } from '../training/subquery';
+
+/** Keeps a statement under PostgreSQL's limit on parameters. */
+const ROWS_PER_INSERT = 1000;
+
+const { userId, date, tss, ctl, atl, tsb } = dailyLoads;
+
+export interface LoadHistory {
+  riddenDays: DailyLoad[];
+  firstRideDate: LocalDate | null;
+}
+
+export async function rebuildLoads({ tx, riderId }: RiderScope, from: LocalDate): Promise<void> {
+  const [before] = await tx
+    .select()
+    .from(dailyLoads)
+    .where(and(eq(userId, riderId), lt(date, from)))
+    .orderBy(desc(date))
+    .limit(1);
+  const days = await tx
+    // Added in a fixed order, so that the last digit doesn't depend on which ride arrived first.
+    .select({ date: rides.localDate, tss: sql<number>`sum(${rides.tss} order by ${rides.tss})` })
+    .from(rides)
+    .where(and(eq(rides.userId, riderId), gte(rides.localDate, from)))
+    .groupBy(rides.localDate)
+    .orderBy(rides.localDate);
+
+  await tx.delete(dailyLoads).where(and(eq(userId, riderId), gte(date, from)));
+  for (const loads of chunk(riddenLoads(before, days), ROWS_PER_INSERT)) {
+    await tx.insert(dailyLoads).values(loads.map((load) => ({ ...load, userId: riderId })));
+  }
+}
+
+/** The ridden days of a span, and the last one before it. */
+export function loadHistory(
+  riderId: string | SQLWrapper,
+  from: LocalDate | SQLWrapper,
+  to: LocalDate | SQLWrapper,
+): Subqueries<LoadHistory> {
+  const own = eq(userId, riderId);
+  const dayBefore = subquery
+    .select({ date: max(date) })
+    .from(dailyLoads)
+    .where(and(own, lt(date, from)));
+  const inSpan = between(date, sql`coalesce(${dayBefore}, ${from})`, to);
+  return {
+    riddenDays: jsonRows(
+      subquery.select({ date, tss, ctl, atl, tsb }).from(dailyLoads).where(and(own, inSpan)).orderBy(date),
+    ),
+    firstRideDate: sql`${subquery
+      .select({ date: min(date) })
+      .from(dailyLoads)
+      .where(own)}`,
+  };
+}
+
+/** What `currentFitness` needs. */
+export function recentLoads(riderId: SQLWrapper, today: SQLWrapper): Subqueries<LoadHistory> {
+  return loadHistory(riderId, sql`${today}::date - 1`, today);
+}
+
+export function currentFitness({ riddenDays, firstRideDate }: LoadHistory, today: LocalDate): Form {
+  const [before, latest] = everyDayOf(riddenDays, plusDays(today, -1), today);
+  return formToday(before, latest, firstRideDate);
+}
+
+/** `days` has every date of the span, both ends included. */
+export async function readLoads(
+  db: Queryable,
+  riderId: string,
+  from: LocalDate,
+  to: LocalDate,
+): Promise<LoadHistory & { days: DailyLoad[] }> {
+  const history = await selectOnce(db, loadHistory(riderId, from, to));
+  return { ...history, days: everyDayOf(history.riddenDays, from, to) };
+}
+
+/** Fitness at the end of `day` to plan by, or null while the history is too short to say. */
+export async function readTrustedFitness(
+  db: Queryable,
+  riderId: string,
+  day: LocalDate,
+): Promise<Fitness | null> {
+  const { days, firstRideDate } = await readLoads(db, riderId, day, day);
+  return trustedFitness(days[0], firstRideDate);
+}

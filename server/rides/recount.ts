@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import { inArray } from 'drizzle-orm';
+
+import { groupCopies } from '@/domain/ride/duplicates';
+
+import { rideCopies, type RideRow, rides } from '../db/schema/rides';
+import type { RiderScope } from '../riders/rider-scope';
+import { readEntries } from '../thresholds/entries';
+import { unsettle } from '../training/unsettled-days';
+import { readCopies } from './copies';
+import { countedRide } from './counted-ride';
+
+/** The earliest ride lives on, with whatever the rider chose for, or was told about, any of them. */
+function joined(parts: RideRow[]): RideRow {
+  return {
+    ...parts[0],
+    linkedWorkoutId: parts.find((part) => part.linkedWorkoutId)?.linkedWorkoutId ?? null,
+    isPowerExcluded: parts.some((part) => part.isPowerExcluded),
+    isFtpDeclined: parts.some((part) => part.isFtpDeclined),
+    isAnnounced: parts.some((part) => part.isAnnounced),
+  };
+}
+
+/**
+ * Works a ride out again from its copies, and returns its id. Several ids are rides that a new copy has shown to
+ * be one. A ride comes apart again when the copy that joined its halves is gone.
+ */
+export async function recount(scope: RiderScope, rideIds: string[]): Promise<string> {
+  const { tx, riderId } = scope;
+  const parts = await tx.select().from(rides).where(inArray(rides.id, rideIds)).orderBy(rides.startAt);
+  const thresholds = await readEntries(tx, riderId);
+  const kept = joined(parts);
+  const dates = parts.map(({ localDate }) => localDate);
+
+  for (const [index, copies] of groupCopies(await readCopies(tx, rideIds)).entries()) {
+    const ride = {
+      ...kept,
+      ...countedRide(copies, thresholds, kept),
+      id: index === 0 ? kept.id : randomUUID(),
+    };
+    const copyIds = copies.map(({ id }) => id);
+    await tx.insert(rides).values(ride).onConflictDoUpdate({ target: rides.id, set: ride });
+    await tx.update(rideCopies).set({ rideId: ride.id }).where(inArray(rideCopies.id, copyIds));
+    dates.push(ride.localDate);
+  }
+  const absorbed = rideIds.filter((id) => id !== kept.id);
+  await tx.delete(rides).where(inArray(rides.id, absorbed));
+  await unsettle(scope, dates);
+  return kept.id;
+}

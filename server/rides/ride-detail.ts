@@ -1,0 +1,109 @@
+import { and, between, eq } from 'drizzle-orm';
+import { pick, uniqBy } from 'es-toolkit';
+
+import type { Ride } from '@/contract/rides';
+import { type LocalDate, plusDays } from '@/domain/calendar';
+import { CURVE_DURATIONS_SEC } from '@/domain/ride/best-power';
+import { rideChart } from '@/domain/ride/chart';
+import type { RideSamples } from '@/domain/ride/samples';
+import { hrZoneTime, powerZoneTime } from '@/domain/ride/zone-time';
+
+import type { Database, Queryable } from '../db/database';
+import { workouts } from '../db/schema/plans';
+import { type RideRow, rides } from '../db/schema/rides';
+import { found } from '../http/api-error';
+import { readRideHonours } from '../records/read-records';
+import { LINK_REACH_DAYS } from '../training/matching';
+import { readCopies } from './copies';
+import { whyUnmatched, whyUnscored } from './no-score-reason';
+import { readSamples } from './streams';
+
+export async function readRideRow(db: Queryable, riderId: string, rideId: string): Promise<RideRow> {
+  const [ride] = await db
+    .select()
+    .from(rides)
+    .where(and(eq(rides.id, rideId), eq(rides.userId, riderId)));
+  return found(ride, 'ride');
+}
+
+export async function readRide(db: Database, ride: RideRow, today: LocalDate): Promise<Ride> {
+  const [samples, copies, match, { records, celebration }] = await Promise.all([
+    readSamples(db, ride),
+    readCopies(db, [ride.id]),
+    readMatch(db, ride),
+    readRideHonours(db, ride, today),
+  ]);
+  const sources = copies.map(({ provider, device, url }) => ({ provider, device, url }));
+  return {
+    ...pick(ride, [
+      'id',
+      'name',
+      'localDate',
+      'localTime',
+      'provider',
+      'device',
+      'isEbike',
+      'isPowerExcluded',
+    ]),
+    ...pick(ride, [
+      'durationSec',
+      'distanceM',
+      'elevationM',
+      'tss',
+      'tssBasis',
+      'working',
+      'plannedWorkoutId',
+    ]),
+    ...match,
+    startAt: ride.startAt.toISOString(),
+    sources: uniqBy(sources, (source) => JSON.stringify(source)),
+    avgPower: ride.avgPower && Math.round(ride.avgPower),
+    np: ride.np && Math.round(ride.np),
+    avgHr: ride.avgHr && Math.round(ride.avgHr),
+    bestPower: ride.bestWatts.map((watts, index) => ({ sec: CURVE_DURATIONS_SEC[index], watts })),
+    zoneTime: zoneTimeOf(ride, samples),
+    chart: rideChart(samples),
+    score: ride.score && { ...ride.score, intervals: ride.intervalResults },
+    hasRecord: records.length > 0,
+    records,
+    celebration,
+  };
+}
+
+/** By the same sensor and threshold as the TSS. */
+function zoneTimeOf({ tssBasis, working }: RideRow, { power, hr }: RideSamples): Ride['zoneTime'] {
+  if (!working) return null;
+  return tssBasis === 'power'
+    ? power && { basis: 'power', sec: powerZoneTime(power, working.threshold) }
+    : hr && { basis: 'hr', sec: hrZoneTime(hr, working.threshold) };
+}
+
+async function readMatch(
+  db: Database,
+  ride: RideRow,
+): Promise<Pick<Ride, 'workout' | 'linkableWorkouts' | 'noScoreReason'>> {
+  const { id, title, date, family, steps, plannedSec } = workouts;
+  const inReach = between(
+    date,
+    plusDays(ride.localDate, -LINK_REACH_DAYS),
+    plusDays(ride.localDate, LINK_REACH_DAYS),
+  );
+  const nearby = await db
+    .select({ id, title, date, family, steps, plannedSec, rideId: rides.id })
+    .from(workouts)
+    .leftJoin(rides, eq(rides.plannedWorkoutId, id))
+    .where(and(eq(workouts.userId, ride.userId), inReach))
+    .orderBy(date, id);
+
+  const matched = nearby.find((workout) => workout.id === ride.plannedWorkoutId);
+  const sameDay = nearby.filter((workout) => workout.date === ride.localDate);
+  const reason = matched ? whyUnscored(ride, matched.family) : whyUnmatched(ride, sameDay);
+  return {
+    workout: matched ? pick(matched, ['id', 'title', 'family', 'steps']) : null,
+    // A workout of the ride's own day is offered even when taken, since the wrong ride may have matched it.
+    linkableWorkouts: nearby
+      .filter((workout) => workout !== matched && (!workout.rideId || sameDay.includes(workout)))
+      .map((workout) => pick(workout, ['id', 'title', 'date', 'plannedSec'])),
+    noScoreReason: ride.score ? null : reason,
+  };
+}

@@ -1,0 +1,76 @@
+import { and, desc, eq, exists, isNotNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { dateField, idField, instantField } from '@/contract/fields';
+import type { RideSummary } from '@/contract/rides';
+import type { ReplyOf } from '@/contract/routes';
+
+import type { Database } from '../db/database';
+import { jsonRow } from '../db/json-select';
+import { records } from '../db/schema/records';
+import { rides } from '../db/schema/rides';
+import { ApiError } from '../http/api-error';
+import { subquery } from '../training/subquery';
+
+const PAGE_SIZE = 30;
+const NEWEST_FIRST = [desc(rides.localDate), desc(rides.startAt), desc(rides.id)];
+/** The last row's place in that order, so a page holds still while rides come and go. */
+const cursorSchema = z.tuple([dateField, instantField.refine((instant) => instant >= '1990'), idField]);
+
+const { id, name, localDate, provider, device, durationSec, distanceM, tss, tssBasis, plannedWorkoutId } =
+  rides;
+const itsRecords = subquery
+  .select({ id: records.id })
+  .from(records)
+  .where(and(eq(records.rideId, id), isNotNull(records.previousValue)));
+const summaryFields = {
+  ...{ id, name, localDate, provider, device, durationSec, distanceM, tss, tssBasis, plannedWorkoutId },
+  score: sql<RideSummary['score']>`case when ${rides.score} is not null then json_build_object(
+    'total', ${rides.score} -> 'total',
+    'didTheWork', ${rides.score} -> 'didTheWork',
+    'summary', ${rides.score} -> 'summary'
+  ) end`,
+  hasRecord: sql<boolean>`${exists(itsRecords)}`,
+};
+
+function olderThan(cursor: string): SQL {
+  const { data } = cursorSchema.safeParse(cursor.split('_'));
+  if (!data) throw new ApiError('invalid_input', "That cursor didn't come from a page of rides.");
+  return sql`(${localDate}, ${rides.startAt}, ${id}) < ${data}`;
+}
+
+export async function readRidePage(
+  db: Database,
+  riderId: string,
+  cursor?: string,
+): Promise<ReplyOf<'getRides'>> {
+  const rows = await db
+    .select({ ride: summaryFields, startAt: rides.startAt })
+    .from(rides)
+    .where(and(eq(rides.userId, riderId), cursor ? olderThan(cursor) : undefined))
+    .orderBy(...NEWEST_FIRST)
+    .limit(PAGE_SIZE + 1);
+  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : null;
+  return {
+    rides: rows.slice(0, PAGE_SIZE).map(({ ride }) => ride),
+    nextCursor: last && [last.ride.localDate, last.startAt.toISOString(), last.ride.id].join('_'),
+  };
+}
+
+/** The latest scored ride, or else the latest ride. */
+export function latestRide(riderId: SQLWrapper): SQL<RideSummary | null> {
+  const [scored, any] = [isNotNull(rides.score), undefined].map((condition) =>
+    subquery
+      .select({ id })
+      .from(rides)
+      .where(and(eq(rides.userId, riderId), condition))
+      .orderBy(...NEWEST_FIRST)
+      .limit(1),
+  );
+  return jsonRow(
+    subquery
+      .select(summaryFields)
+      .from(rides)
+      .where(eq(id, sql`coalesce(${scored}, ${any})`)),
+  );
+}

@@ -1,0 +1,15 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+
+import type { Queryable } from '../db/database';
+
+/** Builds selects that run only inside another statement. */
+export const subquery = new QueryBuilder({ casing: 'snake_case' });
+
+export type Subqueries<Row> = { [Field in keyof Row]: SQL<Row[Field]> };
+
+/** Runs several subqueries as one statement. */
+export async function selectOnce<Row>(db: Queryable, fields: Subqueries<Row>): Promise<Row> {
+  const [row] = await db.select(fields as Record<string, SQL>).from(sql`(select) as once`);
+  return row as Row;
+}

@@ -1,0 +1,35 @@
+import type { SQLWrapper } from 'drizzle-orm';
+
+import type { Today } from '@/contract/today';
+import type { LocalDate } from '@/domain/calendar';
+
+import { currentFitness, type LoadHistory, recentLoads } from '../fitness/loads';
+import { type CelebrationRow, celebrationsFrom, openCelebrations } from '../records/read-records';
+import { latestRide } from '../rides/ride-list';
+import { detectedFtp } from '../thresholds/detected-ftp';
+import type { Subqueries } from './subquery';
+
+export interface TrainingPart extends LoadHistory, Pick<Today, 'latestRide' | 'detectedFtp'> {
+  celebrations: CelebrationRow[];
+}
+
+export function trainingPart(riderId: SQLWrapper, today: SQLWrapper): Subqueries<TrainingPart> {
+  return {
+    ...recentLoads(riderId, today),
+    latestRide: latestRide(riderId),
+    detectedFtp: detectedFtp(riderId, today),
+    celebrations: openCelebrations(riderId, today),
+  };
+}
+
+export function finishTrainingPart(
+  part: TrainingPart,
+  today: LocalDate,
+): Pick<Today, 'fitness' | 'latestRide' | 'detectedFtp' | 'celebrations'> {
+  return {
+    fitness: currentFitness(part, today),
+    latestRide: part.latestRide,
+    detectedFtp: part.detectedFtp,
+    celebrations: celebrationsFrom(part.celebrations),
+  };
+}
