@@ -47,3 +47,11 @@ export function weekdayOf(date: LocalDate): number {
 export function mondayOf(date: LocalDate): LocalDate {
   return toLocalDate(startOfISOWeek(parseISO(date)));
 }
+
+export function earliestOf(...dates: LocalDate[]): LocalDate {
+  return dates.reduce((earliest, date) => (date < earliest ? date : earliest));
+}
+
+export function latestOf(...dates: LocalDate[]): LocalDate {
+  return dates.reduce((latest, date) => (date > latest ? date : latest));
+}

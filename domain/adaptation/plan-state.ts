@@ -1,7 +1,7 @@
 // Every rule in this folder takes one PlanState and returns the next. The server stores it between calls.
 import type { LocalDate } from '../calendar';
 import type { Fitness } from '../load/fitness';
-import type { OutlineWeek } from '../plan/coach';
+import type { OutlineWeek, Violation } from '../plan/coach';
 import type { DatedWorkout, WorkoutStatus } from '../plan/workout';
 import type { DayAvailability, Goal, Level, PersonaId, Thresholds, TimeOff } from '../rider';
 
@@ -65,13 +65,19 @@ export interface Memory {
   /** The CTL at which the rider turned down a rebuild. */
   declinedCtl: number | null;
   /** The breaches of safety rules that the rider chose knowingly. */
-  waivers: string[];
+  waivers: Violation[];
   /** Eased workouts as the coach wrote them, to put back if the reason goes away. */
   uneased: PlanWorkout[];
 }
 
+/** The workouts in `before` give way to those in `after`. */
+export interface WorkoutEdit {
+  before: PlanWorkout[];
+  after: PlanWorkout[];
+}
+
 export type Reversal =
-  | { kind: 'workouts'; before: PlanWorkout[]; after: PlanWorkout[] }
+  | ({ kind: 'workouts' } & WorkoutEdit)
   | { kind: 'factor'; before: number }
   | { kind: 'schedule'; from: LocalDate; before: Schedule };
 

@@ -1,5 +1,5 @@
 import { sumOf } from '../numbers';
-import type { PlanWorkout } from './plan-state';
+import type { PlanState, PlanWorkout } from './plan-state';
 
 export interface Progress {
   workoutsDone: number;
@@ -13,7 +13,7 @@ export interface CountedWorkout extends Pick<PlanWorkout, 'status' | 'plannedTss
 }
 
 /** A workout and its make-up are planned once, on the make-up's day. */
-export function plannedOnce<Workout extends CountedWorkout>(workouts: Workout[]): Workout[] {
+export function plannedOnce<Workout extends Pick<PlanWorkout, 'madeUpOn'>>(workouts: Workout[]): Workout[] {
   return workouts.filter(({ madeUpOn }) => madeUpOn === null);
 }
 
@@ -25,4 +25,10 @@ export function progressOf(workouts: CountedWorkout[]): Progress {
     completedTss: Math.round(sumOf(workouts, ({ ride }) => ride?.tss ?? 0)),
     plannedTss: sumOf(planned, ({ plannedTss }) => plannedTss),
   };
+}
+
+export function planProgress({ workouts, rides, season }: PlanState): Progress {
+  const rideOf = new Map(rides.map((ride) => [ride.workoutId, ride]));
+  const counted = workouts.filter(({ date }) => date >= season.start);
+  return progressOf(counted.map((workout) => ({ ...workout, ride: rideOf.get(workout.id) ?? null })));
 }
