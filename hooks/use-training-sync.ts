@@ -1,0 +1,60 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { JOB_POLL_MS } from '@/constants/timeouts';
+import { hasCode } from '@/lib/backend/api-error';
+import { apiQuery } from '@/lib/backend/api-query';
+import { useQueuedActions } from '@/lib/offline/action-queue';
+import { replayActions } from '@/lib/offline/replay';
+
+import { useAccount } from './use-account';
+import { upcomingAlternativesQuery } from './use-alternatives';
+import { planQuery } from './use-plan';
+
+const TODAY_POLL_MS = 10_000;
+const REPLAY_RETRY_MS = 3000;
+
+/** A ride that arrives, or a plan that changes, shows on Today. When Today changes, so may everything else. */
+function useTodayWatch(enabled: boolean): void {
+  const client = useQueryClient();
+  const { data: today } = useQuery({
+    ...apiQuery('getToday'),
+    enabled,
+    refetchInterval: ({ state }) => (state.data?.plan.status === 'generating' ? JOB_POLL_MS : TODAY_POLL_MS),
+  });
+  const lastSeen = useRef(today);
+
+  useEffect(() => {
+    if (lastSeen.current && lastSeen.current !== today) {
+      void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getToday' });
+    }
+    lastSeen.current = today;
+  }, [client, today]);
+}
+
+function useReplay(riderId: string, enabled: boolean): void {
+  const client = useQueryClient();
+  const newestId = useQueuedActions(riderId).at(-1)?.actionId;
+  const { mutate: replay } = useMutation({
+    mutationFn: () => replayActions(riderId, () => client.invalidateQueries()),
+    // Mutations that share a scope run one at a time.
+    scope: { id: 'replay' },
+    networkMode: 'online',
+    retry: (_, error) => !hasCode(error, 'signed_out', 'subscription_required'),
+    retryDelay: REPLAY_RETRY_MS,
+  });
+
+  useEffect(() => {
+    if (enabled && newestId) replay();
+  }, [enabled, newestId, replay]);
+}
+
+/** Keeps the device's copy of the training fresh and whole, and sends what the rider did offline. */
+export function useTrainingSync(): void {
+  const { id, subscription } = useAccount();
+  const enabled = subscription?.state !== 'expired';
+  useTodayWatch(enabled);
+  useQuery({ ...planQuery, enabled });
+  useQuery({ ...upcomingAlternativesQuery, enabled });
+  useReplay(id, enabled);
+}

@@ -1,0 +1,40 @@
+import type { Alternative, Workout } from '@/contract/workouts';
+import type { LocalDate } from '@/domain/calendar';
+
+/** What a rider can do to a workout without a connection. */
+export type WorkoutAction =
+  | { kind: 'skip'; reason: string | null }
+  | { kind: 'swap'; alternative: Alternative }
+  | { kind: 'reschedule'; date: LocalDate };
+
+export type QueuedAction = WorkoutAction & {
+  /** The server applies an id once, however often it is sent. */
+  actionId: string;
+  riderId: string;
+  workoutId: string;
+  /** For the notice if the action is refused, by when the workout may be gone. */
+  workoutTitle: string;
+};
+
+export interface ShownWorkout extends Workout {
+  isPending: boolean;
+}
+
+function applyAction(workout: Workout, action: WorkoutAction): Workout {
+  switch (action.kind) {
+    case 'skip':
+      return { ...workout, status: 'skipped', skipReason: action.reason };
+    case 'swap':
+      return { ...workout, ...action.alternative, id: workout.id };
+    case 'reschedule':
+      return action.date === workout.date
+        ? workout
+        : { ...workout, status: 'planned', date: action.date, movedFrom: workout.date };
+  }
+}
+
+/** The workout as it will be once the queue has been sent. No action undoes one that was ridden meanwhile. */
+export function withQueuedActions(workout: Workout, queue: QueuedAction[]): ShownWorkout {
+  const actions = workout.status === 'done' ? [] : queue.filter(({ workoutId }) => workoutId === workout.id);
+  return { ...actions.reduce(applyAction, workout), isPending: actions.length > 0 };
+}
