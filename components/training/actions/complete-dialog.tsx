@@ -1,0 +1,32 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+
+import { Dialog } from '@/components/ui/dialog';
+import { useApiMutation } from '@/hooks/use-api';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+import { ConnectionNote } from '../connection-note';
+import type { ActionSheetProps } from './action-sheet-props';
+
+export function CompleteDialog({ workout, onClose }: ActionSheetProps): ReactNode {
+  const completion = useApiMutation('completeWorkout');
+  const isOnline = useIsOnline();
+  const [actionId] = useState(randomUUID);
+  return (
+    <Dialog
+      icon="checkmark-circle-outline"
+      title="Mark it as done?"
+      message={`${workout.title} will count as ridden, without a score. If the ride arrives later, it takes over.`}
+      onClose={onClose}
+      confirm={{
+        label: 'Mark as done',
+        busy: completion.isPending,
+        disabled: !isOnline,
+        onPress: () =>
+          completion.mutate({ params: { id: workout.id }, body: { actionId } }, { onSuccess: onClose }),
+      }}
+    >
+      <ConnectionNote error={completion.error} />
+    </Dialog>
+  );
+}

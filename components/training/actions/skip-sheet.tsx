@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { skipReasonField } from '@/contract/workouts';
+
+import type { ActionSheetProps } from './action-sheet-props';
+
+const COMMON_REASONS = ['Too tired', 'No time', 'Weather'];
+const skipSchema = z.object({ reason: skipReasonField });
+
+export function SkipSheet({ workout, onAction, onClose }: ActionSheetProps): ReactNode {
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(skipSchema),
+    defaultValues: { reason: '' },
+  });
+  const skip = handleSubmit(({ reason }) => onAction({ kind: 'skip', reason: reason || null }));
+
+  return (
+    <Sheet
+      title="Skip this workout"
+      subtitle={workout.title}
+      onClose={onClose}
+      footer={<Button label="Skip workout" onPress={skip} />}
+    >
+      <Text variant="secondary">
+        {workout.isKey
+          ? 'Your progress is kept. A key workout is made up once, if the next week has a free day that is safe for it.'
+          : 'Your progress is kept, and the rest of the plan carries on.'}
+      </Text>
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason (optional)"
+        returnKeyType="done"
+        onSubmitEditing={skip}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        {COMMON_REASONS.map((reason) => (
+          <Button
+            key={reason}
+            variant="quiet"
+            className="grow"
+            label={reason}
+            onPress={() => setValue('reason', reason, { shouldValidate: true })}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IntervalThumbnail } from '@/components/charts/interval-thumbnail';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryView } from '@/components/ui/query-view';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import type { Alternative, Workout } from '@/contract/workouts';
+import { useAlternatives } from '@/hooks/use-alternatives';
+import { formatSigned } from '@/lib/format/numbers';
+import { formatWorkoutSize } from '@/lib/format/workouts';
+
+import type { ActionSheetProps } from './action-sheet-props';
+
+function Outline({ session }: { session: Alternative }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text variant="rowTitle">{session.title}</Text>
+        <Text variant="caption">{formatWorkoutSize(session)}</Text>
+      </View>
+      <IntervalThumbnail workout={session} />
+    </View>
+  );
+}
+
+function Differences({ original, alternative }: { original: Workout; alternative: Alternative }): ReactNode {
+  const tss = alternative.plannedTss - original.plannedTss;
+  const minutes = Math.round((alternative.plannedSec - original.plannedSec) / 60);
+  return (
+    <>
+      <Chip label={tss === 0 ? 'Same TSS' : `${formatSigned(tss)} TSS`} />
+      <Chip label={minutes === 0 ? 'Same time' : `${formatSigned(minutes)} min`} />
+    </>
+  );
+}
+
+export function SwapSheet({ workout, onAction, onClose }: ActionSheetProps): ReactNode {
+  const query = useAlternatives(workout.id);
+  return (
+    <Sheet title="Swap this workout" subtitle="Tap one of similar load to ride instead" onClose={onClose}>
+      <SectionLabel>Planned now</SectionLabel>
+      <Card outlined>
+        <Outline session={workout} />
+      </Card>
+      <SectionLabel icon="swap-horizontal-outline" className="mt-1">
+        Swap for
+      </SectionLabel>
+      <QueryView query={query} skeleton={[110, 110, 110]}>
+        {({ alternatives }) =>
+          alternatives.length === 0 ? (
+            <EmptyState
+              icon="swap-horizontal-outline"
+              tone="ink"
+              title="Nothing close enough"
+              message="No other workout of similar load fits this day. You can still move it or skip it."
+            />
+          ) : (
+            alternatives.map((alternative, rank) => (
+              <Card
+                key={alternative.id}
+                className="gap-2"
+                onPress={() => onAction({ kind: 'swap', alternative })}
+              >
+                <Outline session={alternative} />
+                <View className="flex-row flex-wrap gap-1.5">
+                  {rank === 0 && <Chip tone="accent" label="Recommended" />}
+                  <Differences original={workout} alternative={alternative} />
+                </View>
+              </Card>
+            ))
+          )
+        }
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,17 @@
+export const TIME_OFF_WORDS = {
+  ill: {
+    icon: 'thermometer-outline',
+    name: 'Ill',
+    declaration: "I'm ill",
+    promise:
+      'These days are cleared and nothing is made up. The plan then eases you back in before any hard work.',
+    ending: "I'm better",
+  },
+  away: {
+    icon: 'airplane-outline',
+    name: 'Away',
+    declaration: "I'm away",
+    promise: 'These days are cleared, and the plan picks up again when you are back.',
+    ending: "I'm back",
+  },
+} as const;

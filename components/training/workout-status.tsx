@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text, type Tone } from '@/components/ui/text';
+import type { Workout } from '@/contract/workouts';
+import type { WorkoutStatus } from '@/domain/plan/workout';
+import { joinFacts } from '@/lib/format/workouts';
+
+/** Fits both a StatusMark and a Chip. */
+interface StatusLook {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+const STATUS_LOOKS: Record<WorkoutStatus, StatusLook> = {
+  planned: { label: 'Planned', icon: 'ellipse-outline', tone: 'soft' },
+  done: { label: 'Done', icon: 'checkmark-circle', tone: 'good' },
+  skipped: { label: 'Skipped', icon: 'play-skip-forward', tone: 'muted' },
+  missed: { label: 'Missed', icon: 'close-circle', tone: 'bad' },
+};
+
+export const PENDING_LOOK: StatusLook = {
+  label: 'Waiting to sync',
+  icon: 'cloud-upload-outline',
+  tone: 'caution',
+};
+
+export function statusLook({ status, ride }: Workout): StatusLook {
+  const look = STATUS_LOOKS[status];
+  return { ...look, label: joinFacts(look.label, ride?.score?.toString()) };
+}
+
+export function StatusMark({ label, icon, tone }: StatusLook): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={icon} size={16} tone={tone} />
+      <Text variant="chip" weight="bold" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

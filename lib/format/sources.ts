@@ -1,0 +1,1 @@
+export const SOURCE_NAMES = { strava: 'Strava', garmin: 'Garmin', wahoo: 'Wahoo' } as const;
