@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { FitnessTrio } from '@/components/training/fitness-trio';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import type { CurrentFitness } from '@/contract/fitness';
+
+export function FitnessCard({ fitness }: { fitness: CurrentFitness }): ReactNode {
+  return (
+    <Card className="gap-1">
+      <FitnessTrio load={fitness} />
+      <Text variant="secondary">{fitness.reading}</Text>
+      {fitness.isCalibrating && <Text variant="caption">Still calibrating, so these read low.</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import type { Today } from '@/contract/today';
+import { formatCount } from '@/lib/format/numbers';
+import { SOURCE_NAMES } from '@/lib/format/sources';
+
+import { OfferNotice } from '../offer-notice';
+
+const TRIAL_WARNING_DAYS = 3;
+
+/** What wants the rider's attention or answer, the most pressing first. */
+export function Notices({ today: { reconnect, subscription, offers } }: { today: Today }): ReactNode {
+  return (
+    <>
+      {reconnect.length > 0 && (
+        <Notice
+          icon="unlink-outline"
+          tone="caution"
+          title={`Rides aren't arriving from ${reconnect.map((provider) => SOURCE_NAMES[provider]).join(' or ')}`}
+          message="The link has expired or was revoked."
+          actions={[{ label: 'Reconnect', onPress: () => router.navigate('/connect') }]}
+        />
+      )}
+      {subscription.state === 'trial' && subscription.daysLeft <= TRIAL_WARNING_DAYS && (
+        <Notice
+          icon="hourglass-outline"
+          title={`${formatCount(subscription.daysLeft, 'day')} left of your trial`}
+          message="Subscribe to keep your plan going. Your rides stay safe either way."
+          actions={[{ label: 'See the subscription', onPress: () => router.navigate('/subscribe') }]}
+        />
+      )}
+      {offers.map((offer) => (
+        <OfferNotice key={offer.kind} {...offer} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IntervalChart } from '@/components/charts/interval-chart';
+import { ActionRow, type WorkoutActionProps } from '@/components/training/actions/action-row';
+import { canShorten } from '@/components/training/actions/shorter-times';
+import { openRide, openWorkout } from '@/components/training/links';
+import { PENDING_LOOK, statusLook, StatusMark } from '@/components/training/workout-status';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { formatMove, formatWorkoutRole, formatWorkoutSize, joinFacts } from '@/lib/format/workouts';
+
+import { ZoneChips } from './zone-chips';
+
+function StillToRide({ workout, onOpen }: WorkoutActionProps): ReactNode {
+  return (
+    <>
+      <ZoneChips workout={workout} />
+      <View className="-mb-3">
+        <ActionRow workout={workout} onOpen={onOpen} />
+        <View className="mt-1 flex-row flex-wrap gap-x-2">
+          {canShorten(workout) && (
+            <Button
+              variant="plain"
+              className="grow"
+              icon="timer-outline"
+              label="Short on time"
+              onPress={() => onOpen({ sheet: 'shorten', workout })}
+            />
+          )}
+          <Button
+            variant="plain"
+            className="grow"
+            icon="share-outline"
+            label="Send to bike"
+            onPress={() => onOpen({ sheet: 'send', workout })}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function WorkoutCard({ workout, onOpen }: WorkoutActionProps): ReactNode {
+  const { status, isPending, ride } = workout;
+  const isSkipped = status === 'skipped';
+  return (
+    <View
+      className={`gap-3 rounded-card border bg-card p-4 ${isPending ? 'border-dashed border-caution' : 'border-line'}`}
+    >
+      <Touchable onPress={() => openWorkout(workout.id)}>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="title"
+            tone={isSkipped ? 'muted' : 'ink'}
+            className={`flex-1 ${isSkipped ? 'line-through' : ''}`}
+          >
+            {workout.title}
+          </Text>
+          <Icon name="chevron-forward" size={18} tone="muted" />
+        </View>
+        <Text variant="secondary">
+          {joinFacts(formatWorkoutSize(workout), formatMove(workout) ?? formatWorkoutRole(workout))}
+        </Text>
+        {!isSkipped && <IntervalChart workout={workout} />}
+      </Touchable>
+      {(status !== 'planned' || isPending) && (
+        <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+          {status !== 'planned' && <StatusMark {...statusLook(workout)} />}
+          {isPending && <StatusMark {...PENDING_LOOK} />}
+        </View>
+      )}
+      {status === 'planned' && <StillToRide workout={workout} onOpen={onOpen} />}
+      {ride && (
+        <Button
+          variant="quiet"
+          icon="bicycle-outline"
+          label="See the ride"
+          onPress={() => openRide(ride.id)}
+        />
+      )}
+    </View>
+  );
+}
