@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { PushedScreen } from '@/components/ui/pushed-screen';
+import { QueryView } from '@/components/ui/query-view';
+import { useApiMutation } from '@/hooks/use-api';
+import { useCurrentDate } from '@/hooks/use-current-date';
+import { usePlanChanges } from '@/hooks/use-plan-changes';
+import { goBack } from '@/lib/go-back';
+import { showFailure } from '@/lib/toast';
+
+import { ChangeCard } from './sections/change-card';
+
+export function ChangesScreen(): ReactNode {
+  const query = usePlanChanges();
+  const undoing = useApiMutation('undoPlanChange');
+  const today = useCurrentDate();
+
+  return (
+    <PushedScreen title="What changed and why">
+      <QueryView query={query} skeleton={[190, 190, 190]}>
+        {(changes) =>
+          changes.length === 0 ? (
+            <EmptyState
+              icon="shuffle-outline"
+              title="Nothing has changed yet"
+              message="Whenever you or your coach changes the plan, it is listed here with the reason."
+              action={{ label: 'Back to training', onPress: goBack }}
+            />
+          ) : (
+            changes.map((change) => (
+              <ChangeCard
+                key={change.id}
+                change={change}
+                today={today}
+                isUndoing={undoing.isPending && undoing.variables.params.id === change.id}
+                onUndo={() => undoing.mutate({ params: { id: change.id } }, { onError: showFailure })}
+              />
+            ))
+          )
+        }
+      </QueryView>
+      {query.hasNextPage && (
+        <Button
+          variant="quiet"
+          label="Show older changes"
+          busy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { zoneColor, zoneFill } from '@/components/charts/zone-colors';
+import { GlossaryButton } from '@/components/training/glossary-button';
+import { Card } from '@/components/ui/card';
+import { Swatch } from '@/components/ui/swatch';
+import { Text } from '@/components/ui/text';
+import type { PlanWeek } from '@/contract/plans';
+import { formatWorkoutSize } from '@/lib/format/workouts';
+
+import { weekWords } from '../phase-words';
+
+export function WeekMix({ week }: { week: PlanWeek }): ReactNode {
+  const { name, purpose } = weekWords(week);
+  const plannedSec = week.easySec + week.moderateSec + week.hardSec;
+  if (plannedSec === 0) return null;
+
+  const hardPct = Math.round((100 * week.hardSec) / plannedSec);
+  const moderatePct = Math.round((100 * week.moderateSec) / plannedSec);
+  const shares = [
+    { effort: 'easy', zone: 2, pct: 100 - moderatePct - hardPct },
+    { effort: 'moderate', zone: 3, pct: moderatePct },
+    { effort: 'hard', zone: 5, pct: hardPct },
+  ] as const;
+
+  return (
+    <Card className="gap-2">
+      <View className="mb-1 flex-row items-start gap-2">
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="rowTitle">{`${name} week`}</Text>
+            <Text variant="chip" tone="muted">
+              {formatWorkoutSize({ plannedSec, plannedTss: week.plannedTss })}
+            </Text>
+          </View>
+          <Text variant="secondary">{purpose}</Text>
+        </View>
+        <GlossaryButton terms={['TSS', 'Z1–Z7']} />
+      </View>
+      <View className="flex-row gap-0.5">
+        {shares.map(
+          ({ zone, pct }) =>
+            pct > 0 && (
+              <View
+                key={zone}
+                className="h-2 rounded-bar"
+                style={{ flex: pct, backgroundColor: zoneFill(zone) }}
+              />
+            ),
+        )}
+      </View>
+      <View accessible className="flex-row flex-wrap gap-x-4">
+        {shares.map(({ effort, zone, pct }) => (
+          <View key={zone} className="flex-row items-center gap-1.5">
+            <Swatch color={zoneColor(zone)} />
+            <Text variant="caption" tone="soft">{`${pct}% ${effort}`}</Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
