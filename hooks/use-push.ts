@@ -1,5 +1,5 @@
 import { skipToken, useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { use, useEffect } from 'react';
 
 import { api } from '@/lib/backend/api';
@@ -9,9 +9,18 @@ import { ServicesContext } from '@/lib/services';
 import { useProfile } from './use-account';
 
 /** Its data is null while the device withholds permission. */
-export function usePushToken(): UseQueryResult<PushToken | null> {
+function usePushToken(): UseQueryResult<PushToken | null> {
   const { push } = use(ServicesContext);
   return useQuery({ queryKey: ['pushToken'], queryFn: push ? () => push.getToken() : skipToken });
+}
+
+export type PushState = 'allowed' | 'blocked' | 'unsupported';
+
+export function usePushState(): PushState {
+  const { push } = use(ServicesContext);
+  const isBlocked = usePushToken().data === null;
+  if (!push) return 'unsupported';
+  return isBlocked ? 'blocked' : 'allowed';
 }
 
 /** Asks for permission once notifications are wanted, and tells the server this device's token. */
@@ -36,15 +45,15 @@ export function usePushRegistration(): void {
 }
 
 /** A push means that a ride has arrived, and tapping it opens that ride. */
-export function usePushEvents(): void {
+export function usePushEvents(openRide: (id: string) => void): void {
   const { push } = use(ServicesContext);
   const client = useQueryClient();
   useEffect(
     () =>
       push?.onReceive(({ rideId, wasTapped }) => {
         void client.invalidateQueries();
-        if (wasTapped && rideId) router.push({ pathname: '/rides/[id]', params: { id: rideId } });
+        if (wasTapped && rideId) openRide(rideId);
       }),
-    [push, client],
+    [push, client, openRide],
   );
 }

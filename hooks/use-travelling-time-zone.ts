@@ -4,13 +4,13 @@ import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { deviceTimeZone } from '@/lib/device-time-zone';
 
 import { useProfile } from './use-account';
-import { useApiMutation } from './use-api';
+import { useProfileChange } from './use-account-change';
 import { useIsOnline } from './use-is-online';
 
 /** Moves the profile to the device's time zone, so that a rider's day ends where they are. */
 export function useTravellingTimeZone(): void {
   const profile = useProfile();
-  const changeProfile = useApiMutation('changeProfile');
+  const changeProfile = useProfileChange();
   const isOnline = useIsOnline();
   const zoneHere = useSyncExternalStore(focusManager.subscribe, deviceTimeZone);
 

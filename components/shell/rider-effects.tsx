@@ -1,12 +1,17 @@
+import { openRide } from '@/components/training/links';
+import { useRenewalReceipt } from '@/hooks/use-billing';
 import { useFreshAccount } from '@/hooks/use-fresh-account';
 import { usePushEvents, usePushRegistration } from '@/hooks/use-push';
+import { useTrainingSync } from '@/hooks/use-training-sync';
 import { useTravellingTimeZone } from '@/hooks/use-travelling-time-zone';
 
 /** What runs behind every screen once a rider has finished onboarding. */
 export function RiderEffects(): null {
   useFreshAccount();
   useTravellingTimeZone();
+  useTrainingSync();
+  useRenewalReceipt();
   usePushRegistration();
-  usePushEvents();
+  usePushEvents(openRide);
   return null;
 }

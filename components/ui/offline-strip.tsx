@@ -19,7 +19,7 @@ export function OfflineStrip(): ReactNode {
         Offline
       </Text>
       <Text variant="caption" tone="soft" className="flex-1">
-        Using what is saved here
+        Waiting for a connection
       </Text>
     </View>
   );

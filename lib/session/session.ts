@@ -32,8 +32,3 @@ export async function endSession(): Promise<void> {
   useSession.setState({ riderId: null, token: null });
   await Promise.all([AsyncStorage.removeItem(RIDER_KEY), keepDeviceCredential(null)]);
 }
-
-export async function wipeDevice(): Promise<void> {
-  await endSession();
-  await AsyncStorage.clear();
-}

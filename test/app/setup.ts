@@ -21,7 +21,6 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]),
-  getLocales: jest.fn(() => [{ measurementSystem: 'metric' }]),
 }));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { PALETTES } from '@/constants/colors';
+import { zoneFill } from '@/components/charts/zone-colors';
 import { zoneOf } from '@/domain/plan/zones';
 
 /** Minutes, and % of FTP. */
@@ -31,7 +31,7 @@ export function WorkoutArtwork(): ReactNode {
         <View
           key={index}
           className={`rounded-md ${zoneOf(pct) === 1 ? 'opacity-40' : ''}`}
-          style={{ flex: minutes, height: pct, backgroundColor: PALETTES.dark[`z${zoneOf(pct)}`] }}
+          style={{ flex: minutes, height: pct, backgroundColor: zoneFill(zoneOf(pct)) }}
         />
       ))}
     </View>

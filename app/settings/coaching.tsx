@@ -1,0 +1,1 @@
+export { CoachingScreen as default } from '@/components/settings/coaching-screen';

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { Wordmark } from '@/components/ui/wordmark';
+import { JOB_POLL_MS } from '@/constants/timeouts';
+import type { PersonaId } from '@/domain/rider';
+import { useApiMutation, useScreenQuery } from '@/hooks/use-api';
+import { apiQuery } from '@/lib/backend/api-query';
+import { showFailure } from '@/lib/toast';
+
+import { BuildingPlan } from './sections/building-plan';
+import { PlanPreview } from './sections/plan-preview';
+
+const openToday = (): void => router.replace('/');
+
+function connectRides(): void {
+  openToday();
+  router.push('/connect');
+}
+
+export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
+  const rebuild = useApiMutation('changeCoaching');
+  const {
+    data: plan,
+    error,
+    refetch,
+    isFetching,
+  } = useScreenQuery({
+    ...apiQuery('getPlan'),
+    refetchInterval: ({ state }) => state.data?.status === 'generating' && !state.error && JOB_POLL_MS,
+  });
+
+  if (plan?.status === 'active') {
+    const footer = (
+      <>
+        <Button label="Connect rides" onPress={connectRides} />
+        <Button variant="plain" label="Not now" onPress={openToday} />
+      </>
+    );
+    return (
+      <Screen header={<Wordmark />} footer={footer}>
+        <PlanPreview plan={plan} />
+      </Screen>
+    );
+  }
+
+  const retry = error ? refetch : () => rebuild.mutate({ body: {} }, { onError: showFailure });
+  return (
+    <Screen
+      header={<Wordmark />}
+      footer={<Button variant="plain" label="Look around meanwhile" onPress={openToday} />}
+    >
+      {error || plan?.status === 'failed' ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="bad"
+          title={error ? "We couldn't load your plan" : "We couldn't build your plan"}
+          message={[error?.message ?? plan?.failure, 'Your answers are saved.'].join(' ')}
+          action={{ label: 'Retry', onPress: retry, busy: rebuild.isPending || isFetching }}
+        />
+      ) : (
+        <BuildingPlan personaId={personaId} />
+      )}
+    </Screen>
+  );
+}

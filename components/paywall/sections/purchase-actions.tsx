@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { InlineError } from '@/components/ui/inline-error';
+import { Text } from '@/components/ui/text';
+import type { PurchaseWay } from '@/hooks/use-billing';
+
+import { TermsSheet } from './terms-sheet';
+
+interface PurchaseActionsProps {
+  running: PurchaseWay | null;
+  error: string | undefined;
+  onStart: (way: PurchaseWay) => void;
+}
+
+export function PurchaseActions({ running, error, onStart }: PurchaseActionsProps): ReactNode {
+  const [areTermsOpen, setAreTermsOpen] = useState(false);
+  return (
+    <>
+      <InlineError message={error} />
+      <Button
+        label="Subscribe"
+        busy={running === 'subscribe'}
+        disabled={running === 'restore'}
+        onPress={() => onStart('subscribe')}
+      />
+      <View className="flex-row flex-wrap justify-center gap-x-8">
+        <Button
+          variant="plain"
+          label="Restore purchases"
+          busy={running === 'restore'}
+          disabled={running === 'subscribe'}
+          onPress={() => onStart('restore')}
+        />
+        <Button variant="plain" label="Terms" onPress={() => setAreTermsOpen(true)} />
+      </View>
+      <Text variant="caption" className="text-center">
+        Renews until you cancel.
+      </Text>
+      {areTermsOpen && <TermsSheet onClose={() => setAreTermsOpen(false)} />}
+    </>
+  );
+}

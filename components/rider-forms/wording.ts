@@ -1,0 +1,38 @@
+import type { IconName } from '@/components/ui/icon';
+import { sumOf } from '@/domain/numbers';
+import type { DayAvailability, EventType, Focus, Level, PersonaId } from '@/domain/rider';
+import { formatDuration } from '@/lib/format/durations';
+import { formatCount } from '@/lib/format/numbers';
+
+export const LEVEL_CHOICES: Record<Level, { title: string; subtitle: string }> = {
+  beginner: { title: 'Beginner', subtitle: 'New to training, or back after a long break' },
+  intermediate: { title: 'Intermediate', subtitle: 'Riding most weeks for a year or more' },
+  advanced: { title: 'Advanced', subtitle: 'Used to intervals and long rides' },
+  competitive: { title: 'Competitive', subtitle: 'Racing, with years of training' },
+};
+
+export const FOCUS_CHOICES: Record<Focus, { title: string; subtitle: string; icon: IconName }> = {
+  ftp: { title: 'Raise FTP', subtitle: 'Hold more power for an hour', icon: 'speedometer-outline' },
+  climbing: { title: 'Climbing power', subtitle: 'Get up long hills faster', icon: 'trending-up' },
+  endurance: { title: 'Endurance', subtitle: 'Ride further and finish strong', icon: 'infinite' },
+  sprint: { title: 'Sprint', subtitle: 'Sharpen your jump and top speed', icon: 'flash-outline' },
+};
+
+export const EVENT_TYPE_NAMES: Record<EventType, string> = {
+  gran_fondo: 'Gran fondo',
+  sportive: 'Sportive',
+  race: 'Race',
+};
+
+export const PERSONA_ICONS: Record<PersonaId, IconName> = {
+  data: 'analytics',
+  polarized: 'contrast',
+  motivational: 'flame',
+};
+
+export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+export function describeWeek(availability: Pick<DayAvailability, 'minutes'>[]): string {
+  const sec = sumOf(availability, ({ minutes }) => minutes * 60);
+  return `${formatCount(availability.length, 'day')} · up to ${formatDuration(sec)} a week`;
+}

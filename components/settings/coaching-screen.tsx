@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { hashKey } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { BLANK_EVENT, GoalFields } from '@/components/rider-forms/goal-fields';
+import { PersonaField } from '@/components/rider-forms/persona-field';
+import { goalSetOn } from '@/components/rider-forms/schemas';
+import { Dialog } from '@/components/ui/dialog';
+import { SectionLabel } from '@/components/ui/section-label';
+import { goalSchema, personaIdField } from '@/contract/coaching';
+import { PERSONAS } from '@/domain/plan/personas';
+import { useAccount, useProfile } from '@/hooks/use-account';
+import { useApiMutation } from '@/hooks/use-api';
+import { useCurrentDate } from '@/hooks/use-current-date';
+
+import { EditorScreen } from './editor-screen';
+
+export function CoachingScreen(): ReactNode {
+  const today = useCurrentDate();
+  const saved = { goal: useAccount().goal, personaId: useProfile().personaId };
+  const change = useApiMutation('changeCoaching');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(z.object({ goal: goalSetOn(today, saved.goal), personaId: personaIdField })),
+    defaultValues: { ...saved, goal: { ...BLANK_EVENT, ...saved.goal } },
+  });
+
+  const personaId = useWatch({ control: form.control, name: 'personaId' });
+  // Parsing drops what is left in the fields of the other kind of goal.
+  const goal = goalSchema.safeParse(useWatch({ control: form.control, name: 'goal' })).data;
+  const isNewGoal = hashKey([goal]) !== hashKey([saved.goal]);
+  const isChanged = isNewGoal || personaId !== saved.personaId;
+  const rebuild = (): void => change.mutate({ body: { personaId, goal: isNewGoal ? goal : undefined } });
+  const ask = form.handleSubmit(() => {
+    change.reset();
+    setIsConfirming(true);
+  });
+
+  return (
+    <EditorScreen
+      title="Goal & coach"
+      subtitle="A change rebuilds future workouts only"
+      save={{ label: isChanged ? 'Save' : 'Build a fresh plan', onPress: ask }}
+      error={form.formState.errors.goal && 'Check your goal above.'}
+      isChanged={isChanged}
+      isSaved={change.isSuccess}
+      onSaved={() => router.dismissTo('/plan')}
+    >
+      <FormProvider {...form}>
+        <SectionLabel className="mt-1">Goal</SectionLabel>
+        <GoalFields today={today} />
+        <SectionLabel className="mt-3">Coach</SectionLabel>
+        <PersonaField />
+      </FormProvider>
+      {isConfirming && !change.isSuccess && (
+        <Dialog
+          icon="refresh"
+          title="Rebuild your plan?"
+          message={`${PERSONAS[personaId].name} will rewrite your future workouts. Past workouts, scores and progress stay as they are.`}
+          confirm={{ label: 'Rebuild plan', onPress: rebuild, busy: change.isPending }}
+          error={change.error?.message}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </EditorScreen>
+  );
+}

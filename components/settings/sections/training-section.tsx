@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { describeWeek, FOCUS_CHOICES, LEVEL_CHOICES } from '@/components/rider-forms/wording';
+import { ListRow } from '@/components/ui/list-row';
+import type { Profile } from '@/contract/account';
+import { PERSONAS } from '@/domain/plan/personas';
+import type { DayAvailability, Goal } from '@/domain/rider';
+import { formatMeasure, weightIn } from '@/lib/format/units';
+
+import { SettingsGroup } from './settings-group';
+
+interface TrainingSectionProps {
+  profile: Profile;
+  goal: Goal;
+  availability: DayAvailability[];
+}
+
+export function TrainingSection({ profile, goal, availability }: TrainingSectionProps): ReactNode {
+  const goalName = goal.kind === 'event' ? goal.eventName : FOCUS_CHOICES[goal.focus].title;
+  return (
+    <SettingsGroup title="Training">
+      <ListRow
+        icon="person-outline"
+        title="Profile"
+        subtitle={`${formatMeasure(weightIn(profile.units, profile.weightKg))} · ${LEVEL_CHOICES[profile.level].title}`}
+        onPress={() => router.navigate('/settings/profile')}
+      />
+      <ListRow
+        icon="calendar-clear-outline"
+        title="Availability"
+        subtitle={describeWeek(availability)}
+        onPress={() => router.navigate('/settings/availability')}
+      />
+      <ListRow
+        icon="flag-outline"
+        title="Goal & coach"
+        subtitle={`${goalName} · ${PERSONAS[profile.personaId].name}`}
+        onPress={() => router.navigate('/settings/coaching')}
+      />
+      <ListRow
+        icon="link-outline"
+        title="Connect rides"
+        subtitle="Link a source, or import your history"
+        onPress={() => router.navigate('/connect')}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { Dialog } from '@/components/ui/dialog';
+import { useAccount } from '@/hooks/use-account';
+import { api } from '@/lib/backend/api';
+import { formatCount } from '@/lib/format/numbers';
+import { useQueuedActions } from '@/lib/offline/action-queue';
+import { wipeDevice } from '@/lib/session/wipe-device';
+
+export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const riderId = useAccount().id;
+  const unsent = useQueuedActions(riderId).length;
+  // The device is wiped even when the server can't be told.
+  const signOut = useMutation({ mutationFn: () => api('logOut'), onSettled: () => wipeDevice(riderId) });
+
+  return (
+    <Dialog
+      icon="log-out-outline"
+      title="Sign out?"
+      message={
+        unsent > 0
+          ? `You will lose ${formatCount(unsent, 'change')} still waiting to sync. Reconnect first to keep your plan as you left it.`
+          : 'Your plan and rides stay in your account, and are cleared from this device.'
+      }
+      destructive={unsent > 0}
+      confirm={{
+        label: unsent > 0 ? 'Sign out anyway' : 'Yes, sign out',
+        onPress: signOut.mutate,
+        busy: signOut.isPending,
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { use, useEffect } from 'react';
+
+import { api } from '@/lib/backend/api';
+import { apiQuery } from '@/lib/backend/api-query';
+import type { StoreState } from '@/lib/billing';
+import { ServicesContext } from '@/lib/services';
+
+import { useAccount } from './use-account';
+
+export type PurchaseWay = 'subscribe' | 'restore';
+
+const STORE_FAILURES = {
+  subscribe: "The purchase didn't go through. Nothing has changed.",
+  restore: "The store couldn't restore your purchases. Nothing has changed.",
+};
+
+/** Never loads where there is no store. */
+export function useStoreState(): UseQueryResult<StoreState> {
+  const { billing } = use(ServicesContext);
+  return useQuery({ queryKey: ['storeState'], queryFn: billing ? () => billing.getState() : skipToken });
+}
+
+/** Gets a receipt from the store and has the server count it. Its errors are fit to show. */
+export function usePurchase(onCounted?: () => void): UseMutationResult<unknown, Error, PurchaseWay> {
+  const { billing } = use(ServicesContext);
+  const client = useQueryClient();
+  return useMutation({
+    async mutationFn(way: PurchaseWay) {
+      const receipt = await billing?.[way]().catch((cause) => {
+        throw new Error(STORE_FAILURES[way], { cause });
+      });
+      if (!receipt) throw new Error('The store has no purchase to restore.');
+      return api('submitReceipt', { body: { receipt } }).catch((cause) => {
+        throw new Error(`${cause.message} If you have paid, use Restore purchases.`, { cause });
+      });
+    },
+    onSuccess(subscription) {
+      client.setQueryData(
+        apiQuery('getAccount').queryKey,
+        (account) => account && { ...account, subscription },
+      );
+      void client.invalidateQueries();
+      onCounted?.();
+    },
+  });
+}
+
+/** The server hears of a renewal only through a receipt, so one is sent when it thinks a paid renewal overdue. */
+export function useRenewalReceipt(): void {
+  const isOverdue = useAccount().subscription?.state === 'grace';
+  const isPaid = useStoreState().data?.state === 'active';
+  const { mutate } = usePurchase();
+  useEffect(() => {
+    if (isOverdue && isPaid) mutate('restore');
+  }, [isOverdue, isPaid, mutate]);
+}
