@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { openRide } from '@/components/training/links';
+import { PENDING_LOOK, StatusMark } from '@/components/training/workout-status';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Text } from '@/components/ui/text';
+import { formatDate } from '@/lib/format/dates';
+import { formatWhole } from '@/lib/format/numbers';
+import { joinFacts } from '@/lib/format/workouts';
+import type { ShownWorkout } from '@/lib/offline/workout-action';
+
+function historyOf({ status, ride, movedFrom, madeUpOn, skipReason }: ShownWorkout): string {
+  return joinFacts(
+    movedFrom && `Moved here from ${formatDate(movedFrom, 'shortWithWeekday')}`,
+    status === 'done' && !ride && 'Marked as done by you',
+    status === 'skipped' && skipReason && `Your reason: ${skipReason}`,
+    madeUpOn && `Make-up on ${formatDate(madeUpOn, 'shortWithWeekday')}`,
+  );
+}
+
+/** What has become of the workout, where there is more to say than its status. */
+export function Outcome({ workout }: { workout: ShownWorkout }): ReactNode {
+  const { ride, isPending } = workout;
+  const history = historyOf(workout);
+  return (
+    <>
+      {(isPending || history !== '') && (
+        <View
+          className={`gap-1 rounded-row border px-4 py-2.5 ${isPending ? 'border-dashed border-caution' : 'border-line'}`}
+        >
+          {isPending && <StatusMark {...PENDING_LOOK} />}
+          {history !== '' && <Text variant="secondary">{history}</Text>}
+        </View>
+      )}
+      {ride && (
+        <RowGroup>
+          <ListRow
+            icon="bicycle-outline"
+            title="See the ride"
+            subtitle={joinFacts(
+              `${formatWhole(ride.tss)} TSS ridden`,
+              ride.score !== null && `Execution Score ${ride.score}`,
+            )}
+            onPress={() => openRide(ride.id)}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
