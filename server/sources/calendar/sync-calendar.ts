@@ -1,0 +1,53 @@
+import { and, eq, lte, sql } from 'drizzle-orm';
+
+import { type ConnectionRow, connections } from '@/server/db/schema/sources';
+import { enqueue } from '@/server/jobs/job';
+import { withRider } from '@/server/riders/rider-scope';
+
+import { type LinkPayload, SYNC_CALENDAR } from '../job-kinds';
+import { type Link, updateConnection } from '../links/link';
+import { PermissionMissing } from '../wire/source-errors';
+import { matchCalendar } from './match-calendar';
+import { weekAhead } from './week-ahead';
+
+const BUSY_WAIT_SEC = 10;
+
+async function sendChanges(
+  { ctx, source: { calendar }, api }: Link,
+  connection: ConnectionRow,
+): Promise<void> {
+  if (!calendar) return;
+  const week = connection.sendsWorkouts ? await withRider(ctx, connection.userId, weekAhead) : [];
+  const wanted = week.filter(({ steps }) => steps.length <= calendar.maxSteps);
+  const calendarMarks = wanted.map(({ mark }) => mark).join();
+  if (calendarMarks === connection.calendarMarks) return;
+
+  await updateConnection(ctx.db, connection, { calendarMarks: null });
+  await matchCalendar(calendar, api, wanted, ctx.clock.now());
+  await updateConnection(ctx.db, connection, { calendarMarks });
+}
+
+/** Two syncs at once would each add the same workout, so they take turns. A killed worker's turn lapses. */
+export async function syncCalendar(link: Link, payload: LinkPayload): Promise<void> {
+  const { ctx } = link;
+  const isThisLink = eq(connections.id, payload.connectionId);
+  const [connection] = await ctx.db
+    .update(connections)
+    .set({ calendarBusyUntil: sql`now() + interval '10 minutes'` })
+    .where(and(isThisLink, lte(connections.calendarBusyUntil, sql`now()`)))
+    .returning();
+  if (!connection)
+    return withRider(ctx, payload.riderId, ({ tx }) => enqueue(tx, SYNC_CALENDAR, payload, BUSY_WAIT_SEC));
+
+  try {
+    await sendChanges(link, connection);
+  } catch (error) {
+    if (!(error instanceof PermissionMissing)) throw error;
+    await updateConnection(ctx.db, connection, { sendsWorkouts: false, mayWriteWorkouts: false });
+  } finally {
+    await ctx.db
+      .update(connections)
+      .set({ calendarBusyUntil: sql`now()` })
+      .where(isThisLink);
+  }
+}

@@ -1,0 +1,70 @@
+import { and, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
+
+import { cleanLabel } from '@/domain/ride/label';
+import type { Queryable } from '@/server/db/database';
+import { type ConnectionRow, deliveries } from '@/server/db/schema/sources';
+import { enqueue } from '@/server/jobs/job';
+
+import { FETCH_RIDE, linkPayload } from '../job-kinds';
+import type { SourceRide } from '../ride-source';
+
+type NewDelivery = typeof deliveries.$inferInsert;
+
+export const isPending = eq(deliveries.outcome, 'pending');
+export const isNotStored = inArray(deliveries.outcome, ['pending', 'refused']);
+
+export function deliveriesOf({ id }: ConnectionRow, ...conditions: SQL[]): SQL | undefined {
+  return and(eq(deliveries.connectionId, id), ...conditions);
+}
+
+export function deliveryOf(
+  connection: ConnectionRow,
+  externalId: string,
+  ...conditions: SQL[]
+): SQL | undefined {
+  return deliveriesOf(connection, eq(deliveries.externalId, externalId), ...conditions);
+}
+
+export function newDelivery({ id, userId }: ConnectionRow, ride: SourceRide, now: Date): NewDelivery {
+  return {
+    ...ride,
+    userId,
+    connectionId: id,
+    name: cleanLabel(ride.name ?? null),
+    startAt: ride.startAt ?? now,
+    isHistory: false,
+  };
+}
+
+/** A delivery that is already noted starts again only where `mayRestart` holds of it. */
+export async function noteDeliveries(
+  db: Queryable,
+  noted: NewDelivery[],
+  mayRestart: SQL = isNotStored,
+): Promise<void> {
+  // A ride uploaded during a listing shifts the pages, so that another appears twice.
+  const distinct = [...new Map(noted.map((delivery) => [delivery.externalId, delivery])).values()];
+  if (distinct.length === 0) return;
+  await db
+    .insert(deliveries)
+    .values(distinct)
+    .onConflictDoUpdate({
+      target: [deliveries.connectionId, deliveries.externalId],
+      set: {
+        summary: sql`excluded.summary`,
+        outcome: sql`excluded.outcome`,
+        isHistory: sql`excluded.is_history or ${deliveries.isHistory}`,
+        reason: null,
+      },
+      setWhere: mayRestart,
+    });
+}
+
+/** Queues each ride still to be fetched, apart from those that the history import will get to. */
+export async function queueAwaitedRides(db: Queryable, connection: ConnectionRow): Promise<void> {
+  const awaited = await db
+    .select({ externalId: deliveries.externalId })
+    .from(deliveries)
+    .where(deliveriesOf(connection, isPending, not(deliveries.isHistory)));
+  for (const ride of awaited) await enqueue(db, FETCH_RIDE, { ...linkPayload(connection), ...ride });
+}

@@ -1,0 +1,57 @@
+import { deliveries } from '@/server/db/schema/sources';
+import { type RiderScope, withRider } from '@/server/riders/rider-scope';
+import { renameCopy } from '@/server/rides/edits';
+import { removeCopies } from '@/server/rides/removal';
+import { settle } from '@/server/training/ride-path';
+
+import type { RidePayload } from '../job-kinds';
+import { type Link, updateConnection } from '../links/link';
+import { deliveryOf, isPending, newDelivery, noteDeliveries, queueAwaitedRides } from './deliveries';
+import { fetchDelivery, storeDelivery } from './fetch-delivery';
+
+export async function fetchRide(link: Link, { riderId, externalId }: RidePayload): Promise<void> {
+  const { ctx, connection } = link;
+  const [delivery] = await ctx.db
+    .select()
+    .from(deliveries)
+    .where(deliveryOf(connection, externalId, isPending));
+  if (!delivery) return;
+
+  const fetched = await fetchDelivery(link, delivery);
+  await withRider(ctx, riderId, async (scope) => {
+    await storeDelivery(scope, link, externalId, fetched);
+    await settle(scope);
+  });
+  await updateConnection(ctx.db, connection, { lastSyncAt: ctx.clock.now() });
+}
+
+export async function renameRide(
+  { ctx, connection }: Link,
+  { riderId, externalId }: RidePayload,
+): Promise<void> {
+  await withRider(ctx, riderId, async (scope) => {
+    const [delivery] = await scope.tx.select().from(deliveries).where(deliveryOf(connection, externalId));
+    if (delivery?.name) await renameCopy(scope, { provider: connection.provider, externalId }, delivery.name);
+  });
+}
+
+async function removeRide(scope: RiderScope, { connection }: Link, externalId: string): Promise<void> {
+  await scope.tx.delete(deliveries).where(deliveryOf(connection, externalId));
+  await removeCopies(scope, connection.provider, [externalId]);
+  await settle(scope);
+}
+
+/** Neither a webhook nor a gap in a listing proves a deletion, so the source is asked first. */
+export async function confirmDeletion(link: Link, { riderId, externalId }: RidePayload): Promise<void> {
+  const isGone = await link.source.onDeleted(link.api, externalId);
+  if (isGone) await withRider(link.ctx, riderId, (scope) => removeRide(scope, link, externalId));
+}
+
+/** For a ride that the rider has marked as an e-bike's or as another sport, which changes what it counts for. */
+export async function replaceRide(link: Link, { riderId, externalId }: RidePayload): Promise<void> {
+  await withRider(link.ctx, riderId, async (scope) => {
+    await removeRide(scope, link, externalId);
+    await noteDeliveries(scope.tx, [newDelivery(link.connection, { externalId }, scope.now)]);
+    await queueAwaitedRides(scope.tx, link.connection);
+  });
+}
