@@ -4,6 +4,10 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { passTime } from './render-app';
 
+export async function see(...texts: (string | RegExp)[]) {
+  for (const text of texts) expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
 export async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await passTime(0);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
+import { useActionQueue } from '@/lib/offline/action-queue';
 import { keepDeviceCredential } from '@/lib/session/device-credential';
 import { useSession } from '@/lib/session/session';
 import { useToasts } from '@/lib/toast';
@@ -23,6 +24,8 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]),
 }));
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
 jest.mock('@/lib/backend/hand-over-file', () => ({ handOverFile: jest.fn() }));
@@ -36,6 +39,7 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   useSession.setState(useSession.getInitialState());
   useToasts.setState(useToasts.getInitialState());
+  useActionQueue.setState({ actions: [] });
   await AsyncStorage.clear();
   await keepDeviceCredential(null);
 });
