@@ -15,7 +15,7 @@ import { createDevClock } from './dev-clock';
 import { registerDevRoutes } from './dev-routes';
 import type { DevTools } from './dev-tools';
 import { ensureDatabase, localDatabaseUrl } from './local-database';
-import { startMailCatcher } from './mail-catcher';
+import { standInEnvironment, startStandIns } from './stand-ins';
 import { localReceipts } from './store-stand-in';
 
 function devDefaults(given: Environment): Environment {
@@ -23,20 +23,32 @@ function devDefaults(given: Environment): Environment {
     DATABASE_URL: localDatabaseUrl('pacewright_dev'),
     SECRET_KEY: 'a key for development only, never for release',
     WEB_ORIGINS: expoOrigins(given).join(),
+    APP_SCHEMES: 'pacewright,exp',
     WEB_DIR: 'dev/dist',
     AUTH_REQUESTS_PER_HOUR: '1000000000',
     LOG_LEVEL: 'warn',
   };
 }
 
-/** The API, a worker and every stand-in. A setting in `given` wins over a stand-in's. */
-export async function startDevServer(given: Environment): Promise<DevTools & { stop: Stop }> {
+/**
+ * The API, a worker and every stand-in. A setting in `given` wins over a stand-in's.
+ * With `networkHost`, a phone on the same network can open the consent pages and come back from them.
+ */
+export async function startDevServer(
+  given: Environment,
+  networkHost?: string,
+): Promise<DevTools & { stop: Stop }> {
   const chosen = { ...devDefaults(given), ...given };
-  await ensureDatabase(readSettings(chosen).DATABASE_URL);
+  const settings = readSettings(chosen);
+  await ensureDatabase(settings.DATABASE_URL);
 
   const clock = createDevClock();
-  const mail = await startMailCatcher();
-  const environment = { SMTP_URL: mail.url, MAIL_FROM: 'Pacewright <coach@pacewright.example>', ...chosen };
+  const standIns = await startStandIns(settings, clock, networkHost);
+  const environment = {
+    PUBLIC_URL: `http://${networkHost ?? 'localhost'}:${settings.PORT}`,
+    ...standInEnvironment(standIns),
+    ...chosen,
+  };
   const ctx = await openContext(readSettings(environment), {
     ...configuredServices(environment),
     clock,
@@ -51,7 +63,7 @@ export async function startDevServer(given: Environment): Promise<DevTools & { s
     await once(worker, 'message');
     await runDueMidnights(ctx);
   }
-  const dev: DevTools = { ctx, mail, pushGateway: { pushes: [] }, moveClock };
+  const dev: DevTools = { ...standIns, ctx, moveClock };
 
   const api = await buildApi(ctx);
   registerDevRoutes(api, dev);
@@ -61,7 +73,7 @@ export async function startDevServer(given: Environment): Promise<DevTools & { s
     ...dev,
     async stop() {
       await Promise.all([api.close(), stopWorker()]);
-      await Promise.all([mail.close(), closeContext(ctx)]);
+      await Promise.all([closeContext(ctx), ...Object.values(standIns).map((standIn) => standIn.close())]);
     },
   };
 }

@@ -2,9 +2,10 @@ import { runUntilStopped } from '@/server/lifecycle';
 import { loadEnvironment } from '@/server/settings';
 
 import { startDevServer } from './dev-server';
+import { printPlaces, serverPlaces } from './places';
 
 runUntilStopped(async () => {
   const dev = await startDevServer(loadEnvironment());
-  console.log(`API: ${dev.ctx.settings.PUBLIC_URL}`);
+  printPlaces(serverPlaces(dev));
   return dev.stop;
 });

@@ -1,5 +1,7 @@
+import { builtInCoach } from '@/domain/plan/built-in/built-in-coach';
 import type { Coach } from '@/domain/plan/coach';
 
+import { createModelCoach } from './coach/model-coach';
 import { type Mailer, smtpMailer } from './mail/mailer';
 import { gatewayPushSender, type PushSender } from './push/push-sender';
 import { type Environment, readSettings } from './settings';
@@ -22,10 +24,14 @@ export interface Services {
 
 /** The real services, each on only where the environment names its server. */
 export function configuredServices(environment: Environment): Services {
-  const { SMTP_URL, MAIL_FROM, PUSH_GATEWAY_URL, PUSH_IOS_TOPIC } = readSettings(environment);
+  const { SMTP_URL, MAIL_FROM, PUSH_GATEWAY_URL, PUSH_IOS_TOPIC, MODEL_URL, MODEL_NAME, MODEL_API_KEY } =
+    readSettings(environment);
   return {
     clock: { now: () => new Date() },
-    coach: null as never,
+    coach:
+      MODEL_URL && MODEL_NAME
+        ? createModelCoach({ url: MODEL_URL, model: MODEL_NAME, apiKey: MODEL_API_KEY })
+        : builtInCoach,
     mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : null,
     push: PUSH_GATEWAY_URL ? gatewayPushSender(PUSH_GATEWAY_URL, PUSH_IOS_TOPIC) : null,
     sources: configuredSources(environment),

@@ -4,9 +4,11 @@ import { z } from 'zod';
 
 const wholeNumber = (min: number, max: number): z.ZodCoercedNumber =>
   z.coerce.number().int().min(min).max(max);
-const webAddress = z
+export const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http or https address' })
   .overwrite((url) => url.replace(/\/$/, ''));
+const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
+export const webAddresses = commaList.pipe(z.array(webAddress));
 
 const settingsSchema = z
   .object({
@@ -20,11 +22,8 @@ const settingsSchema = z
     HOST: z.string().default('0.0.0.0'),
     PUBLIC_URL: webAddress.optional(),
     WEB_DIR: z.string().default('dist/web'),
-    WEB_ORIGINS: z
-      .string()
-      .transform((list) => list.split(',').map((origin) => origin.trim()))
-      .pipe(z.array(webAddress))
-      .default([]),
+    WEB_ORIGINS: webAddresses.default([]),
+    APP_SCHEMES: commaList.default(['pacewright']),
     TRUSTED_PROXIES: z.string().optional(),
     TRIAL_DAYS: z.coerce.number().min(0).max(3650).default(14),
     AUTH_REQUESTS_PER_HOUR: wholeNumber(1, 1e9).default(300),

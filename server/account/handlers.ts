@@ -3,6 +3,7 @@ import type { accountRoutes } from '@/contract/account';
 import type { Handlers } from '../http/handler';
 import { withRider } from '../riders/rider-scope';
 import { deleteAccount } from './deletion';
+import { exportAccount } from './export';
 import { onboard } from './onboarding';
 import { changeProfile } from './profile-change';
 import { savePushToken } from './push-token';
@@ -22,5 +23,6 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
   },
 
   savePushToken: ({ ctx, rider, body }) => savePushToken(ctx.db, rider.deviceId, body.token, body.platform),
+  exportAccount: ({ ctx, rider }) => exportAccount(ctx, rider.id),
   deleteAccount: ({ ctx, rider }) => deleteAccount(ctx, rider.id),
 };

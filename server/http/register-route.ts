@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifySchema } from 'fastify';
+import { z } from 'zod';
 
 import { errorSchema } from '@/contract/errors';
 import type { Route } from '@/contract/route';
@@ -13,13 +14,15 @@ declare module 'fastify' {
   }
 }
 
-export function routeSchema({ summary, params, query, body, reply }: Route): FastifySchema {
+export function routeSchema({ params, query, body, reply }: Route): FastifySchema {
   return {
-    ...{ summary },
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(typeof body === 'object' && { body }),
-    response: { ...(typeof reply === 'object' && { 200: reply }), default: errorSchema },
+    response: {
+      ...(reply ? { 200: reply === 'file' ? z.file() : reply } : { 204: z.null() }),
+      default: errorSchema,
+    },
   };
 }
 

@@ -1,0 +1,13 @@
+import type { DevTools } from './dev-tools';
+
+type Places = Record<string, string>;
+
+export function serverPlaces({ ctx }: DevTools): Places {
+  const api = `http://localhost:${ctx.settings.PORT}`;
+  return { API: api, 'Dev controls': `${api}/dev` };
+}
+
+export function printPlaces(places: Places): void {
+  const lines = Object.entries(places).map(([name, place]) => `  ${name.padEnd(14)}${place}`);
+  console.log(`\nPacewright is running.\n\n${lines.join('\n')}\n`);
+}

@@ -1,0 +1,43 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { omit } from 'es-toolkit';
+
+import type { Queryable } from '../db/database';
+import { importedFiles } from '../db/schema/imports';
+import { goals, planChanges, plans, timeOff, workouts } from '../db/schema/plans';
+import { celebrations, records } from '../db/schema/records';
+import { rideCopies, rides } from '../db/schema/rides';
+import { connections } from '../db/schema/sources';
+import { thresholdEntries } from '../db/schema/training';
+
+type Reader = (db: Queryable, riderId: string) => Promise<object[]>;
+
+function rowsOf<Table extends PgTable & { userId: PgColumn }>(
+  table: Table,
+  order: PgColumn,
+  withheld: (keyof Table['$inferSelect'] & string)[] = [],
+): Reader {
+  const columns = omit(getTableColumns<PgTable>(table), ['userId', ...(withheld as string[])]);
+  return (db, riderId) =>
+    db.select(columns).from<PgTable>(table).where(eq(table.userId, riderId)).orderBy(order);
+}
+
+/** By the name of its file in an export. Only secrets and the server's own bookkeeping are withheld. */
+export const EXPORTED_TABLES: Record<string, Reader> = {
+  thresholds: rowsOf(thresholdEntries, thresholdEntries.effectiveDate, ['sequence']),
+  goals: rowsOf(goals, goals.active),
+  plans: rowsOf(plans, plans.version),
+  workouts: rowsOf(workouts, workouts.date, ['noteTemplate', 'isMakeUpDecided']),
+  'plan-changes': rowsOf(planChanges, planChanges.position, ['position', 'reversal']),
+  'time-off': rowsOf(timeOff, timeOff.from),
+  rides: rowsOf(rides, rides.startAt, ['isFresh', 'isAnnounced']),
+  recordings: rowsOf(rideCopies, rideCopies.startAt, ['powerStream', 'hrStream']),
+  records: rowsOf(records, records.setAt),
+  celebrations: rowsOf(celebrations, celebrations.date),
+  'imported-files': rowsOf(importedFiles, importedFiles.id, ['id']),
+  connections: rowsOf(connections, connections.provider, [
+    'sealedTokens',
+    'calendarMarks',
+    'calendarBusyUntil',
+  ]),
+};

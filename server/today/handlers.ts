@@ -1,0 +1,35 @@
+import { sql } from 'drizzle-orm';
+
+import type { todayRoutes } from '@/contract/today';
+
+import { oncePerDatabase } from '../db/database';
+import type { Handlers } from '../http/handler';
+import { finishPlanPart, planPart } from '../plans/today-part';
+import { reconnectPart } from '../sources/today-part';
+import { finishTrainingPart, trainingPart } from '../training/today-part';
+
+/** The app's most frequent call, so all of it is one prepared statement. */
+const todayStatement = oncePerDatabase((db) => {
+  const [riderId, today] = [sql.placeholder('riderId'), sql.placeholder('today')];
+  return db
+    .select({
+      ...planPart(riderId, today),
+      ...trainingPart(riderId, today),
+      reconnect: reconnectPart(riderId),
+    })
+    .from(sql`(select) as once`)
+    .prepare('today');
+});
+
+export const todayHandlers: Handlers<typeof todayRoutes> = {
+  async getToday({ ctx, rider: { id, today, subscription } }) {
+    const [parts] = await todayStatement(ctx.db).execute({ riderId: id, today });
+    return {
+      date: today,
+      ...finishPlanPart(parts, today),
+      ...finishTrainingPart(parts, today),
+      reconnect: parts.reconnect,
+      subscription,
+    };
+  },
+};
