@@ -5,8 +5,7 @@ import type { Recording } from '@/domain/ride/recording';
 import { type Outing, record, ride, USUAL_THRESHOLD_HR } from './outing';
 import { type Leg, repeat } from './pedalling';
 
-export const RIDE_STYLES = ['exact', 'trainer', 'outdoors', 'fading', 'badly'] as const;
-export type RideStyle = (typeof RIDE_STYLES)[number];
+export type RideStyle = 'exact' | 'trainer' | 'outdoors' | 'fading' | 'badly';
 
 type RiddenWorkout = Pick<PrescribedWorkout, 'steps' | 'calibration'>;
 

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { sumOf } from '../numbers';
 import { heartRatePct } from '../plan/targets';
 import { type Band, distanceFrom, type Gauge, settlingSec } from './bands';
@@ -21,12 +23,11 @@ export function align(bands: Band[], values: Float64Array, { basis, threshold }:
   const spin = (SPIN_PCT[basis] * threshold) / 100;
   const timeline = timelineOf(values, bands, spin);
   const perSecondStretched = (STRETCH_COST_PCT[basis] * threshold) / 100;
-  const misfits = new Map<number, Float64Array>();
+  const misfitTo = memoize((midpoint: number) => runningMisfit(timeline, midpoint));
 
   let costs: Float64Array = new Float64Array(timeline.length + 1).fill(Infinity, 1);
   const startFinders = slotsFor(bands, spin).map((slot) => {
-    const misfit = misfits.get(slot.midpoint) ?? runningMisfit(timeline, slot.midpoint);
-    misfits.set(slot.midpoint, misfit);
+    const misfit = misfitTo(slot.midpoint);
     const prices = { misfit, settlingSec: settlingSec(basis, slot.plannedSec), perSecondStretched };
     const placement = placeSlot(costs, slot, prices);
     costs = placement.costs;

@@ -9,6 +9,9 @@ const HR_CAVEAT = `Heart rate is too slow to judge efforts under ${minutes(HR_JU
 
 const ADVICE: Record<PersonaId, Record<LessonKind, (aim: string) => string>> = {
   data: {
+    lowTest: (aim) =>
+      `If ${aim} was your limit, your threshold is set too high. Lower it and the targets will fit.`,
+    noSurge: (aim) => `A full effort should leave it well above ${aim}.`,
     stopped: (aim) => `The full set at ${aim} gives more training than part of it ridden harder.`,
     tooEasy: (aim) => `The planned stimulus starts at ${aim}: make that your floor.`,
     tooShort: (aim) => `Another ${aim} would close the gap.`,
@@ -22,6 +25,9 @@ const ADVICE: Record<PersonaId, Record<LessonKind, (aim: string) => string>> = {
     onTarget: (aim) => `Nothing to correct: settle on ${aim} early next time too.`,
   },
   polarized: {
+    lowTest: (aim) =>
+      `A test can't be failed. If ${aim} was all you had, lower your threshold so that easy is easy.`,
+    noSurge: (aim) => `Short means hard. Commit from the first stroke and leave ${aim} behind.`,
     stopped: (aim) => `Hard days are few, so finish them. Arrive rested and hold ${aim} to the end.`,
     tooEasy: (aim) => `Each ride has one job. Come to this one fresh and hold at least ${aim}.`,
     tooShort: (aim) => `Easy time is the foundation. Find the other ${aim}.`,
@@ -35,6 +41,8 @@ const ADVICE: Record<PersonaId, Record<LessonKind, (aim: string) => string>> = {
     onTarget: (aim) => `That is the discipline. Keep to ${aim} and add nothing.`,
   },
   motivational: {
+    lowTest: (aim) => `If ${aim} was everything, be proud of it. Lower your threshold and build from here!`,
+    noSurge: (aim) => `Next time let it fly, and watch it jump past ${aim}!`,
     stopped: (aim) => `This one got away, and the next is yours. Settle in at ${aim} and see it through.`,
     tooEasy: (aim) => `There's more in you. Next time chase ${aim}, one minute at a time.`,
     tooShort: (aim) => `You made a start. Next time give yourself the other ${aim}.`,

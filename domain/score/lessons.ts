@@ -15,9 +15,13 @@ import { missedEfforts, type RideReview } from './ride-review';
 /** Of the planned duration, either way. */
 const ON_TIME_WITHIN = 0.15;
 const STEADY_FROM_IN_BAND = 0.7;
+/** A test that delivered less was abandoned, and says nothing of the rider's threshold. */
+const HONEST_TEST_FROM = 0.8;
 
 export type LessonKind =
+  | 'lowTest'
   | 'stopped'
+  | 'noSurge'
   | 'tooEasy'
   | 'tooShort'
   | 'dropout'
@@ -41,6 +45,7 @@ export interface Lesson {
 
 /** From the gravest fault to the slightest. */
 const CHECKS = [
+  lowTest,
   leftOutEfforts,
   cutShort,
   lostSignal,
@@ -58,6 +63,13 @@ export function lessonOf(review: RideReview): Lesson {
   return CHECKS.map((check) => check(evidence)).find((lesson) => lesson !== null) ?? onTarget(evidence);
 }
 
+function lowTest(evidence: Evidence): Lesson | null {
+  const test = evidence.family === 'test' ? heaviest(evidence.main) : undefined;
+  if (test?.verdict !== 'under' || test.delivered < HONEST_TEST_FROM) return null;
+  const fact = averageFact(test, evidence);
+  return { kind: 'lowTest', summary: 'tested under target', fact, aim: evidence.amount(test.ridden) };
+}
+
 function leftOutEfforts(evidence: Evidence): Lesson | null {
   const { efforts, amount } = evidence;
   const missed = missedEfforts(evidence);
@@ -66,10 +78,18 @@ function leftOutEfforts(evidence: Evidence): Lesson | null {
   const summary =
     efforts.length === 1 ? 'fell short of the effort' : `completed ${completed} of ${efforts.length} efforts`;
   const [first] = missed;
-  const aim = amount(first.band.low);
-  return missed.every(isRidden) && first.verdict === 'under'
-    ? { kind: 'tooEasy', summary, fact: `You ${summary}. ${averageFact(missed[0], evidence)}`, aim }
-    : { kind: 'stopped', summary, fact: `You ${summary}. ${timeFact(evidence)}`, aim };
+  const told = (kind: LessonKind, detail: string, aim: number): Lesson => ({
+    kind,
+    summary,
+    fact: `You ${summary}. ${detail}`,
+    aim: amount(aim),
+  });
+  if (!isRidden(first) || first.verdict !== 'under' || !missed.every(isRidden)) {
+    return told('stopped', timeFact(evidence), first.band.low);
+  }
+  return first.isTooShortForHr
+    ? told('noSurge', `${nameOf(first, evidence)} barely showed in your heart rate.`, first.ridden)
+    : told('tooEasy', averageFact(first, evidence), first.band.low);
 }
 
 function cutShort(evidence: Evidence): Lesson | null {

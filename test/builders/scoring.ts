@@ -1,3 +1,4 @@
+import { recoveryStep, repeated } from '@/domain/plan/sessions/steps';
 import type { Step, WorkoutFamily } from '@/domain/plan/workout';
 import { cleanRide } from '@/domain/ride/clean-ride';
 import type { Recording } from '@/domain/ride/recording';
@@ -19,16 +20,10 @@ export function workoutOf(family: WorkoutFamily, steps: Step[]): ScoredWorkout {
   return { family, steps, calibration: { ...THRESHOLDS, factor: 1 } };
 }
 
-function alternating(times: number, effort: Step[], recoverySec: number): Step[] {
-  return Array.from({ length: times }, () => [...effort, step(recoverySec, 40, 60)])
-    .flat()
-    .slice(0, -1);
-}
-
 /** A 15-minute warm-up, the efforts or sets with recoveries between them, and a 10-minute cool-down. */
 export function repeats(family: WorkoutFamily, times: number, effort: Step | Step[], recoverySec: number) {
-  const work = alternating(times, [effort].flat(), recoverySec);
-  return workoutOf(family, [step(900, 50, 70), ...work, step(600, 40, 60)]);
+  const work = repeated(times, [effort].flat(), [recoveryStep(recoverySec)]);
+  return workoutOf(family, [step(900, 50, 70), ...work, recoveryStep(600)]);
 }
 
 export const HARD_WORKOUTS = {
@@ -36,7 +31,7 @@ export const HARD_WORKOUTS = {
   threshold: repeats('threshold', 5, step(480, 95, 105), 240),
   'sweet spot': repeats('sweet_spot', 5, step(600, 85, 95), 240),
   sprints: repeats('sprints', 10, step(30, 160, 200), 270),
-  '30/30s': repeats('vo2_short', 3, alternating(10, [step(30, 120, 130)], 30), 240),
+  '30/30s': repeats('vo2_short', 3, repeated(10, [step(30, 120, 130)], [recoveryStep(30)]), 240),
 };
 
 export function outing(seed: number) {

@@ -84,6 +84,18 @@ describe('feedback', () => {
     });
   });
 
+  it('suggests a lower threshold after an honest low test, but not after a spin', () => {
+    const test = repeats('test', 1, step(1200, 100, 110), 300);
+    const [honest, spin] = [185, 120].map((watts) => scored(test, riddenAs(withEfforts(test, [watts]))));
+    expect(honest.feedback).toContain('If 185 W was your limit');
+    expect(spin).toMatchObject({ summary: 'fell short of the effort', didTheWork: false });
+  });
+
+  it('sets no heart rate to chase when sprints were left out', () => {
+    const spin = cleaned(rideWorkout(workoutOf('recovery', [step(4230, 45, 65)]), 'exact', outing(1)));
+    expect(scored(HARD_WORKOUTS.sprints, spin, { basis: 'hr' }).feedback).toContain('Effort 1 barely showed');
+  });
+
   it('lets one eager effort in twenty pass', () => {
     const workout = repeats('vo2_short', 20, step(30, 115, 125), 30);
     expect(scored(workout, riddenAs(withEfforts(workout, [265]))).summary).toBe('every effort completed');
