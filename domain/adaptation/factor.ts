@@ -39,6 +39,11 @@ export function targetsLine(state: PlanState): string {
   return `${level}: ${absoluteTarget(targetLowPct, ftpW)}–${absoluteTarget(targetHighPct, ftpW)} W in ${example.title}`;
 }
 
+/** How far `factor` is from the one in force, such as "5%". */
+export function factorStep({ memory }: PlanState, factor: number): string {
+  return `${Number((Math.abs(factor / memory.factor - 1) * 100).toFixed(1))}%`;
+}
+
 export function changeFactor(
   state: PlanState,
   factor: number,
@@ -48,8 +53,8 @@ export function changeFactor(
   const before = state.memory.factor;
   if (factor === before) return state;
   const next = remember(withFactor(state, factor), { factorChangedOn: state.today });
-  const pct = Number((Math.abs(factor / before - 1) * 100).toFixed(1));
-  const title = `Targets ${factor > before ? 'raised' : 'lowered'} by ${pct}%`;
+
+  const title = `Targets ${factor > before ? 'raised' : 'lowered'} by ${factorStep(state, factor)}`;
   return logChange(
     next,
     madeBy,

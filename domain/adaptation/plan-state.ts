@@ -36,6 +36,8 @@ export interface MatchedRide {
   isHistory: boolean;
   score: number | null;
   workDelivered: number | null;
+  /** The FTP that its best 20 minutes suggest. */
+  impliedFtpW: number | null;
 }
 
 export interface Season {

@@ -12,6 +12,7 @@ import {
   WINDOW_DAYS,
   type WindowScore,
 } from './score-window';
+import { latestTestResult } from './test-result';
 
 const LOW_SCORE = 60;
 const HIGH_SCORE = 90;
@@ -20,6 +21,8 @@ const CUT = 0.95;
 const RAISES = [1.03, 1.02, 1.01];
 const NO_RAISE_DAYS = { afterChange: 14, afterCut: 42, beforeEvent: 7 } as const;
 const FULL_DELIVERY = 0.98;
+/** What a rider may plausibly gain between two tests. */
+const MOST_OVER_TEST = 1.05;
 
 export function spendScores(state: PlanState): PlanState {
   return remember(state, {
@@ -34,9 +37,17 @@ function scoresSentence(scores: WindowScore[]): string {
   return `You scored ${figures} in the last ${WINDOW_DAYS} days.`;
 }
 
-export function cutTargets(state: PlanState, madeBy: Change['madeBy'], cause: string): PlanState {
-  const spent = remember(spendScores(state), { cutOn: state.today });
-  return changeFactor(spent, scaledFactor(state.memory.factor, CUT), madeBy, cause);
+export function afterCut({ memory }: PlanState): number {
+  return scaledFactor(memory.factor, CUT);
+}
+
+export function cutTargets(
+  state: PlanState,
+  factor: number,
+  madeBy: Change['madeBy'],
+  cause: string,
+): PlanState {
+  return changeFactor(remember(spendScores(state), { cutOn: state.today }), factor, madeBy, cause);
 }
 
 function isTapering({ season, today }: PlanState): boolean {
@@ -63,12 +74,22 @@ function mayRaise(state: PlanState, window: WindowScore[]): boolean {
   );
 }
 
+/** The factors that a raise could bring, highest first. */
+function raisedFactors(state: PlanState): number[] {
+  const { factor } = state.memory;
+  const ceiling = MOST_OVER_TEST * (latestTestResult(state)?.factor ?? Infinity);
+  return RAISES.map((ratio) => scaledFactor(factor, ratio)).filter(
+    (raised) => raised > factor && raised <= ceiling,
+  );
+}
+
 /** The scores are spent even where no raise is safe, so that nothing but new scores can bring one later. */
 function raiseTargets(state: PlanState, scores: WindowScore[]): PlanState {
+  const candidates = raisedFactors(state);
+  if (candidates.length === 0) return state;
   const harmOf = harmCheck(state);
-  const candidates = RAISES.map((ratio) => scaledFactor(state.memory.factor, ratio));
   const factor = candidates.find((candidate) => harmOf(withFactor(state, candidate)).length === 0);
-  if (factor === undefined || factor === state.memory.factor) return spendScores(state);
+  if (factor === undefined) return spendScores(state);
 
   const verdict =
     factor === candidates[0]
@@ -82,7 +103,12 @@ export function followScores(state: PlanState): PlanState {
   const window = scoreWindow(state);
   const low = window.filter(({ canTrigger, score }) => canTrigger && score < LOW_SCORE);
   if (low.length >= SCORES_TO_ACT) {
-    return cutTargets(state, 'coach', `${scoresSentence(low)} Lower targets will let you finish the work.`);
+    return cutTargets(
+      state,
+      afterCut(state),
+      'coach',
+      `${scoresSentence(low)} Lower targets will let you finish the work.`,
+    );
   }
   const high = window.filter(({ canTrigger, score }) => canTrigger && score > HIGH_SCORE);
   return high.length >= SCORES_TO_ACT && mayRaise(state, window) ? raiseTargets(state, high) : state;

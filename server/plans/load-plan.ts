@@ -59,6 +59,7 @@ async function readCalendar(
         'durationSec',
         'tss',
         'isHistory',
+        'impliedFtpW',
         'score',
       ]),
     })
