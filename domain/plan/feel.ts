@@ -2,7 +2,7 @@ import { type Effort, effortOf } from './intensity';
 import { isWork, stepMidpoint } from './targets';
 import type { Step, TargetBasis } from './workout';
 
-const HEART_RATE_SETTLES_SEC = 180;
+export const HEART_RATE_SETTLES_SEC = 180;
 const THRESHOLD_PCT = 100;
 
 const OUT_OF_TEN: Record<Effort, number> = {

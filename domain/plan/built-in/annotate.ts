@@ -43,7 +43,7 @@ export function annotate(brief: PlanBrief, rides: Ride[]): DatedWorkout[] {
     const recent = workouts.slice(-NOTES_NOT_TO_REPEAT).map((workout) => workout.noteTemplate);
     let skip = 0;
     while (skip < WORDINGS_TO_TRY && recent.includes(wording(skip))) skip++;
-    const isKey = ride.isKey && (ride.isHard || day.isLongDay);
+    const isKey = ride.isKey && (ride.isHard || (day.isLongDay && day.role !== 'test'));
     workouts.push(
       prescribe({ ...session, date: day.date, noteTemplate: wording(skip), isKey }, brief.calibration),
     );

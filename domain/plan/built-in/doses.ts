@@ -6,7 +6,8 @@ import { workSec } from '../intensity';
 import { LEVEL_LIMITS } from '../level-limits';
 import { INTERVAL_FAMILIES, type IntervalFamily, isIntervalFamily } from '../sessions/interval-families';
 import { demandOf, type SetWish } from '../sessions/set-choice';
-import type { Stint } from './ledger';
+import type { Session } from '../sessions/steps';
+import type { LedgerDay, Stint } from './ledger';
 
 /** How far back sessions still count as what the rider is used to. */
 const MEMORY_DAYS = 56;
@@ -19,12 +20,14 @@ export function wishFor({ brief, ledger, days }: Stint, family: IntervalFamily, 
   const limits = LEVEL_LIMITS[brief.level];
   const { dose, pcts } = INTERVAL_FAMILIES[family];
   const { first, most } = dose(limits);
-  const sessions = ledger.days.slice(-MEMORY_DAYS).flatMap((day) => day.sessions);
+  const sessionsIn = (entries: LedgerDay[]): Session[] => entries.flatMap((day) => day.sessions);
   // Families that share a dose, such as threshold and over-unders, prepare the rider for each other.
-  const alike = sessions.filter(
+  const alike = sessionsIn(ledger.days.slice(-MEMORY_DAYS)).filter(
     (session) => isIntervalFamily(session.family) && INTERVAL_FAMILIES[session.family].dose === dose,
   );
-  const latest = alike.filter((session) => session.family === family).slice(-SETS_NOT_TO_REPEAT);
+  const latest = sessionsIn(ledger.days)
+    .filter((session) => session.family === family)
+    .slice(-SETS_NOT_TO_REPEAT);
   const usedTo = Math.max(0, ...alike.map(({ steps }) => workSec(steps) / 60));
   const workMinutes = Math.min(first + progress * (most - first), Math.max(first, MOST_GROWTH * usedTo));
   return {

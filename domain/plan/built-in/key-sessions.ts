@@ -2,12 +2,14 @@ import { sumOf } from '@/domain/numbers';
 
 import { LEVEL_LIMITS } from '../level-limits';
 import { INTERVAL_FAMILIES, type IntervalFamily } from '../sessions/interval-families';
+import { minutesWanted } from '../sessions/set-choice';
+import { suitableFamily } from '../sessions/suitable-family';
 import { scaledWish, wishFor, withinHardMinutes } from './doses';
 import type { Stint } from './ledger';
 import { aimOf, familiesFor } from './menus';
 import type { PlanDay } from './plan-days';
 import { HARD_SHARE, polarizedFloor } from './polarized';
-import { type Ride, rideOn } from './ride';
+import { daysWithout, type Ride, rideOn } from './ride';
 
 /** What a week's sessions of intervals may add up to. */
 export interface Allowance {
@@ -25,9 +27,12 @@ interface Order {
 
 /** Less hard work than this is not worth a day of its own. */
 const LEAST_SESSION_MINUTES = 12;
-const ROOM_FOR_ANY_SET_MINUTES = 90;
+/** Of a beginner's first session, which is only just a hard day. */
+const LIGHT_SHARE = 0.8;
+/** With one hard day, a block's second week may fall this far under the floor, or it could never hold VO2 max work. */
+const OFF_WEEK_SHARE = 0.72;
 
-/** The biggest set goes on the longest day. The rides keep the order of the families. */
+/** In order of importance, each set takes the first day left with room for it, or else the longest. */
 function ridesFor(
   stint: Stint,
   days: PlanDay[],
@@ -38,12 +43,13 @@ function ridesFor(
     families.map((family) => scaledWish(wishFor(stint, family, progress), allowance.workShare)),
     Math.min(allowance.hardMinutes, LEVEL_LIMITS[stint.brief.level].hardMinutesPerWeek),
   );
-  const biggestFirst = [...wishes].sort((a, b) => b.workMinutes - a.workMinutes);
-  const roomIn = ({ minutes }: PlanDay): number => Math.min(minutes, ROOM_FOR_ANY_SET_MINUTES);
-  const longestFirst = [...days].sort((a, b) => roomIn(b) - roomIn(a));
+
   const rides: Ride[] = [];
   for (const wish of wishes) {
-    const day = longestFirst[biggestFirst.indexOf(wish)];
+    const wanted = minutesWanted(wish);
+    const [day] = daysWithout(rides, days).sort(
+      (a, b) => Math.min(b.minutes, wanted) - Math.min(a.minutes, wanted),
+    );
     const twins = rides.map(({ session }) => session).filter(({ family }) => family === wish.family);
     const recipe = { ...wish, recentTitles: [...wish.recentTitles, ...twins.map(({ title }) => title)] };
     rides.push(rideOn(day, recipe, Math.min(day.minutes, allowance.longestMinutes), stint.brief));
@@ -52,12 +58,13 @@ function ridesFor(
 }
 
 /** Ways to fit more hard minutes in: bigger sets, and then threshold work in place of shorter efforts. */
-function fullerOrders({ families, progress }: Order): Order[] {
+function fullerOrders({ brief }: Stint, { families, progress }: Order): Order[] {
+  const longer = suitableFamily(families.includes('over_unders') ? 'threshold' : 'over_unders', brief);
   const holdsAsMuch = (family: IntervalFamily): boolean =>
     INTERVAL_FAMILIES[family].dose === INTERVAL_FAMILIES.threshold.dose;
   const exchanged = families.map((_, count) =>
     families.map((family, index) =>
-      index < families.length - 1 - count || holdsAsMuch(family) ? family : 'threshold',
+      index < families.length - 1 - count || holdsAsMuch(family) ? family : longer,
     ),
   );
   return [families, ...exchanged].flatMap((choice) =>
@@ -81,14 +88,26 @@ export function keySessions(stint: Stint, days: PlanDay[], allowance: Allowance)
     !hasTest;
   if (!hasFloor) return ridesFor(stint, days, usual, allowance);
 
-  const floor = polarizedFloor(brief.level, allowance.hardMinutes / HARD_SHARE.aim, count);
+  const share = count === 1 && week.weekInBlock === 1 ? OFF_WEEK_SHARE : 1;
+  const floor = share * polarizedFloor(brief.level, allowance.hardMinutes / HARD_SHARE.aim, count);
   let fullest: Ride[] = [];
-  for (const order of fullerOrders(usual)) {
+  for (const order of fullerOrders(stint, usual)) {
     const rides = ridesFor(stint, days, order, allowance);
     if (hardMinutesOf(rides) >= floor) return rides;
     if (hardMinutesOf(rides) > hardMinutesOf(fullest)) fullest = rides;
   }
   return fullest;
+}
+
+/** Where group rides use up the hard days: the goal's session, kept too small to count as another. */
+export function lightSession(stint: Stint, groupRides: Ride[]): Ride[] {
+  const isClear = ({ daysToEnd, isLongDay, isComeback }: PlanDay): boolean =>
+    !isLongDay && !isComeback && groupRides.every((ride) => Math.abs(ride.day.daysToEnd - daysToEnd) > 1);
+  const day = daysWithout(groupRides, stint.days).findLast(isClear);
+  if (!day) return [];
+  const [family] = familiesFor(stint.brief, day.week, 1);
+  const workMinutes = LIGHT_SHARE * INTERVAL_FAMILIES[family].dose(LEVEL_LIMITS.beginner).first;
+  return [rideOn(day, { ...wishFor(stint, family, 0), workMinutes }, day.minutes, stint.brief)];
 }
 
 function hardMinutesOf(rides: Ride[]): number {

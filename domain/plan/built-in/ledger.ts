@@ -56,7 +56,9 @@ export function openLedger(brief: PlanBrief): Ledger {
     raisedTss: tss,
     raisedCtlBefore: ctlBefore,
   }));
-  return { days, fitness: brief.fitness, raised: brief.fitness };
+  // Freshness that the rider happens to have now is not spent on extra load.
+  const { ctl, atl } = brief.fitness;
+  return { days, fitness: brief.fitness, raised: { ctl, atl: Math.max(ctl, atl) } };
 }
 
 export function enterDay({ days, fitness, raised }: Ledger, { date, weekday }: PlanDay, ride?: Ride): Ledger {

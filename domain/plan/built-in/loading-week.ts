@@ -1,4 +1,5 @@
 import { workSec } from '../intensity';
+import { calendarWeeks } from '../safety/timeline';
 import type { Stint } from './ledger';
 import { longestRideMinutes } from './long-ride';
 import { HARD_SHARE, personaHardMinutes } from './polarized';
@@ -11,21 +12,28 @@ import { draftWeek } from './week-draft';
 /** Loading weeks must run this far above CTL just to hold it through the recovery weeks. */
 const HOLDING_RATIO = 1.12;
 const GAIN_PER_BLOCK = 1.02;
+/** Fullness reaches 1 with the last block. */
+const FULLNESS = { first: 0.2, perProgress: 1.15 } as const;
 
 /** How far a week goes from merely holding fitness (0) to all that time and safety allow (1). */
 function fullnessOf({ days }: Stint): number {
-  return Math.min(1, 0.15 + 1.1 * days[0].week.progress);
+  return Math.min(1, FULLNESS.first + FULLNESS.perProgress * days[0].week.progress);
+}
+
+/** The heaviest week planned until the same point in the previous block, counted back from its end. */
+function tssToBeat({ brief, ledger, days }: Stint): number {
+  const weeks = calendarWeeks(ledger.days.filter(({ date }) => date >= brief.from));
+  return Math.max(0, ...weeks.slice(0, 1 - days[0].week.blockWeeks).map(tssOf));
 }
 
 function targetTss(stint: Stint, mostTss: number): number {
   const { brief, ledger, days } = stint;
   const share = shareOfWeek(brief, days);
   const holding = share * 7 * HOLDING_RATIO * ledger.fitness.ctl;
-  const blockDays = 7 * days[0].week.blockWeeks;
-  const blockAgo = ledger.days.slice(-blockDays, 7 - blockDays).filter(({ date }) => date >= brief.from);
+
   return Math.max(
     holding + fullnessOf(stint) * (mostTss - holding),
-    share * GAIN_PER_BLOCK * tssOf(blockAgo),
+    share * GAIN_PER_BLOCK * tssToBeat(stint),
   );
 }
 
@@ -35,7 +43,7 @@ function balancedWeek(stint: Stint, weekMinutes: number): Ride[] {
   const drafted = draftWeek(stint, {
     hardMinutes: personaHardMinutes(brief.personaId, weekMinutes),
     workShare: 1,
-    longestMinutes: longestRideMinutes(brief, longDay, fullnessOf(stint)),
+    longestMinutes: longestRideMinutes(stint, longDay, fullnessOf(stint)),
   });
   const fullest = trimToFit(stint, drafted, (rides) => minutesOf(rides) > usableMinutes(brief));
   const rides = trimTowards(stint, fullest, targetTss(stint, tssOf(fullest)));

@@ -1,14 +1,19 @@
+import { clamp } from '@/domain/numbers';
 import type { Level } from '@/domain/rider';
 
 import type { PlanBrief } from '../coach';
+import { estimateWeeklyMinutes } from '../estimates';
 import { secondsAt, workSec } from '../intensity';
 import { toFives } from '../sessions/steps';
+import { basisFor } from '../targets';
+import type { Stint } from './ledger';
 import { aimOf } from './menus';
 import type { PlanDay } from './plan-days';
 import type { Ride } from './ride';
+import { usableMinutes } from './routine';
 
-/** A season's first long ride: this share of the longest day, within these minutes. */
-const FIRST = { share: 0.65, least: 60 } as const;
+/** The long ride starts at a share of the longest day, a little below the share of the week already in use. */
+const FIRST = { belowUse: 0.08, leastShare: 0.6, mostShare: 0.9, leastMinutes: 60 } as const;
 const FIRST_AT_MOST: Record<Level, number> = {
   beginner: 105,
   intermediate: 165,
@@ -17,7 +22,10 @@ const FIRST_AT_MOST: Record<Level, number> = {
 };
 /** The longest ride of all falls in this span before the end, or a week earlier when that is a recovery week. */
 const PEAK_DAYS_OUT = { from: 21, to: 15 } as const;
-const SHARE_AFTER_PEAK = 0.5;
+/** How much of the way to the longest day the other long rides may go. */
+const MOST_GROWTH = { beforePeak: 0.85, afterPeak: 0.4 } as const;
+
+const SHARE_OF_SPARE_TEMPO = 0.7;
 
 export function isLongRideKey({ goal }: PlanBrief): boolean {
   return goal.kind === 'event' || goal.focus === 'endurance';
@@ -34,11 +42,14 @@ export function isPeakLongDay(brief: PlanBrief, { isLongDay, daysToEnd, week }: 
 }
 
 /** The longest that any ride of the week of `day` may be. `fullness` is the week's, from 0 to 1. */
-export function longestRideMinutes(brief: PlanBrief, day: PlanDay, fullness: number): number {
+export function longestRideMinutes({ brief, ledger }: Stint, day: PlanDay, fullness: number): number {
   const longest = Math.max(...brief.availability.map(({ minutes }) => minutes));
   if (isPeakLongDay(brief, day)) return longest;
-  const first = Math.min(FIRST_AT_MOST[brief.level], Math.max(FIRST.least, FIRST.share * longest));
-  const mostGrowth = day.daysToEnd < PEAK_DAYS_OUT.to ? SHARE_AFTER_PEAK : 0.85;
+  const shareInUse =
+    estimateWeeklyMinutes(ledger.fitness.ctl, basisFor(brief.calibration)) / usableMinutes(brief);
+  const firstShare = clamp(shareInUse - FIRST.belowUse, FIRST.leastShare, FIRST.mostShare);
+  const first = clamp(firstShare * longest, FIRST.leastMinutes, FIRST_AT_MOST[brief.level]);
+  const mostGrowth = day.daysToEnd < PEAK_DAYS_OUT.to ? MOST_GROWTH.afterPeak : MOST_GROWTH.beforePeak;
   const growth = buildsToDistance(brief) ? mostGrowth * fullness : fullness;
   return Math.min(longest, toFives(first + growth * (longest - first), Math.ceil));
 }
@@ -48,5 +59,5 @@ export function spareTempoMinutes({ personaId }: PlanBrief, others: Ride[]): num
   if (personaId === 'polarized') return 0;
   const steps = others.flatMap(({ session }) => session.steps);
   const nearThresholdSec = secondsAt(steps, 'sweet_spot', 'threshold');
-  return (0.7 * (2 * nearThresholdSec - workSec(steps))) / 60;
+  return (SHARE_OF_SPARE_TEMPO * (2 * nearThresholdSec - workSec(steps))) / 60;
 }

@@ -16,6 +16,7 @@ export interface SeasonWeek extends OutlineWeek {
 }
 
 const MOST_BLOCK_WEEKS = 4;
+const MOST_LEAD_IN_DAYS = 3;
 const LONG_TAPER_FROM_MINUTES = 6 * 60;
 const TWO_CYCLES_FROM_BLOCKS = 9;
 const PROGRESS = { perWeek: 0.15, mostPerBlock: 0.45, atLastBlock: 0.7 } as const;
@@ -27,10 +28,15 @@ export function taperDays({ goal, availability }: PlanBrief): number {
   return minutesOf(availability) >= LONG_TAPER_FROM_MINUTES ? 14 : 7;
 }
 
-/** Splits `weeks` into as few blocks as possible, as evenly as possible, longer ones first. */
-function blockLengths(weeks: number): number[] {
+/** As few blocks as possible. The first and last may hold part-weeks, so short blocks go in between. */
+function blockLengths(weeks: number, daysInFirstWeek: number): number[] {
+  // Splitting here would put a recovery week little more than a week into a short season.
+  if (weeks === MOST_BLOCK_WEEKS + 1 && daysInFirstWeek <= MOST_LEAD_IN_DAYS) return [weeks];
   const blocks = Math.ceil(weeks / MOST_BLOCK_WEEKS);
-  return Array.from({ length: blocks }, (_, block) => Math.ceil((weeks - block) / blocks));
+  const [longest, ...others] = Array.from({ length: blocks }, (_, block) =>
+    Math.ceil((weeks - block) / blocks),
+  );
+  return [longest, ...others.reverse()];
 }
 
 /** A long season goes through base and build twice. */
@@ -47,7 +53,7 @@ export function seasonWeeks(brief: PlanBrief): SeasonWeek[] {
   // A week belongs to an event's taper when most of its days do. A focus plan winds down in its last part-week.
   const blockedWeeks = Math.floor((isEvent ? lastDay - taperDays(brief) + 3 : lastDay + 1) / 7);
   // The taper takes the place of the last block's recovery week.
-  const lengths = blockLengths(blockedWeeks + (isEvent ? 1 : 0));
+  const lengths = blockLengths(blockedWeeks + (isEvent ? 1 : 0), 7 - daysBetween(firstMonday, brief.start));
   const places = lengths.flatMap((blockWeeks, block) =>
     Array.from({ length: blockWeeks }, (_, weekInBlock) => ({ block, weekInBlock, blockWeeks })),
   );

@@ -1,5 +1,7 @@
 // The planner's own reading of the load rules. It is stricter than the validator's: fitness may not rise too fast
 // over any seven days, and everything is judged with targets already raised once.
+import type { LocalDate } from '@/domain/calendar';
+import { type Fitness, loadAfter } from '@/domain/load/fitness';
 import { sumOf } from '@/domain/numbers';
 
 import type { PlanBrief } from '../coach';
@@ -8,6 +10,7 @@ import { isBigRide } from '../safety/day-rules';
 import { weeklyLoadBefore } from '../safety/illness';
 import { covers, type LightWeek } from './comebacks';
 import { enterDay, type Ledger, type LedgerDay, type Stint } from './ledger';
+import type { PlanDay } from './plan-days';
 import type { Ride } from './ride';
 import { minutesOf, tssOf } from './totals';
 
@@ -15,19 +18,35 @@ import { minutesOf, tssOf } from './totals';
 const MARGIN = { ctl: 0.2, tsb: 1, tss: 2 } as const;
 /** Fatigue on one morning is mostly the work of this many days. */
 const FATIGUE_DAYS = 3;
+/** Keeps the first week back under 60% of the last week ridden, where that was lighter than usual. */
+const LIGHT_WEEK_ALLOWANCE = 1.3;
 
 function isTooHeavy(week: LightWeek, days: LedgerDay[]): boolean {
   const lastWeekBefore = days.filter(({ date }) => date < week.offSince).slice(-7);
   const usual = weeklyLoadBefore(week.offSince, days);
-  const earlier = lastWeekBefore.length === 7 ? Math.min(usual, 1.3 * tssOf(lastWeekBefore) || usual) : usual;
+  const earlier =
+    lastWeekBefore.length === 7
+      ? Math.min(usual, LIGHT_WEEK_ALLOWANCE * tssOf(lastWeekBefore) || usual)
+      : usual;
   return sumOf(days, (day) => (covers(week, day.date) ? day.raisedTss : 0)) > week.share * earlier;
 }
 
+/** The greater of the rise over the last seven days and that of the calendar week, were `day` its last ride. */
+function weeklyRise({ start, from }: PlanBrief, { days, raised }: Ledger, day: PlanDay): number {
+  const restDays = Array.from({ length: Math.min((7 - day.weekday) % 7, day.daysToEnd) });
+  const sunday = restDays.reduce<Fitness>((fitness) => loadAfter(fitness, day.date, 0), raised);
+  const ctlOn = (first: LocalDate): number =>
+    days.slice(-7).find(({ date }) => date >= first)?.raisedCtlBefore ?? raised.ctl;
+  // A rewritten plan answers for its own seven days, not for a heavy ride that the rider added before them.
+  const isAllPlanned = from === start || (days.at(-7)?.date ?? start) >= from;
+  return Math.max(sunday.ctl - ctlOn(day.week.monday), isAllPlanned ? raised.ctl - ctlOn(from) : 0);
+}
+
 /** How many days, ending with that of `ride`, together break a limit; 0 if none do. `ledger` ends with the ride. */
-function overloadedSpan(brief: PlanBrief, { days, raised }: Ledger, ride: Ride): number {
+function overloadedSpan(brief: PlanBrief, ledger: Ledger, ride: Ride): number {
+  const { days, raised } = ledger;
   const limits = LEVEL_LIMITS[brief.level];
-  const daysIntoWeek = ((ride.day.weekday + 6) % 7) + 1;
-  const week = days.slice(-daysIntoWeek);
+  const week = days.filter(({ date }) => date >= ride.day.week.monday);
   const today = days[days.length - 1];
   const yesterday = days.at(-2);
   const events = Number(ride.day.week.hasEvent);
@@ -39,11 +58,9 @@ function overloadedSpan(brief: PlanBrief, { days, raised }: Ledger, ride: Ride):
   if (ride.hardSec > 0 && sumOf(week, (day) => day.hardSec) > limits.hardMinutesPerWeek * 60) return 1;
   if (ride.day.isBeforeHardDay && isBigRide(today.raisedTss + MARGIN.tss, today.ctlBefore)) return 1;
   if (events + sumOf(week, (day) => Number(day.tss + day.minutes > 0)) === 7) return 1;
-  if (minutesOf(week) > limits.hoursPerWeek * 60) return daysIntoWeek;
+  if (minutesOf(week) > limits.hoursPerWeek * 60) return week.length;
 
-  const weekAgo = days.slice(-7).find(({ date }) => date >= brief.from) ?? today;
-  const rise = raised.ctl - Math.min(weekAgo.raisedCtlBefore, week[0].raisedCtlBefore);
-  if (rise > limits.ctlRisePerWeek - MARGIN.ctl) return 7;
+  if (weeklyRise(brief, ledger, ride.day) > limits.ctlRisePerWeek - MARGIN.ctl) return 7;
   return raised.ctl - raised.atl < limits.lowestTsb + MARGIN.tsb ? FATIGUE_DAYS : 0;
 }
 

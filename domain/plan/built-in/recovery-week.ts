@@ -4,14 +4,14 @@ import { wishFor } from './doses';
 import { appointments, openHardDays } from './hard-days';
 import type { Stint } from './ledger';
 import type { PlanDay } from './plan-days';
-import { type Ride, rideOn } from './ride';
-import { shareOfWeek } from './routine';
+import { daysWithout, type Ride, rideOn } from './ride';
+import { hasShortWeeks, shareOfWeek } from './routine';
 import { tssOf } from './totals';
 import { trimToFit } from './trim';
-import { daysWithout, easyRecipe } from './week-draft';
+import { easyRecipe } from './week-draft';
 
-/** A test or group ride takes up so much that the easy rides need the higher share. */
-const SHARE_OF_LOADING_WEEK = { allEasy: 0.6, withHardDay: 0.68 } as const;
+/** A week is tight when it is short anyway, or has to hold a test or a group ride. */
+const SHARE_OF_LOADING_WEEK = { usual: 0.6, tight: 0.68 } as const;
 const SPIN_FROM_RIDING_DAYS = 4;
 const MOST_SPIN_MINUTES = 60;
 
@@ -38,7 +38,10 @@ export function planRecoveryWeek(stint: Stint): Ride[] {
     const recipe: Recipe = day === openersDay ? wishFor(stint, 'openers', 1) : easyRecipe(day);
     return rideOn(day, recipe, day.minutes, brief);
   };
-  const share = SHARE_OF_LOADING_WEEK[fixed.length > 0 ? 'withHardDay' : 'allEasy'];
+  const share = SHARE_OF_LOADING_WEEK[fixed.length > 0 || hasShortWeeks(brief) ? 'tight' : 'usual'];
   const mostTss = share * shareOfWeek(brief, days) * loadingTss(stint);
-  return trimToFit(stint, [...fixed, ...easyDays.map(rideFor)], (rides) => tssOf(rides) > mostTss);
+  // The few days that close a focus plan exist for its test, which is therefore not counted.
+  const counts = ({ day }: Ride): boolean => day.week.isRecovery || day.role !== 'test';
+  const isTooMuch = (rides: Ride[]): boolean => tssOf(rides.filter(counts)) > mostTss;
+  return trimToFit(stint, [...fixed, ...easyDays.map(rideFor)], isTooMuch);
 }

@@ -2,10 +2,11 @@ import { clamp } from '@/domain/numbers';
 
 import { cappedHardSec, isHard, totalSec } from '../intensity';
 import { plannedStress } from '../planned-stress';
+import { setStepsOf } from '../sessions/interval-session';
 import { buildSession, type Recipe } from '../sessions/recipe';
 import type { Ability } from '../sessions/set-choice';
 import type { Session } from '../sessions/steps';
-import { isWork, shownInterval } from '../targets';
+import { shownInterval } from '../targets';
 import type { PlanDay } from './plan-days';
 
 export interface RideWish {
@@ -44,10 +45,15 @@ export function rideOn(day: PlanDay, recipe: Recipe, minutes: number, ability: A
     ability,
   );
   if (!('workMinutes' in recipe)) return ride;
-  const { steps } = ride.session;
-  const setMinutes = totalSec(steps.slice(steps.findIndex(isWork), steps.findLastIndex(isWork) + 1)) / 60;
+
+  const setMinutes = totalSec(setStepsOf(ride.session)) / 60;
   return {
     ...ride,
     coreMinutes: Math.max(easyCore, Math.min(minutes, setMinutes + WARM_UP_AND_COOL_DOWN_MINUTES)),
   };
+}
+
+/** The days that can still take a ride. */
+export function daysWithout(rides: Ride[], days: PlanDay[]): PlanDay[] {
+  return days.filter((day) => day.minutes > 0 && !rides.some((ride) => ride.day === day));
 }

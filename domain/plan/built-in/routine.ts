@@ -18,6 +18,8 @@ const AMPLE_MINUTES = 75;
 /** A day this long can hold a ride that rules out a hard day after it. */
 const BIG_DAY_MINUTES = 135;
 
+const SHORT_WEEK_MINUTES = 4 * 60;
+
 const POINTS = {
   groupRide: 1000,
   hardDay: 10,
@@ -59,9 +61,19 @@ export function usableMinutes({ availability, level }: PlanBrief): number {
   return Math.min(minutesOf(ridingDays(availability)), LEVEL_LIMITS[level].hoursPerWeek * 60);
 }
 
+/** A light week can take less off such a rider, since rides can only shrink so far. */
+export function hasShortWeeks({ availability }: PlanBrief): boolean {
+  return minutesOf(availability) < SHORT_WEEK_MINUTES;
+}
+
 /** How much of a usual week's riding time `days` hold: under 1 in a part-week, or with time off. */
-export function shareOfWeek({ availability }: PlanBrief, days: { minutes: number }[]): number {
-  return minutesOf(days) / minutesOf(ridingDays(availability));
+export function shareOfWeek(
+  { availability }: PlanBrief,
+  days: Omit<DayAvailability, 'isGroupRide'>[],
+): number {
+  const usual = ridingDays(availability);
+  const open = usual.filter(({ weekday }) => days.some((day) => day.weekday === weekday && day.minutes > 0));
+  return minutesOf(open) / minutesOf(usual);
 }
 
 /** Roughly the hard minutes in a threshold session on the longest of `days` and VO2 max sessions on the rest. */

@@ -7,9 +7,9 @@ import { longestRideMinutes } from './long-ride';
 import { familiesFor } from './menus';
 import type { PlanDay } from './plan-days';
 import { personaHardMinutes } from './polarized';
-import { type Ride, rideOn } from './ride';
+import { daysWithout, type Ride, rideOn } from './ride';
 import { usableMinutes } from './routine';
-import { daysWithout, draftWeek, easyRecipe } from './week-draft';
+import { draftWeek, easyRecipe } from './week-draft';
 
 const WORK_SHARE = { easing: 0.65, final: 0.45 } as const;
 /** Nothing is hard, and rides are the first to be cut, on this many days before the event. */
@@ -21,7 +21,7 @@ export function draftEasingWeek(stint: Stint): Ride[] {
   return draftWeek(stint, {
     hardMinutes: personaHardMinutes(brief.personaId, WORK_SHARE.easing * usableMinutes(brief)),
     workShare: WORK_SHARE.easing,
-    longestMinutes: longestRideMinutes(brief, days[0], 1),
+    longestMinutes: longestRideMinutes(stint, days[0], 1),
   });
 }
 
@@ -39,7 +39,9 @@ function sharpener(stint: Stint): Ride[] {
 export function draftFinalWeek(stint: Stint): Ride[] {
   const hard = sharpener(stint);
   const easyDays = daysWithout(hard, stint.days);
-  const openersDay = easyDays.findLast((day) => !day.isComeback);
+  const openersDay = easyDays.findLast(
+    (day) => !day.isComeback && hard.every((ride) => ride.day.date < day.date),
+  );
   const rideFor = (day: PlanDay): Ride => {
     const recipe: Recipe = day === openersDay ? wishFor(stint, 'openers', 1) : easyRecipe(day);
     const ride = rideOn(day, recipe, day.minutes, stint.brief);

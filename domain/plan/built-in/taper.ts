@@ -4,7 +4,7 @@ import { calendarWeeks } from '../safety/timeline';
 import { basisFor } from '../targets';
 import { enterRides, type Ledger, type Stint } from './ledger';
 import type { Ride } from './ride';
-import { shareOfWeek, usableMinutes } from './routine';
+import { hasShortWeeks, shareOfWeek, usableMinutes } from './routine';
 import { draftEasingWeek, draftFinalWeek } from './taper-weeks';
 import { minutesOf } from './totals';
 import { trimToFit } from './trim';
@@ -12,8 +12,7 @@ import { trimToFit } from './trim';
 /** Shares of the biggest week's minutes to try, the most usual first. */
 const EASING_SHARES = [0.66, 0.78, 0.88, 0.56];
 const FINAL_SHARES = [0.52, 0.46, 0.59, 0.43];
-/** Under this, the final week may keep more of its few minutes. */
-const SHORT_WEEK = { minutes: 4 * 60, finalShare: 0.75 } as const;
+const FINAL_SHARES_OF_SHORT_WEEKS = [...FINAL_SHARES, 0.68, 0.75];
 
 /** A plan that is rewritten late may no longer know its biggest week, but fitness still shows it. */
 function biggestWeekMinutes({ brief, ledger }: Stint): number {
@@ -43,8 +42,8 @@ function readinessGap({ days, fitness: { ctl, atl } }: Ledger, margin: number): 
 /** Tries tapers of different depths, and keeps the first that leaves the rider ready, or else the nearest. */
 export function planTaper(stint: Stint): Ride[] {
   const biggest = biggestWeekMinutes(stint);
-  const isShortWeek = usableMinutes(stint.brief) < SHORT_WEEK.minutes;
-  const finalShares = isShortWeek ? [...FINAL_SHARES, 0.68, SHORT_WEEK.finalShare] : FINAL_SHARES;
+
+  const finalShares = hasShortWeeks(stint.brief) ? FINAL_SHARES_OF_SHORT_WEEKS : FINAL_SHARES;
   const easing = { ...stint, days: stint.days.filter(({ daysToEnd }) => daysToEnd > 7) };
   const finalDays = stint.days.filter(({ daysToEnd }) => daysToEnd <= 7);
   const easingDraft = easing.days.length > 0 ? draftEasingWeek(easing) : [];

@@ -29,7 +29,7 @@ function byDisruption(a: PlanDay, b: PlanDay): number {
 function testWindows({ goal }: PlanBrief, days: PlanDay[]): PlanDay[][] {
   const open = days.filter((day) => day.minutes > 0 && !day.isComeback);
   const loading = open.filter(
-    ({ week, daysToEnd }) => !week.isRecovery && daysToEnd >= LEAST_DAYS_BEFORE_END,
+    ({ week, daysToEnd }) => !week.isRecovery && week.phase !== 'taper' && daysToEnd >= LEAST_DAYS_BEFORE_END,
   );
   const blocks = [...new Set(loading.map(({ week }) => week.block))].filter((block) => block % 2 === 1);
   const openings = blocks.map((block) =>
@@ -68,7 +68,7 @@ function aroundTest(day: PlanDay, test: PlanDay): PlanDay {
     return { ...day, role: 'spin', minutes: Math.min(day.minutes, MOST_MINUTES_ON_THE_EVE) };
   }
   if (daysBefore >= -1 && daysBefore <= EASY_DAYS_BEFORE)
-    return { ...day, role: 'easy', isBeforeHardDay: true };
+    return { ...day, role: 'easy', isBeforeHardDay: day.isBeforeHardDay || daysBefore === 1 };
   // On a day that is usually easy, the test would be one hard day too many, so it is the week's only one.
   return test.role === 'easy' && day.week === test.week ? { ...day, role: 'easy' } : day;
 }

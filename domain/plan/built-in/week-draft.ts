@@ -2,11 +2,11 @@
 import { workSec } from '../intensity';
 import type { Recipe } from '../sessions/recipe';
 import { appointments, openHardDays } from './hard-days';
-import { type Allowance, keySessions } from './key-sessions';
+import { type Allowance, keySessions, lightSession } from './key-sessions';
 import type { Stint } from './ledger';
 import { isLongRideKey, isPeakLongDay, spareTempoMinutes } from './long-ride';
 import type { PlanDay } from './plan-days';
-import { type Ride, rideOn } from './ride';
+import { daysWithout, type Ride, rideOn } from './ride';
 
 const MOST_KEY_SESSIONS = 2;
 const SPIN = { fromRidingDays: 5, mostMinutes: 75 } as const;
@@ -14,10 +14,6 @@ const LONG_CORE = { share: 0.6, mostMinutes: 150 } as const;
 
 export function easyRecipe({ role, daysToEnd }: PlanDay): Recipe {
   return role === 'spin' ? { family: 'recovery' } : { family: 'endurance', turn: daysToEnd };
-}
-
-export function daysWithout(rides: Ride[], days: PlanDay[]): PlanDay[] {
-  return days.filter((day) => day.minutes > 0 && !rides.some((ride) => ride.day === day));
 }
 
 /** In a busy week, the shortest easy day after a hard one is a recovery spin. */
@@ -52,7 +48,12 @@ export function draftWeek(stint: Stint, allowance: Allowance): Ride[] {
     { ...allowance, hardMinutes: allowance.hardMinutes - testMinutes },
   );
   const keys = intervals.filter((ride) => ride.isHard).slice(0, MOST_KEY_SESSIONS - Number(testMinutes > 0));
-  const hardRides = [...fixed, ...intervals.map((ride) => ({ ...ride, isKey: keys.includes(ride) }))];
+  const hasOnlyGroupRides = fixed.length > 0 && hardDays.every(({ role }) => role === 'group');
+  const hardRides = [
+    ...fixed,
+    ...(hasOnlyGroupRides ? lightSession(stint, fixed) : []),
+    ...intervals.map((ride) => ({ ...ride, isKey: keys.includes(ride) })),
+  ];
 
   const easyDays = daysWithout(hardRides, days);
   const spin = spinDay(easyDays, hardRides);
@@ -64,5 +65,9 @@ export function draftWeek(stint: Stint, allowance: Allowance): Ride[] {
   const easyRides = easyDays.map((day) =>
     rideOn(day, recipeFor(day), Math.min(day.minutes, allowance.longestMinutes), brief),
   );
-  return [...hardRides, ...easyRides].map((ride) => (ride.day.isLongDay ? asLongRide(stint, ride) : ride));
+  return [...hardRides, ...easyRides].map((ride) =>
+    ride.day.isLongDay && (ride.day.role !== 'test' || isPeakLongDay(brief, ride.day))
+      ? asLongRide(stint, ride)
+      : ride,
+  );
 }

@@ -1,7 +1,8 @@
-import { totalSec } from '../intensity';
+import { mainStep, totalSec, workSec } from '../intensity';
 import { LEAST_COOL_DOWN_SEC, LEAST_WARM_UP_SEC } from '../safety/session-rules';
+import { INTERVAL_SEC, isWork, stepMidpoint } from '../targets';
 import type { Step } from '../workout';
-import { INTERVAL_FAMILIES, type IntervalFamily, type SetShape } from './interval-families';
+import { INTERVAL_FAMILIES, type IntervalFamily, isIntervalFamily, type SetShape } from './interval-families';
 import { EASY_PCT, easyStep, recoveryStep, repeated, type Session, steadySteps, toFives } from './steps';
 
 export interface IntervalSet extends SetShape {
@@ -16,6 +17,25 @@ const LONG_ENDURANCE_MINUTES = 45;
 
 function setSteps({ family, repeats, effortSec, restSec, pct }: IntervalSet): Step[] {
   return repeated(repeats, INTERVAL_FAMILIES[family].effort(effortSec, pct), [recoveryStep(restSec)]);
+}
+
+/** From a session's first effort to its last. */
+export function setStepsOf({ steps }: Session): Step[] {
+  return steps.slice(steps.findIndex(isWork), steps.findLastIndex(isWork) + 1);
+}
+
+/** Reads the set back from a session; null for a ride that is planned by duration. */
+export function setOf(session: Session): Omit<IntervalSet, 'family'> | null {
+  if (!isIntervalFamily(session.family)) return null;
+  // The half-minute breaks inside a set of 30/30s are not rests between repeats.
+  const rests = setStepsOf(session).filter((step) => !isWork(step) && step.sec > INTERVAL_SEC.min);
+  const repeats = rests.length + 1;
+  return {
+    repeats,
+    effortSec: workSec(session.steps) / repeats,
+    restSec: rests.at(0)?.sec ?? INTERVAL_SEC.min,
+    pct: stepMidpoint(mainStep(session.steps)),
+  };
 }
 
 /** The shortest ride that holds the set. */

@@ -69,6 +69,11 @@ export function demandOf({ steps }: Session): Demand {
   return { workMinutes: workSec(steps) / 60, pct: stepMidpoint(mainStep(steps)) };
 }
 
+/** The length of ride that gives the wish all of its work. */
+export function minutesWanted({ family, workMinutes }: SetWish): number {
+  return ladderOf(family).find((rung) => rung.workMinutes <= workMinutes)?.leastMinutes ?? 0;
+}
+
 /** A session grows in length or in intensity, never in both at once. */
 function setAt({ shape, workMinutes }: Rung, { family, pct, last }: SetWish): IntervalSet {
   return { ...shape, family, pct: last && workMinutes > last.workMinutes ? Math.min(pct, last.pct) : pct };

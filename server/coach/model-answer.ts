@@ -1,0 +1,33 @@
+// What the model must return. It uses only integers, enums and nulls, which every server's grammar can enforce.
+import { z } from 'zod';
+
+import { SHORTEST_RIDE_MINUTES } from '@/domain/plan/sessions/steps';
+import { INTERVAL_SEC, TARGET_PCT } from '@/domain/plan/targets';
+import { WORKOUT_FAMILIES } from '@/domain/plan/workout';
+import { RANGES } from '@/domain/rider';
+
+const MOST_REPEATS = 12;
+const seconds = z.int().min(INTERVAL_SEC.min).max(INTERVAL_SEC.max);
+
+/** Tests and group rides stay where the outline has them. */
+export const modelFamilySchema = z.enum(WORKOUT_FAMILIES).exclude(['test', 'group_ride']);
+
+const modelWorkoutSchema = z.object({
+  day: z.int().min(0).max(RANGES.eventDaysAhead.max),
+  family: modelFamilySchema,
+  minutes: z.int().min(SHORTEST_RIDE_MINUTES).max(RANGES.dayMinutes.max),
+  set: z
+    .object({
+      repeats: z.int().min(1).max(MOST_REPEATS),
+      effortSec: seconds,
+      restSec: seconds,
+      pct: z.int().min(TARGET_PCT.min).max(TARGET_PCT.max),
+    })
+    .nullable(),
+  note: z.string(),
+});
+
+export const modelAnswerSchema = z.object({ workouts: z.array(modelWorkoutSchema) });
+
+export type ModelWorkout = z.infer<typeof modelWorkoutSchema>;
+export type ModelAnswer = z.infer<typeof modelAnswerSchema>;
