@@ -8,8 +8,11 @@ export interface RideCopy {
   /** Settles ties, so it must not depend on when the copy arrived. */
   key: string;
   stretches: readonly Stretch[];
+  /** A power stream. */
   hasPower: boolean;
   hasHr: boolean;
+  /** Patchy power still gives a load, which a copy without sensors can't. */
+  hasSomePower: boolean;
 }
 
 function sharedSec(ours: readonly Stretch[], theirs: readonly Stretch[]): number {
@@ -48,6 +51,7 @@ export function countedCopy<Copy extends RideCopy>(group: readonly Copy[]): Copy
       (a, b) =>
         Number(b.hasPower) - Number(a.hasPower) ||
         Number(b.hasHr) - Number(a.hasHr) ||
+        Number(b.hasSomePower) - Number(a.hasSomePower) ||
         ridingSecOf(b.stretches) - ridingSecOf(a.stretches) ||
         (a.key < b.key ? -1 : 1),
     );

@@ -9,6 +9,7 @@ const copy = (key: string, start: number, sec: number, sensors = ''): RideCopy =
   stretches: [{ start, sec }],
   hasPower: sensors.includes('power'),
   hasHr: sensors.includes('hr'),
+  hasSomePower: /power|patchy/.test(sensors),
 });
 
 describe('isSameRide', () => {
@@ -26,6 +27,7 @@ describe('countedCopy', () => {
   it.each([
     ['power over heart rate', [copy('a', 0, 3600, 'hr'), copy('b', 0, 2880, 'power')]],
     ['heart rate over length', [copy('a', 0, 3600, 'power'), copy('b', 0, 3000, 'power hr')]],
+    ['patchy power over no sensors', [copy('a', 0, 3600), copy('b', 0, 3000, 'patchy')]],
     ['the longer of equals', [copy('a', 180, 3360, 'power'), copy('b', 0, 3600, 'power')]],
     ['a bare whole over a rich fragment', [copy('a', 0, 2879, 'power hr'), copy('b', 0, 3600)]],
   ])('prefers %s', (_, copies) => {
