@@ -1,0 +1,94 @@
+import { eq, sql } from 'drizzle-orm';
+import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
+
+import { rideImports } from '@/server/db/schema/imports';
+import { fitActivity, zipFile } from '@/test/builders/ride-files';
+import { startTestServer, type TestServer } from '@/test/server/test-server';
+
+import { chunkReader } from '../chunks';
+import { importFile } from '../import-file';
+import { tryNextFile } from '../pending-files';
+import { runImportSlice } from '../run-import';
+import { added, chunksOf, daysAgo, refused, upload } from './importing';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterEach(() => void vi.restoreAllMocks());
+afterAll(() => server.close());
+
+const NAMES = ['0.fit', '1.fit', '2.fit'];
+
+async function uploadArchive() {
+  const rider = await server.onboard();
+  const archive = await zipFile(
+    Object.fromEntries(NAMES.map((name, days) => [name, fitActivity(daysAgo(days))])),
+  );
+  const params = await upload(rider, { 'export.zip': archive });
+  return {
+    rider,
+    ref: { riderId: rider.id, importId: params.id },
+    result: () => rider.call('getRideImport', { params }),
+  };
+}
+
+/** Every reading of the clock is 300 ms after the last, so a slice has time for one file. */
+function slowDown() {
+  let now = 0;
+  vi.spyOn(performance, 'now').mockImplementation(() => (now += 300));
+}
+
+it('gives way after each slice, with progress that only rises', async () => {
+  const { ref, result } = await uploadArchive();
+  const seen = [];
+  for (let slice = 0; slice < 4; slice++) {
+    slowDown();
+    await runImportSlice(server.ctx, ref);
+    vi.restoreAllMocks();
+    seen.push(await result());
+  }
+  expect(seen.map(({ files }) => files.length)).toEqual([0, 1, 2, 3]);
+  expect(seen.map(({ progress }) => Math.round(progress * 3))).toEqual([0, 1, 2, 3]);
+  expect(seen[3].status).toBe('running');
+});
+
+it('records each file once when two workers race', async () => {
+  const { ref, result } = await uploadArchive();
+  await Promise.all([runImportSlice(server.ctx, ref), runImportSlice(server.ctx, ref)]);
+  await server.drain();
+  expect((await result()).files).toEqual(NAMES.map(added));
+});
+
+it('takes over the file of a worker that went silent, and ignores that worker when it wakes', async () => {
+  const { ref, result } = await uploadArchive();
+  const file = await tryNextFile(server.ctx.db, ref.importId);
+  await server.drain();
+  await importFile(server.ctx, chunkReader(server.ctx.db, ref.importId), file!);
+  expect((await result()).files).toEqual(NAMES.map(added));
+});
+
+it('gives up on a file that fails every time, and imports the rest', async () => {
+  const { rider, ref, result } = await uploadArchive();
+  const check = `user_id <> '${rider.id}' or name <> '1.fit' or outcome = 'refused'`;
+  await server.ctx.db.execute(sql.raw(`alter table imported_files add check (${check})`));
+  for (let attempt = 0; attempt < 5; attempt++) await Promise.allSettled([runImportSlice(server.ctx, ref)]);
+  await server.drain();
+  expect((await result()).files).toEqual([
+    added('0.fit'),
+    refused('1.fit', 'went wrong on our side'),
+    added('2.fit'),
+  ]);
+  expect((await rider.call('getRides', { query: {} })).rides).toHaveLength(2);
+});
+
+it('leaves no row or job when the account is deleted in the middle', async () => {
+  const { db } = server.ctx;
+  const { rider } = await uploadArchive();
+  server.logs.length = 0;
+  await Promise.all([server.drain(), rider.call('deleteAccount')]);
+  const jobs = await db.execute(
+    sql`select from graphile_worker._private_jobs where payload ->> 'riderId' = ${rider.id}`,
+  );
+  const imports = await db.$count(rideImports, eq(rideImports.userId, rider.id));
+  expect([jobs.rowCount, imports, await chunksOf(server, rider)]).toEqual([0, 0, 0]);
+  expect(server.logs.join()).not.toContain('failed');
+});

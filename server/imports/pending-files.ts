@@ -1,0 +1,49 @@
+import { eq, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+
+import { sumOf } from '@/domain/numbers';
+
+import type { Database, Transaction } from '../db/database';
+import { type PendingFile, pendingFiles } from '../db/schema/imports';
+import type { ImportRef } from './import-job';
+
+/** Keeps a statement within PostgreSQL's 65,535 parameters. */
+const ROWS_PER_INSERT = 1000;
+
+export type FoundFile = Omit<PendingFile, 'id' | 'userId' | 'importId' | 'share' | 'tries'>;
+
+/** The files split `share` of the progress bar by size, so opening an archive never moves the bar back. */
+export async function addPendingFiles(
+  tx: Transaction,
+  { riderId, importId }: ImportRef,
+  files: FoundFile[],
+  share: number,
+): Promise<void> {
+  const weightOf = ({ start, end }: FoundFile): number => Math.max(1, end - start);
+  const total = sumOf(files, weightOf);
+  for (const batch of chunk(files, ROWS_PER_INSERT)) {
+    const rows = batch.map((file) => ({
+      ...file,
+      userId: riderId,
+      importId,
+      share: (share * weightOf(file)) / total,
+    }));
+    await tx.insert(pendingFiles).values(rows);
+  }
+}
+
+/** The try is counted first, so that a file which kills the worker can't do so for ever. */
+export async function tryNextFile(db: Database, importId: string): Promise<PendingFile | undefined> {
+  const next = db
+    .select({ id: pendingFiles.id })
+    .from(pendingFiles)
+    .where(eq(pendingFiles.importId, importId))
+    .orderBy(pendingFiles.start, pendingFiles.id)
+    .limit(1);
+  const [file] = await db
+    .update(pendingFiles)
+    .set({ tries: sql`${pendingFiles.tries} + 1` })
+    .where(eq(pendingFiles.id, next))
+    .returning();
+  return file;
+}

@@ -1,0 +1,17 @@
+import { LIMITS } from '@/contract/limits';
+import type { Refusal } from '@/domain/ride/refusal';
+
+const GB = 2 ** 30;
+
+export const IMPORT_REFUSALS = {
+  tooLarge: { refusal: `An archive, or one upload of files, can be at most ${LIMITS.archiveBytes / GB} GB.` },
+  unpacksTooLarge: { refusal: `An archive can unpack to at most ${LIMITS.archiveUnpackedBytes / GB} GB.` },
+  tooManyEntries: {
+    refusal: `An archive, or one upload, can hold at most ${LIMITS.archiveEntries.toLocaleString('en')} files.`,
+  },
+  tooDeep: { refusal: `Archives can be nested at most ${LIMITS.archiveNesting} levels deep.` },
+  damagedArchive: { refusal: 'This archive is damaged or incomplete. Try downloading it again.' },
+  noRideFiles: { refusal: 'This archive holds no FIT, TCX or GPX activities.' },
+  unreadable: { refusal: "This file is locked with a password, or packed in a way we can't open." },
+  fault: { refusal: "Something went wrong on our side, so this file wasn't imported." },
+} satisfies Record<string, Refusal>;

@@ -1,0 +1,55 @@
+import { and, eq, sum } from 'drizzle-orm';
+
+import type { ImportedFile, RideImport } from '@/contract/imports';
+import { clamp } from '@/domain/numbers';
+import type { Refusal } from '@/domain/ride/refusal';
+
+import type { Database } from '../db/database';
+import { importedFiles, pendingFiles, rideImports } from '../db/schema/imports';
+import { found } from '../http/api-error';
+import type { RiderScope } from '../riders/rider-scope';
+
+/** The rest of the progress bar stands for settling. */
+const READING_SHARE = 0.95;
+
+export function refusedFile(name: string, { refusal }: Refusal): ImportedFile {
+  return { name, outcome: 'refused', reason: refusal };
+}
+
+export async function addOutcomes(
+  { tx, riderId }: RiderScope,
+  importId: string,
+  outcomes: ImportedFile[],
+): Promise<void> {
+  if (outcomes.length === 0) return;
+  await tx
+    .insert(importedFiles)
+    .values(outcomes.map((outcome) => ({ ...outcome, userId: riderId, importId })));
+}
+
+export async function readImport(db: Database, riderId: string, importId: string): Promise<RideImport> {
+  const [rideImport] = await db
+    .select()
+    .from(rideImports)
+    .where(and(eq(rideImports.id, importId), eq(rideImports.userId, riderId)));
+  const isDone = found(rideImport, 'import').status === 'done';
+  const [{ unread }] = await db
+    .select({ unread: sum(pendingFiles.share) })
+    .from(pendingFiles)
+    .where(eq(pendingFiles.importId, importId));
+  const { name, outcome, rideId, reason } = importedFiles;
+  const files = await db
+    .select({ name, outcome, rideId, reason })
+    .from(importedFiles)
+    .where(eq(importedFiles.importId, importId))
+    .orderBy(importedFiles.id);
+  return {
+    status: isDone ? 'done' : 'running',
+    progress: isDone ? 1 : READING_SHARE * clamp(1 - Number(unread), 0, 1),
+    files: files.map((file) => ({
+      ...file,
+      rideId: file.rideId ?? undefined,
+      reason: file.reason ?? undefined,
+    })),
+  };
+}

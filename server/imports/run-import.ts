@@ -1,0 +1,38 @@
+import { eq } from 'drizzle-orm';
+
+import type { ServerContext } from '../context';
+import { importedFiles, rideImports } from '../db/schema/imports';
+import { enqueue } from '../jobs/job';
+import { type RiderScope, withRider } from '../riders/rider-scope';
+import { settle } from '../training/ride-path';
+import { chunkReader, dropReadChunks } from './chunks';
+import { importFile } from './import-file';
+import { IMPORT_RIDES, type ImportRef } from './import-job';
+import { tryNextFile } from './pending-files';
+import { IMPORT_REFUSALS } from './refusals';
+import { addOutcomes, refusedFile } from './results';
+
+/** After this long the job goes to the back of the queue, behind other riders' new rides. */
+const SLICE_MS = 400;
+
+async function finish(scope: RiderScope, importId: string): Promise<void> {
+  const { tx } = scope;
+  if ((await tx.$count(importedFiles, eq(importedFiles.importId, importId))) === 0) {
+    await addOutcomes(scope, importId, [refusedFile('Archive', IMPORT_REFUSALS.noRideFiles)]);
+  }
+  await settle(scope);
+  await dropReadChunks(tx, importId);
+  await tx.update(rideImports).set({ status: 'done' }).where(eq(rideImports.id, importId));
+}
+
+export async function runImportSlice(ctx: ServerContext, ref: ImportRef): Promise<void> {
+  const { riderId, importId } = ref;
+  const read = chunkReader(ctx.db, importId);
+  const sliceEnd = performance.now() + SLICE_MS;
+  while (performance.now() < sliceEnd) {
+    const file = await tryNextFile(ctx.db, importId);
+    if (!file) return withRider(ctx, riderId, (scope) => finish(scope, importId));
+    await importFile(ctx, read, file);
+  }
+  await withRider(ctx, riderId, ({ tx }) => enqueue(tx, IMPORT_RIDES, ref));
+}
