@@ -32,7 +32,13 @@ interface Options {
 /** The real API and jobs on a database of their own, with a clock that stands still. Start one for each test file. */
 export async function startTestServer({ environment: extra, services }: Options = {}) {
   const database = await createScratchDatabase();
-  const environment = { DATABASE_URL: database.url, SECRET_KEY: 'k'.repeat(32), WEB_DIR: 'none', ...extra };
+  const environment = {
+    DATABASE_URL: database.url,
+    SECRET_KEY: 'k'.repeat(32),
+    WEB_DIR: 'none',
+    AUTH_REQUESTS_PER_HOUR: '100000',
+    ...extra,
+  };
   const mails: Mail[] = [];
   const pushes: PushMessage[] = [];
   const logs: string[] = [];
