@@ -1,12 +1,13 @@
 import { found } from '@/server/http/api-error';
 
-import { type Athlete, type AthleteStore, newId } from './athletes';
+import { addAthlete, type Athlete, type AthleteStore, withNewId } from './athletes';
 import type { Protocol, RideChange, Site } from './site';
 import type { RideUpload, StandInRide } from './stand-in-ride';
 
 /** What an athlete does at the source. Each resolves once Pacewright has accepted its webhooks, if it has any. */
 export interface AthleteControls {
   athlete(athleteId: string): Athlete;
+  addAthlete(rides: StandInRide[]): Athlete;
   addRide(athleteId: string, upload: RideUpload): Promise<StandInRide>;
   renameRide(athleteId: string, rideId: string, name: string): Promise<void>;
   retypeRide(athleteId: string, rideId: string, sport: RideUpload['sport']): Promise<void>;
@@ -43,9 +44,10 @@ export function athleteControls(site: Site, protocol: Protocol, store: AthleteSt
 
   return {
     athlete: athleteWith,
+    addAthlete: (rides) => addAthlete(site.athletes, rides),
     async addRide(athleteId, upload) {
       const athlete = athleteWith(athleteId);
-      const ride = { ...upload, id: newId() };
+      const ride = withNewId(upload);
       athlete.rides.push(ride);
       await announce(protocol.rideNotices(site, athlete, ride, 'create'));
       return ride;

@@ -5,7 +5,7 @@ import { deserialize, serialize } from 'node:v8';
 import type { LocalDate } from '@/domain/calendar';
 import type { SourceProvider } from '@/domain/ride/recording';
 
-import type { StandInRide } from './stand-in-ride';
+import type { RideUpload, StandInRide } from './stand-in-ride';
 
 const SAVE_DELAY_MS = 500;
 
@@ -46,6 +46,16 @@ let lastId = BigInt(Date.now()) * 10_000n;
 /** Above 2^53, where `JSON.parse` rounds. */
 export function newId(): string {
   return String(++lastId);
+}
+
+export function withNewId(upload: RideUpload): StandInRide {
+  return { ...upload, id: newId() };
+}
+
+export function addAthlete(athletes: Map<string, Athlete>, rides: StandInRide[]): Athlete {
+  const athlete = { id: newId(), scopes: [], tokens: [], rides, library: new Map(), calendar: [] };
+  athletes.set(athlete.id, athlete);
+  return athlete;
 }
 
 /** With a file, athletes and their tokens outlast a restart. */

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ReactNode } from 'react';
 
 import { sendPage } from '../page';
-import { type Athlete, newId } from './athletes';
+import { addAthlete, type Athlete, withNewId } from './athletes';
 import { type Fields, type Protocol, type Site, STAND_IN_KEYS } from './site';
 import { stockRides } from './stand-in-ride';
 
@@ -40,15 +40,12 @@ function ConsentForm({ name, permissions }: Protocol): ReactNode {
   );
 }
 
-function newAthlete({ athletes, clock, switches }: Site): Athlete {
-  const rides = stockRides(clock.now(), switches.stockDays).map((ride) => ({ ...ride, id: newId() }));
-  const athlete = { id: newId(), scopes: [], tokens: [], rides, library: new Map(), calendar: [] };
-  athletes.set(athlete.id, athlete);
-  return athlete;
+function stockAthlete({ athletes, clock, switches }: Site): Athlete {
+  return addAthlete(athletes, stockRides(clock.now(), switches.stockDays).map(withNewId));
 }
 
 function grant(site: Site, query: Fields, { scopes = [], athleteId = '' }: Answer): Fields {
-  const athlete = site.athletes.get(athleteId) ?? newAthlete(site);
+  const athlete = site.athletes.get(athleteId) ?? stockAthlete(site);
   athlete.scopes = [scopes].flat().flatMap((ticked) => ticked.split(' '));
   const code = randomUUID();
   site.consents.set(code, { athlete, query });

@@ -52,6 +52,11 @@ const STOCK_WEEK = [
   { names: ['Club run', 'Three passes', 'Out to the coast'], startMin: 530, minutes: 145, intensity: 0.71 },
 ];
 
+/** A ride in this machine's time zone. */
+export function localUpload(recipe: Recipe, outing: Outing): RideUpload {
+  return { recipe, outing, utcOffsetSec: -60 * outing.start.getTimezoneOffset() };
+}
+
 export function recordingOf({ recipe, outing, utcOffsetSec }: RideUpload): Recording {
   return { ...followRecipe(recipe, outing), utcOffsetSec };
 }
@@ -83,10 +88,18 @@ export function stockRides(end: Date, days: number): RideUpload[] {
     if (!usual) return [];
     const seed = getDayOfYear(day);
     const start = addMinutes(day, usual.startMin + (seed % 17));
+    const recipe: Recipe = {
+      kind: 'free',
+      sec: usual.minutes * (60 + 2 * (seed % 11)),
+      intensity: usual.intensity,
+    };
     return {
-      recipe: { kind: 'free', sec: usual.minutes * (60 + 2 * (seed % 11)), intensity: usual.intensity },
-      outing: { start, seed, ftpW: STOCK_FTP_W, name: usual.names[seed % usual.names.length] },
-      utcOffsetSec: -60 * start.getTimezoneOffset(),
+      ...localUpload(recipe, {
+        start,
+        seed,
+        ftpW: STOCK_FTP_W,
+        name: usual.names[seed % usual.names.length],
+      }),
       hasEstimatedPower: seed % 19 === 0,
       isManual: seed % 41 === 0,
     };

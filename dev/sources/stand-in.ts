@@ -37,7 +37,7 @@ export interface StandInOptions {
   switches?: Partial<Switches>;
 }
 
-export interface StandIn extends AthleteControls, Pick<Site, 'switches' | 'notify'> {
+export interface StandIn extends AthleteControls, Pick<Site, 'url' | 'switches' | 'notify'> {
   environment: Environment;
   /** The method and route of each request so far. */
   requests: string[];
@@ -93,6 +93,7 @@ export async function startStandIn(
   const prefix = protocol.provider.toUpperCase();
   return {
     ...athleteControls(site, protocol, store),
+    url: site.url,
     switches: site.switches,
     notify: site.notify,
     requests,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { checkEnvironment, type Environment } from '@/server/settings';
-import { webAddress } from '../wire/source-settings';
+import { checkEnvironment, type Environment, webAddress } from '@/server/settings';
 
 import type { OAuthClient } from '../wire/oauth';
 import { readSourceKeys, type SourceKeys } from '../wire/source-settings';

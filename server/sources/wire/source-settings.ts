@@ -22,9 +22,3 @@ export function readSourceKeys(environment: Environment, prefix: string): Source
   const keys = checkEnvironment(z.object({ [id]: key, [secret]: key, [webhook]: pathSecret }), environment);
   return { clientId: keys[id], clientSecret: keys[secret], webhookSecret: keys[webhook] };
 }
-
-export const webAddress = z.url({ protocol: /^https?$/ });
-export const webAddresses = z
-  .string()
-  .transform((list) => list.split(','))
-  .pipe(z.array(webAddress));
