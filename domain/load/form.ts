@@ -24,14 +24,8 @@ export interface Form extends Fitness {
   reading: string;
 }
 
-function historyDays(firstRideDate: LocalDate | null, date: LocalDate): number {
-  return firstRideDate ? daysBetween(firstRideDate, date) + 1 : 0;
-}
-
-/** Fitness at the end of `day` to plan and advise by, or null while the history is too short to say. */
-export function trustedFitness(day: DailyLoad, firstRideDate: LocalDate | null): Fitness | null {
-  const days = historyDays(firstRideDate, day.date);
-  return days < DAYS_BEFORE_ADVICE ? null : correctedFitness(day, days);
+function readingAt(tsb: number): string {
+  return FORM_BANDS.find(({ above }) => tsb > above)?.reading ?? OVERREACHED;
 }
 
 function readingOf(yesterday: DailyLoad, today: DailyLoad, days: number): string {
@@ -40,14 +34,17 @@ function readingOf(yesterday: DailyLoad, today: DailyLoad, days: number): string
   if (today.atl < today.ctl * LAYOFF_SHARE) return 'Rested, but fitness is fading. Ease back in.';
 
   const { ctl, atl } = correctedFitness(yesterday, days - 1);
-  const reading = FORM_BANDS.find(({ above }) => ctl - atl > above)?.reading ?? OVERREACHED;
+  const reading = readingAt(ctl - atl);
+  if (days <= DAYS_CALIBRATING && reading !== readingAt(today.tsb)) {
+    return `${reading} Form reads low while your history is short.`;
+  }
   return today.tss > 0 ? `${reading} Today's ride shows in tomorrow's form.` : reading;
 }
 
 /** The figures are the plain ones. Only the reading allows for a short history. */
 export function formToday(yesterday: DailyLoad, today: DailyLoad, firstRideDate: LocalDate | null): Form {
   const { ctl, atl, tsb, date } = today;
-  const days = historyDays(firstRideDate, date);
+  const days = firstRideDate ? daysBetween(firstRideDate, date) + 1 : 0;
   return {
     ctl,
     atl,

@@ -4,6 +4,9 @@ import type { Thresholds } from '../rider';
 export const TSS_BASES = ['power', 'hr', 'none'] as const;
 export type TssBasis = (typeof TSS_BASES)[number];
 
+/** Sheds floating-point noise only, so that an hour at FTP is 100 and not 99.999999999997. */
+const TSS_DECIMALS = 6;
+
 /** What went into the formula. */
 export interface TssWorking {
   /** The FTP or threshold heart rate. */
@@ -33,7 +36,11 @@ export function trainingStress(durationSec: number, intensity: number): number {
 
 function stressBy(tssBasis: TssBasis, effort: number, threshold: number, sec: number): RideStress {
   const intensity = effort / threshold;
-  return { tss: trainingStress(sec, intensity), tssBasis, working: { threshold, intensity, sec } };
+  return {
+    tss: Number(trainingStress(sec, intensity).toFixed(TSS_DECIMALS)),
+    tssBasis,
+    working: { threshold, intensity, sec },
+  };
 }
 
 /** A power stream comes first, then heart rate, then whatever seconds have power. */

@@ -1,10 +1,15 @@
 import type { Units } from '../rider';
+import { METRES_PER_FOOT, METRES_PER_MILE } from './lengths';
 import { METRIC_DETAILS } from './metrics';
 import type { RecordEntry } from './record-history';
 
 const LENGTHS = {
-  longest: { metric: { unit: 'km', metres: 1000 }, imperial: { unit: 'mi', metres: 1609.344 }, decimals: 1 },
-  climb: { metric: { unit: 'm', metres: 1 }, imperial: { unit: 'ft', metres: 0.3048 }, decimals: 0 },
+  longest: {
+    metric: { unit: 'km', metres: 1000 },
+    imperial: { unit: 'mi', metres: METRES_PER_MILE },
+    decimals: 1,
+  },
+  climb: { metric: { unit: 'm', metres: 1 }, imperial: { unit: 'ft', metres: METRES_PER_FOOT }, decimals: 0 },
 };
 
 type NewRecord = Pick<RecordEntry, 'metric' | 'value'>;

@@ -1,20 +1,17 @@
 import { and, between, desc, eq, gte, lt, max, min, sql, type SQLWrapper } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
 
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { everyDayOf, riddenLoads } from '@/domain/load/daily-loads';
-import type { DailyLoad, Fitness } from '@/domain/load/fitness';
-import { type Form, formToday, trustedFitness } from '@/domain/load/form';
+import type { DailyLoad } from '@/domain/load/fitness';
+import { type Form, formToday } from '@/domain/load/form';
 
 import type { Queryable } from '../db/database';
 import { jsonRows } from '../db/json-select';
 import { rides } from '../db/schema/rides';
 import { dailyLoads } from '../db/schema/training';
 import type { RiderScope } from '../riders/rider-scope';
+import { insertRows } from '../training/insert-rows';
 import { selectOnce, type Subqueries, subquery } from '../training/subquery';
-
-/** Keeps a statement under PostgreSQL's limit on parameters. */
-const ROWS_PER_INSERT = 1000;
 
 const { userId, date, tss, ctl, atl, tsb } = dailyLoads;
 
@@ -39,9 +36,8 @@ export async function rebuildLoads({ tx, riderId }: RiderScope, from: LocalDate)
     .orderBy(rides.localDate);
 
   await tx.delete(dailyLoads).where(and(eq(userId, riderId), gte(date, from)));
-  for (const loads of chunk(riddenLoads(before, days), ROWS_PER_INSERT)) {
-    await tx.insert(dailyLoads).values(loads.map((load) => ({ ...load, userId: riderId })));
-  }
+  const loads = riddenLoads(before, days).map((load) => ({ ...load, userId: riderId }));
+  await insertRows(tx, dailyLoads, loads);
 }
 
 /** The ridden days of a span, and the last one before it. */
@@ -86,14 +82,4 @@ export async function readLoads(
 ): Promise<LoadHistory & { days: DailyLoad[] }> {
   const history = await selectOnce(db, loadHistory(riderId, from, to));
   return { ...history, days: everyDayOf(history.riddenDays, from, to) };
-}
-
-/** Fitness at the end of `day` to plan by, or null while the history is too short to say. */
-export async function readTrustedFitness(
-  db: Queryable,
-  riderId: string,
-  day: LocalDate,
-): Promise<Fitness | null> {
-  const { days, firstRideDate } = await readLoads(db, riderId, day, day);
-  return trustedFitness(days[0], firstRideDate);
 }

@@ -43,12 +43,10 @@ async function celebrateWeek(
   // Clearing what was left of a week, as illness does, is not completing it.
   const isEarned = done.some((workout) => changedDates.includes(workout.riddenOn ?? workout.date));
   if (!isEarned || (await tx.$count(celebrations, itsBanner)) > 0) return;
-  await tx
-    .insert(celebrations)
-    .values({
-      userId: riderId,
-      kind: 'week_completed',
-      date: done[done.length - 1].date,
-      figure: done.length,
-    });
+  await tx.insert(celebrations).values({
+    userId: riderId,
+    kind: 'week_completed',
+    date: done[done.length - 1].date,
+    figure: done.length,
+  });
 }

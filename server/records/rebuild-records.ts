@@ -6,6 +6,7 @@ import { newsAmong, type RecordEntry, recordsSetBy } from '@/domain/records/reco
 import { records } from '../db/schema/records';
 import { rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
+import { insertRows } from '../training/insert-rows';
 
 /** Replays the rides from `from` on, and returns the records that beat all that was known before. */
 export async function rebuildRecords({ tx, riderId }: RiderScope, from: LocalDate): Promise<RecordEntry[]> {
@@ -26,6 +27,6 @@ export async function rebuildRecords({ tx, riderId }: RiderScope, from: LocalDat
     userId: riderId,
   }));
   await tx.delete(records).where(and(eq(records.userId, riderId), gte(records.setAt, from)));
-  if (rows.length > 0) await tx.insert(records).values(rows);
+  await insertRows(tx, records, rows);
   return newsAmong(entries, known);
 }

@@ -57,6 +57,7 @@ export function countedRide(
       key: `${copy.provider}:${copy.externalId}`,
       hasPower: copy.isPowerStream,
       hasHr: copy.avgHr !== null,
+      hasSomePower: copy.powerSec > 0,
     })),
   );
   const witnesses = [counted, ...copies];

@@ -23,6 +23,8 @@ export async function removeCopies(
     .delete(rideCopies)
     .where(copiesFrom(rideCopies, riderId, provider, externalIds))
     .returning({ rideId: rideCopies.rideId });
+  if (removed.length === 0) return;
+
   const itsCopies = tx.select({ id: rideCopies.id }).from(rideCopies).where(eq(rideCopies.rideId, rides.id));
   const emptied = await tx
     .delete(rides)

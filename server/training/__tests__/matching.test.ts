@@ -1,0 +1,114 @@
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+
+import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
+import { hourAt, rideAt, riderInTraining, type TrainingRider } from '@/test/server/training';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.close;
+});
+beforeEach(() => server.setNow(TEST_START));
+
+const TODAY = '2027-03-01';
+const DAWN = '2027-03-01T04:00Z';
+const MORNING = '2027-03-01T06:00Z';
+
+function link(rider: TrainingRider, id: string, workoutId: string | null) {
+  return rider.call('linkRide', { params: { id }, body: { workoutId } });
+}
+
+test('a closer ride takes the workout over, and gives it back when it is deleted', async () => {
+  const rider = await riderInTraining(server);
+  const workoutId = await rider.plan(TODAY);
+  const commute = await rider.ride(rideAt(DAWN, [{ sec: 2000, power: 150 }]));
+  const real = await rider.ride(hourAt(MORNING, 175));
+
+  expect([commute.plannedWorkoutId, real.plannedWorkoutId]).toEqual([workoutId, workoutId]);
+  expect(await rider.readRide(commute.id)).toMatchObject({
+    plannedWorkoutId: null,
+    score: null,
+    noScoreReason: expect.stringContaining('Another ride'),
+  });
+
+  await rider.call('deleteRide', { params: { id: real.id } });
+  expect(await rider.readRide(commute.id)).toMatchObject({
+    plannedWorkoutId: workoutId,
+    score: commute.score,
+  });
+});
+
+test('an unmatched ride says why it has no score', async () => {
+  const rider = await riderInTraining(server);
+  const ride = await rider.ride(rideAt(DAWN, [{ sec: 1799, power: 175 }]));
+  expect(ride.noScoreReason).toContain('No workout was planned');
+  await rider.plan(TODAY);
+  expect((await rider.readRide(ride.id)).noScoreReason).toContain('50% longer or shorter');
+});
+
+test.each([
+  { what: 'a group ride', family: 'group_ride', sensors: { power: 175 }, reason: 'group ride' },
+  { what: 'a ride with no sensors', family: 'endurance', sensors: {}, reason: 'no power or heart rate' },
+  {
+    what: 'heart rate with no threshold',
+    family: 'endurance',
+    sensors: { hr: 136 },
+    reason: 'Add your threshold',
+  },
+] as const)('$what completes its workout without a score', async ({ family, sensors, reason }) => {
+  const rider = await riderInTraining(server, { profile: { thresholdHr: null } });
+  const id = await rider.plan(TODAY, 60, family);
+  const ride = await rider.ride(rideAt(MORNING, [{ sec: 3600, ...sensors }]));
+  expect(ride).toMatchObject({ score: null, noScoreReason: expect.stringContaining(reason) });
+  expect(await rider.call('getWorkout', { params: { id } })).toMatchObject({ status: 'done' });
+});
+
+test("a link by hand reaches the next day's workout, frees the ride's own, and holds against a better fit", async () => {
+  const rider = await riderInTraining(server);
+  const [own, next] = [await rider.plan(TODAY), await rider.plan('2027-03-02', 30)];
+  const spare = await rider.ride(rideAt(DAWN, [{ sec: 2400, power: 175 }]));
+  const ride = await rider.ride(hourAt(MORNING, 175));
+  expect(ride.linkableWorkouts).toMatchObject([{ id: next }]);
+
+  await link(rider, ride.id, next);
+  await rider.deliver(rideAt('2027-03-02T06:00Z', [{ sec: 1800, power: 175 }]));
+  expect(await rider.listRides()).toMatchObject([
+    { plannedWorkoutId: null },
+    { id: ride.id, plannedWorkoutId: next, score: { total: expect.any(Number) } },
+    { id: spare.id, plannedWorkoutId: own },
+  ]);
+});
+
+test('the latest link to a workout wins', async () => {
+  const rider = await riderInTraining(server);
+  const workoutId = await rider.plan(TODAY);
+  await link(rider, (await rider.ride(hourAt(MORNING, 175))).id, workoutId);
+  await link(rider, (await rider.ride(rideAt(DAWN, [{ sec: 600, power: 175 }]))).id, workoutId);
+  expect(await rider.listRides()).toMatchObject([
+    { plannedWorkoutId: null },
+    { plannedWorkoutId: workoutId },
+  ]);
+});
+
+test('an unlinked ride stays unlinked when another copy of it arrives', async () => {
+  const rider = await riderInTraining(server);
+  const id = await rider.plan(TODAY);
+  await link(rider, (await rider.ride(hourAt(MORNING, 175))).id, null);
+
+  const ride = await rider.ride(hourAt(MORNING, 175), 'strava');
+  expect(ride).toMatchObject({
+    score: null,
+    workout: null,
+    noScoreReason: expect.stringContaining('unlinked'),
+  });
+  expect(await rider.call('getWorkout', { params: { id } })).toMatchObject({ status: 'planned' });
+});
+
+test("a link to a workout two days away, or to another rider's, is refused", async () => {
+  const [rider, other] = [await riderInTraining(server), await riderInTraining(server)];
+  const { id } = await rider.ride(hourAt(MORNING, 175));
+  await expect(link(rider, id, await rider.plan('2027-03-03'))).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+  await expect(link(rider, id, await other.plan(TODAY))).rejects.toMatchObject({ code: 'not_found' });
+});
