@@ -37,7 +37,7 @@ export function estimateFitness(level: Level, availability: DayAvailability[], b
   return { ctl, atl: ctl };
 }
 
-/** The riding time a week that usually goes with a CTL. */
-export function estimateWeeklyMinutes(ctl: number, basis: TargetBasis): number {
-  return (60 * ctl) / (CTL_PER_HOUR_IN_TRAINING * LOAD_RATIO[basis]);
+/** The riding time that usually earns `tss`. */
+export function estimateMinutes(tss: number, basis: TargetBasis): number {
+  return (60 * tss) / (7 * CTL_PER_HOUR_IN_TRAINING * LOAD_RATIO[basis]);
 }

@@ -1,7 +1,6 @@
 import { LEVEL_LIMITS } from '../level-limits';
-import { isBigRide } from '../safety/day-rules';
 import { testRecipe } from '../sessions/recipe';
-import type { Stint } from './ledger';
+import { rulesOutHardDayAfter, type Stint } from './ledger';
 import type { PlanDay } from './plan-days';
 import { type Ride, rideOn } from './ride';
 
@@ -10,8 +9,7 @@ const TEST_CORE_MINUTES = 55;
 
 /** The stint's hard days, less any that the riding just before it, or an event in the same week, rules out. */
 export function openHardDays({ brief, ledger, days }: Stint): PlanDay[] {
-  const eve = ledger.days.at(-1);
-  const startsTired = eve && (eve.isHard || isBigRide(eve.raisedTss, eve.ctlBefore));
+  const startsTired = ledger.days.slice(-1).some(rulesOutHardDayAfter);
   const wanted = days.slice(startsTired ? 1 : 0).filter(({ role }) => role !== 'easy' && role !== 'spin');
   return wanted.filter(({ week }, index) => {
     const ridden = ledger.days.slice(-7).filter((day) => day.isHard && day.date >= week.monday);

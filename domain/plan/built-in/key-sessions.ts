@@ -1,15 +1,14 @@
-import { sumOf } from '@/domain/numbers';
-
 import { LEVEL_LIMITS } from '../level-limits';
-import { INTERVAL_FAMILIES, type IntervalFamily } from '../sessions/interval-families';
+import { INTERVAL_FAMILIES, type IntervalFamily, isIntervalFamily } from '../sessions/interval-families';
 import { minutesWanted } from '../sessions/set-choice';
 import { suitableFamily } from '../sessions/suitable-family';
 import { scaledWish, wishFor, withinHardMinutes } from './doses';
-import type { Stint } from './ledger';
+import { lastWeekOf, type Stint, weekSoFar } from './ledger';
 import { aimOf, familiesFor } from './menus';
 import type { PlanDay } from './plan-days';
 import { HARD_SHARE, polarizedFloor } from './polarized';
 import { daysWithout, type Ride, rideOn } from './ride';
+import { hardMinutesOf } from './totals';
 
 /** What a week's sessions of intervals may add up to. */
 export interface Allowance {
@@ -41,7 +40,10 @@ function ridesFor(
 ): Ride[] {
   const wishes = withinHardMinutes(
     families.map((family) => scaledWish(wishFor(stint, family, progress), allowance.workShare)),
-    Math.min(allowance.hardMinutes, LEVEL_LIMITS[stint.brief.level].hardMinutesPerWeek),
+    Math.min(
+      allowance.hardMinutes,
+      LEVEL_LIMITS[stint.brief.level].hardMinutesPerWeek - hardMinutesOf(weekSoFar(stint)),
+    ),
   );
 
   const rides: Ride[] = [];
@@ -72,24 +74,11 @@ function fullerOrders({ brief }: Stint, { families, progress }: Order): Order[] 
   );
 }
 
-/** Sessions of intervals for some or all of `days`, the most important first. */
-export function keySessions(stint: Stint, days: PlanDay[], allowance: Allowance): Ride[] {
-  const { brief } = stint;
-  const { week } = stint.days[stint.days.length - 1];
-  const worthwhile = Math.floor(allowance.hardMinutes / LEAST_SESSION_MINUTES);
-  const hasTest = stint.days.some(({ role }) => role === 'test');
-  const count = Math.min(days.length, Math.max(hasTest ? 0 : 1, worthwhile));
-  const usual = { families: familiesFor(brief, week, count), progress: week.progress };
-  const hasFloor =
-    brief.personaId === 'polarized' &&
-    aimOf(brief.goal) !== 'sprint' &&
-    week.block > 0 &&
-    week.phase !== 'taper' &&
-    !hasTest;
-  if (!hasFloor) return ridesFor(stint, days, usual, allowance);
-
-  const share = count === 1 && week.weekInBlock === 1 ? OFF_WEEK_SHARE : 1;
-  const floor = share * polarizedFloor(brief.level, allowance.hardMinutes / HARD_SHARE.aim, count);
+/** The first order that reaches the polarized floor, or else the one that comes nearest. */
+function ridesToFloor(stint: Stint, days: PlanDay[], usual: Order, allowance: Allowance): Ride[] {
+  const count = usual.families.length;
+  const share = count === 1 && lastWeekOf(stint).isOffWeek ? OFF_WEEK_SHARE : 1;
+  const floor = share * polarizedFloor(stint.brief.level, allowance.hardMinutes / HARD_SHARE.aim, count);
   let fullest: Ride[] = [];
   for (const order of fullerOrders(stint, usual)) {
     const rides = ridesFor(stint, days, order, allowance);
@@ -97,6 +86,29 @@ export function keySessions(stint: Stint, days: PlanDay[], allowance: Allowance)
     if (hardMinutesOf(rides) > hardMinutesOf(fullest)) fullest = rides;
   }
   return fullest;
+}
+
+/** The week's menu, less what a rider whose plan is rewritten mid-week has already had. */
+function familiesLeft(stint: Stint, count: number): IntervalFamily[] {
+  const had = weekSoFar(stint)
+    .flatMap(({ sessions }) => sessions.map(({ family }) => family))
+    .filter(isIntervalFamily);
+  return familiesFor(stint.brief, lastWeekOf(stint), count + had.length)
+    .sort((a, b) => Number(had.includes(a)) - Number(had.includes(b)))
+    .slice(0, count);
+}
+
+/** Sessions of intervals for some or all of `days`, the most important first. */
+export function keySessions(stint: Stint, days: PlanDay[], allowance: Allowance): Ride[] {
+  const { personaId, goal } = stint.brief;
+  const { block, phase, progress } = lastWeekOf(stint);
+  const hasTest = stint.days.some(({ role }) => role === 'test');
+  const worthwhile = Math.max(hasTest ? 0 : 1, Math.floor(allowance.hardMinutes / LEAST_SESSION_MINUTES));
+  const usual = { families: familiesLeft(stint, Math.min(days.length, worthwhile)), progress };
+
+  const isPlainWeek = block > 0 && phase !== 'taper' && !hasTest && hardMinutesOf(weekSoFar(stint)) === 0;
+  const hasFloor = isPlainWeek && personaId === 'polarized' && aimOf(goal) !== 'sprint';
+  return (hasFloor ? ridesToFloor : ridesFor)(stint, days, usual, allowance);
 }
 
 /** Where group rides use up the hard days: the goal's session, kept too small to count as another. */
@@ -108,8 +120,4 @@ export function lightSession(stint: Stint, groupRides: Ride[]): Ride[] {
   const [family] = familiesFor(stint.brief, day.week, 1);
   const workMinutes = LIGHT_SHARE * INTERVAL_FAMILIES[family].dose(LEVEL_LIMITS.beginner).first;
   return [rideOn(day, { ...wishFor(stint, family, 0), workMinutes }, day.minutes, stint.brief)];
-}
-
-function hardMinutesOf(rides: Ride[]): number {
-  return sumOf(rides, ({ hardSec }) => hardSec) / 60;
 }

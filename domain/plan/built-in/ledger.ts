@@ -5,8 +5,10 @@ import { sumOf } from '@/domain/numbers';
 
 import type { PlanBrief } from '../coach';
 import { cappedHardSec } from '../intensity';
+import { isBigRide } from '../safety/day-rules';
 import { pastDays } from '../safety/timeline';
 import type { Session } from '../sessions/steps';
+import type { SeasonWeek } from './outline';
 import type { PlanDay } from './plan-days';
 import type { Ride } from './ride';
 
@@ -93,4 +95,18 @@ export function enterRides({ ledger, days }: Stint, rides: Ride[]): Ledger {
       ),
     ledger,
   );
+}
+
+/** A stint of the taper can span two calendar weeks. */
+export function lastWeekOf({ days }: Stint): SeasonWeek {
+  return days[days.length - 1].week;
+}
+
+/** The days of the stint's calendar week that are already settled. */
+export function weekSoFar(stint: Stint): LedgerDay[] {
+  return stint.ledger.days.slice(-7).filter(({ date }) => date >= lastWeekOf(stint).monday);
+}
+
+export function rulesOutHardDayAfter({ isHard, raisedTss, ctlBefore }: LedgerDay): boolean {
+  return isHard || isBigRide(raisedTss, ctlBefore);
 }

@@ -12,13 +12,6 @@ import { draftWeek } from './week-draft';
 /** Loading weeks must run this far above CTL just to hold it through the recovery weeks. */
 const HOLDING_RATIO = 1.12;
 const GAIN_PER_BLOCK = 1.02;
-/** Fullness reaches 1 with the last block. */
-const FULLNESS = { first: 0.2, perProgress: 1.15 } as const;
-
-/** How far a week goes from merely holding fitness (0) to all that time and safety allow (1). */
-function fullnessOf({ days }: Stint): number {
-  return Math.min(1, FULLNESS.first + FULLNESS.perProgress * days[0].week.progress);
-}
 
 /** The heaviest week planned until the same point in the previous block, counted back from its end. */
 function tssToBeat({ brief, ledger, days }: Stint): number {
@@ -32,7 +25,7 @@ function targetTss(stint: Stint, mostTss: number): number {
   const holding = share * 7 * HOLDING_RATIO * ledger.fitness.ctl;
 
   return Math.max(
-    holding + fullnessOf(stint) * (mostTss - holding),
+    holding + days[0].week.fullness * (mostTss - holding),
     share * GAIN_PER_BLOCK * tssToBeat(stint),
   );
 }
@@ -43,7 +36,7 @@ function balancedWeek(stint: Stint, weekMinutes: number): Ride[] {
   const drafted = draftWeek(stint, {
     hardMinutes: personaHardMinutes(brief.personaId, weekMinutes),
     workShare: 1,
-    longestMinutes: longestRideMinutes(stint, longDay, fullnessOf(stint)),
+    longestMinutes: longestRideMinutes(stint, longDay),
   });
   const fullest = trimToFit(stint, drafted, (rides) => minutesOf(rides) > usableMinutes(brief));
   const rides = trimTowards(stint, fullest, targetTss(stint, tssOf(fullest)));

@@ -2,8 +2,11 @@ import { clamp } from '@/domain/numbers';
 import type { Level } from '@/domain/rider';
 
 import type { PlanBrief } from '../coach';
-import { estimateWeeklyMinutes } from '../estimates';
+import { estimateMinutes } from '../estimates';
 import { secondsAt, workSec } from '../intensity';
+import { LEVEL_LIMITS } from '../level-limits';
+import type { Recipe } from '../sessions/recipe';
+import { PATTERN_COUNT } from '../sessions/steady-rides';
 import { toFives } from '../sessions/steps';
 import { basisFor } from '../targets';
 import type { Stint } from './ledger';
@@ -26,6 +29,8 @@ const PEAK_DAYS_OUT = { from: 21, to: 15 } as const;
 const MOST_GROWTH = { beforePeak: 0.85, afterPeak: 0.4 } as const;
 
 const SHARE_OF_SPARE_TEMPO = 0.7;
+/** A ride lowers the next morning's form by about 1 for each 8 TSS above CTL. This leaves some room. */
+const TSS_PER_POINT_OF_FORM = 7;
 
 export function isLongRideKey({ goal }: PlanBrief): boolean {
   return goal.kind === 'event' || goal.focus === 'endurance';
@@ -41,23 +46,44 @@ export function isPeakLongDay(brief: PlanBrief, { isLongDay, daysToEnd, week }: 
   return isLongDay && buildsToDistance(brief) && daysToEnd <= earliest && daysToEnd >= PEAK_DAYS_OUT.to;
 }
 
-/** The longest that any ride of the week of `day` may be. `fullness` is the week's, from 0 to 1. */
-export function longestRideMinutes({ brief, ledger }: Stint, day: PlanDay, fullness: number): number {
-  const longest = Math.max(...brief.availability.map(({ minutes }) => minutes));
-  if (isPeakLongDay(brief, day)) return longest;
+/** About the longest ride that the rider's form could take every week, not only when fresh. */
+function repeatableMinutes({ brief, ledger }: Stint): number {
+  const tss = ledger.fitness.ctl - TSS_PER_POINT_OF_FORM * LEVEL_LIMITS[brief.level].lowestTsb;
+  return estimateMinutes(tss, basisFor(brief.calibration));
+}
+
+function firstLongMinutes({ brief, ledger }: Stint, longestDay: number): number {
   const shareInUse =
-    estimateWeeklyMinutes(ledger.fitness.ctl, basisFor(brief.calibration)) / usableMinutes(brief);
-  const firstShare = clamp(shareInUse - FIRST.belowUse, FIRST.leastShare, FIRST.mostShare);
-  const first = clamp(firstShare * longest, FIRST.leastMinutes, FIRST_AT_MOST[brief.level]);
-  const mostGrowth = day.daysToEnd < PEAK_DAYS_OUT.to ? MOST_GROWTH.afterPeak : MOST_GROWTH.beforePeak;
-  const growth = buildsToDistance(brief) ? mostGrowth * fullness : fullness;
-  return Math.min(longest, toFives(first + growth * (longest - first), Math.ceil));
+    estimateMinutes(7 * ledger.fitness.ctl, basisFor(brief.calibration)) / usableMinutes(brief);
+  const share = clamp(shareInUse - FIRST.belowUse, FIRST.leastShare, FIRST.mostShare);
+  return clamp(share * longestDay, FIRST.leastMinutes, FIRST_AT_MOST[brief.level]);
+}
+
+/** The longest that any ride of the week of `day` may be. */
+export function longestRideMinutes(stint: Stint, day: PlanDay): number {
+  const { brief } = stint;
+  const longestDay = Math.max(...brief.availability.map(({ minutes }) => minutes));
+  if (isPeakLongDay(brief, day)) return longestDay;
+
+  const first = firstLongMinutes(stint, longestDay);
+  const shortOfPeak = MOST_GROWTH[day.daysToEnd < PEAK_DAYS_OUT.to ? 'afterPeak' : 'beforePeak'];
+  const room = buildsToDistance(brief)
+    ? shortOfPeak * (Math.min(longestDay, repeatableMinutes(stint)) - first)
+    : longestDay - first;
+  return Math.min(longestDay, toFives(first + day.week.fullness * room, Math.ceil));
 }
 
 /** Tempo that the long ride may add while sweet spot and threshold still make up most of the week's work. */
-export function spareTempoMinutes({ personaId }: PlanBrief, others: Ride[]): number {
+function spareTempoMinutes({ personaId }: PlanBrief, others: Ride[]): number {
   if (personaId === 'polarized') return 0;
   const steps = others.flatMap(({ session }) => session.steps);
   const nearThresholdSec = secondsAt(steps, 'sweet_spot', 'threshold');
   return (SHARE_OF_SPARE_TEMPO * (2 * nearThresholdSec - workSec(steps))) / 60;
+}
+
+/** Each block ends on the most demanding pattern. The longest ride of all is kept plain. */
+export function longRideRecipe(brief: PlanBrief, day: PlanDay, others: Ride[]): Recipe {
+  const weeksToRecovery = day.week.blockWeeks - 1 - day.week.weekInBlock;
+  const turn = isPeakLongDay(brief, day) ? 0 : Math.abs(PATTERN_COUNT - weeksToRecovery);
+  return { family: 'long_ride', turn, tempoMinutes: spareTempoMinutes(brief, others) };
 }

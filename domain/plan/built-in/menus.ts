@@ -97,6 +97,6 @@ export function familiesFor(brief: PlanBrief, week: SeasonWeek, count: number): 
   const menus = brief.personaId === 'polarized' ? POLARIZED_MENUS : SWEET_SPOT_MENUS;
   const [own, second, third] = menus[aimOf(brief.goal)][week.phase === 'taper' ? 'peak' : week.phase];
   const offWeekOrder = count === 1 ? [second] : [own, third, second];
-  const order = week.weekInBlock === 1 ? offWeekOrder : [own, second, third];
+  const order = week.isOffWeek ? offWeekOrder : [own, second, third];
   return order.slice(0, count).map((family) => suitableFamily(family, brief));
 }

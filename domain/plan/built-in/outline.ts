@@ -12,6 +12,10 @@ export interface SeasonWeek extends OutlineWeek {
   blockWeeks: number;
   /** From 0 to 1. It climbs through each block, and each block starts above the start of the last. */
   progress: number;
+  /** How far its load goes from merely holding fitness (0) to all that time and safety allow (1). */
+  fullness: number;
+  /** One week in each block gives the supporting sessions their turn. */
+  isOffWeek: boolean;
   hasEvent: boolean;
 }
 
@@ -20,6 +24,8 @@ const MOST_LEAD_IN_DAYS = 3;
 const LONG_TAPER_FROM_MINUTES = 6 * 60;
 const TWO_CYCLES_FROM_BLOCKS = 9;
 const PROGRESS = { perWeek: 0.15, mostPerBlock: 0.45, atLastBlock: 0.7 } as const;
+/** Load is full by the last block, and by the middle of a long season; within a block it still rises week by week. */
+const FULLNESS = { topOfFirstBlock: 0.5, leastPerBlock: 0.125, perWeek: 0.15 } as const;
 const LOADING_PHASES = ['base', 'build', 'peak'] as const;
 
 /** The days before an event that are eased; none for a focus. */
@@ -29,9 +35,9 @@ export function taperDays({ goal, availability }: PlanBrief): number {
 }
 
 /** As few blocks as possible. The first and last may hold part-weeks, so short blocks go in between. */
-function blockLengths(weeks: number, daysInFirstWeek: number): number[] {
+function blockLengths(weeks: number, hasLeadIn: boolean): number[] {
   // Splitting here would put a recovery week little more than a week into a short season.
-  if (weeks === MOST_BLOCK_WEEKS + 1 && daysInFirstWeek <= MOST_LEAD_IN_DAYS) return [weeks];
+  if (weeks === MOST_BLOCK_WEEKS + 1 && hasLeadIn) return [weeks];
   const blocks = Math.ceil(weeks / MOST_BLOCK_WEEKS);
   const [longest, ...others] = Array.from({ length: blocks }, (_, block) =>
     Math.ceil((weeks - block) / blocks),
@@ -46,47 +52,53 @@ function blockPhase(block: number, blocks: number): Phase {
   return (((block + 0.5) * cycles) / (blocks - 1)) % 1 < 0.5 ? 'base' : 'build';
 }
 
+type Place = Pick<SeasonWeek, 'block' | 'weekInBlock' | 'blockWeeks'>;
+
+function progressAt({ block, weekInBlock }: Place, blocks: number): number {
+  const perBlock = Math.min(PROGRESS.mostPerBlock, PROGRESS.atLastBlock / (blocks - 1));
+  return Math.min(1, block * perBlock + weekInBlock * PROGRESS.perWeek);
+}
+
+function fullnessAt({ block, weekInBlock, blockWeeks }: Place, blocks: number): number {
+  const perBlock = Math.max(FULLNESS.leastPerBlock, (1 - FULLNESS.topOfFirstBlock) / Math.max(1, blocks - 1));
+  const top = blocks === 1 ? 1 : Math.min(1, FULLNESS.topOfFirstBlock + block * perBlock);
+  // A taper may cut into the last block's last week, so that block tops out a week sooner.
+  const topWeek = blockWeeks - (block === blocks - 1 ? 3 : 2);
+  return top - FULLNESS.perWeek * Math.max(0, topWeek - weekInBlock);
+}
+
 export function seasonWeeks(brief: PlanBrief): SeasonWeek[] {
   const firstMonday = mondayOf(brief.start);
   const lastDay = daysBetween(firstMonday, brief.end);
+  const weekCount = Math.floor(lastDay / 7) + 1;
+  const hasLeadIn = 7 - daysBetween(firstMonday, brief.start) <= MOST_LEAD_IN_DAYS;
   const isEvent = brief.goal.kind === 'event';
   // A week belongs to an event's taper when most of its days do. A focus plan winds down in its last part-week.
-  const blockedWeeks = Math.floor((isEvent ? lastDay - taperDays(brief) + 3 : lastDay + 1) / 7);
+  const blockedWeeks = Math.max(0, Math.floor((isEvent ? lastDay - taperDays(brief) + 3 : lastDay + 1) / 7));
   // The taper takes the place of the last block's recovery week.
-  const lengths = blockLengths(blockedWeeks + (isEvent ? 1 : 0), 7 - daysBetween(firstMonday, brief.start));
+  const lengths = blockLengths(blockedWeeks + Number(isEvent), hasLeadIn);
+  const blocks = lengths.length;
   const places = lengths.flatMap((blockWeeks, block) =>
     Array.from({ length: blockWeeks }, (_, weekInBlock) => ({ block, weekInBlock, blockWeeks })),
   );
-  const perBlock = Math.min(PROGRESS.mostPerBlock, PROGRESS.atLastBlock / (lengths.length - 1));
+  const loadingPhase = (index: number): Phase =>
+    blocks >= LOADING_PHASES.length
+      ? blockPhase(places[index].block, blocks)
+      : LOADING_PHASES[Math.floor((LOADING_PHASES.length * (index + 0.5)) / blockedWeeks)];
 
-  const weekCount = Math.floor(lastDay / 7) + 1;
-
-  return Array.from({ length: weekCount }, (_, index): SeasonWeek => {
-    const monday = plusDays(firstMonday, 7 * index);
-    if (index >= blockedWeeks) {
-      const place = { block: lengths.length, weekInBlock: 0, blockWeeks: 1 };
-      return {
-        monday,
-        index,
-        ...place,
-        phase: 'taper',
-        isRecovery: false,
-        progress: 1,
-        hasEvent: isEvent && index === weekCount - 1,
-      };
-    }
-    const { block, weekInBlock, blockWeeks } = places[index];
+  return Array.from({ length: weekCount }, (_, index) => {
+    const isTaper = index >= blockedWeeks;
+    const place = isTaper ? { block: blocks, weekInBlock: 0, blockWeeks: 1 } : places[index];
     return {
-      monday,
+      ...place,
       index,
-      ...places[index],
-      phase:
-        lengths.length >= LOADING_PHASES.length
-          ? blockPhase(block, lengths.length)
-          : LOADING_PHASES[Math.floor((LOADING_PHASES.length * (index + 0.5)) / blockedWeeks)],
-      isRecovery: weekInBlock === blockWeeks - 1,
-      progress: Math.min(1, block * perBlock + weekInBlock * PROGRESS.perWeek),
-      hasEvent: false,
+      monday: plusDays(firstMonday, 7 * index),
+      phase: isTaper ? 'taper' : loadingPhase(index),
+      isRecovery: !isTaper && place.weekInBlock === place.blockWeeks - 1,
+      progress: progressAt(place, blocks),
+      fullness: fullnessAt(place, blocks),
+      isOffWeek: place.weekInBlock === (place.block === 0 && hasLeadIn ? 2 : 1),
+      hasEvent: isEvent && index === weekCount - 1,
     };
   });
 }

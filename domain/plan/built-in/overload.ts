@@ -9,7 +9,7 @@ import { LEVEL_LIMITS } from '../level-limits';
 import { isBigRide } from '../safety/day-rules';
 import { weeklyLoadBefore } from '../safety/illness';
 import { covers, type LightWeek } from './comebacks';
-import { enterDay, type Ledger, type LedgerDay, type Stint } from './ledger';
+import { enterDay, type Ledger, type LedgerDay, rulesOutHardDayAfter, type Stint } from './ledger';
 import type { PlanDay } from './plan-days';
 import type { Ride } from './ride';
 import { minutesOf, tssOf } from './totals';
@@ -48,11 +48,10 @@ function overloadedSpan(brief: PlanBrief, ledger: Ledger, ride: Ride): number {
   const limits = LEVEL_LIMITS[brief.level];
   const week = days.filter(({ date }) => date >= ride.day.week.monday);
   const today = days[days.length - 1];
-  const yesterday = days.at(-2);
+
   const events = Number(ride.day.week.hasEvent);
 
-  const isAfterStrain =
-    yesterday && (yesterday.isHard || isBigRide(yesterday.raisedTss, yesterday.ctlBefore));
+  const isAfterStrain = days.slice(-2, -1).some(rulesOutHardDayAfter);
   const hardDays = events + sumOf(week, (day) => Number(day.isHard));
   if (ride.isHard && (isAfterStrain || hardDays > limits.hardDaysPerWeek)) return 1;
   if (ride.hardSec > 0 && sumOf(week, (day) => day.hardSec) > limits.hardMinutesPerWeek * 60) return 1;

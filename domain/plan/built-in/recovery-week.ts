@@ -5,13 +5,14 @@ import { appointments, openHardDays } from './hard-days';
 import type { Stint } from './ledger';
 import type { PlanDay } from './plan-days';
 import { daysWithout, type Ride, rideOn } from './ride';
-import { hasShortWeeks, shareOfWeek } from './routine';
+import { shareOfWeek } from './routine';
 import { tssOf } from './totals';
 import { trimToFit } from './trim';
 import { easyRecipe } from './week-draft';
 
-/** A week is tight when it is short anyway, or has to hold a test or a group ride. */
-const SHARE_OF_LOADING_WEEK = { usual: 0.6, tight: 0.68 } as const;
+const SHARE_OF_LOADING_WEEK = { aim: 0.58, most: 0.69 } as const;
+/** Trimming ends up to one step under its limit, which matters in a very small week. */
+const ONE_STEP_TSS = 6;
 const SPIN_FROM_RIDING_DAYS = 4;
 const MOST_SPIN_MINUTES = 60;
 
@@ -23,6 +24,13 @@ function loadingTss({ brief, ledger, days }: Stint): number {
     lastWeek.length === 7 &&
     lastWeek.every(({ date }) => date >= brief.from && !timeOffOn(brief.timeOff, date));
   return wasAsPlanned ? tssOf(lastWeek) : Math.max(tssOf(lastWeek), 7 * ledger.fitness.ctl);
+}
+
+/** A test or a group ride takes up so much that the week needs all the load it may have. */
+function tssLimit(stint: Stint, hasHardDay: boolean): number {
+  const loading = shareOfWeek(stint.brief, stint.days) * loadingTss(stint);
+  const { aim, most } = SHARE_OF_LOADING_WEEK;
+  return Math.min(most * loading, hasHardDay ? Infinity : aim * loading + ONE_STEP_TSS);
 }
 
 /** Easy riding, with one set of openers to keep the legs awake. The last days of a focus plan are the same. */
@@ -38,8 +46,7 @@ export function planRecoveryWeek(stint: Stint): Ride[] {
     const recipe: Recipe = day === openersDay ? wishFor(stint, 'openers', 1) : easyRecipe(day);
     return rideOn(day, recipe, day.minutes, brief);
   };
-  const share = SHARE_OF_LOADING_WEEK[fixed.length > 0 || hasShortWeeks(brief) ? 'tight' : 'usual'];
-  const mostTss = share * shareOfWeek(brief, days) * loadingTss(stint);
+  const mostTss = tssLimit(stint, fixed.length > 0);
   // The few days that close a focus plan exist for its test, which is therefore not counted.
   const counts = ({ day }: Ride): boolean => day.week.isRecovery || day.role !== 'test';
   const isTooMuch = (rides: Ride[]): boolean => tssOf(rides.filter(counts)) > mostTss;

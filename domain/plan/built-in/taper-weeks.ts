@@ -21,7 +21,7 @@ export function draftEasingWeek(stint: Stint): Ride[] {
   return draftWeek(stint, {
     hardMinutes: personaHardMinutes(brief.personaId, WORK_SHARE.easing * usableMinutes(brief)),
     workShare: WORK_SHARE.easing,
-    longestMinutes: longestRideMinutes(stint, days[0], 1),
+    longestMinutes: longestRideMinutes(stint, days[0]),
   });
 }
 

@@ -1,5 +1,5 @@
 // The taper is counted in days back from the event, whichever weekday that falls on.
-import { estimateWeeklyMinutes } from '../estimates';
+import { estimateMinutes } from '../estimates';
 import { calendarWeeks } from '../safety/timeline';
 import { basisFor } from '../targets';
 import { enterRides, type Ledger, type Stint } from './ledger';
@@ -17,7 +17,7 @@ const FINAL_SHARES_OF_SHORT_WEEKS = [...FINAL_SHARES, 0.68, 0.75];
 /** A plan that is rewritten late may no longer know its biggest week, but fitness still shows it. */
 function biggestWeekMinutes({ brief, ledger }: Stint): number {
   const weeks = calendarWeeks(ledger.days.filter(({ date }) => date >= brief.start)).map(minutesOf);
-  const fromFitness = estimateWeeklyMinutes(ledger.fitness.ctl, basisFor(brief.calibration));
+  const fromFitness = estimateMinutes(7 * ledger.fitness.ctl, basisFor(brief.calibration));
   const isLate = weeks.length < 2 || brief.from > brief.start;
   return Math.max(...weeks, isLate ? Math.min(fromFitness, usableMinutes(brief)) : 0);
 }

@@ -7,3 +7,7 @@ export function tssOf(items: readonly { tss: number }[]): number {
 export function minutesOf(items: readonly { minutes: number }[]): number {
   return sumOf(items, ({ minutes }) => minutes);
 }
+
+export function hardMinutesOf(items: readonly { hardSec: number }[]): number {
+  return sumOf(items, ({ hardSec }) => hardSec) / 60;
+}

@@ -3,14 +3,14 @@ import { workSec } from '../intensity';
 import type { Recipe } from '../sessions/recipe';
 import { appointments, openHardDays } from './hard-days';
 import { type Allowance, keySessions, lightSession } from './key-sessions';
-import type { Stint } from './ledger';
-import { isLongRideKey, isPeakLongDay, spareTempoMinutes } from './long-ride';
+import { type Stint, weekSoFar } from './ledger';
+import { isLongRideKey, isPeakLongDay, longRideRecipe } from './long-ride';
 import type { PlanDay } from './plan-days';
 import { daysWithout, type Ride, rideOn } from './ride';
 
 const MOST_KEY_SESSIONS = 2;
 const SPIN = { fromRidingDays: 5, mostMinutes: 75 } as const;
-const LONG_CORE = { share: 0.6, mostMinutes: 150 } as const;
+const LONG_CORE = { share: 0.6, mostMinutes: 150, atPeak: 1.5 } as const;
 
 export function easyRecipe({ role, daysToEnd }: PlanDay): Recipe {
   return role === 'spin' ? { family: 'recovery' } : { family: 'endurance', turn: daysToEnd };
@@ -28,7 +28,8 @@ function spinDay(easyDays: PlanDay[], hardRides: Ride[]): PlanDay | undefined {
 
 function asLongRide({ brief }: Stint, ride: Ride): Ride {
   const isPeak = isPeakLongDay(brief, ride.day);
-  const core = (isPeak ? 1.5 : 1) * Math.min(LONG_CORE.share * ride.minutes, LONG_CORE.mostMinutes);
+  const core =
+    (isPeak ? LONG_CORE.atPeak : 1) * Math.min(LONG_CORE.share * ride.minutes, LONG_CORE.mostMinutes);
   return {
     ...ride,
     coreMinutes: Math.max(ride.coreMinutes, core),
@@ -47,7 +48,8 @@ export function draftWeek(stint: Stint, allowance: Allowance): Ride[] {
     hardDays.filter(({ role }) => role === 'intervals'),
     { ...allowance, hardMinutes: allowance.hardMinutes - testMinutes },
   );
-  const keys = intervals.filter((ride) => ride.isHard).slice(0, MOST_KEY_SESSIONS - Number(testMinutes > 0));
+  const keysTaken = Number(testMinutes > 0) + weekSoFar(stint).filter(({ isHard }) => isHard).length;
+  const keys = intervals.filter((ride) => ride.isHard).slice(0, Math.max(0, MOST_KEY_SESSIONS - keysTaken));
   const hasOnlyGroupRides = fixed.length > 0 && hardDays.every(({ role }) => role === 'group');
   const hardRides = [
     ...fixed,
@@ -60,7 +62,7 @@ export function draftWeek(stint: Stint, allowance: Allowance): Ride[] {
   const recipeFor = (day: PlanDay): Recipe => {
     if (day === spin) return { family: 'recovery' };
     if (!day.isLongDay) return easyRecipe(day);
-    return { family: 'long_ride', turn: day.week.index, tempoMinutes: spareTempoMinutes(brief, intervals) };
+    return longRideRecipe(brief, day, intervals);
   };
   const easyRides = easyDays.map((day) =>
     rideOn(day, recipeFor(day), Math.min(day.minutes, allowance.longestMinutes), brief),

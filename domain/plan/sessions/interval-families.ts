@@ -129,7 +129,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, FamilySpec> = {
       3: [2, 3, 4, 5],
       4: [2, 3, 4, 5],
       5: [2, 3, 4, 5],
-      6: [2, 3, 4, 5],
+      6: [3, 4, 5],
       7: [3, 4],
       8: [3],
     },
