@@ -11,6 +11,8 @@ import { configuredServices } from '@/server/services';
 import { type Environment, readSettings } from '@/server/settings';
 
 import { expoOrigins } from './addresses';
+import { registerControlPage } from './control/control-page';
+import { seedDemoRider } from './demo/demo-rider';
 import { createDevClock } from './dev-clock';
 import { registerDevRoutes } from './dev-routes';
 import type { DevTools } from './dev-tools';
@@ -67,6 +69,8 @@ export async function startDevServer(
 
   const api = await buildApi(ctx);
   registerDevRoutes(api, dev);
+  registerControlPage(api, dev);
+  await seedDemoRider(dev);
   await api.listen({ port: ctx.settings.PORT, host: ctx.settings.HOST });
 
   return {
