@@ -20,6 +20,7 @@ export function RootStack({ account }: { account: Account | null }): ReactNode {
         <Stack.Protected guard={account?.subscription?.state !== 'expired'}>
           <Stack.Screen name="workouts/[id]" />
           <Stack.Screen name="rides/[id]" />
+          <Stack.Screen name="imported-files" />
           <Stack.Screen name="changes" />
           <Stack.Screen name="settings/coaching" />
         </Stack.Protected>

@@ -1,0 +1,1 @@
+export { ImportedFilesScreen as default } from '@/components/ride-import/imported-files-screen';

@@ -1,0 +1,61 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { type Connection, LINK_RESULTS } from '@/contract/connections';
+import { SOURCE_PROVIDERS, type SourceProvider } from '@/domain/ride/recording';
+import { useApiMutation } from '@/hooks/use-api';
+import { useConnections, useLinking } from '@/hooks/use-connections';
+import { showFailure } from '@/lib/toast';
+
+import type { LinkProblem } from './link-problems';
+
+export interface SourceControls {
+  isLinking: boolean;
+  isJustLinked: boolean;
+  isAskingForHistory: boolean;
+  link: () => void;
+  importHistory: () => void;
+  sendWorkouts: (sendsWorkouts: boolean) => void;
+}
+
+interface ConnectScreenState {
+  query: UseQueryResult<Connection[]>;
+  /** Why the consent that the rider has just come back from made no link. */
+  setback: { provider: SourceProvider; problem: LinkProblem } | null;
+  forgetResult: () => void;
+  controlsOf: (provider: SourceProvider) => SourceControls;
+}
+
+const TELL_FAILURE = { onError: showFailure };
+
+function forgetResult(): void {
+  router.setParams({ provider: undefined, result: undefined });
+}
+
+export function useConnectScreen(): ConnectScreenState {
+  const returned = useLocalSearchParams();
+  const returnedFrom = SOURCE_PROVIDERS.find((provider) => provider === returned.provider);
+  const result = LINK_RESULTS.find((known) => known === returned.result);
+  const linking = useLinking();
+  const history = useApiMutation('importHistory');
+  const calendar = useApiMutation('sendWorkouts');
+
+  return {
+    query: useConnections(),
+    setback:
+      returnedFrom && result && result !== 'linked' ? { provider: returnedFrom, problem: result } : null,
+    forgetResult,
+    controlsOf: (provider) => ({
+      isLinking: linking.isPending && linking.variables === provider,
+      isJustLinked: returnedFrom === provider && result === 'linked',
+      isAskingForHistory: history.isPending && history.variables.params.provider === provider,
+      link() {
+        forgetResult();
+        linking.mutate(provider, TELL_FAILURE);
+      },
+      importHistory: () => history.mutate({ params: { provider } }, TELL_FAILURE),
+      sendWorkouts: (sendsWorkouts) =>
+        calendar.mutate({ params: { provider }, body: { sendsWorkouts } }, TELL_FAILURE),
+    }),
+  };
+}

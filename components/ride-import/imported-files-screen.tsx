@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import { Redirect } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { byOutcome, OUTCOME_LOOKS, tallyFiles } from '@/components/training/imports/import-words';
+import { ImportedFileRow } from '@/components/training/imports/imported-file-row';
+import { PushedScreen } from '@/components/ui/pushed-screen';
+import { QueryView } from '@/components/ui/query-view';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import type { ImportedFile, ImportOutcome } from '@/contract/imports';
+import { useRideImport } from '@/hooks/use-ride-import';
+
+const { added, duplicate, refused } = OUTCOME_LOOKS;
+const OUTCOMES = { added: added.label, duplicate: duplicate.label, refused: refused.label };
+
+function FilesByOutcome({ files }: { files: ImportedFile[] }): ReactNode {
+  const groups = byOutcome(files);
+  const [outcome, setOutcome] = useState<ImportOutcome>(
+    (groups.refused.at(0) ?? groups.added.at(0))?.outcome ?? 'duplicate',
+  );
+  return (
+    <>
+      <SegmentedControl label="Outcome" options={OUTCOMES} value={outcome} onChange={setOutcome} />
+      <FlashList
+        key={outcome}
+        tabIndex={0}
+        data={groups[outcome]}
+        renderItem={({ item }) => <ImportedFileRow file={item} />}
+        ListEmptyComponent={
+          <Text variant="secondary" className="py-8 text-center">
+            None in this import.
+          </Text>
+        }
+      />
+    </>
+  );
+}
+
+export function ImportedFilesScreen(): ReactNode {
+  const { query } = useRideImport();
+  if (!query) return <Redirect href="/rides" />;
+  return (
+    <PushedScreen
+      title="Imported files"
+      subtitle={query.data && tallyFiles(query.data.files)}
+      scrolls={false}
+    >
+      <QueryView query={query} skeleton={[44, 320]}>
+        {({ files }) => <FilesByOutcome files={files} />}
+      </QueryView>
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ImportedFile, ImportOutcome } from '@/contract/imports';
+import { formatCount, formatWhole } from '@/lib/format/numbers';
+import { joinFacts } from '@/lib/format/workouts';
+
+export const OUTCOME_LOOKS = {
+  added: { label: 'Added', icon: 'checkmark-circle', tone: 'good' },
+  duplicate: { label: 'Already there', icon: 'copy-outline', tone: 'muted' },
+  refused: { label: 'Refused', icon: 'close-circle', tone: 'bad' },
+} as const;
+
+export function byOutcome(files: ImportedFile[]): Record<ImportOutcome, ImportedFile[]> {
+  const having = (outcome: ImportOutcome): ImportedFile[] => files.filter((file) => file.outcome === outcome);
+  return { added: having('added'), duplicate: having('duplicate'), refused: having('refused') };
+}
+
+/** "12 rides added · 3 already there · 1 refused". */
+export function formatTally(added: number, duplicates: number, refused: number): string {
+  return joinFacts(
+    added > 0 ? `${formatCount(added, 'ride')} added` : 'No new rides',
+    duplicates > 0 && `${formatWhole(duplicates)} already there`,
+    refused > 0 && `${formatWhole(refused)} refused`,
+  );
+}
+
+export function tallyFiles(files: ImportedFile[]): string {
+  const { added, duplicate, refused } = byOutcome(files);
+  return formatTally(added.length, duplicate.length, refused.length);
+}

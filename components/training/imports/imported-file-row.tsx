@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { ImportedFile } from '@/contract/imports';
+
+import { openRide } from '../links';
+import { TableRow } from '../table';
+import { OUTCOME_LOOKS } from './import-words';
+
+export function ImportedFileRow({
+  file: { name, outcome, rideId, reason },
+}: {
+  file: ImportedFile;
+}): ReactNode {
+  const { label, icon, tone } = OUTCOME_LOOKS[outcome];
+  return (
+    <TableRow onPress={rideId ? () => openRide(rideId) : undefined}>
+      <Icon name={icon} tone={tone} />
+      <View className="flex-1 pl-1.5">
+        <Text variant="secondary" weight="bold" tone="ink" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption">{reason ? `${label}: ${reason}` : label}</Text>
+      </View>
+      {rideId && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </TableRow>
+  );
+}

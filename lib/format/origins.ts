@@ -1,0 +1,36 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import type { RideSummary } from '@/contract/rides';
+import { daysBetween, type LocalDate, toLocalDate } from '@/domain/calendar';
+
+import { formatDate, formatDay } from './dates';
+import { SOURCE_NAMES } from './sources';
+import { joinFacts } from './workouts';
+
+type Origin = Pick<RideSummary, 'provider' | 'device'>;
+
+/** "Garmin Edge 530", "Garmin Edge 530 via Strava", "Wahoo" or "Ride file". */
+export function formatOrigin({ provider, device }: Origin): string {
+  if (provider === 'file') return device ?? 'Ride file';
+  const source = SOURCE_NAMES[provider];
+  if (!device) return source;
+  return device.startsWith(source) ? device : `${device} via ${source}`;
+}
+
+/** The credit that Garmin and Strava ask for beside anything worked out from their rides. It may be empty. */
+export function formatDerivedCredit(rides: Origin[]): string {
+  const synced = rides.filter(({ provider }) => provider !== 'file');
+  return joinFacts(
+    synced.some((ride) => formatOrigin(ride).includes(SOURCE_NAMES.garmin)) &&
+      'Derived in part from Garmin device data',
+    synced.some(({ provider }) => provider === 'strava') && 'Powered by Strava',
+  );
+}
+
+/** "Last sync today, 18:05", or "Last sync Tue 11 May, 18:05". */
+export function formatLastSync(instant: string | null, today: LocalDate): string {
+  if (!instant) return 'Not synced yet';
+  const date = toLocalDate(parseISO(instant));
+  const day = formatDay(date, today);
+  return `Last sync ${daysBetween(date, today) <= 1 ? day.toLowerCase() : day}, ${formatDate(instant, 'time')}`;
+}
