@@ -25,7 +25,8 @@ export interface StepGroup {
   between: LabelledStep | null;
 }
 
-type Structure = Pick<PrescribedWorkout, 'family' | 'steps' | 'intervals'>;
+type Design = Pick<PrescribedWorkout, 'family' | 'steps'>;
+type Structure = Design & Pick<PrescribedWorkout, 'intervals'>;
 
 const REPEAT_LENGTHS = [1, 2, 3];
 
@@ -48,7 +49,7 @@ const FAMILY_LABELS: Partial<Record<WorkoutFamily, { main: string; surge?: strin
   test: { main: 'Test effort' },
 };
 
-function roleOf({ steps }: Structure, index: number): StepRole {
+function roleOf({ steps }: Design, index: number): StepRole {
   if (isWork(steps[index])) return 'work';
   if (steps.length < 3) return 'steady';
   if (index === 0) return 'warm_up';
@@ -56,14 +57,16 @@ function roleOf({ steps }: Structure, index: number): StepRole {
   return zoneOf(stepMidpoint(steps[index])) === 1 ? 'recovery' : 'steady';
 }
 
-function workLabel({ family, steps }: Structure, step: Step): string {
+function workLabel({ family, steps }: Design, step: Step): string {
   const effort = effortOf(step);
   const isSurge = stepMidpoint(step) > stepMidpoint(mainStep(steps));
   const ownWord = effort === 'sprint' ? undefined : FAMILY_LABELS[family]?.[isSurge ? 'surge' : 'main'];
   return ownWord ?? EFFORT_LABELS[effort];
 }
 
-function labelOf(workout: Structure, step: Step, role: StepRole): string {
+export function stepLabel(workout: Design, index: number): string {
+  const step = workout.steps[index];
+  const role = roleOf(workout, index);
   if (role === 'warm_up') return 'Warm-up';
   if (role === 'cool_down') return 'Cool-down';
   if (role === 'recovery') return 'Recover';
@@ -80,7 +83,7 @@ export function labelSteps(workout: Structure): LabelledStep[] {
     return {
       index,
       role,
-      label: labelOf(workout, step, role),
+      label: stepLabel(workout, index),
       zone: zoneOf(stepMidpoint(step)),
       feel: feelOf(step, interval.basis),
       step,

@@ -3,7 +3,7 @@
 import type { ChatCompletionMessageParam } from 'openai/resources/chat/completions';
 
 import { daysBetween, mondayOf, weekdayOf } from '@/domain/calendar';
-import { type Aim, aimOf } from '@/domain/plan/built-in/menus';
+import { type Aim, aimOf } from '@/domain/plan/built-in/aim';
 import type { OutlineWeek, PlanBrief } from '@/domain/plan/coach';
 import { LEVEL_LIMITS, type LevelLimits } from '@/domain/plan/level-limits';
 import { PERSONAS } from '@/domain/plan/personas';

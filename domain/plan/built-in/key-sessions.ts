@@ -1,10 +1,11 @@
 import { LEVEL_LIMITS } from '../level-limits';
-import { INTERVAL_FAMILIES, type IntervalFamily, isIntervalFamily } from '../sessions/interval-families';
+import { type IntervalFamily, isIntervalFamily, shareADose } from '../sessions/interval-families';
 import { minutesWanted } from '../sessions/set-choice';
 import { suitableFamily } from '../sessions/suitable-family';
-import { scaledWish, wishFor, withinHardMinutes } from './doses';
+import { aimOf } from './aim';
+import { wishFor, withinHardMinutes } from './doses';
 import { lastWeekOf, type Stint, weekSoFar } from './ledger';
-import { aimOf, familiesFor } from './menus';
+import { familiesFor } from './menus';
 import type { PlanDay } from './plan-days';
 import { HARD_SHARE, polarizedFloor } from './polarized';
 import { daysWithout, type Ride, rideOn } from './ride';
@@ -14,7 +15,7 @@ import { hardMinutesOf } from './totals';
 export interface Allowance {
   /** The persona's own limit on minutes at threshold or above. */
   hardMinutes: number;
-  /** Of the work that the season's progress calls for. */
+  /** Under 1 in a taper. */
   workShare: number;
   longestMinutes: number;
 }
@@ -26,8 +27,7 @@ interface Order {
 
 /** Less hard work than this is not worth a day of its own. */
 const LEAST_SESSION_MINUTES = 12;
-/** Of a beginner's first session, which is only just a hard day. */
-const LIGHT_SHARE = 0.8;
+
 /** With one hard day, a block's second week may fall this far under the floor, or it could never hold VO2 max work. */
 const OFF_WEEK_SHARE = 0.72;
 
@@ -39,7 +39,7 @@ function ridesFor(
   allowance: Allowance,
 ): Ride[] {
   const wishes = withinHardMinutes(
-    families.map((family) => scaledWish(wishFor(stint, family, progress), allowance.workShare)),
+    families.map((family) => wishFor(stint, family, progress, allowance.workShare)),
     Math.min(
       allowance.hardMinutes,
       LEVEL_LIMITS[stint.brief.level].hardMinutesPerWeek - hardMinutesOf(weekSoFar(stint)),
@@ -62,11 +62,10 @@ function ridesFor(
 /** Ways to fit more hard minutes in: bigger sets, and then threshold work in place of shorter efforts. */
 function fullerOrders({ brief }: Stint, { families, progress }: Order): Order[] {
   const longer = suitableFamily(families.includes('over_unders') ? 'threshold' : 'over_unders', brief);
-  const holdsAsMuch = (family: IntervalFamily): boolean =>
-    INTERVAL_FAMILIES[family].dose === INTERVAL_FAMILIES.threshold.dose;
+
   const exchanged = families.map((_, count) =>
     families.map((family, index) =>
-      index < families.length - 1 - count || holdsAsMuch(family) ? family : longer,
+      index < families.length - 1 - count || shareADose(family, longer) ? family : longer,
     ),
   );
   return [families, ...exchanged].flatMap((choice) =>
@@ -109,15 +108,4 @@ export function keySessions(stint: Stint, days: PlanDay[], allowance: Allowance)
   const isPlainWeek = block > 0 && phase !== 'taper' && !hasTest && hardMinutesOf(weekSoFar(stint)) === 0;
   const hasFloor = isPlainWeek && personaId === 'polarized' && aimOf(goal) !== 'sprint';
   return (hasFloor ? ridesToFloor : ridesFor)(stint, days, usual, allowance);
-}
-
-/** Where group rides use up the hard days: the goal's session, kept too small to count as another. */
-export function lightSession(stint: Stint, groupRides: Ride[]): Ride[] {
-  const isClear = ({ daysToEnd, isLongDay, isComeback }: PlanDay): boolean =>
-    !isLongDay && !isComeback && groupRides.every((ride) => Math.abs(ride.day.daysToEnd - daysToEnd) > 1);
-  const day = daysWithout(groupRides, stint.days).findLast(isClear);
-  if (!day) return [];
-  const [family] = familiesFor(stint.brief, day.week, 1);
-  const workMinutes = LIGHT_SHARE * INTERVAL_FAMILIES[family].dose(LEVEL_LIMITS.beginner).first;
-  return [rideOn(day, { ...wishFor(stint, family, 0), workMinutes }, day.minutes, stint.brief)];
 }

@@ -12,34 +12,41 @@ import { draftWeek } from './week-draft';
 /** Loading weeks must run this far above CTL just to hold it through the recovery weeks. */
 const HOLDING_RATIO = 1.12;
 const GAIN_PER_BLOCK = 1.02;
+/** Added to the long ride where lighter sessions would leave a week short of the block before. */
+const STRETCH_MINUTES = 10;
 
-/** The heaviest week planned until the same point in the previous block, counted back from its end. */
+/** A little more than any week planned up to one block ago. */
 function tssToBeat({ brief, ledger, days }: Stint): number {
   const weeks = calendarWeeks(ledger.days.filter(({ date }) => date >= brief.from));
-  return Math.max(0, ...weeks.slice(0, 1 - days[0].week.blockWeeks).map(tssOf));
+  const heaviest = Math.max(0, ...weeks.slice(0, 1 - days[0].week.blockWeeks).map(tssOf));
+  return shareOfWeek(brief, days) * GAIN_PER_BLOCK * heaviest;
 }
 
-function targetTss(stint: Stint, mostTss: number): number {
-  const { brief, ledger, days } = stint;
-  const share = shareOfWeek(brief, days);
-  const holding = share * 7 * HOLDING_RATIO * ledger.fitness.ctl;
+function tssDue({ brief, ledger, days }: Stint, mostTss: number): number {
+  const holding = shareOfWeek(brief, days) * 7 * HOLDING_RATIO * ledger.fitness.ctl;
+  return holding + days[0].week.fullness * (mostTss - holding);
+}
 
-  return Math.max(
-    holding + days[0].week.fullness * (mostTss - holding),
-    share * GAIN_PER_BLOCK * tssToBeat(stint),
-  );
+function fullestWeek(stint: Stint, weekMinutes: number, extraLongMinutes: number): Ride[] {
+  const { brief, days } = stint;
+  const drafted = draftWeek(stint, {
+    hardMinutes: personaHardMinutes(brief.personaId, weekMinutes),
+    workShare: 1,
+    longestMinutes:
+      longestRideMinutes(stint, days.find((day) => day.isLongDay) ?? days[0]) + extraLongMinutes,
+  });
+  const usable = usableMinutes(brief);
+  return trimToFit(stint, drafted, (rides) => minutesOf(rides) > usable);
 }
 
 function balancedWeek(stint: Stint, weekMinutes: number): Ride[] {
   const { brief, days } = stint;
-  const longDay = days.find((day) => day.isLongDay) ?? days[0];
-  const drafted = draftWeek(stint, {
-    hardMinutes: personaHardMinutes(brief.personaId, weekMinutes),
-    workShare: 1,
-    longestMinutes: longestRideMinutes(stint, longDay),
-  });
-  const fullest = trimToFit(stint, drafted, (rides) => minutesOf(rides) > usableMinutes(brief));
-  const rides = trimTowards(stint, fullest, targetTss(stint, tssOf(fullest)));
+  const toBeat = tssToBeat(stint);
+  const usual = fullestWeek(stint, weekMinutes, 0);
+  const mustStretch =
+    tssOf(usual) < toBeat && days[0].week.phase !== 'peak' && minutesOf(usual) < weekMinutes;
+  const fullest = mustStretch ? fullestWeek(stint, weekMinutes, STRETCH_MINUTES) : usual;
+  const rides = trimTowards(stint, fullest, Math.max(toBeat, tssDue(stint, tssOf(fullest))));
 
   // Trimming takes easy time first, which can leave a polarized week with too much hard work for its length.
   const minutes = minutesOf(rides);

@@ -9,8 +9,8 @@ import type { Recipe } from '../sessions/recipe';
 import { PATTERN_COUNT } from '../sessions/steady-rides';
 import { toFives } from '../sessions/steps';
 import { basisFor } from '../targets';
+import { buildsToDistance } from './aim';
 import type { Stint } from './ledger';
-import { aimOf } from './menus';
 import type { PlanDay } from './plan-days';
 import type { Ride } from './ride';
 import { usableMinutes } from './routine';
@@ -25,25 +25,17 @@ const FIRST_AT_MOST: Record<Level, number> = {
 };
 /** The longest ride of all falls in this span before the end, or a week earlier when that is a recovery week. */
 const PEAK_DAYS_OUT = { from: 21, to: 15 } as const;
-/** How much of the way to the longest day the other long rides may go. */
-const MOST_GROWTH = { beforePeak: 0.85, afterPeak: 0.4 } as const;
+/** How much of the way to the longest day the other long rides may go, as the season progresses. */
+const MOST_GROWTH = { atFirst: 0.65, added: 0.3, afterPeak: 0.4 } as const;
 
 const SHARE_OF_SPARE_TEMPO = 0.7;
 /** A ride lowers the next morning's form by about 1 for each 8 TSS above CTL. This leaves some room. */
 const TSS_PER_POINT_OF_FORM = 7;
 
-export function isLongRideKey({ goal }: PlanBrief): boolean {
-  return goal.kind === 'event' || goal.focus === 'endurance';
-}
-
-export function buildsToDistance({ goal }: PlanBrief): boolean {
-  return aimOf(goal) === 'gran_fondo' || aimOf(goal) === 'sportive';
-}
-
 export function isPeakLongDay(brief: PlanBrief, { isLongDay, daysToEnd, week }: PlanDay): boolean {
   const isBeforeRecovery = week.weekInBlock === week.blockWeeks - 2;
   const earliest = PEAK_DAYS_OUT.from + (isBeforeRecovery ? 7 : 0);
-  return isLongDay && buildsToDistance(brief) && daysToEnd <= earliest && daysToEnd >= PEAK_DAYS_OUT.to;
+  return isLongDay && buildsToDistance(brief.goal) && daysToEnd <= earliest && daysToEnd >= PEAK_DAYS_OUT.to;
 }
 
 /** About the longest ride that the rider's form could take every week, not only when fresh. */
@@ -66,8 +58,9 @@ export function longestRideMinutes(stint: Stint, day: PlanDay): number {
   if (isPeakLongDay(brief, day)) return longestDay;
 
   const first = firstLongMinutes(stint, longestDay);
-  const shortOfPeak = MOST_GROWTH[day.daysToEnd < PEAK_DAYS_OUT.to ? 'afterPeak' : 'beforePeak'];
-  const room = buildsToDistance(brief)
+  const { atFirst, added, afterPeak } = MOST_GROWTH;
+  const shortOfPeak = day.daysToEnd < PEAK_DAYS_OUT.to ? afterPeak : atFirst + added * day.week.progress;
+  const room = buildsToDistance(brief.goal)
     ? shortOfPeak * (Math.min(longestDay, repeatableMinutes(stint)) - first)
     : longestDay - first;
   return Math.min(longestDay, toFives(first + day.week.fullness * room, Math.ceil));

@@ -1,12 +1,9 @@
 // The persona sets the mix of intensities; the goal sets what the key sessions hold.
-import type { EventType, Focus, Goal } from '@/domain/rider';
-
 import type { PlanBrief } from '../coach';
 import type { IntervalFamily } from '../sessions/interval-families';
 import { suitableFamily } from '../sessions/suitable-family';
+import { type Aim, aimOf } from './aim';
 import type { SeasonWeek } from './outline';
-
-export type Aim = Focus | EventType;
 
 /** The goal's own session, then two that support it. */
 type Menu = [IntervalFamily, IntervalFamily, IntervalFamily];
@@ -87,10 +84,6 @@ const POLARIZED_MENUS: Menus = {
     peak: ['race_simulation', 'vo2_short', 'vo2_long'],
   },
 };
-
-export function aimOf(goal: Goal): Aim {
-  return goal.kind === 'focus' ? goal.focus : goal.eventType;
-}
 
 /** The week's `count` sessions, the most important first. With few hard days, the menu is spread over weeks. */
 export function familiesFor(brief: PlanBrief, week: SeasonWeek, count: number): IntervalFamily[] {

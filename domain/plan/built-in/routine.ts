@@ -5,6 +5,7 @@ import type { DayAvailability } from '@/domain/rider';
 import type { PlanBrief } from '../coach';
 import { LEVEL_LIMITS } from '../level-limits';
 import { LONG_RIDE_MINUTES } from '../sessions/steady-rides';
+import { buildsToDistance } from './aim';
 import { polarizedFloor } from './polarized';
 import { minutesOf } from './totals';
 
@@ -27,7 +28,7 @@ const POINTS = {
   polarizedMinute: 3,
   tooFewEasyDays: -30,
   onLongDay: -8,
-  thirdOnLongDay: -25,
+  crowdsLongDay: -25,
   afterLongDay: -25,
   afterBigDay: -5,
   beforeLongDay: -1.5,
@@ -96,7 +97,8 @@ function pointsFor(hardDays: DayAvailability[], days: DayAvailability[], brief: 
     if (daysEarlier(hardDays, day, 2)) points += POINTS.twoDaysAfterHard;
     if (day === daysEarlier(days, longDay, 1)) points += POINTS.beforeLongDay;
     if (day === longDay && day.minutes >= LONG_RIDE_MINUTES) {
-      points += hardDays.length > 2 ? POINTS.thirdOnLongDay : POINTS.onLongDay;
+      const isWorkEnough = buildsToDistance(brief.goal) && day.minutes >= BIG_DAY_MINUTES;
+      points += isWorkEnough || hardDays.length > 2 ? POINTS.crowdsLongDay : POINTS.onLongDay;
     }
     if (dayBefore && dayBefore.minutes >= BIG_DAY_MINUTES) {
       points += dayBefore === longDay ? POINTS.afterLongDay : POINTS.afterBigDay;

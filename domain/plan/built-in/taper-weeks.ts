@@ -1,8 +1,8 @@
 // The two weeks before an event at their fullest: less work, at the usual intensity.
 import type { Recipe } from '../sessions/recipe';
-import { scaledWish, wishFor } from './doses';
+import { wishFor } from './doses';
 import { appointments, openHardDays } from './hard-days';
-import type { Stint } from './ledger';
+import { lastWeekOf, type Stint } from './ledger';
 import { longestRideMinutes } from './long-ride';
 import { familiesFor } from './menus';
 import type { PlanDay } from './plan-days';
@@ -11,7 +11,7 @@ import { daysWithout, type Ride, rideOn } from './ride';
 import { usableMinutes } from './routine';
 import { draftWeek, easyRecipe } from './week-draft';
 
-const WORK_SHARE = { easing: 0.65, final: 0.45 } as const;
+const WORK_SHARE = { easing: 0.72, final: 0.5 } as const;
 /** Nothing is hard, and rides are the first to be cut, on this many days before the event. */
 const QUIET_DAYS = 2;
 const QUIET_CORE_MINUTES = 30;
@@ -31,9 +31,9 @@ function sharpener(stint: Stint): Ride[] {
   const day = openHardDays(stint).findLast(({ daysToEnd }) => daysToEnd > QUIET_DAYS);
   if (!day) return [];
   if (day.role === 'group') return appointments(stint, [day]);
-  const [family] = familiesFor(brief, stint.days[stint.days.length - 1].week, 1);
-  const wish = scaledWish(wishFor(stint, family, 1), WORK_SHARE.final);
-  return [rideOn(day, wish, day.minutes, brief)];
+  const [family] = familiesFor(brief, lastWeekOf(stint), 1);
+  const ride = rideOn(day, wishFor(stint, family, 1, WORK_SHARE.final), day.minutes, brief);
+  return ride.session.family === family ? [ride] : [];
 }
 
 export function draftFinalWeek(stint: Stint): Ride[] {

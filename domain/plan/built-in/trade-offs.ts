@@ -4,8 +4,8 @@ import { sumOf } from '@/domain/numbers';
 import type { PlanBrief } from '../coach';
 import { LEVEL_LIMITS } from '../level-limits';
 import { calendarWeeks } from '../safety/timeline';
+import { buildsToDistance } from './aim';
 import type { LedgerDay } from './ledger';
-import { buildsToDistance } from './long-ride';
 import { type RoutineDay, usableMinutes } from './routine';
 import { minutesOf } from './totals';
 
@@ -34,9 +34,11 @@ function routineTradeOffs({ availability, level }: PlanBrief, routine: RoutineDa
     sentences.push(`Weeks stop at ${hoursPerWeek} hours, the most that is safe at your level.`);
   }
   if (hardDays.every(({ role }) => role === 'group')) {
-    sentences.push('Group riding takes up your hard days, so the plan adds no interval sessions.');
+    sentences.push('Group riding takes up your hard days, so your own interval sessions stay small.');
   } else if (hardDays.length === 1 && hardDaysPerWeek > 1 && routine.length > 1) {
-    sentences.push('You get one hard day a week, because your training days leave no rest before a second.');
+    sentences.push(
+      'You get one hard day a week, because your other days are needed for recovery or for the long ride.',
+    );
   }
   return sentences;
 }
@@ -60,7 +62,7 @@ function loadTradeOffs(brief: PlanBrief, planned: LedgerDay[]): string[] {
       'Your training days hold less than you have been riding, so expect your fitness figure to drift down.',
     );
   }
-  if (buildsToDistance(brief) && brief.availability.some(({ minutes }) => longestRide < 0.9 * minutes)) {
+  if (buildsToDistance(brief.goal) && brief.availability.some(({ minutes }) => longestRide < 0.9 * minutes)) {
     sentences.push(
       `Your longest ride is ${hoursText(longestRide)}, because a longer one would leave you too tired.`,
     );

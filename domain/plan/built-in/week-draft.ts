@@ -1,10 +1,12 @@
 // A week of training at its fullest, before any trimming.
 import { workSec } from '../intensity';
 import type { Recipe } from '../sessions/recipe';
+import { isLongRideKey } from './aim';
 import { appointments, openHardDays } from './hard-days';
-import { type Allowance, keySessions, lightSession } from './key-sessions';
+import { type Allowance, keySessions } from './key-sessions';
 import { type Stint, weekSoFar } from './ledger';
-import { isLongRideKey, isPeakLongDay, longRideRecipe } from './long-ride';
+import { lightSession } from './light-session';
+import { isPeakLongDay, longRideRecipe } from './long-ride';
 import type { PlanDay } from './plan-days';
 import { daysWithout, type Ride, rideOn } from './ride';
 
@@ -33,8 +35,8 @@ function asLongRide({ brief }: Stint, ride: Ride): Ride {
   return {
     ...ride,
     coreMinutes: Math.max(ride.coreMinutes, core),
-    isFixed: ride.isFixed || isLongRideKey(brief),
-    isKey: ride.isKey || (isLongRideKey(brief) && ride.day.role !== 'group'),
+    isFixed: ride.isFixed || isLongRideKey(brief.goal),
+    isKey: ride.isKey || (isLongRideKey(brief.goal) && ride.day.role !== 'group'),
   };
 }
 

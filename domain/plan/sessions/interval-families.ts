@@ -190,3 +190,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, FamilySpec> = {
 export function isIntervalFamily(family: WorkoutFamily): family is IntervalFamily {
   return family in INTERVAL_FAMILIES;
 }
+
+export function shareADose(family: WorkoutFamily, other: IntervalFamily): boolean {
+  return isIntervalFamily(family) && INTERVAL_FAMILIES[family].dose === INTERVAL_FAMILIES[other].dose;
+}
