@@ -135,14 +135,39 @@ function asBetween(step: LabelledStep): LabelledStep {
   return { ...step, label: `${step.label} between` };
 }
 
-/** The workout as a rider would write it down, with repeats folded up. */
-export function groupSteps(workout: Structure): StepGroup[] {
+function foldRepeats(steps: LabelledStep[]): StepGroup[] {
   const groups: StepGroup[] = [];
-  let rest = labelSteps(workout);
+  let rest = steps;
   while (rest.length > 0) {
     const group = leadingGroup(rest);
     groups.push({ ...group, between: group.between && asBetween(group.between) });
     rest = rest.slice(stepCount(group));
   }
   return groups;
+}
+
+/** Every interval of the workout, with repeats folded up. */
+export function groupSteps(workout: Structure): StepGroup[] {
+  return foldRepeats(labelSteps(workout));
+}
+
+/** As `groupSteps`, but steady riding that was split to keep each interval under an hour is one step again. */
+export function groupStepsForReading(workout: Structure): StepGroup[] {
+  const joined: LabelledStep[] = [];
+  for (const next of labelSteps(workout)) {
+    const last = joined.at(-1);
+    if (
+      last?.role === 'steady' &&
+      next.role === 'steady' &&
+      stepMidpoint(last.step) === stepMidpoint(next.step)
+    ) {
+      const sec = last.step.sec + next.step.sec;
+      joined[joined.length - 1] = {
+        ...last,
+        step: { ...last.step, sec },
+        interval: { ...last.interval, sec },
+      };
+    } else joined.push(next);
+  }
+  return foldRepeats(joined);
 }

@@ -8,7 +8,7 @@ import { draftPlan } from '../built-in/built-in-coach';
 import { intervalSession } from '../sessions/interval-session';
 import { longRide, recoverySpin } from '../sessions/steady-rides';
 import type { Session } from '../sessions/steps';
-import { groupSteps } from '../step-groups';
+import { groupSteps, groupStepsForReading } from '../step-groups';
 
 function outlineOf(session: Session) {
   return groupSteps(workoutOnDay(0, session.steps, session)).map(({ times, steps, between }) => {
@@ -46,6 +46,15 @@ describe('groupSteps', () => {
   it('does not call endurance riding a recovery, or a lone step a warm-up', () => {
     expect(outlineOf(longRide(120, 1, 30))).toContain('3 × Tempo, Endurance between');
     expect(outlineOf(recoverySpin(30))).toEqual(['Easy spin']);
+  });
+
+  it('shows hours of steady riding as one step for reading, though no interval is that long', () => {
+    const workout = workoutOnDay(0, longRide(180, 0, 0).steps);
+
+    expect(groupSteps(workout)).toHaveLength(5);
+    expect(groupStepsForReading(workout).map(({ steps }) => steps[0].interval.sec / 60)).toEqual([
+      10, 165, 5,
+    ]);
   });
 
   it('unfolds to exactly the steps of any generated workout', () => {

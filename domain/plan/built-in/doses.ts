@@ -15,15 +15,15 @@ const SETS_NOT_TO_REPEAT = 2;
 const MOST_GROWTH = 1.3;
 const COMEBACK_SHARE = 0.75;
 
-function sessionsIn(days: LedgerDay[]): Session[] {
-  return days.flatMap((day) => day.sessions);
+function sessionsIn(days: LedgerDay[], isWanted: (session: Session) => boolean): Session[] {
+  return days
+    .filter(({ sessions }) => sessions.some(isWanted))
+    .flatMap(({ sessions }) => sessions.filter(isWanted));
 }
 
 /** Families that share a dose, such as threshold and over-unders, prepare the rider for each other. */
 function minutesUsedTo({ ledger }: Stint, family: IntervalFamily): number {
-  const alike = sessionsIn(ledger.days.slice(-MEMORY_DAYS)).filter((session) =>
-    shareADose(session.family, family),
-  );
+  const alike = sessionsIn(ledger.days.slice(-MEMORY_DAYS), (session) => shareADose(session.family, family));
   return Math.max(0, ...alike.map(({ steps }) => workSec(steps) / 60));
 }
 
@@ -38,9 +38,7 @@ export function wishFor(stint: Stint, family: IntervalFamily, progress: number, 
   const usedTo = minutesUsedTo(stint, family);
   const due = Math.min(first + progress * (most - first), MOST_GROWTH * usedTo);
   const loading = Math.max(first, days.some((day) => day.isComeback) ? COMEBACK_SHARE * due : due);
-  const latest = sessionsIn(ledger.days)
-    .filter((session) => session.family === family)
-    .slice(-SETS_NOT_TO_REPEAT);
+  const latest = sessionsIn(ledger.days, (session) => session.family === family).slice(-SETS_NOT_TO_REPEAT);
   return {
     family,
     workMinutes: share < 1 ? share * (usedTo || first) : loading,

@@ -1,5 +1,6 @@
 import { LEVEL_LIMITS } from '../level-limits';
 import { testRecipe } from '../sessions/recipe';
+import type { Allowance } from './key-sessions';
 import { rulesOutHardDayAfter, type Stint } from './ledger';
 import type { PlanDay } from './plan-days';
 import { type Ride, rideOn } from './ride';
@@ -18,15 +19,16 @@ export function openHardDays({ brief, ledger, days }: Stint): PlanDay[] {
   });
 }
 
-/** The tests and group rides among `hardDays`. A test that `hardMinutes` can't hold becomes the short one. */
-export function appointments(stint: Stint, hardDays: PlanDay[], hardMinutes = Infinity): Ride[] {
+/** The tests and group rides among `hardDays`. A test that the allowance can't hold becomes the short one. */
+export function appointments(stint: Stint, hardDays: PlanDay[], allowance: Partial<Allowance> = {}): Ride[] {
+  const { hardMinutes, longestMinutes = Infinity } = allowance;
   return hardDays.flatMap((day) => {
     if (day.role === 'group') {
       const ride = rideOn(day, { family: 'group_ride' }, day.minutes, stint.brief);
       return { ...ride, coreMinutes: Math.min(day.minutes, 2 * ride.coreMinutes), isFixed: true };
     }
     if (day.role !== 'test') return [];
-    const test = rideOn(day, testRecipe(hardMinutes), day.minutes, stint.brief);
+    const test = rideOn(day, testRecipe(hardMinutes), Math.min(day.minutes, longestMinutes), stint.brief);
     return { ...test, coreMinutes: TEST_CORE_MINUTES, isKey: true };
   });
 }

@@ -27,6 +27,8 @@ interface Order {
 
 /** Less hard work than this is not worth a day of its own. */
 const LEAST_SESSION_MINUTES = 12;
+/** Better a slightly smaller set on such a day than the full one later, next to the long ride. */
+const ROOM_ENOUGH_MINUTES = 90;
 
 /** With one hard day, a block's second week may fall this far under the floor, or it could never hold VO2 max work. */
 const OFF_WEEK_SHARE = 0.72;
@@ -48,7 +50,7 @@ function ridesFor(
 
   const rides: Ride[] = [];
   for (const wish of wishes) {
-    const wanted = minutesWanted(wish);
+    const wanted = Math.min(minutesWanted(wish), ROOM_ENOUGH_MINUTES);
     const [day] = daysWithout(rides, days).sort(
       (a, b) => Math.min(b.minutes, wanted) - Math.min(a.minutes, wanted),
     );

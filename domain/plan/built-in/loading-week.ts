@@ -27,13 +27,12 @@ function tssDue({ brief, ledger, days }: Stint, mostTss: number): number {
   return holding + days[0].week.fullness * (mostTss - holding);
 }
 
-function fullestWeek(stint: Stint, weekMinutes: number, extraLongMinutes: number): Ride[] {
-  const { brief, days } = stint;
+function fullestWeek(stint: Stint, weekMinutes: number, longestMinutes: number): Ride[] {
+  const { brief } = stint;
   const drafted = draftWeek(stint, {
     hardMinutes: personaHardMinutes(brief.personaId, weekMinutes),
     workShare: 1,
-    longestMinutes:
-      longestRideMinutes(stint, days.find((day) => day.isLongDay) ?? days[0]) + extraLongMinutes,
+    longestMinutes,
   });
   const usable = usableMinutes(brief);
   return trimToFit(stint, drafted, (rides) => minutesOf(rides) > usable);
@@ -42,10 +41,11 @@ function fullestWeek(stint: Stint, weekMinutes: number, extraLongMinutes: number
 function balancedWeek(stint: Stint, weekMinutes: number): Ride[] {
   const { brief, days } = stint;
   const toBeat = tssToBeat(stint);
-  const usual = fullestWeek(stint, weekMinutes, 0);
-  const mustStretch =
-    tssOf(usual) < toBeat && days[0].week.phase !== 'peak' && minutesOf(usual) < weekMinutes;
-  const fullest = mustStretch ? fullestWeek(stint, weekMinutes, STRETCH_MINUTES) : usual;
+  const longest = longestRideMinutes(stint, days.find((day) => day.isLongDay) ?? days[0]);
+  const usual = fullestWeek(stint, weekMinutes, longest);
+  const canStretch = usual.some(({ minutes, day }) => minutes === longest && day.minutes > longest);
+  const mustStretch = canStretch && tssOf(usual) < toBeat && days[0].week.phase !== 'peak';
+  const fullest = mustStretch ? fullestWeek(stint, weekMinutes, longest + STRETCH_MINUTES) : usual;
   const rides = trimTowards(stint, fullest, Math.max(toBeat, tssDue(stint, tssOf(fullest))));
 
   // Trimming takes easy time first, which can leave a polarized week with too much hard work for its length.

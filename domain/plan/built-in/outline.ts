@@ -25,7 +25,7 @@ const LONG_TAPER_FROM_MINUTES = 6 * 60;
 const TWO_CYCLES_FROM_BLOCKS = 9;
 const PROGRESS = { perWeek: 0.15, mostPerBlock: 0.45, atLastBlock: 0.7 } as const;
 /** Load is full by the last block, and by the middle of a long season; within a block it still rises week by week. */
-const FULLNESS = { topOfFirstBlock: 0.5, leastPerBlock: 0.125, perWeek: 0.15 } as const;
+const FULLNESS = { firstWeek: 0.2, topOfFirstBlock: 0.5, leastPerBlock: 0.125, perWeek: 0.15 } as const;
 const LOADING_PHASES = ['base', 'build', 'peak'] as const;
 
 /** The days before an event that are eased; none for a focus. */
@@ -64,7 +64,8 @@ function fullnessAt({ block, weekInBlock, blockWeeks }: Place, blocks: number): 
   const top = blocks === 1 ? 1 : Math.min(1, FULLNESS.topOfFirstBlock + block * perBlock);
   // A taper may cut into the last block's last week, so that block tops out a week sooner.
   const topWeek = blockWeeks - (block === blocks - 1 ? 3 : 2);
-  return top - FULLNESS.perWeek * Math.max(0, topWeek - weekInBlock);
+  const fullness = top - FULLNESS.perWeek * Math.max(0, topWeek - weekInBlock);
+  return block === 0 && weekInBlock === 0 ? FULLNESS.firstWeek : fullness;
 }
 
 export function seasonWeeks(brief: PlanBrief): SeasonWeek[] {

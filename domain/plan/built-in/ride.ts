@@ -3,16 +3,15 @@ import { clamp } from '@/domain/numbers';
 import { cappedHardSec, isHard, totalSec } from '../intensity';
 import { plannedStress } from '../planned-stress';
 import { setStepsOf } from '../sessions/interval-session';
-import { buildSession, type Recipe } from '../sessions/recipe';
+import { buildSession, hasSet, type Recipe } from '../sessions/recipe';
 import type { Ability } from '../sessions/set-choice';
 import type { Session } from '../sessions/steps';
 import { shownInterval } from '../targets';
 import type { PlanDay } from './plan-days';
 
-export interface RideWish {
+interface RideWish {
   day: PlanDay;
   recipe: Recipe;
-  minutes: number;
   /** The part worth protecting. Rides are trimmed in proportion to it. */
   coreMinutes: number;
   /** Shortened only for safety, or in a light week. */
@@ -22,6 +21,7 @@ export interface RideWish {
 
 /** A ride while its week is being balanced. */
 export interface Ride extends RideWish {
+  minutes: number;
   session: Session;
   tss: number;
   hardSec: number;
@@ -31,20 +31,35 @@ export interface Ride extends RideWish {
 const EASY_CORE = { least: 30, most: 100, share: 0.4 } as const;
 const WARM_UP_AND_COOL_DOWN_MINUTES = 20;
 
-export function buildRide(wish: RideWish, ability: Ability): Ride {
-  const session = buildSession(wish.recipe, wish.minutes, ability);
-  const tss = plannedStress(session.steps.map((step) => shownInterval(step, ability.calibration)));
-  return { ...wish, session, tss, hardSec: cappedHardSec(session), isHard: isHard(session) };
+export function buildRide(
+  { day, recipe, coreMinutes, isFixed, isKey }: RideWish,
+  minutes: number,
+  ability: Ability,
+): Ride {
+  const session = buildSession(recipe, minutes, ability);
+  return {
+    day,
+    recipe,
+    coreMinutes,
+    isFixed,
+    isKey,
+    minutes,
+    session,
+    tss: plannedStress(session.steps.map((step) => shownInterval(step, ability.calibration))),
+    hardSec: cappedHardSec(session),
+    isHard: isHard(session),
+  };
 }
 
 /** A ride that may fill `minutes`. Its core is its efforts where it has any, and otherwise a share of its time. */
 export function rideOn(day: PlanDay, recipe: Recipe, minutes: number, ability: Ability): Ride {
   const easyCore = clamp(EASY_CORE.share * minutes, EASY_CORE.least, EASY_CORE.most);
   const ride = buildRide(
-    { day, recipe, minutes, coreMinutes: easyCore, isFixed: false, isKey: false },
+    { day, recipe, coreMinutes: easyCore, isFixed: false, isKey: false },
+    minutes,
     ability,
   );
-  if (!('workMinutes' in recipe)) return ride;
+  if (!hasSet(recipe)) return ride;
 
   const setMinutes = totalSec(setStepsOf(ride.session)) / 60;
   return {

@@ -1,4 +1,5 @@
 // A week is drafted at its fullest, then shortened a few minutes at a time until it fits.
+import { hasSet } from '../sessions/recipe';
 import type { Ability } from '../sessions/set-choice';
 import { SHORTEST_RIDE_MINUTES } from '../sessions/steps';
 import type { Stint } from './ledger';
@@ -12,7 +13,7 @@ const SHORTEST_OF_MANY_RIDES = { minutes: 30, fromRides: 4 } as const;
 /** Longer rides move in rounder steps. */
 function shortened(ride: Ride, ability: Ability): Ride {
   const step = ride.minutes > 90 ? 15 : 5;
-  return buildRide({ ...ride, minutes: step * (Math.ceil(ride.minutes / step) - 1) }, ability);
+  return buildRide(ride, step * (Math.ceil(ride.minutes / step) - 1), ability);
 }
 
 function withMostToSpare(rides: Ride[]): Ride {
@@ -29,7 +30,9 @@ export function trimToFit(stint: Stint, drafted: Ride[], isTooMuch?: (rides: Rid
   for (;;) {
     const suspects = isTooMuch?.(rides) ? rides : overloadingRides(stint, rides);
     if (suspects.length === 0) return rides;
-    const ride = withMostToSpare(suspects);
+    // A ride with efforts is the last to be dropped.
+    const first = suspects.filter((suspect) => suspect.minutes > shortest || !hasSet(suspect.recipe));
+    const ride = withMostToSpare(first.length > 0 ? first : suspects);
     if (ride.minutes <= shortest) {
       // Starting again gives the other rides back whatever the dropped one frees.
       return trimToFit(

@@ -43,7 +43,7 @@ function asLongRide({ brief }: Stint, ride: Ride): Ride {
 export function draftWeek(stint: Stint, allowance: Allowance): Ride[] {
   const { brief, days } = stint;
   const hardDays = openHardDays(stint);
-  const fixed = appointments(stint, hardDays, allowance.hardMinutes);
+  const fixed = appointments(stint, hardDays, allowance);
   const testMinutes = workSec(fixed.flatMap(({ session }) => session.steps)) / 60;
   const intervals = keySessions(
     stint,

@@ -12,8 +12,9 @@ export type Replacer = (recipe: Recipe, minutes: number) => PrescribedWorkout;
 /** Builds workouts to take the place of `original`, each with its own title and note. */
 export function replacerFor(original: PrescribedWorkout, rider: CoachedRider, occasion: Occasion): Replacer {
   const { calibration } = original;
+  const ability = { level: rider.level, calibration };
   return (recipe, minutes) => {
-    const session = buildSession(recipe, minutes, { level: rider.level, calibration });
+    const session = buildSession(recipe, minutes, ability);
     const keepsItsWeight =
       isHard(session) || session.family === 'long_ride' || session.family === original.family;
     const design = {

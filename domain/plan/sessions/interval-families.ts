@@ -99,7 +99,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, FamilySpec> = {
     ladder: {
       1: [3, 6, 9, 12, 15],
       2: [6, 9, 12, 15],
-      3: [6, 9, 12, 15, 18],
+      3: [3, 6, 9, 12, 15, 18],
       4: [6, 9, 12, 15],
       5: [6, 9, 12],
     },
@@ -125,7 +125,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, FamilySpec> = {
     dose: vo2Dose,
     ladder: {
       1: [4],
-      2: [2, 3],
+      2: [2, 3, 4, 5],
       3: [2, 3, 4, 5],
       4: [2, 3, 4, 5],
       5: [2, 3, 4, 5],

@@ -12,6 +12,10 @@ export type Recipe =
   | { family: 'endurance'; turn: number }
   | { family: 'long_ride'; turn: number; tempoMinutes: number };
 
+export function hasSet(recipe: Recipe): recipe is SetWish {
+  return isIntervalFamily(recipe.family);
+}
+
 /** The full test, or the short one where `workMinutes` can't hold it. */
 export function testRecipe(workMinutes = Infinity): Recipe {
   const [pct] = INTERVAL_FAMILIES.test.pcts;

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import type { Level } from '@/domain/rider';
 
 import { mainStep, workSec } from '../intensity';
@@ -39,12 +41,8 @@ interface Rung {
 /** For the sake of variety, a set may hold this share of the biggest one possible. */
 const LEAST_SHARE_FOR_VARIETY = 0.8;
 
-const ladders = new Map<IntervalFamily, Rung[]>();
-
 /** Every set of the family, the most work first, and then the more broken up. */
-function ladderOf(family: IntervalFamily): Rung[] {
-  const known = ladders.get(family);
-  if (known) return known;
+const ladderOf = memoize((family: IntervalFamily): Rung[] => {
   const spec = INTERVAL_FAMILIES[family];
   const shapes = Object.entries(spec.ladder).flatMap(([repeats, lengths]) =>
     lengths.flatMap((minutes) =>
@@ -53,7 +51,7 @@ function ladderOf(family: IntervalFamily): Rung[] {
         .map((rest) => ({ repeats: Number(repeats), effortSec: minutes * 60, restSec: rest * 60 })),
     ),
   );
-  const rungs = shapes
+  return shapes
     .map((shape) => ({
       shape,
       title: spec.title(shape),
@@ -61,8 +59,19 @@ function ladderOf(family: IntervalFamily): Rung[] {
       leastMinutes: leastMinutesFor({ ...shape, family, pct: spec.pcts[0] }),
     }))
     .sort((a, b) => b.workMinutes - a.workMinutes || b.shape.repeats - a.shape.repeats);
-  ladders.set(family, rungs);
-  return rungs;
+});
+
+/** A season asks about the same few sets thousands of times, so each rider's answers are kept while they are planned. */
+const verdicts = new WeakMap<Ability, Map<string, boolean>>();
+
+function isRideable(set: IntervalSet, ability: Ability): boolean {
+  const known = verdicts.get(ability) ?? new Map<string, boolean>();
+  const key = `${set.family} ${set.repeats} ${set.effortSec} ${set.restSec} ${set.pct}`;
+  const verdict =
+    known.get(key) ??
+    sessionFaults(intervalSession(set, 0), ability.level, afterOneRaise(ability.calibration)).length === 0;
+  verdicts.set(ability, known.set(key, verdict));
+  return verdict;
 }
 
 export function demandOf({ steps }: Session): Demand {
@@ -76,14 +85,14 @@ export function minutesWanted({ family, workMinutes }: SetWish): number {
 
 /** A session grows in length or in intensity, never in both at once. */
 function setAt({ shape, workMinutes }: Rung, { family, pct, last }: SetWish): IntervalSet {
-  return { ...shape, family, pct: last && workMinutes > last.workMinutes ? Math.min(pct, last.pct) : pct };
+  const { repeats, effortSec, restSec } = shape;
+  const isLonger = last && workMinutes > last.workMinutes;
+  return { family, repeats, effortSec, restSec, pct: isLonger ? Math.min(pct, last.pct) : pct };
 }
 
 /** Of the biggest safe sets that fit `minutes`, the one ridden least recently. */
 export function chooseSet(wish: SetWish, minutes: number, ability: Ability): IntervalSet | undefined {
-  const raised = afterOneRaise(ability.calibration);
-  const isSafe = (rung: Rung): boolean =>
-    sessionFaults(intervalSession(setAt(rung, wish), minutes), ability.level, raised).length === 0;
+  const isSafe = (rung: Rung): boolean => isRideable(setAt(rung, wish), ability);
   const recency = (rung: Rung): number =>
     wish.recentTitles.findLastIndex((title) => title.startsWith(rung.title));
 
