@@ -25,6 +25,11 @@ export const GLOSSARY = {
     meaning:
       'The most watts you can hold for about an hour. Every target is a percentage of it. Without a power meter, your heart rate at that effort does the same job.',
   },
+  NP: {
+    name: 'Normalized power',
+    meaning:
+      'The steady watts that would have tired you as much as the ride did. Surges count for more, so it is above the average on an uneven ride.',
+  },
   IF: {
     name: 'Intensity',
     meaning: 'How hard a ride is as a whole, where 1.00 is riding at your threshold from start to finish.',

@@ -1,0 +1,160 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+
+import type { Celebration } from '@/contract/records';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { Backend } from '@/test/app/backend';
+import { fillIn, pickDate, press, see } from '@/test/app/gestures';
+import { passTime, renderApp, restartApp } from '@/test/app/render-app';
+import { accountReplies } from '@/test/app/replies/account';
+import { anAccount, aProfile, TODAY } from '@/test/builders/account';
+import {
+  aCurve,
+  aFitnessReport,
+  aRecord,
+  aRecordCelebration,
+  aThresholdEntry,
+  RIDE_ID,
+} from '@/test/builders/progress';
+import { idOf } from '@/test/builders/training';
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+
+async function stepChart(actionName: 'increment' | 'decrement') {
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+describe('Fitness', () => {
+  it("shows today's values, the forecast and the source's credit, and changes range", async () => {
+    const { backend } = await renderApp('/progress');
+    await see(
+      '47 CTL',
+      'Ride the plan and you reach event day with fitness 57 and form +6.',
+      /Garmin device data/,
+    );
+    expect(screen.queryByText('Still calibrating.')).toBeNull();
+    await press('1 year', 'radio');
+    expect(backend.calls('getFitness')).toContainEqual({ query: { range: '1y' } });
+  });
+
+  it('reads any day without a drag', async () => {
+    await renderApp('/progress');
+    await stepChart('decrement');
+    await press('Previous day');
+    await see('45 CTL', '60 TSS recorded');
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+      text: 'Tuesday 11 May: fitness 45, fatigue 55, form −6',
+    });
+    await press('Back to today');
+    await see('47 CTL');
+  });
+
+  it('labels a short history, and offers a detected FTP', async () => {
+    const current = { ...aFitnessReport().current, isCalibrating: true };
+    const detectedFtp = { watts: 262, rideId: RIDE_ID, date: TODAY };
+    const backend = new Backend({ getFitness: aFitnessReport({ current, detectedFtp }) });
+    await renderApp('/progress', { backend });
+    await see('Still calibrating.');
+    await press('Use 262 W');
+    expect(backend.calls('answerDetectedFtp')).toEqual([{ body: { watts: 262, accept: true } }]);
+  });
+
+  it('refuses an FTP out of range, and adds a dated one', async () => {
+    const { backend } = await renderApp('/progress');
+    await press('Edit FTP');
+    await fillIn('FTP', '9');
+    await press('Save');
+    await see(/FTP must be from/);
+
+    await fillIn('FTP', ' 265 W');
+    await pickDate('Applies from', '2027-05-01');
+    await press('Save');
+    expect(backend.calls('addThreshold')).toEqual([
+      { body: { kind: 'ftp', value: 265, effectiveDate: '2027-05-01' } },
+    ]);
+  });
+
+  it('corrects an entry, and shows why the last one stays', async () => {
+    const { id, kind, effectiveDate } = aThresholdEntry();
+    const { backend } = await renderApp('/progress');
+    await press(/Entered/);
+    await fillIn('FTP', '245');
+    await press('Save');
+    expect(backend.calls('correctThreshold')).toEqual([
+      { params: { id }, body: { kind, value: 245, effectiveDate } },
+    ]);
+
+    backend.fail('deleteThreshold', 'invalid_input', 'Keep at least one.');
+    await press(/Entered/);
+    await press('Delete this entry');
+    await press('Delete');
+    await see('Keep at least one.');
+  });
+});
+
+describe('Power curve', () => {
+  it('compares a period with all time, and opens the ride of the chosen point', async () => {
+    const backend = new Backend({
+      getPowerCurve: ({ query }) => (query.period === 'all' ? aCurve({ 5: 948 }) : aCurve()),
+    });
+    const { getPathname } = await renderApp('/progress?tab=power', { backend });
+    await see('324 W · 4.5 W/kg', '948 W');
+    await stepChart('increment');
+    await press(/Best 20 min/);
+    expect(getPathname()).toBe(`/rides/${RIDE_ID}`);
+  });
+
+  it('leads a rider without a power meter to their fitness', async () => {
+    const account = anAccount({ profile: aProfile({ ftpW: null }) });
+    await renderApp('/progress?tab=power', {
+      backend: new Backend({ ...accountReplies(account), getPowerCurve: aCurve({}) }),
+    });
+    await press('See your fitness');
+    await see('47 CTL');
+  });
+});
+
+describe('Records', () => {
+  function celebrate(celebrations: Celebration[], { isMotionReduced = false } = {}) {
+    act(() => useReducedMotion.setState(isMotionReduced));
+    return renderApp('/progress?tab=records', {
+      backend: new Backend({ getRecords: { records: [aRecord()], celebrations } }),
+    });
+  }
+
+  it('celebrates a record with its gain, confetti and a haptic, only once', async () => {
+    const celebration = aRecordCelebration();
+    const { backend } = await celebrate([celebration]);
+    await see('New 20 min record', '20 W above your old best');
+    expect(screen.getByTestId('confetti').children).toHaveLength(26);
+    await passTime(2000);
+    expect(backend.calls('markCelebration')).toEqual([
+      { params: { id: celebration.id }, body: { state: 'seen' } },
+    ]);
+
+    await restartApp('/progress?tab=records', { backend });
+    await see('New 20 min record');
+    expect(screen.queryByTestId('confetti')).toBeNull();
+    expect(notificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('drops the confetti under reduced motion', async () => {
+    await celebrate([aRecordCelebration()], { isMotionReduced: true });
+    await see('New 20 min record');
+    expect(screen.queryByTestId('confetti')).toBeNull();
+  });
+
+  it('brings on the next celebration when one is dismissed', async () => {
+    const { backend } = await celebrate([
+      { id: idOf(402), kind: 'week_completed', isSeen: true, monday: '2027-05-03', workouts: 5 },
+      { id: idOf(403), kind: 'fitness_high', isSeen: true, ctl: 52 },
+    ]);
+    await see('Week completed', 'Every workout of 3–9 May');
+    await press('Dismiss celebration');
+    await see('New fitness high');
+    expect(backend.calls('markCelebration')).toEqual([
+      { params: { id: idOf(402) }, body: { state: 'dismissed' } },
+    ]);
+    expect(notificationAsync).not.toHaveBeenCalled();
+  });
+});

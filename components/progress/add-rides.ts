@@ -1,0 +1,6 @@
+import { router } from 'expo-router';
+
+import type { Action } from '@/components/ui/button';
+
+/** The way out of every empty state on Progress. */
+export const ADD_RIDES: Action = { label: 'Connect rides', onPress: () => router.navigate('/connect') };

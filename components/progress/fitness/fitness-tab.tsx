@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+
+import { DetectedFtpPrompt } from '@/components/training/thresholds/detected-ftp-prompt';
+import { type ThresholdEdit, ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
+import { Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import type { FitnessRange } from '@/contract/fitness';
+import { THRESHOLD_KINDS } from '@/domain/load/thresholds';
+import { useProfile } from '@/hooks/use-account';
+import { useCurrentDate } from '@/hooks/use-current-date';
+import { useFitness, useThresholds } from '@/hooks/use-progress';
+
+import { ADD_RIDES } from '../add-rides';
+import { FitnessCard } from './sections/fitness-card';
+import { ThresholdHistory } from './sections/threshold-history';
+
+const RANGES: Record<FitnessRange, string> = { '6w': '6 weeks', '3m': '3 months', '1y': '1 year' };
+
+export function FitnessTab(): ReactNode {
+  const [range, setRange] = useState<FitnessRange>('6w');
+  const [edit, setEdit] = useState<ThresholdEdit | null>(null);
+  const fitness = useFitness(range);
+  const thresholds = useThresholds();
+  const today = useCurrentDate();
+  const kindsInUseFirst = useProfile().ftpW ? THRESHOLD_KINDS : [...THRESHOLD_KINDS].reverse();
+
+  return (
+    <>
+      <SegmentedControl label="Range" options={RANGES} value={range} onChange={setRange} />
+      <QueryView query={fitness} skeleton={[420, 140]}>
+        {(report) => (
+          <>
+            <FitnessCard report={report} />
+            {report.current.ctl === 0 && (
+              <Notice
+                icon="bicycle-outline"
+                title="Start from your real fitness"
+                message="Bring in your recent rides, and this chart fills in at once."
+                actions={[ADD_RIDES]}
+              />
+            )}
+            {report.detectedFtp && <DetectedFtpPrompt detected={report.detectedFtp} />}
+            <QueryView query={thresholds} skeleton={[140]}>
+              {({ entries }) =>
+                kindsInUseFirst.map((kind) => (
+                  <ThresholdHistory
+                    key={kind}
+                    kind={kind}
+                    entries={entries.filter((entry) => entry.kind === kind)}
+                    today={today}
+                    onEdit={(entry) => setEdit({ kind, entry })}
+                  />
+                ))
+              }
+            </QueryView>
+          </>
+        )}
+      </QueryView>
+      {edit && <ThresholdSheet {...edit} onClose={() => setEdit(null)} />}
+    </>
+  );
+}

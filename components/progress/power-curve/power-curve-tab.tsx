@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+
+import { QueryView } from '@/components/ui/query-view';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import type { CurvePeriod } from '@/contract/fitness';
+import { useProfile } from '@/hooks/use-account';
+import { useCurrentDate } from '@/hooks/use-current-date';
+import { usePowerCurve } from '@/hooks/use-progress';
+
+import { PERIODS } from './periods';
+import { CurveCard } from './sections/curve-card';
+import { CurveTable } from './sections/curve-table';
+import { NoPower } from './sections/no-power';
+
+export function PowerCurveTab(): ReactNode {
+  const [period, setPeriod] = useState<CurvePeriod>('90d');
+  const query = usePowerCurve(period);
+  const allTime = usePowerCurve('all').data?.points;
+  const { weightKg, ftpW } = useProfile();
+  const today = useCurrentDate();
+  const shared = { period, weightKg, allTime: period === 'all' ? undefined : allTime };
+
+  return (
+    <>
+      <SegmentedControl label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      <QueryView query={query} skeleton={[328, 264]}>
+        {({ points }) =>
+          points.length > 0 ? (
+            <>
+              <CurveCard {...shared} points={points} today={today} />
+              <CurveTable {...shared} points={points} />
+            </>
+          ) : (
+            <NoPower
+              hasOlderPower={Boolean(allTime?.length)}
+              hasFtp={ftpW !== null}
+              onShowAllTime={() => setPeriod('all')}
+            />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { LegendKey } from '@/components/charts/legend-key';
+import { openRide } from '@/components/training/links';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Stat } from '@/components/ui/stat';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { CurvePeriod } from '@/contract/fitness';
+import type { LocalDate } from '@/domain/calendar';
+import { formatDateFrom } from '@/lib/format/date-from';
+import { formatEffort } from '@/lib/format/durations';
+import { formatWhole } from '@/lib/format/numbers';
+import { formatWattsPerKg } from '@/lib/format/records';
+import { joinFacts } from '@/lib/format/workouts';
+
+import { type Curves, nearestIndex } from '../curve-layout';
+import { PERIODS } from '../periods';
+import { CurveChart } from './curve-chart';
+
+const FIRST_CHOSEN_SEC = 300;
+
+interface CurveCardProps extends Curves {
+  period: CurvePeriod;
+  weightKg: number;
+  today: LocalDate;
+}
+
+export function CurveCard({ period, weightKg, today, ...curves }: CurveCardProps): ReactNode {
+  const [chosenSec, setChosenSec] = useState(FIRST_CHOSEN_SEC);
+  const chosen = curves.points[nearestIndex(curves.points, chosenSec)];
+  const { sec, watts, date, rideId } = chosen;
+
+  return (
+    <Card className="gap-2">
+      <Touchable onPress={() => openRide(rideId)}>
+        <View className="flex-row items-center gap-0.5">
+          <Text variant="caption" numberOfLines={1} className="flex-1">
+            {joinFacts(`Best ${formatEffort(sec)}`, formatDateFrom(today, date, 'short'))}
+          </Text>
+          <Text variant="chip" weight="bold" tone="ink">
+            Open ride
+          </Text>
+          <Icon name="chevron-forward" size={16} />
+        </View>
+        <Stat
+          size="hero"
+          value={formatWhole(watts)}
+          unit={joinFacts('W', `${formatWattsPerKg(watts, weightKg)} W/kg`)}
+        />
+      </Touchable>
+      <CurveChart {...curves} chosen={chosen} onChoose={setChosenSec} />
+      <View className="flex-row justify-center gap-4">
+        <LegendKey label={PERIODS[period]} mark="h-[3px] bg-accent" />
+        {curves.allTime && <LegendKey label={PERIODS.all} mark="h-0.5 bg-edge" />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { MAX_DISPLAY_SCALE } from '@/constants/typography';
+
+interface SubTabsProps {
+  tabs: { key: string; label: string }[];
+  chosen: string;
+  onChoose: (key: string) => void;
+}
+
+export function SubTabs({ tabs, chosen, onChoose }: SubTabsProps): ReactNode {
+  return (
+    <View role="tablist" aria-label="Progress" className="-mt-1.5 flex-row border-b border-line">
+      {tabs.map(({ key, label }) => {
+        const isChosen = key === chosen;
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isChosen}
+            onPress={() => onChoose(key)}
+            className="shrink grow items-center justify-center"
+          >
+            <Text
+              weight={isChosen ? 'bold' : 'semibold'}
+              tone={isChosen ? 'ink' : 'muted'}
+              maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
+              className="text-center"
+            >
+              {label}
+            </Text>
+            {isChosen && <View className="absolute inset-x-0 -bottom-px h-0.5 bg-ink" />}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

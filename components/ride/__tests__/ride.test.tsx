@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Ride } from '@/contract/rides';
+import { Backend } from '@/test/app/backend';
+import { fillIn, press, see } from '@/test/app/gestures';
+import { renderApp } from '@/test/app/render-app';
+import { accountReplies } from '@/test/app/replies/account';
+import { anAccount, aProfile, TODAY } from '@/test/builders/account';
+import { aRecord, aRecordCelebration, aRide, aScoredRide, RIDE_ID } from '@/test/builders/progress';
+import { aWorkout } from '@/test/builders/training';
+
+const params = { id: RIDE_ID };
+
+function openRide(ride: Ride, account = anAccount()) {
+  return renderApp(`/rides/${RIDE_ID}`, {
+    backend: new Backend({ ...accountReplies(account), getRide: ride }),
+  });
+}
+
+it('shows the score, the advice, each interval and how the TSS was worked out', async () => {
+  await openRide(aScoredRide());
+  await see('3 of 3 efforts completed', 'Open the first effort 5 W easier.', 'From power');
+  await see('Normalized power of 250 W against your 250 W FTP is an intensity of 1.00, held for 60 minutes.');
+  expect(screen.getByLabelText('Score 94 out of 100')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Effort 2.*Rode 230 W, under target, 44% in band/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Effort 3.*No data/)).toBeOnTheScreen();
+});
+
+it('warns about a ride that skipped the work, however high its total', async () => {
+  await openRide(aScoredRide({ effortsCompleted: 1, didTheWork: false }));
+  await see('1 of 3 efforts completed', /left out work that mattered/);
+});
+
+it('shows the record banner, badges and metrics in imperial units', async () => {
+  const records = [aRecord({ metric: 'longest', value: 160_934, previousValue: 144_841 })];
+  await openRide(
+    aRide({ records, celebration: aRecordCelebration(records) }),
+    anAccount({ profile: aProfile({ units: 'imperial' }) }),
+  );
+  await see('10.0 mi above your old best', 'Longest ride · 100.0 mi', '23.9 mi', '1,024 ft');
+});
+
+it('says when only the seconds with power were counted', async () => {
+  await openRide(aRide({ working: { threshold: 250, intensity: 1, sec: 1800 } }));
+  await see(/counted only for the 30 minutes that had power/);
+});
+
+it('takes the missing threshold for a ride that has no TSS', async () => {
+  const { backend } = await openRide(aRide({ np: null, tss: 0, tssBasis: 'none', working: null }));
+  await see('Add FTP or threshold HR');
+  await press('Add threshold HR');
+  await fillIn('Threshold HR', '160');
+  await press('Save');
+  expect(backend.calls('addThreshold')).toEqual([
+    { body: { kind: 'threshold_hr', value: 160, effectiveDate: TODAY } },
+  ]);
+});
+
+it('says why an unmatched ride has no score, and links it by hand', async () => {
+  const workout = aWorkout();
+  const { backend } = await openRide(aRide({ linkableWorkouts: [workout] }));
+  await see('No workout was planned for this day.');
+  await press('Link to a workout');
+  backend.answer('getRide', aScoredRide());
+  await press('Link ride');
+
+  await see('Execution Score');
+  expect(backend.calls('linkRide')).toEqual([{ params, body: { workoutId: workout.id } }]);
+});
+
+it('unlinks a ride, and excludes its power', async () => {
+  const { backend } = await openRide(aScoredRide());
+  await press('Change or unlink workout');
+  await press('Unlink ride');
+  await press(/Exclude power/, 'switch');
+
+  expect(backend.calls('linkRide')).toEqual([{ params, body: { workoutId: null } }]);
+  expect(backend.calls('excludeRidePower')).toEqual([{ params, body: { isExcluded: true } }]);
+});
+
+it('stays on a ride whose deletion failed, and drops it from the list at once when it succeeds', async () => {
+  const { backend, getPathname } = await renderApp('/rides');
+  await press(/Evening ride/);
+  await press('Delete ride');
+  backend.fail('deleteRide');
+  await press('Delete');
+  await see('The server had a fault.');
+
+  backend.recover();
+  backend.delay('getRides', 10_000);
+  await press('Delete');
+  await see('No rides yet');
+  expect(getPathname()).toBe('/rides');
+});

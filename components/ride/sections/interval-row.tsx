@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { zoneColor } from '@/components/charts/zone-colors';
+import { Cell, TableRow } from '@/components/training/table';
+import { Icon } from '@/components/ui/icon';
+import { Swatch } from '@/components/ui/swatch';
+import { Text } from '@/components/ui/text';
+import { formatEffort } from '@/lib/format/durations';
+
+import type { RiddenInterval } from '../ridden-intervals';
+
+const WIDTHS = { Interval: 'flex-1', Target: 'w-[24%]', Ridden: 'w-[18%]', 'In band': 'w-[22%]' };
+export const INTERVAL_COLUMNS = Object.entries(WIDTHS);
+
+const VERDICT_LOOKS = {
+  in: { icon: 'checkmark', tone: 'good', words: 'on target' },
+  under: { icon: 'arrow-down-circle', tone: 'caution', words: 'under target' },
+  over: { icon: 'arrow-up-circle', tone: 'caution', words: 'over target' },
+} as const;
+
+export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit: string }): ReactNode {
+  const { label, zone, isEffort, sec, targetLow, targetHigh, ridden, inBandPct, verdict } = interval;
+  const look = verdict === 'unridden' ? null : VERDICT_LOOKS[verdict];
+  const plan = isEffort ? ({ weight: 'bold', tone: 'ink' } as const) : {};
+  const result = verdict === 'in' ? plan : ({ ...plan, tone: 'caution' } as const);
+  const outcome = look ? `Rode ${ridden} ${unit}, ${look.words}, ${inBandPct}% in band` : 'No data';
+
+  return (
+    <TableRow spoken={`${label}, ${formatEffort(sec)} at ${targetLow} to ${targetHigh} ${unit}. ${outcome}.`}>
+      <View className={`flex-row items-center gap-1.5 ${WIDTHS.Interval}`}>
+        <Swatch color={zoneColor(zone)} />
+        <Text variant="secondary" className="shrink" {...plan}>
+          {label}
+        </Text>
+      </View>
+      <Cell className={WIDTHS.Target} {...plan}>{`${targetLow}–${targetHigh}`}</Cell>
+      <Cell className={WIDTHS.Ridden} {...result}>
+        {ridden ?? '–'}
+      </Cell>
+      <View className={`flex-row items-center justify-end gap-0.5 ${WIDTHS['In band']}`}>
+        <Cell {...result}>{look ? `${inBandPct}%` : 'No data'}</Cell>
+        {look && <Icon name={look.icon} size={15} tone={look.tone} />}
+      </View>
+    </TableRow>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LegendKey } from '@/components/charts/legend-key';
+import { FoldedRows, Table, TableHead } from '@/components/training/table';
+import { Card } from '@/components/ui/card';
+import type { Ride } from '@/contract/rides';
+import type { TargetBasis } from '@/domain/plan/workout';
+
+import { riddenIntervals } from '../ridden-intervals';
+import { SENSORS } from '../sensors';
+import { INTERVAL_COLUMNS, IntervalRow } from './interval-row';
+import { TraceChart } from './trace-chart';
+
+const LEGEND = (
+  <View className="flex-row gap-2.5">
+    <LegendKey label="Target" mark="h-2.5 border border-z3 bg-z3/40" />
+    <LegendKey label="Ridden" mark="h-0.5 bg-ink" />
+  </View>
+);
+
+export function PlanAndRide({ ride, basis }: { ride: Ride; basis: TargetBasis }): ReactNode {
+  const intervals = riddenIntervals(ride);
+  return (
+    <Card className="gap-3">
+      <TraceChart ride={ride} sensor={basis} bands={intervals} legend={LEGEND} />
+      <Table>
+        <TableHead columns={INTERVAL_COLUMNS} />
+        <FoldedRows limit={12} noun="intervals">
+          {intervals.map((interval, index) => (
+            <IntervalRow key={index} interval={interval} unit={SENSORS[basis].unit} />
+          ))}
+        </FoldedRows>
+      </Table>
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+
+import { openWorkout } from '@/components/training/links';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { SwitchRow } from '@/components/ui/switch-row';
+import type { Ride } from '@/contract/rides';
+import { formatOrigin } from '@/lib/format/origins';
+import { SOURCE_NAMES } from '@/lib/format/sources';
+
+function SourceRow({ source }: { source: Ride['sources'][number] }): ReactNode {
+  const { provider, device, url } = source;
+  const name = provider === 'file' ? 'a ride file' : SOURCE_NAMES[provider];
+  const subtitle = device ? formatOrigin(source) : undefined;
+  if (url)
+    return (
+      <ListRow
+        icon="open-outline"
+        title={`View on ${name}`}
+        subtitle={subtitle}
+        onPress={() => openURL(url)}
+      />
+    );
+  return <ListRow icon="download-outline" title={`From ${name}`} subtitle={subtitle} />;
+}
+
+interface RideOptionsProps {
+  ride: Ride;
+  onLink: () => void;
+  onExcludePower: (isExcluded: boolean) => void;
+  onDelete: () => void;
+}
+
+export function RideOptions({ ride, onLink, onExcludePower, onDelete }: RideOptionsProps): ReactNode {
+  const { workout, sources, isPowerExcluded } = ride;
+  return (
+    <RowGroup>
+      {workout && (
+        <ListRow
+          icon="calendar-clear-outline"
+          title="Planned workout"
+          subtitle={workout.title}
+          onPress={() => openWorkout(workout.id)}
+        />
+      )}
+      {workout && <ListRow icon="link-outline" title="Change or unlink workout" onPress={onLink} />}
+      {sources.map((source, index) => (
+        <SourceRow key={index} source={source} />
+      ))}
+      {(ride.chart.power || isPowerExcluded) && (
+        <SwitchRow
+          icon="flash-off-outline"
+          title="Exclude power as faulty"
+          subtitle="Keeps it out of your load, curve and records"
+          value={isPowerExcluded}
+          onChange={onExcludePower}
+        />
+      )}
+      <ListRow icon="trash-outline" tone="bad" title="Delete ride" trailing={null} onPress={onDelete} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CardTitle } from '@/components/training/card-title';
+import { ScoreRing } from '@/components/training/score-ring';
+import { StatusMark } from '@/components/training/workout-status';
+import { Card } from '@/components/ui/card';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import type { ExecutionScore } from '@/domain/score/execution-score';
+import { formatCount } from '@/lib/format/numbers';
+
+import { SENSORS } from '../sensors';
+
+function SubScore({ label, points }: { label: string; points: number }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Text variant="caption" tone="soft" className="min-w-16">
+        {label}
+      </Text>
+      <ProgressBar label={`${label} score`} share={points / 100} className="flex-1" />
+      <Text tabular variant="chip" weight="bold" tone="ink" className="min-w-7 text-right">
+        {points}
+      </Text>
+    </View>
+  );
+}
+
+function WorkDone({
+  score: { effortsPlanned, effortsCompleted, didTheWork },
+}: {
+  score: ExecutionScore;
+}): ReactNode {
+  if (didTheWork && effortsPlanned === 0) return null;
+  const efforts = `${effortsCompleted} of ${formatCount(effortsPlanned, 'effort')} completed`;
+  return (
+    <View className="gap-1 border-t border-line pt-3">
+      {didTheWork ? (
+        <StatusMark
+          icon="checkmark-circle"
+          tone={effortsCompleted === effortsPlanned ? 'good' : 'soft'}
+          label={efforts}
+        />
+      ) : (
+        <>
+          <StatusMark
+            icon="alert-circle"
+            tone="caution"
+            label={effortsCompleted < effortsPlanned ? efforts : 'Work left undone'}
+          />
+          <Text variant="caption" tone="soft">
+            This ride left out work that mattered, whatever its total.
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+export function ScoreCard({ score }: { score: ExecutionScore }): ReactNode {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-4">
+        <ScoreRing size="large" score={score} />
+        <View className="flex-1 gap-[3px]">
+          <CardTitle title="Execution Score" />
+          <SubScore label={SENSORS[score.basis].name} points={score.power} />
+          <SubScore label="Duration" points={score.duration} />
+          <SubScore label="Zones" points={score.zones} />
+        </View>
+      </View>
+      <WorkDone score={score} />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { zoneFill } from '@/components/charts/zone-colors';
+import { CardTitle } from '@/components/training/card-title';
+import { Cell } from '@/components/training/table';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import type { Ride } from '@/contract/rides';
+import { sumOf } from '@/domain/numbers';
+import { ZONES } from '@/domain/plan/zones';
+import { formatDuration } from '@/lib/format/durations';
+
+import { SENSORS } from '../sensors';
+
+export function ZonesCard({ zoneTime }: { zoneTime: NonNullable<Ride['zoneTime']> }): ReactNode {
+  const totalSec = sumOf(zoneTime.sec, (sec) => sec);
+  const longestSec = Math.max(...zoneTime.sec);
+  return (
+    <Card className="gap-2">
+      <CardTitle title="Time in zones">
+        <Text variant="caption">{`By ${SENSORS[zoneTime.basis].name.toLowerCase()}`}</Text>
+      </CardTitle>
+      {zoneTime.sec.map((sec, index) => {
+        const { zone, name } = ZONES[index];
+        return (
+          <View key={zone} accessible className="flex-row items-center gap-1">
+            <Text variant="secondary" className="min-w-24">{`Z${zone} ${name}`}</Text>
+            <View className="flex-1">
+              <View
+                className="h-3 rounded-bar"
+                style={{ width: `${(100 * sec) / longestSec}%`, backgroundColor: zoneFill(zone) }}
+              />
+            </View>
+            <Cell weight="bold" tone={sec > 0 ? 'ink' : 'muted'} className="min-w-14">
+              {sec > 0 && sec < 60 ? `${sec}s` : formatDuration(sec)}
+            </Cell>
+            <Cell tone="muted" className="min-w-10">{`${Math.round((100 * sec) / totalSec)}%`}</Cell>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

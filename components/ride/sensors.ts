@@ -1,0 +1,4 @@
+export const SENSORS = {
+  power: { name: 'Power', unit: 'W' },
+  hr: { name: 'Heart rate', unit: 'bpm' },
+} as const;

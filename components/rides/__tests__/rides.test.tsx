@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { ImportedFile } from '@/contract/imports';
+import { Backend } from '@/test/app/backend';
+import { press, see } from '@/test/app/gestures';
+import { passTime, renderApp, restartApp } from '@/test/app/render-app';
+import { aConnection, aRide, aScoredRide, RIDE_ID } from '@/test/builders/progress';
+import { idOf } from '@/test/builders/training';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const NO_RIDES = { rides: [], nextCursor: null };
+const ADDED: ImportedFile = { name: 'evening.fit', outcome: 'added', rideId: RIDE_ID };
+const REFUSED: ImportedFile = { name: 'pool.fit', outcome: 'refused', reason: 'This is a swim.' };
+
+async function addFile(size = 1000) {
+  const assets = [{ name: 'export.zip', uri: 'file:///export.zip', size, lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  await press('Add a ride file');
+}
+
+describe('the list', () => {
+  it('shows rides under their months, goes on to older pages, and opens one', async () => {
+    const older = aRide({ id: idOf(202), name: 'Winter loop', localDate: '2026-12-30' });
+    const backend = new Backend({
+      getRides: ({ query }) =>
+        query.cursor ? { rides: [older], nextCursor: null } : { rides: [aScoredRide()], nextCursor: 'next' },
+    });
+    const { getPathname } = await renderApp('/rides', { backend });
+
+    await see('May 2027', 'December 2026', '2 rides in all');
+    expect(screen.getByLabelText('Score 94 out of 100')).toBeOnTheScreen();
+    await press(/Winter loop/);
+    expect(getPathname()).toBe(`/rides/${older.id}`);
+  });
+
+  it('leads to Connect rides when it is empty', async () => {
+    const { getPathname } = await renderApp('/rides', { backend: new Backend({ getRides: NO_RIDES }) });
+    await see('Link a ride source to see rides.');
+    await press('Connect rides');
+    expect(getPathname()).toBe('/connect');
+  });
+
+  it('says which source needs reconnecting', async () => {
+    const connections = [aConnection({ provider: 'wahoo', status: 'revoked' })];
+    await renderApp('/rides', { backend: new Backend({ getConnections: { connections } }) });
+    await see('Wahoo needs reconnecting');
+  });
+
+  it('shows saved rides offline, and opens no picker', async () => {
+    const { backend } = await renderApp('/rides');
+    await see('Evening ride');
+    backend.goOffline();
+    await restartApp('/rides', { backend });
+
+    await see('Offline', 'Evening ride');
+    await addFile();
+    await see('Adding a ride file needs a connection.');
+    expect(getDocumentAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('adding files', () => {
+  it('goes from upload to result across a restart, refreshes the list and opens the ride', async () => {
+    const backend = new Backend({
+      getRides: NO_RIDES,
+      getRideImport: { status: 'running', progress: 0.25, files: [] },
+    });
+    backend.delay('importRides', 2000);
+    await renderApp('/rides', { backend });
+    await addFile();
+    await see('Uploading 1 file', '50%', 'Reading your rides', '25%');
+
+    const { getPathname } = await restartApp('/rides', { backend });
+    await see('Reading your rides');
+    await passTime(1000);
+    backend.answer('getRides', { rides: [aRide()], nextCursor: null });
+    backend.answer('getRideImport', { status: 'done', progress: 1, files: [ADDED, REFUSED] });
+    await see('Evening ride', '1 ride added · 1 refused', 'Refused: This is a swim.');
+
+    const polls = backend.calls('getRideImport').length;
+    await passTime(5000);
+    expect(backend.calls('getRideImport')).toHaveLength(polls);
+    await press(/evening.fit/);
+    expect(getPathname()).toBe(`/rides/${RIDE_ID}`);
+  });
+
+  it('lists a long result by outcome, refusals first', async () => {
+    const files = [...Array.from({ length: 5 }, (_, index) => ({ ...ADDED, name: `${index}.fit` })), REFUSED];
+    await renderApp('/rides', {
+      backend: new Backend({ getRideImport: { status: 'done', progress: 1, files } }),
+    });
+    await addFile();
+    await press('See all 6 files');
+
+    await see('Imported files', 'pool.fit');
+    expect(screen.queryByText('4.fit')).toBeNull();
+    await press('Added', 'radio');
+    await see('4.fit');
+  });
+
+  it('sends the same files again after a failed upload', async () => {
+    const backend = new Backend({ getRideImport: { status: 'done', progress: 1, files: [ADDED] } });
+    backend.fail('importRides');
+    await renderApp('/rides', { backend });
+    await addFile();
+    await see("The upload didn't finish");
+
+    backend.recover();
+    await press('Try again');
+    await see('1 ride added');
+    expect(getDocumentAsync).toHaveBeenCalledTimes(1);
+    await press('Dismiss import result');
+    expect(screen.queryByText('1 ride added')).toBeNull();
+  });
+
+  it('refuses an oversized upload before sending any of it', async () => {
+    const { backend } = await renderApp('/rides');
+    await addFile(3e9);
+    await see(/at most 2 GB/);
+    expect(backend.calls('importRides')).toEqual([]);
+  });
+});

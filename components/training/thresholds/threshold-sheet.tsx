@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { DateField } from '@/components/ui/date-field';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { newThresholdSchema, type ThresholdEntry, type ThresholdKind } from '@/contract/fitness';
+import { useApiMutation } from '@/hooks/use-api';
+import { useCurrentDate } from '@/hooks/use-current-date';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { showToast } from '@/lib/toast';
+
+import { ConnectionNote } from '../connection-note';
+import { DeleteThresholdDialog } from './delete-threshold-dialog';
+import { THRESHOLD_WORDS } from './threshold-words';
+
+export interface ThresholdEdit {
+  kind: ThresholdKind;
+  /** The entry to correct. Without one, a new entry is added. */
+  entry?: ThresholdEntry;
+}
+
+export function ThresholdSheet({ kind, entry, onClose }: ThresholdEdit & { onClose: () => void }): ReactNode {
+  const { title, name, unit, hint } = THRESHOLD_WORDS[kind];
+  const today = useCurrentDate();
+  const isOnline = useIsOnline();
+  const adding = useApiMutation('addThreshold');
+  const correcting = useApiMutation('correctThreshold');
+  const saving = entry ? correcting : adding;
+  const [isDeleting, setIsDeleting] = useState(false);
+  const schema = newThresholdSchema.refine(({ effectiveDate = today }) => effectiveDate <= today, {
+    path: ['effectiveDate'],
+    error: 'Choose today or an earlier date.',
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { kind, value: entry?.value ?? '', effectiveDate: entry?.effectiveDate ?? today },
+  });
+
+  const save = handleSubmit((body) => {
+    function onSuccess(): void {
+      onClose();
+      showToast(`${title} of ${body.value} ${unit} saved.`);
+    }
+    if (entry) correcting.mutate({ params: { id: entry.id }, body }, { onSuccess });
+    else adding.mutate({ body }, { onSuccess });
+  });
+
+  const footer = (
+    <>
+      <ConnectionNote error={saving.error} />
+      <Button label="Save" busy={saving.isPending} disabled={!isOnline} onPress={save} />
+      {entry && (
+        <Button
+          variant="plain"
+          label="Delete this entry"
+          disabled={!isOnline}
+          onPress={() => setIsDeleting(true)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet title={`${entry ? 'Correct' : 'New'} ${name}`} footer={footer} onClose={onClose}>
+      <TextField
+        control={control}
+        name="value"
+        label={title}
+        unit={unit}
+        hint={hint}
+        inputMode="numeric"
+        onSubmitEditing={saving.isPending ? undefined : save}
+      />
+      <Controller
+        control={control}
+        name="effectiveDate"
+        render={({ field, fieldState }) => (
+          <DateField
+            label="Applies from"
+            hint="Rides from this day on are worked out again."
+            max={today}
+            value={field.value ?? today}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      {entry && isDeleting && (
+        <DeleteThresholdDialog entry={entry} onDeleted={onClose} onClose={() => setIsDeleting(false)} />
+      )}
+    </Sheet>
+  );
+}
