@@ -31,12 +31,14 @@ export function formatDate(date: string, style: keyof typeof PATTERNS): string {
   return format(parseISO(date), PATTERNS[style]);
 }
 
+/** In the given style for a date in the same year as today, and with its year otherwise. */
+export function formatDateFrom(today: LocalDate, date: LocalDate, style: keyof typeof PATTERNS): string {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : 'withYear');
+}
+
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 /** "Yesterday", "Today", "Tomorrow", "Thu 13 Sep", or "13 Sep 2025" in another year. */
 export function formatDay(date: LocalDate, today: LocalDate): string {
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return (
-    NEAR_DAYS[daysBetween(today, date)] ?? formatDate(date, isThisYear ? 'shortWithWeekday' : 'withYear')
-  );
+  return NEAR_DAYS[daysBetween(today, date)] ?? formatDateFrom(today, date, 'shortWithWeekday');
 }

@@ -1,9 +1,7 @@
+import { METRES_PER_FOOT, METRES_PER_MILE } from '@/domain/records/lengths';
 import type { Units } from '@/domain/rider';
 
 import { formatWhole } from './numbers';
-
-const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
 
 export const WEIGHT_UNITS = {
   metric: { unit: 'kg', kg: 1 },
