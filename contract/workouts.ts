@@ -41,7 +41,12 @@ export const workoutSchema = z.object({
   movedFrom: dateField.nullable().describe('For a make-up or a rescheduled workout, the day it came from.'),
   madeUpOn: dateField.nullable().describe('For a missed or skipped workout, the day of its make-up.'),
   ride: z
-    .object({ id: idField, tss: z.number(), score: z.int().nullable() })
+    .object({
+      id: idField,
+      tss: z.number(),
+      score: z.int().nullable(),
+      didTheWork: z.boolean().describe('False where the score found that work was left out.'),
+    })
     .nullable()
     .describe('The matched ride. A done workout without one was completed by hand.'),
 });

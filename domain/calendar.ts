@@ -55,3 +55,5 @@ export function earliestOf(...dates: LocalDate[]): LocalDate {
 export function latestOf(...dates: LocalDate[]): LocalDate {
   return dates.reduce((latest, date) => (date > latest ? date : latest));
 }
+
+export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];

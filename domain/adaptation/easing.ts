@@ -1,47 +1,24 @@
-import { plusDays } from '../calendar';
+import { type LocalDate, plusDays } from '../calendar';
 import type { Violation } from '../plan/coach';
-import { easierVersions } from '../plan/edits/easier-versions';
 import { firstUnriddenDay } from './brief';
 import { changeWorkouts } from './change-log';
 import { departureOf } from './departure';
+import { easeUntilSafe } from './ease-until-safe';
 import { type PlanState, type PlanWorkout, remember } from './plan-state';
-import {
-  applyEdit,
-  editBetween,
-  findWorkout,
-  isPlanned,
-  redesigned,
-  riderOf,
-  withCurrentTargets,
-  workoutsOn,
-} from './plan-workouts';
-import { isAmong, type SafetyCheck, safetyCheck } from './safety-check';
+import { applyEdit, editBetween, findWorkout, isPlanned, withCurrentTargets } from './plan-workouts';
+import { safetyCheck } from './safety-check';
 import { restLine, workoutLine, workoutsName } from './wording';
 
-/** CTL's time constant. Days further off are eased as they draw near, if they still need it. */
-const HORIZON_DAYS = 42;
-/** Any ride nudges the projections behind these two, so they wait for a real departure. */
+/** Twice CTL's time constant, by when little is left of any departure. */
+const HORIZON_DAYS = 84;
+const PRESSING_DAYS = 7;
+/** Any ride nudges the projections behind these two. */
 const PROJECTED_RULES = ['S4', 'S5'];
 const MOST_LINES = 6;
 
-/** Where no lighter version is enough by itself, the workout goes half way and others share the rest. */
-function easeOnce(state: PlanState, violation: Violation, check: SafetyCheck): PlanState {
-  const [workout] = workoutsOn(state, violation.date)
-    .filter(isPlanned)
-    .sort((a, b) => Number(a.isRidersChoice) - Number(b.isRidersChoice) || b.plannedTss - a.plannedTss);
-  const variants = easierVersions(workout, riderOf(state)).map((version) =>
-    applyEdit(state, { before: [workout], after: [redesigned(workout, version)] }),
-  );
-  return (
-    variants.find((variant) => !isAmong(violation, check(variant))) ??
-    variants.at(variants.length / 2) ??
-    applyEdit(state, { before: [workout], after: [] })
-  );
-}
-
-export function easeUntilSafe(state: PlanState, check: SafetyCheck): PlanState {
-  const [violation] = check(state);
-  return violation ? easeUntilSafe(easeOnce(state, violation, check), check) : state;
+/** A breach that is mended even when the riding has been close to the plan. */
+function isPressing({ rule, date }: Violation, today: LocalDate): boolean {
+  return !PROJECTED_RULES.includes(rule) && date <= plusDays(today, PRESSING_DAYS);
 }
 
 function linesFor(state: PlanState, workouts: PlanWorkout[]): string {
@@ -71,7 +48,7 @@ export function restoreEased(stale: PlanState): PlanState {
   const edit = editBetween(state, restored);
   const words = {
     title: `${workoutsName(edit.after)} back as first planned`,
-    cause: 'With your rides as they stand now, the full load is safe again.',
+    cause: 'With your rides and plan as they stand now, the full load is safe again.',
     before: linesFor(state, edit.after),
     after: linesFor(restored, edit.after),
   };
@@ -84,14 +61,14 @@ export function keepSafe(state: PlanState, reason?: string): PlanState {
   const violations = check(state);
   if (violations.length === 0) return state;
   const departure = reason ?? departureOf(state);
-  const breach = violations.find(({ rule }) => departure !== null || !PROJECTED_RULES.includes(rule));
+  const breach = violations.find((violation) => departure !== null || isPressing(violation, state.today));
   if (!breach) return state;
 
   const eased = easeUntilSafe(state, check);
   const edit = editBetween(state, eased);
   const words = {
     title: `${workoutsName(edit.before)} ${edit.after.length > 0 ? 'eased' : 'dropped'}`,
-    cause: `${departure ?? 'Your latest riding differs a little from the plan.'} ${breach.message}`,
+    cause: `${departure ?? 'Your latest riding differs a little from the plan.'} Without a change: ${breach.message}`,
     before: linesFor(state, edit.before),
     after: linesFor(eased, edit.before),
   };

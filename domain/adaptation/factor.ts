@@ -41,7 +41,7 @@ export function targetsLine(state: PlanState): string {
 
 /** How far `factor` is from the one in force, such as "5%". */
 export function factorStep({ memory }: PlanState, factor: number): string {
-  return `${Number((Math.abs(factor / memory.factor - 1) * 100).toFixed(1))}%`;
+  return `${Math.max(1, Math.round(Math.abs(factor / memory.factor - 1) * 100))}%`;
 }
 
 export function changeFactor(

@@ -65,9 +65,10 @@ function decide(undecided: PlanState, lost: PlanWorkout): PlanState {
   const loss = `You ${lost.status} this key workout on ${nearDayName(lost.date, today)}.`;
   const makeUp = findMakeUp(state, lost);
   if (!makeUp) {
+    const hint = lost.status === 'missed' ? ' You can still reschedule it yourself.' : '';
     return logChange(state, 'coach', {
       title: `${lost.title} won't be made up`,
-      cause: `${loss} No free riding day in the next week can take it safely, so the plan carries on without it.`,
+      cause: `${loss} No free riding day in the next week can take it safely, so the plan carries on without it.${hint}`,
       before: workoutLine(lost),
       after: 'No make-up',
     });

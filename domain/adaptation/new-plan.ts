@@ -8,12 +8,12 @@ import { planEnd } from '../plan/season';
 import { basisFor } from '../plan/targets';
 import { type Focus, type Goal, RANGES } from '../rider';
 import { briefFrom, firstDayToRewrite } from './brief';
-import { logChange } from './change-log';
-import { easeUntilSafe } from './easing';
+import { closeUndos, logChange } from './change-log';
+import { easeUntilSafe } from './ease-until-safe';
 import { type ChangeWords, isRunning, type PlanState, remember, type Season } from './plan-state';
 import { applyEdit, newWorkout } from './plan-workouts';
 import { assumedFitness, measuredFitness } from './planning-fitness';
-import { forgetEditsFrom, seasonWithDraft } from './replan';
+import { seasonWithDraft } from './replan';
 import { safetyCheck } from './safety-check';
 import { loadLine } from './wording';
 
@@ -98,7 +98,10 @@ function headline(
 export function adoptPlan(state: PlanState, coaching: Coaching, draft: PlanDraft): PlanState {
   const from = firstDayToRewrite(state);
   const season = seasonWithDraft(nextSeason(state, coaching), from, draft);
-  const cleared = remember(forgetEditsFrom(state, from), { waivers: [], declinedCtl: null });
+  const cleared = remember(
+    closeUndos(state, () => true),
+    { uneased: [], waivers: [], declinedCtl: null },
+  );
   const drafted = applyEdit(
     { ...cleared, season, isInForce: true },
     {

@@ -4,7 +4,8 @@ import { draftPlan } from '../plan/built-in/built-in-coach';
 import type { PlanDraft } from '../plan/coach';
 import { briefFrom, firstDayToRewrite } from './brief';
 import { closeUndos } from './change-log';
-import { easeUntilSafe, forgetUneased } from './easing';
+import { easeUntilSafe } from './ease-until-safe';
+import { forgetUneased } from './easing';
 import type { PlanState, PlanWorkout, Season } from './plan-state';
 import { applyEdit, isPlanned, newWorkout } from './plan-workouts';
 import { safetyCheck } from './safety-check';
@@ -18,7 +19,7 @@ export function seasonWithDraft(season: Season, from: LocalDate, draft: PlanDraf
 }
 
 /** Nothing may bring back workouts that a rewrite has replaced. */
-export function forgetEditsFrom(state: PlanState, from: LocalDate): PlanState {
+function forgetEditsFrom(state: PlanState, from: LocalDate): PlanState {
   const isRewritten = ({ date }: PlanWorkout): boolean => date >= from;
   return closeUndos(
     forgetUneased(state, isRewritten),

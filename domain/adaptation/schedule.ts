@@ -1,5 +1,5 @@
 // Time off and weekly availability. Each edit replans from the first day that it touches.
-import { daysBetween, earliestOf, latestOf, type LocalDate, plusDays } from '../calendar';
+import { daysBetween, earliestOf, latestOf, type LocalDate, plusDays, WEEKDAY_NAMES } from '../calendar';
 import { timeOffOn } from '../plan/safety/day-rules';
 import { illnesses } from '../plan/safety/illness';
 import { dayName } from '../plan/safety/timeline';
@@ -12,8 +12,7 @@ import { replan } from './replan';
 import { markStatuses } from './statuses';
 import { loadLine, spanName } from './wording';
 
-export const LONGEST_TIME_OFF_DAYS = 365;
-const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const LONGEST_TIME_OFF_DAYS = 365;
 
 export function withSchedule(state: PlanState, schedule: Partial<Schedule>, from: LocalDate): PlanState {
   const next = markStatuses({ ...closeUndos(state, ({ kind }) => kind === 'schedule'), ...schedule });
@@ -79,7 +78,7 @@ export function addTimeOff(
     { timeOff: [...state.timeOff.filter((other) => !touching.includes(other)), entry] },
     from,
   );
-  const title = `${kind === 'ill' ? 'Ill' : 'Away'} ${spanName(entry.from, entry.to)}`;
+  const title = `${kind === 'ill' ? 'Unwell' : 'Away'} ${spanName(entry.from, entry.to)}`;
   return {
     state: logged(state, next, from, { title, cause: careAfter(entry), ...loadAround(state, next, entry) }),
     entry,
@@ -108,7 +107,7 @@ function weekLine(availability: DayAvailability[]): string {
     .sort((a, b) => (a.weekday || 7) - (b.weekday || 7))
     .map(
       ({ weekday, minutes, isGroupRide }) =>
-        `${WEEKDAY_NAMES[weekday]} ${minutes} min${isGroupRide ? ' (group ride)' : ''}`,
+        `${WEEKDAY_NAMES[weekday].slice(0, 3)} ${minutes} min${isGroupRide ? ' (group ride)' : ''}`,
     )
     .join(', ');
 }

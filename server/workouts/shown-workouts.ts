@@ -31,7 +31,12 @@ const shownFields = {
   isTest: sql<boolean>`${workouts.family} = 'test'`,
   ride: jsonRow(
     subquery
-      .select({ id: rides.id, tss: rides.tss, score: sql<number | null>`${rides.score} -> 'total'` })
+      .select({
+        id: rides.id,
+        tss: rides.tss,
+        score: sql<number | null>`${rides.score} -> 'total'`,
+        didTheWork: sql<boolean>`coalesce(${rides.score} -> 'didTheWork', 'true')`,
+      })
       .from(rides)
       .where(eq(rides.plannedWorkoutId, workouts.id)),
   ),

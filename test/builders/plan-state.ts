@@ -7,13 +7,13 @@ import {
   type PlanState,
   type PlanWorkout,
 } from '@/domain/adaptation/plan-state';
-import { plannedFrom } from '@/domain/adaptation/plan-workouts';
-import type { LocalDate } from '@/domain/calendar';
+import { isPlanned, newWorkout, plannedFrom, workoutsOn } from '@/domain/adaptation/plan-workouts';
+import { type LocalDate, plusDays } from '@/domain/calendar';
 import { draftPlan } from '@/domain/plan/built-in/built-in-coach';
 import type { PlanBrief } from '@/domain/plan/coach';
 import { findViolations } from '@/domain/plan/safety/violations';
 
-import { buildBrief } from './plan-brief';
+import { buildBrief, effortSteps, seasonDay, weekOf, workoutOnDay } from './plan-brief';
 
 export function regenerated(state: PlanState, changes: Partial<Coaching> = {}) {
   const coaching = { ...state.season, ...changes };
@@ -81,4 +81,42 @@ export function withRide(
 export function breaches(state: PlanState) {
   const from = firstUnriddenDay(state);
   return findViolations(briefFrom(state, from), plannedFrom(state, from));
+}
+
+export function onDay(state: PlanState, index: number) {
+  return adapt({ ...state, today: seasonDay(index) });
+}
+
+/** Lives each day until the morning of day `index`. `rideOf` says how a workout goes, and null misses it. */
+export function rideUntil(
+  state: PlanState,
+  index: number,
+  rideOf: (workout: PlanWorkout) => Partial<MatchedRide> | null = () => ({}),
+): PlanState {
+  if (state.today >= seasonDay(index)) return state;
+  const evening = workoutsOn(state, state.today)
+    .filter(isPlanned)
+    .reduce((day, workout) => {
+      const ride = rideOf(workout);
+      return ride ? adapt(withRide(day, workout, ride)) : day;
+    }, state);
+  return rideUntil(adapt({ ...evening, today: plusDays(state.today, 1) }), index, rideOf);
+}
+
+/** Rides the next workouts, each on its own day, and ends on the evening of the last. */
+export function rideNext(state: PlanState, ...rides: Partial<MatchedRide>[]) {
+  return rides.reduce((before: PlanState, ride) => {
+    const [workout] = plannedFrom(before, before.today);
+    return adapt(withRide({ ...before, today: workout.date }, workout, ride));
+  }, state);
+}
+
+export function titlesOf({ changes }: PlanState) {
+  return changes.map(({ title }) => title);
+}
+
+/** A rider who is free for an hour every day, with nothing planned but a key workout on the first Tuesday. */
+export function planWithRoom(): PlanState {
+  const plan = freshPlan({ availability: weekOf(60, 60, 60, 60, 60, 60, 60) });
+  return { ...plan, workouts: [newWorkout(plan, workoutOnDay(1, effortSteps(3, 8, 100), { isKey: true }))] };
 }
