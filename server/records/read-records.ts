@@ -57,6 +57,7 @@ function standingRecords(riderId: string, today: Today): SQL<RideRecord[]> {
   );
 }
 
+/** Newest first, and records first within a day. */
 function celebrationsWhere(condition: SQL | undefined, today: Today): SQL<CelebrationRow[]> {
   const { id, kind, date, figure, state, rideId } = celebrations;
   return jsonRows(
@@ -71,7 +72,7 @@ function celebrationsWhere(condition: SQL | undefined, today: Today): SQL<Celebr
       })
       .from(celebrations)
       .where(condition)
-      .orderBy(desc(date), kind, id),
+      .orderBy(desc(date), desc(eq(kind, 'records')), kind, id),
   );
 }
 

@@ -107,6 +107,13 @@ describe('a banner', () => {
     expect(await bannersOf(rider)).toEqual([]);
   });
 
+  test('for a record comes before the others of its day', async () => {
+    const rider = await riderInTraining(server);
+    await rider.deliver(effort('2027-01-01T09:00Z', 200));
+    await rider.deliver(effort(THIS_MORNING, 400));
+    expect(await bannersOf(rider)).toMatchObject([{ kind: 'records' }, { kind: 'fitness_high' }]);
+  });
+
   test('goes by itself after a week', async () => {
     const rider = await riderWithRecord();
     await rider.deliver(effort(THIS_MORNING, 300));
