@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { JOB_POLL_MS } from '@/constants/timeouts';
+import type { Today } from '@/contract/today';
 import { hasCode } from '@/lib/backend/api-error';
 import { apiQuery } from '@/lib/backend/api-query';
 import { useQueuedActions } from '@/lib/offline/action-queue';
@@ -14,13 +15,17 @@ import { planQuery } from './use-plan';
 const TODAY_POLL_MS = 10_000;
 const REPLAY_RETRY_MS = 3000;
 
+function isBuilding(plan: Today['plan'] | undefined): boolean {
+  return plan?.status === 'generating';
+}
+
 /** A ride that arrives, or a plan that changes, shows on Today. When Today changes, so may everything else. */
-function useTodayWatch(enabled: boolean): void {
+function useTodayWatch(enabled: boolean): Today | undefined {
   const client = useQueryClient();
   const { data: today } = useQuery({
     ...apiQuery('getToday'),
     enabled,
-    refetchInterval: ({ state }) => (state.data?.plan.status === 'generating' ? JOB_POLL_MS : TODAY_POLL_MS),
+    refetchInterval: ({ state }) => state.data && (isBuilding(state.data.plan) ? JOB_POLL_MS : TODAY_POLL_MS),
   });
   const lastSeen = useRef(today);
 
@@ -30,6 +35,7 @@ function useTodayWatch(enabled: boolean): void {
     }
     lastSeen.current = today;
   }, [client, today]);
+  return today;
 }
 
 function useReplay(riderId: string, enabled: boolean): void {
@@ -53,8 +59,8 @@ function useReplay(riderId: string, enabled: boolean): void {
 export function useTrainingSync(): void {
   const { id, subscription } = useAccount();
   const enabled = subscription?.state !== 'expired';
-  useTodayWatch(enabled);
-  useQuery({ ...planQuery, enabled });
-  useQuery({ ...upcomingAlternativesQuery, enabled });
+  const today = useTodayWatch(enabled);
+  useQuery({ ...planQuery, enabled, refetchInterval: ({ state }) => isBuilding(state.data) && JOB_POLL_MS });
+  useQuery({ ...upcomingAlternativesQuery, enabled: enabled && today?.plan.isInForce === true });
   useReplay(id, enabled);
 }

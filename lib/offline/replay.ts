@@ -22,13 +22,13 @@ function send(action: QueuedAction): Promise<ActionResult> {
   }
 }
 
-/** What the rider should hear of the server's last word on an action. It throws when there was none. */
-async function settle(action: QueuedAction): Promise<string[]> {
+/** What the rider should hear, if anything, of the server's last word on an action. It throws when there was none. */
+async function settle(action: QueuedAction): Promise<string> {
   try {
-    return (await send(action)).warnings;
+    return (await send(action)).warnings.join(' ');
   } catch (error) {
     if (!hasCode(error, 'no_longer_applies', 'not_found', 'invalid_input')) throw error;
-    return [`${action.workoutTitle} wasn't ${DONE_WORDS[action.kind]}. ${messageOf(error)}`];
+    return `${action.workoutTitle} wasn't ${DONE_WORDS[action.kind]}. ${messageOf(error)}`;
   }
 }
 
@@ -43,9 +43,9 @@ function nextAction(riderId: string): QueuedAction | undefined {
  */
 export async function replayActions(riderId: string, refresh: () => Promise<void>): Promise<void> {
   for (let action = nextAction(riderId); action; action = nextAction(riderId)) {
-    const notices = await settle(action);
+    const notice = await settle(action);
     await refresh();
     removeAction(action.actionId);
-    for (const notice of notices) showToast(notice);
+    if (notice) showToast(notice);
   }
 }

@@ -1,6 +1,6 @@
 import type { Plan, PlanChange, PlanWeek } from '@/contract/plans';
 import type { Today } from '@/contract/today';
-import type { Workout } from '@/contract/workouts';
+import type { Alternative, Workout } from '@/contract/workouts';
 import { plusDays } from '@/domain/calendar';
 import { prescribe } from '@/domain/plan/prescribe';
 
@@ -46,6 +46,11 @@ export function anEasyRide(changes: Partial<Workout> = {}): Workout {
     isKey: false,
     ...changes,
   });
+}
+
+export function anAlternative(changes: Partial<Alternative>): Alternative {
+  const { date, status, skipReason, movedFrom, madeUpOn, ride, ...alternative } = aWorkout(changes);
+  return alternative;
 }
 
 function aWeek(index: number): PlanWeek {

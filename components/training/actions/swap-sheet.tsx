@@ -34,15 +34,15 @@ function Differences({ original, alternative }: { original: Workout; alternative
   return (
     <>
       <Chip label={tss === 0 ? 'Same TSS' : `${formatSigned(tss)} TSS`} />
-      <Chip label={minutes === 0 ? 'Same time' : `${formatSigned(minutes)} min`} />
+      {minutes !== 0 && <Chip label={`${formatSigned(minutes)} min`} />}
     </>
   );
 }
 
 export function SwapSheet({ workout, onAction, onClose }: ActionSheetProps): ReactNode {
-  const query = useAlternatives(workout.id);
+  const query = useAlternatives(workout);
   return (
-    <Sheet title="Swap this workout" subtitle="Tap one of similar load to ride instead" onClose={onClose}>
+    <Sheet title="Swap this workout" subtitle="For another of similar load" onClose={onClose}>
       <SectionLabel>Planned now</SectionLabel>
       <Card outlined>
         <Outline session={workout} />
@@ -51,7 +51,7 @@ export function SwapSheet({ workout, onAction, onClose }: ActionSheetProps): Rea
         Swap for
       </SectionLabel>
       <QueryView query={query} skeleton={[110, 110, 110]}>
-        {({ alternatives }) =>
+        {(alternatives) =>
           alternatives.length === 0 ? (
             <EmptyState
               icon="swap-horizontal-outline"

@@ -2,7 +2,7 @@ import type { Plan } from '@/contract/plans';
 import type { Workout } from '@/contract/workouts';
 import { TODAY } from '@/test/builders/account';
 import { HARD_WORKOUTS } from '@/test/builders/scoring';
-import { aPlan, aToday, aWorkout } from '@/test/builders/training';
+import { anAlternative, aPlan, aToday } from '@/test/builders/training';
 
 import type { Replies } from './replies';
 
@@ -10,8 +10,8 @@ import type { Replies } from './replies';
 export function trainingReplies(plan: Plan = aPlan()): Replies {
   let { workouts } = plan;
   const alternatives = [
-    aWorkout({ id: 'sweet-spot', title: 'Sweet spot 5 × 10', steps: HARD_WORKOUTS['sweet spot'].steps }),
-    aWorkout({ id: 'vo2', title: 'VO2 max 5 × 4', steps: HARD_WORKOUTS['VO2 max'].steps }),
+    anAlternative({ id: 'sweet-spot', title: 'Sweet spot 5 × 10', steps: HARD_WORKOUTS['sweet spot'].steps }),
+    anAlternative({ id: 'vo2', title: 'VO2 max 5 × 4', steps: HARD_WORKOUTS['VO2 max'].steps }),
   ];
 
   function change({ id }: { id: string }, changes: Partial<Workout> | undefined) {
