@@ -26,6 +26,8 @@ interface Plot {
 const THRESHOLD_PCT = 100;
 /** So that a sprint in a long ride can still be seen. */
 const NARROWEST_BAR = 1.25;
+/** In gaps. Narrower bars stand shoulder to shoulder. */
+const NARROWEST_WITH_GAP = 3;
 
 /** Heart rate levels off near threshold, so its bars take their height from the effort behind the target. */
 function targetBands({ steps, intervals }: WorkoutProfile): { lowPct: number; highPct: number }[] {
@@ -52,7 +54,7 @@ export function layOutIntervals(
     return {
       zone: zoneOf(stepMidpoint(step)),
       x,
-      width: Math.max(NARROWEST_BAR, room - Math.min(plot.gap, room / 4)),
+      width: Math.max(NARROWEST_BAR, room - (room < NARROWEST_WITH_GAP * plot.gap ? 0 : plot.gap)),
       bandTop: toY(bands[index].highPct),
       bandBottom: toY(bands[index].lowPct),
     };

@@ -16,6 +16,8 @@ import { zoneColor, zoneFill } from './zone-colors';
 const LABEL_HEIGHT = 16;
 const FOOT = 120;
 const AXIS_HEIGHT = 22;
+/** Caps on shorter rests would only stripe the efforts between them. */
+const CAPPED_REST_WIDTH = 4;
 const LABELLED_BAR = { width: 28, height: 19 };
 
 function Bar({ zone, x, width, bandTop, bandBottom }: IntervalBar): ReactNode {
@@ -26,7 +28,9 @@ function Bar({ zone, x, width, bandTop, bandBottom }: IntervalBar): ReactNode {
   return (
     <>
       <Rect {...shape} height={FOOT - bandTop} fill={zoneFill(zone)} opacity={isEasy ? 0.4 : 0.85} />
-      <Rect {...shape} height={bandBottom - bandTop} fill={colors[zoneColor(zone)]} />
+      {(!isEasy || width >= CAPPED_REST_WIDTH) && (
+        <Rect {...shape} height={bandBottom - bandTop} fill={colors[zoneColor(zone)]} />
+      )}
       {width >= LABELLED_BAR.width && FOOT - bandBottom >= LABELLED_BAR.height && (
         <ChartText
           x={x + width / 2}

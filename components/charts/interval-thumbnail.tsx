@@ -2,24 +2,24 @@ import type { ReactNode } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
 import { useColors } from '@/hooks/use-colors';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { layOutIntervals, type WorkoutProfile } from './interval-bars';
 import { zoneFill } from './zone-colors';
 
-const PLOT = { width: 76, top: 0, bottom: 22, gap: 1 };
-
 /** Decorative: it always stands beside the workout's name. */
 export function IntervalThumbnail({ workout, grey }: { workout: WorkoutProfile; grey?: boolean }): ReactNode {
+  const plot = { width: useIsNarrow() ? 52 : 76, top: 0, bottom: 22, gap: 1 };
   const { edge } = useColors();
   return (
-    <Svg width={PLOT.width} height={PLOT.bottom} opacity={grey ? 0.45 : 1} aria-hidden>
-      {layOutIntervals(workout, PLOT).bars.map(({ zone, x, width, bandTop }) => (
+    <Svg width={plot.width} height={plot.bottom} opacity={grey ? 0.45 : 1} aria-hidden>
+      {layOutIntervals(workout, plot).bars.map(({ zone, x, width, bandTop }) => (
         <Rect
           key={x}
           x={x}
           y={bandTop}
           width={width}
-          height={PLOT.bottom - bandTop}
+          height={plot.bottom - bandTop}
           rx={1.5}
           fill={grey ? edge : zoneFill(zone)}
         />

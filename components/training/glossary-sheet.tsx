@@ -16,7 +16,7 @@ interface GlossarySheetProps {
 export function GlossarySheet({ terms, onClose }: GlossarySheetProps): ReactNode {
   const allTerms = [...new Set([...terms, ...(Object.keys(GLOSSARY) as Term[])])];
   return (
-    <Sheet title="What the numbers mean" onClose={onClose}>
+    <Sheet title="In plain words" subtitle="What the numbers mean" onClose={onClose}>
       <RowGroup>
         {allTerms.map((term) => (
           <View key={term} accessible className="gap-0.5 py-3">

@@ -1,11 +1,13 @@
-import type { Plan, TimeOffEntry } from '@/contract/plans';
+import type { Plan } from '@/contract/plans';
 import type { Workout } from '@/contract/workouts';
 import type { LocalDate } from '@/domain/calendar';
+import { timeOffOn } from '@/domain/plan/safety/day-rules';
+import type { TimeOff } from '@/domain/rider';
 
 export interface PlanDay<Session extends Workout> {
   date: LocalDate;
   workouts: Session[];
-  timeOff: TimeOffEntry | undefined;
+  timeOff: TimeOff | undefined;
   eventName: string | undefined;
   isInPlan: boolean;
 }
@@ -16,7 +18,7 @@ export function planDay<Held extends Plan>(plan: Held, date: LocalDate): PlanDay
   return {
     date,
     workouts: plan.workouts.filter((workout) => workout.date === date),
-    timeOff: plan.timeOff.find(({ from, to }) => from <= date && date <= to),
+    timeOff: timeOffOn(plan.timeOff, date),
     eventName: goal.kind === 'event' && goal.eventDate === date ? goal.eventName : undefined,
     isInPlan: plan.start <= date && date <= plan.end,
   };

@@ -13,11 +13,12 @@ import { Text } from '@/components/ui/text';
 import { PERSONAS } from '@/domain/plan/personas';
 import { useProfile } from '@/hooks/use-account';
 import { useCurrentDate } from '@/hooks/use-current-date';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useWorkout } from '@/hooks/use-workout';
 import { formatDay } from '@/lib/format/dates';
 import { formatWorkoutRole, joinFacts } from '@/lib/format/workouts';
 
-import { MoreActions } from './sections/more-actions';
+import { CatchUp } from './sections/catch-up';
 import { Outcome } from './sections/outcome';
 import { ProfileCard } from './sections/profile-card';
 import { StepList } from './sections/step-list';
@@ -26,28 +27,34 @@ export function WorkoutScreen(): ReactNode {
   const query = useWorkout(useLocalSearchParams<{ id: string }>().id);
   const today = useCurrentDate();
   const { personaId } = useProfile();
+  const isNarrow = useIsNarrow();
   const [request, setRequest] = useState<SheetRequest | null>(null);
   const shown = query.data;
+  const isPlanned = shown?.status === 'planned';
+  const catchUp = shown && shown.status !== 'done' && shown.date <= today && (
+    <CatchUp workout={shown} onOpen={setRequest} />
+  );
 
   return (
     <PushedScreen
       title={shown?.title ?? 'Workout'}
       subtitle={shown && joinFacts(formatDay(shown.date, today), formatWorkoutRole(shown))}
-      accessory={shown && <Chip {...statusLook(shown)} />}
-      footer={shown?.status === 'planned' && <ActionRow workout={shown} onOpen={setRequest} />}
+      accessory={shown && !isNarrow && <Chip {...statusLook(shown)} />}
+      footer={isPlanned ? <ActionRow workout={shown} onOpen={setRequest} /> : catchUp}
     >
       <QueryView query={query} skeleton={[230, 108, 260]}>
         {(workout) => (
           <>
+            {isNarrow && <Chip className="self-start" {...statusLook(workout)} />}
             <Outcome workout={workout} />
-            <ProfileCard workout={workout} />
+            <ProfileCard workout={workout} onOpen={setRequest} />
             <CoachCard label={PERSONAS[personaId].name} icon={PERSONA_ICONS[personaId]}>
               <Text variant="secondary" tone="ink">
                 {workout.note}
               </Text>
             </CoachCard>
-            <StepList workout={workout} />
-            <MoreActions workout={workout} today={today} onOpen={setRequest} />
+            {workout.family !== 'group_ride' && <StepList workout={workout} />}
+            {isPlanned && catchUp}
           </>
         )}
       </QueryView>

@@ -1,5 +1,5 @@
 import type { Workout } from '@/contract/workouts';
-import { groupSteps, type LabelledStep, type StepGroup } from '@/domain/plan/step-groups';
+import { groupStepsForReading, type LabelledStep, type StepGroup } from '@/domain/plan/step-groups';
 import { absoluteTarget, basisFor, TARGET_PCT } from '@/domain/plan/targets';
 import type { Calibration, Interval } from '@/domain/plan/workout';
 
@@ -43,7 +43,7 @@ function describeGroup({ times, steps, between }: StepGroup, calibration: Calibr
 
 /** The interval chart in words. */
 export function describeIntervals(workout: Workout): string {
-  return groupSteps(workout)
+  return groupStepsForReading(workout)
     .map((group) => describeGroup(group, workout.calibration))
     .join(' ');
 }

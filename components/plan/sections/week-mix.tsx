@@ -18,11 +18,12 @@ export function WeekMix({ week }: { week: PlanWeek }): ReactNode {
 
   const hardPct = Math.round((100 * week.hardSec) / plannedSec);
   const moderatePct = Math.round((100 * week.moderateSec) / plannedSec);
-  const shares = [
+  const efforts = [
     { effort: 'easy', zone: 2, pct: 100 - moderatePct - hardPct },
     { effort: 'moderate', zone: 3, pct: moderatePct },
     { effort: 'hard', zone: 5, pct: hardPct },
   ] as const;
+  const shares = efforts.filter(({ pct }) => pct > 0);
 
   return (
     <Card className="gap-2">
@@ -39,16 +40,13 @@ export function WeekMix({ week }: { week: PlanWeek }): ReactNode {
         <GlossaryButton terms={['TSS', 'Z1–Z7']} />
       </View>
       <View className="flex-row gap-0.5">
-        {shares.map(
-          ({ zone, pct }) =>
-            pct > 0 && (
-              <View
-                key={zone}
-                className="h-2 rounded-bar"
-                style={{ flex: pct, backgroundColor: zoneFill(zone) }}
-              />
-            ),
-        )}
+        {shares.map(({ zone, pct }) => (
+          <View
+            key={zone}
+            className="h-2 rounded-bar"
+            style={{ flex: pct, backgroundColor: zoneFill(zone) }}
+          />
+        ))}
       </View>
       <View accessible className="flex-row flex-wrap gap-x-4">
         {shares.map(({ effort, zone, pct }) => (

@@ -15,6 +15,7 @@ import { layOutWeeks, type WeekBar } from '../week-bars';
 const TALLEST_BAR = 40;
 const FOOT = 56;
 const HEIGHT = 78;
+const RULE_GAP = 2;
 const NOW_HALF_WIDTH = 13;
 
 function describeWeeks(weeks: PlanWeek[]): string {
@@ -79,7 +80,7 @@ function Phases({ weeks, bars, width }: { weeks: PlanWeek[]; bars: WeekBar[]; wi
       <Rect
         x={bars[first].x}
         y={FOOT + 5}
-        width={bars[last].x + bars[last].width - bars[first].x}
+        width={bars[last].x + bars[last].width - bars[first].x - RULE_GAP}
         height={1}
         fill={edge}
       />

@@ -19,8 +19,9 @@ const FRAMES: Record<WorkoutStatus | 'pending' | 'due', string> = {
   due: 'border-2 border-ink bg-page',
 };
 
-function frameOf({ status, isPending }: ShownWorkout, isToday: boolean): string {
+function frameOf({ status, isPending, ride }: ShownWorkout, isToday: boolean): string {
   if (isPending) return FRAMES.pending;
+  if (ride && !ride.didTheWork) return FRAMES.planned;
   return isToday && status === 'planned' ? FRAMES.due : FRAMES[status];
 }
 

@@ -10,7 +10,7 @@ export function FitnessCard({ fitness }: { fitness: CurrentFitness }): ReactNode
     <Card className="gap-1">
       <FitnessTrio load={fitness} />
       <Text variant="secondary">{fitness.reading}</Text>
-      {fitness.isCalibrating && <Text variant="caption">Still calibrating, so these read low.</Text>}
+      {fitness.isCalibrating && fitness.ctl > 0 && <Text variant="caption">Still calibrating</Text>}
     </Card>
   );
 }

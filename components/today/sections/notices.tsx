@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Celebrations } from '@/components/training/celebrations/celebrations';
+import { DetectedFtpPrompt } from '@/components/training/thresholds/detected-ftp-prompt';
 import { Notice } from '@/components/ui/notice';
 import type { Today } from '@/contract/today';
 import { formatCount } from '@/lib/format/numbers';
@@ -11,7 +13,8 @@ import { OfferNotice } from '../offer-notice';
 const TRIAL_WARNING_DAYS = 3;
 
 /** What wants the rider's attention or answer, the most pressing first. */
-export function Notices({ today: { reconnect, subscription, offers } }: { today: Today }): ReactNode {
+export function Notices({ today }: { today: Today }): ReactNode {
+  const { reconnect, subscription, detectedFtp, offers, celebrations } = today;
   return (
     <>
       {reconnect.length > 0 && (
@@ -31,9 +34,11 @@ export function Notices({ today: { reconnect, subscription, offers } }: { today:
           actions={[{ label: 'See the subscription', onPress: () => router.navigate('/subscribe') }]}
         />
       )}
+      {detectedFtp && <DetectedFtpPrompt detected={detectedFtp} />}
       {offers.map((offer) => (
         <OfferNotice key={offer.kind} {...offer} />
       ))}
+      <Celebrations celebrations={celebrations} />
     </>
   );
 }

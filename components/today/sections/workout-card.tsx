@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { IntervalChart } from '@/components/charts/interval-chart';
 import { ActionRow, type WorkoutActionProps } from '@/components/training/actions/action-row';
-import { canShorten } from '@/components/training/actions/shorter-times';
+import { BeforeRiding } from '@/components/training/actions/before-riding';
 import { openRide, openWorkout } from '@/components/training/links';
 import { PENDING_LOOK, statusLook, StatusMark } from '@/components/training/workout-status';
 import { Button } from '@/components/ui/button';
@@ -13,35 +13,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { formatMove, formatWorkoutRole, formatWorkoutSize, joinFacts } from '@/lib/format/workouts';
 
 import { ZoneChips } from './zone-chips';
-
-function StillToRide({ workout, onOpen }: WorkoutActionProps): ReactNode {
-  return (
-    <>
-      <ZoneChips workout={workout} />
-      <View className="-mb-3">
-        <ActionRow workout={workout} onOpen={onOpen} />
-        <View className="mt-1 flex-row flex-wrap gap-x-2">
-          {canShorten(workout) && (
-            <Button
-              variant="plain"
-              className="grow"
-              icon="timer-outline"
-              label="Short on time"
-              onPress={() => onOpen({ sheet: 'shorten', workout })}
-            />
-          )}
-          <Button
-            variant="plain"
-            className="grow"
-            icon="share-outline"
-            label="Send to bike"
-            onPress={() => onOpen({ sheet: 'send', workout })}
-          />
-        </View>
-      </View>
-    </>
-  );
-}
 
 export function WorkoutCard({ workout, onOpen }: WorkoutActionProps): ReactNode {
   const { status, isPending, ride } = workout;
@@ -72,7 +43,15 @@ export function WorkoutCard({ workout, onOpen }: WorkoutActionProps): ReactNode 
           {isPending && <StatusMark {...PENDING_LOOK} />}
         </View>
       )}
-      {status === 'planned' && <StillToRide workout={workout} onOpen={onOpen} />}
+      {status === 'planned' && (
+        <>
+          <ZoneChips workout={workout} />
+          <View className="gap-1">
+            <ActionRow workout={workout} onOpen={onOpen} />
+            <BeforeRiding workout={workout} onOpen={onOpen} />
+          </View>
+        </>
+      )}
       {ride && (
         <Button
           variant="quiet"

@@ -11,6 +11,9 @@ import { joinFacts } from '@/lib/format/workouts';
 
 /** The main effort's zone with its target, then the other zones from the hardest down. */
 export function ZoneChips({ workout }: { workout: Workout }): ReactNode {
+  if (workout.family === 'group_ride')
+    return <Chip className="self-start" icon="people-outline" label="No targets today" />;
+
   const steps = labelSteps(workout);
   const main = steps[workout.steps.indexOf(mainStep(workout.steps))];
   const target = main.feel ?? formatTarget(main.interval, workout.calibration);

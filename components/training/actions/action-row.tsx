@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
 import type { SheetRequest } from './workout-sheet';
@@ -12,16 +13,14 @@ const ACTIONS = [
   { sheet: 'reschedule', label: 'Reschedule', icon: 'calendar-clear-outline' },
 ] as const;
 
-/** On a narrower phone the three fit on one line only without their icons. */
-const ROOM_FOR_ICONS = 390;
-
 export interface WorkoutActionProps {
   workout: ShownWorkout;
   onOpen: (request: SheetRequest) => void;
 }
 
 export function ActionRow({ workout, onOpen }: WorkoutActionProps): ReactNode {
-  const hasIcons = useWindowDimensions().width >= ROOM_FOR_ICONS;
+  // Without their icons the three still fit on one line.
+  const hasIcons = !useIsNarrow();
   return (
     <View className="flex-row flex-wrap gap-2">
       {ACTIONS.map(({ sheet, label, icon }) => (

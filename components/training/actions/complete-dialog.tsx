@@ -16,7 +16,7 @@ export function CompleteDialog({ workout, onClose }: ActionSheetProps): ReactNod
     <Dialog
       icon="checkmark-circle-outline"
       title="Mark it as done?"
-      message={`${workout.title} will count as ridden, without a score. If the ride arrives later, it takes over.`}
+      message={`${workout.title} will count as done. It gets a score and TSS only if a recording of it arrives.`}
       onClose={onClose}
       confirm={{
         label: 'Mark as done',

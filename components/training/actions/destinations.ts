@@ -1,6 +1,8 @@
 import type { Plan } from '@/contract/plans';
 import type { Workout } from '@/contract/workouts';
-import { datesThrough, type LocalDate, plusDays, weekdayOf } from '@/domain/calendar';
+import { trainingDayOn } from '@/domain/adaptation/plan-workouts';
+import { isLost } from '@/domain/adaptation/statuses';
+import { datesThrough, type LocalDate, plusDays } from '@/domain/calendar';
 import { isHard, isHardDay } from '@/domain/plan/intensity';
 import type { DayAvailability } from '@/domain/rider';
 import { formatDuration } from '@/lib/format/durations';
@@ -35,11 +37,11 @@ export function nearbyDates({ workout, plan, today }: Move): LocalDate[] {
 /** Any day of the plan is allowed, so the worst that a destination carries is a warning. */
 export function destinationOn(date: LocalDate, { workout, plan, availability }: Move): Destination {
   const othersOn = (day: LocalDate): Workout[] =>
-    planDay(plan, day).workouts.filter(({ id }) => id !== workout.id);
+    planDay(plan, day).workouts.filter((other) => other.id !== workout.id && !isLost(other));
   const warn = (note: string): Destination => ({ date, note, isClear: false });
   const { eventName, timeOff } = planDay(plan, date);
   const occupants = othersOn(date).map(({ title }) => title);
-  const freeSec = 60 * (availability.find(({ weekday }) => weekday === weekdayOf(date))?.minutes ?? 0);
+  const freeSec = 60 * (trainingDayOn(availability, date)?.minutes ?? 0);
 
   if (eventName) return warn(`The day of ${eventName}`);
   if (occupants.length > 0) return warn(`Already has ${occupants.join(' and ')}`);

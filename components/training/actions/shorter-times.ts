@@ -6,7 +6,3 @@ const ROUND_MINUTES = [SHORTEST_REFIT_MINUTES, 30, 40, 45, 50, 60, 75, 90, 105, 
 export function shorterTimes({ plannedSec }: Workout): number[] {
   return ROUND_MINUTES.filter((minutes) => minutes < Math.round(plannedSec / 60));
 }
-
-export function canShorten(workout: Workout): boolean {
-  return workout.status === 'planned' && shorterTimes(workout).length > 0;
-}

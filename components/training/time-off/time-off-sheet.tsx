@@ -20,6 +20,8 @@ import { ConnectionNote } from '../connection-note';
 import { TIME_OFF_WORDS } from './time-off-words';
 
 const SUGGESTED_DAYS = { ill: 3, away: 7 };
+/** Riders often say that they were ill only once they are better. */
+const BACKDATED_DAYS = 14;
 
 interface TimeOffSheetProps {
   kind: TimeOffKind;
@@ -39,7 +41,7 @@ export function TimeOffSheet({ kind, planEnd, onClose }: TimeOffSheetProps): Rea
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const days = daysBetween(from, to) + 1;
   const dateFields = [
-    { name: 'from', label: 'First day', min: today },
+    { name: 'from', label: 'First day', min: plusDays(today, -BACKDATED_DAYS) },
     { name: 'to', label: 'Last day', min: from, hint: 'A guess is fine. You can end it early.' },
   ] as const;
 

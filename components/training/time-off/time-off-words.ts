@@ -1,7 +1,7 @@
 export const TIME_OFF_WORDS = {
   ill: {
     icon: 'thermometer-outline',
-    name: 'Ill',
+    name: 'Unwell',
     declaration: "I'm ill",
     promise:
       'These days are cleared and nothing is made up. The plan then eases you back in before any hard work.',

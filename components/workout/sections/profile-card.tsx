@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IntervalChart } from '@/components/charts/interval-chart';
+import type { WorkoutActionProps } from '@/components/training/actions/action-row';
+import { BeforeRiding } from '@/components/training/actions/before-riding';
 import { GlossaryButton } from '@/components/training/glossary-button';
 import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
-import type { Workout } from '@/contract/workouts';
 import { trainingStress } from '@/domain/load/tss';
 import { formatDuration } from '@/lib/format/durations';
 
-export function ProfileCard({ workout }: { workout: Workout }): ReactNode {
+export function ProfileCard({ workout, onOpen }: WorkoutActionProps): ReactNode {
   // TSS grows with the square of intensity.
   const intensity = Math.sqrt(workout.plannedTss / trainingStress(workout.plannedSec, 1));
   return (
@@ -23,6 +24,11 @@ export function ProfileCard({ workout }: { workout: Workout }): ReactNode {
         <GlossaryButton terms={['TSS', 'IF', 'FTP', 'Z1–Z7']} />
       </View>
       <IntervalChart withAxis workout={workout} />
+      {workout.status === 'planned' && (
+        <View className="mt-2 border-t border-line pt-1">
+          <BeforeRiding workout={workout} onOpen={onOpen} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import type { Workout } from '@/contract/workouts';
-import { groupSteps, type LabelledStep } from '@/domain/plan/step-groups';
+import { groupStepsForReading, type LabelledStep } from '@/domain/plan/step-groups';
 import type { Calibration } from '@/domain/plan/workout';
 import { useColors } from '@/hooks/use-colors';
 import { formatEffort } from '@/lib/format/durations';
@@ -45,7 +45,7 @@ function StepRow({
 export function StepList({ workout }: { workout: Workout }): ReactNode {
   return (
     <RowGroup>
-      {groupSteps(workout).map(({ times, steps, between }) => (
+      {groupStepsForReading(workout).map(({ times, steps, between }) => (
         <View key={steps[0].index} className="gap-2.5 py-3">
           {times > 1 && <SectionLabel icon="repeat-outline">{`Repeat ${times} times`}</SectionLabel>}
           {steps.concat(between ?? []).map((step) => (
