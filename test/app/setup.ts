@@ -24,6 +24,8 @@ jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]),
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { fillIn, press } from '@/test/app/gestures';
-import { passTime, renderApp, restartApp } from '@/test/app/render-app';
+import { storedOnDevice } from '@/test/app/device-storage';
+import { fillIn, press, see } from '@/test/app/gestures';
+import { renderApp, restartApp } from '@/test/app/render-app';
 
 async function signIn(email = 'rider@example.com') {
   await fillIn('Email', email);
@@ -27,7 +27,7 @@ test('wrong credentials show the error in place and keep what was typed', async 
   backend.fail('logIn', 'wrong_credentials', 'The email or password is wrong.');
   await signIn();
 
-  expect(await screen.findByText('The email or password is wrong.')).toBeOnTheScreen();
+  await see('The email or password is wrong.');
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('rider@example.com');
 });
 
@@ -38,7 +38,7 @@ test('a short password is refused before sign-up is sent', async () => {
   await fillIn('Password', 'short');
   await press('Create account');
 
-  expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
+  await see('Use at least 8 characters.');
   expect(backend.calls('signUp')).toEqual([]);
 });
 
@@ -48,10 +48,9 @@ test('the rider stays signed in after a restart, though no secret is in plain st
   await findTabs();
   const { backend } = await restartApp('/');
   await findTabs();
-  await passTime(1000);
+  const stored = await storedOnDevice();
 
   expect(backend.calls('renewSession')).toEqual([{ body: { deviceCredential: 'device-credential' } }]);
-  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(stored).not.toMatch(/session-token|device-credential|long enough/);
 });
 
@@ -64,7 +63,7 @@ test('a wrong reset code is explained, and the right one signs the rider in', as
   await fillIn('New password', 'a new password');
   backend.fail('resetPassword', 'wrong_code', 'That code is wrong or has expired.');
   await press('Save and sign in');
-  expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
+  await see('That code is wrong or has expired.');
 
   backend.recover();
   await press('Save and sign in');

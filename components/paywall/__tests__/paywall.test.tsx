@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+
+import { Backend } from '@/test/app/backend';
+import { press, see } from '@/test/app/gestures';
+import { passTime, renderApp } from '@/test/app/render-app';
+import { accountReplies } from '@/test/app/replies/account';
+import { anAccount, aSubscription, TODAY } from '@/test/builders/account';
+import { aStore } from '@/test/builders/device-services';
+
+const ENDED = 'Your trial has ended. Your plan is saved.';
+const expired = aSubscription({ state: 'expired', daysLeft: 0 });
+const lockedBackend = () => new Backend(accountReplies(anAccount({ subscription: expired })));
+
+test('after the trial, Progress shows the Paywall with the forecast, and Settings still opens', async () => {
+  const backend = lockedBackend();
+  const outlook = { days: [{ date: TODAY, ctl: 47.2 }], forecast: [{ date: '2027-06-20', ctl: 54.4 }] };
+  backend.answer('getSubscription', { ...expired, outlook });
+  await renderApp('/progress', { backend, billing: aStore() });
+
+  await see('Keep building to 20 June', ENDED, '€8.50 a month');
+  expect(await screen.findByRole('img', { name: /47 today.*54 by 20 June/ })).toBeOnTheScreen();
+  await press('Settings');
+  await see('Trial ended', 'Export my data', 'Delete account');
+});
+
+test('a 402 while the app is open leads to the Paywall', async () => {
+  const { backend } = await renderApp('/changes');
+  await screen.findByRole('button', { name: 'Back' });
+  await passTime(1000);
+  backend.answer('getAccount', anAccount({ subscription: expired }));
+  backend.fail('getToday', 'subscription_required');
+  await passTime(60_000);
+  await see(ENDED);
+});
+
+test('with no store, the Paywall says that purchases are unavailable', async () => {
+  await renderApp('/', { backend: lockedBackend() });
+  await see('Purchases are unavailable');
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+});
+
+test.each([
+  ['Subscribe', 'new-receipt'],
+  ['Restore purchases', 'old-receipt'],
+])('%s opens the app once the server has counted the receipt', async (button, receipt) => {
+  const { backend } = await renderApp('/', {
+    backend: lockedBackend(),
+    billing: aStore({ restore: async () => 'old-receipt' }),
+  });
+  await press(button);
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(backend.calls('submitReceipt')).toEqual([{ body: { receipt } }]);
+});
+
+test('a refused purchase, or nothing to restore, changes nothing and says so', async () => {
+  const billing = aStore({ subscribe: () => Promise.reject(new Error('Declined')) });
+  const { backend } = await renderApp('/', { backend: lockedBackend(), billing });
+  await press('Subscribe');
+  await see("The purchase didn't go through. Nothing has changed.");
+  await press('Restore purchases');
+  await see('The store has no purchase to restore.', ENDED);
+  expect(backend.calls('submitReceipt')).toEqual([]);
+});
+
+test('a receipt that the server refuses opens nothing', async () => {
+  const { backend } = await renderApp('/', { backend: lockedBackend(), billing: aStore() });
+  backend.fail('submitReceipt', 'purchase_refused', "The purchase couldn't be confirmed.");
+  await press('Subscribe');
+  await see(/The purchase couldn't be confirmed/, ENDED);
+});
+
+test('a renewal that the store has taken ends the grace period unasked', async () => {
+  const subscription = aSubscription({ state: 'grace', renewsAt: '2027-05-12T12:00:00.000Z', daysLeft: 6 });
+  const billing = aStore({
+    getState: async () => ({ state: 'active', price: '€8.50', period: 'month' }),
+    restore: async () => 'renewal',
+  });
+  await renderApp('/settings', {
+    backend: new Backend(accountReplies(anAccount({ subscription }))),
+    billing,
+  });
+  await see('Subscribed');
+});
