@@ -42,6 +42,15 @@ export async function startSourceServer(switches?: StandInOptions['switches']) {
   await server.api.listen({ host: '127.0.0.1', port: 0 });
   const { db, clock } = server.ctx;
 
+  // The shortest plan is the cheapest to write and to adapt.
+  const goal = {
+    kind: 'event',
+    eventName: 'Spring Classic',
+    eventDate: '2027-04-04',
+    eventType: 'sportive',
+  } as const;
+  const onboard = (answers?: AnswerChanges) => server.onboard({ goal, ...answers });
+
   /** Goes through the consent page, and returns the callback's path without visiting it. */
   async function consent(rider: TestRider, provider: SourceProvider, choice?: ConsentChoice) {
     const { url } = await rider.call('startLink', { params: { provider }, body: { returnUrl: RETURN_URL } });
@@ -57,7 +66,7 @@ export async function startSourceServer(switches?: StandInOptions['switches']) {
 
   /** The import that linking queues hasn't run yet. */
   async function justLinked(provider: SourceProvider, choice?: ConsentChoice, answers?: AnswerChanges) {
-    const rider = await server.onboard(answers);
+    const rider = await onboard(answers);
     await link(rider, provider, choice);
     const [{ id, externalAthleteId: athleteId }] = await db
       .select()
@@ -80,7 +89,7 @@ export async function startSourceServer(switches?: StandInOptions['switches']) {
 
   return {
     ...server,
-    ...{ sources, consent, link, justLinked, passHours },
+    ...{ sources, onboard, consent, link, justLinked, passHours },
 
     async linked(...given: Parameters<typeof justLinked>) {
       const rider = await justLinked(...given);

@@ -7,10 +7,13 @@ import { withRider } from '@/server/riders/rider-scope';
 import { type LinkPayload, SYNC_CALENDAR } from '../job-kinds';
 import { type Link, updateConnection } from '../links/link';
 import { PermissionMissing } from '../wire/source-errors';
+import type { SourceApi } from '../wire/source-http';
 import { matchCalendar } from './match-calendar';
 import { weekAhead } from './week-ahead';
 
 const BUSY_WAIT_SEC = 10;
+/** Outlasts one call with its token refresh, and each call renews it. */
+const TURN = { calendarBusyUntil: sql`now() + interval '40 seconds'` };
 
 async function sendChanges(
   { ctx, source: { calendar }, api }: Link,
@@ -22,19 +25,22 @@ async function sendChanges(
   const calendarMarks = wanted.map(({ mark }) => mark).join();
   if (calendarMarks === connection.calendarMarks) return;
 
+  const keepingTurn: SourceApi = async (request) => {
+    await updateConnection(ctx.db, connection, TURN);
+    return api(request);
+  };
   await updateConnection(ctx.db, connection, { calendarMarks: null });
-  await matchCalendar(calendar, api, wanted, ctx.clock.now());
+  await matchCalendar(calendar, keepingTurn, wanted, ctx.clock.now());
   await updateConnection(ctx.db, connection, { calendarMarks });
 }
 
 /** Two syncs at once would each add the same workout, so they take turns. A killed worker's turn lapses. */
 export async function syncCalendar(link: Link, payload: LinkPayload): Promise<void> {
   const { ctx } = link;
-  const isThisLink = eq(connections.id, payload.connectionId);
   const [connection] = await ctx.db
     .update(connections)
-    .set({ calendarBusyUntil: sql`now() + interval '10 minutes'` })
-    .where(and(isThisLink, lte(connections.calendarBusyUntil, sql`now()`)))
+    .set(TURN)
+    .where(and(eq(connections.id, payload.connectionId), lte(connections.calendarBusyUntil, sql`now()`)))
     .returning();
   if (!connection)
     return withRider(ctx, payload.riderId, ({ tx }) => enqueue(tx, SYNC_CALENDAR, payload, BUSY_WAIT_SEC));
@@ -45,9 +51,6 @@ export async function syncCalendar(link: Link, payload: LinkPayload): Promise<vo
     if (!(error instanceof PermissionMissing)) throw error;
     await updateConnection(ctx.db, connection, { sendsWorkouts: false, mayWriteWorkouts: false });
   } finally {
-    await ctx.db
-      .update(connections)
-      .set({ calendarBusyUntil: sql`now()` })
-      .where(isThisLink);
+    await updateConnection(ctx.db, connection, { calendarBusyUntil: sql`now()` });
   }
 }

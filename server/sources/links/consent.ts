@@ -15,7 +15,7 @@ import { saveGrant } from './save-grant';
 const CONSENT_MINUTES = 30;
 
 /** What a consent page sends back. */
-export interface ConsentAnswer {
+interface ConsentAnswer {
   state: string;
   code?: string;
   scope?: string;

@@ -1,5 +1,6 @@
 import { subSeconds } from 'date-fns/subSeconds';
 import { and, eq } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 
 import type { ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/db/database';
@@ -28,7 +29,7 @@ export function needsRefresh({ clock }: ServerContext, { accessExpiresAt }: Conn
 export async function updateConnection(
   db: Queryable,
   { id }: ConnectionRow,
-  change: Partial<ConnectionRow>,
+  change: PgUpdateSetSource<typeof connections>,
 ): Promise<void> {
   await db.update(connections).set(change).where(eq(connections.id, id));
 }

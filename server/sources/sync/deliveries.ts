@@ -1,11 +1,11 @@
-import { and, eq, inArray, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { cleanLabel } from '@/domain/ride/label';
 import type { Queryable } from '@/server/db/database';
 import { type ConnectionRow, deliveries } from '@/server/db/schema/sources';
 import { enqueue } from '@/server/jobs/job';
 
-import { FETCH_RIDE, linkPayload } from '../job-kinds';
+import { FETCH_RIDE, IMPORT_HISTORY, linkPayload } from '../job-kinds';
 import type { SourceRide } from '../ride-source';
 
 type NewDelivery = typeof deliveries.$inferInsert;
@@ -60,11 +60,22 @@ export async function noteDeliveries(
     });
 }
 
-/** Queues each ride still to be fetched, apart from those that the history import will get to. */
+export function queueDelivery(
+  db: Queryable,
+  connection: ConnectionRow,
+  { externalId, isHistory }: Pick<NewDelivery, 'externalId' | 'isHistory'>,
+): Promise<void> {
+  const payload = linkPayload(connection);
+  return isHistory
+    ? enqueue(db, IMPORT_HISTORY, payload)
+    : enqueue(db, FETCH_RIDE, { ...payload, externalId });
+}
+
 export async function queueAwaitedRides(db: Queryable, connection: ConnectionRow): Promise<void> {
+  const { externalId, isHistory } = deliveries;
   const awaited = await db
-    .select({ externalId: deliveries.externalId })
+    .select({ externalId, isHistory })
     .from(deliveries)
-    .where(deliveriesOf(connection, isPending, not(deliveries.isHistory)));
-  for (const ride of awaited) await enqueue(db, FETCH_RIDE, { ...linkPayload(connection), ...ride });
+    .where(deliveriesOf(connection, isPending));
+  for (const delivery of awaited) await queueDelivery(db, connection, delivery);
 }

@@ -9,6 +9,7 @@ import { storeRide } from '@/server/training/ride-path';
 
 import type { Link } from '../links/link';
 import type { AwaitedRide } from '../ride-source';
+import { PermissionMissing } from '../wire/source-errors';
 import { deliveryOf, isNotStored } from './deliveries';
 
 /** With the queue's growing waits, about half an hour. */
@@ -38,12 +39,13 @@ export async function fetchDelivery(
   try {
     return await source.fetchStreams(api, { ...delivery, downloadOnce });
   } catch (error) {
-    if (!(error instanceof ServiceFault)) throw error;
-    // In an outage this throws too, and the failure isn't counted against the ride.
+    if (!(error instanceof ServiceFault || error instanceof PermissionMissing)) throw error;
+    // In an outage or on lost access this throws too, and the failure isn't counted against the ride.
     await source.checkAccess(api);
     const failures = delivery.failures + 1;
     await save({ failures });
-    if (failures < MAX_FAILURES) throw error;
+    if (failures < MAX_FAILURES)
+      throw new ServiceFault(`${source.provider} withheld one ride.`, { cause: error });
     return WITHHELD;
   }
 }

@@ -7,17 +7,9 @@ import { type ConnectionRow, connections, deliveries } from '@/server/db/schema/
 import { users } from '@/server/db/schema/users';
 import { enqueue } from '@/server/jobs/job';
 
-import {
-  CHECK_ACCESS,
-  CONFIRM_DELETION,
-  FETCH_RIDE,
-  IMPORT_HISTORY,
-  linkPayload,
-  RENAME_RIDE,
-  REPLACE_RIDE,
-} from '../job-kinds';
+import { CHECK_ACCESS, CONFIRM_DELETION, linkPayload, RENAME_RIDE, REPLACE_RIDE } from '../job-kinds';
 import type { RideSource, SourceEvent, SourceRide } from '../ride-source';
-import { deliveryOf, newDelivery, noteDeliveries } from './deliveries';
+import { deliveryOf, newDelivery, noteDeliveries, queueDelivery } from './deliveries';
 
 interface Arrival {
   tx: Transaction;
@@ -32,8 +24,7 @@ async function saveRide({ tx, now, source, connection }: Arrival, ride: SourceRi
   const isHistory =
     source.history === 'pushed' && historyStartedAt !== null && delivery.startAt < historyStartedAt;
   await noteDeliveries(tx, [{ ...delivery, isHistory }]);
-  if (isHistory) await enqueue(tx, IMPORT_HISTORY, linkPayload(connection));
-  else await enqueue(tx, FETCH_RIDE, { ...linkPayload(connection), externalId: ride.externalId });
+  await queueDelivery(tx, connection, { ...delivery, isHistory });
 }
 
 async function saveEvent(arrival: Arrival, event: SourceEvent): Promise<void> {

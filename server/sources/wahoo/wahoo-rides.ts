@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { RideSource, SourceRide } from '../ride-source';
 import { downloadRideFile, NO_SAMPLES, readDownload } from '../wire/ride-download';
+import { unlessForbidden } from '../wire/source-errors';
 import { expectSuccess, isGone, send } from '../wire/source-http';
 import { sourceId } from '../wire/source-json';
 import type { WahooSettings } from './wahoo-settings';
@@ -49,7 +50,8 @@ export function wahooRides(
     },
 
     async onDeleted(api, externalId) {
-      const reply = await api({ url: `${apiUrl}/workouts/${externalId}` });
+      const reply = await unlessForbidden(api({ url: `${apiUrl}/workouts/${externalId}` }));
+      if (!reply) return false;
       if (!isGone(reply)) expectSuccess(reply);
       return isGone(reply);
     },

@@ -9,7 +9,7 @@ import { parseSourceJson } from './source-json';
 
 const TIMEOUT_MS = 10_000;
 
-export interface SourceRequest {
+interface SourceRequest {
   method?: 'GET' | 'POST' | 'DELETE';
   url: string;
   authorization?: string;

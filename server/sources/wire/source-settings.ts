@@ -11,7 +11,7 @@ export interface SourceKeys {
 /** Null when none of the source's three keys is set. Setting only some of them stops the start. */
 export function readSourceKeys(environment: Environment, prefix: string): SourceKeys | null {
   const names = ['CLIENT_ID', 'CLIENT_SECRET', 'WEBHOOK_SECRET'].map((name) => `${prefix}_${name}`);
-  if (!names.some((name) => environment[name]?.trim())) return null;
+  if (!names.some((name) => environment[name])) return null;
 
   const [id, secret, webhook] = names;
   const key = z.string(`must be set with the other ${prefix} keys`);

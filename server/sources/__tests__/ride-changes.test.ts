@@ -1,0 +1,139 @@
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+
+import { deliveries } from '@/server/db/schema/sources';
+import { type SourceServer, startSourceServer, THIS_MORNING, upload } from '@/test/server/sources';
+
+import { openLink } from '../links/link';
+import { fetchDelivery } from '../sync/fetch-delivery';
+
+let server: SourceServer;
+beforeAll(async () => {
+  server = await startSourceServer();
+  return server.close;
+});
+beforeEach(() => server.reset());
+
+it("goes by heart rate when Strava's power is an estimate", async () => {
+  const rider = await server.linked('strava');
+  await rider.add(upload(THIS_MORNING, [{ sec: 3600, power: 320, hr: 128 }], { hasEstimatedPower: true }));
+  await server.drain();
+
+  expect(await rider.rides()).toMatchObject([{ tssBasis: 'hr', tss: expect.closeTo(64) }]);
+  expect((await rider.call('getRecords')).records).toEqual([]);
+  expect((await rider.call('getToday')).detectedFtp).toBeNull();
+});
+
+it('waits for Strava streams that lag behind the webhook', async () => {
+  const rider = await server.linked('strava');
+  await rider.add(upload(THIS_MORNING, undefined, { failingFetches: 1 }));
+  await server.drain();
+  expect(await rider.rides()).toEqual([]);
+
+  await server.hurry();
+  expect(await rider.rides()).toHaveLength(1);
+});
+
+it('stores a single-use Garmin file that was downloaded just before a crash, then lets it go', async () => {
+  const { db } = server.ctx;
+  const rider = await server.linked('garmin');
+  await rider.add(upload(THIS_MORNING));
+  const [delivery] = await db.select().from(deliveries);
+  await fetchDelivery((await openLink(server.ctx, rider.connectionId, false))!, delivery);
+  await server.drain();
+
+  expect(await rider.rides()).toHaveLength(1);
+  expect(server.countRequests('garmin', /activityFile/)).toBe(1);
+  expect(await db.select().from(deliveries)).toMatchObject([{ file: null }]);
+});
+
+it.each(['strava', 'garmin'] as const)('follows a change of name at %s', async (provider) => {
+  const rider = await server.linked(provider);
+  const { id } = await rider.add(upload(THIS_MORNING));
+  await server.drain();
+  await server.sources[provider].renameRide(rider.athleteId, id, 'Wind & <rain>\0');
+  await server.drain();
+
+  expect(await rider.rides()).toMatchObject([{ name: 'Wind & <rain>' }]);
+});
+
+it("drops a Strava ride's power when it is marked as an e-bike's, and the ride when it is marked as a run", async () => {
+  const rider = await server.linked('strava');
+  const { id } = await rider.add(upload(THIS_MORNING, [{ sec: 600, power: 300, hr: 120 }]));
+  await server.drain();
+  await server.sources.strava.retypeRide(rider.athleteId, id, 'ebike');
+  await server.drain();
+  expect(await rider.rides()).toMatchObject([{ tssBasis: 'hr' }]);
+
+  await server.sources.strava.retypeRide(rider.athleteId, id, 'run');
+  await server.drain();
+  expect(await rider.rides()).toEqual([]);
+});
+
+it("keeps a ride whose deletion Strava doesn't confirm", async () => {
+  const rider = await server.linked('strava');
+  const { id } = await rider.add(upload(THIS_MORNING));
+  await server.drain();
+  await server.sources.strava.notify({
+    object_type: 'activity',
+    aspect_type: 'delete',
+    object_id: id,
+    owner_id: rider.athleteId,
+  });
+  await server.drain();
+
+  expect(await rider.rides()).toHaveLength(1);
+});
+
+describe.each(['strava', 'wahoo'] as const)('at %s', (provider) => {
+  it('a deletion removes that ride alone', async () => {
+    const rider = await server.linked(provider);
+    await rider.add(upload('2027-02-28T09:00:00Z'));
+    const { id } = await rider.add(upload(THIS_MORNING));
+    await server.drain();
+    await server.sources[provider].deleteRide(rider.athleteId, id);
+    await (provider === 'wahoo' ? server.catchUp() : server.drain());
+
+    expect(await rider.rides()).toMatchObject([{ localDate: '2027-02-28' }]);
+  });
+
+  it('a ride that the rider deleted in the app comes back with neither a catch-up nor an import', async () => {
+    const rider = await server.linked(provider);
+    await rider.add(upload(THIS_MORNING));
+    await server.drain();
+    await rider.call('deleteRide', { params: (await rider.rides())[0] });
+    await rider.call('importHistory', { params: { provider } });
+    await server.catchUp();
+
+    expect(await rider.rides()).toEqual([]);
+  });
+
+  it('a late upload with no webhook turns a missed workout into a done one, and withdraws its make-up', async () => {
+    const availability = [2, 4, 6].map((weekday) => ({ weekday, minutes: 60 }));
+    const rider = await server.linked(provider, {}, { availability });
+    const readWorkouts = async () => (await rider.call('getPlan')).workouts;
+    const [workout, , saturday] = await readWorkouts();
+    // This frees a riding day for the make-up.
+    await rider.call('rescheduleWorkout', {
+      params: saturday,
+      body: { actionId: saturday.id, date: '2027-03-26' },
+    });
+    await server.travelTo('2027-03-04T19:00:00Z');
+    await rider.add(upload('2027-03-04T17:00:00Z'));
+    await server.travelTo('2027-03-05T07:00:00Z');
+    expect(await readWorkouts()).toContainEqual(
+      expect.objectContaining({ id: workout.id, status: 'missed', madeUpOn: expect.any(String) }),
+    );
+
+    server.sources[provider].switches.dropsWebhooks = true;
+    await rider.add(
+      upload(`${workout.date}T17:00:00Z`, [], { recipe: { kind: 'workout', workout, style: 'exact' } }),
+    );
+    await server.catchUp();
+
+    expect(await readWorkouts()).toContainEqual(
+      expect.objectContaining({ id: workout.id, status: 'done', madeUpOn: null }),
+    );
+    const { days } = await rider.call('getFitness', { query: { range: '6w' } });
+    expect(days.find(({ date }) => date === workout.date)?.tss).toBeCloseTo(workout.plannedTss, -0.5);
+  });
+});
