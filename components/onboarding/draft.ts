@@ -18,7 +18,7 @@ const keyOf = (riderId: string): string => `onboarding:${riderId}`;
 
 function firstAnswers(): DefaultValues<Answers> {
   return {
-    profile: { units: 'metric', timeZone: deviceTimeZone() ?? 'UTC' },
+    profile: { weightKg: '', units: 'metric', timeZone: deviceTimeZone() ?? 'UTC' },
     availability: [
       { weekday: 2, minutes: 60, isGroupRide: false },
       { weekday: 4, minutes: 60, isGroupRide: false },

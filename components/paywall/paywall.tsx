@@ -51,6 +51,7 @@ export function Paywall({ header, onSubscribed }: PaywallProps): ReactNode {
 
   const footer = billing ? (
     <PurchaseActions
+      store={store.data}
       running={purchase.isPending ? purchase.variables : null}
       error={purchase.error?.message}
       onStart={purchase.mutate}

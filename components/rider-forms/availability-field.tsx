@@ -8,11 +8,12 @@ import { Stepper } from '@/components/ui/stepper';
 import { SwitchTrack } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { WEEKDAY_NAMES } from '@/domain/calendar';
 import { type DayAvailability, RANGES } from '@/domain/rider';
 import { formatDuration } from '@/lib/format/durations';
 
 import { GroupRideDays } from './group-ride-days';
-import { describeWeek, WEEKDAY_NAMES } from './wording';
+import { describeWeek } from './wording';
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 const NEW_DAY = { minutes: 60, isGroupRide: false };

@@ -30,8 +30,6 @@ export const PERSONA_ICONS: Record<PersonaId, IconName> = {
   motivational: 'flame',
 };
 
-export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
-
 export function describeWeek(availability: Pick<DayAvailability, 'minutes'>[]): string {
   const sec = sumOf(availability, ({ minutes }) => minutes * 60);
   return `${formatCount(availability.length, 'day')} · up to ${formatDuration(sec)} a week`;

@@ -23,7 +23,7 @@ export function AvailabilityScreen(): ReactNode {
   return (
     <EditorScreen
       title="Availability"
-      subtitle="The most time you have on each day"
+      subtitle="The most you can ride each day"
       save={{ label: 'Save', onPress: submit, busy: change.isPending, disabled: !form.formState.isDirty }}
       error={change.error?.message}
       isChanged={form.formState.isDirty}

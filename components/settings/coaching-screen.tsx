@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { hashKey } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -29,9 +28,9 @@ export function CoachingScreen(): ReactNode {
   });
 
   const personaId = useWatch({ control: form.control, name: 'personaId' });
-  // Parsing drops what is left in the fields of the other kind of goal.
+  // Parsing puts the keys in one order, and drops what is left in the fields of the other kind of goal.
   const goal = goalSchema.safeParse(useWatch({ control: form.control, name: 'goal' })).data;
-  const isNewGoal = hashKey([goal]) !== hashKey([saved.goal]);
+  const isNewGoal = JSON.stringify(goal) !== JSON.stringify(goalSchema.parse(saved.goal));
   const isChanged = isNewGoal || personaId !== saved.personaId;
   const rebuild = (): void => change.mutate({ body: { personaId, goal: isNewGoal ? goal : undefined } });
   const ask = form.handleSubmit(() => {
@@ -42,7 +41,7 @@ export function CoachingScreen(): ReactNode {
   return (
     <EditorScreen
       title="Goal & coach"
-      subtitle="A change rebuilds future workouts only"
+      subtitle="Only future workouts change"
       save={{ label: isChanged ? 'Save' : 'Build a fresh plan', onPress: ask }}
       error={form.formState.errors.goal && 'Check your goal above.'}
       isChanged={isChanged}
@@ -59,7 +58,7 @@ export function CoachingScreen(): ReactNode {
         <Dialog
           icon="refresh"
           title="Rebuild your plan?"
-          message={`${PERSONAS[personaId].name} will rewrite your future workouts. Past workouts, scores and progress stay as they are.`}
+          message={`${PERSONAS[personaId].name} will rewrite your future workouts. Past workouts and your progress are kept.`}
           confirm={{ label: 'Rebuild plan', onPress: rebuild, busy: change.isPending }}
           error={change.error?.message}
           onClose={() => setIsConfirming(false)}

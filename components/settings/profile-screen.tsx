@@ -53,7 +53,7 @@ export function ProfileScreen(): ReactNode {
           icon="speedometer-outline"
           title="FTP and threshold heart rate"
           subtitle={thresholds.filter(Boolean).join(' · ')}
-          onPress={() => router.dismissTo('/progress')}
+          onPress={() => router.dismissTo('/progress?tab=fitness')}
         />
       </RowGroup>
     </EditorScreen>

@@ -8,7 +8,7 @@ import { Touchable } from './touchable';
 const VARIANTS = {
   primary: { box: 'min-h-14 bg-ink px-6', tone: 'onInk', text: 'button' },
   danger: { box: 'min-h-14 bg-bad px-6', tone: 'onInk', text: 'button' },
-  quiet: { box: 'bg-well px-3.5', tone: 'ink', text: 'secondary' },
+  quiet: { box: 'bg-well px-3', tone: 'ink', text: 'secondary' },
   plain: { box: '', tone: 'ink', text: 'secondary' },
 } as const;
 

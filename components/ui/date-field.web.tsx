@@ -21,7 +21,6 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
         }}
         onBlur={() => setIsHalfTyped(false)}
         className={`w-full px-3.5 font-medium text-body text-ink ${fieldBox(field.error)}`}
-        style={{ colorScheme: 'light dark' }}
       />
     </Field>
   );

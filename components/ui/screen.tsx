@@ -33,6 +33,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const overflows = Math.round(contentHeight - visibleHeight) > 0;
 
   return (
     <View
@@ -53,6 +56,8 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               scrollEventThrottle={50}
               onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+              onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
               refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
               contentContainerClassName="grow gap-3 px-5 pb-5"
             >
@@ -63,7 +68,11 @@ export function Screen({
           )}
           <Toasts />
         </View>
-        {footer && <View className="gap-1 border-t border-line px-5 py-3">{footer}</View>}
+        {footer && (
+          <View className={`gap-1.5 border-t px-5 py-3 ${overflows ? 'border-line' : 'border-page'}`}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -40,11 +40,11 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 px-5 pb-5 pt-1"
+          contentContainerClassName="gap-3 px-5 pb-4 pt-1"
         >
           {children}
         </ScrollView>
-        {footer && <View className="gap-2 px-5 pb-4">{footer}</View>}
+        {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
       </View>
     </Overlay>
   );

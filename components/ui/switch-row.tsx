@@ -18,7 +18,7 @@ interface SwitchRowProps {
 export function SwitchTrack({ isOn }: { isOn: boolean }): ReactNode {
   return (
     <View
-      className={`h-7 w-12 justify-center rounded-full border-2 ${isOn ? 'items-end border-ink bg-ink px-0.5' : 'border-edge bg-well px-1'}`}
+      className={`h-7 w-11 justify-center rounded-full border-2 ${isOn ? 'items-end border-ink bg-ink px-0.5' : 'border-edge bg-well px-1'}`}
     >
       <View className={`rounded-full ${isOn ? 'h-5 w-5 bg-onInk' : 'h-4 w-4 bg-edge'}`} />
     </View>

@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { useColors } from '@/hooks/use-colors';
-
 import { Field, fieldBox } from './field';
 import { Text } from './text';
 
@@ -27,7 +25,6 @@ export function TextField<Values extends FieldValues, Checked>({
   onChangeText,
   ...input
 }: TextFieldProps<Values, Checked>): ReactNode {
-  const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const {
     field: { ref, value, onChange, onBlur },
@@ -53,9 +50,8 @@ export function TextField<Values extends FieldValues, Checked>({
             setIsFocused(false);
             onBlur();
           }}
-          placeholderTextColor={colors.muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 self-stretch px-3.5 py-3 font-medium text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-24' : ''}`}
+          className={`min-w-0 flex-1 self-stretch px-3.5 py-3 font-medium text-[16px] text-ink placeholder:text-muted web:outline-none web:placeholder-shown:text-ink ${input.multiline ? 'min-h-24' : ''}`}
           {...input}
         />
         {unit ? (

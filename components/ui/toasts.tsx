@@ -1,8 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TOAST_MS } from '@/constants/timeouts';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { dismissToast, type Toast, useToasts } from '@/lib/toast';
 
@@ -11,17 +10,11 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const MOST_AT_ONCE = 2;
-const READING_MS_PER_CHAR = 70;
+const MOST_AT_ONCE = 3;
 
 function ToastBanner({ toast }: { toast: Toast }): ReactNode {
   const { message, action } = toast;
   useAnnouncement(message);
-  useEffect(() => {
-    const shownMs = Math.max(TOAST_MS, toast.message.length * READING_MS_PER_CHAR);
-    const timer = setTimeout(() => dismissToast(toast), shownMs);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   return (
     <Entrance rise={12}>
@@ -60,7 +53,7 @@ export function Toasts(): ReactNode {
   if (!useIsFocused()) return null;
   return (
     <View className="absolute inset-x-5 bottom-3 gap-2">
-      {toasts.slice(0, MOST_AT_ONCE).map((toast) => (
+      {toasts.slice(-MOST_AT_ONCE).map((toast) => (
         <ToastBanner key={toast.message} toast={toast} />
       ))}
     </View>

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import type { Session } from '@/contract/auth';
+import { useToasts } from '@/lib/toast';
 
 import { keepDeviceCredential } from './device-credential';
 
@@ -30,5 +31,6 @@ export async function beginSession({ riderId, token, deviceCredential }: Session
 /** Leaves unsent work on the device, for when the same rider signs in again. */
 export async function endSession(): Promise<void> {
   useSession.setState({ riderId: null, token: null });
+  useToasts.setState({ toasts: [] });
   await Promise.all([AsyncStorage.removeItem(RIDER_KEY), keepDeviceCredential(null)]);
 }

@@ -1,9 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX } from 'd3-shape';
-import { Fragment, type ReactNode } from 'react';
-import { Circle, Line, Path } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Circle, Path } from 'react-native-svg';
 
 import { ChartText, chartTextWidth } from '@/components/charts/chart-text';
+import { LabelRow } from '@/components/charts/label-row';
+import { MARKER_ROOM } from '@/components/charts/marker';
+import { GRID_LEFT, ValueGrid } from '@/components/charts/value-grid';
 import type { SubscriptionOffer } from '@/contract/subscription';
 import { useColors } from '@/hooks/use-colors';
 import { formatDate } from '@/lib/format/dates';
@@ -12,9 +15,8 @@ import { formatWhole } from '@/lib/format/numbers';
 export type Outlook = NonNullable<SubscriptionOffer['outlook']>;
 
 export const OUTLOOK_HEIGHT = 192;
-const MARGIN = { top: 24, right: 6, bottom: 22, left: 26 };
-/** How far "Today" must be from an end of the axis for both labels to fit. */
-const LABEL_ROOM = 80;
+const PLOT_TOP = 24;
+const PLOT_BOTTOM = 170;
 
 /** Fitness so far and as forecast, week by week so that the trend shows and the daily sawtooth doesn't. */
 export function OutlookChart({
@@ -31,36 +33,32 @@ export function OutlookChart({
   const ahead = weekly.filter(({ day }) => day >= 0);
 
   const ctls = weekly.map(({ ctl }) => ctl);
-  const [left, right, bottom] = [MARGIN.left, width - MARGIN.right, OUTLOOK_HEIGHT - MARGIN.bottom];
-  const x = scaleLinear([first.day, end.day], [left, right]);
-  const y = scaleLinear([Math.max(0, Math.min(...ctls) - 5), Math.max(...ctls) + 2], [bottom, MARGIN.top]);
+  const x = scaleLinear([first.day, end.day], [GRID_LEFT, width - MARKER_ROOM]);
+  const y = scaleLinear([Math.max(0, Math.min(...ctls) - 5), Math.max(...ctls) + 2], [PLOT_BOTTOM, PLOT_TOP]);
   const shape = area<typeof now>(
     ({ day }) => x(day),
-    bottom,
+    PLOT_BOTTOM,
     ({ ctl }) => y(ctl),
   ).curve(curveMonotoneX);
   const stroke = { fill: 'none', stroke: colors.ctl, strokeWidth: 2.5, strokeLinecap: 'round' } as const;
   const dot = { r: 5, stroke: colors.card, strokeWidth: 2 };
   const nowLabel = `Fitness ${formatWhole(now.ctl)}`;
-  const axisY = OUTLOOK_HEIGHT - 4;
+  const dates = [
+    { text: endLabel, x: x(end.day) },
+    { text: 'Today', x: x(0) },
+    { text: formatDate(first.date, 'short'), x: x(first.day) },
+  ];
 
   return (
     <>
-      {y.ticks(3).map((tick) => (
-        <Fragment key={tick}>
-          <Line x1={left} x2={width} y1={y(tick)} y2={y(tick)} stroke={colors.line} />
-          <ChartText x={0} y={y(tick) + 4}>
-            {formatWhole(tick)}
-          </ChartText>
-        </Fragment>
-      ))}
+      <ValueGrid toY={y} right={width} lines={3} />
       <Path d={shape(past) ?? ''} fill={colors.ctl} opacity={0.12} />
       <Path d={shape.lineY1()(past) ?? ''} {...stroke} />
       <Path d={shape.lineY1()(ahead) ?? ''} {...stroke} strokeDasharray="4 6" />
       <Circle cx={x(0)} cy={y(now.ctl)} fill={colors.ctl} {...dot} />
-      <Circle cx={right} cy={y(end.ctl)} fill={colors.accent} {...dot} />
+      <Circle cx={x(end.day)} cy={y(end.ctl)} fill={colors.accent} {...dot} />
       <ChartText
-        x={Math.max(x(0) - 4, left + chartTextWidth(nowLabel))}
+        x={Math.max(x(0) - 4, GRID_LEFT + chartTextWidth(nowLabel))}
         y={y(now.ctl) - 12}
         anchor="end"
         tone="ink"
@@ -73,19 +71,7 @@ export function OutlookChart({
         anchor="end"
         tone="accent"
       >{`Forecast ${formatWhole(end.ctl)}`}</ChartText>
-      {x(0) - left > LABEL_ROOM && (
-        <ChartText x={left} y={axisY}>
-          {formatDate(first.date, 'short')}
-        </ChartText>
-      )}
-      {right - x(0) > LABEL_ROOM && (
-        <ChartText x={x(0)} y={axisY} anchor="middle">
-          Today
-        </ChartText>
-      )}
-      <ChartText x={width} y={axisY} anchor="end">
-        {endLabel}
-      </ChartText>
+      <LabelRow labels={dates} y={OUTLOOK_HEIGHT - 4} width={width} />
     </>
   );
 }

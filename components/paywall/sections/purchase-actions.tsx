@@ -5,16 +5,19 @@ import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
 import { Text } from '@/components/ui/text';
 import type { PurchaseWay } from '@/hooks/use-billing';
+import type { StoreState } from '@/lib/billing';
 
 import { TermsSheet } from './terms-sheet';
 
 interface PurchaseActionsProps {
+  /** Its price is repeated here, because on a small phone the one above has scrolled out of sight. */
+  store: StoreState | undefined;
   running: PurchaseWay | null;
   error: string | undefined;
   onStart: (way: PurchaseWay) => void;
 }
 
-export function PurchaseActions({ running, error, onStart }: PurchaseActionsProps): ReactNode {
+export function PurchaseActions({ store, running, error, onStart }: PurchaseActionsProps): ReactNode {
   const [areTermsOpen, setAreTermsOpen] = useState(false);
   return (
     <>
@@ -36,7 +39,9 @@ export function PurchaseActions({ running, error, onStart }: PurchaseActionsProp
         <Button variant="plain" label="Terms" onPress={() => setAreTermsOpen(true)} />
       </View>
       <Text variant="caption" className="text-center">
-        Renews until you cancel.
+        {store
+          ? `Renews at ${store.price} each ${store.period} until you cancel.`
+          : 'Renews until you cancel.'}
       </Text>
       {areTermsOpen && <TermsSheet onClose={() => setAreTermsOpen(false)} />}
     </>

@@ -37,12 +37,12 @@ export function PreferencesSection({ preferences, pushState, onChange }: Prefere
           onPress={Platform.OS === 'web' ? undefined : openSettings}
         />
       )}
-      <View className="flex-row flex-wrap items-center gap-3 py-2.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-3 py-2.5">
         <Icon name="swap-horizontal" size={22} />
         <Text variant="rowTitle" className="grow">
           Units
         </Text>
-        <View className="min-w-40">
+        <View className="min-w-[152px]">
           <SegmentedControl
             label="Units"
             options={{ metric: 'Metric', imperial: 'Imperial' }}

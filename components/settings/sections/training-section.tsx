@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { describeWeek, FOCUS_CHOICES, LEVEL_CHOICES } from '@/components/rider-forms/wording';
+import { describeWeek, LEVEL_CHOICES } from '@/components/rider-forms/wording';
+import { goalName } from '@/components/training/goal-name';
 import { ListRow } from '@/components/ui/list-row';
 import type { Profile } from '@/contract/account';
 import { PERSONAS } from '@/domain/plan/personas';
@@ -17,7 +18,6 @@ interface TrainingSectionProps {
 }
 
 export function TrainingSection({ profile, goal, availability }: TrainingSectionProps): ReactNode {
-  const goalName = goal.kind === 'event' ? goal.eventName : FOCUS_CHOICES[goal.focus].title;
   return (
     <SettingsGroup title="Training">
       <ListRow
@@ -35,7 +35,7 @@ export function TrainingSection({ profile, goal, availability }: TrainingSection
       <ListRow
         icon="flag-outline"
         title="Goal & coach"
-        subtitle={`${goalName} · ${PERSONAS[profile.personaId].name}`}
+        subtitle={`${goalName(goal)} · ${PERSONAS[profile.personaId].name}`}
         onPress={() => router.navigate('/settings/coaching')}
       />
       <ListRow
