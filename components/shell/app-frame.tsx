@@ -2,9 +2,10 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PALETTES } from '@/constants/colors';
+import { useIsDark } from '@/hooks/use-colors';
 
 const LIGHT = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.page } };
 const DARK = { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.page } };
@@ -16,7 +17,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   }, []);
 
   return (
-    <ThemeProvider value={useColorScheme() === 'dark' ? DARK : LIGHT}>
+    <ThemeProvider value={useIsDark() ? DARK : LIGHT}>
       <StatusBar style="auto" />
       <View className="flex-1 items-center bg-card">
         <View className="w-full max-w-column flex-1 overflow-hidden border-line bg-page sm:border-x">
