@@ -29,8 +29,10 @@ export function splitAtPauses(points: CleanPoint[], timerStops: readonly number[
   };
 
   const outings = splitWhere(points, (from, to) => to - from > STRAY.apartSec);
-  const real = outings.filter((outing) => outing.length >= STRAY.underPoints);
-  return (real.length > 0 ? real : outings).flatMap((outing) => splitWhere(outing, isPause));
+  const mostPoints = outings.reduce((most, { length }) => Math.max(most, length), 0);
+  return outings
+    .filter(({ length }) => length >= Math.min(STRAY.underPoints, mostPoints))
+    .flatMap((outing) => splitWhere(outing, isPause));
 }
 
 export function stretchOf(run: CleanPoint[]): Stretch {

@@ -1,4 +1,4 @@
-import { getFitSportId } from 'fit-file-parser/profile';
+import { getFitSportId, getFitSportName } from 'fit-file-parser/profile';
 
 import type { Refusal } from '@/domain/ride/refusal';
 
@@ -36,5 +36,6 @@ export function sportNamed(name: string): Sport {
     .toLowerCase();
   const known = SPORT_WORDS.find(([pattern]) => pattern.test(words));
   if (known) return known[1];
-  return getFitSportId(words.replaceAll(' ', '_')) === null ? 'unnamed' : notARide(words);
+  const fitSport = getFitSportName(getFitSportId(words.replaceAll(' ', '_')));
+  return fitSport ? notARide(fitSport.replaceAll('_', ' ')) : 'unnamed';
 }

@@ -45,6 +45,13 @@ describe('pauses', () => {
     ]);
   });
 
+  it('drops a stray point even from a ride of a few seconds', () => {
+    const ride = cleaned(
+      recordingOf([{ sec: 1 }, { gapSec: 1e8 - 1 }, { sec: 5 }], { start: RIDE_START - 1e8 }),
+    );
+    expect(ride.samples.stretches).toEqual([{ start: RIDE_START, sec: 5 }]);
+  });
+
   it.each([
     [58.4, 58],
     [0, 60],
