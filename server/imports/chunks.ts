@@ -5,7 +5,7 @@ import type { Database, Transaction } from '../db/database';
 import { importChunks, pendingFiles, rideImports } from '../db/schema/imports';
 import type { ImportRef } from './import-job';
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 2 ** 20;
 
 export interface ChunkWriter {
   /** The address of the next byte. */

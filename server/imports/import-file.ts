@@ -27,14 +27,14 @@ const MAX_TRIES = 4;
 /** Reading takes no lock. It ends in one of these, which writes what was found and gives the outcomes. */
 type Save = (scope: RiderScope) => Promise<ImportedFile[]>;
 
-/** An export holds thousands of files that were never rides, and listing them would bury the rest. */
-function refuse({ name, depth }: PendingFile, refusal: Refusal): Save {
+/** An export holds thousands of files that were never rides. They would bury the rest, so they give null. */
+function refuse({ name, depth }: PendingFile, refusal: Refusal): Save | null {
   const isUnknown = refusal === REFUSALS.unknownFormat || refusal === REFUSALS.empty;
   const isClutter = depth > 0 && (refusal === REFUSALS.deviceData || (isUnknown && !isNamedAsRide(name)));
-  return async () => (isClutter ? [] : [refusedFile(name, refusal)]);
+  return isClutter ? null : async () => [refusedFile(name, refusal)];
 }
 
-async function readArchive(db: Database, read: RangeReader, archive: PendingFile): Promise<Save> {
+async function readArchive(db: Database, read: RangeReader, archive: PendingFile): Promise<Save | null> {
   const ref = { riderId: archive.userId, importId: archive.importId };
   const opened = await openArchive(db, ref, read, archive);
   if (isRefusal(opened)) return refuse(archive, opened);
@@ -45,7 +45,7 @@ async function readArchive(db: Database, read: RangeReader, archive: PendingFile
   };
 }
 
-async function readRides(read: RangeReader, file: PendingFile): Promise<Save> {
+async function readRides(read: RangeReader, file: PendingFile): Promise<Save | null> {
   if (file.unpackedBytes > LIMITS.rideFileBytes) return refuse(file, REFUSALS.tooLarge);
   const bytes = await buffer(contentOf(read, file)).catch(ifDamaged(REFUSALS.damaged));
   if (isRefusal(bytes)) return refuse(file, bytes);
@@ -63,7 +63,7 @@ async function readRides(read: RangeReader, file: PendingFile): Promise<Save> {
   };
 }
 
-async function readFile(db: Database, read: RangeReader, file: PendingFile): Promise<Save> {
+async function readFile(db: Database, read: RangeReader, file: PendingFile): Promise<Save | null> {
   if (file.tries > MAX_TRIES) return refuse(file, IMPORT_REFUSALS.fault);
   if (file.packing === 'unreadable') return refuse(file, IMPORT_REFUSALS.unreadable);
   return file.isArchive ? readArchive(db, read, file) : readRides(read, file);
@@ -72,8 +72,13 @@ async function readFile(db: Database, read: RangeReader, file: PendingFile): Pro
 /** The file leaves the queue in the transaction that saves its rides and outcome, so that happens exactly once. */
 export async function importFile(ctx: ServerContext, read: RangeReader, file: PendingFile): Promise<void> {
   const save = await readFile(ctx.db, read, file);
+  const isThisFile = eq(pendingFiles.id, file.id);
+  if (!save) {
+    await ctx.db.delete(pendingFiles).where(isThisFile);
+    return;
+  }
   await withRider(ctx, file.userId, async (scope) => {
-    const { rowCount } = await scope.tx.delete(pendingFiles).where(eq(pendingFiles.id, file.id));
+    const { rowCount } = await scope.tx.delete(pendingFiles).where(isThisFile);
     if (rowCount === 0) return;
     await addOutcomes(scope, file.importId, await save(scope));
     await dropReadChunks(scope.tx, file.importId);

@@ -1,9 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import { sumOf } from '@/domain/numbers';
 
-import type { Database, Transaction } from '../db/database';
+import type { Database, Queryable, Transaction } from '../db/database';
 import { type PendingFile, pendingFiles } from '../db/schema/imports';
 import type { ImportRef } from './import-job';
 
@@ -32,18 +32,21 @@ export async function addPendingFiles(
   }
 }
 
-/** The try is counted first, so that a file which kills the worker can't do so for ever. */
-export async function tryNextFile(db: Database, importId: string): Promise<PendingFile | undefined> {
-  const next = db
+export function nextFileId(db: Queryable, importId: string): SQLWrapper & Promise<{ id: number }[]> {
+  return db
     .select({ id: pendingFiles.id })
     .from(pendingFiles)
     .where(eq(pendingFiles.importId, importId))
     .orderBy(pendingFiles.start, pendingFiles.id)
     .limit(1);
+}
+
+/** The try is counted first, so that a file which kills the worker can't do so for ever. */
+export async function tryNextFile(db: Database, importId: string): Promise<PendingFile | undefined> {
   const [file] = await db
     .update(pendingFiles)
     .set({ tries: sql`${pendingFiles.tries} + 1` })
-    .where(eq(pendingFiles.id, next))
+    .where(eq(pendingFiles.id, nextFileId(db, importId)))
     .returning();
   return file;
 }

@@ -8,7 +8,7 @@ import { settle } from '../training/ride-path';
 import { chunkReader, dropReadChunks } from './chunks';
 import { importFile } from './import-file';
 import { IMPORT_RIDES, type ImportRef } from './import-job';
-import { tryNextFile } from './pending-files';
+import { nextFileId, tryNextFile } from './pending-files';
 import { IMPORT_REFUSALS } from './refusals';
 import { addOutcomes, refusedFile } from './results';
 
@@ -31,8 +31,11 @@ export async function runImportSlice(ctx: ServerContext, ref: ImportRef): Promis
   const sliceEnd = performance.now() + SLICE_MS;
   while (performance.now() < sliceEnd) {
     const file = await tryNextFile(ctx.db, importId);
-    if (!file) return withRider(ctx, riderId, (scope) => finish(scope, importId));
+    if (!file) break;
     await importFile(ctx, read, file);
   }
-  await withRider(ctx, riderId, ({ tx }) => enqueue(tx, IMPORT_RIDES, ref));
+  await withRider(ctx, riderId, async (scope) => {
+    const [unread] = await nextFileId(scope.tx, importId);
+    await (unread ? enqueue(scope.tx, IMPORT_RIDES, ref) : finish(scope, importId));
+  });
 }

@@ -1,3 +1,5 @@
+import { unescape } from 'node:querystring';
+
 import type { MultipartFile } from '@fastify/multipart';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
@@ -37,7 +39,8 @@ async function receiveFile(
     if (size <= LIMITS.rideFileBytes || head === ZIP_MARK) await writer.write(piece);
   }
   return {
-    name: shownName(part.filename ?? ''),
+    // React Native percent-encodes file names.
+    name: shownName(unescape(part.filename ?? '')),
     start,
     end: writer.position(),
     unpackedBytes: size,
@@ -86,8 +89,7 @@ export async function receiveUpload(
   riderId: string,
   request: FastifyRequest,
 ): Promise<string> {
-  if (!request.isMultipart())
-    throw new ApiError('unsupported_type', 'Send the files as multipart form data.');
+  if (!request.isMultipart()) throw new ApiError('unsupported_type', 'Send the files as a multipart form.');
   if (Number(request.headers['content-length']) > LIMITS.archiveBytes + FORM_BYTES) {
     throw new ApiError('too_large', IMPORT_REFUSALS.tooLarge.refusal);
   }

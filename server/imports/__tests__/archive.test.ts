@@ -32,7 +32,7 @@ describe('export archives', () => {
   ])("imports a Strava export in %s with the rides' names, and lists no photos", async (_, header) => {
     const archive = await zipFile({
       'activities/11.fit.gz': gzipSync(ride(1)),
-      'media/summit.jpg': randomBytes(600_000),
+      'media/summit.jpg': randomBytes(1_500_000),
       'activities/12.tcx.gz': gzipSync(`     ${tcxFile(daysAgo(2))}`),
       'activities/13.gpx': gpxFile(daysAgo(3), { type: '' }),
       '__MACOSX/activities/._11.fit.gz': 'shadow',
@@ -64,7 +64,7 @@ describe('export archives', () => {
           'jo@example.com_2.fit': ride(1),
         }),
         [`${folder}/Part2.zip`]: await zipFile({
-          'filler.bin': randomBytes(600_000),
+          'filler.bin': randomBytes(1_500_000),
           'jo@example.com_3.fit': ride(2),
         }),
         'DI_CONNECT/DI-Connect-Device/backup.zip': await zipFile({ 'settings.json': '{}' }),

@@ -48,7 +48,7 @@ it('gives way after each slice, with progress that only rises', async () => {
   }
   expect(seen.map(({ files }) => files.length)).toEqual([0, 1, 2, 3]);
   expect(seen.map(({ progress }) => Math.round(progress * 3))).toEqual([0, 1, 2, 3]);
-  expect(seen[3].status).toBe('running');
+  expect(seen.map(({ status }) => status)).toEqual(['running', 'running', 'running', 'done']);
 });
 
 it('records each file once when two workers race', async () => {
@@ -63,6 +63,21 @@ it('takes over the file of a worker that went silent, and ignores that worker wh
   const file = await tryNextFile(server.ctx.db, ref.importId);
   await server.drain();
   await importFile(server.ctx, chunkReader(server.ctx.db, ref.importId), file!);
+  expect((await result()).files).toEqual(NAMES.map(added));
+});
+
+it("doesn't blame an archive or its entries when the database fails while they are read", async () => {
+  const { db } = server.ctx;
+  const { ref, result } = await uploadArchive();
+  const readNext = async () =>
+    importFile(server.ctx, chunkReader(db, ref.importId), (await tryNextFile(db, ref.importId))!);
+  for (let depth = 0; depth < 2; depth++) {
+    await db.execute(sql`alter table import_chunks rename column user_id to away`);
+    await expect(readNext()).rejects.toThrow('Failed query');
+    await db.execute(sql`alter table import_chunks rename column away to user_id`);
+    await readNext();
+  }
+  await server.drain();
   expect((await result()).files).toEqual(NAMES.map(added));
 });
 

@@ -44,7 +44,7 @@ describe('importing files', () => {
       'MONDAY.FIT': fitActivity(daysAgo(1)),
       'Côte 🚴.gpx': gpxFile(daysAgo(1)),
       'empty.fit': '',
-      'named wrongly.jpg': gzipSync(tcxFile(daysAgo(2))),
+      'named%20wrongly.jpg': gzipSync(tcxFile(daysAgo(2))),
       'run.fit': fitActivity(daysAgo(3), FIT_SPORT.running),
     });
     expect(files).toEqual([
@@ -121,7 +121,7 @@ describe('bad uploads', () => {
   it('refuses a form that ends inside a file, and keeps nothing', async () => {
     const rider = await server.onboard();
     const [response]: IncomingMessage[] = await once(
-      beginUpload(rider).end(Buffer.alloc(2 ** 20)),
+      beginUpload(rider).end(Buffer.alloc(3_000_000)),
       'response',
     );
     expect(await json(response)).toMatchObject({ message: expect.stringContaining("didn't arrive whole") });
@@ -131,7 +131,7 @@ describe('bad uploads', () => {
   it('keeps nothing when the connection drops', async () => {
     const rider = await server.onboard();
     const call = beginUpload(rider);
-    call.write(Buffer.alloc(2 ** 20));
+    call.write(Buffer.alloc(3_000_000));
     await expect.poll(() => chunksOf(server, rider), { timeout: 10_000 }).toBeGreaterThan(0);
     call.destroy();
     await expect.poll(() => chunksOf(server, rider), { timeout: 10_000 }).toBe(0);
