@@ -22,13 +22,15 @@ function scrubEvent(event: ErrorEvent): ErrorEvent {
   };
 }
 
-/** Sentry is large, so it is loaded only when there is somewhere to report to. */
-export function startCrashReports(dsn: string | undefined): void {
-  if (!dsn) return;
-  sentry = import('@sentry/react-native').then((Sentry) => {
-    Sentry.init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: scrubEvent });
-    return Sentry;
-  });
+/** Sentry is large. With no DSN the bundler drops this branch, and with one a browser loads it after the app. */
+export function startCrashReports(): void {
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+    sentry = import('@sentry/react-native').then((Sentry) => {
+      Sentry.init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: scrubEvent });
+      return Sentry;
+    });
+  }
 }
 
 export function reportCrash(error: unknown): void {

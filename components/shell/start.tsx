@@ -13,7 +13,7 @@ import { Root } from './root';
 
 export function start({ apiUrl, ...services }: Services): void {
   void preventAutoHideAsync();
-  startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  startCrashReports();
   setBackendUrl(apiUrl);
   registerRootComponent(() => <Root services={services} />);
 }

@@ -7,8 +7,13 @@ jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: je
 const DSN = 'https://key@sentry.example.com/1';
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
+function startWith(dsn: string) {
+  process.env.EXPO_PUBLIC_SENTRY_DSN = dsn;
+  startCrashReports();
+}
+
 test('without a DSN, Sentry is neither started nor told', async () => {
-  startCrashReports(undefined);
+  startWith('');
   reportCrash(new Error('Lost'));
   await settle();
   expect(Sentry.init).not.toHaveBeenCalled();
@@ -17,14 +22,14 @@ test('without a DSN, Sentry is neither started nor told', async () => {
 
 test('a crash is reported even when it comes before Sentry has loaded', async () => {
   const error = new Error('Early');
-  startCrashReports(DSN);
+  startWith(DSN);
   reportCrash(error);
   await settle();
   expect(Sentry.captureException).toHaveBeenCalledWith(error);
 });
 
 test('an event keeps the kind and place of the error, and no email, token or ride data', async () => {
-  startCrashReports(DSN);
+  startWith(DSN);
   await settle();
   const [{ beforeSend }] = jest.mocked(Sentry.init).mock.calls[0];
   const stacktrace = { frames: [{ function: 'RideScreen', lineno: 12 }] };
