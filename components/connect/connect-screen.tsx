@@ -33,10 +33,14 @@ export function ConnectScreen(): ReactNode {
   const today = useCurrentDate();
   const isOnline = useIsOnline();
   const mayAddFiles = useAccount().subscription?.state !== 'expired';
+  const isLinked = query.data?.some(({ status }) => status === 'linked');
   const [unlinking, setUnlinking] = useState<SourceProvider | null>(null);
 
   return (
-    <PushedScreen title="Connect rides" footer={<Button label="Done" onPress={goBack} />}>
+    <PushedScreen
+      title="Connect rides"
+      footer={<Button variant={isLinked ? 'primary' : 'quiet'} label="Done" onPress={goBack} />}
+    >
       <QueryView query={query} skeleton={[134, 134, 134]}>
         {(connections) => (
           <>

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { type Connection, LINK_RESULTS } from '@/contract/connections';
+import type { Connection } from '@/contract/connections';
 import { SOURCE_PROVIDERS, type SourceProvider } from '@/domain/ride/recording';
 import { useApiMutation } from '@/hooks/use-api';
-import { useConnections, useLinking } from '@/hooks/use-connections';
+import { useConnections, useLinking, useLinkResult } from '@/hooks/use-connections';
 import { showFailure } from '@/lib/toast';
 
 import type { LinkProblem } from './link-problems';
@@ -29,13 +29,14 @@ interface ConnectScreenState {
 const TELL_FAILURE = { onError: showFailure };
 
 function forgetResult(): void {
-  router.setParams({ provider: undefined, result: undefined });
+  router.setParams({ provider: undefined, ticket: undefined });
 }
 
 export function useConnectScreen(): ConnectScreenState {
-  const returned = useLocalSearchParams();
+  const returned = useLocalSearchParams<{ provider?: string; ticket?: string }>();
   const returnedFrom = SOURCE_PROVIDERS.find((provider) => provider === returned.provider);
-  const result = LINK_RESULTS.find((known) => known === returned.result);
+  const result = useLinkResult(returnedFrom, returned.ticket);
+  const redeeming = returned.ticket && !result ? returnedFrom : undefined;
   const linking = useLinking();
   const history = useApiMutation('importHistory');
   const calendar = useApiMutation('sendWorkouts');
@@ -46,7 +47,7 @@ export function useConnectScreen(): ConnectScreenState {
       returnedFrom && result && result !== 'linked' ? { provider: returnedFrom, problem: result } : null,
     forgetResult,
     controlsOf: (provider) => ({
-      isLinking: linking.isPending && linking.variables === provider,
+      isLinking: provider === (linking.isPending ? linking.variables : redeeming),
       isJustLinked: returnedFrom === provider && result === 'linked',
       isAskingForHistory: history.isPending && history.variables.params.provider === provider,
       link() {

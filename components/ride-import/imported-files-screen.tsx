@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import type { ImportedFile, ImportOutcome } from '@/contract/imports';
 import { useRideImport } from '@/hooks/use-ride-import';
+import { joinFacts } from '@/lib/format/workouts';
 
 const { added, duplicate, refused } = OUTCOME_LOOKS;
 const OUTCOMES = { added: added.label, duplicate: duplicate.label, refused: refused.label };
@@ -43,7 +44,7 @@ export function ImportedFilesScreen(): ReactNode {
   return (
     <PushedScreen
       title="Imported files"
-      subtitle={query.data && tallyFiles(query.data.files)}
+      subtitle={query.data && joinFacts(...tallyFiles(query.data.files))}
       scrolls={false}
     >
       <QueryView query={query} skeleton={[44, 320]}>

@@ -5,7 +5,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useRide } from '@/hooks/use-rides';
-import { formatDateFrom } from '@/lib/format/date-from';
+import { formatDateFrom } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
 import { formatWhole } from '@/lib/format/numbers';
 import { joinFacts } from '@/lib/format/workouts';

@@ -8,7 +8,12 @@ import { renderApp, restartApp } from '@/test/app/render-app';
 import { aConnection } from '@/test/builders/progress';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `pacewright://${path}`,
+}));
 
+const RETURN_PATH = '/connect?provider=strava&ticket=abc';
 const linked = (changes: Partial<Connection> = {}) => ({
   connections: [aConnection({ status: 'linked', ...changes })],
 });
@@ -19,9 +24,11 @@ it('links through the consent page, and follows the history import to its result
   const { backend } = await renderApp('/connect');
   await see('Not linked');
   const history = { status: 'running' as const, found: 40, added: 10, duplicates: 0, refused: [] };
-  jest.mocked(openAuthSessionAsync).mockImplementation(async (_, returnUrl) => {
+  const url = 'pacewright://connect?provider=strava&ticket=abc';
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: 'success', url });
+  backend.answer('finishLink', () => {
     backend.answer('getConnections', linked({ history }));
-    return { type: 'success', url: `${returnUrl}?provider=strava&result=linked` };
+    return { result: 'linked' };
   });
 
   await press('Connect with Strava');
@@ -41,13 +48,22 @@ it('links through the consent page, and follows the history import to its result
   expect(backend.calls('importHistory')).toEqual([{ params: { provider: 'strava' } }]);
 });
 
+it('redeems a ticket once, however often its link is opened', async () => {
+  const backend = new Backend({ getConnections: linked() });
+  await renderApp(RETURN_PATH, { backend });
+  await see(/Strava is linked/);
+  await restartApp(RETURN_PATH, { backend });
+  await see(/Strava is linked/);
+  expect(backend.calls('finishLink')).toEqual([{ params: { provider: 'strava' }, body: { ticket: 'abc' } }]);
+});
+
 it.each([
   ['refused', /Access was declined/],
   ['missing_scope', /permissions ticked/],
   ['taken', /another Pacewright account/],
   ['failed', /Nothing has changed/],
-])('explains a return link whose result is %s, until it is closed', async (result, explanation) => {
-  await renderApp(`/connect?provider=strava&result=${result}`);
+] as const)('explains a return link whose result is %s, until it is closed', async (result, explanation) => {
+  await renderApp(RETURN_PATH, { backend: new Backend({ finishLink: { result } }) });
   await see(explanation);
   await press('Not now');
   expect(screen.queryByText(explanation)).toBeNull();

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { HistoryProgress, isImportingHistory } from '@/components/training/imports/history-progress';
-import { formatTally } from '@/components/training/imports/import-words';
+import { tallyOf } from '@/components/training/imports/import-words';
 import { ImportedFileRow } from '@/components/training/imports/imported-file-row';
 import { FoldedRows } from '@/components/training/table';
 import { Text } from '@/components/ui/text';
 import type { Connection } from '@/contract/connections';
 import { SOURCE_NAMES } from '@/lib/format/sources';
+import { joinFacts } from '@/lib/format/workouts';
 
 export function HistoryStatus({ connection }: { connection: Connection }): ReactNode {
   const { provider, givesHistory, history } = connection;
@@ -25,7 +26,7 @@ export function HistoryStatus({ connection }: { connection: Connection }): React
       <View accessible>
         <Text variant="caption">Last 90 days</Text>
         <Text variant="secondary" weight="bold" tone="ink">
-          {formatTally(history.added, history.duplicates, history.refused.length)}
+          {joinFacts(...tallyOf(history.added, history.duplicates, history.refused.length))}
         </Text>
       </View>
       {history.refused.length > 0 && (

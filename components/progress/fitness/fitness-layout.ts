@@ -30,10 +30,7 @@ export function layOutFitness(days: ChartDay[], width: number): FitnessLayout {
   const right = width - MARKER_ROOM;
   return {
     toX: scaleLinear([days[0].offset, days[days.length - 1].offset], [GRID_LEFT, right]),
-    toLoadY: scaleLinear(
-      [Math.max(0, Math.min(...loads) - LEAST_SPAN), Math.max(LEAST_SPAN, ...loads) * 1.08],
-      [loadBottom, top],
-    ),
+    toLoadY: scaleLinear([Math.min(...loads) / 2, Math.max(LEAST_SPAN, ...loads) * 1.08], [loadBottom, top]),
     toFormY: scaleLinear([Math.min(-LEAST_SPAN, ...forms), Math.max(0, ...forms)], [bottom - 2, formTop]),
     right,
   };

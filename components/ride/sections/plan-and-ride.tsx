@@ -14,7 +14,7 @@ import { TraceChart } from './trace-chart';
 
 const LEGEND = (
   <View className="flex-row gap-2.5">
-    <LegendKey label="Target" mark="h-2.5 border border-z3 bg-z3/40" />
+    <LegendKey label="Target" mark="h-2.5 border border-edge bg-edge/25" />
     <LegendKey label="Ridden" mark="h-0.5 bg-ink" />
   </View>
 );

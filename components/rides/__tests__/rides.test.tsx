@@ -77,7 +77,7 @@ describe('adding files', () => {
     await passTime(1000);
     backend.answer('getRides', { rides: [aRide()], nextCursor: null });
     backend.answer('getRideImport', { status: 'done', progress: 1, files: [ADDED, REFUSED] });
-    await see('Evening ride', '1 ride added · 1 refused', 'Refused: This is a swim.');
+    await see('Evening ride', '1 ride added', '1 refused', 'Refused: This is a swim.');
 
     const polls = backend.calls('getRideImport').length;
     await passTime(5000);

@@ -10,10 +10,11 @@ import type { ImportedFile } from '@/contract/imports';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { formatCount } from '@/lib/format/numbers';
 
-import { byOutcome, tallyFiles } from './import-words';
+import { Table } from '../table';
+import { tallyFiles } from './import-words';
 import { ImportedFileRow } from './imported-file-row';
 
-const LISTED_FILES = 3;
+const MOST_LISTED_HERE = 3;
 
 export function ImportResult({
   files,
@@ -22,29 +23,32 @@ export function ImportResult({
   files: ImportedFile[];
   onDismiss: () => void;
 }): ReactNode {
-  const { added, duplicate, refused } = byOutcome(files);
-  const tally = tallyFiles(files);
-  useAnnouncement(tally);
+  const [added, rest] = tallyFiles(files);
+  useAnnouncement(`${added}. ${rest}`);
 
   return (
     <Card outlined className="gap-3">
-      <View className="-my-2">
-        <View className="-mr-3 flex-row items-center pb-1">
-          <Text role="alert" variant="rowTitle" className="flex-1 py-2">
-            {tally}
-          </Text>
+      <View className="flex-row items-start gap-3">
+        <View accessible role="alert" className="flex-1">
+          <Text variant="rowTitle">{added}</Text>
+          {rest ? <Text variant="secondary">{rest}</Text> : null}
+        </View>
+        <View className="-m-2.5">
           <IconButton plain icon="close" label="Dismiss import result" onPress={onDismiss} />
         </View>
-        {[...refused, ...added, ...duplicate].slice(0, LISTED_FILES).map((file, index) => (
-          <ImportedFileRow key={index} file={file} />
-        ))}
       </View>
-      {files.length > LISTED_FILES && (
+      {files.length > MOST_LISTED_HERE ? (
         <Button
           variant="quiet"
           label={`See all ${formatCount(files.length, 'file')}`}
           onPress={() => router.navigate('/imported-files')}
         />
+      ) : (
+        <Table>
+          {files.map((file, index) => (
+            <ImportedFileRow key={index} file={file} />
+          ))}
+        </Table>
       )}
     </Card>
   );

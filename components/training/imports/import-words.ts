@@ -13,16 +13,20 @@ export function byOutcome(files: ImportedFile[]): Record<ImportOutcome, Imported
   return { added: having('added'), duplicate: having('duplicate'), refused: having('refused') };
 }
 
-/** "12 rides added · 3 already there · 1 refused". */
-export function formatTally(added: number, duplicates: number, refused: number): string {
-  return joinFacts(
+/** "12 rides added", then "3 already there · 1 refused" or nothing. */
+type Tally = [added: string, rest: string];
+
+export function tallyOf(added: number, duplicates: number, refused: number): Tally {
+  return [
     added > 0 ? `${formatCount(added, 'ride')} added` : 'No new rides',
-    duplicates > 0 && `${formatWhole(duplicates)} already there`,
-    refused > 0 && `${formatWhole(refused)} refused`,
-  );
+    joinFacts(
+      duplicates > 0 && `${formatWhole(duplicates)} already there`,
+      refused > 0 && `${formatWhole(refused)} refused`,
+    ),
+  ];
 }
 
-export function tallyFiles(files: ImportedFile[]): string {
+export function tallyFiles(files: ImportedFile[]): Tally {
   const { added, duplicate, refused } = byOutcome(files);
-  return formatTally(added.length, duplicate.length, refused.length);
+  return tallyOf(added.length, duplicate.length, refused.length);
 }

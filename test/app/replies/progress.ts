@@ -20,6 +20,7 @@ export function progressReplies(): Replies {
     getRecords: { records: [aRecord()], celebrations: [] },
     getConnections: { connections: [aConnection()] },
     startLink: { url: 'https://source.test/consent' },
+    finishLink: { result: 'linked' },
     importRides: { id: idOf(601) },
   };
 }

@@ -4,8 +4,7 @@ import { type AxisLabel, LabelRow } from '@/components/charts/label-row';
 import { Marker } from '@/components/charts/marker';
 import { ScrubChart } from '@/components/charts/scrub-chart';
 import type { LocalDate } from '@/domain/calendar';
-import { formatDateFrom } from '@/lib/format/date-from';
-import { formatDate, formatDay } from '@/lib/format/dates';
+import { formatDate, formatDateFrom, formatDay } from '@/lib/format/dates';
 import { formatSigned, formatWhole } from '@/lib/format/numbers';
 
 import { type ChartDay, FITNESS_FRAME, layOutFitness } from '../fitness-layout';

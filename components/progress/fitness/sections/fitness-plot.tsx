@@ -48,7 +48,7 @@ export const FitnessPlot = memo(function FitnessPlot({
   return (
     <>
       <Rect x={toX(0)} y={top} width={forecastWidth} height={bottom - top} fill={colors.well} />
-      <ValueGrid toY={toLoadY} right={right} lines={4} />
+      <ValueGrid toY={toLoadY} right={right} lines={3} />
       <Path d={fitness(past) ?? ''} fill={colors.ctl} opacity={0.12} />
       <G fill="none" strokeLinejoin="round" strokeLinecap="round">
         <G stroke={colors.atl} strokeWidth={1.1}>

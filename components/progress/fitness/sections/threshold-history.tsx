@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { ThresholdEntry, ThresholdKind } from '@/contract/fitness';
 import type { LocalDate } from '@/domain/calendar';
-import { formatDateFrom } from '@/lib/format/date-from';
+import { formatDateFrom } from '@/lib/format/dates';
 import { formatSigned } from '@/lib/format/numbers';
 import { joinFacts } from '@/lib/format/workouts';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { CurvePeriod } from '@/contract/fitness';
 import type { LocalDate } from '@/domain/calendar';
-import { formatDateFrom } from '@/lib/format/date-from';
+import { formatDateFrom } from '@/lib/format/dates';
 import { formatEffort } from '@/lib/format/durations';
 import { formatWhole } from '@/lib/format/numbers';
 import { formatWattsPerKg } from '@/lib/format/records';
