@@ -146,12 +146,7 @@ function foldRepeats(steps: LabelledStep[]): StepGroup[] {
   return groups;
 }
 
-/** Every interval of the workout, with repeats folded up. */
-export function groupSteps(workout: Structure): StepGroup[] {
-  return foldRepeats(labelSteps(workout));
-}
-
-/** As `groupSteps`, but steady riding that was split to keep each interval under an hour is one step again. */
+/** The workout as a rider would write it: repeats are folded up, and steady riding split at the hour is joined. */
 export function groupStepsForReading(workout: Structure): StepGroup[] {
   const joined: LabelledStep[] = [];
   for (const next of labelSteps(workout)) {

@@ -1,11 +1,11 @@
+import { HEART_RATE_SETTLES_SEC } from '../plan/feel';
 import type { PersonaId } from '../rider';
 import { minutes } from './evidence';
 import type { ExecutionScore } from './execution-score';
-import { HR_JUDGES_FROM_SEC } from './judged-interval';
 import { type LessonKind, lessonOf } from './lessons';
 import type { RideReview } from './ride-review';
 
-const HR_CAVEAT = `Heart rate is too slow to judge efforts under ${minutes(HR_JUDGES_FROM_SEC)}, so ride those by feel.`;
+const HR_CAVEAT = `Heart rate is too slow to judge efforts under ${minutes(HEART_RATE_SETTLES_SEC)}, so ride those by feel.`;
 
 const ADVICE: Record<PersonaId, Record<LessonKind, (aim: string) => string>> = {
   data: {

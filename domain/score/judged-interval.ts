@@ -1,4 +1,5 @@
 import { clamp } from '../numbers';
+import { HEART_RATE_SETTLES_SEC } from '../plan/feel';
 import { absoluteTarget, heartRatePct } from '../plan/targets';
 import type { Span } from './alignment';
 import { type Band, type Gauge, relativeError, settlingSec, sideOf } from './bands';
@@ -6,8 +7,7 @@ import type { IntervalResult } from './execution-score';
 import type { Trace } from './trace';
 
 const SMOOTHING_SEC = 120;
-/** Heart rate takes about this long to show how hard an effort is. */
-export const HR_JUDGES_FROM_SEC = 180;
+
 const COMPLETED_FROM_SHARE = 0.9;
 /** A short effort shows as a heart rate above easy riding's, during it or soon after. */
 const SURGE = { pct: heartRatePct(75), withinSec: 30 };
@@ -33,7 +33,7 @@ export function judgeInterval(band: Band, span: Span, trace: Trace, gauge: Gauge
   const end = span.startSec + span.sec;
   const to = clamp(trace.values.length, from, end);
   const ridden = trace.meanOf(from, to);
-  const isTooShortForHr = gauge.basis === 'hr' && band.sec < HR_JUDGES_FROM_SEC;
+  const isTooShortForHr = gauge.basis === 'hr' && band.sec < HEART_RATE_SETTLES_SEC;
   const found = { ...span, band, ridden, isTooShortForHr, isDropout: ridden === null && to === end };
   if (ridden === null) {
     return { ...found, verdict: 'unridden', error: 1, inBandShare: 0, delivered: 0, isCompleted: false };

@@ -9,7 +9,7 @@ import type { Calibration, DatedWorkout, Step, WorkoutDesign } from '@/domain/pl
 import type { DayAvailability, EventType, Goal } from '@/domain/rider';
 
 /** A Monday. */
-export const SEASON_START = '2027-03-01';
+const SEASON_START = '2027-03-01';
 export const BY_POWER: Calibration = { ftpW: 250, thresholdHr: 160, maxHr: 180, factor: 1 };
 export const BY_HEART_RATE: Calibration = { ...BY_POWER, ftpW: null };
 

@@ -10,10 +10,15 @@ interface Stretch {
   through: LocalDate;
 }
 
-/** Seven days that may hold only `share` of the weekly load from before the time off began. */
-export interface LightWeek extends Stretch {
+/** Shares of the load from before the time off: of what the rider was used to, and of the very last week. */
+interface Shares {
+  ofUsual: number;
+  ofLastWeek: number;
+}
+
+/** Seven days whose load is capped. */
+export interface LightWeek extends Stretch, Shares {
   offSince: LocalDate;
-  share: number;
 }
 
 export interface Comebacks {
@@ -21,18 +26,19 @@ export interface Comebacks {
   lightWeeks: LightWeek[];
 }
 
+const NEARLY_USUAL: Shares = { ofUsual: 0.9, ofLastWeek: Infinity };
 /** The first is well under the 60% allowed, because the week it replaces may itself have been a light one. */
-const SHARES_AFTER_ILLNESS = [0.45, 0.9];
-const SHARES_AFTER_TRAVEL = [0.9];
+const SHARES_AFTER_ILLNESS = [{ ofUsual: 0.45, ofLastWeek: 0.6 }, NEARLY_USUAL];
+const SHARES_AFTER_TRAVEL = [NEARLY_USUAL];
 const LONG_TRAVEL_DAYS = 7;
 const EASY_DAYS_AFTER_TRAVEL = 2;
 
-function lightWeeksAfter({ from, to }: Pick<TimeOff, 'from' | 'to'>, shares: number[]): LightWeek[] {
-  return shares.map((share, week) => ({
+function lightWeeksAfter({ from, to }: Pick<TimeOff, 'from' | 'to'>, weeks: Shares[]): LightWeek[] {
+  return weeks.map((shares, week) => ({
     offSince: from,
     after: plusDays(to, 7 * week),
     through: plusDays(to, 7 * week + 7),
-    share,
+    ...shares,
   }));
 }
 

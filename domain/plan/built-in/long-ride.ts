@@ -69,7 +69,7 @@ export function longestRideMinutes(stint: Stint, day: PlanDay): number {
 /** Tempo that the long ride may add while sweet spot and threshold still make up most of the week's work. */
 function spareTempoMinutes({ personaId }: PlanBrief, others: Ride[]): number {
   if (personaId === 'polarized') return 0;
-  const steps = others.flatMap(({ session }) => session.steps);
+  const steps = others.flatMap(({ day, session }) => (day.role === 'intervals' ? session.steps : []));
   const nearThresholdSec = secondsAt(steps, 'sweet_spot', 'threshold');
   return (SHARE_OF_SPARE_TEMPO * (2 * nearThresholdSec - workSec(steps))) / 60;
 }

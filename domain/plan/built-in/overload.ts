@@ -18,17 +18,15 @@ import { minutesOf, tssOf } from './totals';
 const MARGIN = { ctl: 0.2, tsb: 1, tss: 2 } as const;
 /** Fatigue on one morning is mostly the work of this many days. */
 const FATIGUE_DAYS = 3;
-/** Keeps the first week back under 60% of the last week ridden, where that was lighter than usual. */
-const LIGHT_WEEK_ALLOWANCE = 1.3;
 
 function isTooHeavy(week: LightWeek, days: LedgerDay[]): boolean {
-  const lastWeekBefore = days.filter(({ date }) => date < week.offSince).slice(-7);
-  const usual = weeklyLoadBefore(week.offSince, days);
-  const earlier =
-    lastWeekBefore.length === 7
-      ? Math.min(usual, LIGHT_WEEK_ALLOWANCE * tssOf(lastWeekBefore) || usual)
-      : usual;
-  return sumOf(days, (day) => (covers(week, day.date) ? day.raisedTss : 0)) > week.share * earlier;
+  const tss = sumOf(days, (day) => (covers(week, day.date) ? day.raisedTss : 0));
+  const lastWeek = days.filter(({ date }) => date < week.offSince).slice(-7);
+  const rodeLastWeek = lastWeek.length === 7 && tssOf(lastWeek) > 0;
+  return (
+    tss > week.ofUsual * weeklyLoadBefore(week.offSince, days) ||
+    (rodeLastWeek && tss > week.ofLastWeek * tssOf(lastWeek))
+  );
 }
 
 /** The greater of the rise over the last seven days and that of the calendar week, were `day` its last ride. */
@@ -48,7 +46,6 @@ function overloadedSpan(brief: PlanBrief, ledger: Ledger, ride: Ride): number {
   const limits = LEVEL_LIMITS[brief.level];
   const week = days.filter(({ date }) => date >= ride.day.week.monday);
   const today = days[days.length - 1];
-
   const events = Number(ride.day.week.hasEvent);
 
   const isAfterStrain = days.slice(-2, -1).some(rulesOutHardDayAfter);

@@ -45,9 +45,7 @@ export function draftFinalWeek(stint: Stint): Ride[] {
   const rideFor = (day: PlanDay): Ride => {
     const recipe: Recipe = day === openersDay ? wishFor(stint, 'openers', 1) : easyRecipe(day);
     const ride = rideOn(day, recipe, day.minutes, stint.brief);
-    // The extra minute keeps the openers when another ride of the same length has to go.
-    const coreMinutes = day.daysToEnd > QUIET_DAYS ? ride.coreMinutes : QUIET_CORE_MINUTES;
-    return { ...ride, coreMinutes: coreMinutes + Number(day === openersDay) };
+    return day.daysToEnd > QUIET_DAYS ? ride : { ...ride, coreMinutes: QUIET_CORE_MINUTES };
   };
   return [...easyDays.map(rideFor), ...hard];
 }

@@ -1,4 +1,6 @@
 // The taper is counted in days back from the event, whichever weekday that falls on.
+import { partition } from 'es-toolkit';
+
 import { estimateMinutes } from '../estimates';
 import { calendarWeeks } from '../safety/timeline';
 import { basisFor } from '../targets';
@@ -8,6 +10,22 @@ import { hasShortWeeks, shareOfWeek, usableMinutes } from './routine';
 import { draftEasingWeek, draftFinalWeek } from './taper-weeks';
 import { minutesOf } from './totals';
 import { trimToFit } from './trim';
+
+interface Taper {
+  rides: Ride[];
+  shortfall: number;
+}
+
+const READY = {
+  lowestTsb: -3,
+  fitFromCtl: 40,
+  lowestTsbWhenFit: 5,
+  highestTsb: 25,
+  highestTsbPerCtl: 0.35,
+  mostLostPct: 12,
+  leastFinalShare: 0.4,
+  margin: 2.5,
+} as const;
 
 /** Shares of the biggest week's minutes to try, the most usual first. */
 const EASING_SHARES = [0.66, 0.78, 0.88, 0.56];
@@ -27,40 +45,49 @@ function trimmedTo(stint: Stint, drafted: Ride[], weekMinutes: number): Ride[] {
   return trimToFit(stint, drafted, (rides) => minutesOf(rides) > mostMinutes);
 }
 
-function outside(value: number, least: number, most: number): number {
-  return Math.max(0, least - value, value - most);
-}
-
 /** How far the rider is from fresh and still fit on the event's morning. `margin` narrows both aims. */
 function readinessGap({ days, fitness: { ctl, atl } }: Ledger, margin: number): number {
-  const peakCtl = Math.max(...days.slice(-14).map(({ ctlBefore }) => ctlBefore));
-  const lowestTsb = peakCtl >= 40 ? 5 : -3;
-  const tsbGap = outside(ctl - atl, lowestTsb + margin, Math.max(25, 0.35 * ctl) - margin);
-  return tsbGap + outside(100 * (1 - ctl / peakCtl), -Infinity, 12 - margin);
+  const peakCtl = Math.max(1, ...days.slice(-14).map(({ ctlBefore }) => ctlBefore));
+  const lowestTsb = (peakCtl >= READY.fitFromCtl ? READY.lowestTsbWhenFit : READY.lowestTsb) + margin;
+  const highestTsb = Math.max(READY.highestTsb, READY.highestTsbPerCtl * ctl) - margin;
+  const tsb = ctl - atl;
+  const lostPct = 100 * (1 - ctl / peakCtl);
+  return Math.max(0, lowestTsb - tsb, tsb - highestTsb) + Math.max(0, lostPct - READY.mostLostPct + margin);
 }
 
-/** Tries tapers of different depths, and keeps the first that leaves the rider ready, or else the nearest. */
-export function planTaper(stint: Stint): Ride[] {
+/** 0 for a taper that meets every aim comfortably. Missing an aim weighs far more than missing its margin. */
+function shortfallOf(final: Stint, rides: Ride[], biggest: number): number {
+  const eve = enterRides(final, rides);
+  const leastMinutes = READY.leastFinalShare * biggest * shareOfWeek(final.brief, final.days);
+  const missed = readinessGap(eve, 0) + Number(minutesOf(rides) < leastMinutes);
+  return 100 * missed + readinessGap(eve, READY.margin);
+}
+
+/** Tapers of every depth, built only as they are asked for. */
+function* tapersFor(stint: Stint): Generator<Taper> {
   const biggest = biggestWeekMinutes(stint);
-
   const finalShares = hasShortWeeks(stint.brief) ? FINAL_SHARES_OF_SHORT_WEEKS : FINAL_SHARES;
-  const easing = { ...stint, days: stint.days.filter(({ daysToEnd }) => daysToEnd > 7) };
-  const finalDays = stint.days.filter(({ daysToEnd }) => daysToEnd <= 7);
-  const easingDraft = easing.days.length > 0 ? draftEasingWeek(easing) : [];
-  let best = { rides: easingDraft.slice(0, 0), gap: Infinity };
+  const [easingDays, finalDays] = partition(stint.days, ({ daysToEnd }) => daysToEnd > 7);
+  const easing = { ...stint, days: easingDays };
+  const easingDraft = easingDays.length > 0 ? draftEasingWeek(easing) : [];
 
-  for (const easingShare of EASING_SHARES.slice(0, easingDraft.length > 0 ? undefined : 1)) {
+  for (const easingShare of easingDraft.length > 0 ? EASING_SHARES : [1]) {
     const easingRides = trimmedTo(easing, easingDraft, easingShare * biggest);
     const final = { ...stint, ledger: enterRides(easing, easingRides), days: finalDays };
     const finalDraft = draftFinalWeek(final);
     for (const finalShare of finalShares) {
       const finalRides = trimmedTo(final, finalDraft, finalShare * biggest);
-      const eve = enterRides(final, finalRides);
-      const volumePct = (100 * minutesOf(finalRides)) / (biggest * shareOfWeek(stint.brief, finalDays) || 1);
-      const gap = 100 * (outside(volumePct, 40, Infinity) + readinessGap(eve, 0)) + readinessGap(eve, 2.5);
-      if (gap < best.gap) best = { rides: [...easingRides, ...finalRides], gap };
-      if (gap === 0) return best.rides;
+      yield { rides: [...easingRides, ...finalRides], shortfall: shortfallOf(final, finalRides, biggest) };
     }
+  }
+}
+
+/** The first taper that leaves the rider ready, or else the one that comes nearest. */
+export function planTaper(stint: Stint): Ride[] {
+  let best: Taper = { rides: [], shortfall: Infinity };
+  for (const taper of tapersFor(stint)) {
+    if (taper.shortfall < best.shortfall) best = taper;
+    if (best.shortfall === 0) break;
   }
   return best.rides;
 }

@@ -1,5 +1,5 @@
 // What the plan gave up, and why, in sentences for the rider.
-import { sumOf } from '@/domain/numbers';
+import { WEEKDAY_NAMES } from '@/domain/calendar';
 
 import type { PlanBrief } from '../coach';
 import { LEVEL_LIMITS } from '../level-limits';
@@ -7,9 +7,8 @@ import { calendarWeeks } from '../safety/timeline';
 import { buildsToDistance } from './aim';
 import type { LedgerDay } from './ledger';
 import { type RoutineDay, usableMinutes } from './routine';
-import { minutesOf } from './totals';
+import { hardMinutesOf, minutesOf } from './totals';
 
-const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 /** Fewer planned days than this say nothing about how far the season builds. */
 const LEAST_DAYS_TO_JUDGE = 28;
 
@@ -26,10 +25,11 @@ function routineTradeOffs({ availability, level }: PlanBrief, routine: RoutineDa
     .filter(({ isGroupRide, role }) => isGroupRide && role === 'easy')
     .map(
       ({ weekday }) =>
-        `${WEEKDAYS[weekday]}'s group ride is planned as an easy ride, because another hard day there wouldn't be safe.`,
+        `${WEEKDAY_NAMES[weekday]}'s group ride is planned as an easy ride, because another hard day there wouldn't be safe.`,
     );
 
-  if (dayOff) sentences.push(`${WEEKDAYS[dayOff.weekday]} is kept free, because every week needs a day off.`);
+  if (dayOff)
+    sentences.push(`${WEEKDAY_NAMES[dayOff.weekday]} is kept free, because every week needs a day off.`);
   if (minutesOf(routine) > hoursPerWeek * 60) {
     sentences.push(`Weeks stop at ${hoursPerWeek} hours, the most that is safe at your level.`);
   }
@@ -47,7 +47,7 @@ function loadTradeOffs(brief: PlanBrief, planned: LedgerDay[]): string[] {
   const weeks = calendarWeeks(planned);
   const biggestWeek = Math.max(...weeks.map(minutesOf));
   const longestRide = Math.max(...planned.map(({ minutes }) => minutes));
-  const hardShares = weeks.map((week) => sumOf(week, ({ hardSec }) => hardSec) / 60 / biggestWeek);
+  const hardShares = weeks.map((week) => hardMinutesOf(week) / biggestWeek);
   const sentences: string[] = [];
 
   if (biggestWeek < 0.8 * usableMinutes(brief)) {

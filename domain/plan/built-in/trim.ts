@@ -1,6 +1,5 @@
 // A week is drafted at its fullest, then shortened a few minutes at a time until it fits.
 import { hasSet } from '../sessions/recipe';
-import type { Ability } from '../sessions/set-choice';
 import { SHORTEST_RIDE_MINUTES } from '../sessions/steps';
 import type { Stint } from './ledger';
 import { overloadingRides } from './overload';
@@ -11,9 +10,9 @@ import { tssOf } from './totals';
 const SHORTEST_OF_MANY_RIDES = { minutes: 30, fromRides: 4 } as const;
 
 /** Longer rides move in rounder steps. */
-function shortened(ride: Ride, ability: Ability): Ride {
-  const step = ride.minutes > 90 ? 15 : 5;
-  return buildRide(ride, step * (Math.ceil(ride.minutes / step) - 1), ability);
+function oneStepShorter({ minutes }: Ride): number {
+  const step = minutes > 90 ? 15 : 5;
+  return step * (Math.ceil(minutes / step) - 1);
 }
 
 function withMostToSpare(rides: Ride[]): Ride {
@@ -41,7 +40,7 @@ export function trimToFit(stint: Stint, drafted: Ride[], isTooMuch?: (rides: Rid
         isTooMuch,
       );
     }
-    rides[rides.indexOf(ride)] = shortened(ride, stint.brief);
+    rides[rides.indexOf(ride)] = buildRide(ride, oneStepShorter(ride), stint.brief);
   }
 }
 
@@ -51,10 +50,10 @@ export function trimTowards(stint: Stint, drafted: Ride[], tss: number): Ride[] 
   const settled = new Set<Ride>();
   while (settled.size < rides.length) {
     const ride = withMostToSpare(rides.filter((candidate) => !settled.has(candidate)));
-    const shorter = ride.minutes > ride.coreMinutes && !ride.isFixed ? shortened(ride, stint.brief) : null;
-    if (!shorter || shorter.minutes < ride.coreMinutes || tssOf(rides) - ride.tss + shorter.tss < tss)
-      settled.add(ride);
-    else rides[rides.indexOf(ride)] = shorter;
+    const canGive = !ride.isFixed && oneStepShorter(ride) >= ride.coreMinutes;
+    const shorter = canGive && buildRide(ride, oneStepShorter(ride), stint.brief);
+    if (shorter && tssOf(rides) - ride.tss + shorter.tss >= tss) rides[rides.indexOf(ride)] = shorter;
+    else settled.add(ride);
   }
   return trimToFit(stint, rides);
 }

@@ -28,50 +28,49 @@ function spinDay(easyDays: PlanDay[], hardRides: Ride[]): PlanDay | undefined {
     .at(0);
 }
 
-function asLongRide({ brief }: Stint, ride: Ride): Ride {
-  const isPeak = isPeakLongDay(brief, ride.day);
-  const core =
-    (isPeak ? LONG_CORE.atPeak : 1) * Math.min(LONG_CORE.share * ride.minutes, LONG_CORE.mostMinutes);
+/** Whatever is ridden on the long day is the week's long ride. Only a test may be cut short, outside the peak. */
+function withLongDayStanding({ brief }: Stint, ride: Ride): Ride {
+  const { day, minutes } = ride;
+  const isPeak = isPeakLongDay(brief, day);
+  if (!day.isLongDay || (day.role === 'test' && !isPeak)) return ride;
+  const core = Math.min(LONG_CORE.share * minutes, LONG_CORE.mostMinutes);
   return {
     ...ride,
-    coreMinutes: Math.max(ride.coreMinutes, core),
+    coreMinutes: Math.max(ride.coreMinutes, isPeak ? LONG_CORE.atPeak * core : core),
     isFixed: ride.isFixed || isLongRideKey(brief.goal),
-    isKey: ride.isKey || (isLongRideKey(brief.goal) && ride.day.role !== 'group'),
+    isKey: ride.isKey || (isLongRideKey(brief.goal) && day.role !== 'group'),
   };
+}
+
+/** The week's test, group rides and intervals. */
+function hardRidesFor(stint: Stint, allowance: Allowance): Ride[] {
+  const hardDays = openHardDays(stint);
+  const fixed = appointments(stint, hardDays, allowance);
+  if (fixed.length > 0 && hardDays.every(({ role }) => role === 'group'))
+    return [...fixed, ...lightSession(stint, fixed)];
+
+  const testMinutes = workSec(fixed.flatMap(({ session }) => session.steps)) / 60;
+  const intervalDays = hardDays.filter(({ role }) => role === 'intervals');
+  const intervals = keySessions(stint, intervalDays, {
+    ...allowance,
+    hardMinutes: allowance.hardMinutes - testMinutes,
+  });
+  const keysTaken = Number(testMinutes > 0) + weekSoFar(stint).filter(({ isHard }) => isHard).length;
+  const keys = intervals.filter((ride) => ride.isHard).slice(0, Math.max(0, MOST_KEY_SESSIONS - keysTaken));
+  return [...fixed, ...intervals.map((ride) => ({ ...ride, isKey: keys.includes(ride) }))];
 }
 
 export function draftWeek(stint: Stint, allowance: Allowance): Ride[] {
   const { brief, days } = stint;
-  const hardDays = openHardDays(stint);
-  const fixed = appointments(stint, hardDays, allowance);
-  const testMinutes = workSec(fixed.flatMap(({ session }) => session.steps)) / 60;
-  const intervals = keySessions(
-    stint,
-    hardDays.filter(({ role }) => role === 'intervals'),
-    { ...allowance, hardMinutes: allowance.hardMinutes - testMinutes },
-  );
-  const keysTaken = Number(testMinutes > 0) + weekSoFar(stint).filter(({ isHard }) => isHard).length;
-  const keys = intervals.filter((ride) => ride.isHard).slice(0, Math.max(0, MOST_KEY_SESSIONS - keysTaken));
-  const hasOnlyGroupRides = fixed.length > 0 && hardDays.every(({ role }) => role === 'group');
-  const hardRides = [
-    ...fixed,
-    ...(hasOnlyGroupRides ? lightSession(stint, fixed) : []),
-    ...intervals.map((ride) => ({ ...ride, isKey: keys.includes(ride) })),
-  ];
-
+  const hardRides = hardRidesFor(stint, allowance);
   const easyDays = daysWithout(hardRides, days);
   const spin = spinDay(easyDays, hardRides);
   const recipeFor = (day: PlanDay): Recipe => {
     if (day === spin) return { family: 'recovery' };
-    if (!day.isLongDay) return easyRecipe(day);
-    return longRideRecipe(brief, day, intervals);
+    return day.isLongDay ? longRideRecipe(brief, day, hardRides) : easyRecipe(day);
   };
   const easyRides = easyDays.map((day) =>
     rideOn(day, recipeFor(day), Math.min(day.minutes, allowance.longestMinutes), brief),
   );
-  return [...hardRides, ...easyRides].map((ride) =>
-    ride.day.isLongDay && (ride.day.role !== 'test' || isPeakLongDay(brief, ride.day))
-      ? asLongRide(stint, ride)
-      : ride,
-  );
+  return [...hardRides, ...easyRides].map((ride) => withLongDayStanding(stint, ride));
 }

@@ -16,7 +16,7 @@ export interface SessionFault {
 export const LEAST_WARM_UP_SEC = 10 * 60;
 export const LEAST_COOL_DOWN_SEC = 5 * 60;
 export const SPRINT_SEC = 30;
-export const LEAST_SPRINT_GAP_SEC = 4 * 60;
+const LEAST_SPRINT_GAP_SEC = 4 * 60;
 const LOWEST_W_PRIME_BALANCE = 0.1;
 
 const CAPPED_WORK = [

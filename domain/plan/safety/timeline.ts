@@ -1,7 +1,15 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { datesThrough, type LocalDate, mondayOf, plusDays, weekdayOf } from '@/domain/calendar';
+import {
+  datesThrough,
+  earliestOf,
+  latestOf,
+  type LocalDate,
+  mondayOf,
+  plusDays,
+  weekdayOf,
+} from '@/domain/calendar';
 import { loadAfter, loadSeries, NO_FITNESS } from '@/domain/load/fitness';
 import { sumOf } from '@/domain/numbers';
 
@@ -9,7 +17,7 @@ import type { PlanBrief } from '../coach';
 import { isHardDay } from '../intensity';
 import type { DatedWorkout } from '../workout';
 
-export const MONDAY = 1;
+const MONDAY = 1;
 
 /** A ridden or planned day, as the safety rules see it. */
 export interface TimelineDay {
@@ -41,8 +49,7 @@ function ctlBeforeDay(date: LocalDate, ctl: number, tss: number): number {
 
 /** Every day before `brief.from` that the brief speaks for, oldest first. */
 export function pastDays({ start, from, fitness, recentDays }: PlanBrief): TimelineDay[] {
-  const weekSoFar = start > mondayOf(from) ? start : mondayOf(from);
-  const [first] = [weekSoFar, recentDays.at(0)?.date ?? from].sort();
+  const first = earliestOf(latestOf(start, mondayOf(from)), recentDays.at(0)?.date ?? from);
   const ridden = new Map(recentDays.map((day) => [day.date, day]));
   const days: TimelineDay[] = [];
   for (const date of datesThrough(first, plusDays(from, -1)).reverse()) {
