@@ -8,7 +8,6 @@ import type { Routes } from './route';
 export const CONNECTION_STATUSES = ['linked', 'expired', 'revoked'] as const;
 export const providerField = z.enum(SOURCE_PROVIDERS, 'The source must be strava, garmin or wahoo.');
 
-/** After consent, the server redirects to the return link with `provider` and one of these as `result`. */
 export const LINK_RESULTS = ['linked', 'refused', 'missing_scope', 'taken', 'failed'] as const;
 export type LinkResult = (typeof LINK_RESULTS)[number];
 
@@ -50,8 +49,24 @@ export const connectionRoutes = {
     summary: "Get the address of a source's consent page",
     access: 'rider',
     params,
-    body: z.object({ returnUrl: z.url().max(500).describe("The app's own deep link or web address.") }),
+    body: z.object({
+      returnUrl: z
+        .url()
+        .max(500)
+        .describe("The app's own deep link or web address. It is opened with `provider` and `ticket`."),
+    }),
     reply: z.object({ url: z.string() }),
+  },
+  finishLink: {
+    method: 'PUT',
+    path: '/connections/:provider/link',
+    summary: 'Redeem the ticket that the return link carried',
+    access: 'rider',
+    params,
+    body: z.object({
+      ticket: z.string().max(4000).describe('Works once, for the rider who started the link.'),
+    }),
+    reply: z.object({ result: z.enum(LINK_RESULTS) }),
   },
   importHistory: {
     method: 'POST',

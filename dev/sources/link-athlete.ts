@@ -1,7 +1,7 @@
 import type { SourceProvider } from '@/domain/ride/recording';
 import type { ServerContext } from '@/server/context';
 import { found } from '@/server/http/api-error';
-import { beginConsent, finishConsent } from '@/server/sources/links/consent';
+import { beginConsent, redeemTicket, returnFromConsent } from '@/server/sources/links/consent';
 
 import { answerConsent } from './answer-consent';
 import type { SourceStandIns } from './source-stand-ins';
@@ -24,5 +24,6 @@ export async function linkAthlete(
   const athleteId = sources[provider].addAthlete(rides).id;
   const { searchParams } = await answerConsent(sources[provider].url() + pathname + search, { athleteId });
   const { state, code, scope } = Object.fromEntries(searchParams);
-  await finishConsent(ctx, source, { state, code, scope });
+  const returnLink = found(await returnFromConsent(ctx, source, { state, code, scope }), 'consent');
+  await redeemTicket(ctx, source, riderId, String(new URL(returnLink).searchParams.get('ticket')));
 }

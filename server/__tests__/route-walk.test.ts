@@ -59,7 +59,7 @@ async function riderWithEverything() {
       accept: false,
     },
     ...{ token: 'phone', platform: 'ios', receipt: 'none', isExcluded: true, state: 'seen', format: 'zwo' },
-    ...{ returnUrl: 'pacewright://connect', sendsWorkouts: true },
+    ...{ returnUrl: 'pacewright://connect', ticket: 'none', sendsWorkouts: true },
   };
   const pick = (schema, kind) => {
     const { shape } = schema?.options?.[0] ?? schema ?? {};

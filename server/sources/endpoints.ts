@@ -8,7 +8,7 @@ import { LIMITS } from '@/contract/limits';
 import { hashSecret } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
-import { finishConsent } from './links/consent';
+import { returnFromConsent } from './links/consent';
 import type { RideSource } from './ride-source';
 import { saveEvents } from './sync/webhook-events';
 import { parseSourceJson } from './wire/source-json';
@@ -63,7 +63,7 @@ export function registerSourceEndpoints(app: FastifyInstance, ctx: ServerContext
     const provider = sourceParams.safeParse(request.params).data?.provider;
     const source = provider && ctx.sources[provider];
     const answer = consentAnswer.safeParse(request.query).data;
-    const returnLink = source && answer && (await finishConsent(ctx, source, answer));
+    const returnLink = source && answer && (await returnFromConsent(ctx, source, answer));
     return returnLink ? reply.redirect(returnLink) : reply.code(400).send(STALE_CONSENT);
   });
   // A plugin of its own, since Fastify's JSON parser would round 64-bit ids.

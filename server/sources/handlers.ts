@@ -11,7 +11,7 @@ import { removeCopies } from '../rides/removal';
 import { settle } from '../training/ride-path';
 import { linkPayload, SYNC_CALENDAR } from './job-kinds';
 import { connectionOf, listConnections } from './links/connection-list';
-import { beginConsent } from './links/consent';
+import { beginConsent, redeemTicket } from './links/consent';
 import { updateConnection } from './links/link';
 import { revokeAtSources } from './revoke-links';
 import type { RideSource } from './ride-source';
@@ -37,6 +37,10 @@ export const connectionHandlers: Handlers<typeof connectionRoutes> = {
 
   async startLink({ ctx, rider, params, body }) {
     return { url: await beginConsent(ctx, offeredSource(ctx, params.provider), rider.id, body.returnUrl) };
+  },
+
+  async finishLink({ ctx, rider, params, body }) {
+    return { result: await redeemTicket(ctx, offeredSource(ctx, params.provider), rider.id, body.ticket) };
   },
 
   async importHistory({ ctx, rider, params: { provider } }) {

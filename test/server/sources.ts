@@ -58,11 +58,16 @@ export async function startSourceServer(switches?: StandInOptions['switches']) {
     return pathname + search;
   }
 
-  /** Resolves to the result that the return link carries. */
-  async function link(...given: Parameters<typeof consent>) {
-    const { headers } = await server.api.inject(await consent(...given));
-    return new URL(String(headers.location)).searchParams.get('result');
+  async function ticketFrom(callback: string) {
+    const { headers } = await server.api.inject(callback);
+    return String(new URL(String(headers.location)).searchParams.get('ticket'));
   }
+
+  const redeem = async (rider: TestRider, provider: SourceProvider, ticket: string) =>
+    (await rider.call('finishLink', { params: { provider }, body: { ticket } })).result;
+
+  const link = async (rider: TestRider, provider: SourceProvider, choice?: ConsentChoice) =>
+    redeem(rider, provider, await ticketFrom(await consent(rider, provider, choice)));
 
   /** The import that linking queues hasn't run yet. */
   async function justLinked(provider: SourceProvider, choice?: ConsentChoice, answers?: AnswerChanges) {
@@ -89,7 +94,7 @@ export async function startSourceServer(switches?: StandInOptions['switches']) {
 
   return {
     ...server,
-    ...{ sources, onboard, consent, link, justLinked, passHours },
+    ...{ sources, onboard, consent, ticketFrom, redeem, link, justLinked, passHours },
 
     async linked(...given: Parameters<typeof justLinked>) {
       const rider = await justLinked(...given);

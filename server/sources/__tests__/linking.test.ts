@@ -23,11 +23,14 @@ const countLinks = () => server.ctx.db.$count(connections);
 describe.each(SOURCE_PROVIDERS)('linking %s', (provider) => {
   const params = { provider };
 
-  it('returns to the app, linked, after consent', async () => {
+  it('returns to the app after consent, and links once the app redeems the ticket', async () => {
     const rider = await server.onboard();
     const { headers } = await server.api.inject(await server.consent(rider, provider));
+    const [returnLink, ticket] = String(headers.location).split('&ticket=');
+    expect(returnLink).toBe(`${RETURN_URL}?provider=${provider}`);
+    expect(await countLinks()).toBe(0);
 
-    expect(headers.location).toBe(`${RETURN_URL}?provider=${provider}&result=linked`);
+    expect(await server.redeem(rider, provider, ticket)).toBe('linked');
     expect((await rider.call('getConnections')).connections).toContainEqual(
       expect.objectContaining({ provider, status: 'linked' }),
     );
@@ -69,33 +72,55 @@ describe.each(SOURCE_PROVIDERS)('linking %s', (provider) => {
   });
 });
 
-describe('the state', () => {
-  it('works once', async () => {
-    const callback = await server.consent(await server.onboard(), 'strava');
-    const replies = await Promise.all([server.api.inject(callback), server.api.inject(callback)]);
+it("refuses a state that is made up, missing or another source's", async () => {
+  const callback = await server.consent(await server.onboard(), 'strava');
+  for (const forged of [
+    callback.replace('state=', 'state=x'),
+    callback.replace('state=', 'other='),
+    callback.replace('strava', 'wahoo'),
+  ]) {
+    expect((await server.api.inject(forged)).statusCode).toBe(400);
+  }
+});
 
-    expect(replies.map((reply) => reply.statusCode).sort()).toEqual([302, 400]);
-    expect(server.countRequests('strava', /token/)).toBe(1);
+describe('a ticket', () => {
+  let rider, callback, ticket;
+  beforeEach(async () => {
+    rider = await server.onboard();
+    callback = await server.consent(rider, 'strava');
+    ticket = await server.ticketFrom(callback);
   });
 
-  it("is refused when made up, missing or another source's", async () => {
-    const callback = await server.consent(await server.onboard(), 'strava');
-    for (const forged of [
-      callback.replace('state=', 'state=x'),
-      callback.replace('state=', 'other='),
-      callback.replace('strava', 'wahoo'),
-    ]) {
-      expect((await server.api.inject(forged)).statusCode).toBe(400);
-    }
+  it('works once, and spends its callback too', async () => {
+    const results = await Promise.all([1, 2].map(() => server.redeem(rider, 'strava', ticket)));
+
+    expect(results.sort()).toEqual(['failed', 'linked']);
+    expect(server.countRequests('strava', /token/)).toBe(1);
+    expect((await server.api.inject(callback)).statusCode).toBe(400);
+  });
+
+  it('links nobody when the consent page was forwarded to another rider', async () => {
+    expect(await server.redeem(await server.onboard(), 'strava', ticket)).toBe('failed');
+    expect(await server.redeem(rider, 'strava', ticket)).toBe('failed');
     expect(await countLinks()).toBe(0);
   });
 
-  it('fails after an hour on the consent page', async () => {
-    const callback = await server.consent(await server.onboard(), 'garmin');
+  it('fails when altered, made up, or given for another source', async () => {
+    expect(await server.redeem(rider, 'strava', `AAAA${ticket}`)).toBe('failed');
+    expect(await server.redeem(rider, 'strava', 'none')).toBe('failed');
+    expect(await server.redeem(rider, 'wahoo', ticket)).toBe('failed');
+  });
+
+  it('fails an hour after the link was started', async () => {
     server.passHours(1);
 
-    expect((await server.api.inject(callback)).headers.location).toContain('result=failed');
-    expect(await countLinks()).toBe(0);
+    expect(await server.redeem(rider, 'strava', ticket)).toBe('failed');
+  });
+
+  it('fails when the source is down at the exchange', async () => {
+    server.sources.strava.switches.isDown = true;
+
+    expect(await server.redeem(rider, 'strava', ticket)).toBe('failed');
   });
 });
 
@@ -113,13 +138,6 @@ it("takes return links only to the app's own scheme and site", async () => {
   ]) {
     expect(await statusFor(foreign)).toBe(400);
   }
-});
-
-it('returns to the app with a failure when the source is down at the exchange', async () => {
-  const callback = await server.consent(await server.onboard(), 'wahoo');
-  server.sources.wahoo.switches.isDown = true;
-
-  expect((await server.api.inject(callback)).headers.location).toContain('result=failed');
 });
 
 it('refuses an athlete whom another rider has linked, and leaves that link working', async () => {

@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { LinkResult } from '@/contract/connections';
 import { hashSecret, keyedHash, newSecret } from '@/server/auth/secrets';
@@ -11,6 +11,7 @@ import type { Settings } from '@/server/settings';
 
 import type { Consent, RideSource } from '../ride-source';
 import { saveGrant } from './save-grant';
+import { seal, unseal } from './seal';
 
 const CONSENT_MINUTES = 30;
 
@@ -81,24 +82,38 @@ async function link(
   }
 }
 
-/** The return link, carrying the result. Null for a `state` that was never issued or has been used. */
-export async function finishConsent(
+function requestFor({ provider }: RideSource, { state }: ConsentAnswer): SQL | undefined {
+  return and(eq(linkRequests.stateHash, hashSecret(state)), eq(linkRequests.provider, provider));
+}
+
+/**
+ * The return link, carrying the answer as a ticket. Null for a `state` that was never issued or has been used.
+ * Nothing is linked yet: the page may have been forwarded to someone other than the rider who asked for it.
+ */
+export async function returnFromConsent(
   ctx: ServerContext,
   source: RideSource,
   answer: ConsentAnswer,
 ): Promise<string | null> {
-  const [request] = await ctx.db
-    .delete(linkRequests)
-    .where(
-      and(eq(linkRequests.stateHash, hashSecret(answer.state)), eq(linkRequests.provider, source.provider)),
-    )
-    .returning();
+  const [request] = await ctx.db.select().from(linkRequests).where(requestFor(source, answer));
   if (!request) return null;
 
-  const result =
-    request.expiresAt > ctx.clock.now() ? await link(ctx, source, request.userId, answer) : 'failed';
   const target = new URL(request.returnUrl);
   target.searchParams.set('provider', source.provider);
-  target.searchParams.set('result', result);
+  target.searchParams.set('ticket', seal(ctx.settings, 'link ticket', answer));
   return target.href;
+}
+
+/** Whoever presents a ticket spends it, and only the rider who started the link gains by it. */
+export async function redeemTicket(
+  ctx: ServerContext,
+  source: RideSource,
+  riderId: string,
+  ticket: string,
+): Promise<LinkResult> {
+  const answer = unseal<ConsentAnswer>(ctx.settings, 'link ticket', ticket);
+  if (!answer) return 'failed';
+  const [request] = await ctx.db.delete(linkRequests).where(requestFor(source, answer)).returning();
+  const isValid = request?.userId === riderId && request.expiresAt > ctx.clock.now();
+  return isValid ? link(ctx, source, riderId, answer) : 'failed';
 }
