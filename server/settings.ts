@@ -27,7 +27,7 @@ const settingsSchema = z
     TRUSTED_PROXIES: z.string().optional(),
     TRIAL_DAYS: z.coerce.number().min(0).max(3650).default(14),
     AUTH_REQUESTS_PER_HOUR: wholeNumber(1, 1e9).default(300),
-    DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+    DATABASE_POOL_SIZE: wholeNumber(4, 200).default(10),
     WORKER_CONCURRENCY: wholeNumber(1, 64).default(4),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp or smtps address' }).optional(),

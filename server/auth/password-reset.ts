@@ -20,6 +20,7 @@ const CODE_TRIES = 5;
 
 export const SEND_RESET_CODE: JobKind<{ riderId: string }> = {
   name: 'send-reset-code',
+  lane: 'messages',
   priority: PRIORITY.riderIsWaiting,
   maxAttempts: 6,
   key: ({ riderId }) => riderId,
