@@ -8,8 +8,8 @@ import { everyDayOf, forecastOf } from '@/domain/load/daily-loads';
 import type { Database } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
 import { goals, plans, workouts } from '../db/schema/plans';
+import { selectOnce, subquery } from '../db/subquery';
 import { detectedFtp } from '../thresholds/detected-ftp';
-import { selectOnce, subquery } from '../training/subquery';
 import { currentFitness, loadHistory } from './loads';
 
 const RANGE_DAYS: Record<FitnessRange, number> = { '6w': 42, '3m': 91, '1y': 365 };

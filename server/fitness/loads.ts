@@ -6,12 +6,12 @@ import type { DailyLoad } from '@/domain/load/fitness';
 import { type Form, formToday } from '@/domain/load/form';
 
 import type { Queryable } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import { jsonRows } from '../db/json-select';
 import { rides } from '../db/schema/rides';
 import { dailyLoads } from '../db/schema/training';
+import { selectOnce, type Subqueries, subquery } from '../db/subquery';
 import type { RiderScope } from '../riders/rider-scope';
-import { insertRows } from '../training/insert-rows';
-import { selectOnce, type Subqueries, subquery } from '../training/subquery';
 
 const { userId, date, tss, ctl, atl, tsb } = dailyLoads;
 

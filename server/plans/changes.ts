@@ -8,9 +8,9 @@ import type { LocalDate } from '@/domain/calendar';
 import type { Queryable } from '../db/database';
 import { jsonRows } from '../db/json-select';
 import { planChanges } from '../db/schema/plans';
+import { selectOnce, subquery } from '../db/subquery';
 import { found } from '../http/api-error';
 import type { RiderScope } from '../riders/rider-scope';
-import { selectOnce, subquery } from '../training/subquery';
 import { editPlan } from './edit-plan';
 
 const PAGE_SIZE = 30;

@@ -4,7 +4,7 @@ import type { Today } from '@/contract/today';
 
 import { jsonRows } from '../db/json-select';
 import { goals, plans } from '../db/schema/plans';
-import { subquery } from '../training/subquery';
+import { subquery } from '../db/subquery';
 import { isCurrentPlanOf } from './load-plan';
 
 type PlanHead = Today['plan'];

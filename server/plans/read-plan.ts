@@ -12,7 +12,7 @@ import { intensityMix } from '@/domain/plan/intensity';
 import type { Queryable } from '../db/database';
 import { jsonRows } from '../db/json-select';
 import { plans, timeOff, workouts } from '../db/schema/plans';
-import { selectOnce, subquery } from '../training/subquery';
+import { selectOnce, subquery } from '../db/subquery';
 import { shownWorkouts } from '../workouts/shown-workouts';
 import { isCurrentPlanOf, timeOffFields } from './load-plan';
 import { currentVersions, planHead } from './plan-head';

@@ -9,7 +9,7 @@ import { daysBetween, type LocalDate } from '@/domain/calendar';
 
 import { jsonRow } from '../db/json-select';
 import { adaptations, timeOff, workouts } from '../db/schema/plans';
-import { type Subqueries, subquery } from '../training/subquery';
+import { type Subqueries, subquery } from '../db/subquery';
 import { shownWorkouts } from '../workouts/shown-workouts';
 import { shownChanges } from './changes';
 import { timeOffFields } from './load-plan';

@@ -11,7 +11,7 @@ import type { Database } from '../db/database';
 import { jsonRows } from '../db/json-select';
 import { celebrations, records } from '../db/schema/records';
 import type { RideRow } from '../db/schema/rides';
-import { selectOnce, subquery } from '../training/subquery';
+import { selectOnce, subquery } from '../db/subquery';
 
 type Today = LocalDate | SQLWrapper;
 

@@ -3,10 +3,10 @@ import { and, eq, gte } from 'drizzle-orm';
 import type { LocalDate } from '@/domain/calendar';
 import { newsAmong, type RecordEntry, recordsSetBy } from '@/domain/records/record-history';
 
+import { insertRows } from '../db/insert-rows';
 import { records } from '../db/schema/records';
 import { rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
-import { insertRows } from '../training/insert-rows';
 
 /** Replays the rides from `from` on, and returns the records that beat all that was known before. */
 export async function rebuildRecords({ tx, riderId }: RiderScope, from: LocalDate): Promise<RecordEntry[]> {

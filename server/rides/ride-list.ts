@@ -9,8 +9,8 @@ import type { Database } from '../db/database';
 import { jsonRow } from '../db/json-select';
 import { records } from '../db/schema/records';
 import { rides } from '../db/schema/rides';
+import { subquery } from '../db/subquery';
 import { ApiError } from '../http/api-error';
-import { subquery } from '../training/subquery';
 
 const PAGE_SIZE = 30;
 const NEWEST_FIRST = [desc(rides.localDate), desc(rides.startAt), desc(rides.id)];

@@ -9,7 +9,7 @@ import type { Queryable } from '../db/database';
 import { jsonRow } from '../db/json-select';
 import { profiles } from '../db/schema/riders';
 import { rides } from '../db/schema/rides';
-import { selectOnce, subquery } from '../training/subquery';
+import { selectOnce, subquery } from '../db/subquery';
 
 /**
  * The highest FTP that a recent ride suggests, if it is above both the rider's own and any that they declined.

@@ -3,11 +3,11 @@ import type { SQLWrapper } from 'drizzle-orm';
 import type { Today } from '@/contract/today';
 import type { LocalDate } from '@/domain/calendar';
 
+import type { Subqueries } from '../db/subquery';
 import { currentFitness, type LoadHistory, recentLoads } from '../fitness/loads';
 import { type CelebrationRow, celebrationsFrom, openCelebrations } from '../records/read-records';
 import { latestRide } from '../rides/ride-list';
 import { detectedFtp } from '../thresholds/detected-ftp';
-import type { Subqueries } from './subquery';
 
 export interface TrainingPart extends LoadHistory, Pick<Today, 'latestRide' | 'detectedFtp'> {
   celebrations: CelebrationRow[];

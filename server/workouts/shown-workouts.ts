@@ -7,8 +7,8 @@ import type { Queryable } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
 import { workouts } from '../db/schema/plans';
 import { rides } from '../db/schema/rides';
+import { selectOnce, subquery } from '../db/subquery';
 import { found } from '../http/api-error';
-import { selectOnce, subquery } from '../training/subquery';
 
 const shownFields = {
   ...pick(getTableColumns(workouts), [

@@ -1,7 +1,7 @@
 import type { PgInsertValue, PgTable } from 'drizzle-orm/pg-core';
 import { chunk } from 'es-toolkit';
 
-import type { Transaction } from '../db/database';
+import type { Transaction } from './database';
 
 /** Keeps a statement under PostgreSQL's limit on parameters. */
 const ROWS_PER_INSERT = 1000;

@@ -1,7 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 
-import type { Queryable } from '../db/database';
+import type { Queryable } from './database';
 
 /** Builds selects that run only inside another statement. */
 export const subquery = new QueryBuilder({ casing: 'snake_case' });
