@@ -1,12 +1,9 @@
 // Sweet-spot work can be finished well above its right power, so scores alone would let targets drift too high.
 // A test measures what they can't.
-import { plusDays } from '../calendar';
 import { workSec } from '../plan/intensity';
 import { FULL_TEST_SEC } from '../plan/note-figures';
 import type { PlanState } from './plan-state';
 
-/** Tests are at most ten weeks apart. */
-const VALID_DAYS = 84;
 /** A result under this share of the test's own target means that the rider gave it up. */
 const ABANDONED_UNDER = 0.75;
 
@@ -17,12 +14,10 @@ export interface TestResult {
   factor: number;
 }
 
-export function latestTestResult({ workouts, rides, thresholds, today }: PlanState): TestResult | undefined {
-  const since = plusDays(today, -VALID_DAYS);
+/** It holds until the next test is ridden: missing one must not loosen the bound. */
+export function latestTestResult({ workouts, rides, thresholds }: PlanState): TestResult | undefined {
   return workouts
-    .filter(
-      ({ family, date, steps }) => family === 'test' && date >= since && workSec(steps) >= FULL_TEST_SEC,
-    )
+    .filter(({ family, steps }) => family === 'test' && workSec(steps) >= FULL_TEST_SEC)
     .flatMap(({ id, calibration }) => {
       const ftpW = rides.find(({ workoutId }) => workoutId === id)?.impliedFtpW;
       if (!ftpW || !calibration.ftpW || !thresholds.ftpW) return [];

@@ -5,12 +5,14 @@ type TimedJob = JobKind<Record<string, never>>;
 
 export const GENERATE_PLAN: RiderJob = {
   name: 'generate_plan',
+  lane: 'coach',
   priority: PRIORITY.riderIsWaiting,
   maxAttempts: 4,
   key: ({ riderId }) => riderId,
 };
 export const EXTEND_MODEL_PLAN: RiderJob = {
   name: 'extend_model_plan',
+  lane: 'coach',
   priority: PRIORITY.bulk,
   maxAttempts: 3,
   key: ({ riderId }) => riderId,
