@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { Line, Rect } from 'react-native-svg';
 
 import { RADII } from '@/constants/shape';
 import type { Workout } from '@/contract/workouts';
-import { useColors } from '@/hooks/use-colors';
+import { useColors, useIsDark } from '@/hooks/use-colors';
 import { describeIntervals, formatThreshold } from '@/lib/format/targets';
 
 import { ChartFrame } from './chart-frame';
@@ -14,7 +13,8 @@ import { MinuteAxis } from './minute-axis';
 import { zoneColor, zoneFill } from './zone-colors';
 
 const LABEL_HEIGHT = 16;
-const FOOT = 120;
+const TOP = 19;
+const FOOT = 122;
 const AXIS_HEIGHT = 22;
 /** Caps on shorter rests would only stripe the efforts between them. */
 const CAPPED_REST_WIDTH = 4;
@@ -22,7 +22,7 @@ const LABELLED_BAR = { width: 28, height: 19 };
 
 function Bar({ zone, x, width, bandTop, bandBottom }: IntervalBar): ReactNode {
   const colors = useColors();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   const isEasy = zone <= 2;
   const shape = { x, y: bandTop, width, rx: Math.min(RADII.bar, width / 2) };
   return (
@@ -56,15 +56,18 @@ function labelBaseline(label: string, bars: IntervalBar[], thresholdY: number): 
     : Math.min(thresholdY, barsTop) - 5;
 }
 
+/** A group ride has no targets, and so no chart. */
 export function IntervalChart({ workout, withAxis }: { workout: Workout; withAxis?: boolean }): ReactNode {
   const { muted } = useColors();
+  if (workout.family === 'group_ride') return null;
+
   const label = formatThreshold(workout);
   return (
     <ChartFrame summary={describeIntervals(workout)} height={withAxis ? FOOT + AXIS_HEIGHT : FOOT}>
       {(width) => {
         const { bars, thresholdY } = layOutIntervals(workout, {
           width,
-          top: LABEL_HEIGHT,
+          top: TOP,
           bottom: FOOT,
           gap: 2,
         });

@@ -21,13 +21,16 @@ export function PlanCalendar({ plan }: { plan: ShownPlan }): ReactNode {
   const today = useCurrentDate();
   const shown = useShownWeek(plan.weeks, today);
   const week = plan.weeks[shown.index];
+  const dates = datesThrough(week.monday, plusDays(week.monday, 6)).filter(
+    (date) => plan.start <= date && date <= plan.end,
+  );
 
   return (
     <>
       <ProgressCard plan={plan} shown={shown} />
       <View className="gap-2">
         <WeekSwitcher {...shown} />
-        {datesThrough(week.monday, plusDays(week.monday, 6)).map((date) => (
+        {dates.map((date) => (
           <DayRow key={date} day={planDay(plan, date)} isToday={date === today} />
         ))}
       </View>

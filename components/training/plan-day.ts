@@ -9,7 +9,6 @@ export interface PlanDay<Session extends Workout> {
   workouts: Session[];
   timeOff: TimeOff | undefined;
   eventName: string | undefined;
-  isInPlan: boolean;
 }
 
 /** Everything that the plan holds for one date. */
@@ -20,6 +19,5 @@ export function planDay<Held extends Plan>(plan: Held, date: LocalDate): PlanDay
     workouts: plan.workouts.filter((workout) => workout.date === date),
     timeOff: timeOffOn(plan.timeOff, date),
     eventName: goal.kind === 'event' && goal.eventDate === date ? goal.eventName : undefined,
-    isInPlan: plan.start <= date && date <= plan.end,
   };
 }

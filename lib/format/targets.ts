@@ -12,7 +12,7 @@ const BASES = {
 
 function formatBand({ targetLowPct, targetHighPct }: Interval, valueOf: (pct: number) => number): string {
   const low = valueOf(targetLowPct);
-  return targetHighPct === TARGET_PCT.max ? `${low}+` : `${low}–${valueOf(targetHighPct)}`;
+  return targetHighPct === TARGET_PCT.max ? `≥ ${low}` : `${low}–${valueOf(targetHighPct)}`;
 }
 
 /** "96–104% FTP", or "88–98% threshold" by heart rate. */
@@ -20,7 +20,7 @@ export function formatRelativeTarget(interval: Interval): string {
   return `${formatBand(interval, (pct) => pct)}% ${BASES[interval.basis].name}`;
 }
 
-/** "240–260 W", "141–157 bpm", or "400+ W" for a band that is open above. */
+/** "240–260 W", "141–157 bpm", or "≥ 400 W" for a band that is open above. */
 export function formatTarget(interval: Interval, calibration: Calibration): string {
   const { threshold, unit } = BASES[interval.basis];
   return `${formatBand(interval, (pct) => absoluteTarget(pct, calibration[threshold] ?? 0))} ${unit}`;

@@ -23,13 +23,13 @@ export function formatWorkoutRole({ isTest, isKey }: Workout): string | null {
 }
 
 /** "Sunday" within a week of `from`, and "23 May" beyond, where a weekday would be ambiguous. */
-function formatNearDay(date: LocalDate, from: LocalDate): string {
-  return formatDate(date, Math.abs(daysBetween(from, date)) < 7 ? 'weekday' : 'short');
+function formatNearDay(date: LocalDate, from: LocalDate, style: 'weekday' | 'shortWeekday'): string {
+  return formatDate(date, Math.abs(daysBetween(from, date)) < 7 ? style : 'short');
 }
 
 export function formatMove({ date, madeUpOn, movedFrom }: Workout): string | null {
-  if (madeUpOn) return `Moved to ${formatNearDay(madeUpOn, date)}`;
-  return movedFrom && `From ${formatNearDay(movedFrom, date)}`;
+  if (madeUpOn) return `Moved to ${formatNearDay(madeUpOn, date, 'weekday')}`;
+  return movedFrom && `From ${formatNearDay(movedFrom, date, 'shortWeekday')}`;
 }
 
 /** "13 May", "10–16 May" or "31 May – 6 Jun". */

@@ -13,7 +13,6 @@ import type { ShownWorkout } from '@/lib/offline/workout-action';
 import { WorkoutRow } from './workout-row';
 
 const REST = { icon: 'moon-outline', name: 'Rest day' } as const;
-const OUTSIDE = { icon: 'remove-outline', name: 'Outside the plan' } as const;
 
 function DateMark({ date, isToday }: { date: LocalDate; isToday: boolean }): ReactNode {
   return (
@@ -54,9 +53,8 @@ function EventRow({ name }: { name: string }): ReactNode {
   );
 }
 
-function FreeRow({ timeOff, isInPlan }: PlanDay<ShownWorkout>): ReactNode {
-  const planned = isInPlan ? REST : OUTSIDE;
-  const { icon, name } = timeOff ? TIME_OFF_WORDS[timeOff.kind] : planned;
+function FreeRow({ timeOff }: PlanDay<ShownWorkout>): ReactNode {
+  const { icon, name } = timeOff ? TIME_OFF_WORDS[timeOff.kind] : REST;
   return (
     <View className="flex-row items-center gap-2 px-3.5">
       <Icon name={icon} size={16} tone="muted" />
