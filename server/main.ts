@@ -11,7 +11,11 @@ import { startWorker } from './worker';
 async function startApi(ctx: ServerContext): Promise<Stop> {
   const api = await buildApi(ctx);
   await api.listen({ port: ctx.settings.PORT, host: ctx.settings.HOST });
-  return () => api.close();
+  return () => {
+    // Otherwise a connection that is busy now would stay open after its reply, and hold up the shutdown.
+    api.server.keepAliveTimeout = 1;
+    return api.close();
+  };
 }
 
 /** The worker gets a process of its own, so that decoding rides never holds up a request. */

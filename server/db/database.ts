@@ -1,5 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 import type { Settings } from '../settings';
@@ -9,6 +9,18 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const CASING = 'snake_case';
+
+/** Drizzle's own never gives a connection back if `begin` fails on it, so each outage would shrink the pool for good. */
+function transactionsOn(pool: Pool): Database['transaction'] {
+  const sessionOn = oncePer((client: PoolClient) => drizzle({ client, casing: CASING }));
+  return async (work, config) => {
+    const client = await pool.connect();
+    return sessionOn(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+}
 
 export function openDatabase(settings: Settings, log: Logger): Database {
   const pool = new Pool({
@@ -21,15 +33,17 @@ export function openDatabase(settings: Settings, log: Logger): Database {
   const noteLoss = (err: Error): void => log.warn({ err }, 'A database connection was lost');
   pool.on('error', noteLoss);
   pool.on('connect', (client) => client.on('error', noteLoss));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return Object.assign(drizzle({ client: pool, casing: CASING }), { transaction: transactionsOn(pool) });
 }
 
-/** Builds something once for each database: mostly a prepared statement, which doubles a hot read's rate. */
-export function oncePerDatabase<Value>(build: (db: Database) => Value): (db: Database) => Value {
-  const built = new WeakMap<Database, Value>();
-  return (db) => {
-    const value = built.get(db) ?? build(db);
-    built.set(db, value);
+function oncePer<Key extends object, Value>(build: (key: Key) => Value): (key: Key) => Value {
+  const built = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = built.get(key) ?? build(key);
+    built.set(key, value);
     return value;
   };
 }
+
+/** Builds something once for each database: mostly a prepared statement, which doubles a hot read's rate. */
+export const oncePerDatabase: <Value>(build: (db: Database) => Value) => (db: Database) => Value = oncePer;

@@ -12,6 +12,8 @@ export type JobPayload = { riderId?: string } & Record<string, string | number |
 /** Declared apart from its work, so that queueing a job needn't import what it does. */
 export interface JobKind<Payload extends JobPayload> {
   name: string;
+  /** Gives it slots apart from the main ones in every worker, so that a slow model or gateway holds up no ride. */
+  lane?: 'coach' | 'messages';
   priority?: number;
   /** 25 unless given. Waits between tries grow from 3 s to 6 hours. */
   maxAttempts?: number;
@@ -46,8 +48,8 @@ export async function enqueue<Payload extends JobPayload>(
   payload: Payload,
   delaySec = 0,
 ): Promise<void> {
-  await db.execute(sql`
-    select from graphile_worker.add_job(
+  const { rows } = await db.execute(sql`
+    select id from graphile_worker.add_job(
       ${kind.name},
       ${JSON.stringify(payload)}::json,
       run_at => now() + make_interval(secs => ${delaySec}),
@@ -55,6 +57,8 @@ export async function enqueue<Payload extends JobPayload>(
       job_key => ${kind.key ? `${kind.name}:${kind.key(payload)}` : null},
       priority => ${kind.priority ?? PRIORITY.normal}
     )`);
+  // graphile-worker adds nothing if a worker takes the job with this key at the same moment.
+  if (rows[0].id === null) await enqueue(db, kind, payload, delaySec);
 }
 
 export async function removeRiderJobs(db: Queryable, riderId: string): Promise<void> {

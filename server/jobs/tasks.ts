@@ -27,7 +27,7 @@ export function runnerOptions(ctx: ServerContext, jobs: Job[]): RunnerOptions {
     pgPool: ctx.db.$client,
     taskList: Object.fromEntries(jobs.map((job) => [job.name, taskFor(ctx, job)])),
     noHandleSignals: true,
-    // Only batched outcomes are awaited at shutdown, and retried through a database outage.
+    // Only batched outcomes are awaited at shutdown, and stop the pool if they can't be saved.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message, meta) => {
       const isQueueFault = level === 'error' && !meta?.failure;

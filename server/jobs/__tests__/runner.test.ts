@@ -1,15 +1,24 @@
+import { EventEmitter, once } from 'node:events';
+
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { workerHeartbeats } from '@/server/db/schema/workers';
 import { startTestServer, type TestServer } from '@/test/server/test-server';
 
-import { enqueue, job } from '../job';
+import { enqueue, job, PRIORITY } from '../job';
 import { runJobs } from '../runner';
+
+const A_MINUTE_AGO = sql`now() - interval '1 minute'`;
+const IS_WAITING = sql`datname = current_database() and wait_event_type = 'Lock'`;
+const PATIENTLY = { timeout: 15_000 };
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
+
+const countJobs = (name: string) =>
+  server.ctx.db.$count(sql`graphile_worker.jobs`, sql`task_identifier = ${name}`);
 
 test('with no worker the server is healthy, and says why it is not ready', async () => {
   expect(await server.stranger.call('getHealth')).toEqual({ status: 'ok' });
@@ -19,19 +28,57 @@ test('with no worker the server is healthy, and says why it is not ready', async
   });
 });
 
-test("a worker takes over a dead worker's job, and leaves a live one's alone", async () => {
+test('a worker takes over the jobs of a dead worker and of one that never beat, and leaves a live one alone', async () => {
   const { db } = server.ctx;
   const done = [];
   const note = job({ name: 'note' }, async (_ctx, { holder }) => void done.push(holder));
-  for (const holder of ['dead', 'alive']) await enqueue(db, note, { holder });
+  const mail = job({ name: 'mail', lane: 'messages' }, async () => {});
+  for (const holder of ['dead', 'unheard', 'alive']) await enqueue(db, note, { holder });
   await db.execute(
-    sql`update graphile_worker._private_jobs set locked_at = now(), locked_by = payload ->> 'holder'`,
+    sql`update graphile_worker._private_jobs set locked_at = ${A_MINUTE_AGO}, locked_by = payload ->> 'holder'`,
   );
-  await db
-    .insert(workerHeartbeats)
-    .values([{ poolId: 'dead', beatAt: sql`now() - interval '1 minute'` }, { poolId: 'alive' }]);
+  await db.insert(workerHeartbeats).values([{ poolId: 'dead', beatAt: A_MINUTE_AGO }, { poolId: 'alive' }]);
 
-  onTestFinished(runJobs(server.ctx, [note]).stop);
-  await expect.poll(() => done, { timeout: 15_000 }).toEqual(['dead']);
+  onTestFinished(runJobs(server.ctx, [note, mail]).stop);
+  await expect.poll(() => done.toSorted(), PATIENTLY).toEqual(['dead', 'unheard']);
   expect(await server.stranger.call('getReadiness')).toMatchObject({ workers: 2, dueJobs: 0, failedJobs: 0 });
+});
+
+test('a ride is handled while slow calls fill the coach lane, and stopping waits for those calls', async () => {
+  const { db, settings } = server.ctx;
+  const model = new EventEmitter();
+  const done = [];
+  const plan = job({ name: 'plan', lane: 'coach', priority: PRIORITY.riderIsWaiting }, async () => {
+    await once(model, 'answer');
+    done.push('plan');
+  });
+  const ride = job({ name: 'ride' }, async () => void done.push('ride'));
+  for (let slot = 0; slot <= settings.WORKER_CONCURRENCY; slot++) await enqueue(db, plan, {});
+
+  const runner = runJobs(server.ctx, [plan, ride]);
+  await expect.poll(() => model.listenerCount('answer'), PATIENTLY).toBe(settings.WORKER_CONCURRENCY);
+  await enqueue(db, ride, {});
+  await expect.poll(() => done, PATIENTLY).toEqual(['ride']);
+
+  setTimeout(() => model.emit('answer'), 100);
+  await runner.stop();
+  expect(done).toHaveLength(1 + settings.WORKER_CONCURRENCY);
+  expect(await countJobs('plan')).toBe(1);
+});
+
+test('a job is still queued when a worker takes the one with its key at the same moment', async () => {
+  const { db } = server.ctx;
+  const kind = { name: 'keyed', key: () => 'rider' };
+  await enqueue(db, kind, {});
+
+  const [queued] = await db.transaction(async (worker) => {
+    await worker.execute(
+      sql`update graphile_worker._private_jobs set locked_at = now() where key is not null`,
+    );
+    const queueing = enqueue(db, kind, {});
+    await expect.poll(() => db.$count(sql`pg_stat_activity`, IS_WAITING), PATIENTLY).toBe(1);
+    return [queueing];
+  });
+  await queued;
+  expect(await countJobs('keyed')).toBe(2);
 });

@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { createLog } from '@/server/log';
+import { readSettings } from '@/server/settings';
+import { createScratchDatabase } from '@/test/server/scratch-database';
+
+import { openDatabase } from '../database';
+
+test('a connection lost just as its transaction begins leaves its place in the pool free', async () => {
+  const { url, drop } = await createScratchDatabase();
+  onTestFinished(drop);
+  const db = openDatabase(
+    readSettings({ DATABASE_URL: url, SECRET_KEY: 'k'.repeat(32) }),
+    createLog('silent'),
+  );
+  const transact = () => db.transaction(async (tx) => (await tx.execute(sql`select 1 as one`)).rows);
+
+  db.$client.once('acquire', (client) => void client.end());
+  await expect(transact()).rejects.toThrow('begin');
+  expect(db.$client.totalCount).toBe(0);
+  expect(await transact()).toEqual([{ one: 1 }]);
+  await db.$client.end();
+});
