@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type Persister, removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { shallow } from 'zustand/shallow';
 
 import { useSession } from '@/lib/session/session';
 
@@ -17,9 +18,14 @@ export function createPersister(riderId: string | null): Persister {
     serialize: (cache) => JSON.stringify(trimCache(cache)),
     retry: removeOldestQuery,
   });
+  let saved: unknown[] = [];
   return {
     ...persister,
     async persistClient(cache) {
+      // Most polls bring nothing new, and an unchanged reply keeps its identity.
+      const replies = cache.clientState.queries.map(({ state }) => state.data);
+      if (shallow(replies, saved)) return;
+      saved = replies;
       if (useSession.getState().riderId === riderId) await persister.persistClient(cache);
     },
   };
