@@ -57,7 +57,7 @@ export function Questions({ draft }: { draft: Draft }): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <Screen key={step} header={header} footer={footer}>
+      <Screen scrollKey={STEPS[step]} header={header} footer={footer}>
         <Headline title={title} lead={lead} />
         <Fields today={today} />
       </Screen>

@@ -15,6 +15,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False for a screen that brings its own list. */
   scrolls?: boolean;
+  /** When it changes, the content starts again from the top. */
+  scrollKey?: string;
   refreshable?: boolean;
   /** The tab bar already keeps clear of the home bar. */
   aboveTabs?: boolean;
@@ -26,6 +28,7 @@ export function Screen({
   toolbar,
   footer,
   scrolls = true,
+  scrollKey,
   refreshable,
   aboveTabs,
   children,
@@ -52,6 +55,7 @@ export function Screen({
         <View className="flex-1">
           {scrolls ? (
             <ScrollView
+              key={scrollKey}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               scrollEventThrottle={50}

@@ -27,7 +27,7 @@ export function Stepper({ label, value, onChange, min, max, step, format }: Step
         disabled={value <= min}
         onPress={() => moveBy(-step)}
       />
-      <Text variant="rowTitle" aria-live="polite" className="min-w-[66px] text-center">
+      <Text variant="rowTitle" aria-live="polite" className="min-w-[66px] px-1 text-center">
         {format(value)}
       </Text>
       <IconButton

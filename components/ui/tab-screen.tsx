@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type HeaderProps, HeaderTitle, ProfileButton } from './header-parts';
 import { Screen, type ScreenProps } from './screen';
 
-type TabScreenProps = HeaderProps & Pick<ScreenProps, 'toolbar' | 'scrolls' | 'children'>;
+type TabScreenProps = HeaderProps & Pick<ScreenProps, 'toolbar' | 'scrolls' | 'scrollKey' | 'children'>;
 
 export function TabScreen({ title, subtitle, accessory, ...screen }: TabScreenProps): ReactNode {
   const header = (

@@ -43,6 +43,10 @@ export function OutlookChart({
   const stroke = { fill: 'none', stroke: colors.ctl, strokeWidth: 2.5, strokeLinecap: 'round' } as const;
   const dot = { r: 5, stroke: colors.card, strokeWidth: 2 };
   const nowLabel = `Fitness ${formatWhole(now.ctl)}`;
+  const nowPlace =
+    x(0) - GRID_LEFT > chartTextWidth(nowLabel)
+      ? ({ x: x(0) - 4, y: y(now.ctl) - 12, anchor: 'end' } as const)
+      : { x: x(0) + 12, y: Math.min(y(now.ctl) + 18, PLOT_BOTTOM - 5) };
   const dates = [
     { text: endLabel, x: x(end.day) },
     { text: 'Today', x: x(0) },
@@ -57,12 +61,7 @@ export function OutlookChart({
       <Path d={shape.lineY1()(ahead) ?? ''} {...stroke} strokeDasharray="4 6" />
       <Circle cx={x(0)} cy={y(now.ctl)} fill={colors.ctl} {...dot} />
       <Circle cx={x(end.day)} cy={y(end.ctl)} fill={colors.accent} {...dot} />
-      <ChartText
-        x={Math.max(x(0) - 4, GRID_LEFT + chartTextWidth(nowLabel))}
-        y={y(now.ctl) - 12}
-        anchor="end"
-        tone="ink"
-      >
+      <ChartText {...nowPlace} tone="ink">
         {nowLabel}
       </ChartText>
       <ChartText
