@@ -70,10 +70,14 @@ export function ScrubChart({
       }
       onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
       className="web:cursor-ew-resize web:touch-pan-y web:select-none"
-      {...drag}
+      {...drag.handlers}
       {...keyboard}
     >
-      <ChartFrame summary={summary} height={height} onTap={(share) => chooseAt(share * width.current)}>
+      <ChartFrame
+        summary={summary}
+        height={height}
+        onTap={(share) => drag.wasTap() && chooseAt(share * width.current)}
+      >
         {children}
       </ChartFrame>
     </View>

@@ -43,6 +43,7 @@ export function ProgressScreen(): ReactNode {
   return (
     <TabScreen
       title="Progress"
+      scrollKey={key}
       subtitle={describeThreshold(useProfile())}
       toolbar={<SubTabs tabs={TABS} chosen={key} onChoose={(tab) => router.setParams({ tab })} />}
     >

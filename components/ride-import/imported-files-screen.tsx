@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { byOutcome, OUTCOME_LOOKS, tallyFiles } from '@/components/training/imports/import-words';
 import { ImportedFileRow } from '@/components/training/imports/imported-file-row';
+import { LongList } from '@/components/training/long-list';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -23,7 +23,7 @@ function FilesByOutcome({ files }: { files: ImportedFile[] }): ReactNode {
   return (
     <>
       <SegmentedControl label="Outcome" options={OUTCOMES} value={outcome} onChange={setOutcome} />
-      <FlashList
+      <LongList
         key={outcome}
         tabIndex={0}
         data={groups[outcome]}

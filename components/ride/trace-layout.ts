@@ -6,7 +6,7 @@ import type { ColorToken } from '@/constants/colors';
 
 import type { RiddenInterval } from './ridden-intervals';
 
-export const TRACE_FRAME = { top: 10, bottom: 134, height: 156 };
+export const TRACE_FRAME = { top: 18, bottom: 142, height: 164 };
 /** In watts or beats, so that a steady ride's line touches neither edge. */
 const CLEARANCE = { below: 20, above: 5 };
 

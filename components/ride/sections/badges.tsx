@@ -24,6 +24,9 @@ export function Badges({ ride, units }: { ride: Ride; units: Units }): ReactNode
       })}
       <Chip icon="time-outline" label={ride.localTime} />
       <Chip icon="hardware-chip-outline" label={formatOrigin(ride)} />
+      {ride.workout && ride.workout.title !== ride.name && (
+        <Chip icon="calendar-clear-outline" label={`Planned: ${ride.workout.title}`} />
+      )}
       {ride.isEbike && <Chip icon="battery-charging-outline" label="E-bike: sets no records" />}
     </View>
   );

@@ -10,7 +10,7 @@ import { formatEffort } from '@/lib/format/durations';
 
 import type { RiddenInterval } from '../ridden-intervals';
 
-const WIDTHS = { Interval: 'flex-1', Target: 'w-[24%]', Ridden: 'w-[18%]', 'In band': 'w-[22%]' };
+const WIDTHS = { Interval: 'flex-1', Target: '', Ridden: 'min-w-[19%]', 'In band': 'min-w-[22%]' };
 export const INTERVAL_COLUMNS = Object.entries(WIDTHS);
 
 const VERDICT_LOOKS = {
@@ -29,7 +29,9 @@ export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit
   return (
     <TableRow spoken={`${label}, ${formatEffort(sec)} at ${targetLow} to ${targetHigh} ${unit}. ${outcome}.`}>
       <View className={`flex-row items-center gap-1.5 ${WIDTHS.Interval}`}>
-        <Swatch color={zoneColor(zone)} />
+        <View className="hidden min-[360px]:flex">
+          <Swatch color={zoneColor(zone)} />
+        </View>
         <Text variant="secondary" className="shrink" {...plan}>
           {label}
         </Text>

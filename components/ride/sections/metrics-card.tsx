@@ -9,7 +9,7 @@ import type { Units } from '@/domain/rider';
 import { formatDuration } from '@/lib/format/durations';
 import { distanceIn, elevationIn } from '@/lib/format/units';
 
-const CELL = 'w-1/3 min-w-[92px]';
+const CELL = 'w-1/2 min-[375px]:w-1/3';
 
 export function MetricsCard({ ride, units }: { ride: Ride; units: Units }): ReactNode {
   const { avgPower, np, avgHr, distanceM } = ride;

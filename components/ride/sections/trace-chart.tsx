@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { LabelRow } from '@/components/charts/label-row';
 import { Marker } from '@/components/charts/marker';
 import { ScrubChart } from '@/components/charts/scrub-chart';
 import { CardTitle } from '@/components/training/card-title';
-import { Text } from '@/components/ui/text';
 import type { Ride } from '@/contract/rides';
 import type { TargetBasis } from '@/domain/plan/workout';
 import { formatDuration } from '@/lib/format/durations';
@@ -26,7 +26,6 @@ interface TraceChartProps {
   ride: Ride;
   sensor: TargetBasis;
   bands?: RiddenInterval[];
-  /** Gives way to the reading once a moment is chosen. */
   legend?: ReactNode;
 }
 
@@ -52,16 +51,26 @@ export function TraceChart({
   const value = values[step] ?? null;
   const reading = `${value === null ? 'No data' : `${value} ${unit}`} at ${formatDuration(step * stepSec)}`;
 
-  return (
-    <View className="gap-1.5">
-      <CardTitle title={bands ? 'Plan and ride' : name} unit={unit}>
-        {chosen === null ? (
-          legend
-        ) : (
-          <Text tabular variant="chip" tone="ink">
-            {reading}
-          </Text>
+  function draw(width: number): ReactNode {
+    const { toX, toY } = layOutTrace(trace, width);
+    const x = toX(step * stepSec);
+    return (
+      <>
+        <TracePlot {...trace} width={width} />
+        {chosen !== null && (
+          <>
+            <Marker {...TRACE_FRAME} x={x} y={value === null ? null : toY(value)} tone={trace.tone} />
+            <LabelRow labels={[{ text: reading, x, tone: 'ink' }]} y={TRACE_FRAME.top - 5} width={width} />
+          </>
         )}
+      </>
+    );
+  }
+
+  return (
+    <View>
+      <CardTitle title={bands ? 'Plan and ride' : name} unit={unit}>
+        {legend}
       </CardTitle>
       <ScrubChart
         summary={describeTrace(trace, sensor)}
@@ -72,22 +81,7 @@ export function TraceChart({
         indexAt={(x, width) => layOutTrace(trace, width).toX.invert(x) / stepSec}
         onChoose={setChosen}
       >
-        {(width) => {
-          const { toX, toY } = layOutTrace(trace, width);
-          return (
-            <>
-              <TracePlot {...trace} width={width} />
-              {chosen !== null && (
-                <Marker
-                  {...TRACE_FRAME}
-                  x={toX(step * stepSec)}
-                  y={value === null ? null : toY(value)}
-                  tone={trace.tone}
-                />
-              )}
-            </>
-          );
-        }}
+        {draw}
       </ScrubChart>
     </View>
   );

@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 
+import { LongList } from '@/components/training/long-list';
 import { SectionLabel } from '@/components/ui/section-label';
 import type { RideSummary } from '@/contract/rides';
 import type { Units } from '@/domain/rider';
@@ -35,7 +36,7 @@ interface RideListProps {
 export function RideList({ ref, rides, units, header, footer, onEndReached }: RideListProps): ReactNode {
   const items = useMemo(() => withMonths(rides), [rides]);
   return (
-    <FlashList
+    <LongList
       ref={ref}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

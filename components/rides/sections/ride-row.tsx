@@ -38,7 +38,7 @@ export const RideRow = memo(function RideRow({
       <View className="flex-1 flex-row items-center gap-2 rounded-row border border-line bg-card py-2.5 pl-3.5 pr-3">
         <View className="flex-1">
           <View className="flex-row items-center gap-1.5">
-            <Text variant="rowTitle" numberOfLines={1} className="shrink">
+            <Text variant="rowTitle" numberOfLines={2} className="shrink">
               {ride.name}
             </Text>
             {ride.hasRecord && (

@@ -26,7 +26,7 @@ export function FitnessCard({ report }: { report: FitnessReport }): ReactNode {
         onChoose={setChosenOffset}
       />
       {chosen && <DayStepper days={days} chosen={chosen} onChoose={setChosenOffset} />}
-      <FitnessNotes report={report} />
+      <FitnessNotes report={report} isAwayFromToday={Boolean(chosen?.offset)} />
     </Card>
   );
 }

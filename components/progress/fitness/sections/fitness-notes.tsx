@@ -36,12 +36,22 @@ function Strong({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function FitnessNotes({ report: { current, forecast, event } }: { report: FitnessReport }): ReactNode {
+interface FitnessNotesProps {
+  report: FitnessReport;
+  /** The figures above are another day's. */
+  isAwayFromToday: boolean;
+}
+
+export function FitnessNotes({
+  report: { current, forecast, event },
+  isAwayFromToday,
+}: FitnessNotesProps): ReactNode {
   const eventDay = forecast.find(({ date }) => date === event?.date);
   const end = eventDay ?? forecast.at(-1);
   return (
     <View className="gap-2 border-t border-line pt-3">
       <Note icon="pulse" tone="tsb">
+        {isAwayFromToday && <Strong>As of today. </Strong>}
         {current.reading}
       </Note>
       {end && (

@@ -60,7 +60,7 @@ export function ThresholdHistory({ kind, entries, today, onEdit }: ThresholdHist
                     {formatSigned(change)}
                   </Cell>
                 )}
-                <Text variant="secondary" tone="muted" className="flex-1 text-right">
+                <Text variant="caption" className="flex-1 text-right">
                   {joinFacts(SOURCES[entry.source], formatDateFrom(today, entry.effectiveDate, 'short'))}
                 </Text>
                 <Icon name="chevron-forward" size={16} tone="muted" />

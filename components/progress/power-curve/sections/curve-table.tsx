@@ -15,7 +15,7 @@ import { formatWattsPerKg, RECORD_WINDOWS_SEC } from '@/lib/format/records';
 import type { Curves } from '../curve-layout';
 import { PERIODS } from '../periods';
 
-const WIDTHS = { duration: 'flex-1', watts: 'w-[24%]', perKg: 'w-[16%]', last: 'w-[33%]' };
+const WIDTHS = { duration: 'flex-1', watts: 'w-[24%]', perKg: 'w-[16%]', last: 'w-[35%]' };
 
 interface CurveRowProps {
   point: CurvePoint;
