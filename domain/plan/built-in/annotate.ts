@@ -30,23 +30,30 @@ function occasionOf(brief: PlanBrief, { day, session }: Ride, previous?: Session
   return progression(session, previous) ?? day.week.phase;
 }
 
+/** The first wording from `turn` on that isn't among `recent`. */
+function freshWording(wording: (turn: number) => string, turn: number, recent: string[]): string {
+  for (let skip = 0; skip < WORDINGS_TO_TRY; skip++) {
+    const note = wording(turn + skip);
+    if (!recent.includes(note)) return note;
+  }
+  return wording(turn);
+}
+
 /** `rides` are in date order. */
 export function annotate(brief: PlanBrief, rides: Ride[]): DatedWorkout[] {
   const ridden = brief.recentDays.flatMap((day) => day.workouts);
-  const workouts = [...ridden];
-  for (const ride of rides) {
+  const sessions: Session[] = [...ridden];
+  const notes = ridden.map((workout) => workout.noteTemplate);
+
+  return rides.map((ride) => {
     const { day, session } = ride;
-    const ofFamily = workouts.filter(({ family }) => family === session.family);
-    const occasion = occasionOf(brief, ride, ofFamily.at(-1));
-    const wording = (skip: number): string =>
-      noteTemplate(session, brief.personaId, occasion, ofFamily.length + skip);
-    const recent = workouts.slice(-NOTES_NOT_TO_REPEAT).map((workout) => workout.noteTemplate);
-    let skip = 0;
-    while (skip < WORDINGS_TO_TRY && recent.includes(wording(skip))) skip++;
+    const earlier = sessions.filter(({ family }) => family === session.family);
+    const occasion = occasionOf(brief, ride, earlier.at(-1));
+    const wording = (turn: number): string => noteTemplate(session, brief.personaId, occasion, turn);
+    const note = freshWording(wording, earlier.length, notes.slice(-NOTES_NOT_TO_REPEAT));
+    sessions.push(session);
+    notes.push(note);
     const isKey = ride.isKey && (ride.isHard || (day.isLongDay && day.role !== 'test'));
-    workouts.push(
-      prescribe({ ...session, date: day.date, noteTemplate: wording(skip), isKey }, brief.calibration),
-    );
-  }
-  return workouts.slice(ridden.length);
+    return prescribe({ date: day.date, noteTemplate: note, isKey, ...session }, brief.calibration);
+  });
 }

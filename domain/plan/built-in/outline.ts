@@ -2,6 +2,7 @@
 import { daysBetween, mondayOf, plusDays } from '@/domain/calendar';
 
 import type { OutlineWeek, Phase, PlanBrief } from '../coach';
+import { comebacksFrom, covers } from './comebacks';
 import { minutesOf } from './totals';
 
 export interface SeasonWeek extends OutlineWeek {
@@ -82,6 +83,7 @@ export function seasonWeeks(brief: PlanBrief): SeasonWeek[] {
   const places = lengths.flatMap((blockWeeks, block) =>
     Array.from({ length: blockWeeks }, (_, weekInBlock) => ({ block, weekInBlock, blockWeeks })),
   );
+  const { lightWeeks } = comebacksFrom(brief.timeOff);
   const loadingPhase = (index: number): Phase =>
     blocks >= LOADING_PHASES.length
       ? blockPhase(places[index].block, blocks)
@@ -89,13 +91,15 @@ export function seasonWeeks(brief: PlanBrief): SeasonWeek[] {
 
   return Array.from({ length: weekCount }, (_, index) => {
     const isTaper = index >= blockedWeeks;
+    // The way back from a long break is light already, so it takes the place of a recovery week.
+    const isComeback = lightWeeks.some((week) => covers(week, plusDays(firstMonday, 7 * index + 3)));
     const place = isTaper ? { block: blocks, weekInBlock: 0, blockWeeks: 1 } : places[index];
     return {
       ...place,
       index,
       monday: plusDays(firstMonday, 7 * index),
       phase: isTaper ? 'taper' : loadingPhase(index),
-      isRecovery: !isTaper && place.weekInBlock === place.blockWeeks - 1,
+      isRecovery: !isTaper && !isComeback && place.weekInBlock === place.blockWeeks - 1,
       progress: progressAt(place, blocks),
       fullness: fullnessAt(place, blocks),
       isOffWeek: place.weekInBlock === (place.block === 0 && hasLeadIn ? 2 : 1),

@@ -19,8 +19,17 @@ const MARGIN = { ctl: 0.2, tsb: 1, tss: 2 } as const;
 /** Fatigue on one morning is mostly the work of this many days. */
 const FATIGUE_DAYS = 3;
 
-function isTooHeavy(week: LightWeek, days: LedgerDay[]): boolean {
-  const tss = sumOf(days, (day) => (covers(week, day.date) ? day.raisedTss : 0));
+/** A light week can run on into the next stint, whose training days need their part of its load. */
+function shareReached(week: LightWeek, { brief, ledger, days }: Stint): number {
+  const reached = [...ledger.days.slice(-7), ...days].filter(({ date }) => covers(week, date));
+  const trainingDays = brief.availability.filter(({ weekday }) =>
+    reached.some((day) => day.weekday === weekday),
+  );
+  return trainingDays.length / brief.availability.length;
+}
+
+function isTooHeavy(week: LightWeek, stint: Stint, days: LedgerDay[]): boolean {
+  const tss = sumOf(days, (day) => (covers(week, day.date) ? day.raisedTss : 0)) / shareReached(week, stint);
   const lastWeek = days.filter(({ date }) => date < week.offSince).slice(-7);
   const rodeLastWeek = lastWeek.length === 7 && tssOf(lastWeek) > 0;
   return (
@@ -61,14 +70,15 @@ function overloadedSpan(brief: PlanBrief, ledger: Ledger, ride: Ride): number {
 }
 
 /** The rides behind the first broken limit; shortening any of them helps. Empty when all is safe. */
-export function overloadingRides({ brief, ledger, days }: Stint, rides: Ride[]): Ride[] {
+export function overloadingRides(stint: Stint, rides: Ride[]): Ride[] {
+  const { brief, ledger, days } = stint;
   const older = ledger.days.slice(0, -7);
   let recent = { ...ledger, days: ledger.days.slice(-7) };
   for (const day of days) {
     const ride = rides.find((candidate) => candidate.day === day);
     recent = enterDay(recent, day, ride);
     if (!ride) continue;
-    const heavyWeek = day.lightWeeks.find((week) => isTooHeavy(week, [...older, ...recent.days]));
+    const heavyWeek = day.lightWeeks.find((week) => isTooHeavy(week, stint, [...older, ...recent.days]));
     if (heavyWeek) return rides.filter((other) => covers(heavyWeek, other.day.date));
     const span = overloadedSpan(brief, recent, ride);
     if (span > 0) {

@@ -53,7 +53,10 @@ export function buildRide(
 
 /** A ride that may fill `minutes`. Its core is its efforts where it has any, and otherwise a share of its time. */
 export function rideOn(day: PlanDay, recipe: Recipe, minutes: number, ability: Ability): Ride {
-  const easyCore = clamp(EASY_CORE.share * minutes, EASY_CORE.least, EASY_CORE.most);
+  // After time off, several short rides are better than one long one.
+  const easyCore = day.isComeback
+    ? EASY_CORE.least
+    : clamp(EASY_CORE.share * minutes, EASY_CORE.least, EASY_CORE.most);
   const ride = buildRide(
     { day, recipe, coreMinutes: easyCore, isFixed: false, isKey: false },
     minutes,

@@ -1,4 +1,6 @@
 // What each weekday is for. It stays the same all season, so that the rider can build a life around it.
+import { sortBy } from 'es-toolkit';
+
 import { sumOf } from '@/domain/numbers';
 import type { DayAvailability } from '@/domain/rider';
 
@@ -20,6 +22,7 @@ const AMPLE_MINUTES = 75;
 const BIG_DAY_MINUTES = 135;
 
 const SHORT_WEEK_MINUTES = 4 * 60;
+const FRIDAY = 5;
 
 const POINTS = {
   groupRide: 1000,
@@ -32,6 +35,7 @@ const POINTS = {
   afterLongDay: -25,
   afterBigDay: -5,
   beforeLongDay: -1.5,
+  blocksMakeUps: -2,
   twoDaysAfterHard: -0.5,
 } as const;
 
@@ -47,13 +51,20 @@ function daysEarlier(
   return days.find(({ weekday }) => (weekday + gap) % 7 === day.weekday);
 }
 
-/** At most six days, the longest first. A rider who is free all week rests on the shortest. */
+/**
+ * At most six days, the longest first. A rider who is free all week rests on the shortest; of several, the
+ * nearest to Friday, where a key workout that was missed earlier in the week can still be made up.
+ */
 function ridingDays(availability: DayAvailability[]): DayAvailability[] {
   const longestFirst = [...availability].sort(
     (a, b) => b.minutes - a.minutes || mondayFirst(b) - mondayFirst(a),
   );
   if (longestFirst.length < 7) return longestFirst;
-  const dayOff = longestFirst.findLast((day) => !day.isGroupRide) ?? longestFirst[6];
+  const [dayOff] = sortBy(availability, [
+    'isGroupRide',
+    'minutes',
+    ({ weekday }) => Math.abs(weekday - FRIDAY),
+  ]);
   return longestFirst.filter((day) => day !== dayOff);
 }
 
@@ -89,12 +100,14 @@ function hardMinutesIn(days: DayAvailability[], { level }: PlanBrief): number {
 
 function pointsFor(hardDays: DayAvailability[], days: DayAvailability[], brief: PlanBrief): number {
   const [longDay] = days;
+  const spareDay = brief.availability.find((day) => !days.includes(day));
   const intervalDays = hardDays.filter((day) => !day.isGroupRide);
   let points = POINTS.groupRide * (hardDays.length - intervalDays.length);
   for (const day of intervalDays) {
     const dayBefore = daysEarlier(days, day, 1);
     points += POINTS.hardDay + POINTS.ampleTime * Math.min(1, day.minutes / AMPLE_MINUTES);
     if (daysEarlier(hardDays, day, 2)) points += POINTS.twoDaysAfterHard;
+    if (spareDay && mondayFirst(day) >= mondayFirst(spareDay) - 1) points += POINTS.blocksMakeUps;
     if (day === daysEarlier(days, longDay, 1)) points += POINTS.beforeLongDay;
     if (day === longDay && day.minutes >= LONG_RIDE_MINUTES) {
       const isWorkEnough = buildsToDistance(brief.goal) && day.minutes >= BIG_DAY_MINUTES;

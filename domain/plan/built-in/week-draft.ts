@@ -28,11 +28,11 @@ function spinDay(easyDays: PlanDay[], hardRides: Ride[]): PlanDay | undefined {
     .at(0);
 }
 
-/** Whatever is ridden on the long day is the week's long ride. Only a test may be cut short, outside the peak. */
+/** Whatever is ridden on the long day is the week's long ride, except after time off or for a routine test. */
 function withLongDayStanding({ brief }: Stint, ride: Ride): Ride {
   const { day, minutes } = ride;
   const isPeak = isPeakLongDay(brief, day);
-  if (!day.isLongDay || (day.role === 'test' && !isPeak)) return ride;
+  if (!day.isLongDay || day.isComeback || (day.role === 'test' && !isPeak)) return ride;
   const core = Math.min(LONG_CORE.share * minutes, LONG_CORE.mostMinutes);
   return {
     ...ride,

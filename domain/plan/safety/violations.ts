@@ -37,6 +37,7 @@ export function findViolations(brief: PlanBrief, workouts: DatedWorkout[]): Viol
 export function findDraftViolations(brief: PlanBrief, workouts: DatedWorkout[]): Violation[] {
   const violations = findViolations(brief, workouts);
   if (violations.length > 0) return violations;
-  const raised = workouts.map((workout) => prescribe(workout, afterOneRaise(workout.calibration)));
+  const calibration = afterOneRaise(brief.calibration);
+  const raised = workouts.map((workout) => prescribe(workout, calibration));
   return findViolations(brief, raised);
 }

@@ -90,10 +90,17 @@ describe('a new plan from the built-in coach', () => {
     expect(tradeOffs).toContainEqual(expect.stringContaining('group ride is planned as an easy ride'));
   });
 
+  it('leaves a rider who is free every day a day off that can take a make-up', () => {
+    const firstWeek = planFor({ availability: weekOf(...Array(7).fill(90)) }).workouts.slice(0, 6);
+
+    expect(firstWeek.map(({ date }) => weekdayOf(date))).toEqual([1, 2, 3, 4, 6, 0]);
+    expect(firstWeek.filter(isHard).map(({ date }) => weekdayOf(date))).toEqual([1, 3]);
+  });
+
   it('tells a rider who is free all day, every day, what it held back', () => {
     expect(planFor({ level: 'beginner', availability: weekOf(...Array(7).fill(480)) }).tradeOffs).toEqual(
       expect.arrayContaining([
-        'Monday is kept free, because every week needs a day off.',
+        'Friday is kept free, because every week needs a day off.',
         'Weeks stop at 8 hours, the most that is safe at your level.',
       ]),
     );

@@ -77,6 +77,17 @@ describe('replanning from mid-season', () => {
     expect(tssOf(secondWeek)).toBeLessThan(tssOf(between(original.workouts, 70, 76)));
   });
 
+  it('spreads a first week back that begins on a Sunday, and lets the comeback stand for a recovery week', () => {
+    const { workouts, outline } = replanFrom(7, {
+      timeOff: [{ kind: 'ill', from: seasonDay(7), to: seasonDay(12) }],
+    });
+    const minutes = between(workouts, 13, 19).map(({ plannedSec }) => plannedSec / 60);
+
+    expect(minutes).toHaveLength(4);
+    expect(Math.max(...minutes) - Math.min(...minutes)).toBeLessThanOrEqual(10);
+    expect([original.outline[3].isRecovery, outline[3].isRecovery]).toEqual([true, false]);
+  });
+
   it('moves a test that a trip would have wiped out', () => {
     const { workouts } = replanFrom(26, {
       timeOff: [{ kind: 'away', from: seasonDay(28), to: seasonDay(34) }],
