@@ -1,7 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
@@ -14,8 +12,13 @@ export function toLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }
 
+/** `Date.parse` reads a LocalDate as UTC, where every day is equally long. This is its inverse. */
+function utcDateAt(ms: number): LocalDate {
+  return new Date(ms).toISOString().split('T')[0];
+}
+
 export function localDateAt(instant: Date, timeZone: string): LocalDate {
-  return toLocalDate(new TZDate(instant, timeZone));
+  return utcDateAt(instant.getTime() + tzOffset(timeZone, instant) * millisecondsInMinute);
 }
 
 /** The instant at which `date` begins in `timeZone`. */
@@ -25,17 +28,17 @@ export function midnightOf(date: LocalDate, timeZone: string): Date {
 }
 
 export function plusDays(date: LocalDate, days: number): LocalDate {
-  return toLocalDate(addDays(parseISO(date), days));
+  return utcDateAt(Date.parse(date) + days * millisecondsInDay);
 }
 
 /** Positive when `to` is the later date. */
 export function daysBetween(from: LocalDate, to: LocalDate): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 /** Both ends included; empty when `to` is before `from`. */
 export function datesThrough(from: LocalDate, to: LocalDate): LocalDate[] {
-  return to < from ? [] : eachDayOfInterval({ start: parseISO(from), end: parseISO(to) }).map(toLocalDate);
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => plusDays(from, days));
 }
 
 /** 0 is Sunday. */
