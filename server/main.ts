@@ -38,5 +38,7 @@ runUntilStopped(async () => {
   const environment = loadEnvironment();
   const ctx = await openContext(readSettings(environment), configuredServices(environment));
   const stop = await start(ctx);
+  // For a supervisor that waits to hear it, as PM2 can.
+  process.send?.('ready');
   return () => stop().then(() => closeContext(ctx));
 });

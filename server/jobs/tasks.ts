@@ -6,15 +6,18 @@ import { users } from '../db/schema/users';
 import { describeFault } from '../log';
 import type { Job, JobPayload } from './job';
 
+async function isRiderGone({ db }: ServerContext, { riderId }: JobPayload): Promise<boolean> {
+  return riderId !== undefined && (await db.$count(users, eq(users.id, riderId))) === 0;
+}
+
 function taskFor(ctx: ServerContext, job: Job): Task {
   return async (given, { job: { attempts, max_attempts } }) => {
     const payload = given as JobPayload;
     try {
       await job.run(ctx, payload, { number: attempts, isLast: attempts >= max_attempts });
     } catch (err) {
-      const riderIsGone =
-        payload.riderId && (await ctx.db.$count(users, eq(users.id, payload.riderId))) === 0;
-      if (riderIsGone) return;
+      // In a database outage the check fails too, and must not hide the job's own fault.
+      if (await isRiderGone(ctx, payload).catch(() => false)) return;
       ctx.log.error({ err, job: job.name, attempt: attempts }, 'A job failed');
       // The queue stores and logs the message of whatever is thrown.
       throw new Error(describeFault(err).type);

@@ -9,7 +9,7 @@ import { reconnectPart } from '../sources/today-part';
 import { finishTrainingPart, trainingPart } from '../training/today-part';
 
 /** The app's most frequent call, so all of it is one prepared statement. */
-const todayStatement = oncePerDatabase((db) => {
+export const todayStatement = oncePerDatabase((db) => {
   const [riderId, today] = [sql.placeholder('riderId'), sql.placeholder('today')];
   return db
     .select({
