@@ -10,7 +10,7 @@ import { formatEffort } from '@/lib/format/durations';
 
 import type { RiddenInterval } from '../ridden-intervals';
 
-const WIDTHS = { Interval: 'flex-1', Target: '', Ridden: 'min-w-[19%]', 'In band': 'min-w-[22%]' };
+const WIDTHS = { Interval: 'flex-1', Target: '', Ridden: 'min-w-[16%]', 'In band': 'min-w-[25%]' };
 export const INTERVAL_COLUMNS = Object.entries(WIDTHS);
 
 const VERDICT_LOOKS = {
@@ -36,7 +36,7 @@ export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit
           {label}
         </Text>
       </View>
-      <Cell className={WIDTHS.Target} {...plan}>{`${targetLow}–${targetHigh}`}</Cell>
+      <Cell {...plan}>{`${targetLow}–${targetHigh}`}</Cell>
       <Cell className={WIDTHS.Ridden} {...result}>
         {ridden ?? '–'}
       </Cell>
