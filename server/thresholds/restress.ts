@@ -1,34 +1,28 @@
 import { eq, sql } from 'drizzle-orm';
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
 import { type DatedThreshold, thresholdsOn } from '@/domain/load/thresholds';
 import { rideStress } from '@/domain/load/tss';
 
 import { rides } from '../db/schema/rides';
+import { rebuildLoads } from '../fitness/loads';
 import type { RiderScope } from '../riders/rider-scope';
-import { unsettle } from '../training/unsettled-days';
+import { rescore } from '../training/rescoring';
 
-/** Gives a new TSS to each ride for which `entries` now say something else, and leaves the others alone. */
+/** Gives a new TSS, load and score to each ride for which `entries` now say something else. Settle afterwards. */
 export async function restressRides(scope: RiderScope, entries: readonly DatedThreshold[]): Promise<void> {
-  const { id, localDate, durationSec, np, avgHr, powerSec, isPowerStream, working } = rides;
+  const { id, localDate, plannedWorkoutId, tssBasis, working } = rides;
+  const measures = pick(rides, ['durationSec', 'np', 'avgHr', 'powerSec', 'isPowerStream']);
   const all = await scope.tx
-    .select({
-      id,
-      localDate,
-      durationSec,
-      np,
-      avgHr,
-      powerSec,
-      isPowerStream,
-      working,
-      tssBasis: rides.tssBasis,
-    })
+    .select({ id, localDate, plannedWorkoutId, tssBasis, working, ...measures })
     .from(rides)
-    .where(eq(rides.userId, scope.riderId));
+    .where(eq(rides.userId, scope.riderId))
+    .orderBy(localDate);
   const changed = all.flatMap((ride) => {
     const revised = { ...ride, ...rideStress(ride, thresholdsOn(entries, ride.localDate)) };
     return revised.tssBasis === ride.tssBasis && isEqual(revised.working, ride.working) ? [] : [revised];
   });
+  if (changed.length === 0) return;
 
   await scope.tx
     .update(rides)
@@ -37,8 +31,8 @@ export async function restressRides(scope: RiderScope, entries: readonly DatedTh
       sql`jsonb_to_recordset(${JSON.stringify(changed)}) as revised(id uuid, tss float8, "tssBasis" text, working jsonb)`,
     )
     .where(eq(id, sql`revised.id`));
-  await unsettle(
-    scope,
-    changed.map((ride) => ride.localDate),
-  );
+  await rebuildLoads(scope, changed[0].localDate);
+
+  const matched = changed.filter((ride) => ride.plannedWorkoutId);
+  if (matched.length > 0) await rescore(scope, matched[0].localDate, matched[matched.length - 1].localDate);
 }

@@ -13,7 +13,7 @@ export const LINK_REACH_DAYS = 1;
 
 type Span = [from: LocalDate, to: LocalDate];
 
-function withinReachOf(dates: LocalDate[]): Span {
+export function withinReachOf(dates: LocalDate[]): Span {
   const sorted = dates.toSorted();
   return [plusDays(sorted[0], -LINK_REACH_DAYS), plusDays(sorted[sorted.length - 1], LINK_REACH_DAYS)];
 }

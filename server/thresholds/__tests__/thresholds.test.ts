@@ -53,6 +53,22 @@ describe('a threshold entry', () => {
     expect([await tssOf(rider), await ftpOf(rider)]).toEqual([[31], 250]);
   });
 
+  test('rescores the last four weeks of its rides at once, and earlier ones in the background', async () => {
+    const rider = await powerRider();
+    for (const date of ['2026-11-01', '2027-02-01', '2027-02-02', '2027-03-01']) {
+      await rider.plan(date);
+      await rider.deliver(hourAt(`${date}T06:00Z`, 140));
+    }
+    const [{ id }] = await entriesOf(rider);
+    const perfect = async () => (await rider.listRides()).map(({ score }) => score?.total === 100);
+
+    await rider.call('correctThreshold', { params: { id }, body: { kind: 'ftp', value: 200 } });
+    expect(await tssOf(rider)).toEqual([49, 49, 49, 49]);
+    expect(await perfect()).toEqual([true, true, false, false]);
+    await server.drain();
+    expect(await perfect()).toEqual([true, true, true, true]);
+  });
+
   test('gives load to earlier rides that had none when it is the first of its kind', async () => {
     const rider = await powerRider();
     expect(await rider.ride(rideAt('2027-01-10T09:00Z', [{ sec: 3600, hr: 144 }]))).toMatchObject({
