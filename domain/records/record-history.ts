@@ -6,6 +6,8 @@ export interface RecordRide extends CurveRide {
   isEbike: boolean;
   distanceM: number;
   elevationM: number;
+  /** It has just arrived, and is not history. */
+  isFresh: boolean;
 }
 
 export interface RecordEntry {
@@ -44,6 +46,24 @@ export function recordsSetBy(rides: readonly RecordRide[], earlier: readonly Rec
     }
   }
   return entries;
+}
+
+/**
+ * A fresh ride can be dated before all others and still beat the record that the rider knew. That is no baseline,
+ * for as long as the beaten effort is among `rides`.
+ */
+export function withKnownGain(
+  entry: RecordEntry,
+  rides: readonly RecordRide[],
+  known: readonly RecordEntry[],
+): RecordEntry {
+  const { metric, value, previousValue, rideId } = entry;
+  if (previousValue !== null) return entry;
+  const saved = known.find((record) => record.rideId === rideId && record.metric === metric);
+  const isFresh = rides.some((ride) => ride.id === rideId && ride.isFresh);
+  const beaten = saved || !isFresh ? saved?.previousValue : bestsOf(known).get(metric);
+  const isGain = beaten && beaten < value && rides.some((ride) => valueOf(ride, metric) === beaten);
+  return isGain ? { ...entry, previousValue: beaten } : entry;
 }
 
 /** Leaves out baselines, and what a late arrival set on its day but a `known` record has since matched. */

@@ -10,7 +10,16 @@ import { newsAmong, type RecordRide, recordsSetBy } from '../record-history';
 function ridesOf(rides: Partial<RecordRide>[], month = '2027-01'): RecordRide[] {
   return rides.map((ride, index) => {
     const localDate = `${month}-${10 + index}`;
-    return { id: localDate, localDate, bestWatts: [], isEbike: false, distanceM: 0, elevationM: 0, ...ride };
+    return {
+      id: localDate,
+      localDate,
+      bestWatts: [],
+      isEbike: false,
+      distanceM: 0,
+      elevationM: 0,
+      isFresh: false,
+      ...ride,
+    };
   });
 }
 

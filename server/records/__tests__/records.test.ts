@@ -66,6 +66,18 @@ describe('a record', () => {
     expect([rider.pushes(), await bannersOf(rider)]).toEqual([[], []]);
   });
 
+  test('is news when its ride arrives after a later, weaker first ride, until that one is deleted', async () => {
+    const rider = await riderInTraining(server);
+    const weaker = await rider.ride(effort(THIS_MORNING, 280));
+    const { id } = await rider.ride(effort(YESTERDAY, 300));
+    await rider.deliver(effort('2027-02-28T15:00Z', 200));
+    expect((await rider.readRide(id)).records.at(-1)).toMatchObject({ value: 300, previousValue: 280 });
+    expect(rider.pushes()).toMatchObject([{ data: { rideId: id } }]);
+
+    await rider.call('deleteRide', { params: { id: weaker.id } });
+    expect((await rider.readRide(id)).records).toEqual([]);
+  });
+
   test('is quiet when its ride is over 48 hours old', async () => {
     const rider = await riderWithRecord();
     expect(await rider.ride(effort('2027-02-27T07:59Z', 300))).toMatchObject({
