@@ -12,7 +12,11 @@ import type { RiderScope } from '../riders/rider-scope';
 import { PushNotSent } from './push-sender';
 
 /** Tried for some ten hours, after which a record is old news. */
-export const SEND_PUSH: JobKind<{ riderId: string; pushId: string }> = { name: 'send_push', maxAttempts: 11 };
+export const SEND_PUSH: JobKind<{ riderId: string; pushId: string }> = {
+  name: 'send_push',
+  lane: 'messages',
+  maxAttempts: 11,
+};
 
 /** Records one push for each ride and phone, in the transaction that saves the records. */
 export async function queuePushes(
