@@ -43,7 +43,8 @@ export interface AwaitedRide extends Required<SourceRide> {
 export type SourceEvent = { athleteId: string } & (
   | { kind: 'ride'; ride: SourceRide }
   | { kind: 'renamed'; externalId: string; name: string }
-  | { kind: 'retyped' | 'deleted'; externalId: string }
+  | { kind: 'retyped'; externalId: string; isUnassistedRide: boolean }
+  | { kind: 'deleted'; externalId: string }
   | { kind: 'access_changed' }
 );
 

@@ -1,7 +1,10 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { deliveries } from '@/server/db/schema/sources';
+import { withRider } from '@/server/riders/rider-scope';
+import { storeRide } from '@/server/training/ride-path';
 import { type SourceServer, startSourceServer, THIS_MORNING, upload } from '@/test/server/sources';
+import { hourAt } from '@/test/server/training';
 
 import { openLink } from '../links/link';
 import { fetchDelivery } from '../sync/fetch-delivery';
@@ -69,6 +72,23 @@ it("drops a Strava ride's power when it is marked as an e-bike's, and the ride w
   expect(await rider.rides()).toEqual([]);
 });
 
+it('counts power again when an e-bike ride is changed back, and keeps a ride that only changes its kind', async () => {
+  const rider = await server.linked('strava');
+  const { id } = await rider.add(
+    upload(THIS_MORNING, [{ sec: 600, power: 300, hr: 120 }], { sport: 'ebike' }),
+  );
+  async function ridesOnceUnassisted() {
+    await server.drain();
+    await server.sources.strava.retypeRide(rider.athleteId, id, 'ride');
+    await server.drain();
+    return rider.rides();
+  }
+
+  const rides = await ridesOnceUnassisted();
+  expect(rides).toMatchObject([{ tssBasis: 'power' }]);
+  expect(await ridesOnceUnassisted()).toEqual(rides);
+});
+
 it("keeps a ride whose deletion Strava doesn't confirm", async () => {
   const rider = await server.linked('strava');
   const { id } = await rider.add(upload(THIS_MORNING));
@@ -85,11 +105,13 @@ it("keeps a ride whose deletion Strava doesn't confirm", async () => {
 });
 
 describe.each(['strava', 'wahoo'] as const)('at %s', (provider) => {
-  it('a deletion removes that ride alone', async () => {
+  it('a deletion removes that ride alone, with all its legs', async () => {
     const rider = await server.linked(provider);
     await rider.add(upload('2027-02-28T09:00:00Z'));
     const { id } = await rider.add(upload(THIS_MORNING));
     await server.drain();
+    const secondLeg = { provider, externalId: `${id}:2`, recording: hourAt('2027-03-01T07:30Z', 200) };
+    await withRider(server.ctx, rider.id, (scope) => storeRide(scope, secondLeg));
     await server.sources[provider].deleteRide(rider.athleteId, id);
     await (provider === 'wahoo' ? server.catchUp() : server.drain());
 

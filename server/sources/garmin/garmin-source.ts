@@ -3,9 +3,9 @@ import { hash } from 'node:crypto';
 import { z } from 'zod';
 
 import type { RideSource } from '../ride-source';
-import { readTokens, refreshTokens, requestTokens } from '../wire/oauth';
+import { consentUrl, exchangeCode, readTokens, refreshTokens } from '../wire/oauth';
 import { PermissionMissing } from '../wire/source-errors';
-import { deleteIfThere, readReply, type SourceApi, withBearer, withQuery } from '../wire/source-http';
+import { deleteIfThere, readReply, type SourceApi, withBearer } from '../wire/source-http';
 import { sourceId } from '../wire/source-json';
 import { garminCalendar } from './garmin-calendar';
 import { garminRides } from './garmin-rides';
@@ -32,24 +32,18 @@ export function garminSource(settings: GarminSettings): RideSource {
     calendar: garminCalendar(settings),
     ...garminRides(settings),
 
-    authorizeUrl: ({ state, redirectUri, verifier }) =>
-      withQuery(settings.authorizeUrl, {
-        client_id: settings.clientId,
-        redirect_uri: redirectUri,
-        response_type: 'code',
-        code_challenge: hash('sha256', verifier, 'base64url'),
+    authorizeUrl: (consent) =>
+      consentUrl(settings, consent, {
+        code_challenge: hash('sha256', consent.verifier, 'base64url'),
         code_challenge_method: 'S256',
-        state,
       }),
 
     async exchange(code, { redirectUri, verifier }) {
-      const grant = {
-        grant_type: 'authorization_code',
-        code,
+      const reply = await exchangeCode(settings, code, {
         code_verifier: verifier,
         redirect_uri: redirectUri,
-      };
-      const tokens = readTokens(await requestTokens(settings, grant));
+      });
+      const tokens = readTokens(reply);
       const api = withBearer(tokens.accessToken);
       const permissions = await permissionsOf(api);
       if (!permissions.includes(READ_RIDES)) return null;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { RateUsage, RideSource } from '../ride-source';
-import { readTokens, refreshTokens, requestTokens } from '../wire/oauth';
-import { expectSuccess, headerNumbers, readReply, send, withQuery } from '../wire/source-http';
+import { consentUrl, exchangeCode, readTokens, refreshTokens } from '../wire/oauth';
+import { expectSuccess, headerNumbers, readReply, send } from '../wire/source-http';
 import { orNull, sourceId } from '../wire/source-json';
 import { stravaRides } from './strava-rides';
 import type { StravaSettings } from './strava-settings';
@@ -28,19 +28,12 @@ export function stravaSource(settings: StravaSettings): RideSource {
     ...stravaRides(settings),
     pageUrl: (externalId) => new URL(`/activities/${externalId}`, settings.authorizeUrl).href,
 
-    authorizeUrl: ({ state, redirectUri }) =>
-      withQuery(settings.authorizeUrl, {
-        client_id: clientId,
-        redirect_uri: redirectUri,
-        response_type: 'code',
-        // Otherwise a rider who once unticked their rides is never asked again.
-        approval_prompt: 'force',
-        scope: 'activity:read_all',
-        state,
-      }),
+    // Unless forced, a rider who once unticked their rides is never asked again.
+    authorizeUrl: (consent) =>
+      consentUrl(settings, consent, { approval_prompt: 'force', scope: 'activity:read_all' }),
 
     async exchange(code, _consent, returnedScope) {
-      const reply = await requestTokens(settings, { grant_type: 'authorization_code', code });
+      const reply = await exchangeCode(settings, code);
       const { athlete, scope } = readReply(reply, grantReply);
       if (!(scope ?? returnedScope)?.includes('activity:read')) return null;
       return { tokens: readTokens(reply), athleteId: athlete.id, mayWriteWorkouts: false };

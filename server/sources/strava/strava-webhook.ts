@@ -22,11 +22,11 @@ export function readStravaWebhook(body: unknown): SourceEvent[] {
   } = eventSchema.parse(body);
   if (object_type === 'athlete') return [{ kind: 'access_changed', athleteId }];
   if (aspect_type === 'delete') return [{ kind: 'deleted', athleteId, externalId }];
-  if (updates?.type && !UNASSISTED_SPORTS.includes(updates.type))
-    return [{ kind: 'retyped', athleteId, externalId }];
 
-  // An update can overtake its create, or turn a run into a ride. A ride that is already here is left alone.
-  const ride: SourceEvent = { kind: 'ride', athleteId, ride: { externalId } };
+  // An update can overtake its create. A ride that is already here is left alone.
+  const ride: SourceEvent = updates?.type
+    ? { kind: 'retyped', athleteId, externalId, isUnassistedRide: UNASSISTED_SPORTS.includes(updates.type) }
+    : { kind: 'ride', athleteId, ride: { externalId } };
   return updates?.title ? [ride, { kind: 'renamed', athleteId, externalId, name: updates.title }] : [ride];
 }
 

@@ -1,4 +1,5 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 
 import { cleanLabel } from '@/domain/ride/label';
 import type { Queryable } from '@/server/db/database';
@@ -43,7 +44,7 @@ export async function noteDeliveries(
   mayRestart: SQL = isNotStored,
 ): Promise<void> {
   // A ride uploaded during a listing shifts the pages, so that another appears twice.
-  const distinct = [...new Map(noted.map((delivery) => [delivery.externalId, delivery])).values()];
+  const distinct = uniqBy(noted, ({ externalId }) => externalId);
   if (distinct.length === 0) return;
   await db
     .insert(deliveries)

@@ -1,16 +1,14 @@
-import { fromUnixTime } from 'date-fns/fromUnixTime';
-
 import type { Recording } from '@/domain/ride/recording';
 import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 import { deliveries, type DeliveryRow } from '@/server/db/schema/sources';
 import { ServiceFault } from '@/server/log';
 import type { RiderScope } from '@/server/riders/rider-scope';
-import { storeRide } from '@/server/training/ride-path';
 
 import type { Link } from '../links/link';
 import type { AwaitedRide } from '../ride-source';
 import { PermissionMissing } from '../wire/source-errors';
 import { deliveryOf, isNotStored } from './deliveries';
+import { storeLegs } from './legs';
 
 /** With the queue's growing waits, about half an hour. */
 const MAX_FAILURES = 8;
@@ -48,22 +46,6 @@ export async function fetchDelivery(
       throw new ServiceFault(`${source.provider} withheld one ride.`, { cause: error });
     return WITHHELD;
   }
-}
-
-async function storeLegs(
-  scope: RiderScope,
-  { source }: Link,
-  externalId: string,
-  legs: Recording[],
-): Promise<Partial<DeliveryRow>> {
-  const origin = { provider: source.provider, url: source.pageUrl?.(externalId) };
-  const [first, ...later] = legs;
-  const stored = await storeRide(scope, { ...origin, externalId, recording: first });
-  for (const [index, recording] of later.entries()) {
-    await storeRide(scope, { ...origin, externalId: `${externalId}:${index + 2}`, recording });
-  }
-  if (stored.outcome === 'refused') return stored;
-  return { outcome: stored.outcome, startAt: fromUnixTime(first.points[0].time) };
 }
 
 /** Does nothing if the link has gone, or another worker has stored the ride, since it was fetched. */

@@ -1,13 +1,13 @@
 import { deliveries } from '@/server/db/schema/sources';
 import { type RiderScope, withRider } from '@/server/riders/rider-scope';
 import { renameCopy } from '@/server/rides/edits';
-import { removeCopies } from '@/server/rides/removal';
 import { settle } from '@/server/training/ride-path';
 
 import type { RidePayload } from '../job-kinds';
 import { type Link, updateConnection } from '../links/link';
 import { deliveryOf, isPending, newDelivery, noteDeliveries, queueAwaitedRides } from './deliveries';
 import { fetchDelivery, storeDelivery } from './fetch-delivery';
+import { removeLegs } from './legs';
 
 export async function fetchRide(link: Link, { riderId, externalId }: RidePayload): Promise<void> {
   const { ctx, connection } = link;
@@ -35,9 +35,9 @@ export async function renameRide(
   });
 }
 
-async function removeRide(scope: RiderScope, { connection }: Link, externalId: string): Promise<void> {
-  await scope.tx.delete(deliveries).where(deliveryOf(connection, externalId));
-  await removeCopies(scope, connection.provider, [externalId]);
+async function removeRide(scope: RiderScope, link: Link, externalId: string): Promise<void> {
+  await scope.tx.delete(deliveries).where(deliveryOf(link.connection, externalId));
+  await removeLegs(scope, link, externalId);
   await settle(scope);
 }
 

@@ -1,15 +1,8 @@
 import { z } from 'zod';
 
 import type { RateUsage, RideSource } from '../ride-source';
-import { readTokens, refreshTokens, requestTokens } from '../wire/oauth';
-import {
-  deleteIfThere,
-  expectSuccess,
-  headerNumbers,
-  readReply,
-  withBearer,
-  withQuery,
-} from '../wire/source-http';
+import { consentUrl, exchangeCode, readTokens, refreshTokens } from '../wire/oauth';
+import { deleteIfThere, expectSuccess, headerNumbers, readReply, withBearer } from '../wire/source-http';
 import { orNull, sourceId } from '../wire/source-json';
 import { wahooCalendar } from './wahoo-calendar';
 import { wahooRides } from './wahoo-rides';
@@ -37,21 +30,10 @@ export function wahooSource(settings: WahooSettings): RideSource {
     calendar: wahooCalendar(settings),
     ...wahooRides(settings),
 
-    authorizeUrl: ({ state, redirectUri }) =>
-      withQuery(settings.authorizeUrl, {
-        client_id: settings.clientId,
-        redirect_uri: redirectUri,
-        response_type: 'code',
-        scope: SCOPES.join(' '),
-        state,
-      }),
+    authorizeUrl: (consent) => consentUrl(settings, consent, { scope: SCOPES.join(' ') }),
 
     async exchange(code, { redirectUri }) {
-      const reply = await requestTokens(settings, {
-        grant_type: 'authorization_code',
-        code,
-        redirect_uri: redirectUri,
-      });
+      const reply = await exchangeCode(settings, code, { redirect_uri: redirectUri });
       const granted = readReply(reply, z.object({ scope: orNull(z.string()) })).scope?.split(' ') ?? SCOPES;
       const hasAll = (scopes: string[]): boolean => scopes.every((scope) => granted.includes(scope));
       if (!hasAll(RIDE_SCOPES)) return null;

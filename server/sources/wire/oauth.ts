@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { IssuedTokens } from '../ride-source';
-import { readReply, send, type SourceReply } from './source-http';
+import type { Consent, IssuedTokens } from '../ride-source';
+import { readReply, send, type SourceReply, withQuery } from './source-http';
 
 export interface OAuthClient {
   clientId: string;
@@ -12,9 +12,26 @@ export interface OAuthClient {
 
 const tokenReply = z.object({ access_token: z.string(), refresh_token: z.string(), expires_in: z.number() });
 
-export function requestTokens(client: OAuthClient, grant: Record<string, string>): Promise<SourceReply> {
+export function consentUrl(
+  client: OAuthClient,
+  { state, redirectUri }: Consent,
+  extras: Record<string, string>,
+): string {
+  const query = { client_id: client.clientId, redirect_uri: redirectUri, response_type: 'code', state };
+  return withQuery(client.authorizeUrl, { ...query, ...extras });
+}
+
+function requestTokens(client: OAuthClient, grant: Record<string, string>): Promise<SourceReply> {
   const form = { client_id: client.clientId, client_secret: client.clientSecret, ...grant };
   return send({ method: 'POST', url: client.tokenUrl, form });
+}
+
+export function exchangeCode(
+  client: OAuthClient,
+  code: string,
+  extras?: Record<string, string>,
+): Promise<SourceReply> {
+  return requestTokens(client, { grant_type: 'authorization_code', code, ...extras });
 }
 
 export function readTokens(reply: SourceReply): IssuedTokens {
