@@ -1,10 +1,12 @@
 import { type LocalDate, plusDays } from '../calendar';
 import { clamp } from '../numbers';
+import { feelOf } from '../plan/feel';
 import { isHard, mainStep } from '../plan/intensity';
+import { renderNote } from '../plan/note-figures';
 import { prescribe } from '../plan/prescribe';
-import { absoluteTarget } from '../plan/targets';
+import { basisFor } from '../plan/targets';
 import { closeUndos, logChange } from './change-log';
-import { type Change, type PlanState, remember } from './plan-state';
+import { type Change, type PlanState, type PlanWorkout, remember } from './plan-state';
 import { applyEdit, calibrationOf, plannedFrom } from './plan-workouts';
 
 export const FACTOR_RANGE = { min: 0.8, max: 1.1 } as const;
@@ -27,16 +29,17 @@ export function withFactor(
   return applyEdit(next, { before, after: before.map((workout) => prescribe(workout, calibrationOf(next))) });
 }
 
+function hasHardTarget(workout: PlanWorkout): boolean {
+  const isByFeel = feelOf(mainStep(workout.steps), basisFor(workout.calibration)) !== null;
+  return isHard(workout) && !isByFeel && !['test', 'group_ride'].includes(workout.family);
+}
+
 /** The factor, with the next hard workout's main effort as an example. */
 export function targetsLine(state: PlanState): string {
   const level = `Targets at ${Math.round(state.memory.factor * 100)}%`;
-  const example = plannedFrom(state, plusDays(state.today, 1)).find(
-    (workout) => isHard(workout) && !['test', 'group_ride'].includes(workout.family),
-  );
-  const { ftpW } = state.thresholds;
-  if (!example || ftpW === null) return level;
-  const { targetLowPct, targetHighPct } = example.intervals[example.steps.indexOf(mainStep(example.steps))];
-  return `${level}: ${absoluteTarget(targetLowPct, ftpW)}–${absoluteTarget(targetHighPct, ftpW)} W in ${example.title}`;
+  const example = plannedFrom(state, plusDays(state.today, 1)).find(hasHardTarget);
+  if (!example) return level;
+  return `${level}: ${renderNote({ ...example, noteTemplate: '{main}' })} in ${example.title}`;
 }
 
 /** How far `factor` is from the one in force, such as "5%". */

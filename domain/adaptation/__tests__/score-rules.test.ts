@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { BY_POWER, effortSteps, eventOnDay, seasonDay, workoutOnDay } from '@/test/builders/plan-brief';
+import {
+  BY_HEART_RATE,
+  BY_POWER,
+  effortSteps,
+  eventOnDay,
+  seasonDay,
+  workoutOnDay,
+} from '@/test/builders/plan-brief';
 import { breaches, freshPlan, rideNext, rideUntil, titlesOf, withRide } from '@/test/builders/plan-state';
 import { variedBriefs } from '@/test/builders/varied-briefs';
 
@@ -27,6 +34,13 @@ test('on any fresh plan, three scores over 90 give +3% and three under 60 give â
     }),
     { numRuns: 8 },
   );
+});
+
+test('a heart-rate rider is told what a cut means in beats', () => {
+  const { changes } = rideNext(freshPlan({ calibration: BY_HEART_RATE }), ...scoring(50, 50, 50));
+  const [{ before, after }] = changes.filter(({ title }) => title === 'Targets lowered by 5%');
+  const [was, is] = [before, after].map((line) => Number(/(\d+)â€“\d+ bpm/.exec(line)?.[1]));
+  expect(is).toBeLessThan(was);
 });
 
 test('only planned workouts after today change', () => {
