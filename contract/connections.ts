@@ -8,7 +8,7 @@ import type { Routes } from './route';
 export const CONNECTION_STATUSES = ['linked', 'expired', 'revoked'] as const;
 export const providerField = z.enum(SOURCE_PROVIDERS, 'The source must be strava, garmin or wahoo.');
 
-export const LINK_RESULTS = ['linked', 'refused', 'missing_scope', 'taken', 'failed'] as const;
+const LINK_RESULTS = ['linked', 'refused', 'missing_scope', 'taken', 'failed'] as const;
 export type LinkResult = (typeof LINK_RESULTS)[number];
 
 const connectionSchema = z.object({

@@ -5,7 +5,7 @@ import { THRESHOLD_KINDS } from '@/domain/load/thresholds';
 import { dateField, ftpField, idField, idParams, thresholdHrField } from './fields';
 import type { Routes } from './route';
 
-export const FITNESS_RANGES = ['6w', '3m', '1y'] as const;
+const FITNESS_RANGES = ['6w', '3m', '1y'] as const;
 export const CURVE_PERIODS = ['28d', '90d', '1y', 'all'] as const;
 export const THRESHOLD_SOURCES = ['manual', 'detected', 'estimated'] as const;
 

@@ -6,7 +6,7 @@ import type { Routes } from './route';
 export const IMPORT_OUTCOMES = ['added', 'duplicate', 'refused'] as const;
 export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 
-export const importedFileSchema = z.object({
+const importedFileSchema = z.object({
   name: z.string(),
   outcome: z.enum(IMPORT_OUTCOMES),
   rideId: idField.optional(),

@@ -10,7 +10,6 @@ import type { Routes } from './route';
 import { workoutSchema } from './workouts';
 
 export const PLAN_STATUSES = ['generating', 'active', 'failed', 'archived'] as const;
-export type PlanStatus = (typeof PLAN_STATUSES)[number];
 
 const timeOffShape = { kind: z.enum(TIME_OFF_KINDS), from: dateField, to: dateField };
 export const newTimeOffSchema = z

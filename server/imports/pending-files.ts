@@ -1,14 +1,11 @@
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
 
 import { sumOf } from '@/domain/numbers';
 
 import type { Database, Queryable, Transaction } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import { type PendingFile, pendingFiles } from '../db/schema/imports';
 import type { ImportRef } from './import-job';
-
-/** Keeps a statement within PostgreSQL's 65,535 parameters. */
-const ROWS_PER_INSERT = 1000;
 
 export type FoundFile = Omit<PendingFile, 'id' | 'userId' | 'importId' | 'share' | 'tries'>;
 
@@ -21,15 +18,13 @@ export async function addPendingFiles(
 ): Promise<void> {
   const weightOf = ({ start, end }: FoundFile): number => Math.max(1, end - start);
   const total = sumOf(files, weightOf);
-  for (const batch of chunk(files, ROWS_PER_INSERT)) {
-    const rows = batch.map((file) => ({
-      ...file,
-      userId: riderId,
-      importId,
-      share: (share * weightOf(file)) / total,
-    }));
-    await tx.insert(pendingFiles).values(rows);
-  }
+  const rows = files.map((file) => ({
+    ...file,
+    userId: riderId,
+    importId,
+    share: (share * weightOf(file)) / total,
+  }));
+  await insertRows(tx, pendingFiles, rows);
 }
 
 export function nextFileId(db: Queryable, importId: string): SQLWrapper & Promise<{ id: number }[]> {

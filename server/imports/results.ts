@@ -5,6 +5,7 @@ import { clamp } from '@/domain/numbers';
 import type { Refusal } from '@/domain/ride/refusal';
 
 import type { Database } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import { importedFiles, pendingFiles, rideImports } from '../db/schema/imports';
 import { found } from '../http/api-error';
 import type { RiderScope } from '../riders/rider-scope';
@@ -21,10 +22,8 @@ export async function addOutcomes(
   importId: string,
   outcomes: ImportedFile[],
 ): Promise<void> {
-  if (outcomes.length === 0) return;
-  await tx
-    .insert(importedFiles)
-    .values(outcomes.map((outcome) => ({ ...outcome, userId: riderId, importId })));
+  const rows = outcomes.map((outcome) => ({ ...outcome, userId: riderId, importId }));
+  await insertRows(tx, importedFiles, rows);
 }
 
 export async function readImport(db: Database, riderId: string, importId: string): Promise<RideImport> {

@@ -1,7 +1,9 @@
 import type { planRoutes } from '@/contract/plans';
 import { answerOffer } from '@/domain/adaptation/offers';
+import type { PlanState } from '@/domain/adaptation/plan-state';
 import { addTimeOff, changeAvailability, endTimeOff } from '@/domain/adaptation/schedule';
 
+import type { ServerContext } from '../context';
 import { found } from '../http/api-error';
 import type { Handlers } from '../http/handler';
 import { withRider } from '../riders/rider-scope';
@@ -10,14 +12,21 @@ import { editPlan } from './edit-plan';
 import { readPlan } from './read-plan';
 import { requestPlan } from './request-plan';
 
+function changePlan(
+  { ctx, rider }: { ctx: ServerContext; rider: { id: string } },
+  change: (state: PlanState) => PlanState,
+): Promise<void> {
+  return withRider(ctx, rider.id, async (scope) => {
+    await editPlan(scope, (state) => ({ state: change(state) }));
+  });
+}
+
 export const planHandlers: Handlers<typeof planRoutes> = {
   getPlan: ({ ctx, rider }) => readPlan(ctx.db, rider.id, rider.today),
   changeCoaching: ({ ctx, rider, body }) => withRider(ctx, rider.id, (scope) => requestPlan(scope, body)),
 
-  changeAvailability: ({ ctx, rider, body }) =>
-    withRider(ctx, rider.id, async (scope) => {
-      await editPlan(scope, (state) => ({ state: changeAvailability(state, body.availability) }));
-    }),
+  changeAvailability: (call) =>
+    changePlan(call, (state) => changeAvailability(state, call.body.availability)),
 
   addTimeOff: ({ ctx, rider, body }) =>
     withRider(
@@ -26,12 +35,10 @@ export const planHandlers: Handlers<typeof planRoutes> = {
       async (scope) => (await editPlan(scope, (state) => addTimeOff(state, body))).entry,
     ),
 
-  endTimeOff: ({ ctx, rider, params }) =>
-    withRider(ctx, rider.id, async (scope) => {
-      await editPlan(scope, (state) => {
-        const entry = state.timeOff.find(({ id }) => id === params.id);
-        return { state: endTimeOff(state, found(entry, 'time off')) };
-      });
+  endTimeOff: (call) =>
+    changePlan(call, (state) => {
+      const entry = state.timeOff.find(({ id }) => id === call.params.id);
+      return endTimeOff(state, found(entry, 'time off'));
     }),
 
   answerOffer: ({ ctx, rider, params: { kind }, body: { accept } }) =>

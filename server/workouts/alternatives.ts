@@ -8,6 +8,7 @@ import type { Queryable } from '../db/database';
 import { plans, workouts } from '../db/schema/plans';
 import { profiles } from '../db/schema/riders';
 import { readAvailability } from '../riders/availability';
+import { SESSION_FIELDS } from './shown-workouts';
 
 interface WorkoutAlternatives {
   workoutId: string;
@@ -32,18 +33,7 @@ export async function readAlternatives(
   return rows.map(({ workout, ...rider }) => {
     const choices = workout.status === 'planned' ? swapChoices(workout, rider, availability) : [];
     const alternatives = choices.map((choice) => ({
-      ...pick(choice, [
-        'id',
-        'title',
-        'family',
-        'intervals',
-        'steps',
-        'calibration',
-        'plannedTss',
-        'plannedSec',
-        'note',
-        'isKey',
-      ]),
+      ...pick(choice, SESSION_FIELDS),
       isTest: choice.family === 'test',
     }));
     return { workoutId: workout.id, alternatives };

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { Workout } from '@/contract/workouts';
@@ -10,24 +10,22 @@ import { rides } from '../db/schema/rides';
 import { selectOnce, subquery } from '../db/subquery';
 import { found } from '../http/api-error';
 
+/** What a rider is shown of any session, planned or on offer. */
+export const SESSION_FIELDS = [
+  'id',
+  'title',
+  'family',
+  'intervals',
+  'steps',
+  'calibration',
+  'plannedTss',
+  'plannedSec',
+  'note',
+  'isKey',
+] as const;
+
 const shownFields = {
-  ...pick(getTableColumns(workouts), [
-    'id',
-    'date',
-    'title',
-    'family',
-    'intervals',
-    'steps',
-    'calibration',
-    'plannedTss',
-    'plannedSec',
-    'note',
-    'isKey',
-    'status',
-    'skipReason',
-    'movedFrom',
-    'madeUpOn',
-  ]),
+  ...pick(workouts, [...SESSION_FIELDS, 'date', 'status', 'skipReason', 'movedFrom', 'madeUpOn']),
   isTest: sql<boolean>`${workouts.family} = 'test'`,
   ride: jsonRow(
     subquery
