@@ -15,7 +15,7 @@ export interface JobKind<Payload extends JobPayload> {
   /** Gives it slots apart from the main ones in every worker, so that a slow model or gateway holds up no ride. */
   lane?: 'coach' | 'messages';
   priority?: number;
-  /** 25 unless given. Waits between tries grow from 3 s to 6 hours. */
+  /** 25 unless given. Waits between tries are about 20 s at most for five minutes, then grow to 6 hours. */
   maxAttempts?: number;
   /** A crontab pattern in UTC. However many workers there are, one of them runs it. */
   cron?: string;

@@ -7,6 +7,7 @@ import type { ServerContext } from '../context';
 import { beat, HEARTBEAT_MS } from './heartbeat';
 import type { Job } from './job';
 import { startPool } from './pool';
+import { sweepQueue } from './sweep';
 
 export interface JobRunner {
   /** Resolves once the jobs in hand are finished. */
@@ -44,7 +45,9 @@ export function runJobs(ctx: ServerContext, jobs: Job[]): JobRunner {
   }
 
   const heartbeat = setInterval(() => {
-    beat(ctx.db, [...soundPoolIds]).catch((err) => ctx.log.warn({ err }, 'A heartbeat failed'));
+    beat(ctx.db, [...soundPoolIds])
+      .then(() => sweepQueue(ctx.db, jobs))
+      .catch((err) => ctx.log.warn({ err }, 'A heartbeat failed'));
   }, HEARTBEAT_MS);
   const lanes = Object.values(groupBy(jobs, ({ lane }) => lane ?? 'main')).map(workLane);
   return {
