@@ -9,6 +9,7 @@ import {
 import { use, useEffect } from 'react';
 
 import { api } from '@/lib/backend/api';
+import { hasCode } from '@/lib/backend/api-error';
 import { apiQuery } from '@/lib/backend/api-query';
 import type { StoreState } from '@/lib/billing';
 import { ServicesContext } from '@/lib/services';
@@ -17,6 +18,7 @@ import { useAccount } from './use-account';
 
 export type PurchaseWay = 'subscribe' | 'restore';
 
+const RENEWAL_TRIES = 5;
 const STORE_FAILURES = {
   subscribe: "The purchase didn't go through. Nothing has changed.",
   restore: "The store couldn't restore your purchases. Nothing has changed.",
@@ -53,12 +55,24 @@ export function usePurchase(onCounted?: () => void): UseMutationResult<unknown, 
   });
 }
 
-/** The server hears of a renewal only through a receipt, so one is sent when it thinks a paid renewal overdue. */
+/** The server hears of a payment only through a receipt, so one is sent whenever the store knows more than it does. */
 export function useRenewalReceipt(): void {
-  const isOverdue = useAccount().subscription?.state === 'grace';
-  const isPaid = useStoreState().data?.state === 'active';
-  const { mutate } = usePurchase();
+  const { billing } = use(ServicesContext);
+  const client = useQueryClient();
+  const store = useStoreState();
+  const isPaid = store.isFetchedAfterMount && store.data?.state === 'active';
+  const isCounted = useAccount().subscription?.state === 'active';
+  const { mutate: sendReceipt } = useMutation({
+    async mutationFn() {
+      const receipt = await billing?.restore();
+      if (receipt) await api('submitReceipt', { body: { receipt } });
+    },
+    onSuccess: () => void client.invalidateQueries(),
+    networkMode: 'online',
+    retry: (failures, error) => !hasCode(error, 'purchase_refused') && failures < RENEWAL_TRIES,
+  });
+
   useEffect(() => {
-    if (isOverdue && isPaid) mutate('restore');
-  }, [isOverdue, isPaid, mutate]);
+    if (isPaid && !isCounted) sendReceipt();
+  }, [isPaid, isCounted, sendReceipt]);
 }

@@ -4,6 +4,7 @@ import type { InputOf } from '@/contract/routes';
 import { api } from '@/lib/backend/api';
 import { CLIENT } from '@/lib/session/device-credential';
 import { beginSession } from '@/lib/session/session';
+import { sendOwedSignOut } from '@/lib/session/sign-out';
 
 type SessionRoute = 'signUp' | 'logIn' | 'resetPassword';
 
@@ -12,6 +13,9 @@ export function useNewSession(
   route: SessionRoute,
 ): UseMutationResult<void, Error, InputOf<SessionRoute>['body']> {
   return useMutation({
-    mutationFn: async (body) => beginSession(await api(route, { body: { ...body, client: CLIENT } })),
+    async mutationFn(body) {
+      await sendOwedSignOut();
+      await beginSession(await api(route, { body: { ...body, client: CLIENT } }));
+    },
   });
 }

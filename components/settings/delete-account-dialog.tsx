@@ -6,19 +6,19 @@ import { Dialog } from '@/components/ui/dialog';
 import { TextField } from '@/components/ui/text-field';
 import { useAccount } from '@/hooks/use-account';
 import { api } from '@/lib/backend/api';
-import { wipeDevice } from '@/lib/session/wipe-device';
+import { wipeDevice } from '@/lib/session/sign-out';
 import { showToast } from '@/lib/toast';
 
 const WORD = 'DELETE';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { id, subscription } = useAccount();
+  const { subscription } = useAccount();
   const { control } = useForm({ defaultValues: { word: '' } });
   const isConfirmed = useWatch({ control, name: 'word' }).trim() === WORD;
   const deletion = useMutation({
     mutationFn: () => api('deleteAccount'),
     async onSuccess() {
-      await wipeDevice(id);
+      await wipeDevice();
       showToast('Your account and all its data are deleted.');
     },
   });

@@ -3,16 +3,13 @@ import type { ReactNode } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
 import { useAccount } from '@/hooks/use-account';
-import { api } from '@/lib/backend/api';
 import { formatCount } from '@/lib/format/numbers';
 import { useQueuedActions } from '@/lib/offline/action-queue';
-import { wipeDevice } from '@/lib/session/wipe-device';
+import { signOut } from '@/lib/session/sign-out';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const riderId = useAccount().id;
-  const unsent = useQueuedActions(riderId).length;
-  // The device is wiped even when the server can't be told.
-  const signOut = useMutation({ mutationFn: () => api('logOut'), onSettled: () => wipeDevice(riderId) });
+  const unsent = useQueuedActions(useAccount().id).length;
+  const { mutate, isPending } = useMutation({ mutationFn: signOut });
 
   return (
     <Dialog
@@ -26,8 +23,8 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
       destructive={unsent > 0}
       confirm={{
         label: unsent > 0 ? 'Sign out anyway' : 'Yes, sign out',
-        onPress: signOut.mutate,
-        busy: signOut.isPending,
+        onPress: mutate,
+        busy: isPending,
       }}
       onClose={onClose}
     />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAppStart } from '@/hooks/use-app-start';
+import { useLinkHolding } from '@/hooks/use-held-link';
 import { useSession } from '@/lib/session/session';
 
 import { AccountGate } from './account-gate';
@@ -11,6 +12,7 @@ import { RootStack } from './root-stack';
 export function RootLayout(): ReactNode {
   const isReady = useAppStart();
   const riderId = useSession((session) => session.riderId);
+  useLinkHolding();
   if (!isReady) return null;
   return (
     <AppFrame>

@@ -2,9 +2,11 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Account } from '@/contract/account';
+import { useHeldLink } from '@/hooks/use-held-link';
 
 /** A closed route leads to the first open one: the tabs, or else sign-in. */
 export function RootStack({ account }: { account: Account | null }): ReactNode {
+  useHeldLink(Boolean(account?.profile));
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={account !== null}>

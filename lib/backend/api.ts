@@ -20,8 +20,12 @@ interface Input {
 /** Shared by all the calls that a launch starts at once. */
 let renewal: Promise<void> | null = null;
 
+export async function redeemDeviceCredential(): Promise<ReplyOf<'renewSession'>> {
+  return api('renewSession', { body: { deviceCredential: await readDeviceCredential() } });
+}
+
 async function renewSession(riderId: string): Promise<void> {
-  const session = await api('renewSession', { body: { deviceCredential: await readDeviceCredential() } });
+  const session = await redeemDeviceCredential();
   if (useSession.getState().riderId === riderId) await beginSession(session);
 }
 

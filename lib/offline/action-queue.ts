@@ -1,44 +1,46 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Workout } from '@/contract/workouts';
 
-import type { QueuedAction, WorkoutAction } from './workout-action';
+import { type QueuedAction, replaces, type WorkoutAction } from './workout-action';
+
+/** Each action has a key of its own, so that no browser tab can write over another's. */
+const KEY_PREFIX = 'action:';
 
 /** Unsent actions, oldest first. Each names its rider, so that it outlives a session and reaches no one else. */
-export const useActionQueue = create<{ actions: QueuedAction[] }>()(
-  persist(() => ({ actions: [] as QueuedAction[] }), {
-    name: 'action-queue',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const useActionQueue = create<{ actions: QueuedAction[] }>(() => ({ actions: [] }));
 
 export function useQueuedActions(riderId: string): QueuedAction[] {
   return useActionQueue(useShallow(({ actions }) => actions.filter((action) => action.riderId === riderId)));
 }
 
+export async function restoreActions(): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const stored = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
+  const actions: QueuedAction[] = stored.flatMap((json) => (json ? JSON.parse(json) : []));
+  useActionQueue.setState({ actions: actions.sort((a, b) => a.place - b.place) });
+}
+
+export function removeActions(isRemoved: (action: QueuedAction) => boolean): void {
+  const { actions } = useActionQueue.getState();
+  useActionQueue.setState({ actions: actions.filter((action) => !isRemoved(action)) });
+  for (const { actionId } of actions.filter(isRemoved)) void AsyncStorage.removeItem(KEY_PREFIX + actionId);
+}
+
 export function queueAction(riderId: string, workout: Workout, action: WorkoutAction): void {
+  const { actions } = useActionQueue.getState();
   const queued = {
     ...action,
     actionId: randomUUID(),
+    place: (actions.at(-1)?.place ?? 0) + 1,
     riderId,
     workoutId: workout.id,
     workoutTitle: workout.title,
   };
-  useActionQueue.setState(({ actions }) => ({ actions: [...actions, queued] }));
-}
-
-export function removeAction(actionId: string): void {
-  useActionQueue.setState(({ actions }) => ({
-    actions: actions.filter((action) => action.actionId !== actionId),
-  }));
-}
-
-export function forgetActions(riderId: string): void {
-  useActionQueue.setState(({ actions }) => ({
-    actions: actions.filter((action) => action.riderId !== riderId),
-  }));
+  useActionQueue.setState({ actions: [...actions, queued] });
+  void AsyncStorage.setItem(KEY_PREFIX + queued.actionId, JSON.stringify(queued));
+  removeActions((earlier) => replaces(queued, earlier));
 }

@@ -4,7 +4,7 @@ import { hasCode, messageOf } from '@/lib/backend/api-error';
 import { useSession } from '@/lib/session/session';
 import { showToast } from '@/lib/toast';
 
-import { removeAction, useActionQueue } from './action-queue';
+import { removeActions, useActionQueue } from './action-queue';
 import type { QueuedAction } from './workout-action';
 
 const DONE_WORDS = { skip: 'skipped', swap: 'swapped', reschedule: 'moved' };
@@ -43,9 +43,10 @@ function nextAction(riderId: string): QueuedAction | undefined {
  */
 export async function replayActions(riderId: string, refresh: () => Promise<void>): Promise<void> {
   for (let action = nextAction(riderId); action; action = nextAction(riderId)) {
+    const { actionId } = action;
     const notice = await settle(action);
     await refresh();
-    removeAction(action.actionId);
+    removeActions((queued) => queued.actionId === actionId);
     if (notice) showToast(notice);
   }
 }

@@ -10,11 +10,19 @@ export type WorkoutAction =
 export type QueuedAction = WorkoutAction & {
   /** The server applies an id once, however often it is sent. */
   actionId: string;
+  /** Higher is later. */
+  place: number;
   riderId: string;
   workoutId: string;
   /** For the notice if the action is refused, by when the workout may be gone. */
   workoutTitle: string;
 };
+
+/** Both swaps chose among the alternatives of the workout that the server knows, so only the later should go. */
+export function replaces(later: QueuedAction, earlier: QueuedAction): boolean {
+  const areSwaps = later.kind === 'swap' && earlier.kind === 'swap';
+  return areSwaps && later.workoutId === earlier.workoutId && later.place > earlier.place;
+}
 
 export interface ShownWorkout extends Workout {
   isPending: boolean;

@@ -7,19 +7,26 @@ import { useToasts } from '@/lib/toast';
 import { keepDeviceCredential } from './device-credential';
 
 const RIDER_KEY = 'rider-id';
+export const OWED_SIGN_OUT_KEY = 'owed-sign-out';
 
 interface SessionState {
-  isRestored: boolean;
   /** Remembered between launches, so that the rider's cache opens before the network answers. */
   riderId: string | null;
   /** Never stored. After a launch it is null until the first call renews it. */
   token: string | null;
+  /** A rider has signed out and the server has yet to hear. The device credential is kept only to tell it. */
+  owesSignOut: boolean;
 }
 
-export const useSession = create<SessionState>(() => ({ isRestored: false, riderId: null, token: null }));
+export const useSession = create<SessionState>(() => ({ riderId: null, token: null, owesSignOut: false }));
 
 export async function restoreSession(): Promise<void> {
-  useSession.setState({ riderId: await AsyncStorage.getItem(RIDER_KEY), isRestored: true });
+  const [[, riderId], [, owed]] = await AsyncStorage.multiGet([RIDER_KEY, OWED_SIGN_OUT_KEY]);
+  useSession.setState((session) => ({
+    riderId,
+    token: session.riderId === riderId ? session.token : null,
+    owesSignOut: owed !== null,
+  }));
 }
 
 export async function beginSession({ riderId, token, deviceCredential }: Session): Promise<void> {
@@ -29,8 +36,9 @@ export async function beginSession({ riderId, token, deviceCredential }: Session
 }
 
 /** Leaves unsent work on the device, for when the same rider signs in again. */
-export async function endSession(): Promise<void> {
-  useSession.setState({ riderId: null, token: null });
+export async function endSession({ owesSignOut = false } = {}): Promise<void> {
+  useSession.setState({ riderId: null, token: null, owesSignOut });
   useToasts.setState({ toasts: [] });
-  await Promise.all([AsyncStorage.removeItem(RIDER_KEY), keepDeviceCredential(null)]);
+  await AsyncStorage.multiRemove([RIDER_KEY, OWED_SIGN_OUT_KEY]);
+  await (owesSignOut ? AsyncStorage.setItem(OWED_SIGN_OUT_KEY, 'true') : keepDeviceCredential(null));
 }

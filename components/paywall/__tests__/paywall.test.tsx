@@ -70,15 +70,18 @@ test('a receipt that the server refuses opens nothing', async () => {
   await see(/The purchase couldn't be confirmed/, ENDED);
 });
 
-test('a renewal that the store has taken ends the grace period unasked', async () => {
-  const subscription = aSubscription({ state: 'grace', renewsAt: '2027-05-12T12:00:00.000Z', daysLeft: 6 });
-  const billing = aStore({
-    getState: async () => ({ state: 'active', price: '€8.50', period: 'month' }),
-    restore: async () => 'renewal',
-  });
-  await renderApp('/settings', {
-    backend: new Backend(accountReplies(anAccount({ subscription }))),
-    billing,
-  });
-  await see('Subscribed');
-});
+test.each(['grace', 'expired'] as const)(
+  'a renewal that the store has taken is sent unasked when the server says %s',
+  async (state) => {
+    const subscription = aSubscription({ state, renewsAt: '2027-05-12T12:00:00.000Z', daysLeft: 6 });
+    const billing = aStore({
+      getState: async () => ({ state: 'active', price: '€8.50', period: 'month' }),
+      restore: async () => 'renewal',
+    });
+    await renderApp('/settings', {
+      backend: new Backend(accountReplies(anAccount({ subscription }))),
+      billing,
+    });
+    await see('Subscribed');
+  },
+);

@@ -6,7 +6,7 @@ import { readDeviceCredential } from '@/lib/session/device-credential';
 import { Backend } from '@/test/app/backend';
 import { storedOnDevice } from '@/test/app/device-storage';
 import { fillIn, press, see } from '@/test/app/gestures';
-import { renderApp } from '@/test/app/render-app';
+import { passTime, renderApp, restartApp } from '@/test/app/render-app';
 import { accountReplies } from '@/test/app/replies/account';
 import { anAccount, aProfile, RIDER_ID } from '@/test/builders/account';
 import { aPush, aStore } from '@/test/builders/device-services';
@@ -161,6 +161,38 @@ describe('account', () => {
 
     await see('Forgot password?');
     expect(useActionQueue.getState().actions).toEqual([]);
+  });
+
+  test('a sign-out made offline holds through a restart, and reaches the server on reconnecting', async () => {
+    const { backend } = await renderApp('/settings');
+    await press('Sign out');
+    backend.goOffline();
+    await press('Yes, sign out');
+    await restartApp('/settings', { backend });
+    await see('Forgot password?');
+
+    backend.recover();
+    await passTime(3000);
+    expect(backend.calls('logOut')).toHaveLength(1);
+    expect(await readDeviceCredential()).toBeNull();
+    expect(await storedOnDevice()).toBe('');
+    await see('Forgot password?');
+  });
+
+  test('a sign-out that the server missed is sent before the next sign-in', async () => {
+    const { backend } = await renderApp('/settings');
+    await press('Sign out');
+    backend.goOffline();
+    await press('Yes, sign out');
+    await fillIn('Email', 'rider@example.com');
+    await fillIn('Password', 'long enough');
+
+    backend.recover();
+    await press('Sign in');
+    expect(backend.calls('logOut')).toHaveLength(1);
+    await passTime(4000);
+    expect(backend.calls('logOut')).toHaveLength(1);
+    expect(await readDeviceCredential()).not.toBeNull();
   });
 
   test('deletion needs the word, survives a failure, and wipes the device', async () => {

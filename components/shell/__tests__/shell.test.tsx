@@ -125,6 +125,20 @@ test('a push opens its ride when tapped, and not before', async () => {
   expect(getPathname()).toBe(`/rides/${idOf(7)}`);
 });
 
+test('a link opened while signed out is followed after signing in', async () => {
+  const linking = jest.requireMock('expo-linking');
+  const link = jest.spyOn(linking, 'useLinkingURL').mockReturnValue(linking.createURL('changes'));
+  const { getPathname } = await renderApp('/changes', { signIn: false });
+  await fillIn('Email', 'rider@example.com');
+  await fillIn('Password', 'long enough');
+  await press('Sign in');
+
+  await see('Nothing has changed yet');
+  await press('Back');
+  expect(getPathname()).toBe('/');
+  link.mockRestore();
+});
+
 test('after a screen crashes, the rider can carry on from Today', async () => {
   const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
   const getPlanChanges = { changes: [aPlanChange({ madeOn: 'not a date' })], nextCursor: null };

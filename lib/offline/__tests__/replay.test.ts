@@ -1,6 +1,5 @@
 import '@/test/seed-properties';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
 import { ERROR_STATUS, type ErrorCode } from '@/contract/errors';
@@ -9,7 +8,7 @@ import { showToast } from '@/lib/toast';
 import { aSession, RIDER_ID } from '@/test/builders/account';
 import { anAlternative, aWorkout, idOf } from '@/test/builders/training';
 
-import { queueAction, useActionQueue } from '../action-queue';
+import { queueAction, restoreActions, useActionQueue } from '../action-queue';
 import { replayActions } from '../replay';
 import { withQueuedActions, type WorkoutAction } from '../workout-action';
 
@@ -53,14 +52,11 @@ function serve(mishaps: (typeof MISHAPS)[number][] = [], regenerated: string[] =
 
 /** Empties memory, and reads back what the device had stored. */
 async function restart() {
-  const stored = await AsyncStorage.getItem('action-queue');
   useActionQueue.setState({ actions: [] });
-  await AsyncStorage.setItem('action-queue', stored ?? '');
-  await useActionQueue.persist.rehydrate();
+  await restoreActions();
 }
 
 async function startAfresh() {
-  useActionQueue.setState({ actions: [] });
   jest.mocked(showToast).mockClear();
   await beginSession(aSession());
 }
@@ -114,6 +110,26 @@ test("one rider's actions are never sent in another's session", async () => {
 
   expect(accepted).toEqual([]);
   expect(queued()).toHaveLength(1);
+});
+
+test("a tab that hasn't heard of another tab's action doesn't write over it", async () => {
+  queueAction(RIDER_ID, WORKOUT, SKIP);
+  useActionQueue.setState({ actions: [] });
+  queueAction(RIDER_ID, { ...WORKOUT, id: idOf(2) }, RESCHEDULE);
+  serve();
+  await replayActions(RIDER_ID, async () => {});
+
+  await restart();
+  expect(queued()).toMatchObject([SKIP]);
+});
+
+test('a second swap of one workout replaces the first, and no other action', async () => {
+  const second = { kind: 'swap', alternative: anAlternative({ id: 'second' }) } as const;
+  queueAction(RIDER_ID, { ...WORKOUT, id: idOf(2) }, SWAP);
+  for (const action of [SWAP, RESCHEDULE, second]) queueAction(RIDER_ID, WORKOUT, action);
+
+  await restart();
+  expect(queued()).toMatchObject([{ workoutId: idOf(2) }, RESCHEDULE, second]);
 });
 
 test('an action stays pending until the screens have been refreshed', async () => {
