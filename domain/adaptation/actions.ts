@@ -5,7 +5,7 @@ import { refit } from '../plan/edits/refit';
 import { dayName } from '../plan/safety/timeline';
 import type { DatedWorkout, WorkoutStatus } from '../plan/workout';
 import type { DayAvailability, Level, PersonaId } from '../rider';
-import { changeWorkouts } from './change-log';
+import { changeWorkouts, earlierVersions } from './change-log';
 import { forgetUneased } from './easing';
 import { withdrawMakeUps } from './make-ups';
 import type { ChangeWords, PlanState, PlanWorkout } from './plan-state';
@@ -123,11 +123,12 @@ export function swapChoices(
   return alternativesFor(workout, rider, minutes);
 }
 
+/** A swap queued offline was chosen for the workout as it stood before the actions ahead of it in the queue. */
 export function swapWorkout(state: PlanState, workout: PlanWorkout, alternativeId: string): ActionOutcome {
   requireStatus(workout, ['planned']);
-  const alternative = swapChoices(workout, riderOf(state), state.availability).find(
-    ({ id }) => id === alternativeId,
-  );
+  const alternative = [workout, ...earlierVersions(state, workout)]
+    .flatMap((version) => swapChoices(version, riderOf(state), state.availability))
+    .find(({ id }) => id === alternativeId);
   if (!alternative) {
     throw new PlanRefusal('no_longer_applies', `That swap is no longer on offer for ${workout.title}.`);
   }

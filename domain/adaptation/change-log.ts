@@ -52,6 +52,14 @@ export function changeWorkouts(
   return logChange(applyEdit(state, edit), madeBy, words, { kind: 'workouts', ...edit });
 }
 
+/** The workout as it was before each change that can still be undone, newest first. */
+export function earlierVersions({ changes }: PlanState, { id }: PlanWorkout): PlanWorkout[] {
+  return changes
+    .flatMap(({ reversal }) => (reversal?.kind === 'workouts' ? reversal.before : []))
+    .filter((version) => version.id === id)
+    .reverse();
+}
+
 function isAsLeft(state: PlanState, left: PlanWorkout): boolean {
   const now = findWorkout(state, left.id);
   const facts = ['date', 'title', 'plannedSec', 'isSkipped', 'isDoneByHand'] as const;
