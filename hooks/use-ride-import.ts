@@ -1,85 +1,25 @@
 import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { getDocumentAsync } from 'expo-document-picker';
-import { create } from 'zustand';
 
 import { JOB_POLL_MS } from '@/constants/timeouts';
 import type { RideImport } from '@/contract/imports';
-import { LIMITS } from '@/contract/limits';
-import { sumOf } from '@/domain/numbers';
 import { api } from '@/lib/backend/api';
-import { type PickedFile, uploadRideFiles } from '@/lib/backend/upload';
-import { showFailure, showToast } from '@/lib/toast';
+import { allBut } from '@/lib/backend/api-query';
 
-import { useAccount } from './use-account';
-import { useIsOnline } from './use-is-online';
 import { useRemembered } from './use-remembered';
 
-const LATEST_IMPORT = 'latest-import';
-const TOO_LARGE = `One upload can hold at most ${LIMITS.archiveBytes / 2 ** 30} GB. Add the files in smaller batches.`;
-
-interface Upload {
-  files: PickedFile[];
-  /** From 0 to 1. */
-  share: number;
-  error?: unknown;
-}
-
-/** By rider, and outside any screen, so that an upload carries on when its screen closes. */
-const useUploads = create<Partial<Record<string, Upload>>>(() => ({}));
-
-/** The upload that is under way or has failed. */
-export function useUploadState(): Upload | undefined {
-  const { id } = useAccount();
-  return useUploads((uploads) => uploads[id]);
-}
-
-interface RideUpload {
-  pickFiles: () => void;
-  send: (files: PickedFile[]) => void;
-  abandon: () => void;
-}
-
-export function useRideUpload(): RideUpload {
-  const client = useQueryClient();
-  const riderId = useAccount().id;
-  const isOnline = useIsOnline();
-  const [, rememberImport] = useRemembered<string>(LATEST_IMPORT);
-  const report = (upload?: Upload): void => useUploads.setState({ [riderId]: upload });
-
-  async function send(files: PickedFile[]): Promise<void> {
-    report({ files, share: 0 });
-    try {
-      const { id } = await uploadRideFiles(files, (share) => report({ files, share }));
-      client.removeQueries({ queryKey: ['getRideImport'] });
-      rememberImport(id);
-      report();
-    } catch (error) {
-      report({ files, share: 0, error });
-    }
-  }
-
-  async function pickFiles(): Promise<void> {
-    const upload = useUploads.getState()[riderId];
-    if (upload && !upload.error) return showToast('Add more once this upload has finished.');
-    if (!isOnline) return showToast('Adding a ride file needs a connection.');
-    // Any type: phones know none for FIT or TCX, and would grey those files out.
-    const { assets } = await getDocumentAsync({ multiple: true, base64: false });
-    if (!assets?.length) return;
-    return sumOf(assets, ({ size = 0 }) => size) > LIMITS.archiveBytes ? showToast(TOO_LARGE) : send(assets);
-  }
-
-  return { pickFiles: () => void pickFiles().catch(showFailure), send, abandon: () => report() };
+export function useLatestImportId(): ReturnType<typeof useRemembered<string | null>> {
+  return useRemembered('latest-import');
 }
 
 /** Follows the latest import until it is done. `query` is null when there is none, or it was dismissed. */
 export function useRideImport(): { query: UseQueryResult<RideImport> | null; dismiss: () => void } {
   const client = useQueryClient();
-  const [importId, rememberImport] = useRemembered<string | null>(LATEST_IMPORT);
+  const [importId, rememberImport] = useLatestImportId();
 
   async function check(id: string): Promise<RideImport> {
     const reply = await api('getRideImport', { params: { id } });
     if (reply.status === 'done') {
-      void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getRideImport' });
+      void client.invalidateQueries(allBut('getRideImport'));
     }
     return reply;
   }

@@ -12,7 +12,7 @@ import {
 import type { Ride, RideSummary } from '@/contract/rides';
 import type { ReplyOf } from '@/contract/routes';
 import { api } from '@/lib/backend/api';
-import { apiQuery } from '@/lib/backend/api-query';
+import { allBut, apiQuery } from '@/lib/backend/api-query';
 
 import { useRefetchOnFocus, useScreenQuery } from './use-api';
 
@@ -60,7 +60,7 @@ export function useRideDeletion(id: string): UseMutationResult<unknown, Error, v
             })),
           },
       );
-      void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getRide' });
+      void client.invalidateQueries(allBut('getRide'));
     },
   });
 }

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { JOB_POLL_MS } from '@/constants/timeouts';
 import type { Today } from '@/contract/today';
 import { hasCode } from '@/lib/backend/api-error';
-import { apiQuery } from '@/lib/backend/api-query';
+import { allBut, apiQuery } from '@/lib/backend/api-query';
 import { useQueuedActions } from '@/lib/offline/action-queue';
 import { replayActions } from '@/lib/offline/replay';
 
@@ -31,7 +31,7 @@ function useTodayWatch(enabled: boolean): Today | undefined {
 
   useEffect(() => {
     if (lastSeen.current && lastSeen.current !== today) {
-      void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getToday' });
+      void client.invalidateQueries(allBut('getToday'));
     }
     lastSeen.current = today;
   }, [client, today]);

@@ -10,7 +10,7 @@ import type { SourceProvider } from '@/domain/ride/recording';
 import { useAccount } from '@/hooks/use-account';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useRideUpload } from '@/hooks/use-ride-import';
+import { useRideUpload } from '@/hooks/use-ride-upload';
 import { SOURCE_NAMES } from '@/lib/format/sources';
 import { goBack } from '@/lib/go-back';
 

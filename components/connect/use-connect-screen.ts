@@ -4,7 +4,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { Connection } from '@/contract/connections';
 import { SOURCE_PROVIDERS, type SourceProvider } from '@/domain/ride/recording';
 import { useApiMutation } from '@/hooks/use-api';
-import { useConnections, useLinking, useLinkResult } from '@/hooks/use-connections';
+import { useConnections } from '@/hooks/use-connections';
+import { useLinking, useLinkResult } from '@/hooks/use-linking';
 import { showFailure } from '@/lib/toast';
 
 import type { LinkProblem } from './link-problems';

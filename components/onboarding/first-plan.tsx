@@ -7,9 +7,9 @@ import { Screen } from '@/components/ui/screen';
 import { Wordmark } from '@/components/ui/wordmark';
 import { JOB_POLL_MS } from '@/constants/timeouts';
 import type { PersonaId } from '@/domain/rider';
-import { useApiMutation, useScreenQuery } from '@/hooks/use-api';
+import { useScreenQuery } from '@/hooks/use-api';
+import { usePlanRetry } from '@/hooks/use-plan-retry';
 import { apiQuery } from '@/lib/backend/api-query';
-import { showFailure } from '@/lib/toast';
 
 import { BuildingPlan } from './sections/building-plan';
 import { PlanPreview } from './sections/plan-preview';
@@ -22,7 +22,7 @@ function connectRides(): void {
 }
 
 export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
-  const rebuild = useApiMutation('changeCoaching');
+  const rebuild = usePlanRetry();
   const {
     data: plan,
     error,
@@ -47,7 +47,7 @@ export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
     );
   }
 
-  const retry = error ? refetch : () => rebuild.mutate({ body: {} }, { onError: showFailure });
+  const retry = error ? { onPress: refetch, busy: isFetching } : rebuild;
   return (
     <Screen
       header={<Wordmark />}
@@ -59,7 +59,7 @@ export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
           tone="bad"
           title={error ? "We couldn't load your plan" : "We couldn't build your plan"}
           message={[error?.message ?? plan?.failure, 'Your answers are saved.'].join(' ')}
-          action={{ label: 'Retry', onPress: retry, busy: rebuild.isPending || isFetching }}
+          action={{ label: 'Retry', ...retry }}
         />
       ) : (
         <BuildingPlan personaId={personaId} />

@@ -7,7 +7,7 @@ import { TabScreen } from '@/components/ui/tab-screen';
 import type { Plan } from '@/contract/plans';
 import { usePlan } from '@/hooks/use-plan';
 import { formatDate } from '@/lib/format/dates';
-import { joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
 
 import { PlanCalendar } from './plan-calendar';
 

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-
+import { openConnect } from '@/components/training/links';
 import type { Action } from '@/components/ui/button';
 
 /** The way out of every empty state on Progress. */
-export const ADD_RIDES: Action = { label: 'Connect rides', onPress: () => router.navigate('/connect') };
+export const ADD_RIDES: Action = { label: 'Connect rides', onPress: openConnect };

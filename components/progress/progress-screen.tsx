@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/text';
 import type { Profile } from '@/contract/account';
 import { useProfile } from '@/hooks/use-account';
 import { useRides } from '@/hooks/use-rides';
+import { joinFacts } from '@/lib/format/facts';
 import { formatDerivedCredit } from '@/lib/format/origins';
 import { formatWattsPerKg } from '@/lib/format/records';
-import { joinFacts } from '@/lib/format/workouts';
 
 import { FitnessTab } from './fitness/fitness-tab';
 import { PowerCurveTab } from './power-curve/power-curve-tab';

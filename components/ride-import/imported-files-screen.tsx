@@ -3,14 +3,14 @@ import { type ReactNode, useState } from 'react';
 
 import { byOutcome, OUTCOME_LOOKS, tallyFiles } from '@/components/training/imports/import-words';
 import { ImportedFileRow } from '@/components/training/imports/imported-file-row';
-import { LongList } from '@/components/training/long-list';
+import { LongList } from '@/components/ui/long-list';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import type { ImportedFile, ImportOutcome } from '@/contract/imports';
 import { useRideImport } from '@/hooks/use-ride-import';
-import { joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
 
 const { added, duplicate, refused } = OUTCOME_LOOKS;
 const OUTCOMES = { added: added.label, duplicate: duplicate.label, refused: refused.label };

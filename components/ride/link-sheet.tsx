@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { ConnectionNote } from '@/components/training/connection-note';
 import { Button } from '@/components/ui/button';
 import { ChoiceCard } from '@/components/ui/choice-card';
+import { ConnectionNote } from '@/components/ui/connection-note';
 import { Sheet } from '@/components/ui/sheet';
 import type { Ride } from '@/contract/rides';
 import { useApiMutation } from '@/hooks/use-api';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatDate } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
-import { joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
 import { showToast } from '@/lib/toast';
 
 const NO_WORKOUT = {

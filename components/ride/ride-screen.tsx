@@ -7,8 +7,8 @@ import { useCurrentDate } from '@/hooks/use-current-date';
 import { useRide } from '@/hooks/use-rides';
 import { formatDateFrom } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
-import { formatWhole } from '@/lib/format/numbers';
-import { joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
+import { formatTss } from '@/lib/format/numbers';
 
 import { RideReport } from './ride-report';
 
@@ -21,7 +21,7 @@ export function RideScreen(): ReactNode {
     joinFacts(
       formatDateFrom(today, ride.localDate, 'shortWithWeekday'),
       formatDuration(ride.durationSec),
-      ride.working && `${formatWhole(ride.tss)} TSS`,
+      ride.working && formatTss(ride.tss),
     );
 
   return (

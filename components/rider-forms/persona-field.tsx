@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ZoneShareBar } from '@/components/charts/zone-share-bar';
 import { Text } from '@/components/ui/text';
-import { PALETTES } from '@/constants/colors';
 import { type Persona, PERSONAS } from '@/domain/plan/personas';
 import { PERSONA_IDS } from '@/domain/rider';
 
@@ -11,20 +11,17 @@ import { PERSONA_ICONS } from './wording';
 
 function Philosophy({ persona }: { persona: Persona }): ReactNode {
   const { easyPct, moderatePct, hardPct } = persona.mix;
-  const { z2, z3, z4, z5 } = PALETTES.dark;
   const isPolarized = moderatePct === 0;
-  const shares = isPolarized
-    ? { [z2]: easyPct, [z5]: hardPct }
-    : { [z2]: easyPct, [z3]: moderatePct, [z4]: hardPct };
+  const shares = [
+    { zone: 2, pct: easyPct },
+    { zone: 3, pct: moderatePct },
+    { zone: isPolarized ? 5 : 4, pct: hardPct },
+  ] as const;
   return (
     <>
       <Text variant="secondary">{persona.philosophy}</Text>
       <View className="gap-1">
-        <View className="flex-row gap-0.5">
-          {Object.entries(shares).map(([backgroundColor, flex]) => (
-            <View key={backgroundColor} className="h-2 rounded-bar" style={{ backgroundColor, flex }} />
-          ))}
-        </View>
+        <ZoneShareBar shares={shares} />
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="caption">{easyPct}% easy</Text>
           <Text variant="caption">{isPolarized ? `Up to ${hardPct}% hard` : 'Sweet spot and threshold'}</Text>

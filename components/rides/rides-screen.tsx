@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useProfile } from '@/hooks/use-account';
-import { useRideUpload } from '@/hooks/use-ride-import';
+import { useRideUpload } from '@/hooks/use-ride-upload';
 
 import { ListEnd } from './sections/list-end';
 import { NoRides } from './sections/no-rides';

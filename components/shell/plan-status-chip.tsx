@@ -6,14 +6,13 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
-import { useApiMutation } from '@/hooks/use-api';
+import { usePlanRetry } from '@/hooks/use-plan-retry';
 import { apiQuery } from '@/lib/backend/api-query';
-import { showFailure } from '@/lib/toast';
 
 /** Follows a plan that is being rebuilt. Until there is a first plan, Today and Plan say so themselves. */
 export function PlanStatusChip(): ReactNode {
   const plan = useQuery(apiQuery('getToday')).data?.plan;
-  const retry = useApiMutation('changeCoaching');
+  const retry = usePlanRetry();
   const hasFailed = plan?.status === 'failed';
   if (!plan?.isInForce || !(hasFailed || plan.status === 'generating')) return null;
 
@@ -26,14 +25,7 @@ export function PlanStatusChip(): ReactNode {
         </Text>
         <Text variant="caption">Your current plan stays for now</Text>
       </View>
-      {hasFailed && (
-        <Button
-          variant="quiet"
-          label="Retry"
-          busy={retry.isPending}
-          onPress={() => retry.mutate({ body: {} }, { onError: showFailure })}
-        />
-      )}
+      {hasFailed && <Button variant="quiet" label="Retry" {...retry} />}
     </View>
   );
 }

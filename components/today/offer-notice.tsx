@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Action } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { CoachQuestion } from '@/components/training/coach-question';
 import type { Offer } from '@/contract/plans';
 import { useApiMutation } from '@/hooks/use-api';
 import { showFailure } from '@/lib/toast';
@@ -13,20 +12,15 @@ const OFFER_WORDS = {
 
 export function OfferNotice({ kind, title, reason }: Offer): ReactNode {
   const answering = useApiMutation('answerOffer');
-  const { icon, yes, no } = OFFER_WORDS[kind];
-  const answer = (label: string, accept: boolean): Action => ({
-    label,
-    busy: answering.isPending && answering.variables.body.accept === accept,
-    disabled: answering.isPending,
-    onPress: () => answering.mutate({ params: { kind }, body: { accept } }, { onError: showFailure }),
-  });
   return (
-    <Notice
-      icon={icon}
-      tone="accent"
+    <CoachQuestion
+      {...OFFER_WORDS[kind]}
       title={title}
       message={reason}
-      actions={[answer(yes, true), answer(no, false)]}
+      sending={answering.isPending ? answering.variables.body.accept : null}
+      onAnswer={(accept) =>
+        answering.mutate({ params: { kind }, body: { accept } }, { onError: showFailure })
+      }
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Chevron, type IconName } from '@/components/ui/icon';
 import { SectionLabel } from '@/components/ui/section-label';
 
 interface CoachCardProps {
@@ -21,7 +21,7 @@ export function CoachCard({ label, icon, onPress, children }: CoachCardProps): R
       </SectionLabel>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">{children}</View>
-        {onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
+        {onPress && <Chevron />}
       </View>
     </Card>
   );

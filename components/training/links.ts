@@ -15,3 +15,11 @@ export function openChanges(): void {
 export function openCoaching(): void {
   router.navigate('/settings/coaching');
 }
+
+export function openConnect(): void {
+  router.navigate('/connect');
+}
+
+export function openPaywall(): void {
+  router.navigate('/subscribe');
+}

@@ -4,14 +4,13 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Spinner } from '@/components/ui/spinner';
 import type { Plan } from '@/contract/plans';
-import { useApiMutation } from '@/hooks/use-api';
-import { showFailure } from '@/lib/toast';
+import { usePlanRetry } from '@/hooks/use-plan-retry';
 
 import { openCoaching } from './links';
 
 /** In place of the plan, while the first one is being built or after it has failed. */
 export function NoPlan({ status, failure }: Pick<Plan, 'status' | 'failure'>): ReactNode {
-  const { mutate: rebuild, isPending } = useApiMutation('changeCoaching');
+  const retry = usePlanRetry();
   if (status === 'generating') {
     return (
       <EmptyState
@@ -30,14 +29,7 @@ export function NoPlan({ status, failure }: Pick<Plan, 'status' | 'failure'>): R
       message={failure ?? 'Choose a goal and a coach to get one.'}
       action={{ label: 'Create a plan', onPress: openCoaching }}
     >
-      {status === 'failed' && (
-        <Button
-          variant="plain"
-          label="Retry with the same answers"
-          busy={isPending}
-          onPress={() => rebuild({ body: {} }, { onError: showFailure })}
-        />
-      )}
+      {status === 'failed' && <Button variant="plain" label="Retry with the same answers" {...retry} />}
     </EmptyState>
   );
 }

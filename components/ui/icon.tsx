@@ -16,3 +16,8 @@ interface IconProps {
 export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={useColors()[tone]} aria-hidden />;
 }
+
+/** Ends a row or a card that opens something. */
+export function Chevron(): ReactNode {
+  return <Icon name="chevron-forward" size={18} tone="muted" />;
+}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './icon';
+import { Chevron, Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
 import { Touchable } from './touchable';
 
@@ -18,7 +18,7 @@ interface ListRowProps {
 const ROW = 'min-h-14 flex-row items-center gap-3 py-3';
 
 export function ListRow({ title, subtitle, icon, tone = 'ink', trailing, onPress }: ListRowProps): ReactNode {
-  const chevron = onPress && <Icon name="chevron-forward" size={18} tone="muted" />;
+  const chevron = onPress && <Chevron />;
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}

@@ -16,7 +16,8 @@ import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useWorkout } from '@/hooks/use-workout';
 import { formatDay } from '@/lib/format/dates';
-import { formatWorkoutRole, joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
+import { formatWorkoutRole } from '@/lib/format/workouts';
 
 import { CatchUp } from './sections/catch-up';
 import { Outcome } from './sections/outcome';

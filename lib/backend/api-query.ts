@@ -1,4 +1,4 @@
-import type { DataTag, QueryKey } from '@tanstack/react-query';
+import type { DataTag, QueryFilters, QueryKey } from '@tanstack/react-query';
 
 import type { ReplyOf, RouteName } from '@/contract/routes';
 
@@ -16,4 +16,8 @@ export function apiQuery<Name extends RouteName>(
 ): ApiQuery<ReplyOf<Name>> {
   const queryKey: QueryKey = [name, ...input];
   return { queryKey: queryKey as ApiQuery<ReplyOf<Name>>['queryKey'], queryFn: () => api(name, ...input) };
+}
+
+export function allBut(name: RouteName): QueryFilters {
+  return { predicate: ({ queryKey }) => queryKey[0] !== name };
 }

@@ -42,3 +42,12 @@ const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'T
 export function formatDay(date: LocalDate, today: LocalDate): string {
   return NEAR_DAYS[daysBetween(today, date)] ?? formatDateFrom(today, date, 'shortWithWeekday');
 }
+
+/** "13 May", "10–16 May" or "31 May – 6 Jun". */
+export function formatDateRange(from: LocalDate, to: LocalDate): string {
+  const end = formatDate(to, 'short');
+  if (from === to) return end;
+  return formatDate(from, 'month') === formatDate(to, 'month')
+    ? `${formatDate(from, 'day')}–${end}`
+    : `${formatDate(from, 'short')} – ${end}`;
+}

@@ -12,6 +12,10 @@ export function formatSigned(value: number): string {
   return (Math.round(value) > 0 ? '+' : '') + formatWhole(value);
 }
 
+export function formatTss(tss: number): string {
+  return `${formatWhole(tss)} TSS`;
+}
+
 /** "1 day" or "38 days". */
 export function formatCount(count: number, noun: string): string {
   return `${formatWhole(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -4,8 +4,8 @@ import type { RideSummary } from '@/contract/rides';
 import { daysBetween, type LocalDate, toLocalDate } from '@/domain/calendar';
 
 import { formatDate, formatDay } from './dates';
+import { joinFacts } from './facts';
 import { SOURCE_NAMES } from './sources';
-import { joinFacts } from './workouts';
 
 type Origin = Pick<RideSummary, 'provider' | 'device'>;
 

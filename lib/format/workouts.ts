@@ -3,18 +3,15 @@ import { daysBetween, type LocalDate } from '@/domain/calendar';
 
 import { formatDate } from './dates';
 import { formatDuration } from './durations';
-
-/** Leaves out the facts that don't apply. */
-export function joinFacts(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
+import { joinFacts } from './facts';
+import { formatTss } from './numbers';
 
 /** "1h 15m · 91 TSS". */
 export function formatWorkoutSize({
   plannedSec,
   plannedTss,
 }: Pick<Workout, 'plannedSec' | 'plannedTss'>): string {
-  return joinFacts(formatDuration(plannedSec), `${plannedTss} TSS`);
+  return joinFacts(formatDuration(plannedSec), formatTss(plannedTss));
 }
 
 export function formatWorkoutRole({ isTest, isKey }: Workout): string | null {
@@ -30,13 +27,4 @@ function formatNearDay(date: LocalDate, from: LocalDate, style: 'weekday' | 'sho
 export function formatMove({ date, madeUpOn, movedFrom }: Workout): string | null {
   if (madeUpOn) return `Moved to ${formatNearDay(madeUpOn, date, 'weekday')}`;
   return movedFrom && `From ${formatNearDay(movedFrom, date, 'shortWeekday')}`;
-}
-
-/** "13 May", "10–16 May" or "31 May – 6 Jun". */
-export function formatDateRange(from: LocalDate, to: LocalDate): string {
-  const end = formatDate(to, 'short');
-  if (from === to) return end;
-  return formatDate(from, 'month') === formatDate(to, 'month')
-    ? `${formatDate(from, 'day')}–${end}`
-    : `${formatDate(from, 'short')} – ${end}`;
 }

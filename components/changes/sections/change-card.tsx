@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import type { PlanChange } from '@/contract/plans';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDay } from '@/lib/format/dates';
-import { joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
 
 const AUTHORS = {
   coach: { children: 'Your coach', icon: 'shuffle-outline', tone: 'accent' },

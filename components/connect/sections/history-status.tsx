@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { HistoryProgress, isImportingHistory } from '@/components/training/imports/history-progress';
 import { tallyOf } from '@/components/training/imports/import-words';
 import { ImportedFileRow } from '@/components/training/imports/imported-file-row';
-import { FoldedRows } from '@/components/training/table';
+import { FoldedRows } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Connection } from '@/contract/connections';
+import { joinFacts } from '@/lib/format/facts';
 import { SOURCE_NAMES } from '@/lib/format/sources';
-import { joinFacts } from '@/lib/format/workouts';
 
 export function HistoryStatus({ connection }: { connection: Connection }): ReactNode {
   const { provider, givesHistory, history } = connection;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isImportingHistory } from '@/components/training/imports/history-progress';
-import { StatusMark } from '@/components/training/workout-status';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { StatusMark } from '@/components/ui/status-mark';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import type { Connection } from '@/contract/connections';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardTitle } from '@/components/training/card-title';
+import { CardTitle } from '@/components/ui/card-title';
 import type { IconName } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Text } from '@/components/ui/text';

@@ -9,6 +9,7 @@ import {
   WeightField,
 } from '@/components/rider-forms/profile-fields';
 import { weightTypedIn } from '@/components/rider-forms/schemas';
+import { THRESHOLD_WORDS } from '@/components/training/thresholds/threshold-words';
 import { Button } from '@/components/ui/button';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -25,14 +26,14 @@ const THRESHOLDS = {
     flag: 'isFtpEstimated',
     label: 'FTP',
     unit: 'W',
-    hint: 'The most power you can hold for about an hour.',
+    hint: THRESHOLD_WORDS.ftp.meaning,
   },
   threshold_hr: {
     name: 'profile.thresholdHr',
     flag: 'isThresholdHrEstimated',
     label: 'Threshold heart rate',
     unit: 'bpm',
-    hint: 'Your average heart rate in an all-out hour.',
+    hint: THRESHOLD_WORDS.threshold_hr.meaning,
   },
 } as const;
 

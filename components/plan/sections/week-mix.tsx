@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { zoneColor, zoneFill } from '@/components/charts/zone-colors';
+import { zoneColor } from '@/components/charts/zone-colors';
+import { ZoneShareBar } from '@/components/charts/zone-share-bar';
 import { GlossaryButton } from '@/components/training/glossary-button';
 import { Card } from '@/components/ui/card';
 import { Swatch } from '@/components/ui/swatch';
@@ -39,15 +40,7 @@ export function WeekMix({ week }: { week: PlanWeek }): ReactNode {
         </View>
         <GlossaryButton terms={['TSS', 'Z1–Z7']} />
       </View>
-      <View className="flex-row gap-0.5">
-        {shares.map(({ zone, pct }) => (
-          <View
-            key={zone}
-            className="h-2 rounded-bar"
-            style={{ flex: pct, backgroundColor: zoneFill(zone) }}
-          />
-        ))}
-      </View>
+      <ZoneShareBar shares={shares} />
       <View accessible className="flex-row flex-wrap gap-x-4">
         {shares.map(({ effort, zone, pct }) => (
           <View key={zone} className="flex-row items-center gap-1.5">

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { plusDays } from '@/domain/calendar';
-import { formatDateRange, joinFacts } from '@/lib/format/workouts';
+import { formatDateRange } from '@/lib/format/dates';
+import { joinFacts } from '@/lib/format/facts';
 
 import { weekWords } from '../phase-words';
 import type { ShownWeek } from '../use-shown-week';

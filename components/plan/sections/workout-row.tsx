@@ -3,11 +3,14 @@ import { View } from 'react-native';
 
 import { IntervalThumbnail } from '@/components/charts/interval-thumbnail';
 import { openWorkout } from '@/components/training/links';
-import { PENDING_LOOK, statusLook, StatusMark } from '@/components/training/workout-status';
+import { PENDING_LOOK, statusLook } from '@/components/training/workout-status';
+import { WorkoutTitle } from '@/components/training/workout-title';
+import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { WorkoutStatus } from '@/domain/plan/workout';
-import { formatMove, formatWorkoutSize, joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
+import { formatMove, formatWorkoutSize } from '@/lib/format/workouts';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
 const FRAMES: Record<WorkoutStatus | 'pending' | 'due', string> = {
@@ -35,13 +38,7 @@ export function WorkoutRow({ workout, isToday }: { workout: ShownWorkout; isToda
     <Touchable className={`rounded-row ${frameOf(workout, isToday)}`} onPress={() => openWorkout(workout.id)}>
       <View className="gap-0.5 px-3 py-2">
         <View className="flex-row items-center gap-2">
-          <Text
-            variant="rowTitle"
-            tone={isSkipped ? 'muted' : 'ink'}
-            className={`flex-1 ${isSkipped ? 'line-through' : ''}`}
-          >
-            {workout.title}
-          </Text>
+          <WorkoutTitle workout={workout} size="rowTitle" />
           <IntervalThumbnail workout={workout} grey={isSkipped || workout.status === 'missed'} />
         </View>
         <View className="flex-row items-end gap-2">

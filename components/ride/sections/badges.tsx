@@ -5,10 +5,10 @@ import { Chip } from '@/components/ui/chip';
 import type { Ride } from '@/contract/rides';
 import { METRIC_DETAILS } from '@/domain/records/metrics';
 import type { Units } from '@/domain/rider';
+import { joinFacts } from '@/lib/format/facts';
 import { formatOrigin } from '@/lib/format/origins';
 import { recordIn } from '@/lib/format/records';
 import { formatMeasure } from '@/lib/format/units';
-import { joinFacts } from '@/lib/format/workouts';
 
 /** The device is named here, above the data, because Garmin allows no credit in a footnote. */
 export function Badges({ ride, units }: { ride: Ride; units: Units }): ReactNode {

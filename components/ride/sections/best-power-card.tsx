@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardTitle } from '@/components/training/card-title';
-import { Cell, Table, TableRow } from '@/components/training/table';
-import { StatusMark } from '@/components/training/workout-status';
 import { Card } from '@/components/ui/card';
+import { CardTitle } from '@/components/ui/card-title';
+import { StatusMark } from '@/components/ui/status-mark';
+import { Cell, Table, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Ride } from '@/contract/rides';
 import { METRIC_DETAILS } from '@/domain/records/metrics';

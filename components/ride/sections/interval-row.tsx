@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { zoneColor } from '@/components/charts/zone-colors';
-import { Cell, TableRow } from '@/components/training/table';
 import { Icon } from '@/components/ui/icon';
 import { Swatch } from '@/components/ui/swatch';
+import { Cell, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import { formatEffort } from '@/lib/format/durations';
 

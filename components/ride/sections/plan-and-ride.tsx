@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LegendKey } from '@/components/charts/legend-key';
-import { FoldedRows, Table, TableHead } from '@/components/training/table';
 import { Card } from '@/components/ui/card';
+import { FoldedRows, Table, TableHead } from '@/components/ui/table';
 import type { Ride } from '@/contract/rides';
 import type { TargetBasis } from '@/domain/plan/workout';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardTitle } from '@/components/training/card-title';
 import { ScoreRing } from '@/components/training/score-ring';
-import { StatusMark } from '@/components/training/workout-status';
 import { Card } from '@/components/ui/card';
+import { CardTitle } from '@/components/ui/card-title';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { ExecutionScore } from '@/domain/score/execution-score';
 import { formatCount } from '@/lib/format/numbers';

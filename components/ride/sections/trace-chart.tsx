@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LabelRow } from '@/components/charts/label-row';
 import { Marker } from '@/components/charts/marker';
 import { ScrubChart } from '@/components/charts/scrub-chart';
-import { CardTitle } from '@/components/training/card-title';
+import { CardTitle } from '@/components/ui/card-title';
 import type { Ride } from '@/contract/rides';
 import type { TargetBasis } from '@/domain/plan/workout';
 import { formatDuration } from '@/lib/format/durations';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { zoneFill } from '@/components/charts/zone-colors';
-import { CardTitle } from '@/components/training/card-title';
-import { Cell } from '@/components/training/table';
 import { Card } from '@/components/ui/card';
+import { CardTitle } from '@/components/ui/card-title';
+import { Cell } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Ride } from '@/contract/rides';
 import { sumOf } from '@/domain/numbers';

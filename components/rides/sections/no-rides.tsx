@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { openConnect } from '@/components/training/links';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { Connection } from '@/contract/connections';
@@ -36,7 +36,7 @@ export function NoRides({ connections, onAddFile }: NoRidesProps): ReactNode {
     <EmptyState
       {...empty}
       message="Link a ride source to see rides."
-      action={{ label: 'Connect rides', onPress: () => router.navigate('/connect') }}
+      action={{ label: 'Connect rides', onPress: openConnect }}
     >
       <Button variant="plain" {...addFile} />
     </EmptyState>

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 
-import { LongList } from '@/components/training/long-list';
+import { LongList } from '@/components/ui/long-list';
 import { SectionLabel } from '@/components/ui/section-label';
 import type { RideSummary } from '@/contract/rides';
 import type { Units } from '@/domain/rider';

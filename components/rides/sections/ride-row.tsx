@@ -10,10 +10,10 @@ import type { RideSummary } from '@/contract/rides';
 import type { Units } from '@/domain/rider';
 import { formatDate } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
-import { formatWhole } from '@/lib/format/numbers';
+import { joinFacts } from '@/lib/format/facts';
+import { formatTss } from '@/lib/format/numbers';
 import { formatOrigin } from '@/lib/format/origins';
 import { distanceIn, formatMeasure } from '@/lib/format/units';
-import { joinFacts } from '@/lib/format/workouts';
 
 export const RideRow = memo(function RideRow({
   ride,
@@ -25,7 +25,7 @@ export const RideRow = memo(function RideRow({
   const { localDate, score } = ride;
   const facts = joinFacts(
     formatDuration(ride.durationSec),
-    ride.tssBasis === 'none' ? 'No TSS' : `${formatWhole(ride.tss)} TSS`,
+    ride.tssBasis === 'none' ? 'No TSS' : formatTss(ride.tss),
     ride.distanceM > 0 && formatMeasure(distanceIn(units, ride.distanceM)),
   );
 

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { openPaywall } from '@/components/training/links';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { Subscription } from '@/contract/subscription';
@@ -38,7 +38,7 @@ interface SubscriptionSectionProps {
 }
 
 export function SubscriptionSection({ subscription, onManage }: SubscriptionSectionProps): ReactNode {
-  const openOffer = subscription.state === 'active' ? undefined : () => router.navigate('/subscribe');
+  const openOffer = subscription.state === 'active' ? undefined : openPaywall;
   return (
     <SettingsGroup title="Subscription">
       <ListRow icon="ribbon-outline" {...statusOf(subscription)} onPress={openOffer} />

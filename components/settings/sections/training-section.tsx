@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { describeWeek, LEVEL_CHOICES } from '@/components/rider-forms/wording';
 import { goalName } from '@/components/training/goal-name';
+import { openCoaching, openConnect } from '@/components/training/links';
 import { ListRow } from '@/components/ui/list-row';
 import type { Profile } from '@/contract/account';
 import { PERSONAS } from '@/domain/plan/personas';
@@ -36,13 +37,13 @@ export function TrainingSection({ profile, goal, availability }: TrainingSection
         icon="flag-outline"
         title="Goal & coach"
         subtitle={`${goalName(goal)} · ${PERSONAS[profile.personaId].name}`}
-        onPress={() => router.navigate('/settings/coaching')}
+        onPress={openCoaching}
       />
       <ListRow
         icon="link-outline"
         title="Connect rides"
         subtitle="Link a source, or import your history"
-        onPress={() => router.navigate('/connect')}
+        onPress={openConnect}
       />
     </SettingsGroup>
   );

@@ -3,13 +3,15 @@ import { View } from 'react-native';
 
 import { IntervalThumbnail } from '@/components/charts/interval-thumbnail';
 import { openWorkout } from '@/components/training/links';
-import { PENDING_LOOK, StatusMark } from '@/components/training/workout-status';
+import { PENDING_LOOK } from '@/components/training/workout-status';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/icon';
+import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDay } from '@/lib/format/dates';
-import { formatWorkoutSize, joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
+import { formatWorkoutSize } from '@/lib/format/workouts';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
 interface ComingWorkoutProps {
@@ -38,7 +40,7 @@ export function ComingHeading({
         )}
       </View>
       {children}
-      <Icon name="chevron-forward" size={18} tone="muted" />
+      <Chevron />
     </View>
   );
 }

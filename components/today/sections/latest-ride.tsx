@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { openRide } from '@/components/training/links';
+import { openConnect, openRide } from '@/components/training/links';
 import { ScoreRing } from '@/components/training/score-ring';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -13,8 +12,8 @@ import { Text } from '@/components/ui/text';
 import type { RideSummary } from '@/contract/rides';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDay } from '@/lib/format/dates';
-import { formatWhole } from '@/lib/format/numbers';
-import { joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
+import { formatTss } from '@/lib/format/numbers';
 
 export function LatestRide({ ride, date }: { ride: RideSummary | null; date: LocalDate }): ReactNode {
   if (!ride) {
@@ -24,7 +23,7 @@ export function LatestRide({ ride, date }: { ride: RideSummary | null; date: Loc
           icon="bicycle-outline"
           title="No rides yet"
           subtitle="Link a ride source or add a file, and each workout gets a score."
-          onPress={() => router.navigate('/connect')}
+          onPress={openConnect}
         />
       </RowGroup>
     );
@@ -38,10 +37,10 @@ export function LatestRide({ ride, date }: { ride: RideSummary | null; date: Loc
           {ride.name}
         </Text>
         <Text variant="caption" tone="soft">
-          {joinFacts(`${formatWhole(ride.tss)} TSS`, ride.score?.summary)}
+          {joinFacts(formatTss(ride.tss), ride.score?.summary)}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} tone="muted" />
+      <Chevron />
     </Card>
   );
 }

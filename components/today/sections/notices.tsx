@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Celebrations } from '@/components/training/celebrations/celebrations';
+import { openConnect, openPaywall } from '@/components/training/links';
 import { DetectedFtpPrompt } from '@/components/training/thresholds/detected-ftp-prompt';
 import { Notice } from '@/components/ui/notice';
 import type { Today } from '@/contract/today';
@@ -23,7 +23,7 @@ export function Notices({ today }: { today: Today }): ReactNode {
           tone="caution"
           title={`Rides aren't arriving from ${reconnect.map((provider) => SOURCE_NAMES[provider]).join(' or ')}`}
           message="The link has expired or was revoked."
-          actions={[{ label: 'Reconnect', onPress: () => router.navigate('/connect') }]}
+          actions={[{ label: 'Reconnect', onPress: openConnect }]}
         />
       )}
       {subscription.state === 'trial' && subscription.daysLeft <= TRIAL_WARNING_DAYS && (
@@ -31,7 +31,7 @@ export function Notices({ today }: { today: Today }): ReactNode {
           icon="hourglass-outline"
           title={`${formatCount(subscription.daysLeft, 'day')} left of your trial`}
           message="Subscribe to keep your plan going. Your rides stay safe either way."
-          actions={[{ label: 'See the subscription', onPress: () => router.navigate('/subscribe') }]}
+          actions={[{ label: 'See the subscription', onPress: openPaywall }]}
         />
       )}
       {detectedFtp && <DetectedFtpPrompt detected={detectedFtp} />}

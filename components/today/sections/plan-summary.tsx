@@ -9,8 +9,8 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import type { Today } from '@/contract/today';
+import { formatDateRange } from '@/lib/format/dates';
 import { formatWhole } from '@/lib/format/numbers';
-import { formatDateRange } from '@/lib/format/workouts';
 
 interface PlanSummaryProps {
   plan: Today['plan'];

@@ -5,12 +5,15 @@ import { IntervalChart } from '@/components/charts/interval-chart';
 import { ActionRow, type WorkoutActionProps } from '@/components/training/actions/action-row';
 import { BeforeRiding } from '@/components/training/actions/before-riding';
 import { openRide, openWorkout } from '@/components/training/links';
-import { PENDING_LOOK, statusLook, StatusMark } from '@/components/training/workout-status';
+import { PENDING_LOOK, statusLook } from '@/components/training/workout-status';
+import { WorkoutTitle } from '@/components/training/workout-title';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/icon';
+import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { formatMove, formatWorkoutRole, formatWorkoutSize, joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
+import { formatMove, formatWorkoutRole, formatWorkoutSize } from '@/lib/format/workouts';
 
 import { ZoneChips } from './zone-chips';
 
@@ -23,14 +26,8 @@ export function WorkoutCard({ workout, onOpen }: WorkoutActionProps): ReactNode 
     >
       <Touchable onPress={() => openWorkout(workout.id)}>
         <View className="flex-row items-center gap-2">
-          <Text
-            variant="title"
-            tone={isSkipped ? 'muted' : 'ink'}
-            className={`flex-1 ${isSkipped ? 'line-through' : ''}`}
-          >
-            {workout.title}
-          </Text>
-          <Icon name="chevron-forward" size={18} tone="muted" />
+          <WorkoutTitle workout={workout} size="title" />
+          <Chevron />
         </View>
         <Text variant="secondary">
           {joinFacts(formatWorkoutSize(workout), formatMove(workout) ?? formatWorkoutRole(workout))}

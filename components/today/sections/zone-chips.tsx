@@ -6,8 +6,8 @@ import { Chip } from '@/components/ui/chip';
 import type { Workout } from '@/contract/workouts';
 import { mainStep } from '@/domain/plan/intensity';
 import { labelSteps } from '@/domain/plan/step-groups';
+import { joinFacts } from '@/lib/format/facts';
 import { formatTarget } from '@/lib/format/targets';
-import { joinFacts } from '@/lib/format/workouts';
 
 /** The main effort's zone with its target, then the other zones from the hardest down. */
 export function ZoneChips({ workout }: { workout: Workout }): ReactNode {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
+import { ConnectionNote } from '@/components/ui/connection-note';
 import { Dialog } from '@/components/ui/dialog';
 import { useApiMutation } from '@/hooks/use-api';
 import { useIsOnline } from '@/hooks/use-is-online';
 
-import { ConnectionNote } from '../connection-note';
 import type { ActionSheetProps } from './action-sheet-props';
 
 export function CompleteDialog({ workout, onClose }: ActionSheetProps): ReactNode {

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
+import { Chevron, Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
+import { StatusMark } from '@/components/ui/status-mark';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDate, formatDay } from '@/lib/format/dates';
 
-import { StatusMark } from '../workout-status';
 import { destinationOn, type Move, nearbyDates } from './destinations';
 
 const CLEAR = { icon: 'checkmark-circle-outline', tone: 'good' } as const;
@@ -31,7 +31,7 @@ function NearbyDay({ move, date, onMove }: MoveProps & { date: LocalDate }): Rea
   const marks = (
     <>
       <Icon name={icon} size={18} tone={tone} />
-      <Icon name="chevron-forward" size={18} tone="muted" />
+      <Chevron />
     </>
   );
   return (

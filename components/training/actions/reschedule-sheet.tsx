@@ -7,7 +7,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { usePlan } from '@/hooks/use-plan';
 import { formatDate, formatDay } from '@/lib/format/dates';
-import { joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
 import { showToast } from '@/lib/toast';
 
 import type { ActionSheetProps } from './action-sheet-props';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ConnectionNote } from '@/components/ui/connection-note';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { fileFormatsFor, type WorkoutFileFormat } from '@/contract/workout-files';
 import { useWorkoutFile } from '@/hooks/use-workout-file';
 
-import { ConnectionNote } from '../connection-note';
 import type { ActionSheetProps } from './action-sheet-props';
 
 const READERS: Record<WorkoutFileFormat, string> = {

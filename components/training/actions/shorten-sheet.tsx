@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ConnectionNote } from '@/components/ui/connection-note';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useApiMutation } from '@/hooks/use-api';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatDuration } from '@/lib/format/durations';
-import { joinFacts } from '@/lib/format/workouts';
+import { joinFacts } from '@/lib/format/facts';
 import { showToast } from '@/lib/toast';
 
-import { ConnectionNote } from '../connection-note';
 import type { ActionSheetProps } from './action-sheet-props';
 import { shorterTimes } from './shorter-times';
 

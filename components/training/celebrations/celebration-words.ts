@@ -3,10 +3,10 @@ import type { Celebration, RideRecord } from '@/contract/records';
 import { plusDays } from '@/domain/calendar';
 import { METRIC_DETAILS } from '@/domain/records/metrics';
 import type { Units } from '@/domain/rider';
+import { formatDateRange } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/numbers';
 import { recordIn } from '@/lib/format/records';
 import { formatMeasure } from '@/lib/format/units';
-import { formatDateRange } from '@/lib/format/workouts';
 
 interface CelebrationWords {
   icon: IconName;

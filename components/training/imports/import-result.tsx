@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
+import { Table } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { ImportedFile } from '@/contract/imports';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { formatCount } from '@/lib/format/numbers';
 
-import { Table } from '../table';
 import { tallyFiles } from './import-words';
 import { ImportedFileRow } from './imported-file-row';
 

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { useRideImport, useRideUpload, useUploadState } from '@/hooks/use-ride-import';
+import { useRideImport } from '@/hooks/use-ride-import';
+import { useRideUpload, useUploadState } from '@/hooks/use-ride-upload';
 import { messageOf } from '@/lib/backend/api-error';
 import { formatCount } from '@/lib/format/numbers';
 

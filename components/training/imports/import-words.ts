@@ -1,6 +1,6 @@
 import type { ImportedFile, ImportOutcome } from '@/contract/imports';
+import { joinFacts } from '@/lib/format/facts';
 import { formatCount, formatWhole } from '@/lib/format/numbers';
-import { joinFacts } from '@/lib/format/workouts';
 
 export const OUTCOME_LOOKS = {
   added: { label: 'Added', icon: 'checkmark-circle', tone: 'good' },

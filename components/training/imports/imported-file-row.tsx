@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { Chevron, Icon } from '@/components/ui/icon';
+import { TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { ImportedFile } from '@/contract/imports';
 
 import { openRide } from '../links';
-import { TableRow } from '../table';
 import { OUTCOME_LOOKS } from './import-words';
 
 export function ImportedFileRow({
@@ -24,7 +24,7 @@ export function ImportedFileRow({
         </Text>
         <Text variant="caption">{reason ? `${label}: ${reason}` : label}</Text>
       </View>
-      {rideId && <Icon name="chevron-forward" size={18} tone="muted" />}
+      {rideId && <Chevron />}
     </TableRow>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
+import { ConnectionNote } from '@/components/ui/connection-note';
 import { DateField } from '@/components/ui/date-field';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
@@ -12,7 +13,6 @@ import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { showToast } from '@/lib/toast';
 
-import { ConnectionNote } from '../connection-note';
 import { DeleteThresholdDialog } from './delete-threshold-dialog';
 import { THRESHOLD_WORDS } from './threshold-words';
 
@@ -23,7 +23,7 @@ export interface ThresholdEdit {
 }
 
 export function ThresholdSheet({ kind, entry, onClose }: ThresholdEdit & { onClose: () => void }): ReactNode {
-  const { title, name, unit, hint } = THRESHOLD_WORDS[kind];
+  const { title, name, unit, meaning, test } = THRESHOLD_WORDS[kind];
   const today = useCurrentDate();
   const isOnline = useIsOnline();
   const adding = useApiMutation('addThreshold');
@@ -70,7 +70,7 @@ export function ThresholdSheet({ kind, entry, onClose }: ThresholdEdit & { onClo
         name="value"
         label={title}
         unit={unit}
-        hint={hint}
+        hint={`${meaning} ${test}`}
         inputMode="numeric"
         onSubmitEditing={saving.isPending ? undefined : save}
       />

@@ -4,14 +4,16 @@ export const THRESHOLD_WORDS = {
     title: 'FTP',
     name: 'FTP',
     unit: 'W',
-    hint: 'The most power you can hold for about an hour, or 95% of your best 20 minutes.',
+    meaning: 'The most power you can hold for about an hour.',
+    test: 'Take 95% of your best 20 minutes.',
     invitation: 'Got a power meter or a smart trainer? Add your FTP, and targets switch to watts.',
   },
   threshold_hr: {
     title: 'Threshold HR',
     name: 'threshold HR',
     unit: 'bpm',
-    hint: 'Your average heart rate over the last 20 minutes of a flat-out half hour.',
+    meaning: 'The highest pulse you can hold for about an hour.',
+    test: 'Take your average over the last 20 minutes of a flat-out half hour.',
     invitation: 'Add your threshold heart rate, and rides without power count towards your fitness too.',
   },
 } as const;

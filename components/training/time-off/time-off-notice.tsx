@@ -4,8 +4,7 @@ import { Notice } from '@/components/ui/notice';
 import type { TimeOffEntry } from '@/contract/plans';
 import { useApiMutation } from '@/hooks/use-api';
 import { useCurrentDate } from '@/hooks/use-current-date';
-import { formatDate } from '@/lib/format/dates';
-import { formatDateRange } from '@/lib/format/workouts';
+import { formatDate, formatDateRange } from '@/lib/format/dates';
 import { showFailure } from '@/lib/toast';
 
 import { TIME_OFF_WORDS } from './time-off-words';

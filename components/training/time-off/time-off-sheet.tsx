@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
+import { ConnectionNote } from '@/components/ui/connection-note';
 import { DateField } from '@/components/ui/date-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -12,11 +13,10 @@ import type { TimeOffKind } from '@/domain/rider';
 import { useApiMutation } from '@/hooks/use-api';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { formatDateRange } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/numbers';
-import { formatDateRange } from '@/lib/format/workouts';
 import { showToast } from '@/lib/toast';
 
-import { ConnectionNote } from '../connection-note';
 import { TIME_OFF_WORDS } from './time-off-words';
 
 const SUGGESTED_DAYS = { ill: 3, away: 7 };

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { openRide } from '@/components/training/links';
-import { PENDING_LOOK, StatusMark } from '@/components/training/workout-status';
+import { PENDING_LOOK } from '@/components/training/workout-status';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
+import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import { formatDate } from '@/lib/format/dates';
+import { joinFacts } from '@/lib/format/facts';
 import { formatWhole } from '@/lib/format/numbers';
-import { joinFacts } from '@/lib/format/workouts';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
 function historyOf({ status, ride, movedFrom, madeUpOn, skipReason }: ShownWorkout): string {

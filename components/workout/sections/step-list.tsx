@@ -10,8 +10,8 @@ import { groupStepsForReading, type LabelledStep } from '@/domain/plan/step-grou
 import type { Calibration } from '@/domain/plan/workout';
 import { useColors } from '@/hooks/use-colors';
 import { formatEffort } from '@/lib/format/durations';
+import { joinFacts } from '@/lib/format/facts';
 import { formatRelativeTarget, formatTarget } from '@/lib/format/targets';
-import { joinFacts } from '@/lib/format/workouts';
 
 function StepRow({
   label,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { formatWhole } from '@/lib/format/numbers';
+import { formatTss } from '@/lib/format/numbers';
 
 import type { ChartDay } from '../fitness-layout';
 
@@ -20,7 +20,7 @@ export function DayStepper({ days, chosen, onChoose }: DayStepperProps): ReactNo
   return (
     <View className="flex-row items-center gap-1.5">
       <Text variant="secondary" weight="bold" tone="ink" className="flex-1">
-        {`${tss > 0 ? `${formatWhole(tss)} TSS` : 'No load'} ${offset > 0 ? 'planned' : 'recorded'}`}
+        {`${tss > 0 ? formatTss(tss) : 'No load'} ${offset > 0 ? 'planned' : 'recorded'}`}
       </Text>
       <IconButton
         icon="chevron-back"

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { CardTitle } from '@/components/training/card-title';
-import { Cell, FoldedRows, Table, TableRow } from '@/components/training/table';
 import { THRESHOLD_WORDS } from '@/components/training/thresholds/threshold-words';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { CardTitle } from '@/components/ui/card-title';
+import { Chevron } from '@/components/ui/icon';
+import { Cell, FoldedRows, Table, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { ThresholdEntry, ThresholdKind } from '@/contract/fitness';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDateFrom } from '@/lib/format/dates';
+import { joinFacts } from '@/lib/format/facts';
 import { formatSigned } from '@/lib/format/numbers';
-import { joinFacts } from '@/lib/format/workouts';
 
 const SOURCES = { manual: 'Entered', detected: 'Detected', estimated: 'Estimated' };
 
@@ -63,7 +63,7 @@ export function ThresholdHistory({ kind, entries, today, onEdit }: ThresholdHist
                 <Text variant="caption" className="flex-1 text-right">
                   {joinFacts(SOURCES[entry.source], formatDateFrom(today, entry.effectiveDate, 'short'))}
                 </Text>
-                <Icon name="chevron-forward" size={16} tone="muted" />
+                <Chevron />
               </TableRow>
             );
           })}

@@ -12,9 +12,9 @@ import type { CurvePeriod } from '@/contract/fitness';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDateFrom } from '@/lib/format/dates';
 import { formatEffort } from '@/lib/format/durations';
+import { joinFacts } from '@/lib/format/facts';
 import { formatWhole } from '@/lib/format/numbers';
 import { formatWattsPerKg } from '@/lib/format/records';
-import { joinFacts } from '@/lib/format/workouts';
 
 import { type Curves, nearestIndex } from '../curve-layout';
 import { PERIODS } from '../periods';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { openRide } from '@/components/training/links';
-import { Cell, Table, TableHead, TableRow } from '@/components/training/table';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Cell, Table, TableHead, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { CurvePeriod, CurvePoint } from '@/contract/fitness';
 import { formatDate } from '@/lib/format/dates';

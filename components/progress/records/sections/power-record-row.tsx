@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { openRide } from '@/components/training/links';
 import { Chip } from '@/components/ui/chip';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/icon';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -30,7 +30,7 @@ export function PowerRecordRow({ metric, record, units }: RecordProps): ReactNod
         {record?.isNew && <Chip tone="accent" label="New" />}
       </View>
       {record && <Stat {...recordIn(units, metric, record.value)} />}
-      {record && <Icon name="chevron-forward" size={18} tone="muted" />}
+      {record && <Chevron />}
     </Touchable>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { InlineError } from '@/components/ui/inline-error';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { hasCode, messageOf } from '@/lib/backend/api-error';
 
-import { StatusMark } from './workout-status';
+import { InlineError } from './inline-error';
+import { StatusMark } from './status-mark';
 
 /** For a sheet whose action can't be queued: says why it is unavailable, or why it failed. */
 export function ConnectionNote({ error }: { error: Error | null }): ReactNode {

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Text, type TextProps } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Icon } from './icon';
+import { Text, type TextProps } from './text';
+import { Touchable } from './touchable';
 
 /** Ends a card: its last row takes the place of the card's padding. */
 export function Table({ children }: { children: ReactNode }): ReactNode {

@@ -1,18 +1,7 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Text, type Tone } from '@/components/ui/text';
+import type { StatusLook } from '@/components/ui/status-mark';
 import type { Workout } from '@/contract/workouts';
 import type { WorkoutStatus } from '@/domain/plan/workout';
-import { joinFacts } from '@/lib/format/workouts';
-
-/** Fits both a StatusMark and a Chip. */
-interface StatusLook {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
+import { joinFacts } from '@/lib/format/facts';
 
 const STATUS_LOOKS: Record<WorkoutStatus, StatusLook> = {
   planned: { label: 'Planned', icon: 'ellipse-outline', tone: 'soft' },
@@ -33,15 +22,4 @@ export const PENDING_LOOK: StatusLook = {
 export function statusLook({ status, ride }: Workout): StatusLook {
   const look = ride && !ride.didTheWork ? PARTLY_DONE_LOOK : STATUS_LOOKS[status];
   return { ...look, label: joinFacts(look.label, ride?.score?.toString()) };
-}
-
-export function StatusMark({ label, icon, tone }: StatusLook): ReactNode {
-  return (
-    <View className="flex-row items-center gap-1">
-      <Icon name={icon} size={16} tone={tone} />
-      <Text variant="chip" weight="bold" tone={tone} className="shrink">
-        {label}
-      </Text>
-    </View>
-  );
 }
