@@ -6,16 +6,17 @@ import { orBlank } from '@/contract/fields';
 import { enqueue } from '@/server/jobs/job';
 import { CATCH_UP, linkPayload } from '@/server/sources/job-kinds';
 
-import type { RideStyle } from '../rides/workout-ride';
 import type { SourceTools } from '../sources/link-athlete';
 import { type LinkedRider, linkedRider } from './linked-rider';
-import { rideToday, setRecord } from './riding';
+import { rideSteadyHour, rideToday, setRecord } from './riding';
 
 export const riderActionSchema = z.object({
-  action: z.enum(['link', 'ride', 'record', 'delete-ride', 'revoke']),
+  action: z.enum(['link', 'ride', 'steady', 'record', 'delete-ride', 'revoke']),
   email: z.string().trim().toLowerCase(),
   provider: orBlank(providerField).optional(),
   style: z.enum(['exact', 'trainer', 'outdoors', 'fading', 'badly']).default('trainer'),
+  watts: z.int().positive().optional(),
+  bpm: z.int().positive().optional(),
 });
 export type RiderAction = z.output<typeof riderActionSchema>;
 
@@ -45,19 +46,18 @@ async function revoke(tools: SourceTools, rider: LinkedRider): Promise<string> {
 
 const ACTIONS: Record<
   RiderAction['action'],
-  (tools: SourceTools, rider: LinkedRider, style: RideStyle) => Promise<string>
+  (tools: SourceTools, rider: LinkedRider, asked: RiderAction) => Promise<string>
 > = {
   link: async (_tools, { connection }) => `Linked to ${connection.provider}.`,
   ride: rideToday,
+  steady: rideSteadyHour,
   record: setRecord,
   'delete-ride': deleteLatestRide,
   revoke,
 };
 
 /** Resolves, to a sentence on what was done, once the server has been told. Its worker follows within moments. */
-export async function actAsRider(
-  tools: SourceTools,
-  { action, email, provider, style }: RiderAction,
-): Promise<string> {
-  return ACTIONS[action](tools, await linkedRider(tools, email, provider ?? undefined), style);
+export async function actAsRider(tools: SourceTools, asked: RiderAction): Promise<string> {
+  const rider = await linkedRider(tools, asked.email, asked.provider ?? undefined);
+  return ACTIONS[asked.action](tools, rider, asked);
 }

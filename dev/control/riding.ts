@@ -13,6 +13,7 @@ import { records } from '@/server/db/schema/records';
 import type { ProfileRow } from '@/server/db/schema/riders';
 import { rideCopies } from '@/server/db/schema/rides';
 
+import type { SteadyEffort } from '../rides/steady-ride';
 import type { RideStyle } from '../rides/workout-ride';
 import type { SourceTools } from '../sources/link-athlete';
 import type { Recipe } from '../sources/stand-in-ride';
@@ -59,7 +60,11 @@ async function sendRide(
   return `Sent “${ride.name}” through ${connection.provider}.`;
 }
 
-export async function rideToday(tools: SourceTools, rider: LinkedRider, style: RideStyle): Promise<string> {
+export async function rideToday(
+  tools: SourceTools,
+  rider: LinkedRider,
+  { style }: { style: RideStyle },
+): Promise<string> {
   const { db, clock } = tools.ctx;
   const { userId, date, status } = workouts;
   const today = localDateAt(clock.now(), rider.profile.timeZone);
@@ -75,12 +80,28 @@ export async function rideToday(tools: SourceTools, rider: LinkedRider, style: R
   });
 }
 
-export async function setRecord(tools: SourceTools, rider: LinkedRider): Promise<string> {
+export function rideSteadyHour(
+  tools: SourceTools,
+  rider: LinkedRider,
+  { watts, bpm }: SteadyEffort,
+): Promise<string> {
+  return sendRide(tools, rider, {
+    name: 'Steady hour',
+    sec: 3600,
+    recipe: { kind: 'steady', sec: 3600, watts, bpm },
+  });
+}
+
+export async function setRecord(
+  tools: SourceTools,
+  rider: LinkedRider,
+  asked: { watts?: number },
+): Promise<string> {
   const [{ best }] = await tools.ctx.db
     .select({ best: max(records.value) })
     .from(records)
     .where(and(eq(records.userId, rider.profile.userId), eq(records.metric, 'p20m')));
-  const watts = Math.max(best ?? 0, ftpOf(rider.profile)) + RECORD_GAIN_W;
+  const watts = asked.watts ?? Math.max(best ?? 0, ftpOf(rider.profile)) + RECORD_GAIN_W;
   const sent = await sendRide(tools, rider, {
     name: `Twenty minutes at ${watts} W`,
     sec: 3600,

@@ -8,10 +8,12 @@ import type { Recording } from '@/domain/ride/recording';
 
 import { freeRide, recordRide } from '../rides/free-ride';
 import type { Outing } from '../rides/outing';
+import { type SteadyEffort, steadyRide } from '../rides/steady-ride';
 import { type RideStyle, rideWorkout } from '../rides/workout-ride';
 
 export type Recipe =
   | { kind: 'free'; sec: number; intensity: number }
+  | ({ kind: 'steady'; sec: number } & SteadyEffort)
   | { kind: 'record'; sec: number; watts: number }
   | { kind: 'workout'; workout: Pick<PrescribedWorkout, 'steps' | 'calibration'>; style: RideStyle }
   | { kind: 'recorded'; recording: Recording };
@@ -65,6 +67,8 @@ function followRecipe(recipe: Recipe, outing: Outing): Recording {
   switch (recipe.kind) {
     case 'free':
       return freeRide(recipe, outing);
+    case 'steady':
+      return steadyRide(recipe, outing);
     case 'record':
       return recordRide(recipe, outing);
     case 'workout':
