@@ -32,13 +32,16 @@ function devDefaults(given: Environment): Environment {
   };
 }
 
-/**
- * The API, a worker and every stand-in. A setting in `given` wins over a stand-in's.
- * With `networkHost`, a phone on the same network can open the consent pages and come back from them.
- */
+interface DevServerOptions {
+  /** Lets a phone on the same network open the consent pages and come back from them. */
+  networkHost?: string;
+  hasDemoRider?: boolean;
+}
+
+/** The API, a worker and every stand-in. A setting in `given` wins over a stand-in's. */
 export async function startDevServer(
   given: Environment,
-  networkHost?: string,
+  { networkHost, hasDemoRider = true }: DevServerOptions = {},
 ): Promise<DevTools & { stop: Stop }> {
   const chosen = { ...devDefaults(given), ...given };
   const settings = readSettings(chosen);
@@ -70,7 +73,7 @@ export async function startDevServer(
   const api = await buildApi(ctx);
   registerDevRoutes(api, dev);
   registerControlPage(api, dev);
-  await seedDemoRider(dev);
+  if (hasDemoRider) await seedDemoRider(dev);
   await api.listen({ port: ctx.settings.PORT, host: ctx.settings.HOST });
 
   return {

@@ -12,7 +12,7 @@ import { printPlaces, serverPlaces } from './places';
 runUntilStopped(async () => {
   const environment = loadEnvironment();
   const host = networkHost();
-  const dev = await startDevServer(environment, host);
+  const dev = await startDevServer(environment, { networkHost: host });
 
   const port = expoPort(environment);
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', '--go', '--port', port], {

@@ -15,6 +15,11 @@ export interface StandIns {
   sources: SourceStandIns;
 }
 
+/** Where the stand-in sources keep the athletes that this database's riders are linked to. */
+export function sourcesStateFile(databaseUrl: string): string {
+  return `node_modules/.cache/pacewright/sources-${hash('sha1', databaseUrl)}`;
+}
+
 /** Local servers for every outside service, so that the real clients run against them. */
 export async function startStandIns(
   settings: Settings,
@@ -29,7 +34,7 @@ export async function startStandIns(
       clock,
       networkHost,
       apiUrl: `http://127.0.0.1:${settings.PORT}`,
-      stateFile: `node_modules/.cache/pacewright/sources-${hash('sha1', settings.DATABASE_URL)}`,
+      stateFile: sourcesStateFile(settings.DATABASE_URL),
     }),
   };
 }

@@ -1,0 +1,67 @@
+import { expect } from '@playwright/test';
+import { and, eq } from 'drizzle-orm';
+
+import { workouts } from '@/server/db/schema/plans';
+
+import type { DevSite } from './support/dev-site';
+import { type Rider, test } from './support/fixtures';
+import type { Gestures } from './support/gestures';
+
+async function skipToday(app: Gestures) {
+  await app.press('Skip');
+  await app.press('Weather');
+  await app.press('Skip workout');
+}
+
+function skipsOnServer({ db }: DevSite, rider: Rider) {
+  return db
+    .select({ date: workouts.date, reason: workouts.skipReason })
+    .from(workouts)
+    .where(and(eq(workouts.userId, rider.id), eq(workouts.status, 'skipped')));
+}
+
+async function expectSynced(app: Gestures, site: DevSite, rider: Rider) {
+  await expect(app.text('Waiting to sync')).toBeHidden();
+  await expect(app.text('Offline')).toBeHidden();
+  await app.see('Skipped');
+  expect(await skipsOnServer(site, rider)).toEqual([{ date: '2027-05-10', reason: 'Weather' }]);
+}
+
+test.beforeEach(async ({ app, rider }) => {
+  await app.signIn(rider);
+  await app.see('Skip');
+});
+
+test('check 8: a skip made offline shows as pending, and syncs on reconnect', async ({
+  app,
+  rider,
+  site,
+  context,
+}) => {
+  await context.setOffline(true);
+  await skipToday(app);
+  await app.see('Offline', 'Skipped', 'Waiting to sync');
+  expect(await skipsOnServer(site, rider)).toEqual([]);
+
+  await context.setOffline(false);
+  await expectSynced(app, site, rider);
+});
+
+test('check 8: the pending skip outlasts a restart while the backend is out of reach', async ({
+  app,
+  rider,
+  site,
+  page,
+}) => {
+  await Promise.all(['getToday', 'getPlan'].map(app.waitForSaved));
+  const restoreBackend = await app.loseBackend();
+  await skipToday(app);
+  await app.see('Waiting to sync');
+
+  await page.reload();
+  await app.see('Offline', 'Skipped', 'Waiting to sync');
+  expect(await skipsOnServer(site, rider)).toEqual([]);
+
+  await restoreBackend();
+  await expectSynced(app, site, rider);
+});

@@ -1,0 +1,38 @@
+import { getUnixTime, subDays } from 'date-fns';
+
+import { encodeFitActivity } from '@/dev/rides/fit-activity';
+import { recordingOf } from '@/test/builders/recording';
+import { tcxFile } from '@/test/builders/ride-files';
+
+import { MONDAY_NOON } from './support/calendar';
+import { test } from './support/fixtures';
+
+const sundayHour = recordingOf([{ sec: 3600, power: 200, hr: 140 }], {
+  start: getUnixTime(subDays(MONDAY_NOON, 1)),
+});
+
+test.beforeEach(async ({ app, rider }) => {
+  await app.signIn(rider);
+  await app.press('Rides', 'tab');
+  await app.see('Link a ride source to see rides.');
+});
+
+test('a ride file is added with its TSS, and counts once when added again', async ({ app }) => {
+  await app.addFiles({ 'SUNDAY.FIT': encodeFitActivity(sundayHour) });
+  await app.see('1 ride added', '1 ride in all');
+
+  await app.addFiles({ 'sunday.tcx': tcxFile(sundayHour.points) });
+  await app.see('No new rides', '1 already there', '1 ride in all');
+
+  await app.press(/^Sun 9 /);
+  await app.see('64 TSS', 'From power');
+});
+
+test('files that hold no ride are refused, each with its reason', async ({ app }) => {
+  await app.addFiles({
+    'run.tcx': tcxFile(sundayHour.points, { sport: 'Running' }),
+    'shopping.fit': 'Inner tubes, bananas',
+  });
+
+  await app.see('No new rides', '2 refused', /^Refused: .*run/, /^Refused: .*FIT/, 'No rides yet');
+});
