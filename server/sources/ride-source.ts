@@ -36,6 +36,8 @@ export interface SourceRide {
 }
 
 export interface AwaitedRide extends Required<SourceRide> {
+  /** How many fetches of it have failed so far. */
+  failures: number;
   /** Runs `download` unless an earlier try got the file, and keeps the file until the ride is stored. */
   downloadOnce(download: () => Promise<Buffer | Refusal>): Promise<Buffer | Refusal>;
 }

@@ -1,5 +1,7 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { deliveries } from '@/server/db/schema/sources';
+import { fileNotice } from '@/server/sources/garmin/garmin-webhook';
 import {
   type LinkedRider,
   type SourceServer,
@@ -120,12 +122,12 @@ it.each(['strava', 'wahoo'] as const)(
 
 it('gets past a file that keeps failing, explains it, and fetches it at a later catch-up', async () => {
   const rider = await server.justLinked('wahoo');
-  givePast(rider, 3)[0].failingFetches = 8;
+  givePast(rider, 3)[0].failingFetches = 20;
   await server.drain();
   await server.hurry();
   expect(await historyOf(rider)).toMatchObject({ status: 'waiting', added: 2 });
 
-  for (let retry = 0; retry < 6; retry++) await server.hurry();
+  for (let retry = 0; retry < 18; retry++) await server.hurry();
   expect(await historyOf(rider)).toMatchObject({
     status: 'done',
     refused: [{ reason: expect.stringContaining("didn't hand over") }],
@@ -146,6 +148,19 @@ describe("Garmin's backfill", () => {
     await server.drain();
     await server.hurry();
     expect(await historyOf(rider)).toMatchObject({ status: 'done', found: 0 });
+  });
+
+  it('brings a ride whose link was spent by a worker that then died', async () => {
+    const rider = await server.linked('garmin');
+    server.passHours(2);
+    await rider.add(upload('2027-03-01T09:00:00Z'));
+    const [{ summary }] = await server.ctx.db.select().from(deliveries);
+    const headers = { authorization: `Bearer ${rider.athlete.tokens[0].access}` };
+    expect((await fetch(fileNotice.parse(summary).callbackURL, { headers })).status).toBe(200);
+
+    await server.drain();
+    await server.hurry();
+    expect(await rider.rides()).toHaveLength(1);
   });
 
   it('finds nothing, and stays linked, when the rider withheld their history', async () => {

@@ -1,5 +1,8 @@
+import { retry } from 'es-toolkit';
+
 import type { Recording } from '@/domain/ride/recording';
 import { isRefusal, type Refusal } from '@/domain/ride/refusal';
+import { isDatabaseOutage } from '@/server/db/connection-fault';
 import { deliveries, type DeliveryRow } from '@/server/db/schema/sources';
 import { ServiceFault } from '@/server/log';
 import type { RiderScope } from '@/server/riders/rider-scope';
@@ -11,7 +14,9 @@ import { deliveryOf, isNotStored } from './deliveries';
 import { storeLegs } from './legs';
 
 /** With the queue's growing waits, about half an hour. */
-const MAX_FAILURES = 8;
+const MAX_FAILURES = 20;
+/** The downloaded copy is the only one, so it waits a minute for the database. */
+const UNTIL_SAVED = { retries: 60, delay: 1000, shouldRetry: isDatabaseOutage };
 const WITHHELD: Refusal = { refusal: "The source didn't hand over this ride's samples." };
 
 type Fetched = Recording[] | Refusal;
@@ -30,7 +35,7 @@ export async function fetchDelivery(
   const downloadOnce: AwaitedRide['downloadOnce'] = async (download) => {
     if (delivery.file) return delivery.file;
     const file = await download();
-    if (!isRefusal(file)) await save({ file });
+    if (!isRefusal(file)) await retry(() => save({ file }), UNTIL_SAVED);
     return file;
   };
 
