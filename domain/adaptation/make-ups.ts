@@ -62,7 +62,10 @@ function decide(undecided: PlanState, lost: PlanWorkout): PlanState {
   const { today, timeOff } = state;
   if (plusDays(lost.date, MAKE_UP_WITHIN_DAYS) < today || timeOffOn(timeOff, lost.date)) return state;
 
-  const loss = `You ${lost.status} this key workout on ${nearDayName(lost.date, today)}.`;
+  const loss =
+    lost.status === 'missed'
+      ? `You missed this key workout on ${nearDayName(lost.date, today)}.`
+      : 'You skipped this key workout.';
   const makeUp = findMakeUp(state, lost);
   if (!makeUp) {
     const hint = lost.status === 'missed' ? ' You can still reschedule it yourself.' : '';

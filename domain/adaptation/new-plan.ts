@@ -90,7 +90,7 @@ function headline(
   }
   return {
     title: 'Plan rebuilt',
-    cause: `You asked for a fresh plan, which starts from a fitness of ${Math.round(assumed.ctl)}. ${kept}`,
+    cause: `You asked for a fresh plan, which starts from a usual load of ${Math.round(assumed.ctl)} TSS a day. ${kept}`,
   };
 }
 

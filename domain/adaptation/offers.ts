@@ -61,7 +61,7 @@ function rebuildProposal(state: PlanState): Proposal | null {
   const reason =
     importedCtl === null
       ? `${uneased.length} coming workouts have had to be eased. A rebuilt plan would start from where you are now.`
-      : `Your rides show a fitness of ${Math.round(importedCtl)}, where this plan assumes ${Math.round(fitness.ctl)}.`;
+      : `Your rides show a usual load of ${Math.round(importedCtl)} TSS a day, where this plan assumes ${Math.round(fitness.ctl)}.`;
   return {
     offer: { kind: 'rebuild', title: 'Rebuild your plan from your real fitness?', reason },
     answer: (isAccepted) => (isAccepted ? state : remember(state, { declinedCtl: ctl })),

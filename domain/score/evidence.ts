@@ -67,5 +67,8 @@ export function averageFact(interval: Measured, evidence: Evidence): string {
 }
 
 export function timeFact({ durationSec, plannedSec }: Evidence): string {
-  return `The ride lasted ${minutes(durationSec)} against ${minutes(plannedSec)} planned.`;
+  const [ridden, planned] = [minutes(durationSec), minutes(plannedSec)];
+  return ridden === planned
+    ? `The ride lasted the planned ${planned}.`
+    : `The ride lasted ${ridden} against ${planned} planned.`;
 }

@@ -53,7 +53,7 @@ const ADVICE: Record<PersonaId, Record<LessonKind, (aim: string) => string>> = {
     tooLong: (aim) => `Hard to stop, isn't it? Keep the bonus time to ${aim} or less.`,
     uneven: (aim) => `The strength is there. Find your rhythm at ${aim} and stay with it.`,
     beatTarget: (aim) => `What a ride! Remember ${aim}, because you'll be back to beat it.`,
-    onTarget: (aim) => `Nailed it! Find ${aim} again next time.`,
+    onTarget: (aim) => `Nailed it! Aim for ${aim} next time too.`,
   },
 };
 

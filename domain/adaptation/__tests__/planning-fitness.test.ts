@@ -45,7 +45,7 @@ test.each([10, 60])(
     const state = imported(range(1, 60), ctl);
     expect(state.workouts).toEqual(plan.workouts);
     expect(offersFor(state)).toMatchObject([
-      { kind: 'rebuild', reason: expect.stringContaining(`a fitness of ${ctl}`) },
+      { kind: 'rebuild', reason: expect.stringContaining(`${ctl} TSS a day`) },
     ]);
     expect(offersFor(answerOffer(state, 'rebuild', false))).toEqual([]);
 
