@@ -2,7 +2,7 @@ import { and, between, eq } from 'drizzle-orm';
 import { pick, uniqBy } from 'es-toolkit';
 
 import type { Ride } from '@/contract/rides';
-import { type LocalDate, plusDays } from '@/domain/calendar';
+import type { LocalDate } from '@/domain/calendar';
 import { CURVE_DURATIONS_SEC } from '@/domain/ride/best-power';
 import { rideChart } from '@/domain/ride/chart';
 import type { RideSamples } from '@/domain/ride/samples';
@@ -13,7 +13,7 @@ import { workouts } from '../db/schema/plans';
 import { type RideRow, rides } from '../db/schema/rides';
 import { found } from '../http/api-error';
 import { readRideHonours } from '../records/read-records';
-import { LINK_REACH_DAYS } from '../training/matching';
+import { withinReachOf } from '../training/matching';
 import { readCopies } from './copies';
 import { whyUnmatched, whyUnscored } from './no-score-reason';
 import { readSamples } from './streams';
@@ -35,25 +35,9 @@ export async function readRide(db: Database, ride: RideRow, today: LocalDate): P
   ]);
   const sources = copies.map(({ provider, device, url }) => ({ provider, device, url }));
   return {
-    ...pick(ride, [
-      'id',
-      'name',
-      'localDate',
-      'localTime',
-      'provider',
-      'device',
-      'isEbike',
-      'isPowerExcluded',
-    ]),
-    ...pick(ride, [
-      'durationSec',
-      'distanceM',
-      'elevationM',
-      'tss',
-      'tssBasis',
-      'working',
-      'plannedWorkoutId',
-    ]),
+    ...pick(ride, ['id', 'name', 'localDate', 'localTime', 'provider', 'device', 'isEbike']),
+    ...pick(ride, ['durationSec', 'distanceM', 'elevationM', 'tss', 'tssBasis', 'working']),
+    ...pick(ride, ['isPowerExcluded', 'plannedWorkoutId']),
     ...match,
     startAt: ride.startAt.toISOString(),
     sources: uniqBy(sources, (source) => JSON.stringify(source)),
@@ -83,16 +67,11 @@ async function readMatch(
   ride: RideRow,
 ): Promise<Pick<Ride, 'workout' | 'linkableWorkouts' | 'noScoreReason'>> {
   const { id, title, date, family, steps, plannedSec } = workouts;
-  const inReach = between(
-    date,
-    plusDays(ride.localDate, -LINK_REACH_DAYS),
-    plusDays(ride.localDate, LINK_REACH_DAYS),
-  );
   const nearby = await db
     .select({ id, title, date, family, steps, plannedSec, rideId: rides.id })
     .from(workouts)
     .leftJoin(rides, eq(rides.plannedWorkoutId, id))
-    .where(and(eq(workouts.userId, ride.userId), inReach))
+    .where(and(eq(workouts.userId, ride.userId), between(date, ...withinReachOf([ride.localDate]))))
     .orderBy(date, id);
 
   const matched = nearby.find((workout) => workout.id === ride.plannedWorkoutId);

@@ -1,12 +1,11 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 
-import { and, eq } from 'drizzle-orm';
-
 import type { RideSamples } from '@/domain/ride/samples';
 
 import type { Queryable } from '../db/database';
 import { type CopyRow, rideCopies, type RideRow } from '../db/schema/rides';
 import { found } from '../http/api-error';
+import { copiesFrom } from './copies';
 
 type StoredSamples = Pick<CopyRow, 'stretches' | 'powerStream' | 'hrStream'>;
 
@@ -25,11 +24,11 @@ export function unpackSamples({ stretches, powerStream, hrStream }: StoredSample
 
 /** The samples of the ride's counted copy, without power where the ride counts none. */
 export async function readSamples(db: Queryable, ride: RideRow): Promise<RideSamples> {
-  const { stretches, powerStream, hrStream, userId, provider, externalId } = rideCopies;
+  const { stretches, powerStream, hrStream } = rideCopies;
   const [stored] = await db
     .select({ stretches, powerStream, hrStream })
     .from(rideCopies)
-    .where(and(eq(userId, ride.userId), eq(provider, ride.provider), eq(externalId, ride.externalId)));
+    .where(copiesFrom(rideCopies, ride.userId, ride.provider, [ride.externalId]));
   const samples = unpackSamples(found(stored, 'ride'));
   return ride.powerSec > 0 ? samples : { ...samples, power: null };
 }
