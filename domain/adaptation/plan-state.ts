@@ -36,6 +36,7 @@ export interface MatchedRide {
   isHistory: boolean;
   score: number | null;
   workDelivered: number | null;
+  didTheWork: boolean | null;
   /** The FTP that its best 20 minutes suggest. */
   impliedFtpW: number | null;
 }

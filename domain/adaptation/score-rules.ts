@@ -57,9 +57,10 @@ function isTapering({ season, today }: PlanState): boolean {
   return isEventNear || season.outline.some((week) => week.monday === monday && week.phase === 'taper');
 }
 
-/** Easy rides can't outvote a failed hard one. */
+/** Easy rides can't outvote a failed hard one, and neither can the easy riding around its efforts. */
 function vetoesRaise(ride: WindowScore): boolean {
-  return ride.score < LOW_SCORE || (ride.score <= HIGH_SCORE && isDeliveredUnder(ride, FULL_DELIVERY));
+  const fellShort = ride.score <= HIGH_SCORE || !ride.didTheWork;
+  return ride.score < LOW_SCORE || (fellShort && isDeliveredUnder(ride, FULL_DELIVERY));
 }
 
 function mayRaise(state: PlanState, window: WindowScore[]): boolean {

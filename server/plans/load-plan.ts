@@ -71,7 +71,11 @@ async function readCalendar(
   const matched = rows.flatMap(({ workout, ride }): MatchedRide[] => {
     if (!ride) return [];
     const { localDate, startAt, score, ...figures } = ride;
-    const scores = { score: score?.total ?? null, workDelivered: score?.workDelivered ?? null };
+    const scores = {
+      score: score?.total ?? null,
+      workDelivered: score?.workDelivered ?? null,
+      didTheWork: score?.didTheWork ?? null,
+    };
     return [{ ...figures, ...scores, workoutId: workout.id, date: localDate, startMs: startAt.getTime() }];
   });
   return { workouts: rows.map(({ workout }) => workout), rides: matched };

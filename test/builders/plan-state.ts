@@ -71,6 +71,7 @@ export function withRide(
     isHistory: false,
     score: 80,
     workDelivered: 1,
+    didTheWork: true,
     impliedFtpW: null,
     ...changes,
   };

@@ -58,6 +58,10 @@ test.each([
   ['scores of exactly 60', scoring(60, 50, 50)],
   ['high scores beside one under 60', scoring(50, 95, 95, 95)],
   ['easy rides beside a failed hard one', [{ score: 85, workDelivered: 0.97 }, ...scoring(95, 95, 95)]],
+  [
+    'a high score that left efforts out',
+    [{ score: 93, workDelivered: 0.85, didTheWork: false }, ...scoring(95, 95)],
+  ],
   ['low scores more than 14 days apart', scoring(50, 50, 80, 80, 80, 80, 80, 80, 80, 50)],
   ['history', scoring(40, 40, 40).map((ride) => ({ ...ride, isHistory: true }))],
 ])('the factor is not moved by %s', (_, rides) => {
