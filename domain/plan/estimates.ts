@@ -5,6 +5,7 @@ import { type DayAvailability, type Level, RANGES } from '../rider';
 import type { TargetBasis } from './workout';
 
 const CTL_PER_HOUR_IN_TRAINING = 7;
+const MOST_COUNTED_DAY_MINUTES = 300;
 
 /** Free hours are not hours already ridden, so each counts for less than in training, and only up to a point. */
 const TYPICAL: Record<Level, { wattsPerKg: number; ctlPerHour: number; mostHours: number }> = {
@@ -32,7 +33,10 @@ export function estimateThresholdHr(maxHr: number): number {
 /** A cautious starting point, neither fresh nor tired. */
 export function estimateFitness(level: Level, availability: DayAvailability[], basis: TargetBasis): Fitness {
   const { ctlPerHour, mostHours } = TYPICAL[level];
-  const hours = Math.min(mostHours, sumOf(availability, (day) => day.minutes) / 60);
+  const hours = Math.min(
+    mostHours,
+    sumOf(availability, (day) => Math.min(day.minutes, MOST_COUNTED_DAY_MINUTES)) / 60,
+  );
   const ctl = Math.round(hours * ctlPerHour * LOAD_RATIO[basis]);
   return { ctl, atl: ctl };
 }

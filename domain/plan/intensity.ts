@@ -77,13 +77,15 @@ export function isHardDay(workouts: Classifiable[]): boolean {
   );
 }
 
-/** The step that a workout is about: its longest effort, or its longest step where it has no efforts. */
-export function mainStep(steps: Step[]): Step {
-  return longestStep(steps.some(isWork) ? steps.filter(isWork) : steps);
+/** The easy pace that a ride settles into after its warm-up. */
+export function cruisingStep(steps: Step[]): Step {
+  return steps.slice(1, -1).find((step) => !isWork(step)) ?? steps[0];
 }
 
-export function longestStep(steps: Step[]): Step {
-  return steps.reduce((longest, step) => (step.sec > longest.sec ? step : longest));
+/** The step that a workout is about: its longest effort, or its easy pace where it has no efforts. */
+export function mainStep(steps: Step[]): Step {
+  if (!steps.some(isWork)) return cruisingStep(steps);
+  return steps.filter(isWork).reduce((longest, step) => (step.sec > longest.sec ? step : longest));
 }
 
 export function hardestStep(steps: Step[]): Step {

@@ -9,6 +9,7 @@ export const INTERVAL_SEC = { min: 30, max: 3600 } as const;
 const EASY_UP_TO_PCT = 75;
 const HR_MIDPOINT_CEILING_PCT = 105;
 const HR_CEILING_PCT = 110;
+const HR_HALF_BAND = { work: 5, easy: 8 } as const;
 
 export function stepMidpoint(step: Step): number {
   return (step.lowPct + step.highPct) / 2;
@@ -59,7 +60,7 @@ export function shownInterval(
   if (basis === 'power') return { sec: step.sec, targetLowPct, targetHighPct, basis };
 
   const midpoint = heartRatePct((targetLowPct + targetHighPct) / 2);
-  const halfBand = isWork(step) ? 5 : 8;
+  const halfBand = isWork(step) ? HR_HALF_BAND.work : HR_HALF_BAND.easy;
   const high = Math.min(Math.floor(midpoint + halfBand), heartRateCeilingPct(calibration));
   return {
     sec: step.sec,

@@ -8,6 +8,7 @@ import type { OutlineWeek, PlanBrief } from '@/domain/plan/coach';
 import { LEVEL_LIMITS, type LevelLimits } from '@/domain/plan/level-limits';
 import { PERSONAS } from '@/domain/plan/personas';
 import { dayName } from '@/domain/plan/safety/timeline';
+import { isIntervalFamily } from '@/domain/plan/sessions/interval-families';
 import { setOf } from '@/domain/plan/sessions/interval-session';
 import { basisFor } from '@/domain/plan/targets';
 import type { DatedWorkout, TargetBasis, WorkoutFamily } from '@/domain/plan/workout';
@@ -61,7 +62,7 @@ function assignedDay(brief: PlanBrief, outline: OutlineWeek[], workout: DatedWor
     week: outline.find(({ monday }) => monday === mondayOf(date)),
     freeMinutes: brief.availability.find(({ weekday }) => weekday === weekdayOf(date))?.minutes,
     isKey,
-    outline: { family, minutes: plannedSec / 60, set: setOf(workout) },
+    outline: { family, minutes: plannedSec / 60, set: isIntervalFamily(family) ? setOf(workout) : null },
   };
 }
 

@@ -49,9 +49,9 @@ describe('prescribe', () => {
     expect(prescribe(workout, calibration)).toMatchObject({ note, date: workout.date });
   });
 
-  it('gives a sprint no upper limit', () => {
+  it('asks for a sprint at full effort, with watts only as a floor', () => {
     const steps = [easyStep(600, 60), sprintStep(30), recoveryStep(300)];
-    expect(workoutOnDay(0, steps).note).toBe('Hold 400 W or more.');
+    expect(workoutOnDay(0, steps).note).toBe('Hold full effort (never under 400 W).');
   });
 
   it('turns 65% and 120% of FTP into 132 bpm and an effort by feel that never shows more than 176', () => {

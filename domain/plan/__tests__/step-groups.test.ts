@@ -46,12 +46,12 @@ describe('groupStepsForReading', () => {
   });
 
   it('does not call endurance riding a recovery, or a lone step a warm-up', () => {
-    expect(outlineOf(longRide(120, 1, 30))).toContain('3 × Tempo, Endurance between');
+    expect(outlineOf(longRide(120, { turn: 1 }, 30))).toContain('3 × Tempo, Endurance between');
     expect(outlineOf(recoverySpin(30))).toEqual(['Easy spin']);
   });
 
   it('shows hours of steady riding as one step for reading, though no interval is that long', () => {
-    const workout = workoutOnDay(0, longRide(180, 0, 0).steps);
+    const workout = workoutOnDay(0, longRide(180, { turn: 0 }, 0).steps);
 
     expect(workout.intervals).toHaveLength(5);
     expect(groupStepsForReading(workout).map(({ steps }) => steps[0].interval.sec / 60)).toEqual([

@@ -17,8 +17,9 @@ const WORDINGS_TO_TRY = 24;
 function progression(session: Session, previous?: Session): Occasion | null {
   if (!previous || !isIntervalFamily(session.family)) return null;
   const [now, before] = [demandOf(session), demandOf(previous)];
-  if (now.pct > before.pct) return now.workMinutes > before.workMinutes ? null : 'harder';
-  return now.workMinutes > before.workMinutes ? 'longer' : null;
+  const isLonger = now.workMinutes > before.workMinutes;
+  if (now.pct > before.pct) return isLonger ? null : 'harder';
+  return isLonger ? 'longer' : null;
 }
 
 function occasionOf(brief: PlanBrief, { day, session }: Ride, previous?: Session): Occasion {
@@ -49,7 +50,8 @@ export function annotate(brief: PlanBrief, rides: Ride[]): DatedWorkout[] {
     const { day, session } = ride;
     const earlier = sessions.filter(({ family }) => family === session.family);
     const occasion = occasionOf(brief, ride, earlier.at(-1));
-    const wording = (turn: number): string => noteTemplate(session, brief.personaId, occasion, turn);
+    const wording = (turn: number): string =>
+      noteTemplate(session, brief.personaId, occasion, { topic: turn, occasion: notes.length });
     const note = freshWording(wording, earlier.length, notes.slice(-NOTES_NOT_TO_REPEAT));
     sessions.push(session);
     notes.push(note);

@@ -3,6 +3,7 @@ import { calendarWeeks } from '../safety/timeline';
 import { annotate } from './annotate';
 import { enterRides, openLedger, type Stint } from './ledger';
 import { planLoadingWeek } from './loading-week';
+import { withRoomForPeakRide } from './long-ride';
 import { seasonWeeks, taperDays } from './outline';
 import { type PlanDay, planDays } from './plan-days';
 import { planRecoveryWeek } from './recovery-week';
@@ -34,7 +35,8 @@ function partsOf(brief: PlanBrief, days: PlanDay[]): Part[] {
 export function draftPlan(brief: PlanBrief): PlanDraft {
   const weeks = seasonWeeks(brief);
   const routine = weeklyRoutine(brief);
-  const daysLeft = withTests(brief, planDays(brief, weeks, routine)).filter(({ date }) => date >= brief.from);
+  const season = withTests(brief, withRoomForPeakRide(brief, planDays(brief, weeks, routine)));
+  const daysLeft = season.filter(({ date }) => date >= brief.from);
 
   const rides: Ride[] = [];
   let ledger = openLedger(brief);

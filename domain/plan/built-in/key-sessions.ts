@@ -1,14 +1,14 @@
 import { LEVEL_LIMITS } from '../level-limits';
 import { type IntervalFamily, isIntervalFamily, shareADose } from '../sessions/interval-families';
-import { minutesWanted } from '../sessions/set-choice';
+import { minutesWanted, type SetWish } from '../sessions/set-choice';
 import { suitableFamily } from '../sessions/suitable-family';
 import { aimOf } from './aim';
-import { wishFor, withinHardMinutes } from './doses';
+import { inSequence, wishFor, withinHardMinutes } from './doses';
 import { lastWeekOf, type Stint, weekSoFar } from './ledger';
 import { familiesFor } from './menus';
 import type { PlanDay } from './plan-days';
 import { HARD_SHARE, polarizedFloor } from './polarized';
-import { daysWithout, type Ride, rideOn } from './ride';
+import { type Ride, rideOn } from './ride';
 import { hardMinutesOf } from './totals';
 
 /** What a week's sessions of intervals may add up to. */
@@ -32,8 +32,22 @@ const ROOM_ENOUGH_MINUTES = 90;
 
 /** With one hard day, a block's second week may fall this far under the floor, or it could never hold VO2 max work. */
 const OFF_WEEK_SHARE = 0.72;
+/** Nearer to an event than this, no loading week is left to make up for it. */
+const LEAST_DAYS_TO_MAKE_UP = 28;
 
 /** In order of importance, each set takes the first day left with room for it, or else the longest. */
+function daysFor(wishes: SetWish[], days: PlanDay[]): PlanDay[] {
+  const taken: PlanDay[] = [];
+  for (const wish of wishes) {
+    const wanted = Math.min(minutesWanted(wish), ROOM_ENOUGH_MINUTES);
+    const [day] = days
+      .filter((candidate) => !taken.includes(candidate))
+      .sort((a, b) => Math.min(b.minutes, wanted) - Math.min(a.minutes, wanted));
+    taken.push(day);
+  }
+  return taken;
+}
+
 function ridesFor(
   stint: Stint,
   days: PlanDay[],
@@ -47,18 +61,16 @@ function ridesFor(
       LEVEL_LIMITS[stint.brief.level].hardMinutesPerWeek - hardMinutesOf(weekSoFar(stint)),
     ),
   );
+  const taken = daysFor(wishes, days);
 
+  // Built in date order, so that each set follows on from those earlier in the week.
   const rides: Ride[] = [];
-  for (const wish of wishes) {
-    const wanted = Math.min(minutesWanted(wish), ROOM_ENOUGH_MINUTES);
-    const [day] = daysWithout(rides, days).sort(
-      (a, b) => Math.min(b.minutes, wanted) - Math.min(a.minutes, wanted),
-    );
-    const twins = rides.map(({ session }) => session).filter(({ family }) => family === wish.family);
-    const recipe = { ...wish, recentTitles: [...wish.recentTitles, ...twins.map(({ title }) => title)] };
+  for (const day of days.filter((candidate) => taken.includes(candidate))) {
+    const earlier = rides.map(({ session }) => session);
+    const recipe = inSequence(stint, wishes[taken.indexOf(day)], earlier);
     rides.push(rideOn(day, recipe, Math.min(day.minutes, allowance.longestMinutes), stint.brief));
   }
-  return rides;
+  return rides.sort((a, b) => taken.indexOf(a.day) - taken.indexOf(b.day));
 }
 
 /** Ways to fit more hard minutes in: bigger sets, and then threshold work in place of shorter efforts. */
@@ -78,7 +90,8 @@ function fullerOrders({ brief }: Stint, { families, progress }: Order): Order[] 
 /** The first order that reaches the polarized floor, or else the one that comes nearest. */
 function ridesToFloor(stint: Stint, days: PlanDay[], usual: Order, allowance: Allowance): Ride[] {
   const count = usual.families.length;
-  const share = count === 1 && lastWeekOf(stint).isOffWeek ? OFF_WEEK_SHARE : 1;
+  const canMakeUp = stint.brief.goal.kind === 'focus' || stint.days[0].daysToEnd >= LEAST_DAYS_TO_MAKE_UP;
+  const share = count === 1 && lastWeekOf(stint).isOffWeek && canMakeUp ? OFF_WEEK_SHARE : 1;
   const floor = share * polarizedFloor(stint.brief.level, allowance.hardMinutes / HARD_SHARE.aim, count);
   let fullest: Ride[] = [];
   for (const order of fullerOrders(stint, usual)) {

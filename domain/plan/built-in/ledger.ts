@@ -4,10 +4,12 @@ import { type Fitness, loadAfter } from '@/domain/load/fitness';
 import { sumOf } from '@/domain/numbers';
 
 import type { PlanBrief } from '../coach';
+import { estimateMinutes } from '../estimates';
 import { cappedHardSec } from '../intensity';
 import { isBigRide } from '../safety/day-rules';
 import { pastDays } from '../safety/timeline';
 import type { Session } from '../sessions/steps';
+import { basisFor } from '../targets';
 import type { SeasonWeek } from './outline';
 import type { PlanDay } from './plan-days';
 import type { Ride } from './ride';
@@ -41,9 +43,7 @@ export interface Stint {
 }
 
 /** Targets 3% higher give about 6% more TSS; the rest allows for the rounding of targets and of TSS. */
-function mostTssAfterRaise(tss: number): number {
-  return tss > 0 ? 1.07 * tss + 1 : 0;
-}
+const RAISED_TSS = { ratio: 1.07, rounding: 1 } as const;
 
 export function openLedger(brief: PlanBrief): Ledger {
   const days = pastDays(brief).map(({ date, weekday, workouts, tss, isHard, ctlBefore }) => ({
@@ -65,7 +65,7 @@ export function openLedger(brief: PlanBrief): Ledger {
 
 export function enterDay({ days, fitness, raised }: Ledger, { date, weekday }: PlanDay, ride?: Ride): Ledger {
   const { tss = 0, minutes = 0, hardSec = 0, isHard = false } = ride ?? {};
-  const raisedTss = mostTssAfterRaise(tss);
+  const raisedTss = tss > 0 ? RAISED_TSS.ratio * tss + RAISED_TSS.rounding : 0;
   const day = {
     date,
     weekday,
@@ -105,6 +105,11 @@ export function lastWeekOf({ days }: Stint): SeasonWeek {
 /** The days of the stint's calendar week that are already settled. */
 export function weekSoFar(stint: Stint): LedgerDay[] {
   return stint.ledger.days.slice(-7).filter(({ date }) => date >= lastWeekOf(stint).monday);
+}
+
+/** The weekly riding time that the rider's present fitness stands for. */
+export function accustomedMinutes({ brief, ledger }: Stint): number {
+  return estimateMinutes(7 * ledger.fitness.ctl, basisFor(brief.calibration));
 }
 
 export function rulesOutHardDayAfter({ isHard, raisedTss, ctlBefore }: LedgerDay): boolean {

@@ -13,12 +13,14 @@ import { draftWeek } from './week-draft';
 const HOLDING_RATIO = 1.12;
 const GAIN_PER_BLOCK = 1.02;
 /** Added to the long ride where lighter sessions would leave a week short of the block before. */
-const STRETCH_MINUTES = 10;
+const STRETCH_MINUTES = { step: 10, most: 30 } as const;
 
-/** A little more than any week planned up to one block ago. */
+/** A little more than any week planned up to one block ago. The last block may be cut short, so it starts at the top. */
 function tssToBeat({ brief, ledger, days }: Stint): number {
   const weeks = calendarWeeks(ledger.days.filter(({ date }) => date >= brief.from));
-  const heaviest = Math.max(0, ...weeks.slice(0, 1 - days[0].week.blockWeeks).map(tssOf));
+  const { phase, weekInBlock, blockWeeks } = days[0].week;
+  const weeksAgo = phase === 'peak' ? weekInBlock + 1 : blockWeeks - 1;
+  const heaviest = Math.max(0, ...weeks.slice(0, -weeksAgo).map(tssOf));
   return shareOfWeek(brief, days) * GAIN_PER_BLOCK * heaviest;
 }
 
@@ -38,20 +40,27 @@ function fullestWeek(stint: Stint, weekMinutes: number, longestMinutes: number):
   return trimToFit(stint, drafted, (rides) => minutesOf(rides) > usable);
 }
 
+/** The fullest week, with a longer long ride where that is what it takes to reach `toBeat`. */
+function stretchedWeek(stint: Stint, weekMinutes: number, toBeat: number, stretch = 0): Ride[] {
+  const { days } = stint;
+  const longest = longestRideMinutes(stint, days.find((day) => day.isLongDay) ?? days[0]) + stretch;
+  const rides = fullestWeek(stint, weekMinutes, longest);
+  const hasRoom = rides.some(({ minutes, day }) => minutes === longest && day.minutes > longest);
+  const canStretch = hasRoom && stretch < STRETCH_MINUTES.most && days[0].week.phase !== 'peak';
+  return canStretch && tssOf(rides) < toBeat
+    ? stretchedWeek(stint, weekMinutes, toBeat, stretch + STRETCH_MINUTES.step)
+    : rides;
+}
+
 function balancedWeek(stint: Stint, weekMinutes: number): Ride[] {
-  const { brief, days } = stint;
   const toBeat = tssToBeat(stint);
-  const longest = longestRideMinutes(stint, days.find((day) => day.isLongDay) ?? days[0]);
-  const usual = fullestWeek(stint, weekMinutes, longest);
-  const canStretch = usual.some(({ minutes, day }) => minutes === longest && day.minutes > longest);
-  const mustStretch = canStretch && tssOf(usual) < toBeat && days[0].week.phase !== 'peak';
-  const fullest = mustStretch ? fullestWeek(stint, weekMinutes, longest + STRETCH_MINUTES) : usual;
+  const fullest = stretchedWeek(stint, weekMinutes, toBeat);
   const rides = trimTowards(stint, fullest, Math.max(toBeat, tssDue(stint, tssOf(fullest))));
 
   // Trimming takes easy time first, which can leave a polarized week with too much hard work for its length.
   const minutes = minutesOf(rides);
   const workMinutes = workSec(rides.flatMap(({ session }) => session.steps)) / 60;
-  const isLopsided = brief.personaId === 'polarized' && workMinutes > HARD_SHARE.most * minutes;
+  const isLopsided = stint.brief.personaId === 'polarized' && workMinutes > HARD_SHARE.most * minutes;
   return isLopsided && minutes < weekMinutes ? balancedWeek(stint, minutes) : rides;
 }
 

@@ -20,6 +20,10 @@ export interface SeasonWeek extends OutlineWeek {
   hasEvent: boolean;
 }
 
+export const TAPER_DAYS = { short: 7, long: 14 } as const;
+
+/** Thursday, counted from Monday: whatever holds it holds most of the week. */
+const MIDWEEK = 3;
 const MOST_BLOCK_WEEKS = 4;
 const MOST_LEAD_IN_DAYS = 3;
 const LONG_TAPER_FROM_MINUTES = 6 * 60;
@@ -32,18 +36,21 @@ const LOADING_PHASES = ['base', 'build', 'peak'] as const;
 /** The days before an event that are eased; none for a focus. */
 export function taperDays({ goal, availability }: PlanBrief): number {
   if (goal.kind === 'focus') return 0;
-  return minutesOf(availability) >= LONG_TAPER_FROM_MINUTES ? 14 : 7;
+  return minutesOf(availability) >= LONG_TAPER_FROM_MINUTES ? TAPER_DAYS.long : TAPER_DAYS.short;
 }
 
-/** As few blocks as possible. The first and last may hold part-weeks, so short blocks go in between. */
-function blockLengths(weeks: number, hasLeadIn: boolean): number[] {
-  // Splitting here would put a recovery week little more than a week into a short season.
-  if (weeks === MOST_BLOCK_WEEKS + 1 && hasLeadIn) return [weeks];
-  const blocks = Math.ceil(weeks / MOST_BLOCK_WEEKS);
+/**
+ * As few blocks as possible. The first and last may hold part-weeks, so short blocks go in between. But a taper
+ * that `startsGently` opens with what is nearly one more loading week, so then the last block is a short one.
+ */
+function blockLengths(weeks: number, firstWeekDays: number, startsGently: boolean): number[] {
+  // Splitting here would put a recovery week barely a week into a short season.
+  if (weeks <= MOST_BLOCK_WEEKS + Number(firstWeekDays === 1)) return [weeks];
+  const blocks = Math.ceil((weeks + Number(startsGently)) / MOST_BLOCK_WEEKS);
   const [longest, ...others] = Array.from({ length: blocks }, (_, block) =>
     Math.ceil((weeks - block) / blocks),
   );
-  return [longest, ...others.reverse()];
+  return [longest, ...(startsGently ? others : others.reverse())];
 }
 
 /** A long season goes through base and build twice. */
@@ -73,12 +80,17 @@ export function seasonWeeks(brief: PlanBrief): SeasonWeek[] {
   const firstMonday = mondayOf(brief.start);
   const lastDay = daysBetween(firstMonday, brief.end);
   const weekCount = Math.floor(lastDay / 7) + 1;
-  const hasLeadIn = 7 - daysBetween(firstMonday, brief.start) <= MOST_LEAD_IN_DAYS;
+  const firstWeekDays = 7 - daysBetween(firstMonday, brief.start);
+  const hasLeadIn = firstWeekDays <= MOST_LEAD_IN_DAYS;
   const isEvent = brief.goal.kind === 'event';
   // A week belongs to an event's taper when most of its days do. A focus plan winds down in its last part-week.
-  const blockedWeeks = Math.max(0, Math.floor((isEvent ? lastDay - taperDays(brief) + 3 : lastDay + 1) / 7));
+  const blockedWeeks = Math.max(
+    0,
+    Math.floor((isEvent ? lastDay - taperDays(brief) + MIDWEEK : lastDay + 1) / 7),
+  );
+  const startsGently = isEvent && lastDay - TAPER_DAYS.short >= 7 * (blockedWeeks + 1);
   // The taper takes the place of the last block's recovery week.
-  const lengths = blockLengths(blockedWeeks + Number(isEvent), hasLeadIn);
+  const lengths = blockLengths(blockedWeeks + Number(isEvent), firstWeekDays, startsGently);
   const blocks = lengths.length;
   const places = lengths.flatMap((blockWeeks, block) =>
     Array.from({ length: blockWeeks }, (_, weekInBlock) => ({ block, weekInBlock, blockWeeks })),
@@ -92,7 +104,7 @@ export function seasonWeeks(brief: PlanBrief): SeasonWeek[] {
   return Array.from({ length: weekCount }, (_, index) => {
     const isTaper = index >= blockedWeeks;
     // The way back from a long break is light already, so it takes the place of a recovery week.
-    const isComeback = lightWeeks.some((week) => covers(week, plusDays(firstMonday, 7 * index + 3)));
+    const isComeback = lightWeeks.some((week) => covers(week, plusDays(firstMonday, 7 * index + MIDWEEK)));
     const place = isTaper ? { block: blocks, weekInBlock: 0, blockWeeks: 1 } : places[index];
     return {
       ...place,

@@ -1,7 +1,7 @@
 // The planner's own reading of the load rules. It is stricter than the validator's: fitness may not rise too fast
 // over any seven days, and everything is judged with targets already raised once.
 import type { LocalDate } from '@/domain/calendar';
-import { type Fitness, loadAfter } from '@/domain/load/fitness';
+import { afterRest } from '@/domain/load/fitness';
 import { sumOf } from '@/domain/numbers';
 
 import type { PlanBrief } from '../coach';
@@ -40,8 +40,7 @@ function isTooHeavy(week: LightWeek, stint: Stint, days: LedgerDay[]): boolean {
 
 /** The greater of the rise over the last seven days and that of the calendar week, were `day` its last ride. */
 function weeklyRise({ start, from }: PlanBrief, { days, raised }: Ledger, day: PlanDay): number {
-  const restDays = Array.from({ length: Math.min((7 - day.weekday) % 7, day.daysToEnd) });
-  const sunday = restDays.reduce<Fitness>((fitness) => loadAfter(fitness, day.date, 0), raised);
+  const sunday = afterRest(raised, Math.min((7 - day.weekday) % 7, day.daysToEnd));
   const ctlOn = (first: LocalDate): number =>
     days.slice(-7).find(({ date }) => date >= first)?.raisedCtlBefore ?? raised.ctl;
   // A rewritten plan answers for its own seven days, not for a heavy ride that the rider added before them.
@@ -62,7 +61,7 @@ function overloadedSpan(brief: PlanBrief, ledger: Ledger, ride: Ride): number {
   if (ride.isHard && (isAfterStrain || hardDays > limits.hardDaysPerWeek)) return 1;
   if (ride.hardSec > 0 && sumOf(week, (day) => day.hardSec) > limits.hardMinutesPerWeek * 60) return 1;
   if (ride.day.isBeforeHardDay && isBigRide(today.raisedTss + MARGIN.tss, today.ctlBefore)) return 1;
-  if (events + sumOf(week, (day) => Number(day.tss + day.minutes > 0)) === 7) return 1;
+  if (events + sumOf(week, (day) => Number(day.tss + day.minutes > 0)) === 7) return week.length;
   if (minutesOf(week) > limits.hoursPerWeek * 60) return week.length;
 
   if (weeklyRise(brief, ledger, ride.day) > limits.ctlRisePerWeek - MARGIN.ctl) return 7;

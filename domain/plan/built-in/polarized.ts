@@ -5,10 +5,11 @@ import { LEVEL_LIMITS } from '../level-limits';
 
 /** Sets come a little under what is asked of them, so asking for `aim` gives about a fifth. */
 export const HARD_SHARE = { least: 0.165, aim: 0.22, most: 0.245 } as const;
+const LEAST_SHARE_OF_CAP = { oneHardDay: 0.42, several: 0.64 } as const;
 
 /** What to reach from the second block on. In a long week the level's cap binds before the share does. */
 export function polarizedFloor(level: Level, weekMinutes: number, hardDays: number): number {
-  const shareOfCap = hardDays > 1 ? 0.62 : 0.42;
+  const shareOfCap = hardDays > 1 ? LEAST_SHARE_OF_CAP.several : LEAST_SHARE_OF_CAP.oneHardDay;
   return Math.min(HARD_SHARE.least * weekMinutes, shareOfCap * LEVEL_LIMITS[level].hardMinutesPerWeek);
 }
 

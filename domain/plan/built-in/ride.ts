@@ -30,6 +30,8 @@ export interface Ride extends RideWish {
 
 const EASY_CORE = { least: 30, most: 100, share: 0.4 } as const;
 const WARM_UP_AND_COOL_DOWN_MINUTES = 20;
+/** A longer ride is work enough without a set of efforts. */
+export const MOST_MINUTES_WITH_A_SET = 300;
 
 export function buildRide(
   { day, recipe, coreMinutes, isFixed, isKey }: RideWish,
@@ -59,7 +61,7 @@ export function rideOn(day: PlanDay, recipe: Recipe, minutes: number, ability: A
     : clamp(EASY_CORE.share * minutes, EASY_CORE.least, EASY_CORE.most);
   const ride = buildRide(
     { day, recipe, coreMinutes: easyCore, isFixed: false, isKey: false },
-    minutes,
+    hasSet(recipe) ? Math.min(minutes, MOST_MINUTES_WITH_A_SET) : minutes,
     ability,
   );
   if (!hasSet(recipe)) return ride;

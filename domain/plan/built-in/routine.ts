@@ -19,10 +19,12 @@ export interface RoutineDay extends DayAvailability {
 /** Beyond this, more time adds nothing to a session of intervals. */
 const AMPLE_MINUTES = 75;
 /** A day this long can hold a ride that rules out a hard day after it. */
-const BIG_DAY_MINUTES = 135;
+export const BIG_DAY_MINUTES = 135;
 
 const SHORT_WEEK_MINUTES = 4 * 60;
 const FRIDAY = 5;
+/** The shares of a day that threshold and VO2 max work can fill, and of the level's largest dose that is usual. */
+const WORK_SHARE = { threshold: 0.5, vo2: 0.35, ofDose: 0.9 } as const;
 
 const POINTS = {
   groupRide: 1000,
@@ -93,8 +95,8 @@ function hardMinutesIn(days: DayAvailability[], { level }: PlanBrief): number {
   const { thresholdMinutes, vo2Minutes } = LEVEL_LIMITS[level];
   return sumOf(days, (day) =>
     day === days[0]
-      ? Math.min(0.5 * day.minutes, 0.9 * thresholdMinutes.most)
-      : Math.min(0.35 * day.minutes, 0.9 * vo2Minutes.most),
+      ? Math.min(WORK_SHARE.threshold * day.minutes, WORK_SHARE.ofDose * thresholdMinutes.most)
+      : Math.min(WORK_SHARE.vo2 * day.minutes, WORK_SHARE.ofDose * vo2Minutes.most),
   );
 }
 

@@ -12,6 +12,7 @@ import { usableMinutes } from './routine';
 import { draftWeek, easyRecipe } from './week-draft';
 
 const WORK_SHARE = { easing: 0.72, final: 0.5 } as const;
+const MOST_FINAL_EFFORT_SEC = 9 * 60;
 /** Nothing is hard, and rides are the first to be cut, on this many days before the event. */
 const QUIET_DAYS = 2;
 const QUIET_CORE_MINUTES = 30;
@@ -32,7 +33,8 @@ function sharpener(stint: Stint): Ride[] {
   if (!day) return [];
   if (day.role === 'group') return appointments(stint, [day]);
   const [family] = familiesFor(brief, lastWeekOf(stint), 1);
-  const ride = rideOn(day, wishFor(stint, family, 1, WORK_SHARE.final), day.minutes, brief);
+  const wish = { ...wishFor(stint, family, 1, WORK_SHARE.final), mostEffortSec: MOST_FINAL_EFFORT_SEC };
+  const ride = rideOn(day, wish, day.minutes, brief);
   return ride.session.family === family ? [ride] : [];
 }
 

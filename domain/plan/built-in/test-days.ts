@@ -10,7 +10,7 @@ const FULL_TEST_MINUTES = (LEAST_WARM_UP_SEC + FULL_TEST_SEC + LEAST_COOL_DOWN_S
 const LEAST_DAYS_APART = 42;
 const LEAST_DAYS_BEFORE_END = 15;
 const EASY_DAYS_BEFORE = 2;
-const MOST_TEST_DAY_MINUTES = 75;
+const MOST_TEST_DAY_MINUTES = 120;
 const MOST_MINUTES_ON_THE_EVE = 45;
 
 /** Sorts the days that can hold a full test first. */

@@ -10,8 +10,10 @@ import { tssOf } from './totals';
 const SHORTEST_OF_MANY_RIDES = { minutes: 30, fromRides: 4 } as const;
 
 /** Longer rides move in rounder steps. */
+const STEP_MINUTES = { fine: 5, coarse: 15, coarseAbove: 90 } as const;
+
 function oneStepShorter({ minutes }: Ride): number {
-  const step = minutes > 90 ? 15 : 5;
+  const step = minutes > STEP_MINUTES.coarseAbove ? STEP_MINUTES.coarse : STEP_MINUTES.fine;
   return step * (Math.ceil(minutes / step) - 1);
 }
 

@@ -19,7 +19,10 @@ export function replacerFor(original: PrescribedWorkout, rider: CoachedRider, oc
       isHard(session) || session.family === 'long_ride' || session.family === original.family;
     const design = {
       ...session,
-      noteTemplate: noteTemplate(session, rider.personaId, occasion, minutes + session.steps.length),
+      noteTemplate: noteTemplate(session, rider.personaId, occasion, {
+        topic: minutes + session.steps.length,
+        occasion: 0,
+      }),
       isKey: original.isKey && keepsItsWeight,
     };
     return prescribe(design, calibration);

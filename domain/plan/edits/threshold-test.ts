@@ -11,6 +11,6 @@ export function thresholdTest(
   calibration: Calibration,
 ): PrescribedWorkout {
   const session = buildSession(testRecipe(), minutes, { level: rider.level, calibration });
-  const note = noteTemplate(session, rider.personaId, 'checkpoint', 0);
+  const note = noteTemplate(session, rider.personaId, 'checkpoint', { topic: 0, occasion: 0 });
   return prescribe({ ...session, noteTemplate: note, isKey: true }, calibration);
 }

@@ -140,8 +140,8 @@ export const ANALYST: Voice = {
         'This is {work} of the efforts that decide a race, in race order.',
       ],
       how: [
-        'After the attack, settle at {main} and save a sprint.',
-        'Hold the gap at {main}, then sprint at {peak}.',
+        'Attack by feel, settle at {main} and save a full sprint.',
+        'Judge the attack by feel, hold the gap at {main}, then sprint at {peak}.',
       ],
     },
     openers: {
@@ -166,21 +166,32 @@ export const ANALYST: Voice = {
       ],
     },
   },
+  howWithLifts: [
+    'Cruise at {easy}, and lift to {peak} where the steps say so.',
+    'Most of it is at {easy}; the brisker riding, at {peak}, is still aerobic.',
+    'Sit at {easy}, and go no higher than {peak} when the pace lifts.',
+  ],
   now: {
     base: [
       'Base work now sets how much you can handle later.',
       'In base, consistency counts more than any one ride.',
       'The harder blocks will build on this.',
+      'Load rises slowly in base, so that tendons keep up with lungs.',
+      'Aerobic gains take the longest, which is why they come first.',
     ],
     build: [
       'In the build, each ride supports a rising workload.',
       'This block turns your base into specific fitness.',
+      'Some fatigue is expected in the build; the recovery week clears it.',
+      'The week is balanced as a whole, and this is its share.',
       'The build works only if each ride stays on target.',
     ],
     peak: [
       'This is the last block in which fitness can still rise.',
+      'Load is near its highest, so sleep and food count as training.',
+      'This late in the plan, I would rather you finish fresh than add more.',
       'In the peak block, precision beats extra effort.',
-      'The work is now at its closest to your goal.',
+      'Every ride in this block is sized around your goal.',
     ],
     taper: [
       'In the taper, fatigue falls much faster than fitness.',

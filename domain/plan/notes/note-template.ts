@@ -1,5 +1,6 @@
 import type { PersonaId } from '@/domain/rider';
 
+import { cruisingStep, hardestStep } from '../intensity';
 import type { Session } from '../sessions/steps';
 import { isWork } from '../targets';
 import { ANALYST } from './analyst';
@@ -8,18 +9,25 @@ import { SPARK } from './spark';
 import type { Occasion, Voice } from './voice';
 
 const VOICES: Record<PersonaId, Voice> = { data: ANALYST, polarized: PURIST, motivational: SPARK };
+const TURNS_PER_SLIP = 4;
 
-/** Why this workout, why now and how to ride it. Successive values of `turn` word it differently. */
+function pick(sentences: string[], index: number): string {
+  return sentences[index % sentences.length];
+}
+
+/** Why this workout, why now and how to ride it. Successive turns word it differently. */
 export function noteTemplate(
-  session: Session,
+  { family, steps }: Session,
   personaId: PersonaId,
   occasion: Occasion,
-  turn: number,
+  turns: { topic: number; occasion: number },
 ): string {
-  const { topics, now } = VOICES[personaId];
-  const hasTempo = session.family === 'long_ride' && session.steps.some(isWork);
-  const { why, how } = topics[hasTempo ? 'long_ride_with_tempo' : session.family];
-  const pick = (sentences: string[], index: number): string => sentences[index % sentences.length];
+  const { topics, howWithLifts, now } = VOICES[personaId];
+  const hasTempo = family === 'long_ride' && steps.some(isWork);
+  const hasLifts = !steps.some(isWork) && hardestStep(steps) !== cruisingStep(steps);
+  const topic = topics[hasTempo ? 'long_ride_with_tempo' : family];
+  const how = hasLifts ? howWithLifts : topic.how;
   // The last part slips a place now and then, or it would always follow the same opening.
-  return [pick(why, turn), pick(now[occasion], turn), pick(how, turn + Math.floor(turn / 4))].join(' ');
+  const howTurn = turns.topic + Math.floor(turns.topic / TURNS_PER_SLIP);
+  return [pick(topic.why, turns.topic), pick(now[occasion], turns.occasion), pick(how, howTurn)].join(' ');
 }

@@ -90,7 +90,10 @@ export const PURIST: Voice = {
     },
     race_simulation: {
       why: ['Attack, hold, sprint. That is racing.', 'Practise the move before you need it.'],
-      how: ['Go clear, hold {main}, then empty the legs.', 'Hold the gap at {main}. Sprint at {peak}.'],
+      how: [
+        'Go clear by feel, hold {main}, then empty the legs.',
+        'Attack by feel. Hold the gap at {main}. Sprint at {peak}.',
+      ],
     },
     openers: {
       why: ['Wake the legs. Do not tire them.', 'A reminder of speed, and no more.'],
@@ -111,19 +114,30 @@ export const PURIST: Voice = {
       ],
     },
   },
+  howWithLifts: [
+    'Ride at {easy}. Lift to {peak}, still able to talk.',
+    'Mostly {easy}, some at {peak}. Brisk is not hard.',
+    'Settle at {easy}. When the pace lifts, stop at {peak}.',
+  ],
   now: {
     base: [
       'Base takes patience.',
+      'It is early. There is no hurry.',
+      'In base, turning up is most of it.',
       'The foundation comes first.',
       'What you lay down now carries the season.',
     ],
     build: [
       'In the build, the contrast matters most.',
+      'Tired legs are part of the build.',
+      'The middle of a plan is where it is won.',
       'The work is growing. Keep it clean.',
       'The base is laid; now we build on it.',
     ],
     peak: [
       'This is the last full block. Waste nothing.',
+      'These are the biggest weeks. Sleep well.',
+      'Little is left to add. Sharpen what you have.',
       'The goal is near. Change nothing.',
       'At the peak, do exactly what is written.',
     ],

@@ -122,8 +122,8 @@ export const SPARK: Voice = {
         'Rehearse your winning move until it feels like yours.',
       ],
       how: [
-        'Jump clear, believe at {main}, and sprint for the line.',
-        'Hold them off at {main}, then unleash {peak}.',
+        'Jump clear by feel, stay away at {main}, and sprint for the line.',
+        'Attack by feel, hold them off at {main}, then unleash {peak}.',
       ],
     },
     openers: {
@@ -148,9 +148,16 @@ export const SPARK: Voice = {
       ],
     },
   },
+  howWithLifts: [
+    'Cruise at {easy}, and stretch your legs at {peak} when the pace lifts.',
+    'Roll along at {easy}, and enjoy the livelier riding at {peak}.',
+    'Find your rhythm at {easy}, with a little zip at {peak}.',
+  ],
   now: {
     base: [
       "You're laying the foundation for everything ahead.",
+      'These early weeks are all about finding your groove.',
+      'One ride at a time: that is how a base gets built.',
       'Base is where good habits take root.',
       'Each base ride is a gift to your future self.',
     ],
@@ -158,9 +165,13 @@ export const SPARK: Voice = {
       "You're in the build, where it all starts to click.",
       'This block is where strong becomes stronger.',
       'Your base is ready for this.',
+      'Heavy legs in the build just mean that it is working.',
+      "You're in the heart of the plan now.",
     ],
     peak: [
       'This is the last big block, and you are ready for it.',
+      'These are your biggest weeks, so eat well and sleep like a champion.',
+      'Think how this would have felt when you started!',
       'Your goal is in sight now.',
       "It's all coming together.",
     ],

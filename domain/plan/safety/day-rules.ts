@@ -7,9 +7,11 @@ import { isHard } from '../intensity';
 import { LEVEL_LIMITS } from '../level-limits';
 import { type ComingDay, dayName, type TimelineDay } from './timeline';
 
+const BIG_RIDE = { tss: 150, timesCtl: 3 } as const;
+
 /** A ride that needs an easy day after it, however gentle its pace. */
 export function isBigRide(tss: number, ctl: number): boolean {
-  return tss > 150 && tss > 3 * ctl;
+  return tss > BIG_RIDE.tss && tss > BIG_RIDE.timesCtl * ctl;
 }
 
 export function timeOffOn(timeOff: TimeOff[], date: LocalDate): TimeOff | undefined {

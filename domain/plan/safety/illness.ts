@@ -15,6 +15,7 @@ export interface Illness {
   lightThrough: LocalDate | null;
 }
 
+const EASY_DAYS = { fewest: 3, most: 7 } as const;
 const LONG_ILLNESS_DAYS = 4;
 const FIRST_WEEK_BACK_SHARE = 0.6;
 
@@ -32,7 +33,7 @@ export function illnesses(timeOff: TimeOff[]): Illness[] {
     return {
       from,
       to,
-      easyThrough: plusDays(to, clamp(days, 3, 7)),
+      easyThrough: plusDays(to, clamp(days, EASY_DAYS.fewest, EASY_DAYS.most)),
       lightThrough: days >= LONG_ILLNESS_DAYS ? plusDays(to, 7) : null,
     };
   });

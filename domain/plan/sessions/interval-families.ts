@@ -30,6 +30,9 @@ export interface FamilySpec {
 }
 
 export const SHORT_TEST_MINUTES = 8;
+const SHORT_TEST_PCT = 111;
+/** The minute above the main effort, in % of FTP. */
+const SURGE_PCT = { over: 105, summit: 110, attack: 120 } as const;
 
 function titled(name: string): FamilySpec['title'] {
   return ({ repeats, effortSec }) =>
@@ -59,8 +62,8 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, FamilySpec> = {
     pcts: [80, 82, 84],
     dose: (limits) => scaled(limits.sweetSpotMinutes, 0.9),
     ladder: {
-      1: [10, 12, 15],
-      2: [8, 10, 12, 15, 18, 20, 25, 30, 35, 40, 45],
+      1: [8, 10, 12, 15],
+      2: [6, 8, 10, 12, 15, 18, 20, 25, 30, 35, 40, 45],
       3: [8, 10, 12, 15, 18, 20, 25, 30, 35],
     },
     rests: restsOf([0.25, 0.15], 2, 5),
@@ -104,20 +107,20 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, FamilySpec> = {
       5: [6, 9, 12],
     },
     rests: thresholdRests,
-    effort: (sec, pct) => repeated(sec / 180, [workStep(120, pct), workStep(60, 105)], []),
+    effort: (sec, pct) => repeated(sec / 180, [workStep(120, pct), workStep(60, SURGE_PCT.over)], []),
   },
   climbing: {
     title: titled('Climbs'),
     pcts: [95, 96, 98],
     dose: thresholdDose,
     ladder: {
-      1: [5, 6, 8, 10, 15],
-      2: [5, 6, 8, 10, 12, 15, 20, 25],
+      1: [5, 6, 7, 8, 9, 10, 15],
+      2: [4, 5, 6, 8, 10, 12, 15, 20, 25],
       3: [5, 6, 7, 8, 9, 10, 12, 15, 18, 20],
       4: [6, 7, 8, 10, 12, 14],
     },
     rests: thresholdRests,
-    effort: (sec, pct) => [workStep(sec - 60, pct), workStep(60, 110)],
+    effort: (sec, pct) => [workStep(sec - 60, pct), workStep(60, SURGE_PCT.summit)],
   },
   vo2_long: {
     title: titled('VO2 max'),
@@ -167,7 +170,11 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, FamilySpec> = {
     dose: thresholdDose,
     ladder: { 1: [5, 6, 8, 10, 15], 2: [6, 8, 10, 12, 15], 3: [6, 7, 8, 9, 10, 12, 15], 4: [8, 10, 12, 14] },
     rests: restsOf([0.6, 0.4], 3, 8),
-    effort: (sec, pct) => [workStep(60, 120), workStep(sec - 60 - SPRINT_SEC, pct), sprintStep(SPRINT_SEC)],
+    effort: (sec, pct) => [
+      workStep(60, SURGE_PCT.attack),
+      workStep(sec - 60 - SPRINT_SEC, pct),
+      sprintStep(SPRINT_SEC),
+    ],
   },
   openers: {
     title: titled('Openers'),
@@ -183,7 +190,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, FamilySpec> = {
     dose: () => ({ first: FULL_TEST_SEC / 60, most: FULL_TEST_SEC / 60 }),
     ladder: { 1: [SHORT_TEST_MINUTES, FULL_TEST_SEC / 60] },
     rests: () => [0],
-    effort: (sec, pct) => [workStep(sec, sec < FULL_TEST_SEC ? 111 : pct)],
+    effort: (sec, pct) => [workStep(sec, sec < FULL_TEST_SEC ? SHORT_TEST_PCT : pct)],
   },
 };
 

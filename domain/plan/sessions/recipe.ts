@@ -1,7 +1,9 @@
+import { cruisingStep } from '../intensity';
+import { stepMidpoint } from '../targets';
 import { INTERVAL_FAMILIES, isIntervalFamily, SHORT_TEST_MINUTES } from './interval-families';
-import { intervalSession } from './interval-session';
+import { intervalSession, setOf } from './interval-session';
 import { type Ability, chooseSet, demandOf, type SetWish } from './set-choice';
-import { enduranceRide, groupRide, longRide, recoverySpin, turnOf } from './steady-rides';
+import { enduranceRide, groupRide, longRide, recoverySpin, type SteadyStyle, turnOf } from './steady-rides';
 import type { Session } from './steps';
 
 /** A session's purpose, which can be cut to any length. */
@@ -9,8 +11,8 @@ export type Recipe =
   | SetWish
   | { family: 'recovery' }
   | { family: 'group_ride' }
-  | { family: 'endurance'; turn: number }
-  | { family: 'long_ride'; turn: number; tempoMinutes: number };
+  | ({ family: 'endurance' } & SteadyStyle)
+  | ({ family: 'long_ride'; tempoMinutes: number } & SteadyStyle);
 
 export function hasSet(recipe: Recipe): recipe is SetWish {
   return isIntervalFamily(recipe.family);
@@ -30,21 +32,25 @@ export function buildSession(recipe: Recipe, minutes: number, ability: Ability):
     case 'group_ride':
       return groupRide(minutes);
     case 'endurance':
-      return enduranceRide(minutes, recipe.turn);
+      return enduranceRide(minutes, recipe);
     case 'long_ride':
-      return longRide(minutes, recipe.turn, recipe.tempoMinutes);
+      return longRide(minutes, recipe, recipe.tempoMinutes);
     default: {
       const set = chooseSet(recipe, minutes, ability);
-      return set ? intervalSession(set, minutes) : enduranceRide(minutes, 0);
+      return set ? intervalSession(set, minutes) : enduranceRide(minutes, { turn: 0 });
     }
   }
 }
 
-/** Reads the purpose back from a session. What is built from it never holds more work than the session. */
+/** Reads the purpose back from a session. What is built from it never holds more work, or a longer effort. */
 export function recipeOf(session: Session): Recipe {
   const { family, title } = session;
   const { workMinutes, pct } = demandOf(session);
-  if (isIntervalFamily(family)) return { family, workMinutes, pct, recentTitles: [] };
-  if (family === 'long_ride') return { family, turn: turnOf(title), tempoMinutes: workMinutes };
-  return family === 'endurance' ? { family, turn: turnOf(title) } : { family };
+  if (isIntervalFamily(family)) {
+    const kept = { ...setOf(session), family };
+    return { family, workMinutes, pct, kept, mostEffortSec: kept.effortSec, recentTitles: [] };
+  }
+  const style = { turn: turnOf(title), pct: stepMidpoint(cruisingStep(session.steps)) };
+  if (family === 'long_ride') return { family, ...style, tempoMinutes: workMinutes };
+  return family === 'endurance' ? { family, ...style } : { family };
 }

@@ -21,24 +21,34 @@ interface Lift {
 
 interface Pattern {
   titles: { endurance: string; long: string; tempo: string };
-  steps(minutes: number, lift: Lift): Step[];
+  steps(minutes: number, pct: number, lift: Lift): Step[];
 }
 
-export const LONG_RIDE_MINUTES = 75;
+export interface SteadyStyle {
+  /** Successive values go through the patterns. */
+  turn: number;
+  /** The cruising pace, in % of FTP. */
+  pct?: number;
+}
+
+export const LONG_RIDE_MINUTES = 90;
+const WARM_UP = { minutes: 10, briefMinutes: 5, briefUnderMinutes: 45 } as const;
 const COOL_DOWN_MINUTES = 5;
+const BRISK = { share: 0.25, addedPct: 5, mostPct: 74 } as const;
+const ROLLS = { minutes: 10, fewest: 2, most: 5 } as const;
 const TEMPO = { pct: 80, leastMinutes: 12, mostMinutes: 45 } as const;
 
-function cruising(minutes: number): Step[] {
-  return steadySteps(minutes * 60, EASY_PCT.endurance);
+function cruising(minutes: number, pct: number): Step[] {
+  return steadySteps(minutes * 60, pct);
 }
 
-function rollingSteps(minutes: number, lift: Lift): Step[] {
-  const times = clamp(Math.round(lift.minutes / 10), 2, 5);
+function rollingSteps(minutes: number, pct: number, lift: Lift): Step[] {
+  const times = clamp(Math.round(lift.minutes / ROLLS.minutes), ROLLS.fewest, ROLLS.most);
   const each = Math.floor(lift.minutes / times);
   const gap = Math.floor((minutes - times * each) / times);
   return [
-    ...cruising(minutes - times * each - (times - 1) * gap),
-    ...repeated(times, lift.steps(each), cruising(gap)),
+    ...cruising(minutes - times * each - (times - 1) * gap, pct),
+    ...repeated(times, lift.steps(each), cruising(gap, pct)),
   ];
 }
 
@@ -54,13 +64,17 @@ const PATTERNS: Pattern[] = [
       long: 'Long ride, brisk finish',
       tempo: 'Long ride, tempo finish',
     },
-    steps: (minutes, lift) => [...cruising(minutes - lift.minutes), ...lift.steps(lift.minutes)],
+    steps: (minutes, pct, lift) => [...cruising(minutes - lift.minutes, pct), ...lift.steps(lift.minutes)],
   },
 ];
 
 export const PATTERN_COUNT = PATTERNS.length;
 
-function withWarmUp(minutes: number, warmUp: number, main: (minutes: number) => Step[]): Step[] {
+function withWarmUp(
+  minutes: number,
+  main: (minutes: number) => Step[],
+  warmUp: number = minutes < WARM_UP.briefUnderMinutes ? WARM_UP.briefMinutes : WARM_UP.minutes,
+): Step[] {
   return [
     easyStep(warmUp * 60, EASY_PCT.warmUp),
     ...main(minutes - warmUp - COOL_DOWN_MINUTES),
@@ -68,29 +82,33 @@ function withWarmUp(minutes: number, warmUp: number, main: (minutes: number) => 
   ];
 }
 
-function briskLift(rideMinutes: number): Lift {
-  return { minutes: toFives(rideMinutes / 4), steps: (minutes) => steadySteps(minutes * 60, EASY_PCT.brisk) };
+function briskLift(rideMinutes: number, cruisingPct: number): Lift {
+  const pct = Math.min(BRISK.mostPct, cruisingPct + BRISK.addedPct);
+  return { minutes: toFives(BRISK.share * rideMinutes), steps: (minutes) => cruising(minutes, pct) };
 }
 
 export function recoverySpin(minutes: number): Session {
   return { title: 'Recovery spin', family: 'recovery', steps: steadySteps(minutes * 60, EASY_PCT.recovery) };
 }
 
-/** Successive values of `turn` go through the patterns. */
-export function enduranceRide(minutes: number, turn: number): Session {
+export function enduranceRide(minutes: number, { turn, pct = EASY_PCT.endurance }: SteadyStyle): Session {
   const { titles, steps } = PATTERNS[turn % PATTERN_COUNT];
   return {
     title: titles.endurance,
     family: 'endurance',
-    steps: withWarmUp(minutes, minutes < 45 ? 5 : 10, (main) => steps(main, briskLift(minutes))),
+    steps: withWarmUp(minutes, (main) => steps(main, pct, briskLift(minutes, pct))),
   };
 }
 
 /** Its faster stretches are at tempo where `tempoMinutes` allows enough of it, and otherwise stay easy. */
-export function longRide(minutes: number, turn: number, tempoMinutes: number): Session {
-  if (minutes < LONG_RIDE_MINUTES) return enduranceRide(minutes, turn);
+export function longRide(
+  minutes: number,
+  { turn, pct = EASY_PCT.endurance }: SteadyStyle,
+  tempoMinutes: number,
+): Session {
+  if (minutes < LONG_RIDE_MINUTES) return enduranceRide(minutes, { turn, pct });
   const { titles, steps } = PATTERNS[turn % PATTERN_COUNT];
-  const brisk = briskLift(minutes);
+  const brisk = briskLift(minutes, pct);
   const tempo: Lift = {
     minutes: Math.min(brisk.minutes, Math.floor(tempoMinutes), TEMPO.mostMinutes),
     steps: (stretch) => [workStep(stretch * 60, TEMPO.pct)],
@@ -99,7 +117,7 @@ export function longRide(minutes: number, turn: number, tempoMinutes: number): S
   return {
     title: hasTempo ? titles.tempo : titles.long,
     family: 'long_ride',
-    steps: withWarmUp(minutes, 10, (main) => steps(main, hasTempo ? tempo : brisk)),
+    steps: withWarmUp(minutes, (main) => steps(main, pct, hasTempo ? tempo : brisk)),
   };
 }
 
@@ -107,7 +125,7 @@ export function groupRide(minutes: number): Session {
   return {
     title: 'Group ride',
     family: 'group_ride',
-    steps: withWarmUp(minutes, 10, (main) => steadySteps(main * 60, EASY_PCT.group)),
+    steps: withWarmUp(minutes, (main) => steadySteps(main * 60, EASY_PCT.group), WARM_UP.minutes),
   };
 }
 

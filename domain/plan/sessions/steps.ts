@@ -5,7 +5,7 @@ import type { Step, WorkoutDesign } from '../workout';
 export type Session = Pick<WorkoutDesign, 'title' | 'family' | 'steps'>;
 
 /** Midpoints, in % of FTP. */
-export const EASY_PCT = { recovery: 50, warmUp: 60, endurance: 65, brisk: 70, group: 75 } as const;
+export const EASY_PCT = { recovery: 50, warmUp: 60, endurance: 65, firm: 70, group: 75 } as const;
 export const SHORTEST_RIDE_MINUTES = 20;
 
 export function workStep(sec: number, pct: number): Step {

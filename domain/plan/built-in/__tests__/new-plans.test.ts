@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { weekdayOf } from '@/domain/calendar';
+import { advanceBrief } from '@/domain/plan/advance-brief';
 import type { PlanBrief } from '@/domain/plan/coach';
 import { isHard } from '@/domain/plan/intensity';
 import { EVENT_TYPES, FOCUSES, type Goal } from '@/domain/rider';
@@ -67,6 +68,31 @@ describe('a new plan from the built-in coach', () => {
         .workouts.filter(({ date }) => date < seasonDay(7))
         .reduce((sum, { plannedTss }) => sum + plannedTss, 0);
     expect(firstWeekTss(45)).toBeGreaterThan(1.15 * firstWeekTss(15));
+  });
+
+  it('raises the fitness of a rider who already uses most of their time', () => {
+    const brief = buildBrief({
+      availability: weekOf(0, 75, 75, 0, 75, 90, 180),
+      fitness: { ctl: 50, atl: 50 },
+    });
+    expect(advanceBrief(brief, draftPlan(brief).workouts, brief.end).fitness.ctl).toBeGreaterThan(52);
+  });
+
+  it('keeps intervals out of an all-day ride', () => {
+    const { workouts } = planFor({
+      level: 'advanced',
+      goal: eventOnDay(160),
+      availability: weekOf(0, 0, 0, 0, 0, 480, 60),
+    });
+    const allDayRides = workouts.filter(({ plannedSec }) => plannedSec > 5 * 3600);
+
+    expect(allDayRides.length).toBeGreaterThan(0);
+    expect(allDayRides.filter(isHard)).toEqual([]);
+  });
+
+  it('names both paces in the note of a ride with brisker stretches', () => {
+    const rolling = planFor().workouts.find(({ title }) => title === 'Rolling endurance');
+    expect(rolling?.note).toMatch(/138–188 W.*150–200 W/);
   });
 
   it("makes a beginner's group ride the hard day, adds a light taste of the goal's work, and says so", () => {

@@ -96,6 +96,14 @@ describe('refit', () => {
     expect(workSec(shorter.steps)).toBe(21 * 60);
   });
 
+  it('never merges efforts into longer ones to save time', () => {
+    const overUnders = intervalSession(
+      { family: 'over_unders', repeats: 5, effortSec: 360, restSec: 180, pct: 95 },
+      60,
+    );
+    expect(refit(workoutOnDay(1, overUnders.steps, overUnders), 50, RIDER).title).toBe('Over-unders 4 × 6');
+  });
+
   it('fits any generated workout to any shorter time, safely and with no more work', () => {
     fc.assert(
       fc.property(fc.constantFrom(...GENERATED), fc.nat(), ({ rider, workout }, roll) => {
