@@ -20,17 +20,17 @@ import { addRides, liveDay, rideHillClimb, type Season } from './demo-day';
 import { DEMO_LOGIN } from './demo-login';
 
 const HISTORY_DAYS = 120;
-const PLAN_WEEKS = { ridden: 5, inAll: 14 };
+const PLAN_WEEKS = { ridden: 5, inAll: 20 };
 const PAST_FTPS = [
   { daysBefore: HISTORY_DAYS, watts: 228 },
   { daysBefore: 56, watts: 235 },
 ];
 const AVAILABILITY = [
-  { weekday: 2, minutes: 75 },
-  { weekday: 3, minutes: 75 },
-  { weekday: 5, minutes: 75 },
-  { weekday: 6, minutes: 90 },
-  { weekday: 0, minutes: 180 },
+  { weekday: 2, minutes: 90 },
+  { weekday: 3, minutes: 90 },
+  { weekday: 5, minutes: 90 },
+  { weekday: 6, minutes: 120 },
+  { weekday: 0, minutes: 240 },
 ];
 
 async function startPlan({ ctx, riderId, start }: Season): Promise<void> {

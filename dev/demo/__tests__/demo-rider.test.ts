@@ -39,6 +39,12 @@ it('has settled fitness, an FTP history, a fresh record and a working link', asy
   });
 });
 
+it('is forecast to reach the event fitter than today', async () => {
+  const { days, forecast } = await demo.call('getFitness', { query: { range: '3m' } });
+
+  expect(forecast[forecast.length - 1].ctl).toBeGreaterThan(days[days.length - 1].ctl);
+});
+
 it('is seeded only once', async () => {
   await seedDemoRider(server);
 
