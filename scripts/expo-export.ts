@@ -15,8 +15,7 @@ export function exportApp({ root = '.', flags, settings }: ExportOptions): void 
   const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'));
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...flags], {
     cwd: root,
-    stdio: 'pipe',
-    encoding: 'utf8',
+    stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...Object.fromEntries(inherited),
       ...settings,
