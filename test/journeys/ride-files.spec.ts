@@ -1,8 +1,10 @@
+import { expect } from '@playwright/test';
 import { getUnixTime, subDays } from 'date-fns';
+import { range } from 'es-toolkit';
 
 import { encodeFitActivity } from '@/dev/rides/fit-activity';
 import { recordingOf } from '@/test/builders/recording';
-import { tcxFile } from '@/test/builders/ride-files';
+import { tcxFile, zipFile } from '@/test/builders/ride-files';
 
 import { MONDAY_NOON } from './support/calendar';
 import { test } from './support/fixtures';
@@ -35,4 +37,23 @@ test('files that hold no ride are refused, each with its reason', async ({ app }
   });
 
   await app.see('No new rides', '2 refused', /^Refused: .*run/, /^Refused: .*FIT/, 'No rides yet');
+});
+
+test('an archive fills a long list, which keeps its place while a ride is open', async ({ app, page }) => {
+  const files = range(1, 121).map((daysAgo) => {
+    const start = getUnixTime(subDays(MONDAY_NOON, daysAgo));
+    return [`${daysAgo}.fit`, encodeFitActivity(recordingOf([{ sec: 600, power: 150 }], { start }))];
+  });
+  await app.addFiles({ 'export.zip': await zipFile(Object.fromEntries(files)) });
+  await app.see('120 rides added');
+
+  await app.find('button', /^Sun 9 /).hover();
+  while (!(await app.text('120 rides in all').isVisible())) await page.mouse.wheel(0, 2000);
+  await app.text('120 rides in all').scrollIntoViewIfNeeded();
+  const oldestRide = app.find('button', /^Sun 10 /);
+  await oldestRide.tap();
+  await app.see(/^Sun 10 Jan/, 'From power');
+
+  await app.press('Back');
+  await expect(oldestRide).toBeInViewport();
 });
