@@ -9,7 +9,7 @@ import { showFailure, showToast } from '@/lib/toast';
 
 import { useAccount } from './use-account';
 import { useIsOnline } from './use-is-online';
-import { useLatestImportId } from './use-ride-import';
+import { useLatestImportId, useRideImport } from './use-ride-import';
 
 const TOO_LARGE = `One upload can hold at most ${LIMITS.archiveBytes / 2 ** 30} GB. Add the files in smaller batches.`;
 
@@ -27,6 +27,14 @@ const useUploads = create<Partial<Record<string, Upload>>>(() => ({}));
 export function useUploadState(): Upload | undefined {
   const { id } = useAccount();
   return useUploads((uploads) => uploads[id]);
+}
+
+/** True from the first byte sent until the server has read the last file. */
+export function useIsAddingFiles(): boolean {
+  const upload = useUploadState();
+  const { query } = useRideImport();
+  if (upload) return !upload.error;
+  return query !== null && !query.error && query.data?.status !== 'done';
 }
 
 interface RideUpload {

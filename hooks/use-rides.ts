@@ -8,16 +8,16 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useSegments } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { Ride, RideSummary } from '@/contract/rides';
 import type { ReplyOf } from '@/contract/routes';
 import { api } from '@/lib/backend/api';
 import { allBut, apiQuery } from '@/lib/backend/api-query';
+import { firstPages, KEPT_PAGES } from '@/lib/cache/trim-cache';
 
 import { useRefetchOnFocus, useScreenQuery } from './use-api';
-
-/** A refresh asks for every page again, so a longer list gets one only when something has changed. */
-const MOST_PAGES_REFRESHED_ON_RETURN = 6;
 
 const ridesQuery = infiniteQueryOptions({
   queryKey: ['getRides'],
@@ -33,10 +33,21 @@ function ridesOf({ pages }: InfiniteData<ReplyOf<'getRides'>>): RideSummary[] {
 /** The pages loaded so far, newest ride first. */
 export function useRides(): UseInfiniteQueryResult<RideSummary[]> {
   const pages = useQueryClient().getQueryData(ridesQuery.queryKey)?.pages.length ?? 0;
-  const staleTime = pages > MOST_PAGES_REFRESHED_ON_RETURN ? Infinity : 0;
+  // A refresh asks for every page again, so a long list gets one only when something has changed.
+  const staleTime = pages > KEPT_PAGES ? Infinity : 0;
   const query = useInfiniteQuery({ ...ridesQuery, select: ridesOf, staleTime });
   useRefetchOnFocus(ridesQuery.queryKey);
   return query;
+}
+
+/** Drops a long list's older pages while another tab is in front, so that changes made there don't fetch them all. */
+export function useRideListTrimming(): void {
+  const client = useQueryClient();
+  const [group, tab]: string[] = useSegments();
+  const isAway = group === '(tabs)' && tab !== 'rides';
+  useEffect(() => {
+    if (isAway) client.setQueryData(ridesQuery.queryKey, (list) => list && firstPages(list));
+  }, [client, isAway]);
 }
 
 export function useRide(id: string): UseQueryResult<Ride> {

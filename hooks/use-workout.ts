@@ -5,7 +5,7 @@ import { type ShownWorkout, withQueuedActions } from '@/lib/offline/workout-acti
 
 import { usePlan } from './use-plan';
 
-export type WorkoutQuery = Omit<UseQueryResult, 'data'> & { data: ShownWorkout | undefined };
+type WorkoutQuery = Omit<UseQueryResult, 'data'> & { data: ShownWorkout | undefined };
 
 /** Read from the plan, so that it opens at once and offline. Only one from outside the plan is asked for. */
 export function useWorkout(id: string): WorkoutQuery {

@@ -5,7 +5,7 @@ import { totalSec } from '@/domain/plan/intensity';
 import { stepMidpoint } from '@/domain/plan/targets';
 import { type Zone, zoneOf } from '@/domain/plan/zones';
 
-export type WorkoutProfile = Pick<Workout, 'steps' | 'intervals'>;
+type WorkoutProfile = Pick<Workout, 'steps' | 'intervals'>;
 
 /** In points, from the top left corner. */
 export interface IntervalBar {
@@ -46,11 +46,18 @@ export function layOutIntervals(
   const toX = scaleLinear([0, totalSec(workout.steps)], [0, plot.width + plot.gap]);
   const toY = scaleLinear([0, highestPct], [plot.bottom, plot.top]);
 
+  let startSec = 0;
   let elapsedSec = 0;
-  const bars = workout.steps.map((step, index) => {
-    const x = toX(elapsedSec);
-    const room = toX(step.sec);
+  const bars = workout.steps.flatMap((step, index) => {
+    const next = workout.steps.at(index + 1);
+    // An effort too long for one step is still drawn as one bar.
+    const runsOn = next?.lowPct === step.lowPct && next.highPct === step.highPct;
     elapsedSec += step.sec;
+    if (runsOn) return [];
+
+    const x = toX(startSec);
+    const room = toX(elapsedSec - startSec);
+    startSec = elapsedSec;
     return {
       zone: zoneOf(stepMidpoint(step)),
       x,

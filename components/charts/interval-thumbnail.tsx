@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
+import { Icon } from '@/components/ui/icon';
+import type { Alternative } from '@/contract/workouts';
 import { useColors } from '@/hooks/use-colors';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 
-import { layOutIntervals, type WorkoutProfile } from './interval-bars';
+import { layOutIntervals } from './interval-bars';
 import { zoneFill } from './zone-colors';
 
 /** Decorative: it always stands beside the workout's name. */
-export function IntervalThumbnail({ workout, grey }: { workout: WorkoutProfile; grey?: boolean }): ReactNode {
+export function IntervalThumbnail({ workout, grey }: { workout: Alternative; grey?: boolean }): ReactNode {
   const plot = { width: useIsNarrow() ? 52 : 76, top: 0, bottom: 22, gap: 1 };
   const { edge } = useColors();
+  if (workout.family === 'group_ride') return <Icon name="people-outline" size={plot.bottom} tone="muted" />;
   return (
     <Svg width={plot.width} height={plot.bottom} opacity={grey ? 0.45 : 1} aria-hidden>
       {layOutIntervals(workout, plot).bars.map(({ zone, x, width, bandTop }) => (

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { BLANK_EVENT } from '@/components/rider-forms/goal-fields';
+import { BLANK_GOAL } from '@/components/rider-forms/goal-fields';
 import type { onboardingSchema } from '@/contract/account';
 import { deviceTimeZone } from '@/lib/device-time-zone';
 
@@ -24,7 +24,7 @@ function firstAnswers(): DefaultValues<Answers> {
       { weekday: 4, minutes: 60, isGroupRide: false },
       { weekday: 6, minutes: 120, isGroupRide: false },
     ],
-    goal: { ...BLANK_EVENT, kind: 'focus' },
+    goal: BLANK_GOAL,
   };
 }
 

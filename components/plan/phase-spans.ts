@@ -3,7 +3,7 @@ import type { PlanWeek } from '@/contract/plans';
 import { PHASE_WORDS } from './phase-words';
 
 /** Consecutive weeks of one phase, as indexes. Both ends are included. */
-export interface PhaseSpan {
+interface PhaseSpan {
   name: string;
   first: number;
   last: number;

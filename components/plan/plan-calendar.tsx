@@ -35,7 +35,10 @@ export function PlanCalendar({ plan }: { plan: ShownPlan }): ReactNode {
         ))}
       </View>
       <WeekMix week={week} />
-      {plan.timeOff.map((timeOff) => timeOff.to >= today && <TimeOffNotice key={timeOff.id} {...timeOff} />)}
+      {plan.timeOff.map(
+        (timeOff) =>
+          timeOff.to >= today && <TimeOffNotice key={timeOff.id} timeOff={timeOff} planEnd={plan.end} />,
+      )}
       {today < plan.end && <TimeOffButtons planEnd={plan.end} />}
       {today > plan.end && <Button label="Create a plan" onPress={openCoaching} />}
       <AboutPlan plan={plan} />

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { MAX_DISPLAY_SCALE } from '@/constants/typography';
+
+/** Any larger, and the three labels run into each other. */
+const MAX_LABEL_SCALE = 1.2;
 
 interface SubTabsProps {
   tabs: { key: string; label: string }[];
@@ -27,7 +29,7 @@ export function SubTabs({ tabs, chosen, onChoose }: SubTabsProps): ReactNode {
             <Text
               weight={isChosen ? 'bold' : 'semibold'}
               tone={isChosen ? 'ink' : 'muted'}
-              maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               className="text-center"
             >
               {label}

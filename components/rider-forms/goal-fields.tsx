@@ -17,8 +17,8 @@ interface GoalAnswers {
   goal: Goal;
 }
 
-/** What the event's fields hold while the goal is a focus. */
-export const BLANK_EVENT = { eventName: '' };
+/** What the fields hold before the rider has answered. */
+export const BLANK_GOAL = { kind: 'focus', eventName: '' } as const;
 
 function EventFields({ today }: { today: LocalDate }): ReactNode {
   const { control } = useFormContext<GoalAnswers>();

@@ -18,7 +18,7 @@ export function weightTypedIn(units: Units): z.ZodType<number, number | string> 
 
 /** An event that the rider already trains for may be nearer than a new one can be. */
 export function goalSetOn(today: LocalDate, current: Goal | null): typeof goalSchema {
-  const keptDate = current?.kind === 'event' && current.eventDate > today ? current.eventDate : null;
+  const keptDate = current?.kind === 'event' ? current.eventDate : null;
   return goalSchema.superRefine((goal, context) => {
     const message =
       goal.kind === 'event' && goal.eventDate !== keptDate && eventDateProblem(goal.eventDate, today);

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useProfile } from '@/hooks/use-account';
-import { useRideUpload } from '@/hooks/use-ride-upload';
+import { useIsAddingFiles, useRideUpload } from '@/hooks/use-ride-upload';
 
 import { ListEnd } from './sections/list-end';
 import { NoRides } from './sections/no-rides';
@@ -20,6 +20,8 @@ export function RidesScreen(): ReactNode {
   const { pickFiles } = useRideUpload();
   const { units } = useProfile();
   const list = useRef<RideListRef>(null);
+  const importing = connections?.filter(isImportingHistory) ?? [];
+  const areRidesComing = useIsAddingFiles() || importing.length > 0;
   const hasRides = Boolean(query.data?.length);
 
   function addFile(): void {
@@ -31,7 +33,7 @@ export function RidesScreen(): ReactNode {
   const arrivals = (
     <View className="gap-3 pb-1">
       <ImportStatus />
-      {connections?.filter(isImportingHistory).map((connection) => (
+      {importing.map((connection) => (
         <Card outlined key={connection.provider}>
           <HistoryProgress connection={connection} />
         </Card>
@@ -59,7 +61,7 @@ export function RidesScreen(): ReactNode {
               onEndReached={reachEnd}
             />
           ) : (
-            <NoRides connections={connections} onAddFile={addFile} />
+            <NoRides connections={connections} areComing={areRidesComing} onAddFile={addFile} />
           )
         }
       </QueryView>

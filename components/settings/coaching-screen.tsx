@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { BLANK_EVENT, GoalFields } from '@/components/rider-forms/goal-fields';
+import { BLANK_GOAL, GoalFields } from '@/components/rider-forms/goal-fields';
 import { PersonaField } from '@/components/rider-forms/persona-field';
 import { goalSetOn } from '@/components/rider-forms/schemas';
 import { Dialog } from '@/components/ui/dialog';
@@ -19,18 +19,20 @@ import { EditorScreen } from './editor-screen';
 
 export function CoachingScreen(): ReactNode {
   const today = useCurrentDate();
-  const saved = { goal: useAccount().goal, personaId: useProfile().personaId };
+  const lastGoal = useAccount().goal;
+  const isOver = lastGoal?.kind === 'event' && lastGoal.eventDate <= today;
+  const saved = { goal: isOver ? null : lastGoal, personaId: useProfile().personaId };
   const change = useApiMutation('changeCoaching');
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useForm({
     resolver: zodResolver(z.object({ goal: goalSetOn(today, saved.goal), personaId: personaIdField })),
-    defaultValues: { ...saved, goal: { ...BLANK_EVENT, ...saved.goal } },
+    defaultValues: { ...saved, goal: { ...BLANK_GOAL, ...saved.goal } },
   });
 
   const personaId = useWatch({ control: form.control, name: 'personaId' });
   // Parsing puts the keys in one order, and drops what is left in the fields of the other kind of goal.
   const goal = goalSchema.safeParse(useWatch({ control: form.control, name: 'goal' })).data;
-  const isNewGoal = JSON.stringify(goal) !== JSON.stringify(goalSchema.parse(saved.goal));
+  const isNewGoal = JSON.stringify(goal) !== JSON.stringify(goalSchema.safeParse(saved.goal).data);
   const isChanged = isNewGoal || personaId !== saved.personaId;
   const rebuild = (): void => change.mutate({ body: { personaId, goal: isNewGoal ? goal : undefined } });
   const ask = form.handleSubmit(() => {

@@ -23,7 +23,14 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <PushedScreen title="Settings" subtitle={email}>
-      {profile && goal && <TrainingSection profile={profile} goal={goal} availability={availability} />}
+      {profile && goal && (
+        <TrainingSection
+          profile={profile}
+          goal={goal}
+          availability={availability}
+          isLocked={subscription?.state === 'expired'}
+        />
+      )}
       {profile && (
         <PreferencesSection preferences={profile} pushState={pushState} onChange={changePreference} />
       )}

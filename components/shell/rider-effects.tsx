@@ -2,6 +2,7 @@ import { openRide } from '@/components/training/links';
 import { useRenewalReceipt } from '@/hooks/use-billing';
 import { useFreshAccount } from '@/hooks/use-fresh-account';
 import { usePushEvents, usePushRegistration } from '@/hooks/use-push';
+import { useRideListTrimming } from '@/hooks/use-rides';
 import { useTrainingSync } from '@/hooks/use-training-sync';
 import { useTravellingTimeZone } from '@/hooks/use-travelling-time-zone';
 
@@ -10,6 +11,7 @@ export function RiderEffects(): null {
   useFreshAccount();
   useTravellingTimeZone();
   useTrainingSync();
+  useRideListTrimming();
   useRenewalReceipt();
   usePushRegistration();
   usePushEvents(openRide);

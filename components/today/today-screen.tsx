@@ -4,6 +4,7 @@ import { type SheetRequest, WorkoutSheet } from '@/components/training/actions/w
 import { TimeOffButtons } from '@/components/training/time-off/time-off-buttons';
 import { QueryView } from '@/components/ui/query-view';
 import { TabScreen } from '@/components/ui/tab-screen';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { formatDate } from '@/lib/format/dates';
 
 import { DayCards } from './sections/day-cards';
@@ -16,19 +17,21 @@ import { useTodayScreen } from './use-today-screen';
 
 export function TodayScreen(): ReactNode {
   const { query, date, agenda } = useTodayScreen();
+  const isNarrow = useIsNarrow();
   const [request, setRequest] = useState<SheetRequest | null>(null);
 
   return (
     <TabScreen
       title="Today"
-      subtitle={formatDate(date, 'longWithWeekday')}
+      subtitle={formatDate(date, isNarrow ? 'mediumWithWeekday' : 'longWithWeekday')}
       accessory={query.data && <EventCountdown goal={query.data.plan.goal} date={date} />}
     >
       <QueryView query={query} skeleton={[330, 104, 86]}>
         {(today) => (
           <>
-            <Notices today={today} />
-            <DayCards today={today} date={date} agenda={agenda} onOpen={setRequest} />
+            <Notices today={today}>
+              <DayCards today={today} date={date} agenda={agenda} onOpen={setRequest} />
+            </Notices>
             {today.latestChange && <LatestChange change={today.latestChange} />}
             <FitnessCard fitness={today.fitness} />
             <LatestRide ride={today.latestRide} date={date} />

@@ -39,6 +39,16 @@ export const GLOSSARY = {
     meaning:
       'Bands of effort. You can chat in Z1 and Z2, and speak in short sentences in Z3. Z4 is your threshold, and Z5 to Z7 last only minutes or seconds.',
   },
+  Key: {
+    name: 'Key workout',
+    meaning:
+      'One of the rides that matter most in its week. When time is short, keep these and let the others go.',
+  },
+  '0–100': {
+    name: 'Execution Score',
+    meaning:
+      'How closely a ride followed its workout. Half comes from how near the targets you were, a quarter from its length, and a quarter from your time inside the target bands.',
+  },
 } as const;
 
 export type Term = keyof typeof GLOSSARY;

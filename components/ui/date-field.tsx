@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -17,14 +17,23 @@ import { Touchable } from './touchable';
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactNode {
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
-  const isInline = Platform.OS === 'ios';
   const shown = value ? `${formatDate(value, 'weekday')} ${formatDate(value, 'withYear')}` : 'Choose a date';
   const marked = value || min || max;
 
+  const calendar = {
+    mode: 'date',
+    value: parseISO(marked),
+    minimumDate: min ? parseISO(min) : undefined,
+    maximumDate: parseISO(max),
+    onValueChange: (_: unknown, date: Date) => onChange(toLocalDate(date)),
+  } as const;
+
   function toggle(): void {
     Keyboard.dismiss();
+    // As a component, Android's dialog jumps back to its first date whenever the screen behind it is drawn again.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(calendar);
     // The inline calendar reports no tap on the day that it opens with.
-    if (isInline && !value) onChange(marked);
+    if (!value) onChange(marked);
     setIsOpen(!isOpen);
   }
 
@@ -42,21 +51,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
         </Text>
         <Icon name="calendar-clear-outline" />
       </Touchable>
-      {isOpen && (
-        <DateTimePicker
-          mode="date"
-          display={isInline ? 'inline' : 'default'}
-          accentColor={colors.accent}
-          value={parseISO(marked)}
-          minimumDate={min ? parseISO(min) : undefined}
-          maximumDate={parseISO(max)}
-          onValueChange={(_, date) => {
-            setIsOpen(isInline);
-            onChange(toLocalDate(date));
-          }}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <DateTimePicker {...calendar} display="inline" accentColor={colors.accent} />}
     </Field>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+
 import { type Action, Button } from './button';
 import { Card } from './card';
 import type { IconName } from './icon';
@@ -17,15 +19,18 @@ interface NoticeProps {
 
 /** Something on a screen that wants the rider's attention or answer. */
 export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  const words = message ? <Text variant="secondary">{message}</Text> : null;
   return (
     <Card outlined className="gap-3">
       <View className="flex-row gap-3">
         <IconDisc name={icon} tone={tone} />
         <View className="flex-1 justify-center gap-0.5">
           <Text variant="rowTitle">{title}</Text>
-          {message ? <Text variant="secondary">{message}</Text> : null}
+          {!isNarrow && words}
         </View>
       </View>
+      {isNarrow && words}
       {actions.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {actions.map((action) => (

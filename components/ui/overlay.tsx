@@ -13,7 +13,10 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** What sheets and dialogs share: the scrim, Android's back button, Escape, and room for the keyboard. */
+/**
+ * What sheets and dialogs share: the scrim, Android's back button, Escape, and room for the keyboard.
+ * Only one may be open at a time, because iOS can't close two together.
+ */
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (

@@ -47,7 +47,7 @@ export function WorkoutScreen(): ReactNode {
         {(workout) => (
           <>
             {isNarrow && <Chip className="self-start" {...statusLook(workout)} />}
-            <Outcome workout={workout} />
+            <Outcome workout={workout} today={today} />
             <ProfileCard workout={workout} onOpen={setRequest} />
             <CoachCard label={PERSONAS[personaId].name} icon={PERSONA_ICONS[personaId]}>
               <Text variant="secondary" tone="ink">

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@/contract/errors';
 
 /** The server's codes, and two for calls that it never answered. */
-export type ApiErrorCode = ErrorCode | 'unreachable' | 'timeout';
+type ApiErrorCode = ErrorCode | 'unreachable' | 'timeout';
 
 /** Its message is fit to show to the rider. */
 export class ApiError extends Error {

@@ -55,7 +55,8 @@ export async function callRoute<Reply>(
   try {
     return await exchange({ ...outgoing, token: await tokenOf(riderId) }, carry);
   } catch (error) {
-    if (hasCode(error, 'signed_out') && useSession.getState().riderId === riderId) await endSession();
+    const isStillSignedIn = riderId !== null && useSession.getState().riderId === riderId;
+    if (isStillSignedIn && hasCode(error, 'signed_out')) await endSession();
     throw error;
   }
 }

@@ -5,7 +5,7 @@ import { errorSchema } from '@/contract/errors';
 
 import { ApiError } from './api-error';
 
-export interface Outgoing {
+interface Outgoing {
   method: string;
   path: string;
   token?: string;

@@ -1,7 +1,7 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
-const KEPT_PAGES = 6;
+export const KEPT_PAGES = 6;
 const KEPT_PER_ROUTE = 30;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
@@ -10,12 +10,17 @@ function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
+export function firstPages<Page, Param>({
+  pages,
+  pageParams,
+}: InfiniteData<Page, Param>): InfiniteData<Page, Param> {
+  return { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) };
+}
+
 /** A refresh that failed is stored as the last good reply. */
 function trimQuery(query: StoredQuery): StoredQuery {
   const whole = query.state.data;
-  const data = isPaged(whole)
-    ? { pages: whole.pages.slice(0, KEPT_PAGES), pageParams: whole.pageParams.slice(0, KEPT_PAGES) }
-    : whole;
+  const data = isPaged(whole) ? firstPages(whole) : whole;
   return {
     ...query,
     state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },

@@ -16,6 +16,8 @@ const PATTERNS = {
   long: 'd MMMM',
   /** Thu 13 Sep */
   shortWithWeekday: 'EEE d MMM',
+  /** Thursday 13 Sep */
+  mediumWithWeekday: 'EEEE d MMM',
   /** Thursday 13 September */
   longWithWeekday: 'EEEE d MMMM',
   /** 13 Sep 2027 */

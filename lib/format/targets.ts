@@ -26,9 +26,11 @@ export function formatTarget(interval: Interval, calibration: Calibration): stri
   return `${formatBand(interval, (pct) => absoluteTarget(pct, calibration[threshold] ?? 0))} ${unit}`;
 }
 
-/** "FTP 250" or "160 bpm". */
+/** "FTP 250" or "Threshold 160". */
 export function formatThreshold({ calibration }: Workout): string {
-  return basisFor(calibration) === 'power' ? `FTP ${calibration.ftpW}` : `${calibration.thresholdHr} bpm`;
+  return basisFor(calibration) === 'power'
+    ? `FTP ${calibration.ftpW}`
+    : `Threshold ${calibration.thresholdHr}`;
 }
 
 function describeGroup({ times, steps, between }: StepGroup, calibration: Calibration): string {

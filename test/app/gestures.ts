@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 
 import { passTime } from './render-app';
@@ -21,8 +21,10 @@ export async function fillIn(label: string, text: string) {
 export async function pickDate(label: string, date: string) {
   const field = await screen.findByRole('button', { name: label });
   fireEvent.press(field);
-  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, parseISO(date));
+  const inline = screen.UNSAFE_queryByType(DateTimePicker);
+  const calendar = inline?.props ?? jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
+  await act(async () => calendar.onValueChange({}, parseISO(date)));
   // The calendar stays open on iOS.
-  if (screen.UNSAFE_queryByType(DateTimePicker)) fireEvent.press(field);
+  if (inline) fireEvent.press(field);
   await passTime(0);
 }

@@ -19,6 +19,12 @@ test('an easy ride stays under the threshold line instead of filling the plot', 
   expect(bars).toMatchObject([{ zone: 2, bandTop: 25, bandBottom: 50 }]);
 });
 
+test('steps in a row with one target make one bar', () => {
+  const { bars } = layOutIntervals(anEasyRide({ steps: Array(3).fill(step(3600, 55, 75)) }), PLOT);
+
+  expect(bars).toMatchObject([{ x: 0, width: PLOT.width }]);
+});
+
 test('a sprint in a five-hour ride can still be seen', () => {
   const steps = [step(30, 160, 200), ...Array(5).fill(step(3600, 55, 75))];
   const topmost = layOutIntervals(aWorkout({ steps }), PLOT).bars.at(-1);

@@ -15,7 +15,8 @@ import { formatDuration } from '@/lib/format/durations';
 
 export function PlanPreview({ plan }: { plan: Plan }): ReactNode {
   const { start, end, weeks, workouts, personaId } = plan;
-  const weeklySec = sumOf(workouts, (workout) => workout.plannedSec) / (daysBetween(start, end) / 7);
+  const weekCount = (daysBetween(start, end) + 1) / 7;
+  const weeklySec = sumOf(workouts, (workout) => workout.plannedSec) / weekCount;
   const peakTss = Math.max(1, ...weeks.map((week) => week.plannedTss));
 
   return (
@@ -26,7 +27,7 @@ export function PlanPreview({ plan }: { plan: Plan }): ReactNode {
       />
       <Card className="gap-2">
         <View className="flex-row flex-wrap justify-between gap-3">
-          <Stat size="title" value={weeks.length} label="Weeks" />
+          <Stat size="title" value={Math.round(weekCount)} label="Weeks" />
           <Stat size="title" value={workouts.length} label="Workouts" />
           <Stat size="title" value={formatDuration(weeklySec)} label="Average week" />
         </View>

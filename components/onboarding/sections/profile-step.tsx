@@ -11,12 +11,13 @@ import {
 import { weightTypedIn } from '@/components/rider-forms/schemas';
 import { THRESHOLD_WORDS } from '@/components/training/thresholds/threshold-words';
 import { Button } from '@/components/ui/button';
-import { SectionLabel } from '@/components/ui/section-label';
+import { InlineError } from '@/components/ui/inline-error';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { maxHrField } from '@/contract/fields';
 import { estimateFtp } from '@/domain/plan/estimates';
-import { showToast } from '@/lib/toast';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { type Estimate, EstimateSheet } from './estimate-sheet';
 
@@ -41,12 +42,13 @@ export function ProfileStep(): ReactNode {
   const { control, setValue, clearErrors } = useFormContext<ProfileAnswers>();
   const profile = useWatch({ control, name: 'profile' });
   const units = useController({ control, name: 'profile.units' }).field;
-  const [typicalFtp, setTypicalFtp] = useState<number | null>(null);
+  const isNarrow = useIsNarrow();
+  const [estimating, setEstimating] = useState<'closed' | 'open' | 'too soon'>('closed');
+  const weightKg = weightTypedIn(units.value ?? 'metric').safeParse(profile.weightKg).data;
+  const typicalFtp = weightKg && profile.level ? estimateFtp(profile.level, weightKg) : null;
 
   function offerEstimate(): void {
-    const weightKg = weightTypedIn(units.value ?? 'metric').safeParse(profile.weightKg).data;
-    if (weightKg && profile.level) setTypicalFtp(estimateFtp(profile.level, weightKg));
-    else showToast("Give your weight and level first, and we'll estimate the rest.");
+    setEstimating(typicalFtp ? 'open' : 'too soon');
   }
 
   function fillIn({ kind, value }: Estimate): void {
@@ -54,7 +56,7 @@ export function ProfileStep(): ReactNode {
     setValue(name, String(value));
     setValue(`profile.${flag}`, true);
     clearErrors('profile');
-    setTypicalFtp(null);
+    setEstimating('closed');
   }
 
   const unitSwitch = (
@@ -72,29 +74,40 @@ export function ProfileStep(): ReactNode {
       <WeightField accessory={unitSwitch} />
       <LevelField />
       <View className="mt-1 flex-row flex-wrap items-center justify-between gap-2">
-        <SectionLabel>Enter at least one</SectionLabel>
+        <View>
+          <Text role="heading" aria-level={2} variant="rowTitle">
+            Your threshold
+          </Text>
+          <Text variant="caption">Enter at least one</Text>
+        </View>
         <Button variant="quiet" label="I don't know" onPress={offerEstimate} />
       </View>
-      {Object.values(THRESHOLDS).map(({ flag, hint, ...field }) => (
-        <TextField
-          key={flag}
-          control={control}
-          {...field}
-          inputMode="numeric"
-          hint={profile[flag] ? 'An estimate to start from. You can change it at any time.' : hint}
-          onChangeText={() => {
-            setValue(`profile.${flag}`, false);
-            clearErrors('profile.ftpW');
-          }}
-        />
-      ))}
+      {estimating === 'too soon' && typicalFtp === null && (
+        <InlineError message="Give your weight and level first, and we'll estimate the rest." />
+      )}
+      <View className="flex-row flex-wrap gap-3">
+        {Object.values(THRESHOLDS).map(({ flag, hint, ...field }) => (
+          <View key={flag} className={isNarrow ? 'w-full' : 'flex-1'}>
+            <TextField
+              control={control}
+              {...field}
+              inputMode="numeric"
+              hint={profile[flag] ? 'An estimate to start from. You can change it at any time.' : hint}
+              onChangeText={() => {
+                setValue(`profile.${flag}`, false);
+                clearErrors('profile.ftpW');
+              }}
+            />
+          </View>
+        ))}
+      </View>
       <MaxHrField />
-      {typicalFtp !== null && (
+      {estimating === 'open' && typicalFtp !== null && (
         <EstimateSheet
           typicalFtp={typicalFtp}
           maxHr={maxHrField.safeParse(profile.maxHr).data}
           onUse={fillIn}
-          onClose={() => setTypicalFtp(null)}
+          onClose={() => setEstimating('closed')}
         />
       )}
     </>

@@ -21,6 +21,8 @@ test('after the trial, Progress shows the Paywall with the forecast, and Setting
   expect(await screen.findByRole('img', { name: /47 today.*54 by 20 June/ })).toBeOnTheScreen();
   await press('Settings');
   await see('Trial ended', 'Export my data', 'Delete account');
+  await press(/Goal & coach/);
+  await see(ENDED);
 });
 
 test('a 402 while the app is open leads to the Paywall', async () => {

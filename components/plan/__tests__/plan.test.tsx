@@ -62,6 +62,7 @@ describe('the calendar', () => {
     backend.answer('addTimeOff', ({ body }) => ({ id: idOf(70), ...body }));
     await press("I'm away");
     await pickDate('First day', '2027-05-20');
+    await see('Clear 7 days');
     await pickDate('Last day', '2027-05-18');
     await press(/^Clear/);
     await see("The last day can't be before the first.");
@@ -74,13 +75,20 @@ describe('the calendar', () => {
     ]);
   });
 
-  test('an illness shows on its days and can be ended early', async () => {
+  test('an illness shows on its days, and can be lengthened or ended early', async () => {
     const { backend } = await open('/plan', {
       workouts: [],
       timeOff: [{ id: idOf(70), kind: 'ill', from: TODAY, to: '2027-05-15' }],
     });
 
     expect(await screen.findByLabelText('Friday')).toHaveTextContent(/Unwell/);
+    backend.answer('addTimeOff', ({ body }) => ({ id: idOf(70), ...body }));
+    await press('Add days');
+    await press('Clear 3 days');
+    expect(backend.calls('addTimeOff')).toEqual([
+      { body: { kind: 'ill', from: '2027-05-16', to: '2027-05-18' } },
+    ]);
+
     await press("I'm better");
     expect(backend.calls('endTimeOff')).toEqual([{ params: { id: idOf(70) } }]);
   });
@@ -141,9 +149,7 @@ describe('a workout', () => {
     backend.answer('rescheduleWorkout', { warnings: ['That makes two hard days in a row.'] });
     await press('Reschedule');
 
-    expect(screen.getByRole('button', { name: /^Tomorrow/ })).toHaveTextContent(
-      /Not one of your training days/,
-    );
+    expect(screen.getByRole('button', { name: /^Tomorrow/ })).toHaveTextContent(/Usually a rest day/);
     expect(screen.getByRole('button', { name: /^Sat 15 May/ })).toHaveTextContent(/Already has Steady hour/);
     expect(screen.getByRole('button', { name: /^Tue 18 May/ })).toHaveTextContent(/Free/);
     await press(/^Sat 15 May/);

@@ -38,7 +38,7 @@ export function WeekMix({ week }: { week: PlanWeek }): ReactNode {
           </View>
           <Text variant="secondary">{purpose}</Text>
         </View>
-        <GlossaryButton terms={['TSS', 'Z1–Z7']} />
+        <GlossaryButton terms={['TSS', 'Key', 'Z1–Z7']} />
       </View>
       <ZoneShareBar shares={shares} />
       <View accessible className="flex-row flex-wrap gap-x-4">

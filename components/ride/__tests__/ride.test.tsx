@@ -28,7 +28,7 @@ it('shows the score, the advice, each interval and how the TSS was worked out', 
 
 it('warns about a ride that skipped the work, however high its total', async () => {
   await openRide(aScoredRide({ effortsCompleted: 1, didTheWork: false }));
-  await see('1 of 3 efforts completed', /left out work that mattered/);
+  await see('1 of 3 efforts completed', /counts as partly done/);
 });
 
 it('shows the record banner, badges and metrics in imperial units', async () => {

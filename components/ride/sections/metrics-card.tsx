@@ -23,7 +23,7 @@ export function MetricsCard({ ride, units }: { ride: Ride; units: Units }): Reac
         {np !== null && <Stat className={CELL} label="Normalized" value={np} unit="W" />}
         {avgHr !== null && <Stat className={CELL} label="Heart rate" value={avgHr} unit="bpm" />}
       </View>
-      <GlossaryButton terms={['NP', 'TSS', 'IF', 'FTP']} />
+      <GlossaryButton terms={['TSS', '0–100', 'NP', 'IF', 'FTP']} />
     </Card>
   );
 }

@@ -49,7 +49,7 @@ function WorkDone({
             label={effortsCompleted < effortsPlanned ? efforts : 'Work left undone'}
           />
           <Text variant="caption" tone="soft">
-            This ride left out work that mattered, whatever its total.
+            The main work was not finished, so the workout counts as partly done.
           </Text>
         </>
       )}

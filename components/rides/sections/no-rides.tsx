@@ -7,13 +7,23 @@ import type { Connection } from '@/contract/connections';
 
 interface NoRidesProps {
   connections: Connection[] | undefined;
+  areComing: boolean;
   onAddFile: () => void;
 }
 
-export function NoRides({ connections, onAddFile }: NoRidesProps): ReactNode {
+export function NoRides({ connections, areComing, onAddFile }: NoRidesProps): ReactNode {
   const empty = { icon: 'bicycle-outline', title: 'No rides yet' } as const;
   const addFile = { label: 'Add a ride file', onPress: onAddFile };
 
+  if (areComing) {
+    return (
+      <EmptyState
+        {...empty}
+        title="Your rides are on their way"
+        message="They appear here once they are read."
+      />
+    );
+  }
   if (connections?.length === 0) {
     return (
       <EmptyState

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { describeWeek, LEVEL_CHOICES } from '@/components/rider-forms/wording';
 import { goalName } from '@/components/training/goal-name';
-import { openCoaching, openConnect } from '@/components/training/links';
+import { openCoaching, openConnect, openPaywall } from '@/components/training/links';
 import { ListRow } from '@/components/ui/list-row';
 import type { Profile } from '@/contract/account';
 import { PERSONAS } from '@/domain/plan/personas';
@@ -16,9 +16,11 @@ interface TrainingSectionProps {
   profile: Profile;
   goal: Goal;
   availability: DayAvailability[];
+  /** Access has ended, so no plan can be built. */
+  isLocked: boolean;
 }
 
-export function TrainingSection({ profile, goal, availability }: TrainingSectionProps): ReactNode {
+export function TrainingSection({ profile, goal, availability, isLocked }: TrainingSectionProps): ReactNode {
   return (
     <SettingsGroup title="Training">
       <ListRow
@@ -37,7 +39,7 @@ export function TrainingSection({ profile, goal, availability }: TrainingSection
         icon="flag-outline"
         title="Goal & coach"
         subtitle={`${goalName(goal)} · ${PERSONAS[profile.personaId].name}`}
-        onPress={openCoaching}
+        onPress={isLocked ? openPaywall : openCoaching}
       />
       <ListRow
         icon="link-outline"

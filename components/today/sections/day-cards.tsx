@@ -44,7 +44,7 @@ export function DayCards({
   return (
     <>
       {event && <EventDay name={event.eventName} type={event.eventType} />}
-      {timeOff && <TimeOffNotice {...timeOff} />}
+      {timeOff && <TimeOffNotice timeOff={timeOff} planEnd={plan.end} />}
       {workouts.map((workout) => (
         <WorkoutCard key={workout.id} workout={workout} onOpen={onOpen} />
       ))}

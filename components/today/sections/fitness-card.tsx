@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FitnessTrio } from '@/components/training/fitness-trio';
 import { Card } from '@/components/ui/card';
+import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { CurrentFitness } from '@/contract/fitness';
 
@@ -10,7 +11,9 @@ export function FitnessCard({ fitness }: { fitness: CurrentFitness }): ReactNode
     <Card className="gap-1">
       <FitnessTrio load={fitness} />
       <Text variant="secondary">{fitness.reading}</Text>
-      {fitness.isCalibrating && fitness.ctl > 0 && <Text variant="caption">Still calibrating</Text>}
+      {fitness.isCalibrating && fitness.ctl > 0 && (
+        <StatusMark icon="hourglass-outline" tone="muted" label="Still calibrating" />
+      )}
     </Card>
   );
 }

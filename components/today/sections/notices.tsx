@@ -12,33 +12,46 @@ import { OfferNotice } from '../offer-notice';
 
 const TRIAL_WARNING_DAYS = 3;
 
-/** What wants the rider's attention or answer, the most pressing first. */
-export function Notices({ today }: { today: Today }): ReactNode {
+function ReconnectNotice({ providers }: { providers: Today['reconnect'] }): ReactNode {
+  return (
+    <Notice
+      icon="unlink-outline"
+      tone="caution"
+      title={`Rides aren't arriving from ${providers.map((provider) => SOURCE_NAMES[provider]).join(' or ')}`}
+      message="The link has expired or was revoked."
+      actions={[{ label: 'Reconnect', onPress: openConnect }]}
+    />
+  );
+}
+
+function TrialNotice({ daysLeft }: { daysLeft: number }): ReactNode {
+  return (
+    <Notice
+      icon="hourglass-outline"
+      title={`${formatCount(daysLeft, 'day')} left of your trial`}
+      message="Subscribe to keep your plan going. Your rides stay safe either way."
+      actions={[{ label: 'See the subscription', onPress: openPaywall }]}
+    />
+  );
+}
+
+/** Only the most pressing notice goes above the day's workout, which would otherwise sink out of sight. */
+export function Notices({ today, children }: { today: Today; children: ReactNode }): ReactNode {
   const { reconnect, subscription, detectedFtp, offers, celebrations } = today;
+  const isTrialEnding = subscription.state === 'trial' && subscription.daysLeft <= TRIAL_WARNING_DAYS;
+  const [mostPressing, ...rest] = [
+    reconnect.length > 0 && <ReconnectNotice key="reconnect" providers={reconnect} />,
+    detectedFtp && <DetectedFtpPrompt key="ftp" detected={detectedFtp} />,
+    ...offers.map((offer) => <OfferNotice key={offer.kind} {...offer} />),
+    isTrialEnding && <TrialNotice key="trial" daysLeft={subscription.daysLeft} />,
+  ].filter(Boolean);
+
   return (
     <>
-      {reconnect.length > 0 && (
-        <Notice
-          icon="unlink-outline"
-          tone="caution"
-          title={`Rides aren't arriving from ${reconnect.map((provider) => SOURCE_NAMES[provider]).join(' or ')}`}
-          message="The link has expired or was revoked."
-          actions={[{ label: 'Reconnect', onPress: openConnect }]}
-        />
-      )}
-      {subscription.state === 'trial' && subscription.daysLeft <= TRIAL_WARNING_DAYS && (
-        <Notice
-          icon="hourglass-outline"
-          title={`${formatCount(subscription.daysLeft, 'day')} left of your trial`}
-          message="Subscribe to keep your plan going. Your rides stay safe either way."
-          actions={[{ label: 'See the subscription', onPress: openPaywall }]}
-        />
-      )}
-      {detectedFtp && <DetectedFtpPrompt detected={detectedFtp} />}
-      {offers.map((offer) => (
-        <OfferNotice key={offer.kind} {...offer} />
-      ))}
+      {mostPressing}
       <Celebrations celebrations={celebrations} />
+      {children}
+      {rest}
     </>
   );
 }

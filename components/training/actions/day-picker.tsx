@@ -12,8 +12,11 @@ import { formatDate, formatDay } from '@/lib/format/dates';
 
 import { destinationOn, type Move, nearbyDates } from './destinations';
 
-const CLEAR = { icon: 'checkmark-circle-outline', tone: 'good' } as const;
-const WARNED = { icon: 'warning-outline', tone: 'caution' } as const;
+const FIT_LOOKS = {
+  free: { icon: 'checkmark-circle-outline', tone: 'good' },
+  rest: { icon: 'moon-outline', tone: 'muted' },
+  warned: { icon: 'warning-outline', tone: 'caution' },
+} as const;
 
 interface MoveProps {
   move: Move;
@@ -26,8 +29,8 @@ function dateProblem(date: LocalDate | null, { plan, today }: Move): string | un
 }
 
 function NearbyDay({ move, date, onMove }: MoveProps & { date: LocalDate }): ReactNode {
-  const { note, isClear } = destinationOn(date, move);
-  const { icon, tone } = isClear ? CLEAR : WARNED;
+  const { note, fit } = destinationOn(date, move);
+  const { icon, tone } = FIT_LOOKS[fit];
   const marks = (
     <>
       <Icon name={icon} size={18} tone={tone} />
@@ -47,10 +50,10 @@ function NearbyDay({ move, date, onMove }: MoveProps & { date: LocalDate }): Rea
 /** What the day in the date field holds, and the button that moves the workout there. */
 export function PickedDay({ move, date, onMove }: MoveProps & { date: LocalDate }): ReactNode {
   if (date === move.workout.date || dateProblem(date, move)) return null;
-  const { note, isClear } = destinationOn(date, move);
+  const { note, fit } = destinationOn(date, move);
   return (
     <>
-      <StatusMark label={note} {...(isClear ? CLEAR : WARNED)} />
+      <StatusMark label={note} {...FIT_LOOKS[fit]} />
       <Button label={`Move to ${formatDate(date, 'shortWithWeekday')}`} onPress={() => onMove(date)} />
     </>
   );

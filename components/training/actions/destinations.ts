@@ -16,11 +16,10 @@ export interface Move {
   today: LocalDate;
 }
 
-export interface Destination {
-  date: LocalDate;
+interface Destination {
   /** What is on that day, or what speaks against it. */
   note: string;
-  isClear: boolean;
+  fit: 'free' | 'rest' | 'warned';
 }
 
 const DAYS_EITHER_SIDE = 3;
@@ -38,7 +37,7 @@ export function nearbyDates({ workout, plan, today }: Move): LocalDate[] {
 export function destinationOn(date: LocalDate, { workout, plan, availability }: Move): Destination {
   const othersOn = (day: LocalDate): Workout[] =>
     planDay(plan, day).workouts.filter((other) => other.id !== workout.id && !isLost(other));
-  const warn = (note: string): Destination => ({ date, note, isClear: false });
+  const warn = (note: string): Destination => ({ note, fit: 'warned' });
   const { eventName, timeOff } = planDay(plan, date);
   const occupants = othersOn(date).map(({ title }) => title);
   const freeSec = 60 * (trainingDayOn(availability, date)?.minutes ?? 0);
@@ -47,9 +46,9 @@ export function destinationOn(date: LocalDate, { workout, plan, availability }: 
   if (occupants.length > 0) return warn(`Already has ${occupants.join(' and ')}`);
   if (timeOff) return warn(`You're ${timeOff.kind} that day`);
   if (isHard(workout) && [-1, 1].some((days) => isHardDay(othersOn(plusDays(date, days))))) {
-    return warn(freeSec === 0 ? 'A day off, next to a hard day' : 'Next to another hard day');
+    return warn(freeSec === 0 ? 'A rest day, next to a hard day' : 'Next to another hard day');
   }
-  if (freeSec === 0) return warn('Not one of your training days');
+  if (freeSec === 0) return { note: 'Usually a rest day', fit: 'rest' };
   if (freeSec < workout.plannedSec) return warn(`You have only ${formatDuration(freeSec)} that day`);
-  return { date, note: `Free, with ${formatDuration(freeSec)} to ride`, isClear: true };
+  return { note: `Free, with ${formatDuration(freeSec)} to ride`, fit: 'free' };
 }

@@ -13,7 +13,7 @@ import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { showToast } from '@/lib/toast';
 
-import { DeleteThresholdDialog } from './delete-threshold-dialog';
+import { ThresholdDeletion } from './threshold-deletion';
 import { THRESHOLD_WORDS } from './threshold-words';
 
 export interface ThresholdEdit {
@@ -48,7 +48,10 @@ export function ThresholdSheet({ kind, entry, onClose }: ThresholdEdit & { onClo
     else adding.mutate({ body }, { onSuccess });
   });
 
-  const footer = (
+  const deletion = entry && (
+    <ThresholdDeletion entry={entry} onDeleted={onClose} onCancel={() => setIsDeleting(false)} />
+  );
+  const actions = (
     <>
       <ConnectionNote error={saving.error} />
       <Button label="Save" busy={saving.isPending} disabled={!isOnline} onPress={save} />
@@ -64,7 +67,11 @@ export function ThresholdSheet({ kind, entry, onClose }: ThresholdEdit & { onClo
   );
 
   return (
-    <Sheet title={`${entry ? 'Correct' : 'New'} ${name}`} footer={footer} onClose={onClose}>
+    <Sheet
+      title={`${entry ? 'Correct' : 'New'} ${name}`}
+      footer={isDeleting ? deletion : actions}
+      onClose={onClose}
+    >
       <TextField
         control={control}
         name="value"
@@ -88,9 +95,6 @@ export function ThresholdSheet({ kind, entry, onClose }: ThresholdEdit & { onClo
           />
         )}
       />
-      {entry && isDeleting && (
-        <DeleteThresholdDialog entry={entry} onDeleted={onClose} onClose={() => setIsDeleting(false)} />
-      )}
     </Sheet>
   );
 }

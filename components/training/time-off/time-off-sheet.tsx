@@ -8,7 +8,7 @@ import { DateField } from '@/components/ui/date-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { newTimeOffSchema } from '@/contract/plans';
-import { daysBetween, type LocalDate, plusDays } from '@/domain/calendar';
+import { daysBetween, earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
 import type { TimeOffKind } from '@/domain/rider';
 import { useApiMutation } from '@/hooks/use-api';
 import { useCurrentDate } from '@/hooks/use-current-date';
@@ -25,18 +25,21 @@ const BACKDATED_DAYS = 14;
 
 interface TimeOffSheetProps {
   kind: TimeOffKind;
+  /** Today, unless days are being added to time off that is booked. */
+  firstDay?: LocalDate;
   planEnd: LocalDate;
   onClose: () => void;
 }
 
-export function TimeOffSheet({ kind, planEnd, onClose }: TimeOffSheetProps): ReactNode {
+export function TimeOffSheet({ kind, firstDay, planEnd, onClose }: TimeOffSheetProps): ReactNode {
   const today = useCurrentDate();
   const isOnline = useIsOnline();
   const adding = useApiMutation('addTimeOff');
-  const suggestedEnd = plusDays(today, Math.min(SUGGESTED_DAYS[kind] - 1, daysBetween(today, planEnd)));
-  const { control, handleSubmit } = useForm({
+  const suggestEnd = (start: LocalDate): LocalDate =>
+    earliestOf(plusDays(start, SUGGESTED_DAYS[kind] - 1), planEnd);
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(newTimeOffSchema),
-    defaultValues: { kind, from: today, to: suggestedEnd },
+    defaultValues: { kind, from: firstDay ?? today, to: suggestEnd(firstDay ?? today) },
   });
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const days = daysBetween(from, to) + 1;
@@ -84,7 +87,10 @@ export function TimeOffSheet({ kind, planEnd, onClose }: TimeOffSheetProps): Rea
               {...dateField}
               max={planEnd}
               value={field.value}
-              onChange={field.onChange}
+              onChange={(date) => {
+                field.onChange(date);
+                if (name === 'from' && date > to && date <= planEnd) setValue('to', suggestEnd(date));
+              }}
               error={fieldState.error?.message}
             />
           )}

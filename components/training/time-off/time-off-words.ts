@@ -5,6 +5,7 @@ export const TIME_OFF_WORDS = {
     declaration: "I'm ill",
     promise:
       'These days are cleared and nothing is made up. The plan then eases you back in before any hard work.',
+    meanwhile: 'Rest for as long as it takes.',
     ending: "I'm better",
   },
   away: {
@@ -12,6 +13,7 @@ export const TIME_OFF_WORDS = {
     name: 'Away',
     declaration: "I'm away",
     promise: 'These days are cleared, and the plan picks up again when you are back.',
+    meanwhile: 'Any ride that you fit in still counts.',
     ending: "I'm back",
   },
 } as const;

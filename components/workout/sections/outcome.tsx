@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { openRide } from '@/components/training/links';
+import { openChanges, openRide } from '@/components/training/links';
 import { PENDING_LOOK } from '@/components/training/workout-status';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
+import type { LocalDate } from '@/domain/calendar';
 import { formatDate } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/facts';
 import { formatWhole } from '@/lib/format/numbers';
@@ -22,7 +23,7 @@ function historyOf({ status, ride, movedFrom, madeUpOn, skipReason }: ShownWorko
 }
 
 /** What has become of the workout, where there is more to say than its status. */
-export function Outcome({ workout }: { workout: ShownWorkout }): ReactNode {
+export function Outcome({ workout, today }: { workout: ShownWorkout; today: LocalDate }): ReactNode {
   const { ride, isPending } = workout;
   const history = historyOf(workout);
   return (
@@ -34,6 +35,16 @@ export function Outcome({ workout }: { workout: ShownWorkout }): ReactNode {
           {isPending && <StatusMark {...PENDING_LOOK} />}
           {history !== '' && <Text variant="secondary">{history}</Text>}
         </View>
+      )}
+      {workout.status === 'skipped' && workout.date >= today && !isPending && (
+        <RowGroup>
+          <ListRow
+            icon="arrow-undo-outline"
+            title="Changed your mind?"
+            subtitle="A skip can be taken back in the list of changes"
+            onPress={openChanges}
+          />
+        </RowGroup>
       )}
       {ride && (
         <RowGroup>

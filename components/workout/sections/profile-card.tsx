@@ -21,7 +21,7 @@ export function ProfileCard({ workout, onOpen }: WorkoutActionProps): ReactNode 
           <Stat className="min-w-[30%] grow" value={workout.plannedTss} unit="TSS" label="Load" />
           <Stat className="min-w-[30%] grow" value={intensity.toFixed(2)} unit="IF" label="Intensity" />
         </View>
-        <GlossaryButton terms={['TSS', 'IF', 'FTP', 'Z1–Z7']} />
+        <GlossaryButton terms={['TSS', 'IF', 'FTP', 'Z1–Z7', 'Key']} />
       </View>
       <IntervalChart withAxis workout={workout} />
       {workout.status === 'planned' && (

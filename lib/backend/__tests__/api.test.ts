@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { beginSession, useSession } from '@/lib/session/session';
+import { beginSession, endSession, useSession } from '@/lib/session/session';
 import { Backend } from '@/test/app/backend';
 import { connectTo } from '@/test/app/render-app';
 import { aSession, RIDER_ID } from '@/test/builders/account';
@@ -36,6 +36,12 @@ test("a call is not sent when the credential turns out to be another rider's", a
   backend.answer('renewSession', aSession({ riderId: idOf(99) }));
   await expect(api('deleteAccount')).rejects.toMatchObject({ code: 'signed_out' });
   expect(backend.calls('deleteAccount')).toEqual([]);
+});
+
+test("a call that straggles in after a sign-out doesn't cancel its revocation", async () => {
+  await endSession({ owesSignOut: true });
+  await expect(api('getAccount')).rejects.toMatchObject({ code: 'signed_out' });
+  expect(useSession.getState().owesSignOut).toBe(true);
 });
 
 test("a proxy's error page counts as offline, and the rider stays signed in", async () => {

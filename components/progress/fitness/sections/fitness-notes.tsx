@@ -62,8 +62,8 @@ export function FitnessNotes({
       )}
       {current.isCalibrating && current.ctl > 0 && (
         <Note icon="hourglass-outline" tone="muted">
-          <Strong>Still calibrating.</Strong> Fitness and form read low until you have {DAYS_CALIBRATING} days
-          of rides here.
+          <Strong>Still calibrating.</Strong> Fitness starts from zero, so it reads low until you have{' '}
+          {DAYS_CALIBRATING} days of rides here.
         </Note>
       )}
     </View>
