@@ -1,9 +1,20 @@
 import { useWindowDimensions } from 'react-native';
 
 const ROOMY_WIDTH = 384;
+const TABLE_WIDTH = 320;
+
+/** The window's width as text sees it: larger text leaves less. */
+function useWidthForText(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
 
 /** True on a small phone, and on any phone once its text is set large. */
 export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < ROOMY_WIDTH;
+  return useWidthForText() < ROOMY_WIDTH;
+}
+
+/** True once text is so large that a table's row needs a line of its own for its name. */
+export function useIsCramped(): boolean {
+  return useWidthForText() < TABLE_WIDTH;
 }

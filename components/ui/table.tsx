@@ -13,7 +13,7 @@ export function Table({ children }: { children: ReactNode }): ReactNode {
 /** `columns` gives each heading the class that sets its column's width. */
 export function TableHead({ columns }: { columns: [heading: string, width: string][] }): ReactNode {
   return (
-    <View aria-hidden className="flex-row gap-1 pb-2">
+    <View aria-hidden className="flex-row flex-wrap gap-x-1 pb-2">
       {columns.map(([heading, width], index) => (
         <Text key={index} variant="caption" className={`${width} ${index > 0 ? 'text-right' : ''}`}>
           {heading}
@@ -33,7 +33,7 @@ interface TableRowProps {
 export function TableRow({ spoken, onPress, children }: TableRowProps): ReactNode {
   const row = {
     'aria-label': spoken,
-    className: 'flex-row items-center gap-1 border-t border-line py-2',
+    className: 'flex-row flex-wrap items-center gap-x-1 border-t border-line py-2',
     children,
   };
   return onPress ? (

@@ -30,7 +30,10 @@ export function BestPowerCard({ ride, weightKg }: { ride: Ride; weightKg: number
               )}
             </View>
             <Cell weight="bold" tone="ink">{`${formatWhole(watts)} W`}</Cell>
-            <Cell tone="muted" className="min-w-[76px]">{`${formatWattsPerKg(watts, weightKg)} W/kg`}</Cell>
+            <Cell
+              tone="muted"
+              className="min-w-[76px] pl-2"
+            >{`${formatWattsPerKg(watts, weightKg)} W/kg`}</Cell>
           </TableRow>
         ))}
       </Table>

@@ -4,14 +4,20 @@ import { View } from 'react-native';
 import { zoneColor } from '@/components/charts/zone-colors';
 import { Icon } from '@/components/ui/icon';
 import { Swatch } from '@/components/ui/swatch';
-import { Cell, TableRow } from '@/components/ui/table';
+import { Cell, TableHead, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { formatEffort } from '@/lib/format/durations';
 
 import type { RiddenInterval } from '../ridden-intervals';
 
 const WIDTHS = { Interval: 'flex-1', Target: '', Ridden: 'min-w-[16%]', 'In band': 'min-w-[25%]' };
-export const INTERVAL_COLUMNS = Object.entries(WIDTHS);
+const STACKED_WIDTHS = {
+  Interval: 'w-full',
+  Target: 'grow',
+  Ridden: 'min-w-[26%]',
+  'In band': 'min-w-[32%]',
+};
 
 const VERDICT_LOOKS = {
   in: { icon: 'checkmark', tone: 'good', words: 'on target' },
@@ -19,8 +25,17 @@ const VERDICT_LOOKS = {
   over: { icon: 'arrow-up-circle', tone: 'caution', words: 'over target' },
 } as const;
 
+function useWidths(): typeof WIDTHS {
+  return useIsCramped() ? STACKED_WIDTHS : WIDTHS;
+}
+
+export function IntervalHead(): ReactNode {
+  return <TableHead columns={Object.entries(useWidths())} />;
+}
+
 export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit: string }): ReactNode {
   const { label, zone, isEffort, sec, targetLow, targetHigh, ridden, inBandPct, verdict } = interval;
+  const widths = useWidths();
   const look = verdict === 'unridden' ? null : VERDICT_LOOKS[verdict];
   const plan = isEffort ? ({ weight: 'bold', tone: 'ink' } as const) : {};
   const result = verdict === 'in' ? plan : ({ ...plan, tone: 'caution' } as const);
@@ -28,7 +43,7 @@ export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit
 
   return (
     <TableRow spoken={`${label}, ${formatEffort(sec)} at ${targetLow} to ${targetHigh} ${unit}. ${outcome}.`}>
-      <View className={`flex-row items-center gap-1.5 ${WIDTHS.Interval}`}>
+      <View className={`flex-row items-center gap-1.5 ${widths.Interval}`}>
         <View className="hidden min-[360px]:flex">
           <Swatch color={zoneColor(zone)} />
         </View>
@@ -36,11 +51,11 @@ export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit
           {label}
         </Text>
       </View>
-      <Cell {...plan}>{`${targetLow}–${targetHigh}`}</Cell>
-      <Cell className={WIDTHS.Ridden} {...result}>
+      <Cell className={widths.Target} {...plan}>{`${targetLow}–${targetHigh}`}</Cell>
+      <Cell className={widths.Ridden} {...result}>
         {ridden ?? '–'}
       </Cell>
-      <View className={`flex-row items-center justify-end gap-0.5 ${WIDTHS['In band']}`}>
+      <View className={`flex-row items-center justify-end gap-0.5 ${widths['In band']}`}>
         <Cell {...result}>{look ? `${inBandPct}%` : 'No data'}</Cell>
         {look && <Icon name={look.icon} size={15} tone={look.tone} />}
       </View>

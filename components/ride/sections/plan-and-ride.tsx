@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { LegendKey } from '@/components/charts/legend-key';
 import { Card } from '@/components/ui/card';
-import { FoldedRows, Table, TableHead } from '@/components/ui/table';
+import { FoldedRows, Table } from '@/components/ui/table';
 import type { Ride } from '@/contract/rides';
 import type { TargetBasis } from '@/domain/plan/workout';
 
 import { riddenIntervals } from '../ridden-intervals';
 import { SENSORS } from '../sensors';
-import { INTERVAL_COLUMNS, IntervalRow } from './interval-row';
+import { IntervalHead, IntervalRow } from './interval-row';
 import { TraceChart } from './trace-chart';
 
 const LEGEND = (
@@ -25,7 +25,7 @@ export function PlanAndRide({ ride, basis }: { ride: Ride; basis: TargetBasis })
     <Card className="gap-3">
       <TraceChart ride={ride} sensor={basis} bands={intervals} legend={LEGEND} />
       <Table>
-        <TableHead columns={INTERVAL_COLUMNS} />
+        <IntervalHead />
         <FoldedRows limit={12} noun="intervals">
           {intervals.map((interval, index) => (
             <IntervalRow key={index} interval={interval} unit={SENSORS[basis].unit} />

@@ -9,11 +9,13 @@ import { Text } from '@/components/ui/text';
 import type { Ride } from '@/contract/rides';
 import { sumOf } from '@/domain/numbers';
 import { ZONES } from '@/domain/plan/zones';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { formatDuration } from '@/lib/format/durations';
 
 import { SENSORS } from '../sensors';
 
 export function ZonesCard({ zoneTime }: { zoneTime: NonNullable<Ride['zoneTime']> }): ReactNode {
+  const isCramped = useIsCramped();
   const totalSec = sumOf(zoneTime.sec, (sec) => sec);
   const longestSec = Math.max(...zoneTime.sec);
   return (
@@ -24,18 +26,28 @@ export function ZonesCard({ zoneTime }: { zoneTime: NonNullable<Ride['zoneTime']
       {zoneTime.sec.map((sec, index) => {
         const { zone, name } = ZONES[index];
         return (
-          <View key={zone} accessible className="flex-row items-center gap-1">
-            <Text variant="secondary" className="min-w-24">{`Z${zone} ${name}`}</Text>
-            <View className="flex-1">
+          <View key={zone} accessible className="flex-row flex-wrap items-center gap-x-1">
+            <Text
+              variant="secondary"
+              className={isCramped ? 'w-full' : 'min-w-24'}
+            >{`Z${zone} ${name}`}</Text>
+            <View className="grow basis-4">
               <View
                 className="h-3 rounded-bar"
                 style={{ width: `${(100 * sec) / longestSec}%`, backgroundColor: zoneFill(zone) }}
               />
             </View>
-            <Cell weight="bold" tone={sec > 0 ? 'ink' : 'muted'} className="min-w-14">
+            <Cell
+              weight="bold"
+              tone={sec > 0 ? 'ink' : 'muted'}
+              className={isCramped ? 'min-w-[30%]' : 'min-w-14'}
+            >
               {sec > 0 && sec < 60 ? `${sec}s` : formatDuration(sec)}
             </Cell>
-            <Cell tone="muted" className="min-w-10">{`${Math.round((100 * sec) / totalSec)}%`}</Cell>
+            <Cell
+              tone="muted"
+              className={isCramped ? 'min-w-[24%]' : 'min-w-10'}
+            >{`${Math.round((100 * sec) / totalSec)}%`}</Cell>
           </View>
         );
       })}

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Cell, Table, TableHead, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { CurvePeriod, CurvePoint } from '@/contract/fitness';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { formatDate } from '@/lib/format/dates';
 import { formatEffort } from '@/lib/format/durations';
 import { formatWhole } from '@/lib/format/numbers';
@@ -17,14 +18,22 @@ import { PERIODS } from '../periods';
 
 const WIDTHS = { duration: 'flex-1', watts: 'w-[24%]', perKg: 'w-[16%]', last: 'w-[35%]' };
 
+const STACKED_WIDTHS = { duration: 'w-full', watts: 'grow', perKg: 'min-w-[24%]', last: 'min-w-[40%]' };
+
 interface CurveRowProps {
   point: CurvePoint;
   /** Without one to compare with, the row ends in its date. */
   bestEver: CurvePoint | undefined;
   weightKg: number;
+  widths: typeof WIDTHS;
 }
 
-function CurveRow({ point: { sec, watts, date, rideId }, bestEver, weightKg }: CurveRowProps): ReactNode {
+function CurveRow({
+  point: { sec, watts, date, rideId },
+  bestEver,
+  weightKg,
+  widths,
+}: CurveRowProps): ReactNode {
   const perKg = formatWattsPerKg(watts, weightKg);
   const isBestEver = bestEver?.watts === watts;
   const last = bestEver ? `${formatWhole(bestEver.watts)} W` : formatDate(date, 'withYear');
@@ -33,14 +42,14 @@ function CurveRow({ point: { sec, watts, date, rideId }, bestEver, weightKg }: C
       spoken={`${formatEffort(sec)}: ${watts} W, ${perKg} W/kg, ${bestEver ? 'all-time best' : 'on'} ${last}`}
       onPress={() => openRide(rideId)}
     >
-      <Text variant="secondary" tone="ink" className={WIDTHS.duration}>
+      <Text variant="secondary" tone="ink" className={widths.duration}>
         {formatEffort(sec)}
       </Text>
-      <Cell weight="bold" tone="ink" className={WIDTHS.watts}>{`${formatWhole(watts)} W`}</Cell>
-      <Cell tone="ink" className={WIDTHS.perKg}>
+      <Cell weight="bold" tone="ink" className={widths.watts}>{`${formatWhole(watts)} W`}</Cell>
+      <Cell tone="ink" className={widths.perKg}>
         {perKg}
       </Cell>
-      <View className={`flex-row items-center justify-end gap-1 ${WIDTHS.last}`}>
+      <View className={`flex-row items-center justify-end gap-1 ${widths.last}`}>
         {isBestEver && <Icon name="trophy" size={14} tone="accent" />}
         <Cell
           tabular={Boolean(bestEver)}
@@ -60,15 +69,16 @@ export function CurveTable({
   period,
   weightKg,
 }: Curves & { period: CurvePeriod; weightKg: number }): ReactNode {
+  const widths = useIsCramped() ? STACKED_WIDTHS : WIDTHS;
   return (
     <Card>
       <Table>
         <TableHead
           columns={[
-            ['Duration', WIDTHS.duration],
-            [PERIODS[period], WIDTHS.watts],
-            ['W/kg', WIDTHS.perKg],
-            [allTime ? PERIODS.all : 'Date', WIDTHS.last],
+            ['Duration', widths.duration],
+            [PERIODS[period], widths.watts],
+            ['W/kg', widths.perKg],
+            [allTime ? PERIODS.all : 'Date', widths.last],
           ]}
         />
         {points
@@ -79,6 +89,7 @@ export function CurveTable({
               point={point}
               bestEver={allTime?.find(({ sec }) => sec === point.sec)}
               weightKg={weightKg}
+              widths={widths}
             />
           ))}
       </Table>
