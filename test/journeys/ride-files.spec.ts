@@ -13,6 +13,15 @@ const sundayHour = recordingOf([{ sec: 3600, power: 200, hr: 140 }], {
   start: getUnixTime(subDays(MONDAY_NOON, 1)),
 });
 
+/** A short ride for each day up to yesterday. */
+function dailyRides(days: number) {
+  const files = range(1, days + 1).map((daysAgo) => {
+    const start = getUnixTime(subDays(MONDAY_NOON, daysAgo));
+    return [`${daysAgo}.fit`, encodeFitActivity(recordingOf([{ sec: 600, power: 150 }], { start }))];
+  });
+  return Object.fromEntries(files);
+}
+
 test.beforeEach(async ({ app, rider }) => {
   await app.signIn(rider);
   await app.press('Rides', 'tab');
@@ -30,6 +39,18 @@ test('a ride file is added with its TSS, and counts once when added again', asyn
   await app.see('64 TSS', 'From power');
 });
 
+test('a deleted ride leaves the list that it was opened from', async ({ app }) => {
+  await app.addFiles(dailyRides(3));
+  await app.see('3 rides in all');
+
+  await app.press(/^Sun 9 /);
+  await app.press(/^Delete ride/);
+  await app.press('Delete');
+
+  await app.see('2 rides in all');
+  await expect(app.find('button', /^Sun 9 /)).toBeHidden();
+});
+
 test('files that hold no ride are refused, each with its reason', async ({ app }) => {
   await app.addFiles({
     'run.tcx': tcxFile(sundayHour.points, { sport: 'Running' }),
@@ -40,11 +61,7 @@ test('files that hold no ride are refused, each with its reason', async ({ app }
 });
 
 test('an archive fills a long list, which keeps its place while a ride is open', async ({ app, page }) => {
-  const files = range(1, 121).map((daysAgo) => {
-    const start = getUnixTime(subDays(MONDAY_NOON, daysAgo));
-    return [`${daysAgo}.fit`, encodeFitActivity(recordingOf([{ sec: 600, power: 150 }], { start }))];
-  });
-  await app.addFiles({ 'export.zip': await zipFile(Object.fromEntries(files)) });
+  await app.addFiles({ 'export.zip': await zipFile(dailyRides(120)) });
   await app.see('120 rides added');
 
   await app.find('button', /^Sun 9 /).hover();
