@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,6 +7,10 @@ export default defineConfig({
   test: {
     include: ['{domain,contract,server,dev,bench}/**/__tests__/*.test.ts'],
     setupFiles: ['test/seed-properties.ts'],
+    // Each file has its own database and mocks no module, so loading the server once per process is safe.
+    isolate: false,
+    // Each process may hold ten connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
