@@ -6,6 +6,7 @@ import { planDay } from '@/components/training/plan-day';
 import { TimeOffButtons } from '@/components/training/time-off/time-off-buttons';
 import { TimeOffNotice } from '@/components/training/time-off/time-off-notice';
 import { Button } from '@/components/ui/button';
+import { Deferred } from '@/components/ui/deferred';
 import { datesThrough, plusDays } from '@/domain/calendar';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import type { ShownPlan } from '@/hooks/use-plan';
@@ -34,14 +35,16 @@ export function PlanCalendar({ plan }: { plan: ShownPlan }): ReactNode {
           <DayRow key={date} day={planDay(plan, date)} isToday={date === today} />
         ))}
       </View>
-      <WeekMix week={week} />
-      {plan.timeOff.map(
-        (timeOff) =>
-          timeOff.to >= today && <TimeOffNotice key={timeOff.id} timeOff={timeOff} planEnd={plan.end} />,
-      )}
-      {today < plan.end && <TimeOffButtons planEnd={plan.end} />}
-      {today > plan.end && <Button label="Create a plan" onPress={openCoaching} />}
-      <AboutPlan plan={plan} />
+      <Deferred>
+        <WeekMix week={week} />
+        {plan.timeOff.map(
+          (timeOff) =>
+            timeOff.to >= today && <TimeOffNotice key={timeOff.id} timeOff={timeOff} planEnd={plan.end} />,
+        )}
+        {today < plan.end && <TimeOffButtons planEnd={plan.end} />}
+        {today > plan.end && <Button label="Create a plan" onPress={openCoaching} />}
+        <AboutPlan plan={plan} />
+      </Deferred>
     </>
   );
 }

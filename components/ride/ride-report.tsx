@@ -4,6 +4,7 @@ import { PERSONA_ICONS } from '@/components/rider-forms/wording';
 import { CelebrationBanner } from '@/components/training/celebrations/celebration-banner';
 import { CoachCard } from '@/components/training/coach-card';
 import { ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
+import { Deferred } from '@/components/ui/deferred';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { ThresholdKind } from '@/contract/fitness';
@@ -57,24 +58,26 @@ export function RideReport({ ride }: { ride: Ride }): ReactNode {
         </>
       )}
       <MetricsCard ride={ride} units={units} />
-      <LoadCard ride={ride} onAddThreshold={setOverlay} />
-      {noScoreReason && (
-        <Notice
-          icon="calendar-clear-outline"
-          title="No Execution Score"
-          message={noScoreReason}
-          actions={mayLink ? [link] : []}
+      <Deferred>
+        <LoadCard ride={ride} onAddThreshold={setOverlay} />
+        {noScoreReason && (
+          <Notice
+            icon="calendar-clear-outline"
+            title="No Execution Score"
+            message={noScoreReason}
+            actions={mayLink ? [link] : []}
+          />
+        )}
+        <SensorsCard ride={ride} />
+        {zoneTime && <ZonesCard zoneTime={zoneTime} />}
+        <BestPowerCard ride={ride} weightKg={weightKg} />
+        <RideOptions
+          ride={ride}
+          onLink={link.onPress}
+          onExcludePower={excludePower}
+          onDelete={() => setOverlay('delete')}
         />
-      )}
-      <SensorsCard ride={ride} />
-      {zoneTime && <ZonesCard zoneTime={zoneTime} />}
-      <BestPowerCard ride={ride} weightKg={weightKg} />
-      <RideOptions
-        ride={ride}
-        onLink={link.onPress}
-        onExcludePower={excludePower}
-        onDelete={() => setOverlay('delete')}
-      />
+      </Deferred>
 
       {overlay === 'link' && <LinkSheet ride={ride} onClose={close} />}
       {overlay === 'delete' && <DeleteRideDialog rideId={id} onClose={close} />}

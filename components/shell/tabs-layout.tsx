@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { LockedScreen } from '@/components/paywall/paywall-screens';
 import { useAccount } from '@/hooks/use-account';
@@ -11,11 +11,13 @@ import { TabBar } from './tab-bar';
 /** Home for every signed-in rider, whether or not the tabs are open to them yet, or still. */
 export function TabsLayout(): ReactNode {
   const { profile, subscription } = useAccount();
+  // Once the first tab is drawn, the others mount in the background: they open faster, and offline too.
+  const lazy = useDeferredValue(false, true);
   if (!profile) return <Redirect href="/onboarding" />;
   if (subscription?.state === 'expired') return <LockedScreen />;
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy }}
       tabBar={(props) => (
         <>
           <PlanStatusChip />

@@ -33,7 +33,7 @@ interface TableRowProps {
 export function TableRow({ spoken, onPress, children }: TableRowProps): ReactNode {
   const row = {
     'aria-label': spoken,
-    className: 'flex-row flex-wrap items-center gap-x-1 border-t border-line py-2',
+    className: 'flex-row flex-wrap content-center items-center gap-x-1 border-t border-line py-2',
     children,
   };
   return onPress ? (

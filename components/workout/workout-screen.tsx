@@ -7,6 +7,7 @@ import { type SheetRequest, WorkoutSheet } from '@/components/training/actions/w
 import { CoachCard } from '@/components/training/coach-card';
 import { statusLook } from '@/components/training/workout-status';
 import { Chip } from '@/components/ui/chip';
+import { Deferred } from '@/components/ui/deferred';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
@@ -54,8 +55,10 @@ export function WorkoutScreen(): ReactNode {
                 {workout.note}
               </Text>
             </CoachCard>
-            {workout.family !== 'group_ride' && <StepList workout={workout} />}
-            {isPlanned && catchUp}
+            <Deferred>
+              {workout.family !== 'group_ride' && <StepList workout={workout} />}
+              {isPlanned && catchUp}
+            </Deferred>
           </>
         )}
       </QueryView>

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { DetectedFtpPrompt } from '@/components/training/thresholds/detected-ftp-prompt';
 import { type ThresholdEdit, ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
+import { Deferred } from '@/components/ui/deferred';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -40,20 +41,22 @@ export function FitnessTab(): ReactNode {
                 actions={[ADD_RIDES]}
               />
             )}
-            {report.detectedFtp && <DetectedFtpPrompt detected={report.detectedFtp} />}
-            <QueryView query={thresholds} skeleton={[140]}>
-              {({ entries }) =>
-                kindsInUseFirst.map((kind) => (
-                  <ThresholdHistory
-                    key={kind}
-                    kind={kind}
-                    entries={entries.filter((entry) => entry.kind === kind)}
-                    today={today}
-                    onEdit={(entry) => setEdit({ kind, entry })}
-                  />
-                ))
-              }
-            </QueryView>
+            <Deferred>
+              {report.detectedFtp && <DetectedFtpPrompt detected={report.detectedFtp} />}
+              <QueryView query={thresholds} skeleton={[140]}>
+                {({ entries }) =>
+                  kindsInUseFirst.map((kind) => (
+                    <ThresholdHistory
+                      key={kind}
+                      kind={kind}
+                      entries={entries.filter((entry) => entry.kind === kind)}
+                      today={today}
+                      onEdit={(entry) => setEdit({ kind, entry })}
+                    />
+                  ))
+                }
+              </QueryView>
+            </Deferred>
           </>
         )}
       </QueryView>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { Deferred } from '@/components/ui/deferred';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { CurvePeriod } from '@/contract/fitness';
@@ -28,7 +29,9 @@ export function PowerCurveTab(): ReactNode {
           points.length > 0 ? (
             <>
               <CurveCard {...shared} points={points} today={today} />
-              <CurveTable {...shared} points={points} />
+              <Deferred>
+                <CurveTable {...shared} points={points} />
+              </Deferred>
             </>
           ) : (
             <NoPower

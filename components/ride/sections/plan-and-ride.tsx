@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { LegendKey } from '@/components/charts/legend-key';
 import { Card } from '@/components/ui/card';
+import { Deferred } from '@/components/ui/deferred';
 import { FoldedRows, Table } from '@/components/ui/table';
 import type { Ride } from '@/contract/rides';
 import type { TargetBasis } from '@/domain/plan/workout';
@@ -24,14 +25,16 @@ export function PlanAndRide({ ride, basis }: { ride: Ride; basis: TargetBasis })
   return (
     <Card className="gap-3">
       <TraceChart ride={ride} sensor={basis} bands={intervals} legend={LEGEND} />
-      <Table>
-        <IntervalHead />
-        <FoldedRows limit={12} noun="intervals">
-          {intervals.map((interval, index) => (
-            <IntervalRow key={index} interval={interval} unit={SENSORS[basis].unit} />
-          ))}
-        </FoldedRows>
-      </Table>
+      <Deferred>
+        <Table>
+          <IntervalHead />
+          <FoldedRows limit={12} noun="intervals">
+            {intervals.map((interval, index) => (
+              <IntervalRow key={index} interval={interval} unit={SENSORS[basis].unit} />
+            ))}
+          </FoldedRows>
+        </Table>
+      </Deferred>
     </Card>
   );
 }
