@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SHIPPED_UNCOMPILED = [
   'react-native',
   '@react-native',
@@ -27,6 +29,8 @@ function projectFor(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
+  // Jest's default spares a core, which on two leaves it only one.
+  maxWorkers: Math.min(4, availableParallelism()),
   // With a cold cache, a file's first test waits for every screen it opens to be compiled.
   testTimeout: 180_000,
 };
