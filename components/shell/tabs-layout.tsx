@@ -1,12 +1,18 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useDeferredValue } from 'react';
+import { View } from 'react-native';
 
 import { LockedScreen } from '@/components/paywall/paywall-screens';
 import { useAccount } from '@/hooks/use-account';
 
 import { PlanStatusChip } from './plan-status-chip';
 import { TabBar } from './tab-bar';
+
+/** A browser only stacks the tabs, so without this a keyboard would reach the buttons of those behind. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+}
 
 /** Home for every signed-in rider, whether or not the tabs are open to them yet, or still. */
 export function TabsLayout(): ReactNode {
@@ -18,6 +24,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false, lazy }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => (
         <>
           <PlanStatusChip />
