@@ -13,7 +13,7 @@ interface Quantity {
 }
 
 /** Reads "72,5", " 72.5 " and "72.5 kg" alike. Anything else is NaN. */
-export function readTypedNumber(typed: number | string, unit: string): number {
+function readTypedNumber(typed: number | string, unit: string): number {
   if (typeof typed === 'number') return typed;
   const [, digits, suffix] = /^(\d+[.,]?\d*)\s*([a-z]*)$/.exec(typed.trim().slice(0, 32).toLowerCase()) ?? [];
   return digits && ['', unit.toLowerCase()].includes(suffix) ? Number(digits.replace(',', '.')) : NaN;

@@ -6,7 +6,7 @@ import type { PlanState, PlanWorkout } from './plan-state';
 import { applyEdit, plannedFrom, redesigned, riderOf } from './plan-workouts';
 import { isAmong, type SafetyCheck } from './safety-check';
 
-/** A key workout gives way only once it is twice as heavy as any other. */
+/** A key workout gives way only once it is twice the load of every other. */
 function burden({ plannedTss, isKey }: PlanWorkout): number {
   return isKey ? plannedTss / 2 : plannedTss;
 }

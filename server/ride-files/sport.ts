@@ -27,7 +27,7 @@ const SPORT_WORDS: [RegExp, Sport][] = [
   [/skat|snow|surf|paddl|yoga|elliptical|weight|strength|^training$|fitness equipment/, ANOTHER_SPORT],
 ];
 
-/** Reads a sport as any tool spells it: "Biking", "road_biking", "EBikeRide", "Trail Run". */
+/** Reads a sport however a tool spells it: "Biking", "road_biking", "EBikeRide", "Trail Run". */
 export function sportNamed(name: string): Sport {
   const words = name
     .replace(/([a-z])([A-Z])/g, '$1 $2')
