@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { profileChangeSchema } from '@/contract/account';
 import { useProfile } from '@/hooks/use-account';
 import { useProfileChange } from '@/hooks/use-account-change';
+import { joinFacts } from '@/lib/format/facts';
 import { weightIn } from '@/lib/format/units';
 import { goBack } from '@/lib/go-back';
 import { showToast } from '@/lib/toast';
@@ -28,7 +29,11 @@ export function ProfileScreen(): ReactNode {
     defaultValues: { profile: { weightKg: weight.value, level, maxHr: String(maxHr ?? '') } },
   });
   const submit = form.handleSubmit(({ profile }) => change.mutate({ body: profile }));
-  const thresholds = [ftpW && `${ftpW} W`, thresholdHr && `${thresholdHr} bpm`, 'edit in Progress'];
+  const thresholds = joinFacts(
+    ftpW !== null && `${ftpW} W`,
+    thresholdHr !== null && `${thresholdHr} bpm`,
+    'edit in Progress',
+  );
 
   return (
     <EditorScreen
@@ -52,7 +57,7 @@ export function ProfileScreen(): ReactNode {
         <ListRow
           icon="speedometer-outline"
           title="FTP and threshold heart rate"
-          subtitle={thresholds.filter(Boolean).join(' · ')}
+          subtitle={thresholds}
           onPress={() => router.dismissTo('/progress?tab=fitness')}
         />
       </RowGroup>

@@ -9,7 +9,7 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 const CONNECT_TIMEOUT_MS = 10_000;
-const CASING = 'snake_case';
+export const CASING = 'snake_case';
 
 /** Drizzle's own never gives a connection back if `begin` fails on it, so each outage would shrink the pool for good. */
 function transactionsOn(pool: Pool): Database['transaction'] {

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { todayRoutes } from '@/contract/today';
 
 import { oncePerDatabase } from '../db/database';
+import { ONE_ROW } from '../db/subquery';
 import type { Handlers } from '../http/handler';
 import { finishPlanPart, planPart } from '../plans/today-part';
 import { reconnectPart } from '../sources/today-part';
@@ -17,7 +18,7 @@ export const todayStatement = oncePerDatabase((db) => {
       ...trainingPart(riderId, today),
       reconnect: reconnectPart(riderId),
     })
-    .from(sql`(select) as once`)
+    .from(ONE_ROW)
     .prepare('today');
 });
 
