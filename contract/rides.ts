@@ -3,37 +3,12 @@ import { z } from 'zod';
 import { TSS_BASES } from '@/domain/load/tss';
 import { TARGET_BASES } from '@/domain/plan/workout';
 import { RIDE_PROVIDERS } from '@/domain/ride/recording';
-import type { ExecutionScore } from '@/domain/score/execution-score';
 
 import { dateField, idField, idParams, instantField } from './fields';
 import { celebrationSchema, recordSchema } from './records';
 import type { Routes } from './route';
+import { scoreSchema } from './score';
 import { workoutSchema } from './workouts';
-
-const scoreSchema = z.object({
-  total: z.int(),
-  power: z.int(),
-  duration: z.int(),
-  zones: z.int(),
-  basis: z.enum(TARGET_BASES),
-  workDelivered: z.number().nullable(),
-  effortsPlanned: z.int(),
-  effortsCompleted: z.int(),
-  didTheWork: z.boolean(),
-  summary: z.string(),
-  feedback: z.string(),
-  intervals: z.array(
-    z.object({
-      startSec: z.int(),
-      sec: z.int(),
-      targetLow: z.number(),
-      targetHigh: z.number(),
-      ridden: z.number().nullable(),
-      inBandPct: z.number(),
-      verdict: z.enum(['in', 'under', 'over', 'unridden']),
-    }),
-  ),
-}) satisfies z.ZodType<ExecutionScore>;
 
 export const rideSummarySchema = z.object({
   id: idField,

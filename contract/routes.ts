@@ -1,6 +1,8 @@
+import { abilityRoutes } from './ability';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { connectionRoutes } from './connections';
+import { eventRoutes } from './events';
 import { fitnessRoutes } from './fitness';
 import { healthRoutes } from './health';
 import { importRoutes } from './imports';
@@ -23,6 +25,8 @@ export const routes = {
   ...importRoutes,
   ...rideRoutes,
   ...fitnessRoutes,
+  ...abilityRoutes,
+  ...eventRoutes,
   ...recordRoutes,
   ...connectionRoutes,
 };

@@ -1,12 +1,23 @@
 import { z } from 'zod';
 
-import { TARGET_BASES, WORKOUT_FAMILIES, WORKOUT_STATUSES } from '@/domain/plan/workout';
+import { STEP_ROLES, TARGET_BASES, WORKOUT_FAMILIES, WORKOUT_STATUSES } from '@/domain/plan/workout';
 import { RANGES } from '@/domain/rider';
 
 import { dateField, idField, idParams, quantity, riderText } from './fields';
 import { LIMITS } from './limits';
 import type { Routes } from './route';
 import { WORKOUT_FILE_FORMATS } from './workout-files';
+
+const stepSchema = z.object({
+  role: z.enum(STEP_ROLES),
+  sec: z.int(),
+  lowPct: z.int(),
+  highPct: z.int(),
+  allOutSec: z.int().optional(),
+  cadence: z.object({ low: z.int(), high: z.int() }).optional(),
+  label: z.string().optional(),
+  cue: z.string().optional(),
+});
 
 const sessionShape = {
   title: z.string(),
@@ -17,7 +28,7 @@ const sessionShape = {
     )
     .describe('The targets that the rider sees, after adaptation.'),
   steps: z
-    .array(z.object({ sec: z.int(), lowPct: z.int(), highPct: z.int() }))
+    .array(stepSchema)
     .describe('The base target behind each interval, in % of FTP. Zones are read from these.'),
   calibration: z.object({
     ftpW: z.int().nullable(),

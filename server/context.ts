@@ -3,14 +3,18 @@ import type { Logger } from 'pino';
 import { type Database, openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createLog } from './log';
+import type { RiderScope } from './riders/rider-scope';
 import type { Services } from './services';
 import type { Settings } from './settings';
+import { recompute } from './training/recompute';
 
 /** Everything a route or a job may use. */
 export interface ServerContext extends Services {
   settings: Settings;
   db: Database;
   log: Logger;
+  /** It calls on most subjects, so they are handed it and don't import it. `changeRider` runs it. */
+  recompute(scope: RiderScope): Promise<void>;
 }
 
 export async function openContext(
@@ -20,7 +24,7 @@ export async function openContext(
 ): Promise<ServerContext> {
   const db = openDatabase(settings, log);
   await migrateDatabase(db);
-  return { ...services, settings, db, log };
+  return { ...services, settings, db, log, recompute };
 }
 
 export async function closeContext({ db }: ServerContext): Promise<void> {

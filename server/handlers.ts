@@ -1,7 +1,9 @@
 import type { routes } from '@/contract/routes';
 
+import { abilityHandlers } from './ability/handlers';
 import { accountHandlers } from './account/handlers';
 import { authHandlers } from './auth/handlers';
+import { eventHandlers } from './events/handlers';
 import { fitnessHandlers } from './fitness/handlers';
 import { healthHandlers } from './health/handlers';
 import type { Handlers } from './http/handler';
@@ -25,6 +27,8 @@ export const handlers: Handlers<typeof routes> = {
   ...importHandlers,
   ...rideHandlers,
   ...fitnessHandlers,
+  ...abilityHandlers,
+  ...eventHandlers,
   ...recordHandlers,
   ...connectionHandlers,
 };

@@ -8,10 +8,10 @@ import { daysBetween, type LocalDate, plusDays } from '@/domain/calendar';
 import type { ServerContext } from '@/server/context';
 import { type WorkoutRow, workouts } from '@/server/db/schema/plans';
 import { editPlan } from '@/server/plans/edit-plan';
-import { type RiderScope, withRider } from '@/server/riders/rider-scope';
+import { changeRider, type RiderScope, withRider } from '@/server/riders/rider-scope';
+import { storeRide } from '@/server/rides/store-ride';
 import { answerDetectedFtp } from '@/server/thresholds/changes';
 import { readDetectedFtp } from '@/server/thresholds/detected-ftp';
-import { settle, storeRide } from '@/server/training/ride-path';
 
 import type { RideStyle } from '../rides/workout-ride';
 import { withNewId } from '../sources/athletes';
@@ -31,12 +31,11 @@ export interface Season {
 }
 
 export function addRides({ ctx, riderId, rides }: Season, uploads: RideUpload[]): Promise<void> {
-  return withRider(ctx, riderId, async (scope) => {
+  return changeRider(ctx, riderId, async (scope) => {
     for (const ride of uploads.map(withNewId)) {
       rides.push(ride);
       await storeRide(scope, { provider: 'strava', externalId: ride.id, recording: recordingOf(ride) });
     }
-    await settle(scope);
   });
 }
 
@@ -77,7 +76,7 @@ export async function liveDay(season: Season, date: LocalDate): Promise<void> {
     trueFtpW: TRUE_FTP_W,
   };
   await addRides(season, [localUpload({ kind: 'workout', workout, style: styleFor(workout, day) }, outing)]);
-  if (family === 'test') await withRider(ctx, riderId, acceptDetectedFtp);
+  if (family === 'test') await changeRider(ctx, riderId, acceptDetectedFtp);
 }
 
 export function rideHillClimb(season: Season, date: LocalDate): Promise<void> {

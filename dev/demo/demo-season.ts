@@ -11,7 +11,7 @@ import type { ServerContext } from '@/server/context';
 import { celebrations } from '@/server/db/schema/records';
 import { generatePlan } from '@/server/plans/generate-plan';
 import { passMidnight } from '@/server/plans/midnight';
-import { withRider } from '@/server/riders/rider-scope';
+import { changeRider } from '@/server/riders/rider-scope';
 import { extendAccess } from '@/server/subscription/purchases';
 import { addEntry } from '@/server/thresholds/changes';
 
@@ -59,7 +59,7 @@ async function startPlan({ ctx, riderId, start }: Season): Promise<void> {
 async function addPastFtps({ ctx, riderId, start }: Season): Promise<void> {
   for (const { daysBefore, watts } of PAST_FTPS) {
     const entry = { kind: 'ftp', value: watts, effectiveDate: plusDays(start, -daysBefore) } as const;
-    await withRider(ctx, riderId, (scope) => addEntry(scope, entry, 'manual'));
+    await changeRider(ctx, riderId, (scope) => addEntry(scope, entry, 'manual'));
   }
 }
 

@@ -1,6 +1,7 @@
 import { totalSec } from './intensity';
 import { renderNote } from './note-figures';
 import { plannedStress } from './planned-stress';
+import { roleOf } from './step-groups';
 import { shownInterval } from './targets';
 import type { Calibration, PrescribedWorkout, WorkoutDesign } from './workout';
 
@@ -12,6 +13,7 @@ export function prescribe<Design extends WorkoutDesign>(
   const intervals = design.steps.map((step) => shownInterval(step, calibration));
   const figures = {
     ...design,
+    steps: design.steps.map((step, index) => ({ ...step, role: roleOf(design, index) })),
     calibration,
     intervals,
     plannedTss: plannedStress(intervals),

@@ -1,10 +1,8 @@
 import { feelOf } from './feel';
 import { type Effort, effortOf, mainStep } from './intensity';
 import { isWork, stepMidpoint } from './targets';
-import type { Interval, PrescribedWorkout, Step, WorkoutFamily } from './workout';
+import type { Interval, PrescribedWorkout, Step, StepRole, WorkoutFamily } from './workout';
 import { type Zone, zoneOf } from './zones';
-
-export type StepRole = 'warm_up' | 'work' | 'recovery' | 'steady' | 'cool_down';
 
 export interface LabelledStep {
   /** Into the workout's `steps` and `intervals`. In a repeat, that of the first time through. */
@@ -49,8 +47,8 @@ const FAMILY_LABELS: Partial<Record<WorkoutFamily, { main: string; surge?: strin
   test: { main: 'Test effort' },
 };
 
-function roleOf({ steps }: Design, index: number): StepRole {
-  if (isWork(steps[index])) return 'work';
+export function roleOf({ steps }: Design, index: number): StepRole {
+  if (isWork(steps[index])) return 'effort';
   if (steps.length < 3) return 'steady';
   if (index === 0) return 'warm_up';
   if (index === steps.length - 1) return 'cool_down';
@@ -71,7 +69,7 @@ export function stepLabel(workout: Design, index: number): string {
   if (role === 'cool_down') return 'Cool-down';
   if (role === 'recovery') return 'Recover';
   if (workout.family === 'group_ride') return 'Group ride';
-  if (role === 'work') return workLabel(workout, step);
+  if (role === 'effort') return workLabel(workout, step);
   return zoneOf(stepMidpoint(step)) === 1 ? 'Easy spin' : EFFORT_LABELS.easy;
 }
 
@@ -118,9 +116,9 @@ function leadingGroup(rest: LabelledStep[]): StepGroup {
   const [first] = rest;
   const repeats = REPEAT_LENGTHS.filter((length) => length < rest.length).flatMap((length) => {
     const next = rest[length];
-    const isBreather = next.role !== 'work' && stepMidpoint(next.step) < stepMidpoint(first.step);
+    const isBreather = next.role !== 'effort' && stepMidpoint(next.step) < stepMidpoint(first.step);
     if (isBreather) return repeatOf(rest, length, next);
-    return first.role === 'work' ? repeatOf(rest, length, null) : [];
+    return first.role === 'effort' ? repeatOf(rest, length, null) : [];
   });
   return repeats
     .filter(({ times }) => times > 1)

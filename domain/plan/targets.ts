@@ -6,12 +6,14 @@ import type { Calibration, Interval, Step, TargetBasis } from './workout';
 export const TARGET_PCT = { min: 40, max: 200 } as const;
 export const INTERVAL_SEC = { min: 30, max: 3600 } as const;
 
+type Band = Pick<Step, 'lowPct' | 'highPct'>;
+
 const EASY_UP_TO_PCT = 75;
 const HR_MIDPOINT_CEILING_PCT = 105;
 const HR_CEILING_PCT = 110;
 const HR_HALF_BAND = { work: 5, easy: 8 } as const;
 
-export function stepMidpoint(step: Step): number {
+export function stepMidpoint(step: Band): number {
   return (step.lowPct + step.highPct) / 2;
 }
 
@@ -19,7 +21,7 @@ export function intervalMidpoint(interval: Interval): number {
   return (interval.targetLowPct + interval.targetHighPct) / 2;
 }
 
-export function isWork(step: Step): boolean {
+export function isWork(step: Band): boolean {
   return stepMidpoint(step) > EASY_UP_TO_PCT;
 }
 

@@ -1,16 +1,20 @@
-import { randomUUID } from 'node:crypto';
-
+import { merge } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { errorSchema } from '@/contract/errors';
 import type { Route } from '@/contract/route';
 import { routes } from '@/contract/routes';
-import { onboardingAnswers } from '@/test/builders/onboarding';
 import { uploadForm } from '@/test/builders/ride-files';
 import { apiClient } from '@/test/server/api-client';
 import { rowsMentioning } from '@/test/server/catalogue';
+import { accountInputs } from '@/test/server/route-inputs/account';
+import { connectionInputs } from '@/test/server/route-inputs/connections';
+import { eventInputs } from '@/test/server/route-inputs/events';
+import { planInputs } from '@/test/server/route-inputs/plans';
+import { progressInputs } from '@/test/server/route-inputs/progress';
+import { rideInputs } from '@/test/server/route-inputs/rides';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
-import { hourAt, riderInTraining } from '@/test/server/training';
+import { riderInTraining } from '@/test/server/training';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -20,64 +24,28 @@ const routesWhere = (keep: (route: Route) => unknown) =>
   Object.keys(routes).filter((name) => keep(routes[name]));
 const JSON_ROUTES = routesWhere(({ body }) => typeof body === 'object');
 
-/** A rider with one of everything that a path can name, and a well-formed input for every route. */
+/**
+ * A rider with one of everything that a path can name, and a well-formed input for every route. Each subject gives
+ * `ids` by a path's first part, other `params`, `fields` by name, and `fieldsOf` a first part where they differ.
+ */
 async function riderWithEverything() {
   const rider = await riderInTraining(server);
-  const workoutId = await rider.plan('2027-03-02');
-  await rider.ride(hourAt('2027-02-28T06:00:00Z', 180));
-  const ids = {
-    workouts: workoutId,
-    rides: (await rider.ride(hourAt('2027-03-01T05:00:00Z', 200))).id,
-    'time-off': (
-      await rider.call('addTimeOff', { body: { kind: 'away', from: '2027-04-05', to: '2027-04-06' } })
-    ).id,
-    'ride-imports': (await rider.call('importRides', { body: uploadForm({ 'notes.txt': 'not a ride' }) })).id,
-    'plan-changes': (await rider.call('getPlanChanges')).changes[0].id,
-    thresholds: (await rider.call('getThresholds')).entries[0].id,
-    celebrations: (await rider.call('getRecords')).celebrations[0].id,
-  };
-  const fields = {
-    ...onboardingAnswers({
-      goal: { kind: 'event', eventName: 'Fondo', eventDate: '2027-04-11', eventType: 'race' },
-    }),
-    ...onboardingAnswers().profile,
-    ...{ email: 'walker@example.com', password: 'a long password', code: '123456', deviceCredential: 'none' },
-    ...{
-      actionId: randomUUID(),
-      reason: 'Rain',
-      alternativeId: 'none',
-      date: '2027-03-03',
-      minutes: 30,
-      workoutId,
-    },
-    ...{
-      from: '2027-04-07',
-      to: '2027-04-08',
-      value: 255,
-      effectiveDate: '2027-02-01',
-      watts: 300,
-      accept: false,
-    },
-    ...{ token: 'phone', platform: 'ios', receipt: 'none', isExcluded: true, state: 'seen', format: 'zwo' },
-    ...{ returnUrl: 'pacewright://connect', ticket: 'none', sendsWorkouts: true },
-  };
-  const pick = (schema, kind) => {
-    const { shape } = schema?.options?.[0] ?? schema ?? {};
-    return (
-      shape && Object.fromEntries(Object.keys(shape).map((field) => [field, { ...fields, kind }[field]]))
-    );
-  };
+  const given = { ids: {}, params: {}, fields: {}, fieldsOf: {} };
+  for (const inputs of [accountInputs, connectionInputs, planInputs, rideInputs, progressInputs, eventInputs])
+    merge(given, await inputs(rider));
 
   function inputFor(name) {
     const { path, query, body } = routes[name];
     const resource = path.split('/')[1];
+    const fields = { ...given.fields, ...given.fieldsOf[resource] };
+    const pick = (schema) => {
+      const { shape } = schema?.options?.[0] ?? schema ?? {};
+      return shape && Object.fromEntries(Object.keys(shape).map((field) => [field, fields[field]]));
+    };
     return {
-      params: { id: ids[resource], provider: 'strava', kind: 'rebuild' },
+      params: { id: given.ids[resource], ...given.params },
       query: pick(query),
-      body:
-        body === 'multipart'
-          ? uploadForm({ 'ride.fit': '' })
-          : pick(body, resource === 'thresholds' ? 'ftp' : 'away'),
+      body: body === 'multipart' ? uploadForm({ 'ride.fit': '' }) : pick(body),
     };
   }
   return { ...rider, inputFor };

@@ -1,7 +1,7 @@
 import type { accountRoutes } from '@/contract/account';
 
 import type { Handlers } from '../http/handler';
-import { withRider } from '../riders/rider-scope';
+import { changeRider } from '../riders/rider-scope';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
 import { onboard } from './onboarding';
@@ -18,7 +18,7 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
   },
 
   async changeProfile({ ctx, rider, body }) {
-    await withRider(ctx, rider.id, (scope) => changeProfile(scope, body));
+    await changeRider(ctx, rider.id, (scope) => changeProfile(scope, body));
     return readAccount(ctx, rider.id);
   },
 

@@ -1,7 +1,7 @@
 import type { fitnessRoutes } from '@/contract/fitness';
 
 import type { Handlers } from '../http/handler';
-import { withRider } from '../riders/rider-scope';
+import { changeRider } from '../riders/rider-scope';
 import { addEntry, answerDetectedFtp, correctEntry, deleteEntry } from '../thresholds/changes';
 import { readEntries } from '../thresholds/entries';
 import { readFitnessReport } from './fitness-report';
@@ -15,11 +15,11 @@ export const fitnessHandlers: Handlers<typeof fitnessRoutes> = {
 
   getThresholds: async ({ ctx, rider }) => ({ entries: (await readEntries(ctx.db, rider.id)).reverse() }),
   addThreshold: ({ ctx, rider, body }) =>
-    withRider(ctx, rider.id, (scope) => addEntry(scope, body, 'manual')),
+    changeRider(ctx, rider.id, (scope) => addEntry(scope, body, 'manual')),
   correctThreshold: ({ ctx, rider, params, body }) =>
-    withRider(ctx, rider.id, (scope) => correctEntry(scope, params.id, body)),
+    changeRider(ctx, rider.id, (scope) => correctEntry(scope, params.id, body)),
   deleteThreshold: ({ ctx, rider, params }) =>
-    withRider(ctx, rider.id, (scope) => deleteEntry(scope, params.id)),
+    changeRider(ctx, rider.id, (scope) => deleteEntry(scope, params.id)),
   answerDetectedFtp: ({ ctx, rider, body }) =>
-    withRider(ctx, rider.id, (scope) => answerDetectedFtp(scope, body)),
+    changeRider(ctx, rider.id, (scope) => answerDetectedFtp(scope, body)),
 };

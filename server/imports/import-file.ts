@@ -13,7 +13,7 @@ import { type PendingFile, pendingFiles, rideImports } from '../db/schema/import
 import { readRideFile } from '../ride-files/read-ride-file';
 import { REFUSALS } from '../ride-files/refusals';
 import { type RiderScope, withRider } from '../riders/rider-scope';
-import { storeRide } from '../training/ride-path';
+import { storeRide } from '../rides/store-ride';
 import { openArchive } from './archive';
 import { dropReadChunks, type RangeReader } from './chunks';
 import { contentOf, ifDamaged } from './file-content';

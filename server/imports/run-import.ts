@@ -3,8 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { importedFiles, rideImports } from '../db/schema/imports';
 import { enqueue } from '../jobs/job';
-import { type RiderScope, withRider } from '../riders/rider-scope';
-import { settle } from '../training/ride-path';
+import { changeRider, type RiderScope, withRider } from '../riders/rider-scope';
 import { chunkReader, dropReadChunks } from './chunks';
 import { importFile } from './import-file';
 import { IMPORT_RIDES, type ImportRef } from './import-job';
@@ -20,7 +19,6 @@ async function finish(scope: RiderScope, importId: string): Promise<void> {
   if ((await tx.$count(importedFiles, eq(importedFiles.importId, importId))) === 0) {
     await addOutcomes(scope, importId, [refusedFile('Archive', IMPORT_REFUSALS.noRideFiles)]);
   }
-  await settle(scope);
   await dropReadChunks(tx, importId);
   await tx.update(rideImports).set({ status: 'done' }).where(eq(rideImports.id, importId));
 }
@@ -34,8 +32,7 @@ export async function runImportSlice(ctx: ServerContext, ref: ImportRef): Promis
     if (!file) break;
     await importFile(ctx, read, file);
   }
-  await withRider(ctx, riderId, async (scope) => {
-    const [unread] = await nextFileId(scope.tx, importId);
-    await (unread ? enqueue(scope.tx, IMPORT_RIDES, ref) : finish(scope, importId));
-  });
+  const [unread] = await nextFileId(ctx.db, importId);
+  if (unread) await withRider(ctx, riderId, (scope) => enqueue(scope.tx, IMPORT_RIDES, ref));
+  else await changeRider(ctx, riderId, (scope) => finish(scope, importId));
 }

@@ -5,7 +5,6 @@ import { markStatuses } from '@/domain/adaptation/statuses';
 
 import { ApiError } from '../http/api-error';
 import type { RiderScope } from '../riders/rider-scope';
-import { settle } from '../training/ride-path';
 import { loadPlan, type StoredPlan } from './load-plan';
 import { savePlan } from './save-plan';
 
@@ -19,10 +18,8 @@ export async function commitPlan(scope: RiderScope, stored: StoredPlan, next: Pl
   await savePlan(scope, stored, next);
   const { before, after } = editBetween(stored.state, next);
   const dates = [...before, ...after].map(({ date }) => date);
-  await settle(
-    scope,
-    dates.filter((date) => date <= scope.today),
-  );
+  scope.workoutDates.push(...dates.filter((date) => date <= scope.today));
+  await scope.ctx.recompute(scope);
 }
 
 export async function editPlan<Outcome extends { state: PlanState }>(

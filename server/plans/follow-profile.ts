@@ -10,7 +10,7 @@ import type { RiderScope } from '../riders/rider-scope';
 import { loadPlan, trainingProfile } from './load-plan';
 import { savePlan } from './save-plan';
 
-/** Brings the plan in line after FTP, heart rates, level or time zone changed from `before`. Settle afterwards. */
+/** Brings the plan in line after FTP, heart rates, level or time zone changed from `before`. */
 export async function followProfile(scope: RiderScope, before: ProfileRow): Promise<void> {
   const { tx, riderId, profile, now } = scope;
   if (profile.timeZone !== before.timeZone) {

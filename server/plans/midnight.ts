@@ -6,7 +6,6 @@ import type { ServerContext } from '../context';
 import { adaptations } from '../db/schema/plans';
 import { enqueue } from '../jobs/job';
 import { lockRider } from '../riders/rider-scope';
-import { settle } from '../training/ride-path';
 import { EXTEND_MODEL_PLAN, PASS_MIDNIGHT } from './job-kinds';
 import { riderDay } from './rider-day';
 
@@ -27,7 +26,7 @@ export function passMidnight(ctx: ServerContext, { riderId }: { riderId: string 
       .set(riderDay(scope))
       .where(and(eq(adaptations.userId, riderId), isDue(scope.now)));
     if (!moved.rowCount) return;
-    await settle(scope);
+    await ctx.recompute(scope);
     if (ctx.coach.kind === 'model') await enqueue(tx, EXTEND_MODEL_PLAN, { riderId });
   });
 }

@@ -16,8 +16,12 @@ export interface RiderScope {
   tx: Transaction;
   riderId: string;
   profile: ProfileRow;
+  /** As it was when the lock was taken. */
+  profileBefore: ProfileRow;
   now: Date;
   today: LocalDate;
+  /** Days up to today whose workouts have changed, and whose rides must be matched again. */
+  workoutDates: LocalDate[];
 }
 
 export async function lockRider(
@@ -28,7 +32,8 @@ export async function lockRider(
   const [profile] = await tx.select().from(profiles).where(eq(profiles.userId, riderId)).for('update');
   if (!profile) return null;
   const now = ctx.clock.now();
-  return { ctx, tx, riderId, profile, now, today: localDateAt(now, profile.timeZone) };
+  const today = localDateAt(now, profile.timeZone);
+  return { ctx, tx, riderId, profile, profileBefore: profile, now, today, workoutDates: [] };
 }
 
 /** If the account has just been deleted, a request answers 401 and a job ends quietly. */
@@ -44,12 +49,25 @@ export function withRider<Result>(
   });
 }
 
-/** Carry on with the scope that this returns. */
-export async function updateProfile(scope: RiderScope, change: Partial<ProfileRow>): Promise<RiderScope> {
+/** The one way that a rider's training changes: lock, write the fact, recompute once. */
+export function changeRider<Result>(
+  ctx: ServerContext,
+  riderId: string,
+  write: (scope: RiderScope) => Promise<Result>,
+): Promise<Result> {
+  return withRider(ctx, riderId, async (scope) => {
+    const result = await write(scope);
+    await ctx.recompute(scope);
+    return result;
+  });
+}
+
+export async function updateProfile(scope: RiderScope, change: Partial<ProfileRow>): Promise<void> {
   const [profile] = await scope.tx
     .update(profiles)
     .set({ ...scope.profile, ...change })
     .where(eq(profiles.userId, scope.riderId))
     .returning();
-  return { ...scope, profile, today: localDateAt(scope.now, profile.timeZone) };
+  scope.profile = profile;
+  scope.today = localDateAt(scope.now, profile.timeZone);
 }

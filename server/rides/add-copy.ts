@@ -6,8 +6,8 @@ import { isSameRide } from '@/domain/ride/duplicates';
 import { deletedCopies, rideCopies, rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
 import { readEntries } from '../thresholds/entries';
-import { unsettle } from '../training/unsettled-days';
 import { type CopyOrigin, type NewCopy, refused, type StoreResult } from './arrival';
+import { markDaysChanged } from './changed-days';
 import { copiesFrom, type CopyTable } from './copies';
 import { countedRide } from './counted-ride';
 import { recount } from './recount';
@@ -70,7 +70,7 @@ async function startRide(scope: RiderScope, copy: NewCopy): Promise<string> {
     .values({ ...counted, userId: riderId, isHistory: isOld, isFresh: !isOld })
     .returning({ id: rides.id });
   await tx.insert(rideCopies).values({ ...copy, rideId: ride.id });
-  await unsettle(scope, [counted.localDate]);
+  await markDaysChanged(scope, [counted.localDate]);
   return ride.id;
 }
 

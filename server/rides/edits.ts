@@ -7,9 +7,9 @@ import { workouts } from '../db/schema/plans';
 import { rideCopies, type RideRow, rides } from '../db/schema/rides';
 import { ApiError, found } from '../http/api-error';
 import type { RiderScope } from '../riders/rider-scope';
-import { LINK_REACH_DAYS } from '../training/matching';
-import { unsettle } from '../training/unsettled-days';
+import { LINK_REACH_DAYS } from '../scores/matching';
 import type { CopyOrigin } from './arrival';
+import { markDaysChanged } from './changed-days';
 import { copiesFrom } from './copies';
 import { recount } from './recount';
 
@@ -53,5 +53,5 @@ export async function linkRide(scope: RiderScope, ride: RideRow, workoutId: stri
     .update(rides)
     .set({ linkedWorkoutId: workoutId, isUnlinked: !workoutId })
     .where(eq(rides.id, ride.id));
-  await unsettle(scope, [ride.localDate]);
+  await markDaysChanged(scope, [ride.localDate]);
 }

@@ -2,8 +2,7 @@ import type { rideRoutes } from '@/contract/rides';
 
 import type { RideRow } from '../db/schema/rides';
 import type { Call, Handlers } from '../http/handler';
-import { type RiderScope, withRider } from '../riders/rider-scope';
-import { settle } from '../training/ride-path';
+import { changeRider, type RiderScope } from '../riders/rider-scope';
 import { excludePower, linkRide } from './edits';
 import { deleteRide } from './removal';
 import { readRide, readRideRow } from './ride-detail';
@@ -13,9 +12,8 @@ function changeRide(
   { ctx, rider, params }: Call<typeof rideRoutes.getRide>,
   change: (scope: RiderScope, ride: RideRow) => Promise<void>,
 ): Promise<void> {
-  return withRider(ctx, rider.id, async (scope) => {
+  return changeRider(ctx, rider.id, async (scope) => {
     await change(scope, await readRideRow(scope.tx, rider.id, params.id));
-    await settle(scope);
   });
 }
 

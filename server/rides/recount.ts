@@ -7,7 +7,7 @@ import { groupCopies } from '@/domain/ride/duplicates';
 import { rideCopies, type RideRow, rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
 import { readEntries } from '../thresholds/entries';
-import { unsettle } from '../training/unsettled-days';
+import { markDaysChanged } from './changed-days';
 import { readCopies } from './copies';
 import { countedRide } from './counted-ride';
 
@@ -46,6 +46,6 @@ export async function recount(scope: RiderScope, rideIds: string[]): Promise<str
   }
   const absorbed = rideIds.filter((id) => id !== kept.id);
   await tx.delete(rides).where(inArray(rides.id, absorbed));
-  await unsettle(scope, dates);
+  await markDaysChanged(scope, dates);
   return kept.id;
 }

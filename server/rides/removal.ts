@@ -5,13 +5,13 @@ import type { RideProvider } from '@/domain/ride/recording';
 
 import { deletedCopies, rideCopies, type RideRow, rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
-import { unsettle } from '../training/unsettled-days';
+import { markDaysChanged } from './changed-days';
 import { copiesFrom, readCopies } from './copies';
 import { recount } from './recount';
 
 /**
  * Drops the copies that a source has deleted, or all of that source's when no ids are given.
- * A ride with another copy stays, and counts that one. Settle afterwards.
+ * A ride with another copy stays, and counts that one.
  */
 export async function removeCopies(
   scope: RiderScope,
@@ -30,7 +30,7 @@ export async function removeCopies(
     .delete(rides)
     .where(and(eq(rides.userId, riderId), eq(rides.provider, provider), notExists(itsCopies)))
     .returning({ id: rides.id, localDate: rides.localDate });
-  await unsettle(
+  await markDaysChanged(
     scope,
     emptied.map(({ localDate }) => localDate),
   );
@@ -48,5 +48,5 @@ export async function deleteRide(scope: RiderScope, ride: RideRow): Promise<void
     .values(await readCopies(tx, [ride.id]))
     .onConflictDoNothing();
   await tx.delete(rides).where(eq(rides.id, ride.id));
-  await unsettle(scope, [ride.localDate]);
+  await markDaysChanged(scope, [ride.localDate]);
 }

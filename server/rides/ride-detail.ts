@@ -13,7 +13,7 @@ import { workouts } from '../db/schema/plans';
 import { type RideRow, rides } from '../db/schema/rides';
 import { found } from '../http/api-error';
 import { readRideHonours } from '../records/read-records';
-import { withinReachOf } from '../training/matching';
+import { withinReachOf } from '../scores/matching';
 import { readCopies } from './copies';
 import { whyUnmatched, whyUnscored } from './no-score-reason';
 import { readSamples } from './streams';

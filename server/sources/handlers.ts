@@ -6,9 +6,8 @@ import { type ConnectionRow, connections } from '../db/schema/sources';
 import { ApiError } from '../http/api-error';
 import type { Handlers } from '../http/handler';
 import { enqueue } from '../jobs/job';
-import { type RiderScope, withRider } from '../riders/rider-scope';
+import { changeRider, type RiderScope, withRider } from '../riders/rider-scope';
 import { removeCopies } from '../rides/removal';
-import { settle } from '../training/ride-path';
 import { linkPayload, SYNC_CALENDAR } from './job-kinds';
 import { connectionOf, listConnections } from './links/connection-list';
 import { beginConsent, redeemTicket } from './links/consent';
@@ -72,11 +71,8 @@ export const connectionHandlers: Handlers<typeof connectionRoutes> = {
   },
 
   async unlink({ ctx, rider, params: { provider }, query }) {
-    const unlinked = await withRider(ctx, rider.id, async (scope) => {
-      if (query.rides === 'remove') {
-        await removeCopies(scope, provider);
-        await settle(scope);
-      }
+    const unlinked = await changeRider(ctx, rider.id, async (scope) => {
+      if (query.rides === 'remove') await removeCopies(scope, provider);
       return scope.tx.delete(connections).where(connectionOf(rider.id, provider)).returning();
     });
     await revokeAtSources(ctx, unlinked);

@@ -9,12 +9,10 @@ import { thresholdsOn } from '@/domain/load/thresholds';
 import { rides } from '../db/schema/rides';
 import { thresholdEntries } from '../db/schema/training';
 import { ApiError, found } from '../http/api-error';
-import { followProfile } from '../plans/follow-profile';
 import { type RiderScope, updateProfile } from '../riders/rider-scope';
-import { settle } from '../training/ride-path';
 import { readDetectedFtp } from './detected-ftp';
 import { readEntries } from './entries';
-import { restressRides } from './restress';
+import { recalculateTss } from './recalculate-tss';
 
 type NewEntry = z.output<typeof newThresholdSchema>;
 
@@ -82,9 +80,9 @@ function refuseFuture({ today }: RiderScope, date: LocalDate): void {
   if (date > today) throw new ApiError('invalid_input', "The date can't be in the future.");
 }
 
-/** Carries changed entries through to the profile, the rides and the plan. A refusal here undoes the change. */
-async function followEntries(before: RiderScope): Promise<void> {
-  const entries = await readEntries(before.tx, before.riderId);
+/** Carries changed entries through to the profile and the rides. A refusal here undoes the change. */
+async function followEntries(scope: RiderScope): Promise<void> {
+  const entries = await readEntries(scope.tx, scope.riderId);
   const latest = entries.at(-1);
   if (!latest)
     throw new ApiError(
@@ -92,11 +90,9 @@ async function followEntries(before: RiderScope): Promise<void> {
       'Your plan needs an FTP or a threshold heart rate. Correct this entry instead.',
     );
   const current = thresholdsOn(entries, latest.effectiveDate);
-  const problem = thresholdsProblem({ ...before.profile, ...current });
+  const problem = thresholdsProblem({ ...scope.profile, ...current });
   if (problem) throw new ApiError('invalid_input', problem.message);
 
-  const scope = await updateProfile(before, current);
-  await restressRides(scope, entries);
-  await followProfile(scope, before.profile);
-  await settle(scope);
+  await updateProfile(scope, current);
+  await recalculateTss(scope, entries);
 }

@@ -7,7 +7,7 @@ import { ONE_ROW } from '../db/subquery';
 import type { Handlers } from '../http/handler';
 import { finishPlanPart, planPart } from '../plans/today-part';
 import { reconnectPart } from '../sources/today-part';
-import { finishTrainingPart, trainingPart } from '../training/today-part';
+import { finishTrainingPart, trainingPart } from './training-part';
 
 /** The app's most frequent call, so all of it is one prepared statement. */
 export const todayStatement = oncePerDatabase((db) => {

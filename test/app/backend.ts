@@ -5,8 +5,11 @@ import type { Route } from '@/contract/route';
 import { type RouteName, routes } from '@/contract/routes';
 
 import { accountReplies } from './replies/account';
+import { connectionReplies } from './replies/connections';
+import { eventReplies } from './replies/events';
 import { progressReplies } from './replies/progress';
 import type { Replies, Reply } from './replies/replies';
+import { rideReplies } from './replies/rides';
 import { trainingReplies } from './replies/training';
 
 type Target = RouteName | 'all';
@@ -48,7 +51,15 @@ export class Backend {
   private isReachable = true;
 
   constructor(replies: Replies = {}) {
-    this.replies = { ...accountReplies(), ...trainingReplies(), ...progressReplies(), ...replies };
+    this.replies = {
+      ...accountReplies(),
+      ...trainingReplies(),
+      ...rideReplies(),
+      ...progressReplies(),
+      ...connectionReplies(),
+      ...eventReplies(),
+      ...replies,
+    };
   }
 
   answer<Name extends RouteName>(name: Name, reply: Reply<Name>) {

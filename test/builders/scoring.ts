@@ -13,7 +13,7 @@ type Ridden = Pick<ScoreInput, 'samples' | 'durationSec'>;
 export type Block = [sec: number, watts: number];
 
 export function step(sec: number, lowPct: number, highPct: number): Step {
-  return { sec, lowPct, highPct };
+  return { role: lowPct + highPct > 150 ? 'effort' : 'steady', sec, lowPct, highPct };
 }
 
 export function workoutOf(family: WorkoutFamily, steps: Step[]): ScoredWorkout {

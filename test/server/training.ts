@@ -4,8 +4,8 @@ import { prescribe } from '@/domain/plan/prescribe';
 import type { WorkoutDesign, WorkoutFamily } from '@/domain/plan/workout';
 import type { Recording, RideProvider } from '@/domain/ride/recording';
 import { plans, workouts } from '@/server/db/schema/plans';
-import { type RiderScope, withRider } from '@/server/riders/rider-scope';
-import { settle, storeRide } from '@/server/training/ride-path';
+import { changeRider, type RiderScope } from '@/server/riders/rider-scope';
+import { storeRide } from '@/server/rides/store-ride';
 
 import type { AnswerChanges } from '../builders/onboarding';
 import { recordingOf, type Spell } from '../builders/recording';
@@ -26,7 +26,7 @@ export function hourAt(start: string, power: number, changes?: Partial<Recording
 export async function steadyWorkout({ tx, riderId, profile }: RiderScope, date: string, minutes: number) {
   const { ftpW, thresholdHr, maxHr } = profile;
   const [plan] = await tx.select().from(plans).where(eq(plans.userId, riderId));
-  const half = { sec: minutes * 30, lowPct: 60, highPct: 80 };
+  const half = { role: 'steady' as const, sec: minutes * 30, lowPct: 60, highPct: 80 };
   const design: WorkoutDesign = {
     title: 'Steady',
     family: 'endurance',
@@ -54,13 +54,9 @@ export async function riderInTraining(server: TestServer, answers?: AnswerChange
   await rider.call('savePushToken', { body: { token: rider.id, platform: 'ios' } });
   await ctx.db.delete(workouts).where(eq(workouts.userId, rider.id));
 
-  /** Does `work` as a source would, then settles and runs the jobs that follow. */
+  /** Does `work` as a source would, then recomputes and runs the jobs that follow. */
   async function sync<Result>(work: (scope: RiderScope) => Promise<Result>) {
-    const result = await withRider(ctx, rider.id, async (scope) => {
-      const done = await work(scope);
-      await settle(scope);
-      return done;
-    });
+    const result = await changeRider(ctx, rider.id, work);
     await server.drain();
     return result;
   }
@@ -103,10 +99,10 @@ export async function riderInTraining(server: TestServer, answers?: AnswerChange
 
     /** Plans a steady workout, and returns its id. */
     plan(date: string, minutes = 60, family: WorkoutFamily = 'endurance') {
-      return withRider(ctx, rider.id, async (scope) => {
+      return changeRider(ctx, rider.id, async (scope) => {
         const workout = { ...(await steadyWorkout(scope, date, minutes)), family };
         const [{ id }] = await scope.tx.insert(workouts).values(workout).returning();
-        await settle(scope, [date]);
+        scope.workoutDates.push(date);
         return id;
       });
     },

@@ -5,7 +5,7 @@ import type { Connection } from '@/contract/connections';
 import { Backend } from '@/test/app/backend';
 import { press, see } from '@/test/app/gestures';
 import { renderApp, restartApp } from '@/test/app/render-app';
-import { aConnection } from '@/test/builders/progress';
+import { aConnection } from '@/test/builders/connection';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({

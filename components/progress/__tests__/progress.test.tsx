@@ -14,8 +14,8 @@ import {
   aRecord,
   aRecordCelebration,
   aThresholdEntry,
-  RIDE_ID,
 } from '@/test/builders/progress';
+import { RIDE_ID } from '@/test/builders/ride';
 import { idOf } from '@/test/builders/training';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));

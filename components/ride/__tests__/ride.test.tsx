@@ -6,7 +6,9 @@ import { fillIn, press, see } from '@/test/app/gestures';
 import { renderApp } from '@/test/app/render-app';
 import { accountReplies } from '@/test/app/replies/account';
 import { anAccount, aProfile, TODAY } from '@/test/builders/account';
-import { aRecord, aRecordCelebration, aRide, aScoredRide, RIDE_ID } from '@/test/builders/progress';
+import { aRecord, aRecordCelebration } from '@/test/builders/progress';
+import { aRide, RIDE_ID } from '@/test/builders/ride';
+import { aScoredRide } from '@/test/builders/scored-ride';
 import { aWorkout } from '@/test/builders/training';
 
 const params = { id: RIDE_ID };

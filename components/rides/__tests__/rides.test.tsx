@@ -5,7 +5,9 @@ import type { ImportedFile } from '@/contract/imports';
 import { Backend } from '@/test/app/backend';
 import { press, see } from '@/test/app/gestures';
 import { passTime, renderApp, restartApp } from '@/test/app/render-app';
-import { aConnection, aRide, aScoredRide, RIDE_ID } from '@/test/builders/progress';
+import { aConnection } from '@/test/builders/connection';
+import { aRide, RIDE_ID } from '@/test/builders/ride';
+import { aScoredRide } from '@/test/builders/scored-ride';
 import { idOf } from '@/test/builders/training';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

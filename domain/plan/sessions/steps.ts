@@ -9,11 +9,11 @@ export const EASY_PCT = { recovery: 50, warmUp: 60, endurance: 65, firm: 70, gro
 export const SHORTEST_RIDE_MINUTES = 20;
 
 export function workStep(sec: number, pct: number): Step {
-  return { sec, lowPct: pct - 5, highPct: pct + 5 };
+  return { role: 'effort', sec, lowPct: pct - 5, highPct: pct + 5 };
 }
 
 export function easyStep(sec: number, pct: number): Step {
-  return { sec, lowPct: pct - 10, highPct: pct + 10 };
+  return { role: 'steady', sec, lowPct: pct - 10, highPct: pct + 10 };
 }
 
 export function recoveryStep(sec: number): Step {
@@ -21,7 +21,7 @@ export function recoveryStep(sec: number): Step {
 }
 
 export function sprintStep(sec: number): Step {
-  return { sec, lowPct: 160, highPct: 200 };
+  return { role: 'effort', sec, lowPct: 160, highPct: 200, allOutSec: sec };
 }
 
 /** Easy riding of any length, split where one interval would be too long. No time gives no steps. */

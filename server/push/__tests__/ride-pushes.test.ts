@@ -2,8 +2,8 @@ import { eq } from 'drizzle-orm';
 import { beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { pushes } from '@/server/db/schema/records';
-import { withRider } from '@/server/riders/rider-scope';
-import { settle, storeRide } from '@/server/training/ride-path';
+import { changeRider } from '@/server/riders/rider-scope';
+import { storeRide } from '@/server/rides/store-ride';
 import { startTestServer, type TestServer } from '@/test/server/test-server';
 import { rideAt, riderInTraining } from '@/test/server/training';
 
@@ -21,13 +21,12 @@ beforeEach(() => void send.mockReset());
 async function riderWithPushWaiting() {
   const rider = await riderInTraining(server);
   await rider.deliver(rideAt('2027-02-01T09:00Z', [{ sec: 60, power: 200 }]));
-  await withRider(server.ctx, rider.id, async (scope) => {
+  await changeRider(server.ctx, rider.id, async (scope) => {
     await storeRide(scope, {
       provider: 'wahoo',
       externalId: '1',
       recording: rideAt('2027-03-01T06:00Z', [{ sec: 60, power: 300 }]),
     });
-    await settle(scope);
   });
   return rider;
 }

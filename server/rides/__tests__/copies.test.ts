@@ -1,7 +1,7 @@
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { withRider } from '@/server/riders/rider-scope';
-import { storeRide } from '@/server/training/ride-path';
+import { storeRide } from '@/server/rides/store-ride';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { hourAt, rideAt, riderInTraining } from '@/test/server/training';
 

@@ -1,6 +1,6 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { storeRide } from '@/server/training/ride-path';
+import { storeRide } from '@/server/rides/store-ride';
 import { recordingOf, RIDE_START } from '@/test/builders/recording';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { hourAt, rideAt, riderInTraining } from '@/test/server/training';

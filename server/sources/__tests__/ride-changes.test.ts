@@ -2,7 +2,7 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { deliveries } from '@/server/db/schema/sources';
 import { withRider } from '@/server/riders/rider-scope';
-import { storeRide } from '@/server/training/ride-path';
+import { storeRide } from '@/server/rides/store-ride';
 import { type SourceServer, startSourceServer, THIS_MORNING, upload } from '@/test/server/sources';
 import { hourAt } from '@/test/server/training';
 

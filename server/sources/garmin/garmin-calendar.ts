@@ -17,7 +17,7 @@ const MARK = /\[Pacewright (\w+)\]$/;
 const MAX_NOTE_CHARS = 950;
 const INTENSITY: Record<CalendarStep['role'], string> = {
   warm_up: 'WARMUP',
-  work: 'ACTIVE',
+  effort: 'ACTIVE',
   steady: 'ACTIVE',
   recovery: 'RECOVERY',
   cool_down: 'COOLDOWN',

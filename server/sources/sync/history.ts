@@ -3,9 +3,8 @@ import { eq, not } from 'drizzle-orm';
 
 import { type ConnectionRow, deliveries } from '@/server/db/schema/sources';
 import { enqueue } from '@/server/jobs/job';
-import { type RiderScope, withRider } from '@/server/riders/rider-scope';
+import { changeRider, type RiderScope, withRider } from '@/server/riders/rider-scope';
 import { knownExternalIds } from '@/server/rides/copies';
-import { settle } from '@/server/training/ride-path';
 
 import { IMPORT_HISTORY, type LinkPayload, linkPayload, LIST_HISTORY } from '../job-kinds';
 import { type Link, updateConnection } from '../links/link';
@@ -83,8 +82,7 @@ export const importHistorySlice = showingWaits(async (link, payload) => {
     );
     await updateConnection(ctx.db, connection, { historyStatus: 'running' });
   }
-  await withRider(ctx, payload.riderId, async (scope) => {
-    await settle(scope);
+  await changeRider(ctx, payload.riderId, async (scope) => {
     if (slice.length === SLICE_RIDES) await enqueue(scope.tx, IMPORT_HISTORY, payload);
     else await updateConnection(scope.tx, connection, { historyStatus: 'done', lastSyncAt: scope.now });
   });

@@ -8,7 +8,7 @@ import type { DeliveryRow } from '@/server/db/schema/sources';
 import type { RiderScope } from '@/server/riders/rider-scope';
 import { copiesFrom } from '@/server/rides/copies';
 import { removeCopies } from '@/server/rides/removal';
-import { storeRide } from '@/server/training/ride-path';
+import { storeRide } from '@/server/rides/store-ride';
 
 import type { Link } from '../links/link';
 

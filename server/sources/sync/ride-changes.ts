@@ -1,7 +1,6 @@
 import { deliveries } from '@/server/db/schema/sources';
-import { type RiderScope, withRider } from '@/server/riders/rider-scope';
+import { changeRider, type RiderScope, withRider } from '@/server/riders/rider-scope';
 import { renameCopy } from '@/server/rides/edits';
-import { settle } from '@/server/training/ride-path';
 
 import type { RidePayload } from '../job-kinds';
 import { type Link, updateConnection } from '../links/link';
@@ -18,10 +17,7 @@ export async function fetchRide(link: Link, { riderId, externalId }: RidePayload
   if (!delivery) return;
 
   const fetched = await fetchDelivery(link, delivery);
-  await withRider(ctx, riderId, async (scope) => {
-    await storeDelivery(scope, link, externalId, fetched);
-    await settle(scope);
-  });
+  await changeRider(ctx, riderId, (scope) => storeDelivery(scope, link, externalId, fetched));
   await updateConnection(ctx.db, connection, { lastSyncAt: ctx.clock.now() });
 }
 
@@ -38,18 +34,17 @@ export async function renameRide(
 async function removeRide(scope: RiderScope, link: Link, externalId: string): Promise<void> {
   await scope.tx.delete(deliveries).where(deliveryOf(link.connection, externalId));
   await removeLegs(scope, link, externalId);
-  await settle(scope);
 }
 
 /** Neither a webhook nor a gap in a listing proves a deletion, so the source is asked first. */
 export async function confirmDeletion(link: Link, { riderId, externalId }: RidePayload): Promise<void> {
   const isGone = await link.source.onDeleted(link.api, externalId);
-  if (isGone) await withRider(link.ctx, riderId, (scope) => removeRide(scope, link, externalId));
+  if (isGone) await changeRider(link.ctx, riderId, (scope) => removeRide(scope, link, externalId));
 }
 
 /** For a ride that the rider has marked as an e-bike's or as another sport, which changes what it counts for. */
 export async function replaceRide(link: Link, { riderId, externalId }: RidePayload): Promise<void> {
-  await withRider(link.ctx, riderId, async (scope) => {
+  await changeRider(link.ctx, riderId, async (scope) => {
     await removeRide(scope, link, externalId);
     await noteDeliveries(scope.tx, [newDelivery(link.connection, { externalId }, scope.now)]);
     await queueAwaitedRides(scope.tx, link.connection);

@@ -15,7 +15,7 @@ const OUTDOOR = 1;
 const DAY_CODE_ZERO = '2020-01-01';
 const INTENSITY: Record<CalendarStep['role'], string> = {
   warm_up: 'wu',
-  work: 'active',
+  effort: 'active',
   steady: 'active',
   recovery: 'recover',
   cool_down: 'cd',

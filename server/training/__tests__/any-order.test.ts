@@ -9,11 +9,10 @@ import { dailyLoads } from '@/server/db/schema/training';
 import type { RiderScope } from '@/server/riders/rider-scope';
 import { recount } from '@/server/rides/recount';
 import { removeCopies } from '@/server/rides/removal';
+import { storeRide } from '@/server/rides/store-ride';
 import { recordingOf } from '@/test/builders/recording';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { riderInTraining, type TrainingRider } from '@/test/server/training';
-
-import { storeRide } from '../ride-path';
 
 let server: TestServer;
 beforeAll(async () => {

@@ -1,26 +1,12 @@
-import {
-  aConnection,
-  aCurve,
-  aFitnessReport,
-  aRecord,
-  aRide,
-  aThresholdEntry,
-} from '@/test/builders/progress';
-import { idOf } from '@/test/builders/training';
+import { aCurve, aFitnessReport, aRecord, aThresholdEntry } from '@/test/builders/progress';
 
 import type { Replies } from './replies';
 
 export function progressReplies(): Replies {
   return {
-    getRides: { rides: [aRide()], nextCursor: null },
-    getRide: ({ params }) => aRide(params),
     getFitness: aFitnessReport(),
     getThresholds: { entries: [aThresholdEntry()] },
     getPowerCurve: aCurve(),
     getRecords: { records: [aRecord()], celebrations: [] },
-    getConnections: { connections: [aConnection()] },
-    startLink: { url: 'https://source.test/consent' },
-    finishLink: { result: 'linked' },
-    importRides: { id: idOf(601) },
   };
 }

@@ -6,24 +6,24 @@ import { unsettledDays } from '../db/schema/training';
 import { enqueue, type JobKind } from '../jobs/job';
 import type { RiderScope } from '../riders/rider-scope';
 
-export const SETTLE_LEFTOVERS: JobKind<{ riderId: string }> = {
+export const RECOMPUTE: JobKind<{ riderId: string }> = {
   name: 'settle_leftovers',
   key: ({ riderId }) => riderId,
 };
 /** Each stored ride puts the job off again, so it leaves a running import alone. */
 const LEFTOVERS_AFTER_SEC = 10;
 
-/** Notes that the rides of these days have changed. Should the caller die before it settles, a job does. */
-export async function unsettle({ tx, riderId }: RiderScope, dates: LocalDate[]): Promise<void> {
+/** Notes that the rides of these days have changed. Should the caller die before it recomputes, a job does. */
+export async function markDaysChanged({ tx, riderId }: RiderScope, dates: LocalDate[]): Promise<void> {
   await tx
     .insert(unsettledDays)
     .select(sql`select ${riderId}::uuid, unnest(${sql.param(dates)}::date[])`)
     .onConflictDoNothing();
-  await enqueue(tx, SETTLE_LEFTOVERS, { riderId }, LEFTOVERS_AFTER_SEC);
+  await enqueue(tx, RECOMPUTE, { riderId }, LEFTOVERS_AFTER_SEC);
 }
 
 /** Oldest first. They come back if the transaction fails. */
-export async function takeUnsettledDays({ tx, riderId }: RiderScope): Promise<LocalDate[]> {
+export async function takeChangedDays({ tx, riderId }: RiderScope): Promise<LocalDate[]> {
   const days = await tx.delete(unsettledDays).where(eq(unsettledDays.userId, riderId)).returning();
   return days.map(({ date }) => date).sort();
 }

@@ -7,10 +7,10 @@ import { rideStress } from '@/domain/load/tss';
 import { rides } from '../db/schema/rides';
 import { rebuildLoads } from '../fitness/loads';
 import type { RiderScope } from '../riders/rider-scope';
-import { rescore } from '../training/rescoring';
+import { rescore } from '../scores/rescoring';
 
-/** Gives a new TSS, load and score to each ride for which `entries` now say something else. Settle afterwards. */
-export async function restressRides(scope: RiderScope, entries: readonly DatedThreshold[]): Promise<void> {
+/** Gives a new TSS, load and score to each ride for which `entries` now say something else. */
+export async function recalculateTss(scope: RiderScope, entries: readonly DatedThreshold[]): Promise<void> {
   const { id, localDate, plannedWorkoutId, tssBasis, working } = rides;
   const measures = pick(rides, ['durationSec', 'np', 'avgHr', 'powerSec', 'isPowerStream']);
   const all = await scope.tx

@@ -1,0 +1,5 @@
+import type { Replies } from './replies';
+
+export function eventReplies(): Replies {
+  return {};
+}
