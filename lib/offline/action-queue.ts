@@ -5,7 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Workout } from '@/contract/workouts';
 
-import { type QueuedAction, replaces, type WorkoutAction } from './workout-action';
+import type { Action, Maker, QueuedAction } from './action';
+import { readStoredAction } from './stored-action';
+import { replaces, reschedule } from './workout-action';
 
 /** Each action has a key of its own, so that no browser tab can write over another's. */
 const KEY_PREFIX = 'action:';
@@ -20,7 +22,7 @@ export function useQueuedActions(riderId: string): QueuedAction[] {
 export async function restoreActions(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   const stored = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
-  const actions: QueuedAction[] = stored.flatMap((json) => (json ? JSON.parse(json) : []));
+  const actions = stored.flatMap((json) => (json ? readStoredAction(json) : []));
   useActionQueue.setState({ actions: actions.sort((a, b) => a.place - b.place) });
 }
 
@@ -30,17 +32,15 @@ export function removeActions(isRemoved: (action: QueuedAction) => boolean): voi
   for (const { actionId } of actions.filter(isRemoved)) void AsyncStorage.removeItem(KEY_PREFIX + actionId);
 }
 
-export function queueAction(riderId: string, workout: Workout, action: WorkoutAction): void {
-  const { actions } = useActionQueue.getState();
-  const queued = {
-    ...action,
-    actionId: randomUUID(),
-    place: (actions.at(-1)?.place ?? 0) + 1,
-    riderId,
-    workoutId: workout.id,
-    workoutTitle: workout.title,
-  };
-  useActionQueue.setState({ actions: [...actions, queued] });
-  void AsyncStorage.setItem(KEY_PREFIX + queued.actionId, JSON.stringify(queued));
+/** The action is in the queue at once. The promise says whether it has also been stored. */
+export function addAction(action: Action, maker: Maker): Promise<void> {
+  const place = (useActionQueue.getState().actions.at(-1)?.place ?? 0) + 1;
+  const queued = { ...action, ...maker, actionId: randomUUID(), place };
   removeActions((earlier) => replaces(queued, earlier));
+  useActionQueue.setState(({ actions }) => ({ actions: [...actions, queued] }));
+  return AsyncStorage.setItem(KEY_PREFIX + queued.actionId, JSON.stringify(queued));
+}
+
+export function queueAction(riderId: string, workout: Workout, move: { kind: string; date: string }): void {
+  void addAction(reschedule(workout, move.date), { riderId });
 }

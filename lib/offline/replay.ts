@@ -1,34 +1,24 @@
 import type { ActionResult } from '@/contract/workouts';
-import { api } from '@/lib/backend/api';
+import { api, type InputArgs } from '@/lib/backend/api';
 import { hasCode, messageOf } from '@/lib/backend/api-error';
 import { useSession } from '@/lib/session/session';
 import { showToast } from '@/lib/toast';
 
+import type { ActionRoute, QueuedAction } from './action';
 import { removeActions, useActionQueue } from './action-queue';
-import type { QueuedAction } from './workout-action';
 
-const DONE_WORDS = { skip: 'skipped', swap: 'swapped', reschedule: 'moved' };
-
-function send(action: QueuedAction): Promise<ActionResult> {
-  const { actionId } = action;
-  const params = { id: action.workoutId };
-  switch (action.kind) {
-    case 'skip':
-      return api('skipWorkout', { params, body: { actionId, reason: action.reason } });
-    case 'swap':
-      return api('swapWorkout', { params, body: { actionId, alternativeId: action.alternative.id } });
-    case 'reschedule':
-      return api('rescheduleWorkout', { params, body: { actionId, date: action.date } });
-  }
+function send({ route, input, actionId, madeOn }: QueuedAction): Promise<Partial<ActionResult> | void> {
+  const stamped = { ...input, body: { ...input.body, actionId, madeOn } };
+  return api(route, ...([stamped] as InputArgs<ActionRoute>)) as Promise<Partial<ActionResult> | void>;
 }
 
 /** What the rider should hear, if anything, of the server's last word on an action. It throws when there was none. */
-async function settle(action: QueuedAction): Promise<string> {
+async function deliver(action: QueuedAction): Promise<string | undefined> {
   try {
-    return (await send(action)).warnings.join(' ');
+    return (await send(action))?.warnings?.join(' ');
   } catch (error) {
-    if (!hasCode(error, 'no_longer_applies', 'not_found', 'invalid_input')) throw error;
-    return `${action.workoutTitle} wasn't ${DONE_WORDS[action.kind]}. ${messageOf(error)}`;
+    if (!hasCode(error, 'no_longer_applies', 'not_found', 'invalid_input', 'too_large')) throw error;
+    return `${action.refusal} ${messageOf(error)}`;
   }
 }
 
@@ -44,7 +34,7 @@ function nextAction(riderId: string): QueuedAction | undefined {
 export async function replayActions(riderId: string, refresh: () => Promise<void>): Promise<void> {
   for (let action = nextAction(riderId); action; action = nextAction(riderId)) {
     const { actionId } = action;
-    const notice = await settle(action);
+    const notice = await deliver(action);
     await refresh();
     removeActions((queued) => queued.actionId === actionId);
     if (notice) showToast(notice);

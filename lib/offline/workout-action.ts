@@ -1,48 +1,76 @@
 import type { Alternative, Workout } from '@/contract/workouts';
 import type { LocalDate } from '@/domain/calendar';
 
-/** What a rider can do to a workout without a connection. */
-export type WorkoutAction =
-  | { kind: 'skip'; reason: string | null }
-  | { kind: 'swap'; alternative: Alternative }
-  | { kind: 'reschedule'; date: LocalDate };
+import type { Action } from './action';
 
-export type QueuedAction = WorkoutAction & {
-  /** The server applies an id once, however often it is sent. */
-  actionId: string;
-  /** Higher is later. */
-  place: number;
-  riderId: string;
-  workoutId: string;
-  /** For the notice if the action is refused, by when the workout may be gone. */
-  workoutTitle: string;
-};
+type Named = Pick<Workout, 'id' | 'title'>;
+export type WorkoutAction = Action<'skipWorkout' | 'swapWorkout' | 'rescheduleWorkout'>;
+
+export function skip({ id, title }: Named, reason: string | null): WorkoutAction {
+  return {
+    route: 'skipWorkout',
+    input: { params: { id }, body: { reason } },
+    refusal: `${title} wasn't skipped.`,
+  };
+}
+
+export function swap(
+  { id, title }: Named,
+  { id: alternativeId, ...swappedIn }: Named & Partial<Alternative>,
+): WorkoutAction {
+  return {
+    route: 'swapWorkout',
+    input: { params: { id }, body: { alternativeId } },
+    refusal: `${title} wasn't swapped.`,
+    swappedIn,
+  };
+}
+
+export function reschedule({ id, title }: Named, date: LocalDate): WorkoutAction {
+  return {
+    route: 'rescheduleWorkout',
+    input: { params: { id }, body: { date } },
+    refusal: `${title} wasn't moved.`,
+  };
+}
 
 /** Both swaps chose among the alternatives of the workout that the server knows, so only the later should go. */
-export function replaces(later: QueuedAction, earlier: QueuedAction): boolean {
-  const areSwaps = later.kind === 'swap' && earlier.kind === 'swap';
-  return areSwaps && later.workoutId === earlier.workoutId && later.place > earlier.place;
+export function replaces(later: Action, earlier: Action): boolean {
+  const areSwaps = later.route === 'swapWorkout' && earlier.route === 'swapWorkout';
+  return areSwaps && later.input.params.id === earlier.input.params.id;
 }
 
 export interface ShownWorkout extends Workout {
   isPending: boolean;
 }
 
-function applyAction(workout: Workout, action: WorkoutAction): Workout {
-  switch (action.kind) {
-    case 'skip':
-      return { ...workout, status: 'skipped', skipReason: action.reason };
-    case 'swap':
-      return { ...workout, ...action.alternative, id: workout.id };
-    case 'reschedule':
-      return action.date === workout.date
-        ? workout
-        : { ...workout, status: 'planned', date: action.date, movedFrom: workout.date };
+function changesTo(workout: Workout, action: Action): Partial<Workout> | false {
+  switch (action.route) {
+    case 'skipWorkout':
+      return (
+        action.input.params.id === workout.id && {
+          status: 'skipped',
+          skipReason: action.input.body.reason ?? null,
+        }
+      );
+    case 'swapWorkout':
+      return action.input.params.id === workout.id && { ...action.swappedIn };
+    case 'rescheduleWorkout': {
+      const { date } = action.input.body;
+      const movedFrom = date === workout.date ? workout.movedFrom : workout.date;
+      return action.input.params.id === workout.id && { status: 'planned', date, movedFrom };
+    }
+    default:
+      return false;
   }
 }
 
 /** The workout as it will be once the queue has been sent. No action undoes one that was ridden meanwhile. */
-export function withQueuedActions(workout: Workout, queue: QueuedAction[]): ShownWorkout {
-  const actions = workout.status === 'done' ? [] : queue.filter(({ workoutId }) => workoutId === workout.id);
-  return { ...actions.reduce(applyAction, workout), isPending: actions.length > 0 };
+export function withQueuedActions(workout: Workout, queue: Action[]): ShownWorkout {
+  const saved = { ...workout, isPending: false };
+  if (workout.status === 'done') return saved;
+  return queue.reduce((shown, action) => {
+    const changes = changesTo(shown, action);
+    return changes ? { ...shown, ...changes, isPending: true } : shown;
+  }, saved);
 }

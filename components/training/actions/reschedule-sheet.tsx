@@ -8,6 +8,7 @@ import { useCurrentDate } from '@/hooks/use-current-date';
 import { usePlan } from '@/hooks/use-plan';
 import { formatDate, formatDay } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/facts';
+import { reschedule } from '@/lib/offline/workout-action';
 import { showToast } from '@/lib/toast';
 
 import type { ActionSheetProps } from './action-sheet-props';
@@ -21,7 +22,7 @@ export function RescheduleSheet({ workout, onAction, onClose }: ActionSheetProps
   const move = plan.data && { workout, plan: plan.data, availability, today };
 
   function moveTo(date: LocalDate): void {
-    onAction({ kind: 'reschedule', date });
+    onAction(reschedule(workout, date));
     showToast(`${workout.title} moved to ${formatDate(date, 'longWithWeekday')}.`);
   }
 

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { skipReasonField } from '@/contract/workouts';
+import { skip } from '@/lib/offline/workout-action';
 
 import type { ActionSheetProps } from './action-sheet-props';
 
@@ -20,14 +21,14 @@ export function SkipSheet({ workout, onAction, onClose }: ActionSheetProps): Rea
     resolver: zodResolver(skipSchema),
     defaultValues: { reason: '' },
   });
-  const skip = handleSubmit(({ reason }) => onAction({ kind: 'skip', reason: reason || null }));
+  const submit = handleSubmit(({ reason }) => onAction(skip(workout, reason || null)));
 
   return (
     <Sheet
       title="Skip this workout"
       subtitle={workout.title}
       onClose={onClose}
-      footer={<Button label="Skip workout" onPress={skip} />}
+      footer={<Button label="Skip workout" onPress={submit} />}
     >
       <Text variant="secondary">
         {workout.isKey
@@ -39,7 +40,7 @@ export function SkipSheet({ workout, onAction, onClose }: ActionSheetProps): Rea
         name="reason"
         label="Reason (optional)"
         returnKeyType="done"
-        onSubmitEditing={skip}
+        onSubmitEditing={submit}
       />
       <View className="flex-row flex-wrap gap-2">
         {COMMON_REASONS.map((reason) => (

@@ -13,6 +13,7 @@ import type { Alternative, Workout } from '@/contract/workouts';
 import { useAlternatives } from '@/hooks/use-alternatives';
 import { formatSigned } from '@/lib/format/numbers';
 import { formatWorkoutSize } from '@/lib/format/workouts';
+import { swap } from '@/lib/offline/workout-action';
 
 import type { ActionSheetProps } from './action-sheet-props';
 
@@ -64,7 +65,7 @@ export function SwapSheet({ workout, onAction, onClose }: ActionSheetProps): Rea
               <Card
                 key={alternative.id}
                 className="gap-2"
-                onPress={() => onAction({ kind: 'swap', alternative })}
+                onPress={() => onAction(swap(workout, alternative))}
               >
                 <Outline session={alternative} />
                 <View className="flex-row flex-wrap gap-1.5">

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useAccount } from '@/hooks/use-account';
-import { queueAction } from '@/lib/offline/action-queue';
+import { useQueueAction } from '@/hooks/use-actions';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
 import { CompleteDialog } from './complete-dialog';
@@ -26,14 +25,14 @@ export interface SheetRequest {
 }
 
 export function WorkoutSheet({ sheet, workout, onClose }: SheetRequest & { onClose: () => void }): ReactNode {
-  const riderId = useAccount().id;
+  const queueAction = useQueueAction();
   const RequestedSheet = SHEETS[sheet];
   return (
     <RequestedSheet
       workout={workout}
       onClose={onClose}
       onAction={(action) => {
-        queueAction(riderId, workout, action);
+        queueAction(action);
         onClose();
       }}
     />
