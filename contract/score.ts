@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { TARGET_BASES } from '@/domain/plan/workout';
+import { PERSONA_IDS } from '@/domain/rider';
 import type { ExecutionScore } from '@/domain/score/execution-score';
 
 export const scoreSchema = z.object({
@@ -12,9 +13,13 @@ export const scoreSchema = z.object({
   workDelivered: z.number().nullable(),
   effortsPlanned: z.int(),
   effortsCompleted: z.int(),
+  effortTargetPct: z.number().nullable(),
+  effortWatts: z.int().nullable(),
+  effortHr: z.int().nullable(),
   didTheWork: z.boolean(),
   summary: z.string(),
   feedback: z.string(),
+  personaId: z.enum(PERSONA_IDS),
   intervals: z.array(
     z.object({
       startSec: z.int(),

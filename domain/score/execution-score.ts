@@ -1,4 +1,5 @@
 import type { TargetBasis } from '../plan/workout';
+import type { PersonaId } from '../rider';
 
 /** How one planned interval went. Values are watts or bpm, by the score's basis. */
 export interface IntervalResult {
@@ -25,12 +26,21 @@ export interface ExecutionScore {
   workDelivered: number | null;
   effortsPlanned: number;
   effortsCompleted: number;
+  /**
+   * The mean target of the efforts that were ridden, in % of FTP. Here and in the next two, a workout with no efforts
+   * gives its steady riding.
+   */
+  effortTargetPct: number | null;
+  effortWatts: number | null;
+  effortHr: number | null;
   /** False when the ride left out work that mattered, so that no total may present it as a good one. */
   didTheWork: boolean;
   /** A few lower-case words for a list row, such as "faded in the last effort". */
   summary: string;
   /** The persona's one piece of advice. Never empty. */
   feedback: string;
+  /** The coach who gave it. */
+  personaId: PersonaId;
   /** One for each step of the workout, in order. */
   intervals: IntervalResult[];
 }

@@ -39,6 +39,11 @@ export function scoreRide(input: ScoreInput): ExecutionScore | null {
     workDelivered: workDelivered(review),
     effortsPlanned: efforts.length,
     effortsCompleted: efforts.filter(({ isCompleted }) => isCompleted).length,
+    effortTargetPct:
+      efforts.length > 0 ? meanOver(efforts, ({ band }) => (band.load / band.sec) ** 0.25) : null,
+    effortWatts: meanDuring(efforts, input.samples.power, NO_POWER),
+    effortHr: meanDuring(efforts, input.samples.hr, NO_HR),
+    personaId,
     didTheWork: didTheWork(review),
     ...feedbackFor(review, personaId),
     intervals: intervals.map(resultOf),
@@ -92,4 +97,15 @@ function resultOf({ startSec, sec, band, ridden, inBandShare, verdict }: JudgedI
 
 function percent(share: number): number {
   return Math.round(100 * share);
+}
+
+function meanDuring(
+  spans: JudgedInterval[],
+  stream: Int16Array | Uint8Array | null,
+  absent: number,
+): number | null {
+  const readings = spans
+    .flatMap(({ startSec, sec }) => [...(stream?.subarray(startSec, startSec + sec) ?? [])])
+    .filter((value) => value !== absent);
+  return readings.length > 0 ? Math.round(sumOf(readings, (value) => value) / readings.length) : null;
 }
