@@ -37,7 +37,7 @@ async function scoreOf(
   workout: ScoredWorkout,
 ): Promise<ExecutionScore | null> {
   const { tssBasis: basis, working, durationSec } = ride;
-  if (basis === 'none' || !working) return null;
+  if ((basis !== 'power' && basis !== 'hr') || !working) return null;
   const inForce = basis === 'power' ? { ftpW: working.threshold } : { thresholdHr: working.threshold };
   return scoreRide({
     workout,
