@@ -22,6 +22,11 @@ export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 
 const level = z.enum(LEVELS, 'Choose your level.');
 const units = z.enum(UNITS, 'Units must be metric or imperial.');
+const isByFeel = z
+  .boolean()
+  .describe(
+    'The rider has no power meter and no heart-rate strap, so workouts say how each step should feel.',
+  );
 
 /** What is wrong with these thresholds taken together, or null. */
 export function thresholdsProblem({
@@ -51,6 +56,7 @@ export const newProfileSchema = z
     maxHr: orBlank(maxHrField).default(null),
     isFtpEstimated: z.boolean().default(false),
     isThresholdHrEstimated: z.boolean().default(false),
+    isByFeel: isByFeel.default(false),
   })
   .superRefine((profile, context) => {
     const problem = thresholdsProblem(profile);
@@ -71,11 +77,12 @@ export const profileChangeSchema = z
     timeZone: timeZoneField,
     units,
     maxHr: orBlank(maxHrField),
+    isByFeel,
     notificationsOn: z.boolean(),
   })
   .partial();
 
-const profileSchema = z.object({
+export const profileSchema = z.object({
   weightKg: z.number(),
   level,
   timeZone: z.string(),
@@ -83,6 +90,7 @@ const profileSchema = z.object({
   ftpW: z.int().nullable(),
   thresholdHr: z.int().nullable(),
   maxHr: z.int().nullable(),
+  isByFeel: isByFeel.default(false),
   personaId: personaIdField,
   notificationsOn: z.boolean(),
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { featureRoutes } from './features';
 import { dateField, instantField, riderText } from './fields';
 import type { Routes } from './route';
 
@@ -10,6 +11,10 @@ export const subscriptionSchema = z.object({
   state: z.enum(SUBSCRIPTION_STATES),
   trialEndsAt: instantField,
   renewsAt: instantField.nullable(),
+  isGranted: z
+    .boolean()
+    .default(false)
+    .describe('The operator set `renewsAt`, and nothing was bought. Such access has no grace.'),
   daysLeft: z.int().describe('Days until this state ends, rounded up; 0 once expired.'),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
@@ -25,6 +30,7 @@ const subscriptionOfferSchema = subscriptionSchema.extend({
 export type SubscriptionOffer = z.infer<typeof subscriptionOfferSchema>;
 
 export const subscriptionRoutes = {
+  ...featureRoutes,
   getSubscription: {
     method: 'GET',
     path: '/subscription',

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
-import type { Account } from '@/contract/account';
+import { type Account, profileSchema } from '@/contract/account';
 import { localDateAt } from '@/domain/calendar';
 
 import type { ServerContext } from '../context';
@@ -11,13 +12,14 @@ import { readGoal } from '../plans/goals';
 import { readAvailability } from '../riders/availability';
 import { subscriptionAt } from '../subscription/subscription-state';
 
+const SHOWN_COLUMNS = pick(profiles, profileSchema.keyof().options);
+
 export async function readAccount({ db, clock }: ServerContext, riderId: string): Promise<Account> {
-  const { weightKg, level, timeZone, units, ftpW, thresholdHr, maxHr, personaId, notificationsOn } = profiles;
   const [[account], availability, goal] = await Promise.all([
     db
       .select({
         email: users.email,
-        profile: { weightKg, level, timeZone, units, ftpW, thresholdHr, maxHr, personaId, notificationsOn },
+        profile: SHOWN_COLUMNS,
         terms: subscriptions,
       })
       .from(users)

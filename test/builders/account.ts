@@ -1,5 +1,6 @@
 import type { Account, Profile } from '@/contract/account';
 import type { Session } from '@/contract/auth';
+import { NO_FEATURES, OLDEST_API_VERSION, type ServerFeatures } from '@/contract/features';
 import type { Subscription } from '@/contract/subscription';
 
 export const RIDER_ID = '00000000-0000-4000-8000-00000000000a';
@@ -15,6 +16,7 @@ export function aProfile(changes: Partial<Profile> = {}): Profile {
     ftpW: 250,
     thresholdHr: 160,
     maxHr: 180,
+    isByFeel: false,
     personaId: 'data',
     notificationsOn: true,
     ...changes,
@@ -26,6 +28,7 @@ export function aSubscription(changes: Partial<Subscription> = {}): Subscription
     state: 'trial',
     trialEndsAt: '2027-05-23T12:00:00.000Z',
     renewsAt: null,
+    isGranted: false,
     daysLeft: 10,
     ...changes,
   };
@@ -56,6 +59,24 @@ export function anAccount(changes: Partial<Account> = {}): Account {
 /** Signed up, and not yet through onboarding. */
 export function aNewAccount(): Account {
   return anAccount({ profile: null, availability: [], goal: null, subscription: null });
+}
+
+/** A server with every service set up. */
+export function someFeatures(changes: Partial<ServerFeatures> = {}): ServerFeatures {
+  return {
+    hasSources: true,
+    hasPurchases: true,
+    hasPush: true,
+    hasMail: true,
+    contact: 'help@example.com',
+    oldestApiVersion: OLDEST_API_VERSION,
+    ...changes,
+  };
+}
+
+/** A server with only its required settings. */
+export function bareFeatures(changes: Partial<ServerFeatures> = {}): ServerFeatures {
+  return { ...NO_FEATURES, ...changes };
 }
 
 export function aSession(changes: Partial<Session> = {}): Session {

@@ -1,4 +1,4 @@
-import { boolean, doublePrecision, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { LEVELS, PERSONA_IDS, UNITS } from '@/domain/rider';
 
@@ -12,11 +12,17 @@ export const profiles = pgTable('profiles', {
   ftpW: integer(),
   thresholdHr: integer(),
   maxHr: integer(),
+  /** The rider has no sensors, and `thresholdHr` is only there to count load by. Never true with an FTP. */
+  isByFeel: boolean().notNull().default(false),
   units: text({ enum: UNITS }).notNull(),
   personaId: text({ enum: PERSONA_IDS }).notNull(),
   notificationsOn: boolean().notNull().default(true),
   timeZone: text().notNull(),
+  /** The zones that the rider has left, oldest first, so that a ride added later gets the day it was ridden on. */
+  pastTimeZones: jsonb().$type<{ timeZone: string; until: string }[]>().notNull().default([]),
   createdAt: instant().notNull(),
+  /** Goes up each time the rider's lock is taken, so an unchanged number means that their training is unchanged. */
+  revision: integer().notNull().default(0),
 });
 export type ProfileRow = typeof profiles.$inferSelect;
 

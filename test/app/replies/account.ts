@@ -1,5 +1,5 @@
 import type { Account } from '@/contract/account';
-import { anAccount, aProfile, aSession, aSubscription } from '@/test/builders/account';
+import { anAccount, aProfile, aSession, aSubscription, someFeatures } from '@/test/builders/account';
 
 import type { Replies } from './replies';
 
@@ -11,6 +11,7 @@ export function accountReplies(first: Account = anAccount()): Replies {
 
   return {
     getHealth: { status: 'ok' },
+    getFeatures: someFeatures(),
     signUp: session,
     logIn: session,
     renewSession: session,
