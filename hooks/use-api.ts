@@ -8,7 +8,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { ReplyOf, RouteName } from '@/contract/routes';
@@ -28,13 +28,21 @@ export function useRefetchOnFocus(queryKey: QueryKey): void {
   );
 }
 
-/** `useQuery` for what a screen shows: it is also refreshed whenever the rider returns to that screen. */
+/**
+ * A query's `enabled`. Screens stay mounted behind one another. Each loads once, so that it opens offline, and after
+ * that is refreshed only while it is in front, or as it comes to the front.
+ */
+export function useWhileOnShow(): (query: { state: { data: unknown } }) => boolean {
+  const isFocused = useIsFocused();
+  return ({ state }) => isFocused || state.data === undefined;
+}
+
+/** `useQuery` for what a screen shows. */
 export function useScreenQuery<Reply, Data = Reply, Key extends QueryKey = QueryKey>(
-  options: UseQueryOptions<Reply, Error, Data, Key>,
+  options: UseQueryOptions<Reply, Error, Data, Key> & { enabled?: boolean },
 ): UseQueryResult<Data> {
-  const query = useQuery(options);
-  useRefetchOnFocus(options.queryKey);
-  return query;
+  const whileOnShow = useWhileOnShow();
+  return useQuery({ ...options, enabled: options.enabled !== false && whileOnShow });
 }
 
 export type ApiMutation<Name extends RouteName> = UseMutationResult<ReplyOf<Name>, Error, InputArgs<Name>[0]>;
