@@ -4,6 +4,10 @@ const GB = 1024 * MB;
 
 export const LIMITS = {
   jsonBodyBytes: 256 * KB,
+  /** Fields and list items, at any depth. */
+  jsonValues: 500,
+  /** Behind the same rider's other requests. Shorter than the app's timeout, so that the app hears the refusal. */
+  turnWaitSec: 10,
   webhookBodyBytes: 10 * MB,
   rideFileBytes: 100 * MB,
   archiveBytes: 2 * GB,

@@ -17,6 +17,11 @@ export interface Route {
   body?: z.ZodType | 'multipart';
   /** 'file' is a download. With no reply, success is 204. */
   reply?: z.ZodType | 'file';
+  /**
+   * For a rider's GET whose reply depends only on what is written under their lock, their date and their
+   * subscription. It carries an ETag, and answers If-None-Match with 304 while none of those has changed.
+   */
+  followsRevision?: true;
 }
 
 export type Routes = Record<string, Route>;

@@ -28,6 +28,7 @@ function devDefaults(given: Environment): Environment {
     APP_SCHEMES: 'pacewright,exp',
     WEB_DIR: 'dev/dist',
     AUTH_REQUESTS_PER_HOUR: '1000000000',
+    RIDER_REQUESTS_PER_MINUTE: '1000000000',
     LOG_LEVEL: 'warn',
   };
 }

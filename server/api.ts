@@ -1,21 +1,30 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import { LIMITS } from '@/contract/limits';
-import { type RouteName, routes } from '@/contract/routes';
 
 import type { ServerContext } from './context';
 import { handlers } from './handlers';
 import { ApiError } from './http/api-error';
+import { compileInputCheck } from './http/check-input';
 import { replyWithError } from './http/error-replies';
-import { registerRoute } from './http/register-route';
+import { registerRoutes } from './http/register-route';
 import { serveWebApp } from './http/web-app';
 import { registerSourceEndpoints } from './sources/endpoints';
+
+// Not through @fastify/helmet, which builds this again for every request.
+const setSecurityHeaders = helmet({
+  // Sentry's address is the app's own setting, and a first trial may run over plain HTTP.
+  contentSecurityPolicy: {
+    directives: { connectSrc: ["'self'", 'https:', 'blob:'], upgradeInsecureRequests: null },
+  },
+  // A source's consent page opens as a pop-up, which must be able to hand its result back.
+  crossOriginOpenerPolicy: false,
+});
 
 export async function buildApi(ctx: ServerContext): Promise<FastifyInstance> {
   const { settings } = ctx;
@@ -28,34 +37,32 @@ export async function buildApi(ctx: ServerContext): Promise<FastifyInstance> {
     frameworkErrors: replyWithError,
   });
   app.decorateRequest('caller', null);
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileInputCheck);
   // Replies are typed by the contract and checked against it in tests, not again on every call.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'There is no such route.');
   });
-  app.addHook('onRequest', async ({ headers }) => {
+  app.addHook('onRequest', ({ headers, raw }, reply, done) => {
     // Many clients name JSON on every call, also on one with no body, which Fastify would refuse.
     if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+    setSecurityHeaders(raw, reply.raw, () => done());
   });
-  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
-    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'Request');
+  app.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
+    // Every open app polls, and a line for each poll that found nothing new would bury the rest.
+    if (status !== 304) {
+      const { log, method, routeOptions } = request;
+      log.info({ method, route: routeOptions.url, status, ms: Math.round(elapsedTime) }, 'Request');
+    }
+    done();
   });
 
-  await app.register(helmet, {
-    // Sentry's address is the app's own setting, and a first trial may run over plain HTTP.
-    contentSecurityPolicy: {
-      directives: { connectSrc: ["'self'", 'https:', 'blob:'], upgradeInsecureRequests: null },
-    },
-    // A source's consent page opens as a pop-up, which must be able to hand its result back.
-    crossOriginOpenerPolicy: false,
-  });
   await app.register(cors, {
     origin: settings.WEB_ORIGINS,
     credentials: true,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['content-disposition'],
+    exposedHeaders: ['content-disposition', 'etag', 'retry-after'],
     maxAge: 3600,
   });
   await app.register(cookie);
@@ -63,8 +70,7 @@ export async function buildApi(ctx: ServerContext): Promise<FastifyInstance> {
   await app.register(compress, { encodings: ['gzip'], threshold: 8 * 1024, globalDecompression: false });
   await serveWebApp(app, settings.WEB_DIR);
 
-  for (const name of Object.keys(routes) as RouteName[])
-    registerRoute(app, ctx, routes[name], handlers[name]);
+  registerRoutes(app, ctx, handlers);
   registerSourceEndpoints(app, ctx);
   return app;
 }

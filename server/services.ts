@@ -24,13 +24,19 @@ export interface Services {
 
 /** The real services, each on only where the environment names its server. */
 export function configuredServices(environment: Environment): Services {
-  const { SMTP_URL, MAIL_FROM, PUSH_GATEWAY_URL, PUSH_IOS_TOPIC, MODEL_URL, MODEL_NAME, MODEL_API_KEY } =
-    readSettings(environment);
+  const settings = readSettings(environment);
+  const { SMTP_URL, MAIL_FROM, PUSH_GATEWAY_URL, PUSH_IOS_TOPIC } = settings;
+  const { MODEL_URL, MODEL_NAME, MODEL_API_KEY, MODEL_TIMEOUT_SEC } = settings;
   return {
     clock: { now: () => new Date() },
     coach:
       MODEL_URL && MODEL_NAME
-        ? createModelCoach({ url: MODEL_URL, model: MODEL_NAME, apiKey: MODEL_API_KEY })
+        ? createModelCoach({
+            url: MODEL_URL,
+            model: MODEL_NAME,
+            apiKey: MODEL_API_KEY,
+            timeoutMs: MODEL_TIMEOUT_SEC * 1000,
+          })
         : builtInCoach,
     mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : null,
     push: PUSH_GATEWAY_URL ? gatewayPushSender(PUSH_GATEWAY_URL, PUSH_IOS_TOPIC) : null,

@@ -25,8 +25,10 @@ const settingsSchema = z
     WEB_ORIGINS: webAddresses.default([]),
     APP_SCHEMES: commaList.default(['pacewright']),
     TRUSTED_PROXIES: z.string().optional(),
+    OPERATOR_CONTACT: z.union([z.email(), webAddress], 'must be an email or web address').optional(),
     TRIAL_DAYS: z.coerce.number().min(0).max(3650).default(14),
     AUTH_REQUESTS_PER_HOUR: wholeNumber(1, 1e9).default(300),
+    RIDER_REQUESTS_PER_MINUTE: wholeNumber(60, 1e9).default(600),
     DATABASE_POOL_SIZE: wholeNumber(4, 200).default(10),
     WORKER_CONCURRENCY: wholeNumber(1, 64).default(4),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -37,6 +39,7 @@ const settingsSchema = z
     MODEL_URL: webAddress.optional(),
     MODEL_NAME: z.string().optional(),
     MODEL_API_KEY: z.string().optional(),
+    MODEL_TIMEOUT_SEC: wholeNumber(1, 540).default(120),
   })
   .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
     path: ['MAIL_FROM'],

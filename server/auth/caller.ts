@@ -1,4 +1,6 @@
+import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
+import { keyBy } from 'es-toolkit';
 
 import type { Access } from '@/contract/route';
 import type { Subscription } from '@/contract/subscription';
@@ -19,25 +21,39 @@ export interface Caller {
 }
 
 export interface OnboardedCaller extends Caller {
+  /** Unchanged for as long as nothing has taken the rider's lock. */
+  revision: number;
   today: LocalDate;
   subscription: Subscription;
 }
 
-const sessionLookup = oncePerDatabase((db) =>
-  db
+/** Requests that arrive together share one statement, which is all that a poll with nothing new costs the database. */
+const sessionLookup = oncePerDatabase((db) => {
+  const statement = db
     .select({
+      tokenHash: sessions.tokenHash,
       id: sessions.userId,
       deviceId: sessions.deviceId,
       timeZone: profiles.timeZone,
+      revision: profiles.revision,
       trialEndsAt: subscriptions.trialEndsAt,
       renewsAt: subscriptions.renewsAt,
+      purchaseId: subscriptions.purchaseId,
     })
     .from(sessions)
     .leftJoin(profiles, eq(profiles.userId, sessions.userId))
     .leftJoin(subscriptions, eq(subscriptions.userId, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('session_lookup'),
-);
+    // The subquery hides the list's length, so that PostgreSQL plans this once and not on every call.
+    .where(sql`${sessions.tokenHash} = any((select ${sql.placeholder('hashes')}::text[])::text[])`)
+    .prepare('session_lookup');
+  return new DataLoader(
+    async (hashes: readonly string[]) => {
+      const found = keyBy(await statement.execute({ hashes }), ({ tokenHash }) => tokenHash);
+      return hashes.map((tokenHash) => found[tokenHash]);
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+});
 
 export async function admitCaller(
   ctx: ServerContext,
@@ -45,21 +61,17 @@ export async function admitCaller(
   access: Access,
 ): Promise<Caller | OnboardedCaller> {
   const token = /^bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-  const [session] = token ? await sessionLookup(ctx.db).execute({ tokenHash: hashSecret(token) }) : [];
+  const session = token && (await sessionLookup(ctx.db).load(hashSecret(token)));
   if (!session) throw signedOut();
 
-  const { id, deviceId, timeZone, trialEndsAt, renewsAt } = session;
+  const { id, deviceId, timeZone, revision, trialEndsAt } = session;
   if (access === 'account') return { id, deviceId };
-  if (!timeZone || !trialEndsAt)
+  if (!timeZone || revision === null || !trialEndsAt)
     throw new ApiError('onboarding_required', 'Finish setting up your profile first.');
 
   const now = ctx.clock.now();
-  const subscription = subscriptionAt(now, { trialEndsAt, renewsAt });
-  if (access === 'subscriber' && subscription.state === 'expired') {
-    throw new ApiError(
-      'subscription_required',
-      `Your ${renewsAt ? 'subscription' : 'trial'} has ended. Subscribe to carry on.`,
-    );
-  }
-  return { id, deviceId, today: localDateAt(now, timeZone), subscription };
+  const subscription = subscriptionAt(now, { ...session, trialEndsAt });
+  if (access === 'subscriber' && subscription.state === 'expired')
+    throw new ApiError('subscription_required', 'Your access has ended. Your plan and rides are saved.');
+  return { id, deviceId, revision, today: localDateAt(now, timeZone), subscription };
 }

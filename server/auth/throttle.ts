@@ -23,6 +23,14 @@ function keyFor(ctx: ServerContext, allowance: Allowance, subject: string): stri
   return `${allowance.name}:${keyedHash(ctx.settings, subject)}`;
 }
 
+/** A limiter rejects with its count when the allowance is spent, and with an error when its store fails. */
+export function refuseAsTooMany(rejection: unknown): never {
+  if (!(rejection instanceof RateLimiterRes)) throw rejection;
+  const waitSec = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
+  const message = `Too many tries. Wait ${Math.ceil(waitSec / 60)} min and try again.`;
+  throw new ApiError('too_many_tries', message, waitSec);
+}
+
 /** Counts one try for `subject`, in PostgreSQL so that the limit holds across processes. */
 export async function spendTry(ctx: ServerContext, allowance: Allowance, subject: string): Promise<void> {
   const limiter = new RateLimiterPostgres({
@@ -35,13 +43,7 @@ export async function spendTry(ctx: ServerContext, allowance: Allowance, subject
     points: allowance.tries,
     duration: allowance.perSec,
   });
-  await limiter.consume(keyFor(ctx, allowance, subject)).catch((refusal: unknown) => {
-    if (!(refusal instanceof RateLimiterRes)) throw refusal;
-    throw new ApiError(
-      'too_many_tries',
-      `Too many tries. Wait ${Math.ceil(refusal.msBeforeNext / 60_000)} min and try again.`,
-    );
-  });
+  await limiter.consume(keyFor(ctx, allowance, subject)).catch(refuseAsTooMany);
 }
 
 export async function forgetTries(

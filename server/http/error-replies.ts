@@ -39,5 +39,6 @@ export function replyWithError(
   reply: FastifyReply,
 ): FastifyReply {
   const answer = refusalFor(error, request) ?? faultFor(error, request);
+  if (error instanceof ApiError && error.waitSec) reply.header('retry-after', error.waitSec);
   return reply.code(ERROR_STATUS[answer.code]).send(answer);
 }

@@ -1,12 +1,15 @@
-import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
 import { z } from 'zod';
 
 import { errorSchema } from '@/contract/errors';
 import type { Route } from '@/contract/route';
+import { type RouteName, routes } from '@/contract/routes';
 
-import { admitCaller, type Caller } from '../auth/caller';
+import { admitCaller, type Caller, type OnboardedCaller } from '../auth/caller';
 import type { ServerContext } from '../context';
-import type { Download } from './handler';
+import type { Download, Handlers } from './handler';
+import { listsTag, replyTag } from './reply-tag';
+import { createRiderShare } from './rider-share';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -26,34 +29,47 @@ export function routeSchema({ params, query, body, reply }: Route): FastifySchem
   };
 }
 
-/** `handler` is typed against `route` where it is declared, by `Handlers`. */
-export function registerRoute(
+function sendResult(reply: FastifyReply, route: Route, result: unknown): FastifyReply {
+  if (!route.reply) return reply.code(204).send();
+  if (route.reply !== 'file') return reply.send(result);
+
+  const { name, type, body } = result as Download;
+  return reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(body);
+}
+
+export function registerRoutes(
   app: FastifyInstance,
   ctx: ServerContext,
-  route: Route,
-  handler: (call: never) => Promise<unknown>,
+  handlers: Handlers<typeof routes>,
 ): void {
-  app.route({
-    method: route.method,
-    url: route.path,
-    schema: routeSchema(route),
-    // Before the body is read, so that a stranger's upload costs nothing.
-    onRequest: async (request) => {
-      if (route.access !== 'public')
-        request.caller = await admitCaller(ctx, request.headers.authorization, route.access);
-    },
-    handler: async (request, reply) => {
-      const { params, query, body, caller } = request;
-      const result = await handler({ ctx, request, reply, params, query, body, rider: caller } as never);
-      reply.header('cache-control', 'no-store');
-      if (!route.reply) return reply.code(204).send();
-      if (route.reply !== 'file') return result;
+  const share = createRiderShare(ctx.settings);
 
-      const file = result as Download;
-      return reply
-        .type(file.type)
-        .header('content-disposition', `attachment; filename="${file.name}"`)
-        .send(file.body);
-    },
-  });
+  for (const name of Object.keys(routes) as RouteName[]) {
+    const route: Route = routes[name];
+    // Each is typed against its own route where it is declared.
+    const handler: (call: never) => Promise<unknown> = handlers[name];
+    app.route({
+      method: route.method,
+      url: route.path,
+      schema: routeSchema(route),
+      // Before the body is read, so that a stranger's upload costs nothing.
+      onRequest: async (request) => {
+        if (route.access === 'public') return;
+        request.caller = await admitCaller(ctx, request.headers.authorization, route.access);
+        await share.count(request.caller.id, route);
+      },
+      handler: async (request, reply) => {
+        const { params, query, body, headers, caller: rider } = request;
+        reply.header('cache-control', 'no-store');
+        const tag = route.followsRevision && replyTag(rider as OnboardedCaller);
+        if (tag && listsTag(headers['if-none-match'], tag)) return reply.code(304).header('etag', tag).send();
+
+        const run = (): Promise<unknown> =>
+          handler({ ctx, request, reply, params, query, body, rider } as never);
+        const result = await (rider ? share.inTurn(rider.id, route, run) : run());
+        if (tag) reply.header('etag', tag);
+        return sendResult(reply, route, result);
+      },
+    });
+  }
 }

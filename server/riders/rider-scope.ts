@@ -1,4 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { eq, sql } from 'drizzle-orm';
+import { random } from 'es-toolkit';
 
 import { type LocalDate, localDateAt } from '@/domain/calendar';
 
@@ -6,6 +9,7 @@ import type { ServerContext } from '../context';
 import type { Transaction } from '../db/database';
 import { type ProfileRow, profiles } from '../db/schema/riders';
 import { signedOut } from '../http/api-error';
+import { takeTurns } from './turns';
 
 /**
  * One transaction that holds one rider's lock. Every change to rides or plans happens inside one, so they apply
@@ -24,28 +28,57 @@ export interface RiderScope {
   workoutDates: LocalDate[];
 }
 
+/** The wait between tries for a lock that another process holds. It varies, so as not to fall into step with the holder. */
+const RETRY_MS = { min: 5, max: 30 };
+
+const inTurn = takeTurns(1);
+
+/** Takes the lock and raises the rider's revision. Null, at once, if there is no such rider or the lock is held. */
 export async function lockRider(
   ctx: ServerContext,
   tx: Transaction,
   riderId: string,
 ): Promise<RiderScope | null> {
-  const [profile] = await tx.select().from(profiles).where(eq(profiles.userId, riderId)).for('update');
+  const { userId, revision } = profiles;
+  const ifFree = tx
+    .select({ userId })
+    .from(profiles)
+    .where(eq(userId, riderId))
+    .for('no key update', { skipLocked: true });
+  const [profile] = await tx
+    .update(profiles)
+    .set({ revision: sql`${revision} + 1` })
+    .where(eq(userId, ifFree))
+    .returning();
   if (!profile) return null;
   const now = ctx.clock.now();
   const today = localDateAt(now, profile.timeZone);
   return { ctx, tx, riderId, profile, profileBefore: profile, now, today, workoutDates: [] };
 }
 
-/** If the account has just been deleted, a request answers 401 and a job ends quietly. */
+/**
+ * Waits for the lock without holding a connection, so a rider with much to do keeps only themselves waiting. After
+ * too long it throws `RiderBusy`. If the account has just been deleted, a request answers 401 and a job ends quietly.
+ */
 export function withRider<Result>(
   ctx: ServerContext,
   riderId: string,
   work: (scope: RiderScope) => Promise<Result>,
 ): Promise<Result> {
-  return ctx.db.transaction(async (tx) => {
+  async function workIfFree(tx: Transaction): Promise<{ result: Result } | null> {
     const scope = await lockRider(ctx, tx, riderId);
-    if (!scope) throw signedOut();
-    return work(scope);
+    if (scope) return { result: await work(scope) };
+    if ((await tx.$count(profiles, eq(profiles.userId, riderId))) === 0) throw signedOut();
+    return null;
+  }
+
+  return inTurn(riderId, async (refuseIfLate) => {
+    for (;;) {
+      const done = await ctx.db.transaction(workIfFree);
+      if (done) return done.result;
+      await sleep(random(RETRY_MS.min, RETRY_MS.max));
+      refuseIfLate();
+    }
   });
 }
 

@@ -37,6 +37,7 @@ export async function startTestServer({ environment: extra, services }: Options 
     SECRET_KEY: 'k'.repeat(32),
     WEB_DIR: 'none',
     AUTH_REQUESTS_PER_HOUR: '100000',
+    RIDER_REQUESTS_PER_MINUTE: '1000000000',
     ...extra,
   };
   const mails: Mail[] = [];

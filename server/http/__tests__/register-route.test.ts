@@ -1,0 +1,70 @@
+import { countBy, range } from 'es-toolkit';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { routes } from '@/contract/routes';
+import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
+
+const ORIGIN = 'https://app.example';
+
+let server: TestServer;
+beforeAll(async () => {
+  Object.assign(routes.getToday, { followsRevision: true });
+  server = await startTestServer({ environment: { RIDER_REQUESTS_PER_MINUTE: '100', WEB_ORIGINS: ORIGIN } });
+});
+afterAll(() => server.close());
+
+describe('a route that follows the revision', () => {
+  const poll = ({ token }, tag = '') =>
+    server.api.inject({
+      url: '/today',
+      headers: { authorization: `Bearer ${token}`, 'if-none-match': tag, origin: ORIGIN },
+    });
+
+  test('answers 304 to its own tag, which a browser may read, until the rider changes something', async () => {
+    const rider = await server.onboard();
+    const { etag } = (await poll(rider)).headers;
+    expect(await poll(rider, `"other", ${etag}`)).toMatchObject({
+      statusCode: 304,
+      body: '',
+      headers: { etag, 'access-control-expose-headers': expect.stringContaining('etag') },
+    });
+    await rider.call('changeProfile', { body: { weightKg: 71 } });
+    expect((await poll(rider, etag)).statusCode).toBe(200);
+  });
+
+  test("answers in full to another rider's tag, also when both ask at once", async () => {
+    const [rider, twin] = [await server.onboard(), await server.onboard()];
+    const { etag } = (await poll(rider)).headers;
+    const replies = await Promise.all([rider, twin, { token: 'unknown' }].map((asker) => poll(asker, etag)));
+    expect(replies.map(({ statusCode }) => statusCode)).toEqual([304, 200, 401]);
+  });
+
+  test("answers in full on a new date, and when the trial's days count down", async () => {
+    const rider = await server.onboard();
+    for (const later of ['2027-03-02T07:59:00Z', '2027-03-02T08:01:00Z']) {
+      const { etag } = (await poll(rider)).headers;
+      server.setNow(later);
+      expect((await poll(rider, etag)).statusCode).toBe(200);
+    }
+    server.setNow(TEST_START);
+  });
+});
+
+test("a rider past the minute's requests is told how long to wait, and others are not", async () => {
+  const [noisy, bystander] = [await server.signUp(), await server.signUp()];
+  const replies = await Promise.all(range(120).map(() => noisy.send('getAccount')));
+  expect(countBy(replies, ({ statusCode }) => statusCode)).toEqual({ 200: 100, 429: 20 });
+  expect(Number(replies.at(-1).headers['retry-after'])).toBeGreaterThan(0);
+  expect((await bystander.send('getAccount')).statusCode).toBe(200);
+});
+
+test.each([
+  ['one long list', range(80_000).map(() => ({}))],
+  ['many short ones', range(40).map(() => range(40).map(() => range(40)))],
+])('a body of %s is refused before its items are checked', async (_, availability) => {
+  const rider = await server.signUp();
+  await expect(rider.call('onboard', { body: { availability } })).rejects.toMatchObject({
+    status: 400,
+    message: 'A request can hold at most 500 fields and list items.',
+  });
+});
