@@ -3,6 +3,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 
 import type { Queryable } from '../db/database';
+import { events } from '../db/schema/events';
 import { importedFiles } from '../db/schema/imports';
 import { goals, planChanges, plans, timeOff, workouts } from '../db/schema/plans';
 import { celebrations, records } from '../db/schema/records';
@@ -26,6 +27,7 @@ function rowsOf<Table extends PgTable & { userId: PgColumn }>(
 export const EXPORTED_TABLES: Record<string, Reader> = {
   thresholds: rowsOf(thresholdEntries, thresholdEntries.effectiveDate, ['sequence']),
   goals: rowsOf(goals, goals.active),
+  events: rowsOf(events, events.date),
   plans: rowsOf(plans, plans.version),
   workouts: rowsOf(workouts, workouts.date, ['noteTemplate', 'isMakeUpDecided']),
   'plan-changes': rowsOf(planChanges, planChanges.position, ['position', 'reversal']),
