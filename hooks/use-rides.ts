@@ -17,7 +17,7 @@ import { api } from '@/lib/backend/api';
 import { allBut, apiQuery } from '@/lib/backend/api-query';
 import { firstPages, KEPT_PAGES } from '@/lib/cache/trim-cache';
 
-import { useRefetchOnFocus, useScreenQuery } from './use-api';
+import { useScreenQuery, useWhileOnShow } from './use-api';
 
 const ridesQuery = infiniteQueryOptions({
   queryKey: ['getRides'],
@@ -35,9 +35,7 @@ export function useRides(): UseInfiniteQueryResult<RideSummary[]> {
   const pages = useQueryClient().getQueryData(ridesQuery.queryKey)?.pages.length ?? 0;
   // A refresh asks for every page again, so a long list gets one only when something has changed.
   const staleTime = pages > KEPT_PAGES ? Infinity : 0;
-  const query = useInfiniteQuery({ ...ridesQuery, select: ridesOf, staleTime });
-  useRefetchOnFocus(ridesQuery.queryKey);
-  return query;
+  return useInfiniteQuery({ ...ridesQuery, select: ridesOf, staleTime, enabled: useWhileOnShow() });
 }
 
 /** Drops a long list's older pages while another tab is in front, so that changes made there don't fetch them all. */

@@ -36,22 +36,34 @@ function workOf(stretches: Stretch[], power: Int16Array): Work {
   return { before, peakWatts, stretches: placed };
 }
 
+/** The samples from `first` up to `end`, and the joules done in them. */
+interface Effort {
+  first: number;
+  end: number;
+  joules: number;
+}
+
 /** A window that opens in a pause loses nothing by moving on to the next sample, so only those are tried. */
-function mostWork({ before, peakWatts, stretches }: Work, windowSec: number): number {
-  let most = 0;
+function hardestEffort({ before, peakWatts, stretches }: Work, windowSec: number): Effort {
+  let hardest = { first: 0, end: 0, joules: 0 };
   let closing = 0;
   for (const { start, sec, first } of stretches) {
     for (let within = 0; within < sec; within++) {
       const closesAt = start + within + windowSec;
       while (closing + 1 < stretches.length && stretches[closing + 1].start < closesAt) closing++;
       const last = stretches[closing];
-      const work = before[last.first + Math.min(last.sec, closesAt - last.start)] - before[first + within];
-      if (work >= most) most = work;
+      const end = last.first + Math.min(last.sec, closesAt - last.start);
+      const joules = before[end] - before[first + within];
+      if (joules > hardest.joules) hardest = { first: first + within, end, joules };
       // Each second that the window moves gains it the peak at most, so this many can't catch up.
-      else within += Math.floor((most - work) / peakWatts);
+      else within += Math.floor((hardest.joules - joules) / peakWatts);
     }
   }
-  return most;
+  return hardest;
+}
+
+export function bestEffort(stretches: Stretch[], power: Int16Array, windowSec: number): Effort {
+  return hardestEffort(workOf(stretches, power), windowSec);
 }
 
 /**
@@ -63,6 +75,6 @@ export function bestPowerCurve({ stretches, power }: RideSamples): BestPower[] {
   const work = workOf(stretches, power);
   return CURVE_DURATIONS_SEC.filter((sec) => sec <= elapsedSecOf(stretches)).map((sec) => ({
     sec,
-    watts: Math.round(mostWork(work, sec) / sec),
+    watts: Math.round(hardestEffort(work, sec).joules / sec),
   }));
 }

@@ -21,7 +21,7 @@ function stepMeans(stream: Int16Array | Uint8Array, absent: number, stepSec: num
 }
 
 export function rideChart({ stretches, power, hr }: RideSamples): RideChart {
-  const stepSec = Math.ceil(ridingSecOf(stretches) / MAX_STEPS);
+  const stepSec = Math.max(1, Math.ceil(ridingSecOf(stretches) / MAX_STEPS));
   return {
     stepSec,
     power: power && stepMeans(power, NO_POWER, stepSec),

@@ -1,9 +1,12 @@
+import { meanBy } from 'es-toolkit';
+
 import { cleanPoints } from './clean-points';
 import { cleanLabel } from './label';
-import type { Recording } from './recording';
+import type { RecordedPoint, Recording } from './recording';
 import type { Refusal } from './refusal';
 import { resample, splitAtPauses, stretchOf } from './resample';
 import { elapsedSecOf, type RideSamples, ridingSecOf } from './samples';
+import { settingOf } from './setting';
 
 const MAX_RIDING_HOURS = 72;
 export const MAX_RIDING_SEC = MAX_RIDING_HOURS * 3600;
@@ -11,6 +14,7 @@ export const TOO_LONG: Refusal = { refusal: `A ride can be at most ${MAX_RIDING_
 /** Metres a second, as is the rate of climbing. */
 export const MAX_SPEED = 50;
 const MAX_CLIMB_RATE = 3;
+const MAX_CADENCE = 250;
 const MAX_UTC_OFFSET_SEC = 14 * 3600;
 const QUARTER_HOUR_SEC = 900;
 
@@ -19,6 +23,9 @@ export interface CleanedRide {
   name: string | null;
   device: string | null;
   isEbike: boolean;
+  isIndoor: boolean;
+  isVirtual: boolean;
+  avgCadence: number | null;
   startAt: Date;
   /** The end of the last stretch. */
   endAt: Date;
@@ -28,7 +35,6 @@ export interface CleanedRide {
   /** 0 when unknown, as is `elevationM`. */
   distanceM: number;
   elevationM: number;
-  /** An e-bike's samples have no power. */
   samples: RideSamples;
 }
 
@@ -41,6 +47,12 @@ function cleanUtcOffset(offsetSec: number | null): number | null {
   if (offsetSec === null) return null;
   const nearest = Math.floor(offsetSec / QUARTER_HOUR_SEC + 0.5) * QUARTER_HOUR_SEC;
   return wholeWithin(nearest, -MAX_UTC_OFFSET_SEC, MAX_UTC_OFFSET_SEC);
+}
+
+/** Coasting is left out, as bike computers do. */
+function pedallingCadence(points: readonly RecordedPoint[]): number | null {
+  const pedalling = points.filter(({ cadence }) => cadence && cadence > 0 && cadence <= MAX_CADENCE);
+  return pedalling.length > 0 ? Math.round(meanBy(pedalling, ({ cadence }) => cadence ?? 0)) : null;
 }
 
 export function cleanRide(recording: Recording): CleanedRide | Refusal {
@@ -61,12 +73,14 @@ export function cleanRide(recording: Recording): CleanedRide | Refusal {
     name: cleanLabel(recording.name),
     device: cleanLabel(recording.device),
     isEbike: recording.isEbike,
+    ...settingOf(recording),
+    avgCadence: pedallingCadence(recording.points),
     startAt: new Date(stretches[0].start * 1000),
     endAt: new Date((stretches[0].start + elapsedSecOf(stretches)) * 1000),
     utcOffsetSec: cleanUtcOffset(recording.utcOffsetSec),
     durationSec,
     distanceM: wholeWithin(recording.distanceM, 0, travelSec * MAX_SPEED) ?? 0,
     elevationM: wholeWithin(recording.elevationM, 0, travelSec * MAX_CLIMB_RATE) ?? 0,
-    samples: recording.isEbike ? { ...samples, power: null } : samples,
+    samples,
   };
 }

@@ -1,4 +1,4 @@
-import { sumOf } from '@/domain/numbers';
+import { sumBy } from 'es-toolkit';
 
 /** Marks a second with no power reading. Coasting is 0. */
 export const NO_POWER = -1;
@@ -22,7 +22,7 @@ export interface RideSamples {
 }
 
 export function ridingSecOf(stretches: readonly Stretch[]): number {
-  return sumOf(stretches, ({ sec }) => sec);
+  return sumBy(stretches, ({ sec }) => sec);
 }
 
 /** Clock time from the first sample to the end of the last, pauses included. */

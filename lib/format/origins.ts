@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { RideSummary } from '@/contract/rides';
 import { daysBetween, type LocalDate, toLocalDate } from '@/domain/calendar';
+import { isSource } from '@/domain/ride/recording';
 
 import { formatDate, formatDay } from './dates';
 import { joinFacts } from './facts';
@@ -11,6 +12,7 @@ type Origin = Pick<RideSummary, 'provider' | 'device'>;
 
 /** "Garmin Edge 530", "Garmin Edge 530 via Strava", "Wahoo" or "Ride file". */
 export function formatOrigin({ provider, device }: Origin): string {
+  if (provider === 'manual') return 'Logged by hand';
   if (provider === 'file') return device ?? 'Ride file';
   const source = SOURCE_NAMES[provider];
   if (!device) return source;
@@ -19,7 +21,7 @@ export function formatOrigin({ provider, device }: Origin): string {
 
 /** The credit that Garmin and Strava ask for beside anything worked out from their rides. It may be empty. */
 export function formatDerivedCredit(rides: Origin[]): string {
-  const synced = rides.filter(({ provider }) => provider !== 'file');
+  const synced = rides.filter(({ provider }) => isSource(provider));
   return joinFacts(
     synced.some((ride) => formatOrigin(ride).includes(SOURCE_NAMES.garmin)) &&
       'Derived in part from Garmin device data',

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 
 import { eq } from 'drizzle-orm';
@@ -13,6 +12,7 @@ import { type PendingFile, pendingFiles, rideImports } from '../db/schema/import
 import { readRideFile } from '../ride-files/read-ride-file';
 import { REFUSALS } from '../ride-files/refusals';
 import { type RiderScope, withRider } from '../riders/rider-scope';
+import { arrivalsFromFile } from '../rides/arrival';
 import { storeRide } from '../rides/store-ride';
 import { openArchive } from './archive';
 import { dropReadChunks, type RangeReader } from './chunks';
@@ -52,11 +52,11 @@ async function readRides(read: RangeReader, file: PendingFile): Promise<Save | n
   const recordings = await readRideFile(bytes, file.listing);
   if (isRefusal(recordings)) return refuse(file, recordings);
 
-  const hash = createHash('sha256').update(bytes).digest('base64url');
+  const arrivals = arrivalsFromFile(bytes, recordings);
   return async (scope) => {
     const outcomes: ImportedFile[] = [];
-    for (const [index, recording] of recordings.entries()) {
-      const stored = await storeRide(scope, { provider: 'file', externalId: `${hash}:${index}`, recording });
+    for (const [index, arriving] of arrivals.entries()) {
+      const stored = await storeRide(scope, arriving);
       outcomes.push({ name: index === 0 ? file.name : `${file.name} (ride ${index + 1})`, ...stored });
     }
     return outcomes;

@@ -4,7 +4,7 @@ import type { TrackPoint } from './track';
 const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?) ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
 
 /** The elements of a TCX or GPX point, and of the extensions in use, with what each holds. */
-const POINT_FIELDS = new Map<string, Exclude<keyof TrackPoint, 'time'>>([
+const POINT_FIELDS = new Map<string, Exclude<keyof TrackPoint, 'time' | 'isStill'>>([
   ['watts', 'power'],
   ['power', 'power'],
   ['powerinwatts', 'power'],

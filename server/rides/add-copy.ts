@@ -1,28 +1,31 @@
 import { addHours } from 'date-fns/addHours';
-import { and, eq, gt, lt, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, or, type SQL } from 'drizzle-orm';
+import { minBy, uniq } from 'es-toolkit';
 
-import { isSameRide } from '@/domain/ride/duplicates';
+import { isLoggedAs, isSameRide } from '@/domain/ride/duplicates';
 
 import { deletedCopies, rideCopies, rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
 import { readEntries } from '../thresholds/entries';
-import { type CopyOrigin, type NewCopy, refused, type StoreResult } from './arrival';
+import { refused, type StoreResult } from './arrival';
 import { markDaysChanged } from './changed-days';
-import { copiesFrom, type CopyTable } from './copies';
+import { copiesFrom, type CopyTable, isSameOrigin, type NewCopy } from './copies';
 import { countedRide } from './counted-ride';
 import { recount } from './recount';
 
 const HISTORY_AFTER_HOURS = 48;
 const FURTHEST_AHEAD_HOURS = 24;
+/** Three devices by four routes make 12. Past this a copy isn't kept, which bounds the work of merging. */
+const MAX_COPIES = 16;
 
 /** Stores a copy as a new ride, or with the ride that it is another recording of. */
 export async function addCopy(scope: RiderScope, copy: NewCopy): Promise<StoreResult> {
   if (copy.startAt > addHours(scope.now, FURTHEST_AHEAD_HOURS)) {
     return refused("This ride is dated in the future. Check the device's clock.");
   }
-  const { rideId, provider, externalId, stretches } = rideCopies;
+  const { rideId, provider, externalId, startAt, endAt, durationSec, stretches } = rideCopies;
   const nearby = await scope.tx
-    .select({ rideId, provider, externalId, stretches })
+    .select({ rideId, provider, externalId, startAt, endAt, durationSec, stretches })
     .from(rideCopies)
     .where(near(rideCopies, copy));
   const itself = nearby.find((other) => isSameOrigin(other, copy));
@@ -31,11 +34,17 @@ export async function addCopy(scope: RiderScope, copy: NewCopy): Promise<StoreRe
   const rideIds = nearby
     .filter((other) => isSameRide(other.stretches, copy.stretches))
     .map((other) => other.rideId);
-  if (rideIds.length > 0) return { outcome: 'duplicate', rideId: await joinRide(scope, copy, rideIds) };
+  if (rideIds.length > 0) return { outcome: 'duplicate', rideId: await joinRide(scope, copy, uniq(rideIds)) };
 
   if (await staysDeleted(scope, copy))
     return refused('You deleted this ride. Add its file to bring it back.');
-  return { outcome: 'added', rideId: await startRide(scope, copy) };
+
+  const logged = minBy(
+    nearby.filter((other) => other.provider === 'manual' && isLoggedAs(copy, other)),
+    (other) => Math.abs(other.durationSec - copy.durationSec),
+  );
+  const added = logged ? joinRide(scope, copy, [logged.rideId]) : startRide(scope, copy);
+  return { outcome: 'added', rideId: await added };
 }
 
 /** The copy itself, and those whose time on the clock overlaps it. */
@@ -46,24 +55,20 @@ function near(table: CopyTable, copy: NewCopy): SQL | undefined {
   );
 }
 
-function isSameOrigin(a: CopyOrigin, b: CopyOrigin): boolean {
-  return a.provider === b.provider && a.externalId === b.externalId;
-}
-
 function isHistory({ now }: RiderScope, { startAt }: NewCopy): boolean {
   return now > addHours(startAt, HISTORY_AFTER_HOURS);
 }
 
 /** A file is the rider's own doing, so only a sync is kept from bringing a deleted ride back. */
-async function staysDeleted({ tx }: RiderScope, copy: NewCopy): Promise<boolean> {
+export async function staysDeleted({ tx }: RiderScope, copy: NewCopy): Promise<boolean> {
   if (copy.provider === 'file') return false;
   const deleted = await tx.select().from(deletedCopies).where(near(deletedCopies, copy));
   return deleted.some((other) => isSameOrigin(other, copy) || isSameRide(other.stretches, copy.stretches));
 }
 
-async function startRide(scope: RiderScope, copy: NewCopy): Promise<string> {
+export async function startRide(scope: RiderScope, copy: NewCopy): Promise<string> {
   const { tx, riderId } = scope;
-  const counted = countedRide([copy], await readEntries(tx, riderId), { isPowerExcluded: false });
+  const counted = countedRide([copy], await readEntries(tx, riderId));
   const isOld = isHistory(scope, copy);
   const [ride] = await tx
     .insert(rides)
@@ -74,7 +79,9 @@ async function startRide(scope: RiderScope, copy: NewCopy): Promise<string> {
   return ride.id;
 }
 
-async function joinRide(scope: RiderScope, copy: NewCopy, rideIds: string[]): Promise<string> {
+export async function joinRide(scope: RiderScope, copy: NewCopy, rideIds: string[]): Promise<string> {
+  if ((await scope.tx.$count(rideCopies, inArray(rideCopies.rideId, rideIds))) >= MAX_COPIES)
+    return rideIds[0];
   await scope.tx.insert(rideCopies).values({ ...copy, rideId: rideIds[0] });
   const rideId = await recount(scope, rideIds);
   if (!isHistory(scope, copy)) {

@@ -1,18 +1,14 @@
+import { createHash } from 'node:crypto';
+
 import { tzOffset } from '@date-fns/tz';
 
 import type { CleanedRide } from '@/domain/ride/clean-ride';
 import type { RideMeasures } from '@/domain/ride/measure-ride';
-import type { Recording, RideProvider } from '@/domain/ride/recording';
+import type { Recording } from '@/domain/ride/recording';
 
-import type { CopyRow } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
+import type { CopyOrigin, NewCopy } from './copies';
 import { packSamples } from './streams';
-
-/** Names one copy among a rider's. */
-export interface CopyOrigin {
-  provider: RideProvider;
-  externalId: string;
-}
 
 export interface ArrivingRide extends CopyOrigin {
   recording: Recording;
@@ -23,14 +19,22 @@ export interface ArrivingRide extends CopyOrigin {
 export type StoreResult =
   { outcome: 'added' | 'duplicate'; rideId: string } | { outcome: 'refused'; reason: string };
 
-export type NewCopy = Omit<CopyRow, 'id' | 'rideId'>;
-
 export function refused(reason: string): StoreResult {
   return { outcome: 'refused', reason };
 }
 
+/** A file is known by its content, so the same one added twice is stored once. */
+export function arrivalsFromFile(bytes: Buffer, recordings: Recording[]): ArrivingRide[] {
+  const hash = createHash('sha256').update(bytes).digest('base64url');
+  return recordings.map((recording, index) => ({
+    provider: 'file',
+    externalId: `${hash}:${index}`,
+    recording,
+  }));
+}
+
 export function copyOf(
-  { riderId, profile }: RiderScope,
+  { riderId, profile, now }: RiderScope,
   { provider, externalId, url = null }: ArrivingRide,
   { samples, ...ride }: CleanedRide,
   { bestPower, ...measures }: RideMeasures,
@@ -43,6 +47,7 @@ export function copyOf(
     provider,
     externalId,
     url,
+    arrivedAt: now,
     homeOffsetSec: tzOffset(profile.timeZone, ride.startAt) * 60,
     bestWatts: bestPower.map(({ watts }) => watts),
   };

@@ -1,13 +1,22 @@
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { RideProvider } from '@/domain/ride/recording';
 
 import type { Queryable } from '../db/database';
 import { type CopyRow, deletedCopies, rideCopies } from '../db/schema/rides';
 
+/** Names one copy among a rider's. */
+export interface CopyOrigin {
+  provider: RideProvider;
+  externalId: string;
+}
+
+export type NewCopy = Omit<CopyRow, 'id' | 'rideId'>;
 export type CopyTable = typeof rideCopies | typeof deletedCopies;
-export type StoredCopy = Omit<CopyRow, 'powerStream' | 'hrStream'>;
+
+export function isSameOrigin(a: CopyOrigin, b: CopyOrigin): boolean {
+  return a.provider === b.provider && a.externalId === b.externalId;
+}
 
 /** A rider's copies from one provider: all of them, or those with the given ids. */
 export function copiesFrom(
@@ -24,9 +33,9 @@ export function copiesFrom(
 }
 
 /** Earliest first, and in the same order however they arrived. */
-export async function readCopies(db: Queryable, rideIds: string[]): Promise<StoredCopy[]> {
+export async function readCopies(db: Queryable, rideIds: string[]): Promise<CopyRow[]> {
   return db
-    .select(omit(getTableColumns(rideCopies), ['powerStream', 'hrStream']))
+    .select()
     .from(rideCopies)
     .where(inArray(rideCopies.rideId, rideIds))
     .orderBy(rideCopies.startAt, rideCopies.provider, rideCopies.externalId);

@@ -1,6 +1,9 @@
 import { and, eq } from 'drizzle-orm';
+import type { z } from 'zod';
 
+import type { rideEditSchema } from '@/contract/rides';
 import { daysBetween } from '@/domain/calendar';
+import type { Feel } from '@/domain/ride/feel';
 import { cleanLabel } from '@/domain/ride/label';
 
 import { workouts } from '../db/schema/plans';
@@ -8,10 +11,11 @@ import { rideCopies, type RideRow, rides } from '../db/schema/rides';
 import { ApiError, found } from '../http/api-error';
 import type { RiderScope } from '../riders/rider-scope';
 import { LINK_REACH_DAYS } from '../scores/matching';
-import type { CopyOrigin } from './arrival';
 import { markDaysChanged } from './changed-days';
-import { copiesFrom } from './copies';
+import { copiesFrom, type CopyOrigin } from './copies';
 import { recount } from './recount';
+
+const REMEMBERED_RATINGS = 20;
 
 /** Follows a change of title at the source. */
 export async function renameCopy(
@@ -27,13 +31,38 @@ export async function renameCopy(
   if (copy) await recount(scope, [copy.rideId]);
 }
 
-export async function excludePower(
+/** Saves what the rider has said about a ride, and works the ride out again. */
+export async function chooseFor(scope: RiderScope, rideId: string, choices: Partial<RideRow>): Promise<void> {
+  await scope.tx.update(rides).set(choices).where(eq(rides.id, rideId));
+  await recount(scope, [rideId]);
+}
+
+export async function editRide(
   scope: RiderScope,
   ride: RideRow,
-  isPowerExcluded: boolean,
+  { name = ride.name, note = ride.note, minutes }: z.output<typeof rideEditSchema>,
 ): Promise<void> {
-  await scope.tx.update(rides).set({ isPowerExcluded }).where(eq(rides.id, ride.id));
-  await recount(scope, [ride.id]);
+  if (minutes) {
+    if (ride.provider !== 'manual') {
+      throw new ApiError('no_longer_applies', "This ride's time comes from its recording.");
+    }
+    await scope.tx
+      .update(rideCopies)
+      .set({ durationSec: minutes * 60 })
+      .where(eq(rideCopies.rideId, ride.id));
+  }
+  // A name that is sent back unchanged goes on following its source.
+  await chooseFor(scope, ride.id, { ownName: name === ride.name ? ride.ownName : cleanLabel(name), note });
+}
+
+export async function rateRide(
+  scope: RiderScope,
+  ride: RideRow,
+  { actionId, feel }: { actionId: string; feel: Feel },
+): Promise<void> {
+  if (ride.feelActionIds.includes(actionId.toLowerCase())) return;
+  const feelActionIds = [...ride.feelActionIds, actionId].slice(-REMEMBERED_RATINGS);
+  await chooseFor(scope, ride.id, { feel, feelActionIds });
 }
 
 /** With null, takes the ride off its workout and keeps it from being matched again. */

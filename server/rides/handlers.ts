@@ -3,7 +3,8 @@ import type { rideRoutes } from '@/contract/rides';
 import type { RideRow } from '../db/schema/rides';
 import type { Call, Handlers } from '../http/handler';
 import { changeRider, type RiderScope } from '../riders/rider-scope';
-import { excludePower, linkRide } from './edits';
+import { chooseFor, editRide, linkRide, rateRide } from './edits';
+import { logRide, receiveRecording, saveRecordedRide } from './own-rides';
 import { deleteRide } from './removal';
 import { readRide, readRideRow } from './ride-detail';
 import { readRidePage } from './ride-list';
@@ -22,7 +23,16 @@ export const rideHandlers: Handlers<typeof rideRoutes> = {
   getRide: async ({ ctx, rider, params }) =>
     readRide(ctx.db, await readRideRow(ctx.db, rider.id, params.id), rider.today),
   deleteRide: (call) => changeRide(call, deleteRide),
+  logRide: ({ ctx, rider, body }) => changeRider(ctx, rider.id, (scope) => logRide(scope, body)),
+  async saveRide({ ctx, rider, query, request }) {
+    const arrivals = await receiveRecording(request, query.name);
+    return changeRider(ctx, rider.id, (scope) => saveRecordedRide(scope, arrivals, query));
+  },
+  editRide: (call) => changeRide(call, (scope, ride) => editRide(scope, ride, call.body)),
+  rateRide: (call) => changeRide(call, (scope, ride) => rateRide(scope, ride, call.body)),
   excludeRidePower: (call) =>
-    changeRide(call, (scope, ride) => excludePower(scope, ride, call.body.isExcluded)),
+    changeRide(call, (scope, { id }) => chooseFor(scope, id, { isPowerExcluded: call.body.isExcluded })),
+  excludeRideHr: (call) =>
+    changeRide(call, (scope, { id }) => chooseFor(scope, id, { isHrExcluded: call.body.isExcluded })),
   linkRide: (call) => changeRide(call, (scope, ride) => linkRide(scope, ride, call.body.workoutId)),
 };

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { inArray } from 'drizzle-orm';
+import { compact, partition, uniq } from 'es-toolkit';
 
 import { groupCopies } from '@/domain/ride/duplicates';
 
-import { rideCopies, type RideRow, rides } from '../db/schema/rides';
+import { type CopyRow, rideCopies, type RideRow, rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
 import { readEntries } from '../thresholds/entries';
 import { markDaysChanged } from './changed-days';
@@ -13,13 +14,26 @@ import { countedRide } from './counted-ride';
 
 /** The earliest ride lives on, with whatever the rider chose for, or was told about, any of them. */
 function joined(parts: RideRow[]): RideRow {
+  const firstGiven = <Key extends keyof RideRow>(key: Key): RideRow[Key] =>
+    (parts.find((part) => part[key]) ?? parts[0])[key];
   return {
     ...parts[0],
-    linkedWorkoutId: parts.find((part) => part.linkedWorkoutId)?.linkedWorkoutId ?? null,
-    isPowerExcluded: parts.some((part) => part.isPowerExcluded),
-    isFtpDeclined: parts.some((part) => part.isFtpDeclined),
-    isAnnounced: parts.some((part) => part.isAnnounced),
+    ownName: firstGiven('ownName'),
+    note: uniq(compact(parts.map(({ note }) => note))).join('\n\n') || null,
+    feel: firstGiven('feel'),
+    linkedWorkoutId: firstGiven('linkedWorkoutId'),
+    isPowerExcluded: firstGiven('isPowerExcluded'),
+    isHrExcluded: firstGiven('isHrExcluded'),
+    isFtpDeclined: firstGiven('isFtpDeclined'),
+    isAnnounced: firstGiven('isAnnounced'),
   };
+}
+
+/** What was logged by hand overlaps nothing, and stays with the first. */
+function ridesAmong(copies: CopyRow[]): CopyRow[][] {
+  const [logged, recorded] = partition(copies, ({ provider }) => provider === 'manual');
+  const [first = [], ...rest] = groupCopies(recorded);
+  return [[...first, ...logged], ...rest];
 }
 
 /**
@@ -33,7 +47,7 @@ export async function recount(scope: RiderScope, rideIds: string[]): Promise<str
   const kept = joined(parts);
   const dates = parts.map(({ localDate }) => localDate);
 
-  for (const [index, copies] of groupCopies(await readCopies(tx, rideIds)).entries()) {
+  for (const [index, copies] of ridesAmong(await readCopies(tx, rideIds)).entries()) {
     const ride = {
       ...kept,
       ...countedRide(copies, thresholds, kept),

@@ -1,4 +1,5 @@
 import { and, desc, eq, exists, isNotNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { dateField, idField, instantField } from '@/contract/fields';
@@ -10,6 +11,7 @@ import { jsonRow } from '../db/json-select';
 import { records } from '../db/schema/records';
 import { rides } from '../db/schema/rides';
 import { subquery } from '../db/subquery';
+import { rideEventName } from '../events/event-ride';
 import { ApiError } from '../http/api-error';
 
 const PAGE_SIZE = 30;
@@ -17,14 +19,17 @@ const NEWEST_FIRST = [desc(rides.localDate), desc(rides.startAt), desc(rides.id)
 /** The last row's place in that order, so a page holds still while rides come and go. */
 const cursorSchema = z.tuple([dateField, instantField.refine((instant) => instant >= '1990'), idField]);
 
-const { id, name, localDate, provider, device, durationSec, distanceM, tss, tssBasis, plannedWorkoutId } =
-  rides;
+const { id, localDate } = rides;
 const itsRecords = subquery
   .select({ id: records.id })
   .from(records)
   .where(and(eq(records.rideId, id), isNotNull(records.previousValue)));
+/** A ride that was an event takes its name, unless the rider has given it another. */
+export const shownRideName: SQL<string> = sql`coalesce(${rides.ownName}, ${rideEventName}, ${rides.name})`;
 const summaryFields = {
-  ...{ id, name, localDate, provider, device, durationSec, distanceM, tss, tssBasis, plannedWorkoutId },
+  name: shownRideName,
+  ...pick(rides, ['id', 'localDate', 'provider', 'device', 'isIndoor', 'isVirtual', 'feel']),
+  ...pick(rides, ['durationSec', 'distanceM', 'tss', 'tssBasis', 'plannedWorkoutId']),
   score: sql<RideSummary['score']>`case when ${rides.score} is not null then json_build_object(
     'total', ${rides.score} -> 'total',
     'didTheWork', ${rides.score} -> 'didTheWork',

@@ -1,11 +1,14 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 
+import { partition } from 'es-toolkit';
+
+import { mergeSamples } from '@/domain/ride/duplicates';
 import type { RideSamples } from '@/domain/ride/samples';
 
 import type { Queryable } from '../db/database';
-import { type CopyRow, rideCopies, type RideRow } from '../db/schema/rides';
+import type { CopyRow, RideRow } from '../db/schema/rides';
 import { found } from '../http/api-error';
-import { copiesFrom } from './copies';
+import { isSameOrigin, readCopies } from './copies';
 
 type StoredSamples = Pick<CopyRow, 'stretches' | 'powerStream' | 'hrStream'>;
 
@@ -22,13 +25,13 @@ export function unpackSamples({ stretches, powerStream, hrStream }: StoredSample
   };
 }
 
-/** The samples of the ride's counted copy, without power where the ride counts none. */
+/** The samples of all the ride's copies as one, without a sensor that the ride doesn't count. */
 export async function readSamples(db: Queryable, ride: RideRow): Promise<RideSamples> {
-  const { stretches, powerStream, hrStream } = rideCopies;
-  const [stored] = await db
-    .select({ stretches, powerStream, hrStream })
-    .from(rideCopies)
-    .where(copiesFrom(rideCopies, ride.userId, ride.provider, [ride.externalId]));
-  const samples = unpackSamples(found(stored, 'ride'));
-  return ride.powerSec > 0 ? samples : { ...samples, power: null };
+  const copies = await readCopies(db, [ride.id]);
+  const [[counted], others] = partition(copies, (copy) => isSameOrigin(copy, ride));
+  const { stretches, power, hr } = mergeSamples(
+    unpackSamples(found(counted, 'ride')),
+    others.map(unpackSamples),
+  );
+  return { stretches, power: ride.powerSec > 0 ? power : null, hr: ride.hrSec > 0 ? hr : null };
 }

@@ -12,7 +12,7 @@ import { rescore } from '../scores/rescoring';
 /** Gives a new TSS, load and score to each ride for which `entries` now say something else. */
 export async function recalculateTss(scope: RiderScope, entries: readonly DatedThreshold[]): Promise<void> {
   const { id, localDate, plannedWorkoutId, tssBasis, working } = rides;
-  const measures = pick(rides, ['durationSec', 'np', 'avgHr', 'powerSec', 'isPowerStream']);
+  const measures = pick(rides, ['durationSec', 'np', 'avgHr', 'powerSec', 'hrSec', 'isPowerStream', 'feel']);
   const all = await scope.tx
     .select({ id, localDate, plannedWorkoutId, tssBasis, working, ...measures })
     .from(rides)

@@ -16,6 +16,7 @@ import { explainTss, missingThreshold } from '../tss-working';
 const BASIS_LOOKS = {
   power: { icon: 'flash', label: 'From power' },
   hr: { icon: 'heart', label: 'From heart rate' },
+  feel: { icon: 'cellular', label: 'Estimated' },
   none: { icon: 'help-circle-outline', label: 'Add FTP or threshold HR' },
 } as const;
 

@@ -11,6 +11,7 @@ import { SOURCE_NAMES } from '@/lib/format/sources';
 
 function SourceRow({ source }: { source: Ride['sources'][number] }): ReactNode {
   const { provider, device, url } = source;
+  if (provider === 'manual') return <ListRow icon="create-outline" title={formatOrigin(source)} />;
   const name = provider === 'file' ? 'a ride file' : SOURCE_NAMES[provider];
   const subtitle = device ? formatOrigin(source) : undefined;
   if (url)

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   boolean,
   date,
   doublePrecision,
@@ -15,6 +16,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { TSS_BASES, type TssWorking } from '@/domain/load/tss';
+import type { Feel } from '@/domain/ride/feel';
 import { RIDE_PROVIDERS } from '@/domain/ride/recording';
 import type { Stretch } from '@/domain/ride/samples';
 import type { ExecutionScore, IntervalResult } from '@/domain/score/execution-score';
@@ -38,13 +40,21 @@ const identity = () => ({
 const figures = () => ({
   device: text(),
   isEbike: boolean().notNull(),
+  /** A virtual ride is indoors too. */
+  isIndoor: boolean().notNull().default(false),
+  isVirtual: boolean().notNull().default(false),
   durationSec: integer().notNull(),
   distanceM: integer().notNull(),
   elevationM: integer().notNull(),
   avgPower: doublePrecision(),
   np: doublePrecision(),
   avgHr: doublePrecision(),
+  avgCadence: smallint(),
+  /** The mean heart rate in the best 10 minutes of power. */
+  hrAtBest10Min: doublePrecision('hr_at_best_10_min'),
+  best20MinHr: doublePrecision('best_20_min_hr'),
   powerSec: integer().notNull(),
+  hrSec: integer().notNull().default(0),
   isPowerStream: boolean().notNull(),
   /** Best power for as many of CURVE_DURATIONS_SEC as fit in the ride. */
   bestWatts: smallint().array().notNull(),
@@ -69,10 +79,19 @@ export const rides = pgTable(
     tssBasis: text({ enum: TSS_BASES }).notNull(),
     working: jsonb().$type<TssWorking>(),
     plannedWorkoutId: workoutColumn(),
+    /** The first of the recordings that are scored with this one as a single workout. */
+    joinedTo: uuid().references((): AnyPgColumn => rides.id, { onDelete: 'set null' }),
     score: jsonb().$type<Omit<ExecutionScore, 'intervals'>>(),
     intervalResults: jsonb().$type<IntervalResult[]>().notNull().default([]),
 
+    /** The name that the rider gave it here, which outranks any copy's. */
+    ownName: text(),
+    note: text(),
+    feel: smallint().$type<Feel>(),
+    /** The latest actions that set `feel`, so that one sent again can't undo a later one. */
+    feelActionIds: uuid().array().notNull().default([]),
     isPowerExcluded: boolean().notNull().default(false),
+    isHrExcluded: boolean().notNull().default(false),
     linkedWorkoutId: workoutColumn(),
     isUnlinked: boolean().notNull().default(false),
     /** The FTP that its best 20 minutes suggest. */
@@ -81,7 +100,7 @@ export const rides = pgTable(
 
     /** It was over 48 hours old when it arrived. */
     isHistory: boolean().notNull(),
-    /** Its counted copy has just arrived, and the next settle decides whether that is news. */
+    /** Its counted copy has just arrived, and the next recompute decides whether that is news. */
     isFresh: boolean().notNull().default(false),
     /** Its records have been announced, which happens once at most. */
     isAnnounced: boolean().notNull().default(false),
@@ -100,24 +119,29 @@ export const rides = pgTable(
       .where(sql`is_fresh`),
     index().on(table.plannedWorkoutId),
     index().on(table.linkedWorkoutId),
+    index('rides_joined_index')
+      .on(table.joinedTo)
+      .where(sql`joined_to is not null`),
   ],
 );
 export type RideRow = typeof rides.$inferSelect;
 
 export const rideColumn = () => uuid().references(() => rides.id, { onDelete: 'cascade' });
 
+/** A copy logged by hand has no stretches. Its start and end bound the time in which it can have been ridden. */
 export const rideCopies = pgTable(
   'ride_copies',
   {
     id: ownId(),
     ...identity(),
     rideId: rideColumn().notNull(),
+    arrivedAt: instant(),
     name: text(),
     /** Its page at the source. */
     url: text(),
     /** The local clock less UTC, where the recording says. */
     utcOffsetSec: integer(),
-    /** The same by the profile's time zone when the copy arrived. */
+    /** The same by the time zone that the rider was in. */
     homeOffsetSec: integer().notNull(),
     ...figures(),
     /** Deflated 1 Hz samples, as is `hrStream`. */

@@ -1,4 +1,4 @@
-import { aRide } from '@/test/builders/ride';
+import { aRide, RIDE_ID } from '@/test/builders/ride';
 import { idOf } from '@/test/builders/training';
 
 import type { Replies } from './replies';
@@ -7,6 +7,8 @@ export function rideReplies(): Replies {
   return {
     getRides: { rides: [aRide()], nextCursor: null },
     getRide: ({ params }) => aRide(params),
+    logRide: { id: idOf(202) },
+    saveRide: { id: RIDE_ID },
     importRides: { id: idOf(601) },
   };
 }

@@ -1,0 +1,5 @@
+-- Until the job has read their samples, stored rides keep the TSS basis that they have.
+UPDATE "rides" SET "hr_sec" = "duration_sec" WHERE "avg_hr" IS NOT NULL;--> statement-breakpoint
+UPDATE "ride_copies" SET "hr_sec" = "duration_sec" WHERE "avg_hr" IS NOT NULL;--> statement-breakpoint
+SELECT graphile_worker.add_job('remeasure', json_build_object('riderId', "user_id"), priority => 10)
+FROM (SELECT DISTINCT "user_id" FROM "rides") AS "riders";
