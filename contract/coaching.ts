@@ -2,23 +2,70 @@
 import { z } from 'zod';
 
 import { daysBetween, type LocalDate } from '@/domain/calendar';
-import { EVENT_TYPES, FOCUSES, PERSONA_IDS, RANGES } from '@/domain/rider';
+import {
+  EVENT_RANGES,
+  type EventFacts,
+  IMPOSSIBLE_CLIMBING,
+  isClimbingPossible,
+} from '@/domain/events/event';
+import { EVENT_TYPES, FOCUSES, PERSONA_IDS, RACE_FORMATS, RANGES } from '@/domain/rider';
 
 import { dateField, riderText } from './fields';
 import { LIMITS } from './limits';
 
 export const personaIdField = z.enum(PERSONA_IDS, 'Choose a coach.');
 
+function metresField(
+  { min, max }: { min: number; max: number },
+  errors: { unreadable: string; range: string },
+): z.ZodOptional<z.ZodNullable<z.ZodNumber>> {
+  return z
+    .number(errors.unreadable)
+    .min(min, errors.range)
+    .max(max, errors.range)
+    .overwrite(Math.round)
+    .nullish();
+}
+
+export const eventNameField = riderText("The event's name", LIMITS.nameChars).min(
+  1,
+  "Enter the event's name.",
+);
+export const eventTypeField = z.enum(EVENT_TYPES, 'Choose the type of event.');
+
+/** What any event may also say of itself. */
+export const eventDetailsShape = {
+  distanceM: metresField(EVENT_RANGES.distanceM, {
+    unreadable: 'Give the distance as a number with no thousands mark, such as 170.5 or 1200.',
+    range: 'The distance must be from 200 m to 2,000 km (1,242 miles).',
+  }),
+  climbM: metresField(EVENT_RANGES.climbM, {
+    unreadable: 'Give the climbing as a number, such as 3400.',
+    range: 'The climbing must be from 0 to 50,000 m (164,000 ft).',
+  }),
+  raceFormat: z.enum(RACE_FORMATS, 'A race is road, criterium, time_trial or hill_climb.').nullish(),
+};
+
+export function checkEventDetails(event: Partial<EventFacts>, context: z.RefinementCtx): void {
+  if (event.raceFormat && event.type !== 'race')
+    context.addIssue({ code: 'custom', path: ['raceFormat'], message: 'Only a race has a format.' });
+  if (!isClimbingPossible(event))
+    context.addIssue({ code: 'custom', path: ['climbM'], message: IMPOSSIBLE_CLIMBING });
+}
+
 export const goalSchema = z.discriminatedUnion(
   'kind',
   [
     z.object({ kind: z.literal('focus'), focus: z.enum(FOCUSES, 'Choose a focus.') }),
-    z.object({
-      kind: z.literal('event'),
-      eventName: riderText("The event's name", LIMITS.nameChars).min(1, "Enter the event's name."),
-      eventDate: dateField,
-      eventType: z.enum(EVENT_TYPES, 'Choose the type of event.'),
-    }),
+    z
+      .object({
+        kind: z.literal('event'),
+        eventName: eventNameField,
+        eventDate: dateField,
+        eventType: eventTypeField,
+        ...eventDetailsShape,
+      })
+      .superRefine((goal, context) => checkEventDetails({ ...goal, type: goal.eventType }, context)),
   ],
   'Choose a focus or an event.',
 );

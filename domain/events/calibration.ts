@@ -19,7 +19,7 @@ export interface OutdoorRide extends Terrain {
   np: number | null;
 }
 
-/** The rides that may speak for an event on `date`. */
+/** The plain rides of the year before `date`. */
 export function calibrationRides(rides: OutdoorRide[], date: LocalDate): OutdoorRide[] {
   return rides.filter(
     (ride) => ride.date < date && isPlainRide(ride) && daysBetween(ride.date, date) <= CALIBRATION.days,

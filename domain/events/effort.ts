@@ -1,8 +1,8 @@
 // How hard a rider can go for how long. Intensities are fractions of FTP.
+import { raceIntensity } from '../load/tss';
 import { estimateFtp } from '../plan/estimates';
 import type { EventType, Level, Thresholds } from '../rider';
 
-const FATIGUE_EXPONENT = -0.15;
 const UNRACED_SHARE = 0.9;
 const SETTLING_STEPS = 8;
 
@@ -26,7 +26,7 @@ export function assumedFtp({ ftpW, level, weightKg }: EventRider): number {
 }
 
 export function eventIntensity(type: EventType, sec: number): number {
-  return Math.max(1, sec / 3600) ** FATIGUE_EXPONENT * (type === 'race' ? 1 : UNRACED_SHARE);
+  return raceIntensity(sec) * (type === 'race' ? 1 : UNRACED_SHARE);
 }
 
 /** Reads between the table's rows, so that a climb a few seconds longer isn't ridden much easier. */

@@ -38,7 +38,21 @@ export function eventOfGoal(goal: EventGoal): Omit<EventFacts, 'minutes' | 'clim
   return { name: eventName, date: eventDate, priority: 'A', type: eventType, raceFormat, distanceM, climbM };
 }
 
+export function goalOfEvent({ name, date, type, raceFormat, distanceM, climbM }: EventFacts): EventGoal {
+  return { kind: 'event', eventName: name, eventDate: date, eventType: type, raceFormat, distanceM, climbM };
+}
+
+export const IMPOSSIBLE_CLIMBING =
+  'No road has that much climbing in that distance. Check both figures and their units.';
+
 /** The steepest roads average under 30%, and no long course averages much over 10%. */
-export function mostClimbM(distanceM: number): number {
-  return Math.min(0.3 * distanceM, 1000 + 0.1 * distanceM);
+export function isClimbingPossible({
+  distanceM,
+  climbM,
+}: Partial<Pick<EventFacts, 'distanceM' | 'climbM'>>): boolean {
+  return (
+    !distanceM ||
+    !climbM ||
+    climbM <= Math.min(0.3 * distanceM, 1000 + 0.1 * distanceM, EVENT_RANGES.climbM.max)
+  );
 }

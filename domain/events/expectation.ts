@@ -1,7 +1,7 @@
 import { trainingStress } from '../load/tss';
 import { basisFor, heartRatePct } from '../plan/targets';
 import type { EventType, RaceFormat } from '../rider';
-import { calibrationRides, type OutdoorRide, timeRatio, usualPaceSec } from './calibration';
+import { type OutdoorRide, timeRatio, usualPaceSec } from './calibration';
 import { assumedFtp, climbIntensity, eventIntensity, type EventRider, settledSec } from './effort';
 import type { EventFacts } from './event';
 import { climbSec, courseSec } from './physics';
@@ -41,7 +41,7 @@ export function overallIntensity({ type, raceFormat }: EventFacts, sec: number):
 function expectedTime(
   event: EventFacts,
   rider: EventRider,
-  outdoorRides: OutdoorRide[],
+  rides: OutdoorRide[],
 ): { sec: number; source: TimeSource } | null {
   if (event.minutes) return { sec: event.minutes * 60, source: 'stated' };
   if (!event.distanceM) return null;
@@ -54,7 +54,6 @@ function expectedTime(
     return { sec: settledSec((sec) => climbSec(hill, wattsFor(sec), rider.weightKg)), source };
   }
 
-  const rides = calibrationRides(outdoorRides, event.date);
   const paceSec = rider.ftpW ? null : usualPaceSec(rides, terrain);
   if (paceSec) return { sec: paceSec, source: 'rides' };
   const ratio = timeRatio(rides, terrain.distanceM, rider.weightKg);
@@ -70,7 +69,7 @@ function loadOf(event: EventFacts, rider: EventRider, sec: number): number {
   return Math.round(trainingStress(sec, (basisFor(rider) === 'hr' ? heartRatePct(pct) : pct) / 100));
 }
 
-/** Null for an event of unknown size. */
+/** Null for an event of unknown size. `rides` are those that `calibrationRides` allows. */
 export function expectationOf(
   event: EventFacts,
   rider: EventRider,

@@ -7,3 +7,8 @@ export function recoveryDays({ priority, tss }: Pick<SeasonEvent, 'priority' | '
   if (tss < 300) return 2;
   return tss < 450 ? 3 : 5;
 }
+
+/** A smaller ride may be only the warm-up, or half of a split recording, so it never shortens the recovery. */
+export function loadToRecoverFrom(expectedTss: number, ride: { tss: number } | null): number {
+  return Math.max(expectedTss, Math.round(ride?.tss ?? 0));
+}

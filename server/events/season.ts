@@ -1,50 +1,21 @@
-import { and, desc, eq, exists, getTableColumns, gte, isNotNull, not, type SQL, sql } from 'drizzle-orm';
-import { omit, sortBy } from 'es-toolkit';
+import { gte } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 
-import { type LocalDate, plusDays } from '@/domain/calendar';
-import { CALIBRATION, type OutdoorRide } from '@/domain/events/calibration';
+import { plusDays } from '@/domain/calendar';
+import { calibrationRides } from '@/domain/events/calibration';
 import { eventOfGoal } from '@/domain/events/event';
+import { loadToRecoverFrom } from '@/domain/events/recovery';
 import { seasonEventOf } from '@/domain/events/season-event';
 import type { Goal, SeasonEvent } from '@/domain/rider';
 
 import type { Queryable } from '../db/database';
-import { jsonRows } from '../db/json-select';
 import { events } from '../db/schema/events';
-import { rides } from '../db/schema/rides';
-import { selectOnce, subquery } from '../db/subquery';
+import { selectOnce } from '../db/subquery';
 import type { RiderScope } from '../riders/rider-scope';
+import { outdoorRides, storedEvents } from './event-queries';
 
 /** Longer than any event's recovery. */
 const LOOK_BACK_DAYS = 14;
-
-/** Read only for a rider who has an event with a distance from `since` on. */
-function outdoorRides(riderId: string, since: LocalDate): SQL<OutdoorRide[]> {
-  const sizedEvents = subquery
-    .select({ id: events.id })
-    .from(events)
-    .where(and(eq(events.userId, riderId), gte(events.date, since), isNotNull(events.distanceM)));
-  return jsonRows(
-    subquery
-      .select({
-        date: rides.localDate,
-        distanceM: rides.distanceM,
-        climbM: rides.elevationM,
-        movingSec: rides.durationSec,
-        np: sql<number | null>`case when ${rides.isPowerStream} then ${rides.np} end`,
-      })
-      .from(rides)
-      .where(
-        and(
-          exists(sizedEvents),
-          eq(rides.userId, riderId),
-          gte(rides.localDate, plusDays(since, -CALIBRATION.days)),
-          gte(rides.distanceM, CALIBRATION.leastDistanceM),
-          not(rides.isEbike),
-        ),
-      )
-      .orderBy(desc(rides.localDate), desc(rides.startAt)),
-  );
-}
 
 /** The events that a plan for `goal` must respect, in date order. */
 export async function readSeason(
@@ -53,13 +24,8 @@ export async function readSeason(
 ): Promise<SeasonEvent[]> {
   const since = plusDays(today, -LOOK_BACK_DAYS);
   const stored = await selectOnce(tx, {
-    events: jsonRows(
-      subquery
-        .select(omit(getTableColumns(events), ['userId', 'altitudesM']))
-        .from(events)
-        .where(and(eq(events.userId, riderId), gte(events.date, since))),
-    ),
-    rides: outdoorRides(riderId, since),
+    events: storedEvents(riderId, gte(events.date, since)),
+    rides: outdoorRides(riderId, since, today),
   });
   const goalDate = goal.kind === 'event' ? goal.eventDate : null;
   const kept = stored.events.filter(
@@ -67,8 +33,12 @@ export async function readSeason(
   );
   // The plan in force keeps its event until the plan for a newer goal is valid.
   const replaced =
-    goal.kind === 'event' && goal.eventDate >= since && !kept.some(({ date }) => date === goalDate)
-      ? [{ ...eventOfGoal(goal), minutes: null, climbs: [] }]
+    goal.kind === 'event' && goal.eventDate > today && !kept.some(({ date }) => date === goalDate)
+      ? [{ ...eventOfGoal(goal), minutes: null, climbs: [], ride: null }]
       : [];
-  return sortBy([...kept, ...replaced], ['date']).map((event) => seasonEventOf(event, profile, stored.rides));
+  const rides = calibrationRides(stored.rides, today);
+  return sortBy([...kept, ...replaced], ['date']).map((event) => {
+    const planned = seasonEventOf(event, profile, rides);
+    return { ...planned, tss: loadToRecoverFrom(planned.tss, event.ride) };
+  });
 }

@@ -1,5 +1,7 @@
+import { aDebrief } from '@/test/builders/events';
+
 import type { Replies } from './replies';
 
 export function eventReplies(): Replies {
-  return {};
+  return { getEvents: { events: [] }, getDebrief: aDebrief() };
 }
