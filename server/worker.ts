@@ -4,10 +4,18 @@ import { importJobs } from './imports/jobs';
 import type { Job } from './jobs/job';
 import { type JobRunner, runJobs } from './jobs/runner';
 import { planJobs } from './plans/jobs';
+import { rideJobs } from './rides/jobs';
 import { sourceJobs } from './sources/jobs';
 import { trainingJobs } from './training/jobs';
 
-export const jobs: Job[] = [...authJobs, ...planJobs, ...importJobs, ...trainingJobs, ...sourceJobs];
+export const jobs: Job[] = [
+  ...authJobs,
+  ...planJobs,
+  ...importJobs,
+  ...rideJobs,
+  ...trainingJobs,
+  ...sourceJobs,
+];
 
 export function startWorker(ctx: ServerContext): JobRunner {
   return runJobs(ctx, jobs);

@@ -32,7 +32,7 @@ export const EXPORTED_TABLES: Record<string, Reader> = {
   workouts: rowsOf(workouts, workouts.date, ['noteTemplate', 'isMakeUpDecided']),
   'plan-changes': rowsOf(planChanges, planChanges.position, ['position', 'reversal']),
   'time-off': rowsOf(timeOff, timeOff.from),
-  rides: rowsOf(rides, rides.startAt, ['isFresh', 'isAnnounced']),
+  rides: rowsOf(rides, rides.startAt, ['isFresh', 'isAnnounced', 'feelActionIds']),
   recordings: rowsOf(rideCopies, rideCopies.startAt, ['powerStream', 'hrStream']),
   records: rowsOf(records, records.setAt),
   celebrations: rowsOf(celebrations, celebrations.date),

@@ -9,7 +9,7 @@ export interface PushMessage {
   platform: PushPlatform;
   title: string;
   body: string;
-  data: { rideId: string };
+  data: { rideId?: string };
 }
 
 /** The push certainly didn't go out, so it is safe to send again. After any other error it may have. */

@@ -27,6 +27,7 @@ export const activitySchema = z.object({
   /** Without it, any watts are Strava's estimate. */
   device_watts: orNull(z.boolean()),
   manual: orNull(z.boolean()),
+  trainer: orNull(z.boolean()),
 });
 export type Activity = z.output<typeof activitySchema>;
 
@@ -35,6 +36,8 @@ export const streamsSchema = z.object({
   time: z.object({ data: z.array(z.number()) }).optional(),
   watts: readings,
   heartrate: readings,
+  cadence: readings,
+  moving: z.object({ data: z.array(z.boolean().nullable()) }).optional(),
 });
 
 export function isCycling({ sport_type }: Activity): boolean {
@@ -43,7 +46,7 @@ export function isCycling({ sport_type }: Activity): boolean {
 
 export function recordingOf(
   activity: Activity,
-  { time, watts, heartrate }: z.output<typeof streamsSchema>,
+  { time, watts, heartrate, cadence, moving }: z.output<typeof streamsSchema>,
 ): Recording {
   const start = Date.parse(activity.start_date) / 1000;
   const measured = activity.device_watts ? watts : undefined;
@@ -51,11 +54,15 @@ export function recordingOf(
     name: activity.name,
     device: activity.device_name,
     isEbike: EBIKE_SPORTS.includes(activity.sport_type),
+    isIndoor: activity.trainer ?? false,
+    isVirtual: activity.sport_type === 'VirtualRide',
     utcOffsetSec: activity.start_date_local ? Date.parse(activity.start_date_local) / 1000 - start : null,
     points: (time?.data ?? []).map((sec, index) => ({
       time: start + sec,
       power: measured?.data[index] ?? null,
       hr: heartrate?.data[index] ?? null,
+      cadence: cadence?.data[index] ?? null,
+      isStill: moving?.data[index] === false,
     })),
     timerStops: [],
     // Strava's moving time goes by speed, so it is not the device's timer.

@@ -9,7 +9,7 @@ import { type Activity, activitySchema, isCycling, recordingOf, streamsSchema } 
 import type { StravaSettings } from './strava-settings';
 
 const MAX_PAGES = 20;
-const STREAMS = { keys: 'time,watts,heartrate', key_by_type: 'true' };
+const STREAMS = { keys: 'time,watts,heartrate,cadence,moving', key_by_type: 'true' };
 
 export function stravaRides({
   apiUrl,
