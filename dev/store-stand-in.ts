@@ -5,13 +5,13 @@ import { addMonths } from 'date-fns/addMonths';
 
 import type { ReceiptChecker } from '@/server/subscription/receipt-checker';
 
-export function issueReceipt(now: Date, _riderId?: string): string {
-  return `local:${randomUUID()}:${addMonths(now, 1).getTime()}`;
+export function issueReceipt(now: Date, riderId = ''): string {
+  return `local:${randomUUID()}:${riderId}:${addMonths(now, 1).getTime()}`;
 }
 
 export const localReceipts: ReceiptChecker = {
   async check(receipt) {
-    const [, id, paidUntil] = /^local:([\w-]{36}):(\d{13})$/.exec(receipt) ?? [];
-    return id ? { id, paidUntil: new Date(Number(paidUntil)) } : null;
+    const [, id, riderId, paidUntil] = /^local:([\w-]{36}):([\w-]{36}):(\d{13})$/.exec(receipt) ?? [];
+    return id ? { id, riderId, paidUntil: new Date(Number(paidUntil)) } : null;
   },
 };

@@ -11,10 +11,11 @@ import { use, useEffect } from 'react';
 import { api } from '@/lib/backend/api';
 import { hasCode } from '@/lib/backend/api-error';
 import { apiQuery } from '@/lib/backend/api-query';
-import type { StoreState } from '@/lib/billing';
+import type { Billing, StoreState } from '@/lib/billing';
 import { ServicesContext } from '@/lib/services';
 
 import { useAccount } from './use-account';
+import { useServerFeatures } from './use-server-features';
 
 export type PurchaseWay = 'subscribe' | 'restore';
 
@@ -24,23 +25,31 @@ const STORE_FAILURES = {
   restore: "The store couldn't restore your purchases. Nothing has changed.",
 };
 
+/** Null unless this device has a store and the server can check its receipts. Otherwise a rider could pay for nothing. */
+export function useBilling(): Billing | null {
+  const { billing } = use(ServicesContext);
+  return useServerFeatures().hasPurchases ? billing : null;
+}
+
 /** Never loads where there is no store. */
 export function useStoreState(): UseQueryResult<StoreState> {
-  const { billing } = use(ServicesContext);
+  const billing = useBilling();
   return useQuery({ queryKey: ['storeState'], queryFn: billing ? () => billing.getState() : skipToken });
 }
 
 /** Gets a receipt from the store and has the server count it. Its errors are fit to show. */
 export function usePurchase(onCounted?: () => void): UseMutationResult<unknown, Error, PurchaseWay> {
-  const { billing } = use(ServicesContext);
+  const billing = useBilling();
+  const riderId = useAccount().id;
   const client = useQueryClient();
   return useMutation({
     async mutationFn(way: PurchaseWay) {
-      const receipt = await billing?.[way]().catch((cause) => {
+      const receipt = await billing?.[way](riderId).catch((cause) => {
         throw new Error(STORE_FAILURES[way], { cause });
       });
       if (!receipt) throw new Error('The store has no purchase to restore.');
       return api('submitReceipt', { body: { receipt } }).catch((cause) => {
+        if (hasCode(cause, 'purchase_refused')) throw cause;
         throw new Error(`${cause.message} If you have paid, use Restore purchases.`, { cause });
       });
     },
@@ -57,7 +66,7 @@ export function usePurchase(onCounted?: () => void): UseMutationResult<unknown, 
 
 /** The server hears of a payment only through a receipt, so one is sent whenever the store knows more than it does. */
 export function useRenewalReceipt(): void {
-  const { billing } = use(ServicesContext);
+  const billing = useBilling();
   const client = useQueryClient();
   const store = useStoreState();
   const isPaid = store.isFetchedAfterMount && store.data?.state === 'active';

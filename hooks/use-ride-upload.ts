@@ -1,10 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { sumBy } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 import { create } from 'zustand';
 
 import { LIMITS } from '@/contract/limits';
-import { sumOf } from '@/domain/numbers';
-import { type PickedFile, uploadRideFiles } from '@/lib/backend/upload';
+import type { PickedFile } from '@/lib/backend/picked-file';
+import { uploadFiles } from '@/lib/backend/upload';
+import { deletePickedFiles } from '@/lib/cache/cached-files';
 import { showFailure, showToast } from '@/lib/toast';
 
 import { useAccount } from './use-account';
@@ -50,13 +52,18 @@ export function useRideUpload(): RideUpload {
   const [, rememberImport] = useLatestImportId();
   const report = (upload?: Upload): void => useUploads.setState({ [riderId]: upload });
 
+  function forget(): void {
+    deletePickedFiles(useUploads.getState()[riderId]?.files ?? []);
+    report();
+  }
+
   async function send(files: PickedFile[]): Promise<void> {
     report({ files, share: 0 });
     try {
-      const { id } = await uploadRideFiles(files, (share) => report({ files, share }));
+      const { id } = await uploadFiles('importRides', undefined, files, (share) => report({ files, share }));
       client.removeQueries({ queryKey: ['getRideImport'] });
       rememberImport(id);
-      report();
+      forget();
     } catch (error) {
       report({ files, share: 0, error });
     }
@@ -69,8 +76,10 @@ export function useRideUpload(): RideUpload {
     // Any type: phones know none for FIT or TCX, and would grey those files out.
     const { assets } = await getDocumentAsync({ multiple: true, base64: false });
     if (!assets?.length) return;
-    return sumOf(assets, ({ size = 0 }) => size) > LIMITS.archiveBytes ? showToast(TOO_LARGE) : send(assets);
+    if (sumBy(assets, ({ size = 0 }) => size) <= LIMITS.archiveBytes) return send(assets);
+    deletePickedFiles(assets);
+    showToast(TOO_LARGE);
   }
 
-  return { pickFiles: () => void pickFiles().catch(showFailure), send, abandon: () => report() };
+  return { pickFiles: () => void pickFiles().catch(showFailure), send, abandon: forget };
 }

@@ -1,7 +1,6 @@
+import { clamp } from 'es-toolkit';
 import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
-
-import { clamp } from '@/domain/numbers';
 
 import { ChartFrame } from './chart-frame';
 import { useSidewaysDrag } from './use-sideways-drag';

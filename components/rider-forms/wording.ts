@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
+
 import type { IconName } from '@/components/ui/icon';
-import { sumOf } from '@/domain/numbers';
 import type { DayAvailability, EventType, Focus, Level, PersonaId } from '@/domain/rider';
 import { formatDuration } from '@/lib/format/durations';
 import { formatCount } from '@/lib/format/numbers';
@@ -31,6 +32,6 @@ export const PERSONA_ICONS: Record<PersonaId, IconName> = {
 };
 
 export function describeWeek(availability: Pick<DayAvailability, 'minutes'>[]): string {
-  const sec = sumOf(availability, ({ minutes }) => minutes * 60);
+  const sec = sumBy(availability, ({ minutes }) => minutes * 60);
   return `${formatCount(availability.length, 'day')} · up to ${formatDuration(sec)} a week`;
 }

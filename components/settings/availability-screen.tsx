@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { AvailabilityField } from '@/components/rider-forms/availability-field';
+import { EditorScreen } from '@/components/ui/editor-screen';
 import { routes } from '@/contract/routes';
 import { useAccount } from '@/hooks/use-account';
 import { useApiMutation } from '@/hooks/use-api';
 import { goBack } from '@/lib/go-back';
 import { showToast } from '@/lib/toast';
-
-import { EditorScreen } from './editor-screen';
 
 export function AvailabilityScreen(): ReactNode {
   const { availability } = useAccount();

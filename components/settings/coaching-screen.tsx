@@ -8,14 +8,13 @@ import { BLANK_GOAL, GoalFields } from '@/components/rider-forms/goal-fields';
 import { PersonaField } from '@/components/rider-forms/persona-field';
 import { goalSetOn } from '@/components/rider-forms/schemas';
 import { Dialog } from '@/components/ui/dialog';
+import { EditorScreen } from '@/components/ui/editor-screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { goalSchema, personaIdField } from '@/contract/coaching';
 import { PERSONAS } from '@/domain/plan/personas';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { useApiMutation } from '@/hooks/use-api';
 import { useCurrentDate } from '@/hooks/use-current-date';
-
-import { EditorScreen } from './editor-screen';
 
 export function CoachingScreen(): ReactNode {
   const today = useCurrentDate();

@@ -12,17 +12,18 @@ import { showToast } from '@/lib/toast';
 const WORD = 'DELETE';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { subscription } = useAccount();
+  const { id, subscription } = useAccount();
   const { control } = useForm({ defaultValues: { word: '' } });
   const isConfirmed = useWatch({ control, name: 'word' }).trim() === WORD;
   const deletion = useMutation({
     mutationFn: () => api('deleteAccount'),
     async onSuccess() {
-      await wipeDevice();
+      await wipeDevice(id);
       showToast('Your account and all its data are deleted.');
     },
   });
-  const storeNote = subscription?.renewsAt ? ' A subscription has to be cancelled in the store.' : '';
+  const hasBought = subscription?.renewsAt && !subscription.isGranted;
+  const storeNote = hasBought ? ' A subscription has to be cancelled in the store.' : '';
 
   return (
     <Dialog
@@ -31,7 +32,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
       title="Delete your account?"
       message={`This removes your plans, rides and records and unlinks every source. It can't be undone.${storeNote}`}
       confirm={{
-        label: 'Delete everything',
+        label: deletion.isPending ? 'Deleting' : 'Delete everything',
         onPress: deletion.mutate,
         busy: deletion.isPending,
         disabled: !isConfirmed,

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { LevelField, MaxHrField, WeightField } from '@/components/rider-forms/profile-fields';
 import { weightTypedIn } from '@/components/rider-forms/schemas';
+import { EditorScreen } from '@/components/ui/editor-screen';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { profileChangeSchema } from '@/contract/account';
@@ -15,8 +16,6 @@ import { joinFacts } from '@/lib/format/facts';
 import { weightIn } from '@/lib/format/units';
 import { goBack } from '@/lib/go-back';
 import { showToast } from '@/lib/toast';
-
-import { EditorScreen } from './editor-screen';
 
 export function ProfileScreen(): ReactNode {
   const { units, weightKg, level, maxHr, ftpW, thresholdHr } = useProfile();

@@ -6,6 +6,8 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
+import { useServerFeatures } from '@/hooks/use-server-features';
+import { contactOperator } from '@/lib/operator';
 
 import { DeleteAccountDialog } from './delete-account-dialog';
 import { PreferencesSection } from './sections/preferences-section';
@@ -18,6 +20,7 @@ import { useSettings } from './use-settings';
 export function SettingsScreen(): ReactNode {
   const { email, goal, availability, subscription } = useAccount();
   const { profile, changePreference, pushState, manageSubscription, exportData, isExporting } = useSettings();
+  const { hasSources, hasPurchases, contact } = useServerFeatures();
   const [dialog, setDialog] = useState<'signOut' | 'delete' | null>(null);
   const close = (): void => setDialog(null);
 
@@ -28,14 +31,30 @@ export function SettingsScreen(): ReactNode {
           profile={profile}
           goal={goal}
           availability={availability}
+          hasSources={hasSources}
           isLocked={subscription?.state === 'expired'}
         />
       )}
       {profile && (
         <PreferencesSection preferences={profile} pushState={pushState} onChange={changePreference} />
       )}
-      {subscription && <SubscriptionSection subscription={subscription} onManage={manageSubscription} />}
+      {subscription && (
+        <SubscriptionSection
+          subscription={subscription}
+          hasPurchases={hasPurchases}
+          onManage={manageSubscription}
+        />
+      )}
       <SettingsGroup title="Account">
+        {contact && (
+          <ListRow
+            icon="help-buoy-outline"
+            title="Get help"
+            subtitle={contact}
+            trailing={null}
+            onPress={() => contactOperator(contact)}
+          />
+        )}
         <ListRow
           icon="download-outline"
           title="Export my data"

@@ -8,8 +8,9 @@ import { useQueuedActions } from '@/lib/offline/action-queue';
 import { signOut } from '@/lib/session/sign-out';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const unsent = useQueuedActions(useAccount().id).length;
-  const { mutate, isPending } = useMutation({ mutationFn: signOut });
+  const { id } = useAccount();
+  const unsent = useQueuedActions(id).length;
+  const { mutate, isPending } = useMutation({ mutationFn: () => signOut(id) });
 
   return (
     <Dialog

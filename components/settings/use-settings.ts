@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { use } from 'react';
 
 import type { Profile } from '@/contract/account';
 import { useAccount } from '@/hooks/use-account';
 import { useProfileChange } from '@/hooks/use-account-change';
+import { useBilling } from '@/hooks/use-billing';
 import { type PushState, usePushState } from '@/hooks/use-push';
 import { downloadFile } from '@/lib/backend/download';
-import { ServicesContext } from '@/lib/services';
 import { showFailure } from '@/lib/toast';
 
 export type Preferences = Pick<Profile, 'units' | 'notificationsOn'>;
@@ -23,7 +22,7 @@ interface Settings {
 }
 
 export function useSettings(): Settings {
-  const { billing } = use(ServicesContext);
+  const billing = useBilling();
   const { profile, today } = useAccount();
   const change = useProfileChange();
   const saving = change.isPending ? change.variables.body : {};

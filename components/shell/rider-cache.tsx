@@ -1,6 +1,5 @@
 import type { DehydrateOptions } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { createPersister } from '@/lib/cache/persister';
@@ -28,15 +27,7 @@ export function RiderCache({ riderId, children }: RiderCacheProps): ReactNode {
   );
 
   return (
-    <PersistQueryClientProvider
-      client={client}
-      persistOptions={{
-        persister,
-        maxAge: Infinity,
-        buster: Constants.expoConfig?.version,
-        dehydrateOptions: EVERY_REPLY,
-      }}
-    >
+    <PersistQueryClientProvider client={client} persistOptions={{ persister, dehydrateOptions: EVERY_REPLY }}>
       {children}
     </PersistQueryClientProvider>
   );

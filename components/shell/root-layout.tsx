@@ -8,6 +8,7 @@ import { AccountGate } from './account-gate';
 import { AppFrame } from './app-frame';
 import { RiderCache } from './rider-cache';
 import { RootStack } from './root-stack';
+import { VersionGate } from './version-gate';
 
 export function RootLayout(): ReactNode {
   const isReady = useAppStart();
@@ -17,7 +18,7 @@ export function RootLayout(): ReactNode {
   return (
     <AppFrame>
       <RiderCache key={riderId} riderId={riderId}>
-        {riderId ? <AccountGate /> : <RootStack account={null} />}
+        <VersionGate>{riderId ? <AccountGate /> : <RootStack account={null} />}</VersionGate>
       </RiderCache>
     </AppFrame>
   );

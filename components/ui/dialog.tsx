@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -16,7 +17,7 @@ interface DialogProps extends Omit<ExplanationProps, 'tone'> {
   children?: ReactNode;
 }
 
-/** A question, open for as long as it is mounted. */
+/** A question, open for as long as it is mounted. An answer on its way can't be called back, so nothing closes it then. */
 export function Dialog({
   confirm,
   destructive,
@@ -27,7 +28,7 @@ export function Dialog({
   ...explanation
 }: DialogProps): ReactNode {
   return (
-    <Overlay label={explanation.title} placement="centre" onClose={onClose}>
+    <Overlay label={explanation.title} placement="centre" onClose={confirm.busy ? noop : onClose}>
       <View className="mb-4 w-11/12 max-w-sm shrink self-center overflow-hidden rounded-sheet border border-line bg-page">
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-3 pt-6">
           <Explanation tone={destructive ? 'bad' : 'accent'} {...explanation} />
@@ -35,7 +36,7 @@ export function Dialog({
           <InlineError message={error} />
           <View className="gap-1">
             <Button variant={destructive ? 'danger' : 'primary'} {...confirm} />
-            <Button variant="plain" label={cancelLabel} onPress={onClose} />
+            <Button variant="plain" label={cancelLabel} disabled={confirm.busy} onPress={onClose} />
           </View>
         </ScrollView>
       </View>

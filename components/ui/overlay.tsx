@@ -24,6 +24,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >

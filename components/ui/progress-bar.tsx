@@ -1,8 +1,8 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { clamp } from '@/domain/numbers';
 import { useColors } from '@/hooks/use-colors';
 
 interface ProgressBarProps {

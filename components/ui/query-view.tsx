@@ -1,13 +1,11 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { hasCode, messageOf } from '@/lib/backend/api-error';
 
-import { Button } from './button';
 import { EmptyState } from './empty-state';
+import { useFailedRefresh } from './freshness-strip';
 import { Skeleton } from './skeleton';
-import { Text } from './text';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -28,25 +26,13 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
   const { data, error, fetchStatus, refetch } = query;
   const retry = { label: 'Retry', onPress: refetch, busy: fetchStatus === 'fetching' };
   const isWaitingForNetwork = fetchStatus === 'paused';
+  const isGone = hasCode(error, 'not_found');
+  useFailedRefresh(data !== undefined && error !== null && !isGone);
 
-  if (hasCode(error, 'not_found')) {
+  if (isGone) {
     return <EmptyState icon="search-outline" tone="ink" title="No longer here" message={messageOf(error)} />;
   }
-  if (data !== undefined) {
-    return (
-      <>
-        {error && !isWaitingForNetwork && (
-          <View className="flex-row items-center gap-3 rounded-row bg-well px-4">
-            <Text role="alert" variant="caption" tone="soft" className="flex-1 py-2">
-              {"Couldn't refresh. This may be out of date."}
-            </Text>
-            <Button variant="plain" {...retry} />
-          </View>
-        )}
-        {children(data)}
-      </>
-    );
-  }
+  if (data !== undefined) return children(data);
   if (isWaitingForNetwork) {
     const message = "It isn't saved on this device yet, and will load as soon as you're connected.";
     return (

@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '@/hooks/use-is-online';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
-import { OfflineStrip } from './offline-strip';
+import { FailedRefreshes, FailedRefreshStrip, OfflineStrip } from './freshness-strip';
+import { Scroller } from './scroller';
 import { Toasts } from './toasts';
 
 export interface ScreenProps {
@@ -35,6 +37,9 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh();
+  const isOnline = useIsOnline();
+  const [failedRefreshes, setFailedRefreshes] = useState(0);
+  const isOutOfDate = isOnline && failedRefreshes > 0;
   const [isScrolled, setIsScrolled] = useState(false);
   const [visibleHeight, setVisibleHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -49,28 +54,31 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className={`border-b ${isScrolled && !toolbar ? 'border-line' : 'border-page'}`}>
           <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-2.5">{header}</View>
-          <OfflineStrip />
           {toolbar && <View className="px-5 pb-3">{toolbar}</View>}
         </View>
         <View className="flex-1">
-          {scrolls ? (
-            <ScrollView
-              key={scrollKey}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              scrollEventThrottle={50}
-              onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-              onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
-              onContentSizeChange={(_, height) => setContentHeight(height)}
-              refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
-              contentContainerClassName="grow gap-3 px-5 pb-5"
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View className="flex-1 gap-3 px-5">{children}</View>
-          )}
-          <Toasts />
+          <FailedRefreshes value={setFailedRefreshes}>
+            {scrolls ? (
+              <Scroller
+                key={scrollKey}
+                onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+                onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_, height) => setContentHeight(height)}
+                refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}
+                contentContainerClassName={`grow gap-3 px-5 ${isOutOfDate ? 'pb-16' : 'pb-5'}`}
+              >
+                {children}
+              </Scroller>
+            ) : (
+              <View className="flex-1 gap-3 px-5">{children}</View>
+            )}
+          </FailedRefreshes>
+          {/* What comes and goes by itself lies over the content, so that nothing moves under a finger. */}
+          <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
+            <Toasts />
+            {isOutOfDate && <FailedRefreshStrip onRetry={pull.onRefresh} isRetrying={pull.refreshing} />}
+            {!isOnline && <OfflineStrip />}
+          </View>
         </View>
         {footer && (
           <View className={`gap-1.5 border-t px-5 py-3 ${overflows ? 'border-line' : 'border-page'}`}>

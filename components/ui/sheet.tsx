@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
+import { Scroller } from './scroller';
 import { Text } from './text';
 
 interface SheetProps {
@@ -37,13 +38,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
           </View>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 px-5 pb-4 pt-1"
-        >
-          {children}
-        </ScrollView>
+        <Scroller contentContainerClassName="gap-3 px-5 pb-4 pt-1">{children}</Scroller>
         {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
       </View>
     </Overlay>

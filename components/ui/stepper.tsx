@@ -1,7 +1,6 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
-import { clamp } from '@/domain/numbers';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';

@@ -50,9 +50,9 @@ function ToastBanner({ toast }: { toast: Toast }): ReactNode {
 /** Drawn by the screen in front, so that they stay clear of its footer and the tabs. */
 export function Toasts(): ReactNode {
   const { toasts } = useToasts();
-  if (!useIsFocused()) return null;
+  if (!useIsFocused() || toasts.length === 0) return null;
   return (
-    <View className="absolute inset-x-5 bottom-3 gap-2">
+    <View className="mx-5 mb-3 gap-2">
       {toasts.slice(-MOST_AT_ONCE).map((toast) => (
         <ToastBanner key={toast.message} toast={toast} />
       ))}

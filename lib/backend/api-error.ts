@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@/contract/errors';
 
-/** The server's codes, and two for calls that it never answered. */
-type ApiErrorCode = ErrorCode | 'unreachable' | 'timeout';
+/** The server's codes, and three for calls that it never answered. */
+type ApiErrorCode = ErrorCode | 'unreachable' | 'timeout' | 'unreadable_file';
 
 /** Its message is fit to show to the rider. */
 export class ApiError extends Error {

@@ -3,8 +3,9 @@ import { type InputOf, type ReplyOf, type RouteName, routes } from '@/contract/r
 import { readDeviceCredential } from '@/lib/session/device-credential';
 import { beginSession, endSession, useSession } from '@/lib/session/session';
 
-import { ApiError, hasCode } from './api-error';
-import { type Carrier, exchange, fetchAccepted } from './exchange';
+import { ApiError, hasCode, messageOf } from './api-error';
+import { type Carrier, exchange } from './exchange';
+import { fetchReply } from './fetch-reply';
 
 /** A route's input, which is left out where the route takes none. */
 export type InputArgs<Name extends RouteName> = keyof InputOf<Name> extends never
@@ -56,14 +57,11 @@ export async function callRoute<Reply>(
     return await exchange({ ...outgoing, token: await tokenOf(riderId) }, carry);
   } catch (error) {
     const isStillSignedIn = riderId !== null && useSession.getState().riderId === riderId;
-    if (isStillSignedIn && hasCode(error, 'signed_out')) await endSession();
+    if (isStillSignedIn && hasCode(error, 'signed_out')) await endSession({ reason: messageOf(error) });
     throw error;
   }
 }
 
 export function api<Name extends RouteName>(name: Name, ...[input]: InputArgs<Name>): Promise<ReplyOf<Name>> {
-  return callRoute(routes[name], input as Input | void, async (request) => {
-    const response = await fetchAccepted(request);
-    return response.status === 204 ? undefined : response.json();
-  });
+  return callRoute(routes[name], input as Input | void, fetchReply) as Promise<ReplyOf<Name>>;
 }

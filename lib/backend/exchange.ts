@@ -25,6 +25,8 @@ export interface WireRequest {
 /** Carries one request and reads its reply. */
 export type Carrier<Reply> = (request: WireRequest) => Promise<Reply>;
 
+export const NOT_MODIFIED = 304;
+
 let backendUrl = '';
 
 export function setBackendUrl(url: string): void {
@@ -39,7 +41,7 @@ export function throwRefusal(body: unknown): never {
 
 export async function fetchAccepted({ url, method, headers, body, signal }: WireRequest): Promise<Response> {
   const response = await fetch(url, { method, headers, body, signal, credentials: 'include' });
-  return response.ok ? response : throwRefusal(await response.json());
+  return response.ok || response.status === NOT_MODIFIED ? response : throwRefusal(await response.json());
 }
 
 /** One round trip under the timeout. It fails only with an ApiError, and notes when the backend is out of reach. */

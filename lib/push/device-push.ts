@@ -26,7 +26,7 @@ export const devicePush: Push | null = {
     if (Platform.OS === 'android') {
       // Android asks for permission only once a channel exists.
       await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
-        name: 'New records',
+        name: 'Records and reminders',
         importance: Notifications.AndroidImportance.HIGH,
       });
     }

@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import type { Session } from '@/contract/auth';
+import { deleteCachedFiles } from '@/lib/cache/cached-files';
 import { useToasts } from '@/lib/toast';
 
 import { keepDeviceCredential } from './device-credential';
 
 const RIDER_KEY = 'rider-id';
-export const OWED_SIGN_OUT_KEY = 'owed-sign-out';
+const OWED_SIGN_OUT_KEY = 'owed-sign-out';
 
 interface SessionState {
   /** Remembered between launches, so that the rider's cache opens before the network answers. */
@@ -16,9 +17,16 @@ interface SessionState {
   token: string | null;
   /** A rider has signed out and the server has yet to hear. The device credential is kept only to tell it. */
   owesSignOut: boolean;
+  /** Why the server ended the last session, for the sign-in screen. */
+  reason: string | null;
 }
 
-export const useSession = create<SessionState>(() => ({ riderId: null, token: null, owesSignOut: false }));
+export const useSession = create<SessionState>(() => ({
+  riderId: null,
+  token: null,
+  owesSignOut: false,
+  reason: null,
+}));
 
 export async function restoreSession(): Promise<void> {
   const [[, riderId], [, owed]] = await AsyncStorage.multiGet([RIDER_KEY, OWED_SIGN_OUT_KEY]);
@@ -32,13 +40,17 @@ export async function restoreSession(): Promise<void> {
 export async function beginSession({ riderId, token, deviceCredential }: Session): Promise<void> {
   if (deviceCredential) await keepDeviceCredential(deviceCredential);
   await AsyncStorage.setItem(RIDER_KEY, riderId);
-  useSession.setState({ riderId, token });
+  useSession.setState({ riderId, token, reason: null });
 }
 
 /** Leaves unsent work on the device, for when the same rider signs in again. */
-export async function endSession({ owesSignOut = false } = {}): Promise<void> {
-  useSession.setState({ riderId: null, token: null, owesSignOut });
+export async function endSession({
+  owesSignOut = false,
+  reason = null,
+}: Partial<SessionState> = {}): Promise<void> {
+  useSession.setState({ riderId: null, token: null, owesSignOut, reason });
   useToasts.setState({ toasts: [] });
   await AsyncStorage.multiRemove([RIDER_KEY, OWED_SIGN_OUT_KEY]);
   await (owesSignOut ? AsyncStorage.setItem(OWED_SIGN_OUT_KEY, 'true') : keepDeviceCredential(null));
+  deleteCachedFiles();
 }

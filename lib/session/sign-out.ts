@@ -7,25 +7,23 @@ import { hasCode } from '@/lib/backend/api-error';
 import { exchange, fetchAccepted } from '@/lib/backend/exchange';
 import { removeActions } from '@/lib/offline/action-queue';
 
-import { endSession, OWED_SIGN_OUT_KEY, useSession } from './session';
+import { endSession, useSession } from './session';
 
-/** For a rider who leaves on purpose: nothing of theirs stays, not even unsent work. */
-export async function wipeDevice({ owesSignOut = false } = {}): Promise<void> {
-  removeActions(() => true);
+/** For a rider who leaves on purpose: their unsent actions go too. Those of others who use this device stay. */
+export async function wipeDevice(riderId: string, { owesSignOut = false } = {}): Promise<void> {
+  removeActions((action) => action.riderId === riderId);
   await endSession({ owesSignOut });
   const keys = await AsyncStorage.getAllKeys();
-  await Promise.all(
-    keys.filter((key) => key !== OWED_SIGN_OUT_KEY).map((key) => AsyncStorage.removeItem(key)),
-  );
+  await Promise.all(keys.filter((key) => key.includes(riderId)).map((key) => AsyncStorage.removeItem(key)));
 }
 
 /** The device is wiped even when the server can't be told yet. */
-export async function signOut(): Promise<void> {
+export async function signOut(riderId: string): Promise<void> {
   const owesSignOut = await api('logOut').then(
     () => false,
     (error) => !hasCode(error, 'signed_out'),
   );
-  await wipeDevice({ owesSignOut });
+  await wipeDevice(riderId, { owesSignOut });
 }
 
 async function revokeDevice(): Promise<void> {

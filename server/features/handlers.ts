@@ -8,7 +8,7 @@ export const featureHandlers: Handlers<typeof featureRoutes> = {
     hasPurchases: ctx.receipts !== null,
     hasPush: ctx.push !== null,
     hasMail: ctx.mailer !== null,
-    contact: null,
+    contact: ctx.settings.OPERATOR_CONTACT ?? null,
     oldestApiVersion: OLDEST_API_VERSION,
   }),
 };

@@ -1,6 +1,8 @@
 export interface Purchase {
   /** The same through every renewal of one subscription. */
   id: string;
+  /** As the app gave it to the store when buying. Null if the store holds none. */
+  riderId: string | null;
   paidUntil: Date;
 }
 

@@ -8,7 +8,7 @@ const GRACE_DAYS = 7;
 export interface PaidTerms {
   trialEndsAt: Date;
   renewsAt: Date | null;
-  purchaseId?: string | null;
+  purchaseId: string | null;
 }
 
 /** Whole 24-hour days, so that the server's own time zone plays no part. */

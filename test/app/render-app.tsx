@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { type DeviceServices, ServicesContext } from '@/lib/services';
@@ -7,7 +8,7 @@ import { beginSession, useSession } from '@/lib/session/session';
 import { aSession } from '@/test/builders/account';
 
 import { Backend } from './backend';
-import { UploadRequest } from './upload-request';
+import { uploadThroughFetch } from './phone-files';
 
 interface AppOptions extends Partial<DeviceServices> {
   backend?: Backend;
@@ -16,7 +17,8 @@ interface AppOptions extends Partial<DeviceServices> {
 }
 
 export function connectTo(backend: Backend) {
-  Object.assign(globalThis, { fetch: backend.fetch, XMLHttpRequest: UploadRequest });
+  Object.assign(globalThis, { fetch: backend.fetch });
+  File.prototype.upload = uploadThroughFetch;
   return backend;
 }
 

@@ -4,7 +4,7 @@ import { Backend } from '@/test/app/backend';
 import { press, see } from '@/test/app/gestures';
 import { passTime, renderApp } from '@/test/app/render-app';
 import { accountReplies } from '@/test/app/replies/account';
-import { anAccount, aSubscription, TODAY } from '@/test/builders/account';
+import { anAccount, aSubscription, bareFeatures, RIDER_ID, TODAY } from '@/test/builders/account';
 import { aStore } from '@/test/builders/device-services';
 
 const ENDED = 'Your trial has ended. Your plan is saved.';
@@ -35,10 +35,38 @@ test('a 402 while the app is open leads to the Paywall', async () => {
   await see(ENDED);
 });
 
-test('with no store, the Paywall says that purchases are unavailable', async () => {
+test('a device with no store points to the phone app', async () => {
   await renderApp('/', { backend: lockedBackend() });
-  await see('Purchases are unavailable');
+  await see('Subscribe in the phone app');
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+});
+
+test('a server that checks no receipts sells nothing and names its operator, whose extension opens the app', async () => {
+  const backend = lockedBackend();
+  backend.answer('getFeatures', bareFeatures({ contact: 'club@example.com' }));
+  await renderApp('/', { backend, billing: aStore() });
+  await see('Purchases are unavailable', /club@example.com/);
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+
+  const granted = {
+    state: 'active',
+    isGranted: true,
+    renewsAt: '2027-06-12T12:00:00.000Z',
+    daysLeft: 30,
+  } as const;
+  backend.answer('getAccount', anAccount({ subscription: aSubscription(granted) }));
+  await passTime(10_000);
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+  await press('Settings');
+  await see('Full access', '30 days left · ends 12 Jun 2027');
+  expect(screen.queryByText(/subscri/i)).toBeNull();
+});
+
+test('the store is told which rider is buying', async () => {
+  const billing = aStore({ subscribe: async (riderId) => `bought by ${riderId}` });
+  const { backend } = await renderApp('/', { backend: lockedBackend(), billing });
+  await press('Subscribe');
+  expect(backend.calls('submitReceipt')).toEqual([{ body: { receipt: `bought by ${RIDER_ID}` } }]);
 });
 
 test.each([

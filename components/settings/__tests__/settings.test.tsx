@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { handOverFile } from '@/lib/backend/hand-over-file';
-import { queueAction, useActionQueue } from '@/lib/offline/action-queue';
+import { addAction, useActionQueue } from '@/lib/offline/action-queue';
+import { reschedule } from '@/lib/offline/workout-action';
 import { readDeviceCredential } from '@/lib/session/device-credential';
 import { Backend } from '@/test/app/backend';
 import { storedOnDevice } from '@/test/app/device-storage';
@@ -154,7 +155,7 @@ describe('account', () => {
     const { backend } = await renderApp('/settings');
     await press('Sign out');
     backend.goOffline();
-    act(() => queueAction(RIDER_ID, aWorkout(), { kind: 'reschedule', date: '2027-05-14' }));
+    act(() => void addAction(reschedule(aWorkout(), '2027-05-14'), { riderId: RIDER_ID }));
     await see(/You will lose 1 change/);
     await press('Sign out anyway');
 

@@ -16,11 +16,18 @@ interface TrainingSectionProps {
   profile: Profile;
   goal: Goal;
   availability: DayAvailability[];
-  /** Access has ended, so no plan can be built. */
+  hasSources: boolean;
+  /** Access has ended, so no plan can be built and no file added. */
   isLocked: boolean;
 }
 
-export function TrainingSection({ profile, goal, availability, isLocked }: TrainingSectionProps): ReactNode {
+export function TrainingSection({
+  profile,
+  goal,
+  availability,
+  hasSources,
+  isLocked,
+}: TrainingSectionProps): ReactNode {
   return (
     <SettingsGroup title="Training">
       <ListRow
@@ -41,12 +48,16 @@ export function TrainingSection({ profile, goal, availability, isLocked }: Train
         subtitle={`${goalName(goal)} · ${PERSONAS[profile.personaId].name}`}
         onPress={isLocked ? openPaywall : openCoaching}
       />
-      <ListRow
-        icon="link-outline"
-        title="Connect rides"
-        subtitle="Link a source, or import your history"
-        onPress={openConnect}
-      />
+      {(hasSources || !isLocked) && (
+        <ListRow
+          icon="link-outline"
+          title="Connect rides"
+          subtitle={
+            hasSources ? 'Link a source, or import your history' : 'Add ride files, or a whole export'
+          }
+          onPress={openConnect}
+        />
+      )}
     </SettingsGroup>
   );
 }

@@ -2,7 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
-import { queueAction, useActionQueue } from '@/lib/offline/action-queue';
+import { addAction, useActionQueue } from '@/lib/offline/action-queue';
+import { reschedule } from '@/lib/offline/workout-action';
 import { Backend } from '@/test/app/backend';
 import { storedOnDevice } from '@/test/app/device-storage';
 import { fillIn, press, see } from '@/test/app/gestures';
@@ -78,7 +79,7 @@ describe('a 401', () => {
     await see('rider@example.com');
     expect(await storedOnDevice()).toContain('rider@example.com');
     backend.fail('all', 'signed_out');
-    act(() => queueAction(RIDER_ID, aWorkout(), { kind: 'reschedule', date: '2027-05-14' }));
+    act(() => void addAction(reschedule(aWorkout(), '2027-05-14'), { riderId: RIDER_ID }));
 
     await see('Forgot password?');
     expect(await storedOnDevice()).not.toContain('rider@example.com');

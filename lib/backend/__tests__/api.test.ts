@@ -8,9 +8,7 @@ import { idOf } from '@/test/builders/training';
 
 import { api } from '../api';
 import { exchange } from '../exchange';
-import { uploadRideFiles } from '../upload';
 
-const FILES = [{ name: 'ride.fit', uri: 'file:///ride.fit' }];
 let backend: Backend;
 
 /** As after a launch: the rider is remembered and the token is not. */
@@ -64,14 +62,20 @@ test('a transfer outlasts 15 s while bytes flow, and times out 15 s after they s
   expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
 });
 
-test("an upload reports its progress and gives the import's id", async () => {
-  const onProgress = jest.fn();
-  backend.answer('importRides', { id: idOf(1) });
-  expect(await uploadRideFiles(FILES, onProgress)).toEqual({ id: idOf(1) });
-  expect(onProgress).toHaveBeenCalledWith(0.5);
-});
+test('an unchanged reply is asked for by its ETag and used again, but never for the next rider', async () => {
+  const asked: unknown[] = [];
+  await beginSession(aSession());
+  globalThis.fetch = async (_, request) => {
+    const etag = new Headers(request?.headers).get('If-None-Match');
+    asked.push(etag);
+    return etag
+      ? new Response(null, { status: 304 })
+      : Response.json({ date: '2027-05-13' }, { headers: { ETag: 'W/"7"' } });
+  };
+  const first = await api('getToday');
+  expect(await api('getToday')).toBe(first);
 
-test("a refused upload gives the server's reason", async () => {
-  backend.fail('importRides', 'too_large', 'An archive can be at most 2 GB.');
-  await expect(uploadRideFiles(FILES, jest.fn())).rejects.toThrow('An archive can be at most 2 GB.');
+  await beginSession(aSession({ riderId: idOf(99) }));
+  await api('getToday');
+  expect(asked).toEqual([null, 'W/"7"', null]);
 });

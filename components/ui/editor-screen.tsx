@@ -2,10 +2,10 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
-import { type Action, Button } from '@/components/ui/button';
-import { Dialog } from '@/components/ui/dialog';
-import { InlineError } from '@/components/ui/inline-error';
-import { PushedScreen } from '@/components/ui/pushed-screen';
+import { type Action, Button } from './button';
+import { Dialog } from './dialog';
+import { InlineError } from './inline-error';
+import { PushedScreen } from './pushed-screen';
 
 interface EditorScreenProps {
   title: string;
