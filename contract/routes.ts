@@ -3,6 +3,7 @@ import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { connectionRoutes } from './connections';
 import { eventRoutes } from './events';
+import { featureRoutes } from './features';
 import { fitnessRoutes } from './fitness';
 import { healthRoutes } from './health';
 import { importRoutes } from './imports';
@@ -16,6 +17,7 @@ import { workoutRoutes } from './workouts';
 
 export const routes = {
   ...healthRoutes,
+  ...featureRoutes,
   ...authRoutes,
   ...accountRoutes,
   ...subscriptionRoutes,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { providerField } from './connections';
+import { todayEventsShape } from './events';
 import { dateField } from './fields';
 import { currentFitnessSchema, detectedFtpSchema } from './fitness';
 import { offerSchema, planChangeSchema, planHeadShape, timeOffSchema } from './plans';
@@ -27,6 +28,7 @@ const todaySchema = z.object({
   detectedFtp: detectedFtpSchema.nullable(),
   celebrations: z.array(celebrationSchema),
   reconnect: z.array(providerField).describe('Sources whose link has expired or was revoked.'),
+  ...todayEventsShape,
   subscription: subscriptionSchema,
 });
 export type Today = z.infer<typeof todaySchema>;

@@ -4,6 +4,7 @@ import { abilityHandlers } from './ability/handlers';
 import { accountHandlers } from './account/handlers';
 import { authHandlers } from './auth/handlers';
 import { eventHandlers } from './events/handlers';
+import { featureHandlers } from './features/handlers';
 import { fitnessHandlers } from './fitness/handlers';
 import { healthHandlers } from './health/handlers';
 import type { Handlers } from './http/handler';
@@ -18,6 +19,7 @@ import { workoutHandlers } from './workouts/handlers';
 
 export const handlers: Handlers<typeof routes> = {
   ...healthHandlers,
+  ...featureHandlers,
   ...authHandlers,
   ...accountHandlers,
   ...subscriptionHandlers,

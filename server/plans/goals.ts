@@ -4,6 +4,7 @@ import type { Goal } from '@/domain/rider';
 
 import type { Queryable } from '../db/database';
 import { goals } from '../db/schema/plans';
+import { saveGoalEvent } from '../events/goal-event';
 import type { RiderScope } from '../riders/rider-scope';
 
 export async function readGoal(db: Queryable, riderId: string): Promise<Goal | null> {
@@ -15,7 +16,9 @@ export async function readGoal(db: Queryable, riderId: string): Promise<Goal | n
 }
 
 /** Returns the id of the goal, which is now the active one. */
-export async function saveGoal({ tx, riderId }: RiderScope, goal: Goal): Promise<string> {
+export async function saveGoal(scope: RiderScope, goal: Goal): Promise<string> {
+  const { tx, riderId } = scope;
+  await saveGoalEvent(scope, goal);
   await tx
     .update(goals)
     .set({ active: false })

@@ -7,6 +7,7 @@ import {
   getTableColumns,
   gte,
   isNotNull,
+  isNull,
   or,
   type SQL,
   sql,
@@ -64,7 +65,7 @@ async function readCalendar(
       ]),
     })
     .from(workouts)
-    .leftJoin(rides, eq(rides.plannedWorkoutId, workouts.id))
+    .leftJoin(rides, and(eq(rides.plannedWorkoutId, workouts.id), isNull(rides.joinedTo)))
     .where(and(eq(workouts.userId, riderId), or(gte(workouts.date, since), hasStaleStatus)))
     .orderBy(workouts.date, workouts.id);
 

@@ -5,7 +5,7 @@ import { and, eq, gt, lte, or, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { adaptations } from '../db/schema/plans';
 import { enqueue } from '../jobs/job';
-import { lockRider } from '../riders/rider-scope';
+import { withRider } from '../riders/rider-scope';
 import { EXTEND_MODEL_PLAN, PASS_MIDNIGHT } from './job-kinds';
 import { riderDay } from './rider-day';
 
@@ -18,9 +18,8 @@ function dueRiders({ db, clock }: ServerContext): Promise<{ riderId: string }[]>
 }
 
 export function passMidnight(ctx: ServerContext, { riderId }: { riderId: string }): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
-    const scope = await lockRider(ctx, tx, riderId);
-    if (!scope) return;
+  return withRider(ctx, riderId, async (scope) => {
+    const { tx } = scope;
     const moved = await tx
       .update(adaptations)
       .set(riderDay(scope))

@@ -4,6 +4,7 @@ import type { todayRoutes } from '@/contract/today';
 
 import { oncePerDatabase } from '../db/database';
 import { ONE_ROW } from '../db/subquery';
+import { eventPart, finishEventPart } from '../events/today-part';
 import type { Handlers } from '../http/handler';
 import { finishPlanPart, planPart } from '../plans/today-part';
 import { reconnectPart } from '../sources/today-part';
@@ -16,6 +17,7 @@ export const todayStatement = oncePerDatabase((db) => {
     .select({
       ...planPart(riderId, today),
       ...trainingPart(riderId, today),
+      ...eventPart(riderId, today),
       reconnect: reconnectPart(riderId),
     })
     .from(ONE_ROW)
@@ -25,9 +27,11 @@ export const todayStatement = oncePerDatabase((db) => {
 export const todayHandlers: Handlers<typeof todayRoutes> = {
   async getToday({ ctx, rider: { id, today, subscription } }) {
     const [parts] = await todayStatement(ctx.db).execute({ riderId: id, today });
+    const planned = finishPlanPart(parts, today);
     return {
       date: today,
-      ...finishPlanPart(parts, today),
+      ...planned,
+      ...finishEventPart(parts, planned.plan, today),
       ...finishTrainingPart(parts, today),
       reconnect: parts.reconnect,
       subscription,

@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { Workout } from '@/contract/workouts';
@@ -36,7 +36,7 @@ const shownFields = {
         didTheWork: sql<boolean>`coalesce(${rides.score} -> 'didTheWork', 'true')`,
       })
       .from(rides)
-      .where(eq(rides.plannedWorkoutId, workouts.id)),
+      .where(and(eq(rides.plannedWorkoutId, workouts.id), isNull(rides.joinedTo))),
   ),
 };
 
