@@ -119,6 +119,9 @@ const eventSchema = eventSummarySchema.extend({
   pacing: z
     .object({
       overall: paceTargetSchema,
+      anyClimbs: z
+        .array(z.object({ sec: z.int(), target: paceTargetSchema }))
+        .describe('For want of a course.'),
       climbs: z.array(
         z.object({
           startM: z.int(),

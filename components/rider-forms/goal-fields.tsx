@@ -1,57 +1,54 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { DateField } from '@/components/ui/date-field';
-import { Field } from '@/components/ui/field';
+import { EventDateField, EventKindFields, EventSizeFields } from '@/components/training/events/event-fields';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { FOCUS_PLAN_WEEKS } from '@/domain/plan/season';
-import { type Goal, RANGES } from '@/domain/rider';
+import { type Goal, RANGES, type Units } from '@/domain/rider';
 
 import { ChoiceField } from './choice-field';
-import { EVENT_TYPE_NAMES, FOCUS_CHOICES } from './wording';
+import { FOCUS_CHOICES } from './wording';
 
 interface GoalAnswers {
   goal: Goal;
 }
 
+interface GoalFieldsProps {
+  today: LocalDate;
+  units?: Units;
+}
+
 /** What the fields hold before the rider has answered. */
 export const BLANK_GOAL = { kind: 'focus', eventName: '' } as const;
 
-function EventFields({ today }: { today: LocalDate }): ReactNode {
+function EventFields({ today, units = 'metric' }: GoalFieldsProps): ReactNode {
   const { control } = useFormContext<GoalAnswers>();
-  const type = useController({ control, name: 'goal.eventType' });
-  const date = useController({ control, name: 'goal.eventDate' });
-  const dateError = date.fieldState.error?.message;
   const { min, max } = RANGES.eventDaysAhead;
-
   return (
     <>
       <TextField control={control} name="goal.eventName" label="Event name" autoCapitalize="words" />
-      <Field label="Type" error={type.fieldState.error?.message}>
-        <SegmentedControl
-          label="Type"
-          options={EVENT_TYPE_NAMES}
-          value={type.field.value}
-          onChange={type.field.onChange}
-        />
-      </Field>
-      <DateField
+      <EventKindFields typeName="goal.eventType" formatName="goal.raceFormat" />
+      <EventDateField
+        name="goal.eventDate"
         label="Event date"
-        value={date.field.value ?? null}
-        onChange={date.field.onChange}
         min={plusDays(today, min)}
         max={plusDays(today, max)}
         hint={`From ${min / 7} to ${max / 7} weeks ahead. The plan eases off before it, so you start fresh.`}
-        error={dateError && !date.field.value ? "Choose the event's date." : dateError}
       />
+      <EventSizeFields prefix="goal." units={units} />
+      <Text variant="caption">
+        {
+          "Both are optional. They shape your long rides and give you an expected time. The event's page also takes a course file."
+        }
+      </Text>
     </>
   );
 }
 
-export function GoalFields({ today }: { today: LocalDate }): ReactNode {
+export function GoalFields(props: GoalFieldsProps): ReactNode {
   const { field } = useController<GoalAnswers, 'goal.kind'>({ name: 'goal.kind' });
   return (
     <>
@@ -62,7 +59,7 @@ export function GoalFields({ today }: { today: LocalDate }): ReactNode {
         onChange={field.onChange}
       />
       {field.value === 'event' ? (
-        <EventFields today={today} />
+        <EventFields {...props} />
       ) : (
         <>
           <ChoiceField name="goal.focus" label="Focus" choices={FOCUS_CHOICES} />

@@ -3,7 +3,7 @@ import { mean } from 'es-toolkit';
 import type { TargetBasis } from '../plan/workout';
 import { normalizedPower } from '../ride/normalized-power';
 import { NO_HR, NO_POWER, type RideSamples } from '../ride/samples';
-import type { EventFacts } from './event';
+import { type EventFacts, isBunchRace } from './event';
 import type { PaceTarget } from './pacing';
 
 /** A finish leaves room for a short-reading computer and a course changed on the day. */
@@ -61,11 +61,11 @@ function thirdsOf({ power, hr }: RideSamples, basis: TargetBasis): number[] | nu
 }
 
 function lessonOf(
-  { type, raceFormat }: Pick<EventFacts, 'type' | 'raceFormat'>,
+  event: Pick<EventFacts, 'type' | 'raceFormat'>,
   { basis, thirds: [first, middle, last], target }: Omit<PacingReview, 'lesson'>,
 ): string {
   const { rise, fall } = NOTABLE[basis];
-  const isInBunch = type === 'race' && raceFormat !== 'time_trial' && raceFormat !== 'hill_climb';
+  const isInBunch = isBunchRace(event);
   if (last < fall * Math.max(first, middle)) {
     if (isInBunch)
       return 'You spent most before the last third. Shelter more early on, and keep something for the finish.';

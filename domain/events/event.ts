@@ -42,6 +42,11 @@ export function goalOfEvent({ name, date, type, raceFormat, distanceM, climbM }:
   return { kind: 'event', eventName: name, eventDate: date, eventType: type, raceFormat, distanceM, climbM };
 }
 
+/** Others set its pace, and give shelter. */
+export function isBunchRace({ type, raceFormat }: Pick<EventFacts, 'type' | 'raceFormat'>): boolean {
+  return type === 'race' && raceFormat !== 'time_trial' && raceFormat !== 'hill_climb';
+}
+
 export const IMPOSSIBLE_CLIMBING =
   'No road has that much climbing in that distance. Check both figures and their units.';
 

@@ -52,6 +52,7 @@ export function aFondo(changes: Partial<RiderEvent> = {}): RiderEvent {
     courseM: 170_000,
     pacing: {
       overall: { pct: 66, watts: 164, bpm: 141 },
+      anyClimbs: [],
       climbs: [
         { startM: 56_000, lengthM: 12_000, gainM: 780, sec: 4020, target },
         { startM: 119_000, lengthM: 17_000, gainM: 1190, sec: 6060, target },

@@ -1,0 +1,1 @@
+export { EventEditorScreen as default } from '@/components/event/event-editor-screen';

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { CardTitle } from '@/components/ui/card-title';
+import { Icon } from '@/components/ui/icon';
+import { Cell, Table, TableRow } from '@/components/ui/table';
+import { Text } from '@/components/ui/text';
+import type { Debrief } from '@/contract/events';
+import type { LocalDate } from '@/domain/calendar';
+import { formatDateRange } from '@/lib/format/dates';
+import { formatDuration } from '@/lib/format/durations';
+import { formatCount } from '@/lib/format/numbers';
+
+interface ChangeRowProps {
+  label: string;
+  before: number | null;
+  after: number | null;
+  decimals?: number;
+}
+
+function ChangeRow({ label, before, after, decimals = 0 }: ChangeRowProps): ReactNode {
+  if (after === null) return null;
+  const [from, to] = [before?.toFixed(decimals), after.toFixed(decimals)];
+  return (
+    <TableRow spoken={from ? `${label}: from ${from} to ${to}` : `${label}: ${to}`}>
+      <Text variant="secondary" className="shrink grow">
+        {label}
+      </Text>
+      {from && (
+        <>
+          <Cell tone="muted" className="mr-2">
+            {from}
+          </Cell>
+          <Icon name="arrow-forward" size={14} tone="muted" />
+        </>
+      )}
+      <Cell weight="bold" tone="ink" className="min-w-9">
+        {to}
+      </Cell>
+    </TableRow>
+  );
+}
+
+interface SeasonCardProps {
+  season: NonNullable<Debrief['season']>;
+  end: LocalDate;
+  showsFtp: boolean;
+}
+
+export function SeasonCard({ season, end, showsFtp }: SeasonCardProps): ReactNode {
+  return (
+    <Card className="gap-2">
+      <CardTitle title="Your season">
+        <Text variant="caption">{formatDateRange(season.start, end)}</Text>
+      </CardTitle>
+      <Text variant="secondary">
+        {season.rides > 0
+          ? `${formatCount(season.rides, 'ride')}, and ${formatDuration(season.riddenSec)} in the saddle.`
+          : 'No rides were recorded.'}
+      </Text>
+      <Table>
+        {showsFtp && <ChangeRow label="FTP, watts" {...season.ftpW} />}
+        <ChangeRow label="Fitness" {...season.ctl} />
+      </Table>
+    </Card>
+  );
+}
