@@ -1,5 +1,4 @@
 import {
-  hashKey,
   type QueryKey,
   useMutation,
   type UseMutationResult,
@@ -8,25 +7,10 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback } from 'react';
+import { useIsFocused } from 'expo-router';
 
 import type { ReplyOf, RouteName } from '@/contract/routes';
 import { api, type InputArgs } from '@/lib/backend/api';
-
-/** Screens stay mounted behind one another, so coming back to one has to ask again. */
-export function useRefetchOnFocus(queryKey: QueryKey): void {
-  const client = useQueryClient();
-  const hash = hashKey(queryKey);
-  useFocusEffect(
-    useCallback(() => {
-      void client.refetchQueries(
-        { type: 'active', stale: true, predicate: ({ queryHash }) => queryHash === hash },
-        { cancelRefetch: false },
-      );
-    }, [client, hash]),
-  );
-}
 
 /**
  * A query's `enabled`. Screens stay mounted behind one another. Each loads once, so that it opens offline, and after

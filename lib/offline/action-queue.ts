@@ -3,11 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Workout } from '@/contract/workouts';
-
 import type { Action, Maker, QueuedAction } from './action';
 import { readStoredAction } from './stored-action';
-import { replaces, reschedule } from './workout-action';
+import { replaces } from './workout-action';
 
 /** Each action has a key of its own, so that no browser tab can write over another's. */
 const KEY_PREFIX = 'action:';
@@ -39,8 +37,4 @@ export function addAction(action: Action, maker: Maker): Promise<void> {
   removeActions((earlier) => replaces(queued, earlier));
   useActionQueue.setState(({ actions }) => ({ actions: [...actions, queued] }));
   return AsyncStorage.setItem(KEY_PREFIX + queued.actionId, JSON.stringify(queued));
-}
-
-export function queueAction(riderId: string, workout: Workout, move: { kind: string; date: string }): void {
-  void addAction(reschedule(workout, move.date), { riderId });
 }
