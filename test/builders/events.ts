@@ -1,4 +1,5 @@
 import type { Debrief, RiderEvent } from '@/contract/events';
+import type { EventFacts } from '@/domain/events/event';
 
 /** A race of unknown size. */
 export function anEvent(changes: Partial<RiderEvent> = {}): RiderEvent {
@@ -76,4 +77,26 @@ export function aDebrief(changes: Partial<Debrief> = {}): Debrief {
     },
     ...changes,
   };
+}
+
+export function eventFacts(changes: Partial<EventFacts> = {}): EventFacts {
+  return { ...aFondo(), climbs: [], ...changes };
+}
+
+/** A road from sea level, as its altitude every 100 m. */
+export function roadOf(...stretches: [km: number, gradientPct: number][]) {
+  const altitudesM = [0];
+  for (const [km, gradientPct] of stretches)
+    for (let step = 0; step < Math.round(km * 10); step++)
+      altitudesM.push(altitudesM[altitudesM.length - 1] + gradientPct);
+  return altitudesM;
+}
+
+/** A planned route heading north, with no times. A null leaves the altitude out. */
+export function routeGpx(altitudesM: (number | null)[], stepM = 100) {
+  const points = altitudesM.map(
+    (altitude, step) =>
+      `<trkpt lat="${45 + (step * stepM) / 111_195}" lon="6.25">${altitude === null ? '' : `<ele>${altitude}</ele>`}</trkpt>`,
+  );
+  return `<?xml version="1.0"?><gpx version="1.1"><trk><name>Three Cols</name><trkseg>${points.join('')}</trkseg></trk></gpx>`;
 }

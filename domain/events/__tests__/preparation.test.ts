@@ -1,0 +1,105 @@
+import { describe, expect, test } from 'vitest';
+
+import { datesThrough } from '@/domain/calendar';
+import { loadSeries } from '@/domain/load/fitness';
+
+import { preparationFor } from '../preparation';
+import { readinessOf } from '../readiness';
+import { recoveryDays } from '../recovery';
+
+const HOUR = 3600;
+/** A Sunday. */
+const EVENT_DATE = '2027-06-27';
+const FONDO = { movingSec: 8 * HOUR, lowSec: 7 * HOUR, highSec: 9 * HOUR, tss: 354, source: 'ftp' } as const;
+
+function prepare(saturdayMinutes, changes = {}, date = EVENT_DATE) {
+  return preparationFor(date, FONDO, {
+    today: '2027-04-20',
+    planEnd: EVENT_DATE,
+    assumed: { ctl: 40, atl: 40, date: '2027-04-01' },
+    outings: [{ date: '2027-05-29', sec: saturdayMinutes * 60, tss: 150 }],
+    events: [{ date: EVENT_DATE, priority: 'A', tss: 354 }],
+    availability: [
+      { weekday: 2, minutes: 60, isGroupRide: false },
+      { weekday: 6, minutes: saturdayMinutes, isGroupRide: false },
+    ],
+    setDays: [],
+    timeOff: [],
+    recoveryMondays: [],
+    ...changes,
+  });
+}
+
+test.each([
+  [4, 200, 2.8, 40, 'ready'],
+  [4, 200, 2.75, 40, 'hard_finish'],
+  [4, 200, 1.9, 40, 'unprepared'],
+  [9, 400, 5, 40, 'ready'],
+  [9, 400, 3, 40, 'hard_finish'],
+  [9, 400, 2.9, 40, 'unprepared'],
+  [9, 401, 5, 40, 'unprepared'],
+])(
+  '%i hours and %i TSS, after a longest ride of %f hours and at a CTL of %i: %s',
+  (hours, tss, longest, ctl, readiness) => {
+    expect(readinessOf({ movingSec: hours * HOUR, tss }, longest * HOUR, ctl)).toBe(readiness);
+  },
+);
+
+test('recovery grows with the load, and is a week after an A event', () => {
+  expect([149, 150, 300, 450].map((tss) => recoveryDays({ priority: 'B', tss }))).toEqual([1, 2, 3, 5]);
+  expect(recoveryDays({ priority: 'A', tss: 60 })).toBe(7);
+});
+
+test("the morning's fitness is what the daily calculation gives", () => {
+  const series = loadSeries({ ctl: 40, atl: 40 }, datesThrough('2027-04-01', '2027-06-26'), (date) =>
+    date === '2027-05-29' ? 150 : 0,
+  );
+  expect(prepare(240).ctl).toBeCloseTo(series.at(-1).ctl, 8);
+});
+
+test('a long ride counts only in the eight weeks before the event', () => {
+  const outings = ['2027-05-01', '2027-05-02', EVENT_DATE].map((date, index) => ({
+    date,
+    sec: [6, 4, 8][index] * HOUR,
+    tss: 0,
+  }));
+  expect(prepare(240, { outings }).longestRideSec).toBe(4 * HOUR);
+});
+
+test("an event after the plan's end is judged from there", () => {
+  expect(prepare(240, {}, '2027-12-05')).toMatchObject({
+    isAfterPlan: true,
+    longestRideSec: 4 * HOUR,
+    longerDays: [],
+  });
+});
+
+describe('longer days', () => {
+  const datesOf = ({ longerDays }) => longerDays.map(({ date }) => date);
+
+  test('a small gap takes one day, on the longest weekday three weeks out', () => {
+    expect(prepare(240).longerDays).toEqual([{ date: '2027-06-05', minutes: 300 }]);
+  });
+
+  test('a big gap takes two steps', () => {
+    expect(prepare(180).longerDays).toEqual([
+      { date: '2027-06-05', minutes: 240 },
+      { date: '2027-06-12', minutes: 300 },
+    ]);
+  });
+
+  test.each([
+    ['a recovery week', { recoveryMondays: ['2027-05-31'] }],
+    ['time off', { timeOff: [{ kind: 'away', from: '2027-06-04', to: '2027-06-06' }] }],
+    ['a day off', { setDays: [{ date: '2027-06-05', minutes: 0 }] }],
+    ['the days before another event', { events: [{ date: '2027-06-06', priority: 'B', tss: 100 }] }],
+    ['the past', { today: '2027-06-05' }],
+  ])('none falls in %s', (_, changes) => {
+    expect(datesOf(prepare(240, changes))).toEqual(['2027-06-12']);
+  });
+
+  test('none is offered in the last fortnight, or where a day has the time already', () => {
+    expect(datesOf(prepare(240, { today: '2027-06-14' }))).toEqual([]);
+    expect(datesOf(prepare(240, { setDays: [{ date: '2027-06-05', minutes: 300 }] }))).toEqual([]);
+  });
+});
