@@ -7,7 +7,7 @@ import type { Routes } from './route';
 
 const FITNESS_RANGES = ['6w', '3m', '1y'] as const;
 export const CURVE_PERIODS = ['28d', '90d', '1y', 'all'] as const;
-export const THRESHOLD_SOURCES = ['manual', 'detected', 'estimated'] as const;
+export const THRESHOLD_SOURCES = ['manual', 'detected', 'estimated', 'test'] as const;
 
 export type FitnessRange = (typeof FITNESS_RANGES)[number];
 export type CurvePeriod = (typeof CURVE_PERIODS)[number];

@@ -1,6 +1,11 @@
 import type { LocalDate } from '../calendar';
+import type { DatedThreshold, ThresholdKind } from '../load/thresholds';
 import type { Calibration, TrainingZone } from '../plan/workout';
+import type { Level, TimeOff } from '../rider';
 import type { ExecutionScore } from '../score/execution-score';
+
+/** How far back the model looks, which keeps its cost the same after any number of years. */
+export const EVIDENCE_DAYS = 180;
 
 export interface RideEvidence {
   id: string;
@@ -8,23 +13,17 @@ export interface RideEvidence {
   tss: number;
   /** Best power for as many of CURVE_DURATIONS_SEC as fit in the ride. Empty without power. */
   bestWatts: number[];
-  /** Of its best 10 minutes. Null without both power and heart rate. */
-  wattsPerBeat: number | null;
-  /** It carried out a workout with targets, so it counts as that workout. */
-  isWorkout: boolean;
-}
-
-export interface WorkoutResult extends Pick<
-  ExecutionScore,
-  'duration' | 'workDelivered' | 'effortsPlanned' | 'effortsCompleted'
-> {
-  /** The efforts' mean heart rate, and their mean target in % of FTP. */
-  effortHr: number | null;
-  effortTargetPct: number | null;
+  hrAtBest10Min: number | null;
+  best20MinHr: number | null;
+  /** The workout whose targets it followed. A group ride has none. */
+  workoutId: string | null;
+  isHistory: boolean;
+  testResult: { kind: ThresholdKind; value: number } | null;
 }
 
 /** A workout that is done. Tests and group rides have no difficulty, and are left out. */
 export interface WorkoutEvidence {
+  id: string;
   date: LocalDate;
   zone: TrainingZone;
   difficulty: number;
@@ -32,9 +31,24 @@ export interface WorkoutEvidence {
   /** Made easier on purpose. */
   isEased: boolean;
   calibration: Calibration;
-  /** Null when it was marked done by hand, as is `result` when no sensor could judge it. */
-  rideId: string | null;
-  result: WorkoutResult | null;
+  /** Ridden over planned time. */
+  timeShare: number;
+  /** Null when no sensor could judge it. */
+  score: Pick<
+    ExecutionScore,
+    'workDelivered' | 'effortsPlanned' | 'effortsCompleted' | 'effortHr' | 'effortTargetPct'
+  > | null;
   /** From 1, easy, to 5, all out. */
   feel: number | null;
+}
+
+/** Every list is oldest first. */
+export interface Evidence {
+  today: LocalDate;
+  level: Level;
+  calibration: Calibration;
+  thresholdEntries: DatedThreshold[];
+  rides: RideEvidence[];
+  workouts: WorkoutEvidence[];
+  illnesses: Pick<TimeOff, 'from' | 'to'>[];
 }

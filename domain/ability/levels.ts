@@ -1,24 +1,25 @@
 // A zone's level is replayed from the evidence each time, so a late, rated or deleted ride comes out right.
-import { clamp, sortBy } from 'es-toolkit';
+import { clamp, mapValues, sortBy } from 'es-toolkit';
 
-import { daysBetween, type LocalDate } from '../calendar';
+import { daysBetween, latestOf, type LocalDate, plusDays } from '../calendar';
 import { INTERVAL_ZONES, repeatsDifficulty } from '../plan/difficulty';
 import type { Calibration, TrainingZone } from '../plan/workout';
 import { CURVE_DURATIONS_SEC } from '../ride/best-power';
-import type { TimeOff } from '../rider';
-import type { RideEvidence, WorkoutEvidence } from './evidence';
-import { outcomeOf, stepAfter } from './outcome';
+import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
+import { firstDifficulty } from './first-difficulty';
+import { outcomeOf, ownRides, setsTheNext, stepAfter } from './outcome';
 
-export interface LevelEvidence {
-  today: LocalDate;
-  calibration: Calibration;
-  /** Where the planner starts a zone that has no evidence. */
-  firstDifficulty: (zone: TrainingZone) => number;
-  /** Oldest first, as are `workouts`. */
-  rides: RideEvidence[];
-  workouts: WorkoutEvidence[];
-  illnesses: Pick<TimeOff, 'from' | 'to'>[];
-}
+const HARDEST_OF_DAYS = 42;
+const IDLE = { graceDays: 21, keptPerWeek: 0.9 };
+const ILLNESS = { fromDays: 4, kept: 0.8 };
+/** Of the first dose. Neither idleness nor illness takes a zone lower. */
+const LEAST_SHARE = 0.5;
+/** Of the level. Almost any ride holds a moment in every zone, which doesn't keep that zone trained. */
+const WORK_FROM_SHARE = 0.5;
+
+const ONE_EFFORT = mapValues(INTERVAL_ZONES, (_, zone) =>
+  CURVE_DURATIONS_SEC.map((sec) => repeatsDifficulty(zone, 1, sec)),
+);
 
 export interface ZoneAbility {
   /** Of the hardest workout completed lately, faded. */
@@ -27,36 +28,115 @@ export interface ZoneAbility {
   next: number;
 }
 
-function rescaled({ zone, difficulty, calibration: then }: WorkoutEvidence, now: Calibration): number {
-  if (!then.ftpW || !now.ftpW || zone === 'sprint') return difficulty;
-  const ratio = then.ftpW / now.ftpW;
-  const shown = clamp((ratio * then.factor) / now.factor, Math.min(ratio, 1), Math.max(ratio, 1));
-  return difficulty * shown ** (zone === 'endurance' ? 2 : 8);
+interface Standing {
+  /** The hardest is first, and each of the rest is the hardest since the one before. */
+  completed: { date: LocalDate; difficulty: number }[];
+  next: number;
+  workedOn: LocalDate;
 }
 
-function rideDifficulty(ride: RideEvidence, zone: TrainingZone, { ftpW, factor }: Calibration): number {
+/**
+ * What the workout amounts to at today's FTP. The factor counts only where it absorbed a change of FTP: a raise or a
+ * cut is meant to make workouts harder or easier. Watts that the rider didn't deliver earn nothing.
+ */
+function workoutDifficulty(workout: WorkoutEvidence, now: Calibration): number {
+  const { zone, difficulty, score, calibration: then } = workout;
+  if (!then.ftpW || !now.ftpW || zone === 'sprint') return difficulty;
+  const ftpRatio = then.ftpW / now.ftpW;
+  const ridden = ((ftpRatio * then.factor) / now.factor) * Math.min(1, score?.workDelivered ?? 1);
+  const ratio = clamp(ridden, Math.min(ftpRatio, 1), Math.max(ftpRatio, 1));
+  return difficulty * ratio ** (zone === 'endurance' ? 2 : 8);
+}
+
+/** The longest time for which the ride held the zone's power, as one effort. */
+function rideDifficulty(ride: RideEvidence, zone: TrainingZone, { ftpW }: Calibration): number {
   if (zone === 'endurance') return ride.tss;
   if (zone === 'sprint' || !ftpW) return 0;
-  const watts = (ftpW * factor * INTERVAL_ZONES[zone].referencePct) / 100;
-  const sec = CURVE_DURATIONS_SEC[ride.bestWatts.findLastIndex((best) => best >= watts)];
-  return sec ? repeatsDifficulty(zone, 1, sec) : 0;
+  const watts = (ftpW * INTERVAL_ZONES[zone].referencePct) / 100;
+  return ONE_EFFORT[zone][ride.bestWatts.findLastIndex((best) => best >= watts)] ?? 0;
 }
 
-export function zoneAbility(zone: TrainingZone, evidence: LevelEvidence): ZoneAbility | undefined {
+/** The first day of each illness that is long enough to cost. Spells that touch are one illness. */
+function costlyIllnesses({ illnesses }: Evidence): LocalDate[] {
+  const joined: Evidence['illnesses'] = [];
+  for (const { from, to } of illnesses) {
+    const last = joined.at(-1);
+    if (last && from <= plusDays(last.to, 1)) last.to = latestOf(last.to, to);
+    else joined.push({ from, to });
+  }
+  return joined
+    .filter(({ from, to }) => daysBetween(from, to) + 1 >= ILLNESS.fromDays)
+    .map(({ from }) => from);
+}
+
+export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility | undefined {
   const { today, calibration } = evidence;
-  const isRecent = ({ date }: { date: LocalDate }): boolean => daysBetween(date, today) < 42;
-  const workouts = sortBy(
-    evidence.workouts.filter((each) => each.zone === zone && isRecent(each)),
-    ['date'],
-  );
-  const shown = evidence.rides
-    .filter((ride) => !ride.isWorkout && isRecent(ride))
-    .map((ride) => rideDifficulty(ride, zone, calibration))
-    .filter((difficulty) => difficulty > evidence.firstDifficulty(zone));
-  const last = workouts.findLast(({ isEased, isKey }) => isKey && !isEased);
-  if (!last && shown.length === 0) return undefined;
-  const next = Math.max(last ? rescaled(last, calibration) * stepAfter(last) : 0, ...shown);
-  const completed = workouts.filter((each) => outcomeOf(each) === 'completed');
-  const hardest = Math.max(0, ...shown, ...completed.map((each) => rescaled(each, calibration)));
-  return { difficulty: hardest || next, next };
+  const first = firstDifficulty(evidence.level, zone);
+
+  function reduced(standing: Standing, kept: number): Standing {
+    const lower = (value: number): number => Math.max(value * kept, Math.min(value, LEAST_SHARE * first));
+    const completed = standing.completed.map(({ date, difficulty }) => ({
+      date,
+      difficulty: lower(difficulty),
+    }));
+    return { ...standing, completed, next: lower(standing.next) };
+  }
+
+  function fadedTo(date: LocalDate, standing: Standing): Standing {
+    const idleWeeks = Math.ceil((daysBetween(standing.workedOn, date) - IDLE.graceDays) / 7);
+    return idleWeeks > 0 ? reduced(standing, IDLE.keptPerWeek ** idleWeeks) : standing;
+  }
+
+  function worked(before: Standing | undefined, date: LocalDate, difficulty: number, next: number): Standing {
+    const harder = (before?.completed ?? []).filter(
+      (earlier) => earlier.difficulty > difficulty && daysBetween(earlier.date, date) < HARDEST_OF_DAYS,
+    );
+    return { completed: difficulty > 0 ? [...harder, { date, difficulty }] : harder, next, workedOn: date };
+  }
+
+  function afterWorkout(workout: WorkoutEvidence, standing?: Standing): Standing {
+    const before = standing && fadedTo(workout.date, standing);
+    const expected = before?.next ?? first;
+    const difficulty = workoutDifficulty(workout, calibration);
+    const completed = outcomeOf(workout) === 'completed' ? difficulty : 0;
+    if (!setsTheNext(workout)) return worked(before, workout.date, completed, Math.max(expected, completed));
+    const step = stepAfter(workout);
+    // A short day may have held it under what was expected. Doing it well is then no reason to expect less.
+    return worked(before, workout.date, completed, Math.max(step > 1 ? expected : 0, difficulty * step));
+  }
+
+  /** A ride with no targets shows the least that the rider can do, never the most. */
+  function afterRide(ride: RideEvidence, standing?: Standing): Standing | undefined {
+    const before = standing && fadedTo(ride.date, standing);
+    const difficulty = rideDifficulty(ride, zone, calibration);
+    const unknownFrom = zone === 'endurance' ? 0 : first;
+    if (difficulty <= (before ? WORK_FROM_SHARE * hardest(before) : unknownFrom)) return standing;
+    return worked(before, ride.date, difficulty, Math.max(before?.next ?? first, difficulty));
+  }
+
+  const events = [
+    ...costlyIllnesses(evidence).map((date) => ({
+      date,
+      apply: (standing?: Standing) => standing && reduced(standing, ILLNESS.kept),
+    })),
+    ...ownRides(evidence).map((ride) => ({
+      date: ride.date,
+      apply: (standing?: Standing) => afterRide(ride, standing),
+    })),
+    ...evidence.workouts
+      .filter((workout) => workout.zone === zone)
+      .map((workout) => ({
+        date: workout.date,
+        apply: (standing?: Standing) => afterWorkout(workout, standing),
+      })),
+  ];
+  const latest = sortBy(events, ['date'])
+    .filter(({ date }) => date <= today)
+    .reduce<Standing | undefined>((standing, { apply }) => apply(standing), undefined);
+  const standing = latest && fadedTo(today, latest);
+  return standing && { difficulty: hardest(standing), next: standing.next };
+}
+
+function hardest({ completed, next }: Standing): number {
+  return completed.at(0)?.difficulty ?? next;
 }

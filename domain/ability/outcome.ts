@@ -1,11 +1,14 @@
-import type { WorkoutEvidence } from './evidence';
+import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
 
 export type Outcome = 'completed' | 'nearly' | 'failed';
 
-const HARD = 3;
-const VERY_HARD = 4;
+/** `sets_next`: its rating sizes the next workout in its zone. `superseded`: it did, until a later one was ridden. */
+export const RIDE_ROLES = ['sets_next', 'superseded', 'easy', 'other'] as const;
 
-/** What the next difficulty is multiplied by, for each feel from easy to all out. */
+const HARD = 3;
+export const VERY_HARD = 4;
+
+/** What a workout's difficulty is multiplied by for the next, for each feel from easy to all out. */
 const STEPS: Record<Outcome, number[]> = {
   completed: [1.35, 1.25, 1.15, 1, 0.9],
   nearly: [1, 1, 1, 0.9, 0.8],
@@ -15,21 +18,34 @@ const STEPS: Record<Outcome, number[]> = {
 /** What the plan ahead assumes of each key workout. */
 export const USUAL_STEP = STEPS.completed[HARD - 1];
 
-export function outcomeOf({ result }: Pick<WorkoutEvidence, 'result'>): Outcome {
-  if (!result) return 'completed';
-  const missed = result.effortsPlanned - result.effortsCompleted;
-  const work = result.workDelivered ?? 1;
+/** An endurance ride's work is its time, as is that of a ride that no sensor could judge. */
+export function outcomeOf({ zone, score, timeShare }: WorkoutEvidence): Outcome {
+  const [missed, work] =
+    zone === 'endurance' || !score
+      ? [0, timeShare]
+      : [score.effortsPlanned - score.effortsCompleted, score.workDelivered ?? timeShare];
   if (missed === 0 && work >= 0.96) return 'completed';
   return missed <= 1 && work >= 0.9 ? 'nearly' : 'failed';
 }
 
 /** Efforts meant to be under threshold that took the heart over it. */
-export function wasHeartRateHigh({ result, calibration: { thresholdHr } }: WorkoutEvidence): boolean {
-  if (!result?.effortHr || !result.effortTargetPct || !thresholdHr) return false;
-  return result.effortTargetPct < 95 && result.effortHr > thresholdHr;
+export function wasHeartRateHigh({ score, calibration: { thresholdHr } }: WorkoutEvidence): boolean {
+  if (!score?.effortHr || !score.effortTargetPct || !thresholdHr) return false;
+  return score.effortTargetPct < 95 && score.effortHr > thresholdHr;
 }
 
 export function stepAfter(workout: WorkoutEvidence): number {
   const feel = workout.feel ?? (wasHeartRateHigh(workout) ? VERY_HARD : HARD);
   return STEPS[outcomeOf(workout)][feel - 1];
+}
+
+/** Whether it asked for all that the rider could do, so that how it went sets the next one. */
+export function setsTheNext({ zone, isKey, isEased }: WorkoutEvidence): boolean {
+  return !isEased && (isKey || zone !== 'endurance');
+}
+
+/** The rides whose power was the rider's own choice or their limit, and not an echo of our targets. */
+export function ownRides({ rides, workouts }: Evidence): RideEvidence[] {
+  const failed = new Set(workouts.filter((workout) => outcomeOf(workout) === 'failed').map(({ id }) => id));
+  return rides.filter(({ workoutId }) => !workoutId || failed.has(workoutId));
 }

@@ -1,29 +1,67 @@
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { isEqual, pick, xorWith } from 'es-toolkit';
 
 import { type Ability, abilityOf } from '@/domain/ability/ability';
-import { type LocalDate, plusDays } from '@/domain/calendar';
+import { EVIDENCE_DAYS } from '@/domain/ability/evidence';
+import { estimateOn, type FtpEstimate, weeklyEstimates } from '@/domain/ability/ftp-estimate';
+import { detectedFtp, openOffer } from '@/domain/ability/open-offer';
+import { abilityReport } from '@/domain/ability/report';
+import { earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
 
-import { rides } from '../db/schema/rides';
+import { abilities } from '../db/schema/ability';
 import type { RiderScope } from '../riders/rider-scope';
+import { type EvidenceRead, readEvidence, type StoredAbility } from './evidence';
+
+/** The weeks before the earliest change stand. Only a change older than all that are stored replays every ride. */
+async function replayEstimates(
+  { tx, riderId, today }: RiderScope,
+  { evidence: { thresholdEntries }, replayRides, firstRideDate, stored }: EvidenceRead,
+  changedOn: LocalDate,
+): Promise<FtpEstimate[]> {
+  if (!firstRideDate) return [];
+  const entryDates = xorWith(thresholdEntries, stored?.thresholdEntries ?? [], isEqual).map(
+    ({ effectiveDate }) => effectiveDate,
+  );
+  const earliest = earliestOf(changedOn, stored?.date ?? today, ...entryDates);
+  const canCarryOn = stored !== null && earliest > plusDays(stored.date, 7 - EVIDENCE_DAYS);
+  const from = canCarryOn ? earliest : firstRideDate;
+  const kept = canCarryOn ? stored.weeklyEstimates.filter(({ date }) => date < from) : [];
+
+  const rides = from < changedOn ? (await readEvidence(tx, riderId, today, from)).replayRides : replayRides;
+  const oldest = plusDays(today, -EVIDENCE_DAYS);
+  return weeklyEstimates({ from, firstRideDate, today }, kept, { rides, thresholdEntries }).filter(
+    ({ date }) => date >= oldest,
+  );
+}
 
 /** `rideDates` are the days whose rides have changed, oldest first. */
 export async function rebuildAbility(
-  { tx, riderId, profile, today }: RiderScope,
+  scope: RiderScope,
   factor: number,
-  _rideDates: LocalDate[],
+  rideDates: LocalDate[],
 ): Promise<Ability> {
-  const { id, localDate: date, tss, bestWatts } = rides;
-  const recent = await tx
-    .select({ id, date, tss, bestWatts, isWorkout: sql<boolean>`${isNotNull(rides.plannedWorkoutId)}` })
-    .from(rides)
-    .where(and(eq(rides.userId, riderId), gt(date, plusDays(today, -180))))
-    .orderBy(date);
-  return abilityOf({
-    today,
-    calibration: { ftpW: profile.ftpW, thresholdHr: profile.thresholdHr, maxHr: profile.maxHr, factor },
-    firstDifficulty: () => Infinity,
-    rides: recent.map((ride) => ({ ...ride, wattsPerBeat: null })),
-    workouts: [],
-    illnesses: [],
-  });
+  const { tx, riderId, profile, today } = scope;
+  const changedOn = earliestOf(plusDays(today, -1), ...rideDates.slice(0, 1), ...scope.workoutDates);
+  const read = await readEvidence(tx, riderId, today, changedOn);
+  const calibration = { ...pick(profile, ['ftpW', 'thresholdHr', 'maxHr']), factor };
+  const evidence = { ...read.evidence, calibration };
+
+  const ability = abilityOf(evidence);
+  const weekly = await replayEstimates(scope, read, changedOn);
+  const estimate = estimateOn(today, weekly, evidence);
+  const row: StoredAbility = {
+    date: today,
+    factor,
+    thresholdEntries: evidence.thresholdEntries,
+    weeklyEstimates: weekly,
+    report: abilityReport(ability, estimate ? [...weekly, estimate] : weekly, evidence),
+    offer: openOffer(evidence, estimate),
+    detectedFtp: detectedFtp(evidence),
+  };
+  if (!isEqual(row, read.stored)) {
+    await tx
+      .insert(abilities)
+      .values({ ...row, userId: riderId })
+      .onConflictDoUpdate({ target: abilities.userId, set: row });
+  }
+  return ability;
 }

@@ -5,11 +5,11 @@ import type { SubscriptionOffer } from '@/contract/subscription';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { everyDayOf, forecastOf } from '@/domain/load/daily-loads';
 
+import { storedAbility } from '../ability/read-ability';
 import type { Database } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
 import { goals, plans, workouts } from '../db/schema/plans';
 import { selectOnce, subquery } from '../db/subquery';
-import { detectedFtp } from '../thresholds/detected-ftp';
 import { currentFitness, loadHistory } from './loads';
 
 const RANGE_DAYS: Record<FitnessRange, number> = { '6w': 42, '3m': 91, '1y': 365 };
@@ -24,7 +24,7 @@ export async function readFitnessReport(
   const { plan, planned, detected, ...history } = await selectOnce(db, {
     // A ride just finished east of the rider's own time zone can be dated tomorrow.
     ...loadHistory(riderId, from, plusDays(today, 1)),
-    detected: detectedFtp(riderId, today),
+    detected: storedAbility(riderId, 'detectedFtp'),
     plan: jsonRow(
       subquery
         .select({ end: plans.end, goal: goals.goal })

@@ -1,8 +1,9 @@
 import type { fitnessRoutes } from '@/contract/fitness';
 
+import { answerOffer } from '../ability/offers';
 import type { Handlers } from '../http/handler';
 import { changeRider } from '../riders/rider-scope';
-import { addEntry, answerDetectedFtp, correctEntry, deleteEntry } from '../thresholds/changes';
+import { addEntry, correctEntry, deleteEntry } from '../thresholds/changes';
 import { readEntries } from '../thresholds/entries';
 import { readFitnessReport } from './fitness-report';
 import { readPowerCurve } from './power-curve';
@@ -21,5 +22,7 @@ export const fitnessHandlers: Handlers<typeof fitnessRoutes> = {
   deleteThreshold: ({ ctx, rider, params }) =>
     changeRider(ctx, rider.id, (scope) => deleteEntry(scope, params.id)),
   answerDetectedFtp: ({ ctx, rider, body }) =>
-    changeRider(ctx, rider.id, (scope) => answerDetectedFtp(scope, body)),
+    changeRider(ctx, rider.id, (scope) =>
+      answerOffer(scope, { kind: 'ftp', value: body.watts, accept: body.accept }),
+    ),
 };

@@ -1,15 +1,19 @@
 import type { SQLWrapper } from 'drizzle-orm';
 
 import type { Today } from '@/contract/today';
+import type { AbilityOffer } from '@/domain/ability/offer';
 import type { LocalDate } from '@/domain/calendar';
 
+import { storedAbility } from '../ability/read-ability';
+import { unreadReview } from '../ability/review';
 import type { Subqueries } from '../db/subquery';
 import { currentFitness, type LoadHistory, recentLoads } from '../fitness/loads';
 import { type CelebrationRow, celebrationsFrom, openCelebrations } from '../records/read-records';
 import { latestRide } from '../rides/ride-list';
-import { detectedFtp } from '../thresholds/detected-ftp';
 
 export interface TrainingPart extends LoadHistory, Pick<Today, 'latestRide' | 'detectedFtp'> {
+  abilityOffer: AbilityOffer | null;
+  reviewWeek: LocalDate | null;
   celebrations: CelebrationRow[];
 }
 
@@ -17,7 +21,9 @@ export function trainingPart(riderId: SQLWrapper, today: SQLWrapper): Subqueries
   return {
     ...recentLoads(riderId, today),
     latestRide: latestRide(riderId),
-    detectedFtp: detectedFtp(riderId, today),
+    detectedFtp: storedAbility(riderId, 'detectedFtp'),
+    abilityOffer: storedAbility(riderId, 'offer'),
+    reviewWeek: unreadReview(riderId, today),
     celebrations: openCelebrations(riderId, today),
   };
 }

@@ -13,7 +13,7 @@ import { formatDateFrom } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/facts';
 import { formatSigned } from '@/lib/format/numbers';
 
-const SOURCES = { manual: 'Entered', detected: 'Detected', estimated: 'Estimated' };
+const SOURCES = { manual: 'Entered', detected: 'Detected', estimated: 'Estimated', test: 'Tested' };
 
 interface ThresholdHistoryProps {
   kind: ThresholdKind;

@@ -1,0 +1,183 @@
+import { and, between, eq, getTableColumns, gte, isNull, max, min, notInArray, sql, sum } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { memoize, pick } from 'es-toolkit';
+
+import { EVIDENCE_DAYS, type RideEvidence, type WorkoutEvidence } from '@/domain/ability/evidence';
+import type { OfferEvidence } from '@/domain/ability/open-offer';
+import { type LocalDate, plusDays } from '@/domain/calendar';
+import { thresholdsOn } from '@/domain/load/thresholds';
+import { difficultyOf } from '@/domain/plan/difficulty';
+import type { TrainingZone, WorkoutFamily } from '@/domain/plan/workout';
+
+import type { Queryable } from '../db/database';
+import { jsonRow, jsonRows } from '../db/json-select';
+import { abilities, offerAnswers } from '../db/schema/ability';
+import { timeOff, workouts } from '../db/schema/plans';
+import { profiles } from '../db/schema/riders';
+import { rides } from '../db/schema/rides';
+import { thresholdEntries } from '../db/schema/training';
+import { subquery } from '../db/subquery';
+import { signedOut } from '../http/api-error';
+
+const [riderId, since, ridesSince, until] = ['riderId', 'since', 'ridesSince', 'until'].map(sql.placeholder);
+
+const ZONE_OF: Partial<Record<WorkoutFamily, TrainingZone>> = {
+  tempo: 'sweet_spot',
+  sweet_spot: 'sweet_spot',
+  threshold: 'threshold',
+  over_unders: 'threshold',
+  climbing: 'threshold',
+  vo2_long: 'vo2_max',
+  vo2_short: 'vo2_max',
+  anaerobic: 'anaerobic',
+  sprints: 'sprint',
+};
+
+const rideEvidence = subquery
+  .select({
+    ...pick(getTableColumns(rides), ['id', 'tss', 'bestWatts', 'hrAtBest10Min', 'best20MinHr', 'isHistory']),
+    date: rides.localDate,
+    workoutId: sql<string | null>`${subquery
+      .select({ id: workouts.id })
+      .from(workouts)
+      .where(and(eq(workouts.id, rides.plannedWorkoutId), notInArray(workouts.family, ['group_ride'])))}`,
+    testResult: sql<RideEvidence['testResult']>`${rides.score} -> 'testResult'`,
+  })
+  .from(rides)
+  .where(and(eq(rides.userId, riderId), between(rides.localDate, ridesSince, until)))
+  .orderBy(rides.localDate, rides.startAt, rides.id);
+
+const parts = alias(rides, 'parts');
+const riddenSec = subquery
+  .select({ sec: sum(parts.durationSec) })
+  .from(parts)
+  .where(eq(parts.plannedWorkoutId, workouts.id));
+
+const workoutEvidence = subquery
+  .select({
+    ...pick(getTableColumns(workouts), ['id', 'isKey', 'calibration', 'family', 'steps', 'plannedTss']),
+    date: sql<LocalDate>`coalesce(${rides.localDate}, ${workouts.date})`.as('done_on'),
+    timeShare: sql<number>`coalesce(${riddenSec}::float / ${workouts.plannedSec}, 1)`,
+    score: sql<WorkoutEvidence['score']>`${rides.score} - '{feedback,summary}'::text[]`,
+    feel: rides.feel,
+  })
+  .from(workouts)
+  .leftJoin(rides, and(eq(rides.plannedWorkoutId, workouts.id), isNull(rides.joinedTo)))
+  .where(
+    and(
+      eq(workouts.userId, riderId),
+      between(workouts.date, since, until),
+      eq(workouts.status, 'done'),
+      notInArray(workouts.family, ['test', 'group_ride']),
+    ),
+  )
+  .orderBy(sql`done_on`, rides.startAt);
+
+const { date, factor, weeklyEstimates, report, offer, detectedFtp } = abilities;
+
+const evidenceStatement = memoize(
+  (db: Queryable) =>
+    db
+      .select({
+        ...pick(getTableColumns(profiles), ['level', 'maxHr']),
+        rides: jsonRows(rideEvidence),
+        workouts: jsonRows(workoutEvidence),
+        illnesses: jsonRows(
+          subquery
+            .select(pick(getTableColumns(timeOff), ['from', 'to']))
+            .from(timeOff)
+            .where(and(eq(timeOff.userId, riderId), gte(timeOff.to, since), eq(timeOff.kind, 'ill')))
+            .orderBy(timeOff.from),
+        ),
+        thresholdEntries: jsonRows(
+          subquery
+            .select(pick(getTableColumns(thresholdEntries), ['kind', 'value', 'effectiveDate']))
+            .from(thresholdEntries)
+            .where(eq(thresholdEntries.userId, riderId))
+            .orderBy(thresholdEntries.effectiveDate, thresholdEntries.sequence),
+        ),
+        answers: jsonRows(
+          subquery
+            .select(pick(getTableColumns(offerAnswers), ['offer', 'isAccepted', 'date']))
+            .from(offerAnswers)
+            .where(and(eq(offerAnswers.userId, riderId), gte(offerAnswers.date, since)))
+            .orderBy(offerAnswers.sequence),
+        ),
+        declinedFtpW: sql<number>`coalesce(${subquery
+          .select({ watts: max(rides.impliedFtpW) })
+          .from(rides)
+          .where(and(eq(rides.userId, riderId), rides.isFtpDeclined))}, 0)`,
+        firstRideDate: sql<LocalDate | null>`${subquery
+          .select({ date: min(rides.localDate) })
+          .from(rides)
+          .where(eq(rides.userId, riderId))}`,
+        stored: jsonRow(
+          subquery
+            .select({
+              date,
+              factor,
+              thresholdEntries: abilities.thresholdEntries,
+              weeklyEstimates,
+              report,
+              offer,
+              detectedFtp,
+            })
+            .from(abilities)
+            .where(eq(abilities.userId, riderId)),
+        ),
+      })
+      .from(profiles)
+      .where(eq(profiles.userId, riderId))
+      .prepare('ability_evidence'),
+  { getCacheKey: (db) => db._.session },
+);
+
+export type StoredAbility = Omit<typeof abilities.$inferSelect, 'userId' | 'reviewedWeek'>;
+
+export interface EvidenceRead {
+  evidence: OfferEvidence;
+  /** Reaching EVIDENCE_DAYS back from `replayFrom`. */
+  replayRides: RideEvidence[];
+  firstRideDate: LocalDate | null;
+  stored: StoredAbility | null;
+}
+
+/** All that the model rests on as of `today`, in one statement. */
+export async function readEvidence(
+  db: Queryable,
+  id: string,
+  today: LocalDate,
+  replayFrom = today,
+): Promise<EvidenceRead> {
+  const oldest = plusDays(today, 1 - EVIDENCE_DAYS);
+  const [row] = await evidenceStatement(db).execute({
+    riderId: id,
+    since: oldest,
+    ridesSince: plusDays(replayFrom, 1 - EVIDENCE_DAYS),
+    // A ride just finished east of the rider's own time zone can be dated tomorrow.
+    until: plusDays(today, 1),
+  });
+  if (!row) throw signedOut();
+  const { stored, firstRideDate, maxHr, ...facts } = row;
+  const calibration = {
+    ...thresholdsOn(facts.thresholdEntries, plusDays(today, 1)),
+    maxHr,
+    factor: stored?.factor ?? 1,
+  };
+  const done = facts.workouts.map((workout) => {
+    const zone = ZONE_OF[workout.family] ?? 'endurance';
+    return { ...workout, zone, difficulty: difficultyOf({ ...workout, zone }), isEased: false };
+  });
+  return {
+    evidence: {
+      ...facts,
+      today,
+      calibration,
+      workouts: done,
+      rides: facts.rides.filter((ride) => ride.date >= oldest),
+    },
+    replayRides: facts.rides,
+    firstRideDate,
+    stored,
+  };
+}
