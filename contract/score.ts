@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { THRESHOLD_KINDS } from '@/domain/load/thresholds';
 import { TARGET_BASES } from '@/domain/plan/workout';
 import { PERSONA_IDS } from '@/domain/rider';
+import { LESSON_KINDS } from '@/domain/score/advice/lesson';
 import type { ExecutionScore } from '@/domain/score/execution-score';
 
 export const scoreSchema = z.object({
@@ -13,13 +15,19 @@ export const scoreSchema = z.object({
   workDelivered: z.number().nullable(),
   effortsPlanned: z.int(),
   effortsCompleted: z.int(),
-  effortTargetPct: z.number().nullable(),
-  effortWatts: z.int().nullable(),
-  effortHr: z.int().nullable(),
+  effortSec: z.int().nullable().default(null),
+  effortTargetPct: z.number().nullable().default(null),
+  effortWatts: z.int().nullable().default(null),
+  effortHr: z.int().nullable().default(null),
   didTheWork: z.boolean(),
+  testResult: z
+    .object({ kind: z.enum(THRESHOLD_KINDS), value: z.int() })
+    .nullable()
+    .default(null),
+  personaId: z.enum(PERSONA_IDS).default('data').describe('The coach who gave the feedback.'),
+  lesson: z.enum(LESSON_KINDS).nullable().default(null).describe('What the feedback is about.'),
   summary: z.string(),
   feedback: z.string(),
-  personaId: z.enum(PERSONA_IDS),
   intervals: z.array(
     z.object({
       startSec: z.int(),

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../calendar';
+import { latestOf, type LocalDate } from '../calendar';
 import type { LoadThresholds } from './tss';
 
 export const THRESHOLD_KINDS = ['ftp', 'threshold_hr'] as const;
@@ -13,10 +13,14 @@ export interface DatedThreshold {
 
 function valueOn(entries: readonly DatedThreshold[], kind: ThresholdKind, date: LocalDate): number | null {
   const ofKind = entries.filter((entry) => entry.kind === kind);
-  return (ofKind.findLast(({ effectiveDate }) => effectiveDate <= date) ?? ofKind.at(0))?.value ?? null;
+  const inForceOn = latestOf(date, ofKind.at(0)?.effectiveDate ?? date);
+  return ofKind.findLast(({ effectiveDate }) => effectiveDate <= inForceOn)?.value ?? null;
 }
 
-/** `entries` are oldest first. A date before the first entry of a kind takes that entry. */
+/**
+ * `entries` are oldest first. Days before the first entry of a kind take the last one made for its date, so that
+ * imported history follows a figure that was corrected on the day.
+ */
 export function thresholdsOn(entries: readonly DatedThreshold[], date: LocalDate): LoadThresholds {
   return { ftpW: valueOn(entries, 'ftp', date), thresholdHr: valueOn(entries, 'threshold_hr', date) };
 }

@@ -1,16 +1,14 @@
-import { memoize } from 'es-toolkit';
+// Outdoors a warm-up lasts until the road is clear, and a recovery until the lights change. So the planned intervals
+// are laid end to end over the ride at the least cost, by dynamic programming in O(intervals × seconds).
+import { memoize, sumBy } from 'es-toolkit';
 
-import { sumOf } from '../numbers';
-import { heartRatePct } from '../plan/targets';
-import { type Band, distanceFrom, type Gauge, settlingSec } from './bands';
+import { type Band, distanceFrom, type Gauge, readingAt, settlingSec } from './bands';
 import { type Placement, placeSlot, type Slot } from './slot-placement';
 
 const FIXED_EASY_UP_TO_SEC = 60;
 const MAX_STRETCH_SEC = 600;
-/** For each second stretched or shrunk, in % of threshold. */
-const STRETCH_COST_PCT = { power: 2, hr: 1 };
-/** What riding before or after the workout is taken to look like, in % of threshold. */
-const SPIN_PCT = { power: 50, hr: heartRatePct(50) };
+/** In % of FTP: the cost of a second stretched or shrunk, riding before or after the workout, and brisk easy riding. */
+const PCT = { stretch: 2, spin: 50, cruise: 70 };
 
 /** Where an interval was found, in riding seconds. */
 export interface Span {
@@ -18,67 +16,115 @@ export interface Span {
   sec: number;
 }
 
-/** Finds the planned intervals in a ride, in order, where they differ least from what was ridden. */
-export function align(bands: Band[], values: Float64Array, { basis, threshold }: Gauge): Span[] {
-  const spin = (SPIN_PCT[basis] * threshold) / 100;
-  const timeline = timelineOf(values, bands, spin);
-  const perSecondStretched = (STRETCH_COST_PCT[basis] * threshold) / 100;
-  const misfitTo = memoize((midpoint: number) => runningMisfit(timeline, midpoint));
-
-  let costs: Float64Array = new Float64Array(timeline.length + 1).fill(Infinity, 1);
-  const startFinders = slotsFor(bands, spin).map((slot) => {
-    const misfit = misfitTo(slot.midpoint);
-    const prices = { misfit, settlingSec: settlingSec(basis, slot.plannedSec), perSecondStretched };
-    const placement = placeSlot(costs, slot, prices);
-    costs = placement.costs;
-    return placement.startFor;
-  });
-
-  let end = values.length;
-  for (let later = end; later < costs.length; later++) if (costs[later] < costs[end]) end = later;
-  return spansEndingAt(end, startFinders).slice(1, -1);
+/** What a slot looks for. A reading beyond `least` or `most` counts as that limit. */
+interface Wanted {
+  midpoint: number;
+  least: number;
+  most: number;
+  /** What a second past the ride's end counts as. */
+  unridden: number;
 }
 
-/** A slot for each band, between two that take the spare riding when the workout opens or closes on an effort. */
-function slotsFor(bands: Band[], spin: number): Slot[] {
-  const slots = bands.map(({ sec, midpoint, isWork }, index) => {
-    const isFixed = isWork || sec <= FIXED_EASY_UP_TO_SEC;
-    if (isFixed) return { midpoint, plannedSec: sec, minSec: sec, maxSec: sec };
-    const isOuter = index === 0 || index === bands.length - 1;
-    const maxSec = isOuter ? Infinity : sec + MAX_STRETCH_SEC;
-    return { midpoint, plannedSec: sec, minSec: Math.ceil(sec / 2), maxSec };
+export function align(bands: Band[], values: Float64Array, gauge: Gauge): Span[] {
+  const length = values.length + sumBy(bands, ({ sec }) => sec);
+  const misfitTo = memoize((wanted: Wanted) => runningMisfit(values, length, wanted), {
+    getCacheKey: (wanted) => Object.values(wanted).join(),
   });
-  const spareBeside = ({ maxSec }: Slot): Slot => ({
-    midpoint: spin,
-    plannedSec: 0,
-    minSec: 0,
-    maxSec: maxSec === Infinity ? 0 : Infinity,
+  const stretchCost = readingAt(PCT.stretch, gauge) - readingAt(0, gauge);
+  const hasEfforts = bands.some(({ effort }) => effort);
+
+  const slots = bands.map((band, index): Slot => {
+    const wanted = wantedFor(band, gauge, hasEfforts);
+    const lengths = lengthsFor(band, index === 0 || index === bands.length - 1);
+    return {
+      ...lengths,
+      plannedSec: band.sec,
+      misfit: misfitTo(wanted),
+      settlingSec: Math.min(lengths.minSec, settlingSec(gauge.basis, band.sec)),
+      spareSec: band.sec - band.judgedSec,
+      stretchCost,
+      // Dropping a warm-up's burst costs as much as not riding it, or the burst would be taken for an effort.
+      shrinkCost: stretchCost + (wanted.least > 0 ? band.midpoint - wanted.least : 0),
+    };
   });
-  return [spareBeside(slots[0]), ...slots, spareBeside(slots[slots.length - 1])];
+  const spin = readingAt(PCT.spin, gauge);
+  const spareRiding: Slot = {
+    ...{
+      plannedSec: 0,
+      minSec: 0,
+      maxSec: Infinity,
+      settlingSec: 0,
+      spareSec: 0,
+      stretchCost,
+      shrinkCost: 0,
+    },
+    misfit: misfitTo({ midpoint: spin, least: 0, most: Infinity, unridden: spin }),
+  };
+  const [before, after] = [slots[0], slots[slots.length - 1]].map(({ maxSec }) =>
+    maxSec === Infinity ? [] : [spareRiding],
+  );
+  const spans = cheapestSpans([...before, ...slots, ...after], values.length, length);
+  return spans.slice(before.length, before.length + slots.length);
+}
+
+/** The intervals by the clock, as a trainer gives them. An easy last one takes any riding that is left. */
+export function asPlanned(bands: Band[], riddenSec: number): Span[] {
+  let endSec = 0;
+  return bands.map(({ sec, effort }, index) => {
+    const startSec = endSec;
+    endSec += sec;
+    const takesTheRest = index === bands.length - 1 && !effort;
+    return { startSec, sec: takesTheRest ? Math.max(sec, riddenSec - startSec) : sec };
+  });
+}
+
+function lengthsFor(
+  { role, effort, sec, powerPct }: Band,
+  isOuter: boolean,
+): Pick<Slot, 'minSec' | 'maxSec'> {
+  const mayVanish = role === 'warm_up' || role === 'cool_down';
+  const keepsLength = mayVanish ? powerPct > PCT.cruise : effort !== null || sec <= FIXED_EASY_UP_TO_SEC;
+  if (keepsLength) return { minSec: mayVanish ? 0 : sec, maxSec: sec };
+  const stretchSec = role === 'steady' ? Math.max(MAX_STRETCH_SEC, Math.floor(sec / 2)) : MAX_STRETCH_SEC;
+  return { minSec: mayVanish ? 0 : Math.ceil(sec / 2), maxSec: isOuter ? Infinity : sec + stretchSec };
 }
 
 /**
- * The ride, then room for whatever wasn't ridden. Up to the planned end that room looks like the warm-up:
- * were it 0, it would be cheaper to find the efforts that a rider dropped in the warm-up that they rode.
+ * To a hard step, all easy riding and no riding look alike, and the easy steps around efforts cost nothing once the
+ * ride is over. Otherwise it would be cheaper to find the efforts that a rider dropped in the warm-up that they rode.
  */
-function timelineOf(values: Float64Array, bands: Band[], spin: number): Float64Array {
-  const plannedSec = sumOf(bands, (band) => band.sec);
-  const warmUp = bands[0].isWork ? spin : bands[0].midpoint;
-  const timeline = new Float64Array(values.length + plannedSec).fill(warmUp, 0, plannedSec);
-  timeline.set(values);
-  return timeline;
+function wantedFor(
+  { midpoint, powerPct, effort, isOpenAbove }: Band,
+  gauge: Gauge,
+  hasEfforts: boolean,
+): Wanted {
+  if (!effort && powerPct <= PCT.cruise) {
+    return { midpoint, least: 0, most: Infinity, unridden: hasEfforts ? midpoint : 0 };
+  }
+  const least = readingAt(Math.min(PCT.cruise, 0.85 * powerPct), gauge);
+  return { midpoint, least, most: isOpenAbove ? midpoint : Infinity, unridden: least };
 }
 
-function runningMisfit(timeline: Float64Array, midpoint: number): Float64Array {
-  const sums = new Float64Array(timeline.length + 1);
-  for (let second = 0; second < timeline.length; second++) {
-    const value = timeline[second];
+function runningMisfit(values: Float64Array, length: number, wanted: Wanted): Float64Array {
+  const { midpoint, least, most, unridden } = wanted;
+  const sums = new Float64Array(length + 1);
+  for (let second = 0; second < length; second++) {
+    const value = second < values.length ? Math.min(most, Math.max(least, values[second])) : unridden;
     sums[second + 1] = sums[second] + (Number.isNaN(value) ? 0 : distanceFrom(midpoint, value));
   }
   return sums;
 }
 
-function spansEndingAt(lastEnd: number, startFinders: Placement['startFor'][]): Span[] {
+function cheapestSpans(slots: Slot[], riddenSec: number, length: number): Span[] {
+  let costs: Float64Array = new Float64Array(length + 1).fill(Infinity, 1);
+  const startFinders = slots.map((slot): Placement['startFor'] => {
+    const placement = placeSlot(costs, slot);
+    costs = placement.costs;
+    return placement.startFor;
+  });
+
+  let lastEnd = riddenSec;
+  for (let later = lastEnd; later <= length; later++) if (costs[later] < costs[lastEnd]) lastEnd = later;
   return startFinders.reduceRight<Span[]>((later, startFor) => {
     const end = later[0]?.startSec ?? lastEnd;
     return [{ startSec: startFor(end), sec: end - startFor(end) }, ...later];

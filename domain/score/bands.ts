@@ -1,11 +1,21 @@
-import { absoluteTarget, intervalMidpoint, isWork, shownInterval, TARGET_PCT } from '../plan/targets';
-import type { PrescribedWorkout, TargetBasis } from '../plan/workout';
+import { sumBy } from 'es-toolkit';
+
+import { feelOf, HEART_RATE_SETTLES_SEC } from '../plan/feel';
+import { absoluteTarget, heartRatePct, intervalMidpoint, shownInterval, TARGET_PCT } from '../plan/targets';
+import type { Calibration, Step, StepRole, TargetBasis, WorkoutFamily } from '../plan/workout';
+import { effortNumbers } from './efforts';
 
 /** Targets and readings are both rounded to whole watts or beats, so being this close is being exact. */
 const ROUNDING = 1;
 const HR_SETTLING_SEC = 90;
+/** The % of FTP whose heart rate an effort ridden by feel must pass: at once, and when it has had time to rise. */
+const SURGE_PCT = { early: 75, settled: 95 };
 
-export type ScoredWorkout = Pick<PrescribedWorkout, 'family' | 'steps' | 'calibration'>;
+export interface ScoredWorkout {
+  family: WorkoutFamily;
+  steps: Step[];
+  calibration: Calibration;
+}
 
 /** What a ride is judged by: watts against FTP, or beats against threshold heart rate. */
 export interface Gauge {
@@ -15,33 +25,68 @@ export interface Gauge {
 
 /** One planned interval in the rider's own watts or beats. */
 export interface Band {
+  role: StepRole;
+  /** The number of the effort that it is part of. */
+  effort: number | null;
   sec: number;
+  /** Less than `sec` for a sprint that is over before its step is. */
+  judgedSec: number;
   low: number;
   midpoint: number;
   high: number;
+  /** The reading that stands for no effort at all, from which errors are measured: 0 W, or a heart that ticks over. */
+  idle: number;
   isOpenBelow: boolean;
   isOpenAbove: boolean;
-  isWork: boolean;
-  /** Its weight in the planned load. */
-  load: number;
+  /** Where heart rate is too slow to measure a hard step, the rate that shows that it was ridden. */
+  surgeHr: number | null;
+  /** The midpoint in % of FTP, whatever the gauge. */
+  powerPct: number;
 }
 
-export function bandsOf({ family, steps, calibration }: ScoredWorkout, { basis, threshold }: Gauge): Band[] {
-  const hasWork = steps.some(isWork);
-  return steps.map((step) => {
+/** The watts or beats that go with a % of FTP. */
+export function readingAt(powerPct: number, { basis, threshold }: Gauge): number {
+  return ((basis === 'hr' ? heartRatePct(powerPct) : powerPct) * threshold) / 100;
+}
+
+export function bandsOf({ family, steps, calibration }: ScoredWorkout, gauge: Gauge): Band[] {
+  const { basis, threshold } = gauge;
+  const efforts = effortNumbers(steps);
+  const hasEfforts = efforts.includes(1);
+  const shown = steps.map((step) => shownInterval(step, calibration, basis));
+
+  function surgeHrAt(index: number): number {
+    const soFar = shown.slice(efforts[index] ? efforts.indexOf(efforts[index]) : index, index + 1);
+    if (sumBy(soFar, ({ sec }) => sec) < HEART_RATE_SETTLES_SEC) return readingAt(SURGE_PCT.early, gauge);
+    const floors = soFar.map(({ targetLowPct }) => absoluteTarget(targetLowPct, threshold));
+    return Math.min(readingAt(SURGE_PCT.settled, gauge), ...floors);
+  }
+
+  return steps.map((step, index) => {
     const byPower = shownInterval(step, calibration, 'power');
-    const shown = shownInterval(step, calibration, basis);
+    const isByFeel = feelOf(step, basis) !== null;
+    const isStillFalling = basis === 'hr' && !isByFeel && step.sec < HEART_RATE_SETTLES_SEC;
+    const isAllOut = step.allOutSec !== undefined || (family === 'test' && efforts[index] !== null);
     return {
+      role: step.role,
+      effort: efforts[index],
       sec: step.sec,
-      low: absoluteTarget(shown.targetLowPct, threshold),
-      midpoint: (intervalMidpoint(shown) * threshold) / 100,
-      high: absoluteTarget(shown.targetHighPct, threshold),
-      isOpenBelow: hasWork && byPower.targetLowPct === TARGET_PCT.min,
-      isOpenAbove: byPower.targetHighPct === TARGET_PCT.max || (family === 'test' && isWork(step)),
-      isWork: isWork(step),
-      load: step.sec * intervalMidpoint(byPower) ** 4,
+      judgedSec: basis === 'power' ? (step.allOutSec ?? step.sec) : step.sec,
+      low: absoluteTarget(shown[index].targetLowPct, threshold),
+      midpoint: (intervalMidpoint(shown[index]) * threshold) / 100,
+      high: absoluteTarget(shown[index].targetHighPct, threshold),
+      idle: readingAt(0, gauge),
+      isOpenBelow: hasEfforts && byPower.targetLowPct === TARGET_PCT.min,
+      isOpenAbove: byPower.targetHighPct === TARGET_PCT.max || isAllOut || isStillFalling,
+      surgeHr: isByFeel ? surgeHrAt(index) : null,
+      powerPct: intervalMidpoint(byPower),
     };
   });
+}
+
+/** A band's weight in the planned load. */
+export function loadOf({ sec, powerPct }: Band): number {
+  return sec * powerPct ** 4;
 }
 
 export function sideOf(band: Band, value: number): 'in' | 'under' | 'over' {
@@ -57,7 +102,7 @@ export function distanceFrom(midpoint: number, value: number): number {
 
 export function relativeError(band: Band, value: number): number {
   const isOnOpenSide = value < band.midpoint ? band.isOpenBelow : band.isOpenAbove;
-  return isOnOpenSide ? 0 : distanceFrom(band.midpoint, value) / band.midpoint;
+  return isOnOpenSide ? 0 : distanceFrom(band.midpoint, value) / (band.midpoint - band.idle);
 }
 
 /** The opening seconds of an interval that aren't judged, because heart rate lags the effort. */

@@ -1,57 +1,64 @@
-import { clamp } from '../numbers';
-import { HEART_RATE_SETTLES_SEC } from '../plan/feel';
-import { absoluteTarget, heartRatePct } from '../plan/targets';
+import { clamp, maxBy, range } from 'es-toolkit';
+
 import type { Span } from './alignment';
 import { type Band, type Gauge, relativeError, settlingSec, sideOf } from './bands';
 import type { IntervalResult } from './execution-score';
 import type { Trace } from './trace';
 
+/** Road power leaves any band every few seconds, while a whole interval's mean would pass 20% over and then 20% under. */
 const SMOOTHING_SEC = 120;
-
-const COMPLETED_FROM_SHARE = 0.9;
-/** A short effort shows as a heart rate above easy riding's, during it or soon after. */
-const SURGE = { pct: heartRatePct(75), withinSec: 30 };
+/** A short effort shows in heart rate during it or soon after. From easy riding, a rise by a share of threshold will do. */
+const SURGE = { withinSec: 30, rise: 0.08, riseUpToSec: 60 };
 
 export interface JudgedInterval extends Span {
   band: Band;
+  /** The mean of the seconds that were judged. */
   ridden: number | null;
+  /** Of its seconds, those before the ride ended. */
+  riddenSec: number;
   verdict: IntervalResult['verdict'];
   /** Mean relative error, a second past the ride's end counting 1. */
   error: number;
   inBandShare: number;
   /** Ridden over planned power, a second past the ride's end counting 0. */
   delivered: number;
-  isCompleted: boolean;
   /** The sensor gave nothing throughout, which counts neither for nor against the rider. */
   isDropout: boolean;
-  isTooShortForHr: boolean;
 }
 
 export function judgeInterval(band: Band, span: Span, trace: Trace, gauge: Gauge): JudgedInterval {
-  const settling = settlingSec(gauge.basis, span.sec);
-  const from = span.startSec + settling;
-  const end = span.startSec + span.sec;
+  const [from, end] = judgedSeconds(band, span, trace, gauge);
   const to = clamp(trace.values.length, from, end);
   const ridden = trace.meanOf(from, to);
-  const isTooShortForHr = gauge.basis === 'hr' && band.sec < HEART_RATE_SETTLES_SEC;
-  const found = { ...span, band, ridden, isTooShortForHr, isDropout: ridden === null && to === end };
-  if (ridden === null) {
-    return { ...found, verdict: 'unridden', error: 1, inBandShare: 0, delivered: 0, isCompleted: false };
-  }
+  const riddenSec = clamp(trace.values.length - span.startSec, 0, span.sec);
+  const found = { ...span, band, ridden, riddenSec, isDropout: ridden === null && from < to && to === end };
+  if (ridden === null) return { ...found, verdict: 'unridden', error: 1, inBandShare: 0, delivered: 0 };
 
   const riddenShare = (to - from) / (end - from);
-  const { error, inBandShare } = smoothedFit(band, trace, from, to);
-  const delivered = riddenShare * powerRatio(ridden, band, gauge);
-  const isJudgedBySurge = isTooShortForHr && band.isWork;
-  const verdict = isJudgedBySurge && hasSurge(span, trace, gauge) ? 'in' : sideOf(band, ridden);
+  const side = sideOf(band, ridden);
+  const isShownBySurge = ridden < band.midpoint && hasSurge(band, span, trace, gauge);
+  const { error, inBandShare } = isShownBySurge
+    ? { error: 0, inBandShare: 1 }
+    : smoothedFit(band, trace, from, to);
+  const strength = isShownBySurge ? 1 : (ridden - band.idle) / (band.midpoint - band.idle);
   return {
     ...found,
-    verdict,
+    verdict: isShownBySurge ? 'in' : side,
     error: riddenShare * error + (1 - riddenShare),
     inBandShare: (inBandShare * riddenShare * span.sec) / Math.max(span.sec, band.sec),
-    delivered,
-    isCompleted: (verdict === 'under' ? delivered : riddenShare) >= COMPLETED_FROM_SHARE,
+    // One huge sprint doesn't make up for another that was left out.
+    delivered: riddenShare * clamp(strength, 0, band.isOpenAbove ? 1 : Infinity),
   };
+}
+
+/** A sprint shorter than its step is judged wherever in the step it came. */
+function judgedSeconds(band: Band, { startSec, sec }: Span, trace: Trace, gauge: Gauge): [number, number] {
+  const { judgedSec } = band;
+  if (judgedSec === band.sec || judgedSec >= sec)
+    return [startSec + settlingSec(gauge.basis, sec), startSec + sec];
+  const starts = range(startSec, startSec + sec - judgedSec + 1);
+  const from = maxBy(starts, (start) => trace.meanOf(start, start + judgedSec) ?? -1) ?? startSec;
+  return [from, from + judgedSec];
 }
 
 /** The smoothing window slides to stay inside the interval, so that its neighbours never bleed in. */
@@ -76,13 +83,10 @@ function smoothedFit(
   return { error: errors / readSec, inBandShare: inBandSec / readSec };
 }
 
-/** Beats stand for power only above the heart rate that no power at all would give. */
-function powerRatio(ridden: number, band: Band, { basis, threshold }: Gauge): number {
-  const idle = basis === 'hr' ? absoluteTarget(heartRatePct(0), threshold) : 0;
-  return Math.max(0, ridden - idle) / (band.midpoint - idle);
-}
-
-function hasSurge({ startSec, sec }: Span, trace: Trace, { threshold }: Gauge): boolean {
-  const easyUpTo = absoluteTarget(SURGE.pct, threshold);
-  return trace.values.subarray(startSec, startSec + sec + SURGE.withinSec).some((hr) => hr > easyUpTo);
+function hasSurge({ surgeHr }: Band, { startSec, sec }: Span, trace: Trace, { threshold }: Gauge): boolean {
+  if (surgeHr === null) return false;
+  const before = trace.meanOf(Math.max(0, startSec - SURGE.withinSec), startSec);
+  const risen = before !== null && sec <= SURGE.riseUpToSec ? before + SURGE.rise * threshold : Infinity;
+  const during = trace.values.subarray(startSec, startSec + sec + SURGE.withinSec);
+  return during.some((hr) => hr > Math.min(surgeHr, risen));
 }

@@ -1,47 +1,148 @@
-import { sumOf } from '../numbers';
-import type { TargetBasis, WorkoutFamily } from '../plan/workout';
-import type { JudgedInterval } from './judged-interval';
+import { groupBy, orderBy, sumBy } from 'es-toolkit';
 
-const MISSED_EFFORTS_FORGIVEN = 0.1;
-const LEAST_TIME_SHARE = 2 / 3;
-const LEAST_EASY_DELIVERY = 0.75;
+import type { TargetBasis } from '../plan/workout';
+import { align, asPlanned, type Span } from './alignment';
+import { type Band, bandsOf, type Gauge, loadOf } from './bands';
+import type { ExecutionScore } from './execution-score';
+import { type JudgedInterval, judgeInterval } from './judged-interval';
+import { ABSENT, gaugeFor, type RiddenWorkout, withThresholds } from './ridden-workout';
+import { type Trace, traceOf } from './trace';
 
-/** What was measured of one ride against its workout. */
-export interface RideReview {
-  family: WorkoutFamily;
-  basis: TargetBasis;
-  plannedSec: number;
-  durationSec: number;
+/** Intervals are looked for in this much of a ride, which bounds time and memory. */
+const SEARCHED_SEC = 12 * 3600;
+const COMPLETED_FROM_SHARE = 0.9;
+/** A test can't be failed, but one that delivered less than this was never tried. */
+const TEST_TRIED_FROM = 0.75;
+
+export interface JudgedEffort {
+  number: number;
   intervals: JudgedInterval[];
-  /** The work intervals among them. */
-  efforts: JudgedInterval[];
+  outcome: 'completed' | 'missed' | 'unrecorded';
 }
 
-/** Dropouts are left out. Weighted by planned seconds unless `weight` says otherwise. */
+type Points = Pick<ExecutionScore, 'total' | 'power' | 'duration' | 'zones'>;
+
+/** What was measured of one ride against its workout. */
+export interface RideReview extends Pick<RiddenWorkout, 'workout' | 'durationSec'> {
+  basis: TargetBasis;
+  plannedSec: number;
+  traces: Record<TargetBasis, Trace>;
+  intervals: JudgedInterval[];
+  efforts: JudgedEffort[];
+  /** What the workout is for: the intervals of its efforts, or else its steady riding. */
+  main: JudgedInterval[];
+  points: Points;
+}
+
+/** Null when there is nothing to judge by: no sensor with a threshold, or one that missed most of the load. */
+export function reviewRide(ridden: RiddenWorkout): RideReview | null {
+  const gauge = gaugeFor(ridden);
+  return gauge ? reviewBy(gauge, ridden) : null;
+}
+
+function reviewBy(gauge: Gauge, ridden: RiddenWorkout): RideReview | null {
+  const [{ basis }, { samples, durationSec }] = [gauge, ridden];
+  const workout = withThresholds(ridden);
+  const bands = bandsOf(workout, gauge);
+  const plannedSec = sumBy(bands, ({ sec }) => sec);
+  const traces = {
+    power: traceOf(samples.power?.subarray(0, SEARCHED_SEC) ?? [], ABSENT.power),
+    hr: traceOf(samples.hr?.subarray(0, SEARCHED_SEC) ?? [], ABSENT.hr),
+  };
+
+  function reviewAt(spans: Span[]): RideReview {
+    const intervals = spans.map((span, index) => judgeInterval(bands[index], span, traces[basis], gauge));
+    const efforts = effortsOf(intervals, workout.family === 'test');
+    const points = pointsFor(intervals, durationSec, plannedSec);
+    return {
+      workout,
+      basis,
+      durationSec,
+      plannedSec,
+      traces,
+      intervals,
+      efforts,
+      main: mainOf(intervals),
+      points,
+    };
+  }
+
+  // Alignment chases midpoints, so it can shrink a step that was ridden in its band. It must never cost the rider.
+  const { values } = traces[basis];
+  const readings = [align(bands, values, gauge), asPlanned(bands, values.length)].map(reviewAt);
+  if (readings.some(isMostlyDropout)) return null;
+  const merits = [
+    completedCount,
+    (each: RideReview) => each.points.zones === 100,
+    (each: RideReview) => each.points.total,
+  ];
+  return orderBy(readings, merits, ['desc'])[0];
+}
+
+export function completedCount({ efforts }: RideReview): number {
+  return efforts.filter(({ outcome }) => outcome === 'completed').length;
+}
+
+/** Dropouts are left out. Weighted by planned seconds unless `weightOf` says otherwise. */
 export function meanOver(
   intervals: JudgedInterval[],
   valueOf: (interval: JudgedInterval) => number,
-  weight: 'sec' | 'load' = 'sec',
+  weightOf: (band: Band) => number = ({ sec }) => sec,
 ): number {
   const known = intervals.filter(({ isDropout }) => !isDropout);
-  return (
-    sumOf(known, (interval) => valueOf(interval) * interval.band[weight]) /
-    sumOf(known, ({ band }) => band[weight])
-  );
+  const weight = sumBy(known, ({ band }) => weightOf(band));
+  return weight && sumBy(known, (interval) => valueOf(interval) * weightOf(interval.band)) / weight;
 }
 
-export function missedEfforts({ efforts }: RideReview): JudgedInterval[] {
-  return efforts.filter(({ isCompleted, isDropout }) => !isCompleted && !isDropout);
+/** A sensor's mean over the whole of these intervals, as far as they were ridden. */
+export function meanDuring(intervals: JudgedInterval[], { meanOf }: Trace): number | null {
+  const read = intervals.flatMap(({ startSec, riddenSec }) => {
+    const mean = meanOf(startSec, startSec + riddenSec);
+    return mean === null ? [] : { mean, riddenSec };
+  });
+  const sec = sumBy(read, ({ riddenSec }) => riddenSec);
+  return sec === 0 ? null : Math.round(sumBy(read, ({ mean, riddenSec }) => mean * riddenSec) / sec);
 }
 
-export function workDelivered({ efforts }: RideReview): number | null {
-  const measurable = efforts.filter(({ isDropout, isTooShortForHr }) => !isDropout && !isTooShortForHr);
-  return measurable.length === 0 ? null : meanOver(measurable, ({ delivered }) => delivered);
+function effortsOf(all: JudgedInterval[], isTest: boolean): JudgedEffort[] {
+  function shareDone({ verdict, delivered, riddenSec, sec }: JudgedInterval): number {
+    const isStrongEnough = verdict === 'in' || verdict === 'over' || (isTest && delivered >= TEST_TRIED_FROM);
+    return isStrongEnough ? riddenSec / sec : delivered;
+  }
+  const inEfforts = all.filter(({ band }) => band.effort);
+  return Object.values(groupBy(inEfforts, ({ band }) => Number(band.effort))).map((intervals, index) => {
+    const effort = { number: index + 1, intervals };
+    if (intervals.every(({ isDropout }) => isDropout)) return { ...effort, outcome: 'unrecorded' };
+    return {
+      ...effort,
+      outcome: meanOver(intervals, shareDone) >= COMPLETED_FROM_SHARE ? 'completed' : 'missed',
+    };
+  });
 }
 
-export function didTheWork(review: RideReview): boolean {
-  const { family, plannedSec, durationSec, intervals, efforts } = review;
-  if (durationSec < plannedSec * LEAST_TIME_SHARE) return false;
-  if (efforts.length > 0) return missedEfforts(review).length <= efforts.length * MISSED_EFFORTS_FORGIVEN;
-  return family === 'recovery' || meanOver(intervals, ({ delivered }) => delivered) >= LEAST_EASY_DELIVERY;
+function mainOf(intervals: JudgedInterval[]): JudgedInterval[] {
+  const efforts = intervals.filter(({ band }) => band.effort);
+  const steady = intervals.filter(({ band }) => band.role !== 'warm_up' && band.role !== 'cool_down');
+  return [efforts, steady].find(({ length }) => length > 0) ?? intervals;
+}
+
+function isMostlyDropout({ intervals }: RideReview): boolean {
+  const lost = sumBy(intervals, ({ band, isDropout }) => (isDropout ? loadOf(band) : 0));
+  return lost > sumBy(intervals, ({ band }) => loadOf(band)) / 2;
+}
+
+/**
+ * Error is weighted by load, since by time a workout's sprints could all be left out at almost no cost.
+ * The sub-scores are rounded first, so that the numbers a rider sees add up.
+ */
+function pointsFor(intervals: JudgedInterval[], durationSec: number, plannedSec: number): Points {
+  const found = intervals.filter(({ sec }) => sec > 0);
+  const power = percent(Math.max(0, 1 - meanOver(found, ({ error }) => error, loadOf)));
+  const duration = percent(Math.min(durationSec, plannedSec) / Math.max(durationSec, plannedSec));
+  const zones = percent(meanOver(intervals, ({ inBandShare }) => inBandShare));
+  return { total: Math.round(0.5 * power + 0.25 * duration + 0.25 * zones), power, duration, zones };
+}
+
+export function percent(share: number): number {
+  return Math.round(100 * share);
 }

@@ -1,86 +1,65 @@
-import { sumOf } from '../numbers';
-import type { TargetBasis } from '../plan/workout';
-import { NO_HR, NO_POWER, type RideSamples } from '../ride/samples';
-import type { PersonaId, Thresholds } from '../rider';
-import { align } from './alignment';
-import { bandsOf, type ScoredWorkout } from './bands';
-import type { ExecutionScore, IntervalResult } from './execution-score';
-import { feedbackFor } from './feedback';
-import { type JudgedInterval, judgeInterval } from './judged-interval';
-import { didTheWork, meanOver, type RideReview, workDelivered } from './ride-review';
-import { traceOf } from './trace';
+import { isEqual, round, sumBy } from 'es-toolkit';
 
-/** Intervals are looked for in this much of a ride, which bounds time and memory. */
-const SEARCHED_SEC = 12 * 3600;
+import type { PersonaId } from '../rider';
+import { advise, type Memory } from './advice/advise';
+import type { ExecutionScore, IntervalResult, ScoreFigures } from './execution-score';
+import type { JudgedInterval } from './judged-interval';
+import type { RiddenWorkout } from './ridden-workout';
+import { completedCount, meanDuring, meanOver, percent, reviewRide, type RideReview } from './ride-review';
+import { testResultOf } from './test-result';
 
-export interface ScoreInput {
-  workout: ScoredWorkout;
-  samples: Pick<RideSamples, 'power' | 'hr'>;
-  /** Riding time. */
-  durationSec: number;
-  basis: TargetBasis;
-  /** Those in force on the ride's date. */
-  thresholds: Thresholds;
+const MISSED_EFFORTS_FORGIVEN = 0.1;
+const LEAST_TIME_SHARE = 2 / 3;
+const LEAST_EASY_DELIVERY = 0.75;
+
+export interface ScoreInput extends RiddenWorkout {
   personaId: PersonaId;
+  memory?: Memory;
+  /** The score that this ride already has for this workout. */
+  before?: ExecutionScore | null;
 }
 
-/** Null when there is nothing to judge by: no stream or threshold for `basis`, or a sensor that missed most of the load. */
-export function scoreRide(input: ScoreInput): ExecutionScore | null {
-  const { workout, durationSec, basis, personaId } = input;
-  const intervals = judgeIntervals(input);
-  if (!intervals || isMostlyDropout(intervals)) return null;
+/** Null when the ride can't be judged. Advice once given stands while the figures do, and never changes its coach. */
+export function scoreRide({ personaId, memory, before, ...ridden }: ScoreInput): ExecutionScore | null {
+  const review = reviewRide(ridden);
+  if (!review) return null;
+  const figures = figuresOf(review);
+  if (before && isEqual({ ...before, ...figures }, before)) return before;
+  return { ...figures, ...advise(review, figures, before?.personaId ?? personaId, memory) };
+}
 
-  const efforts = intervals.filter(({ band }) => band.isWork);
-  const plannedSec = sumOf(workout.steps, ({ sec }) => sec);
-  const review = { family: workout.family, basis, plannedSec, durationSec, intervals, efforts };
+function figuresOf(review: RideReview): ScoreFigures {
+  const { points, basis, efforts, main, traces, intervals } = review;
+  const isWorkKnown = efforts.some(({ outcome }) => outcome !== 'unrecorded');
   return {
-    ...points(review),
+    ...points,
     basis,
-    workDelivered: workDelivered(review),
+    workDelivered: isWorkKnown
+      ? round(
+          meanOver(main, ({ delivered }) => delivered),
+          3,
+        )
+      : null,
     effortsPlanned: efforts.length,
-    effortsCompleted: efforts.filter(({ isCompleted }) => isCompleted).length,
-    effortTargetPct:
-      efforts.length > 0 ? meanOver(efforts, ({ band }) => (band.load / band.sec) ** 0.25) : null,
-    effortWatts: meanDuring(efforts, input.samples.power, NO_POWER),
-    effortHr: meanDuring(efforts, input.samples.hr, NO_HR),
-    personaId,
+    effortsCompleted: completedCount(review),
+    effortSec: sumBy(main, ({ riddenSec }) => riddenSec),
+    effortTargetPct: round(
+      meanOver(main, ({ band }) => band.powerPct),
+      1,
+    ),
+    effortWatts: meanDuring(main, traces.power),
+    effortHr: meanDuring(main, traces.hr),
     didTheWork: didTheWork(review),
-    ...feedbackFor(review, personaId),
+    testResult: testResultOf(review),
     intervals: intervals.map(resultOf),
   };
 }
 
-function judgeIntervals({ workout, samples, basis, thresholds }: ScoreInput): JudgedInterval[] | null {
-  const stream = samples[basis];
-  const threshold = basis === 'power' ? thresholds.ftpW : thresholds.thresholdHr;
-  if (stream === null || threshold === null) return null;
-
-  const gauge = { basis, threshold };
-  const bands = bandsOf(
-    { ...workout, calibration: { ...thresholds, factor: workout.calibration.factor } },
-    gauge,
-  );
-  const trace = traceOf(stream.subarray(0, SEARCHED_SEC), basis === 'power' ? NO_POWER : NO_HR);
-  return align(bands, trace.values, gauge).map((span, index) =>
-    judgeInterval(bands[index], span, trace, gauge),
-  );
-}
-
-function isMostlyDropout(intervals: JudgedInterval[]): boolean {
-  const lost = sumOf(intervals, ({ band, isDropout }) => (isDropout ? band.load : 0));
-  return lost > sumOf(intervals, ({ band }) => band.load) / 2;
-}
-
-/** The sub-scores are rounded first, so that the numbers a rider sees add up. */
-function points({
-  intervals,
-  plannedSec,
-  durationSec,
-}: RideReview): Pick<ExecutionScore, 'total' | 'power' | 'duration' | 'zones'> {
-  const power = percent(Math.max(0, 1 - meanOver(intervals, ({ error }) => error, 'load')));
-  const duration = percent(Math.min(durationSec, plannedSec) / Math.max(durationSec, plannedSec));
-  const zones = percent(meanOver(intervals, ({ inBandShare }) => inBandShare));
-  return { total: Math.round(0.5 * power + 0.25 * duration + 0.25 * zones), power, duration, zones };
+function didTheWork({ workout, plannedSec, durationSec, main, efforts }: RideReview): boolean {
+  if (durationSec < plannedSec * LEAST_TIME_SHARE) return false;
+  const missed = efforts.filter(({ outcome }) => outcome === 'missed');
+  if (efforts.length > 0) return missed.length <= efforts.length * MISSED_EFFORTS_FORGIVEN;
+  return workout.family === 'recovery' || meanOver(main, ({ delivered }) => delivered) >= LEAST_EASY_DELIVERY;
 }
 
 function resultOf({ startSec, sec, band, ridden, inBandShare, verdict }: JudgedInterval): IntervalResult {
@@ -93,19 +72,4 @@ function resultOf({ startSec, sec, band, ridden, inBandShare, verdict }: JudgedI
     inBandPct: percent(inBandShare),
     verdict,
   };
-}
-
-function percent(share: number): number {
-  return Math.round(100 * share);
-}
-
-function meanDuring(
-  spans: JudgedInterval[],
-  stream: Int16Array | Uint8Array | null,
-  absent: number,
-): number | null {
-  const readings = spans
-    .flatMap(({ startSec, sec }) => [...(stream?.subarray(startSec, startSec + sec) ?? [])])
-    .filter((value) => value !== absent);
-  return readings.length > 0 ? Math.round(sumOf(readings, (value) => value) / readings.length) : null;
 }

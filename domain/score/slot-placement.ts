@@ -1,17 +1,17 @@
-/** A stretch of the plan, with the lengths that it may take in a ride. */
+/** A stretch of the plan: the lengths that it may take in a ride, and what each costs. */
 export interface Slot {
-  midpoint: number;
   plannedSec: number;
   minSec: number;
   maxSec: number;
-}
-
-export interface SlotCosts {
-  /** The running total of how far the ride is from the slot's midpoint. */
+  /** The running total of how far the ride is from what the slot asks for. */
   misfit: Float64Array;
-  /** The slot's opening seconds, whose misfit is free. At most its `minSec`. */
+  /** Its opening seconds, whose misfit is free. At most its `minSec`. */
   settlingSec: number;
-  perSecondStretched: number;
+  /** Its closing seconds, which are free too if its length is fixed. */
+  spareSec: number;
+  /** For each second. */
+  stretchCost: number;
+  shrinkCost: number;
 }
 
 export interface Placement {
@@ -22,19 +22,15 @@ export interface Placement {
 }
 
 /** One step of the dynamic programme, in time linear in the ride's length. */
-export function placeSlot(before: Float64Array, slot: Slot, prices: SlotCosts): Placement {
-  return slot.minSec === slot.maxSec ? placeFixed(before, slot, prices) : placeElastic(before, slot, prices);
+export function placeSlot(before: Float64Array, slot: Slot): Placement {
+  return slot.minSec === slot.maxSec ? placeFixed(before, slot) : placeElastic(before, slot);
 }
 
-function placeFixed(
-  before: Float64Array,
-  { plannedSec }: Slot,
-  { misfit, settlingSec }: SlotCosts,
-): Placement {
+function placeFixed(before: Float64Array, { plannedSec, misfit, settlingSec, spareSec }: Slot): Placement {
   const costs = new Float64Array(before.length).fill(Infinity, 0, plannedSec);
   for (let end = plannedSec; end < costs.length; end++) {
     const start = end - plannedSec;
-    costs[end] = before[start] + misfit[end] - misfit[start + settlingSec];
+    costs[end] = before[start] + misfit[end - spareSec] - misfit[start + settlingSec];
   }
   return { costs, startFor: (end) => end - plannedSec };
 }
@@ -42,16 +38,15 @@ function placeFixed(
 /** On either side of the planned length the cost is linear in the start, so a sliding minimum finds the best. */
 function placeElastic(
   before: Float64Array,
-  { plannedSec, minSec, maxSec }: Slot,
-  { misfit, settlingSec, perSecondStretched }: SlotCosts,
+  { plannedSec, minSec, maxSec, misfit, settlingSec, stretchCost, shrinkCost }: Slot,
 ): Placement {
   const costs = new Float64Array(before.length).fill(Infinity);
   const starts = new Int32Array(before.length);
   const queuedStarts = new Int32Array(before.length);
   const queuedCosts = new Float64Array(before.length);
   const sides = [
-    { shortest: plannedSec, longest: maxSec, slope: perSecondStretched },
-    { shortest: minSec, longest: plannedSec, slope: -perSecondStretched },
+    { shortest: plannedSec, longest: maxSec, slope: stretchCost },
+    { shortest: minSec, longest: plannedSec, slope: -shrinkCost },
   ];
 
   for (const { shortest, longest, slope } of sides) {

@@ -6,20 +6,21 @@ export interface Trace {
   meanOf: (from: number, to: number) => number | null;
 }
 
-export function traceOf(stream: Int16Array | Uint8Array, absent: number): Trace {
+export function traceOf(stream: ArrayLike<number>, absent: number): Trace {
   const values = new Float64Array(stream.length);
   const sums = new Float64Array(stream.length + 1);
   const counts = new Uint32Array(stream.length + 1);
-  stream.forEach((value, second) => {
-    const isRead = value !== absent;
-    values[second] = isRead ? value : NaN;
-    sums[second + 1] = sums[second] + (isRead ? value : 0);
+  for (let second = 0; second < stream.length; second++) {
+    const isRead = stream[second] !== absent;
+    values[second] = isRead ? stream[second] : NaN;
+    sums[second + 1] = sums[second] + (isRead ? stream[second] : 0);
     counts[second + 1] = counts[second] + Number(isRead);
-  });
+  }
 
   function meanOf(from: number, to: number): number | null {
-    const count = from < to ? counts[to] - counts[from] : 0;
-    return count === 0 ? null : (sums[to] - sums[from]) / count;
+    const end = Math.min(to, stream.length);
+    const count = from < end ? counts[end] - counts[from] : 0;
+    return count === 0 ? null : (sums[end] - sums[from]) / count;
   }
   return { values, meanOf };
 }

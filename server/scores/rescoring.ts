@@ -1,5 +1,8 @@
+import { isNull } from 'drizzle-orm';
+
 import { datesThrough, type LocalDate } from '@/domain/calendar';
 
+import { rides } from '../db/schema/rides';
 import { enqueue, type JobKind, PRIORITY } from '../jobs/job';
 import type { RiderScope } from '../riders/rider-scope';
 import { scoreRides } from './scoring';
@@ -11,10 +14,10 @@ export const RESCORE: JobKind<{ riderId: string; from: LocalDate; to: LocalDate 
 /** Twice as far back as adaptation looks, and quick enough for a request. */
 const DAYS_AT_ONCE = 28;
 
-/** Scores the last weeks of a span again, and leaves the rest to a job that does the same. */
+/** Scores the rides that lacked a threshold until now: a span's last weeks at once, and the rest in a job. */
 export async function rescore(scope: RiderScope, from: LocalDate, to: LocalDate): Promise<void> {
   const dates = datesThrough(from, to);
-  await scoreRides(scope, dates.slice(-DAYS_AT_ONCE));
+  await scoreRides(scope, dates.slice(-DAYS_AT_ONCE), isNull(rides.score));
   const rest = dates.at(-DAYS_AT_ONCE - 1);
   if (rest) await enqueue(scope.tx, RESCORE, { riderId: scope.riderId, from, to: rest });
 }

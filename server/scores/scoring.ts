@@ -1,28 +1,63 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
-import { omit, uniq } from 'es-toolkit';
+import { and, between, desc, eq, inArray, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { omit, sumBy, uniq } from 'es-toolkit';
 
-import type { LocalDate } from '@/domain/calendar';
+import { type LocalDate, plusDays } from '@/domain/calendar';
+import { thresholdsOn } from '@/domain/load/thresholds';
+import type { RideSamples } from '@/domain/ride/samples';
+import { FRESH_FOR_DAYS, type Memory } from '@/domain/score/advice/advise';
+import type { PastRide } from '@/domain/score/advice/evidence';
 import type { ScoredWorkout } from '@/domain/score/bands';
 import type { ExecutionScore } from '@/domain/score/execution-score';
+import { joinSamples, type RiddenWorkout } from '@/domain/score/ridden-workout';
 import { scoreRide } from '@/domain/score/score-ride';
 
+import type { Queryable } from '../db/database';
 import { workouts } from '../db/schema/plans';
 import { type RideRow, rides } from '../db/schema/rides';
+import { subquery } from '../db/subquery';
 import type { RiderScope } from '../riders/rider-scope';
 import { readSamples } from '../rides/streams';
+import { readEntries } from '../thresholds/entries';
 
-/** Scores the matched rides of these days. A group ride has no targets to be held to. */
-export async function scoreRides(scope: RiderScope, dates: LocalDate[]): Promise<void> {
-  const { tx, riderId } = scope;
+/** How far back the coach looks for a ride to compare with. */
+const REMEMBERED_DAYS = 42;
+
+const parts = alias(rides, 'parts');
+const partIds = sql<string[]>`array${subquery
+  .select({ id: parts.id })
+  .from(parts)
+  .where(eq(parts.plannedWorkoutId, workouts.id))}`;
+
+export function storedScore({ score, intervalResults }: RideRow): ExecutionScore | null {
+  return score && { ...score, intervals: intervalResults };
+}
+
+/** Scores the matched rides of these days, oldest first, so that each one's advice knows what came before. */
+export async function scoreRides(scope: RiderScope, dates: LocalDate[], only?: SQL): Promise<void> {
+  if (dates.length === 0) return;
+  const { tx, riderId, profile } = scope;
   const { family, steps, calibration } = workouts;
   const matches = await tx
-    .select({ ride: rides, workout: { family, steps, calibration } })
+    .select({ ride: rides, workout: { family, steps, calibration }, partIds })
     .from(rides)
     .innerJoin(workouts, eq(workouts.id, rides.plannedWorkoutId))
-    .where(and(eq(rides.userId, riderId), inArray(rides.localDate, uniq(dates)), ne(family, 'group_ride')));
+    .where(
+      and(eq(rides.userId, riderId), inArray(rides.localDate, uniq(dates)), isNull(rides.joinedTo), only),
+    )
+    .orderBy(rides.startAt);
 
-  for (const { ride, workout } of matches) {
-    const score = await scoreOf(scope, ride, workout);
+  for (const { ride, workout, partIds: ids } of matches) {
+    const ridden = await readRidden(scope, workout, ids);
+    if (!ridden) continue;
+    const before = storedScore(ride);
+    const score = scoreRide({
+      ...ridden,
+      before,
+      personaId: profile.personaId,
+      memory: await readMemory(tx, ride),
+    });
+    if (score === before) continue;
     await tx
       .update(rides)
       .set({ score: score && omit(score, ['intervals']), intervalResults: score?.intervals ?? [] })
@@ -30,21 +65,35 @@ export async function scoreRides(scope: RiderScope, dates: LocalDate[]): Promise
   }
 }
 
-/** A ride is judged by the sensor and the threshold that gave its TSS. */
-async function scoreOf(
-  { tx, profile }: RiderScope,
-  ride: RideRow,
+/** These rides as one attempt at the workout. Null for a group ride, which has no targets to be held to. */
+export async function readRidden(
+  { tx, riderId }: RiderScope,
   workout: ScoredWorkout,
-): Promise<ExecutionScore | null> {
-  const { tssBasis: basis, working, durationSec } = ride;
-  if ((basis !== 'power' && basis !== 'hr') || !working) return null;
-  const inForce = basis === 'power' ? { ftpW: working.threshold } : { thresholdHr: working.threshold };
-  return scoreRide({
+  rideIds: string[],
+): Promise<RiddenWorkout | null> {
+  if (workout.family === 'group_ride') return null;
+  const rows = await tx.select().from(rides).where(inArray(rides.id, rideIds)).orderBy(rides.startAt);
+  return {
     workout,
-    samples: await readSamples(tx, ride),
-    durationSec,
-    basis,
-    thresholds: { ...workout.calibration, ...inForce },
-    personaId: profile.personaId,
-  });
+    samples: await readJoinedSamples(tx, rows),
+    durationSec: sumBy(rows, ({ durationSec }) => durationSec),
+    thresholds: thresholdsOn(await readEntries(tx, riderId), rows[0].localDate),
+  };
+}
+
+export async function readJoinedSamples(db: Queryable, rows: RideRow[]): Promise<RideSamples> {
+  const samples = [];
+  for (const row of rows) samples.push(await readSamples(db, row));
+  return joinSamples(samples);
+}
+
+async function readMemory(db: Queryable, { id, userId, localDate: date }: RideRow): Promise<Memory> {
+  const isNear = between(rides.localDate, plusDays(date, -REMEMBERED_DAYS), plusDays(date, FRESH_FOR_DAYS));
+  const others = await db
+    .select({ date: rides.localDate, family: workouts.family, score: sql<PastRide['score']>`${rides.score}` })
+    .from(rides)
+    .innerJoin(workouts, eq(workouts.id, rides.plannedWorkoutId))
+    .where(and(eq(rides.userId, userId), isNear, isNotNull(rides.score), ne(rides.id, id)))
+    .orderBy(desc(rides.localDate), desc(rides.startAt));
+  return { date, rides: others };
 }

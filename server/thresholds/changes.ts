@@ -93,6 +93,6 @@ async function followEntries(scope: RiderScope): Promise<void> {
   const problem = thresholdsProblem({ ...scope.profile, ...current });
   if (problem) throw new ApiError('invalid_input', problem.message);
 
-  await updateProfile(scope, current);
+  await updateProfile(scope, { ...current, isByFeel: scope.profile.isByFeel && current.ftpW === null });
   await recalculateTss(scope, entries);
 }

@@ -9,7 +9,7 @@ import { rebuildLoads } from '../fitness/loads';
 import type { RiderScope } from '../riders/rider-scope';
 import { rescore } from '../scores/rescoring';
 
-/** Gives a new TSS, load and score to each ride for which `entries` now say something else. */
+/** Gives a new TSS and load to each ride for which `entries` now say something else. A score, once given, stands. */
 export async function recalculateTss(scope: RiderScope, entries: readonly DatedThreshold[]): Promise<void> {
   const { id, localDate, plannedWorkoutId, tssBasis, working } = rides;
   const measures = pick(rides, ['durationSec', 'np', 'avgHr', 'powerSec', 'hrSec', 'isPowerStream', 'feel']);

@@ -1,5 +1,4 @@
-import { recoveryStep, repeated } from '@/domain/plan/sessions/steps';
-import type { Step, WorkoutFamily } from '@/domain/plan/workout';
+import { type Step, type StepRole, stepsOf, type WorkoutFamily } from '@/domain/plan/workout';
 import { cleanRide } from '@/domain/ride/clean-ride';
 import type { Recording } from '@/domain/ride/recording';
 import { isRefusal } from '@/domain/ride/refusal';
@@ -12,8 +11,12 @@ type Ridden = Pick<ScoreInput, 'samples' | 'durationSec'>;
 /** Seconds at so many watts. */
 export type Block = [sec: number, watts: number];
 
-export function step(sec: number, lowPct: number, highPct: number): Step {
-  return { role: lowPct + highPct > 150 ? 'effort' : 'steady', sec, lowPct, highPct };
+export function step(sec: number, lowPct: number, highPct: number, role?: StepRole): Step {
+  return { role: role ?? (lowPct + highPct > 150 ? 'effort' : 'steady'), sec, lowPct, highPct };
+}
+
+export function set(times: number, effort: Step | Step[], recoverySec: number): Step[] {
+  return stepsOf([{ times, parts: [effort].flat(), rest: step(recoverySec, 40, 60, 'recovery') }]);
 }
 
 export function workoutOf(family: WorkoutFamily, steps: Step[]): ScoredWorkout {
@@ -22,8 +25,11 @@ export function workoutOf(family: WorkoutFamily, steps: Step[]): ScoredWorkout {
 
 /** A 15-minute warm-up, the efforts or sets with recoveries between them, and a 10-minute cool-down. */
 export function repeats(family: WorkoutFamily, times: number, effort: Step | Step[], recoverySec: number) {
-  const work = repeated(times, [effort].flat(), [recoveryStep(recoverySec)]);
-  return workoutOf(family, [step(900, 50, 70), ...work, recoveryStep(600)]);
+  return workoutOf(family, [
+    step(900, 50, 70, 'warm_up'),
+    ...set(times, effort, recoverySec),
+    step(600, 40, 60, 'cool_down'),
+  ]);
 }
 
 export const HARD_WORKOUTS = {
@@ -31,7 +37,7 @@ export const HARD_WORKOUTS = {
   threshold: repeats('threshold', 5, step(480, 95, 105), 240),
   'sweet spot': repeats('sweet_spot', 5, step(600, 85, 95), 240),
   sprints: repeats('sprints', 10, step(30, 160, 200), 270),
-  '30/30s': repeats('vo2_short', 3, repeated(10, [step(30, 120, 130)], [recoveryStep(30)]), 240),
+  '30/30s': repeats('vo2_short', 3, set(10, step(30, 120, 130), 30), 240),
 };
 
 export function outing(seed: number) {

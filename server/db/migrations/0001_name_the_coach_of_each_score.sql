@@ -1,5 +1,8 @@
 -- A score's advice came from the coach who wrote its workout.
 UPDATE "rides" SET "score" = "score" || jsonb_build_object(
+	'lesson', NULL,
+	'testResult', NULL,
+	'effortSec', NULL,
 	'effortTargetPct', NULL,
 	'effortWatts', NULL,
 	'effortHr', NULL,

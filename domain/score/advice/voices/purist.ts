@@ -1,0 +1,72 @@
+import type { Voice } from '../lesson';
+
+export const PURIST: Voice = {
+  tested: [
+    "A test can't be failed. Train to what it says, and easy will be truly easy.",
+    'Take the number as it comes, because honest zones matter more than flattering ones.',
+  ],
+  started_too_hard: [
+    'You started too hard. {fix}, however good the legs feel.',
+    'A ride started too hard is borrowed time, so {fix}.',
+    'That start was too hard, and patience is the cure: {fix}.',
+  ],
+  stopped: [
+    'Hard days are few, so finish them. Arrive rested, {fix}.',
+    'The last effort is the one you came for: {fix}.',
+  ],
+  no_surge: ['Short means hard, so {fix}.', 'There is no middle gear in these: {fix}.'],
+  too_weak: [
+    'Each ride has one job. Come to this one fresh and {fix}.',
+    'Rest properly beforehand, then {fix}.',
+    "{fix}, and if fresh legs can't, lower your threshold without shame.",
+  ],
+  short_warm_up: ['Earn the hard part: {fix}.', 'Never rush the easy minutes. {fix}.'],
+  too_short: ['Easy time is the foundation, so {fix}.', 'Nothing replaces time in the saddle: {fix}.'],
+  dropout: ['Your legs still count it, but {fix}.', 'Learn the effort by feel, and {fix}.'],
+  faded: ['{fix}, no higher. The last effort is the one that matters.', 'Finish as you began: {fix}.'],
+  effort_too_hard: [
+    'Hard is enough. {fix} and recover in time for the next one.',
+    'Training is not racing, so {fix}.',
+    'Leave one effort in the legs: {fix}.',
+  ],
+  easy_too_hard: [
+    'Easy means easy. {fix}, even uphill.',
+    'The middle ground tires you and teaches little, so {fix}.',
+    'Let them pass you, and {fix}.',
+  ],
+  high_heart_rate: [
+    'A high heart rate at the right watts is your body talking. Listen, and {fix}.',
+    'When heart rate and watts disagree, believe the heart: {fix}.',
+  ],
+  low_heart_rate: [
+    'A quiet heart rate is what the easy hours buy, but {fix}.',
+    'A low heart rate can be fitness or weariness, so {fix}.',
+  ],
+  too_long: ['More is fine, so long as you {fix}.', 'Add hours if you have them, but {fix}.'],
+  uneven: [
+    'Surges blur the zones. Find a quiet road and {fix}.',
+    'Ease up the rises, pedal down the slopes, and {fix}.',
+    'Smooth is the skill: {fix}.',
+  ],
+  hard_done: [
+    'That is what a hard day is for. Now let the easy ones be easy.',
+    'The work is done, so add nothing to it.',
+    'Hard, controlled and finished is all that I ask.',
+    'Eat, sleep, and let it sink in.',
+    'You could ride this well because you held back on the other days.',
+    'Come to the next one just as fresh.',
+  ],
+  easy_done: [
+    'That is the discipline, so {fix}.',
+    'If it felt too easy, it was right.',
+    'These quiet hours are most of the training.',
+    'You should finish a ride like this wanting more.',
+    'Nothing to prove today, and you proved nothing. Good.',
+    'The base is built one unhurried ride at a time.',
+    'What you saved today, spend on the next hard day.',
+    'Keep to a pace at which you could talk in whole sentences.',
+    'Restraint is a skill, and you are practising it.',
+  ],
+  spare: ['Keep it simple: {fix}.', 'I ask one thing only: {fix}.', '{fix}, and be patient.'],
+  runOn: ', so simply {fix}.',
+};
