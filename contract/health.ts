@@ -13,8 +13,14 @@ export const healthRoutes = {
   getReadiness: {
     method: 'GET',
     path: '/ready',
-    summary: '200 while a worker is alive as well; otherwise 503 with the reason',
+    summary: '200 while a worker is alive and keeping up as well; otherwise 503 with the reason',
     access: 'public',
-    reply: z.object({ workers: z.int(), dueJobs: z.int(), failedJobs: z.int(), oldestDueJobSec: z.int() }),
+    reply: z.object({
+      workers: z.int(),
+      dueJobs: z.int(),
+      failedJobs: z.int(),
+      oldestDueJobSec: z.int(),
+      troubledLanes: z.array(z.string()).describe('Those with jobs that are late or being tried again.'),
+    }),
   },
 } as const satisfies Routes;

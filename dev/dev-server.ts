@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
+import { sendDueReminders } from '@/server/ability/reminders';
 import { buildApi } from '@/server/api';
 import { tieTo } from '@/server/child-process';
 import { closeContext, openContext } from '@/server/context';
@@ -29,6 +30,7 @@ function devDefaults(given: Environment): Environment {
     WEB_DIR: 'dev/dist',
     AUTH_REQUESTS_PER_HOUR: '1000000000',
     RIDER_REQUESTS_PER_MINUTE: '1000000000',
+    SOURCE_CALLS_PER_DAY: '1000000000',
     LOG_LEVEL: 'warn',
   };
 }
@@ -68,6 +70,7 @@ export async function startDevServer(
     worker.send(clock.offsetMs);
     await once(worker, 'message');
     await runDueMidnights(ctx);
+    await sendDueReminders(ctx);
   }
   const dev: DevTools = { ...standIns, ctx, moveClock };
 

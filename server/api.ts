@@ -16,6 +16,8 @@ import { registerRoutes } from './http/register-route';
 import { serveWebApp } from './http/web-app';
 import { registerSourceEndpoints } from './sources/endpoints';
 
+const STALLED_MS = 120_000;
+
 // Not through @fastify/helmet, which builds this again for every request.
 const setSecurityHeaders = helmet({
   // Sentry's address is the app's own setting, and a first trial may run over plain HTTP.
@@ -33,6 +35,8 @@ export async function buildApi(ctx: ServerContext): Promise<FastifyInstance> {
     // Fastify's own request lines hold whole URLs, and so OAuth codes and webhook secrets.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBodyBytes,
+    // An upload or download that has stalled gives up its rider's turn, and its memory.
+    connectionTimeout: STALLED_MS,
     trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: replyWithError,
   });

@@ -3,7 +3,6 @@ import type { Logger } from 'pino';
 import { type Database, openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createLog } from './log';
-import type { RiderScope } from './riders/rider-scope';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { recompute } from './training/recompute';
@@ -14,7 +13,7 @@ export interface ServerContext extends Services {
   db: Database;
   log: Logger;
   /** It calls on most subjects, so they are handed it and don't import it. `changeRider` runs it. */
-  recompute(scope: RiderScope): Promise<void>;
+  recompute: typeof recompute;
 }
 
 export async function openContext(
@@ -22,9 +21,8 @@ export async function openContext(
   services: Services,
   log: Logger = createLog(settings.LOG_LEVEL),
 ): Promise<ServerContext> {
-  const db = openDatabase(settings, log);
-  await migrateDatabase(db);
-  return { ...services, settings, db, log, recompute };
+  await migrateDatabase(settings, log);
+  return { ...services, settings, db: openDatabase(settings, log), log, recompute };
 }
 
 export async function closeContext({ db }: ServerContext): Promise<void> {

@@ -3,6 +3,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 
 import type { Queryable } from '../db/database';
+import { abilities, offerAnswers, reminders } from '../db/schema/ability';
 import { events } from '../db/schema/events';
 import { importedFiles } from '../db/schema/imports';
 import { goals, planChanges, plans, timeOff, workouts } from '../db/schema/plans';
@@ -34,6 +35,9 @@ export const EXPORTED_TABLES: Record<string, Reader> = {
   'time-off': rowsOf(timeOff, timeOff.from),
   rides: rowsOf(rides, rides.startAt, ['isFresh', 'isAnnounced', 'feelActionIds']),
   recordings: rowsOf(rideCopies, rideCopies.startAt, ['powerStream', 'hrStream']),
+  ability: rowsOf(abilities, abilities.date, ['thresholdEntries', 'weeklyEstimates']),
+  'offer-answers': rowsOf(offerAnswers, offerAnswers.sequence, ['sequence']),
+  reminder: rowsOf(reminders, reminders.hour, ['dueAt']),
   records: rowsOf(records, records.setAt),
   celebrations: rowsOf(celebrations, celebrations.date),
   'imported-files': rowsOf(importedFiles, importedFiles.id, ['id']),

@@ -7,12 +7,14 @@ import type { Subscription } from '@/contract/subscription';
 import { type LocalDate, localDateAt } from '@/domain/calendar';
 
 import type { ServerContext } from '../context';
+import { promptly } from '../db/connection-fault';
 import { oncePerDatabase } from '../db/database';
 import { sessions } from '../db/schema/auth';
 import { profiles, subscriptions } from '../db/schema/riders';
 import { ApiError, signedOut } from '../http/api-error';
 import { subscriptionAt } from '../subscription/subscription-state';
 import { hashSecret } from './secrets';
+import { whySignedOut } from './sessions';
 
 /** Whoever the bearer token belongs to. */
 export interface Caller {
@@ -48,7 +50,7 @@ const sessionLookup = oncePerDatabase((db) => {
     .prepare('session_lookup');
   return new DataLoader(
     async (hashes: readonly string[]) => {
-      const found = keyBy(await statement.execute({ hashes }), ({ tokenHash }) => tokenHash);
+      const found = keyBy(await promptly(statement.execute({ hashes })), ({ tokenHash }) => tokenHash);
       return hashes.map((tokenHash) => found[tokenHash]);
     },
     { cache: false, batchScheduleFn: setImmediate },
@@ -61,8 +63,9 @@ export async function admitCaller(
   access: Access,
 ): Promise<Caller | OnboardedCaller> {
   const token = /^bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-  const session = token && (await sessionLookup(ctx.db).load(hashSecret(token)));
-  if (!session) throw signedOut();
+  if (!token) throw signedOut();
+  const session = await sessionLookup(ctx.db).load(hashSecret(token));
+  if (!session) throw await whySignedOut(ctx.db, token);
 
   const { id, deviceId, timeZone, revision, trialEndsAt } = session;
   if (access === 'account') return { id, deviceId };

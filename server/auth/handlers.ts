@@ -8,7 +8,7 @@ import type { Exchange, Handlers } from '../http/handler';
 import { requestResetCode, resetPassword } from './password-reset';
 import { logIn, signUp } from './passwords';
 import { DEVICE_IDLE_DAYS, type IssuedSession, renewSession, signOutDevice } from './sessions';
-import { addressAllowance, spendTry } from './throttle';
+import { addressOf, spendTry } from './throttle';
 
 const DEVICE_COOKIE = 'pacewright_device';
 
@@ -31,16 +31,18 @@ function handOver({ ctx, reply }: Exchange, session: IssuedSession, isBrowser: b
   return { ...session, deviceCredential: null };
 }
 
-function throttleAddress({ ctx, request }: Exchange): Promise<void> {
-  return spendTry(ctx, addressAllowance(ctx), request.ip);
+function throttleAddress({ ctx, request }: Exchange): Promise<unknown> {
+  const allowance = { name: 'address', tries: ctx.settings.AUTH_REQUESTS_PER_HOUR, perSec: 3600 };
+  return spendTry(ctx, allowance, addressOf(request));
 }
 
 function entrance<Body>(
-  enter: (ctx: ServerContext, body: Body) => Promise<IssuedSession>,
+  enter: (ctx: ServerContext, body: Body, address: string) => Promise<IssuedSession>,
 ): (call: Exchange & { body: Body & { client: string } }) => Promise<Session> {
   return async (call) => {
     await throttleAddress(call);
-    return handOver(call, await enter(call.ctx, call.body), call.body.client === 'browser');
+    const session = await enter(call.ctx, call.body, addressOf(call.request));
+    return handOver(call, session, call.body.client === 'browser');
   };
 }
 

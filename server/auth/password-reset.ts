@@ -1,7 +1,5 @@
-import { randomInt } from 'node:crypto';
-
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { RESET_CODE_DIGITS } from '@/contract/auth';
 
@@ -11,12 +9,19 @@ import { users } from '../db/schema/users';
 import { ApiError } from '../http/api-error';
 import { enqueue, type JobKind, PRIORITY } from '../jobs/job';
 import { type Credentials, hashPassword } from './passwords';
-import { keyedHash } from './secrets';
+import { keyedHash, newSecret } from './secrets';
 import { type IssuedSession, signInDevice, signOutEverywhere } from './sessions';
-import { CODE_REQUESTS, forgetTries, SIGN_IN_TRIES, spendTry } from './throttle';
+import { type Allowance, forgetAllTries, spendTry } from './throttle';
 
-const CODE_MINUTES = 10;
+/** A code that the operator passes on by hand takes longer to arrive. */
+const CODE_MINUTES = { mailed: 10, issued: 24 * 60 };
 const CODE_TRIES = 5;
+const CODE_REQUESTS: Allowance = { name: 'reset-code', tries: 5, perSec: 3600 };
+
+interface ResetCode {
+  code: string;
+  expiresAt: Date;
+}
 
 export const SEND_RESET_CODE: JobKind<{ riderId: string }> = {
   name: 'send-reset-code',
@@ -35,25 +40,55 @@ export async function requestResetCode(ctx: ServerContext, email: string): Promi
   if (user) await enqueue(ctx.db, SEND_RESET_CODE, { riderId: user.id });
 }
 
+function isUsable({ clock }: ServerContext): SQL {
+  return sql`(${lt(resetCodes.tries, CODE_TRIES)} and ${gt(resetCodes.expiresAt, clock.now())})`;
+}
+
+function codeFrom({ settings }: ServerContext, seed: string): string {
+  const random = Buffer.from(keyedHash(settings, seed), 'base64url').readUIntBE(0, 6);
+  return String(random % 10 ** RESET_CODE_DIGITS).padStart(RESET_CODE_DIGITS, '0');
+}
+
+/** While a code can be used, asking again gives the same one more time, so whichever message the rider opens is right. */
+async function currentCode(ctx: ServerContext, riderId: string, minutes: number): Promise<ResetCode> {
+  const seed = newSecret();
+  const expiresAt = addMinutes(ctx.clock.now(), minutes);
+  await ctx.db
+    .delete(resetCodes)
+    .where(and(eq(resetCodes.userId, riderId), or(not(isUsable(ctx)), isNull(resetCodes.seed))));
+  const [current] = await ctx.db
+    .insert(resetCodes)
+    .values({
+      userId: riderId,
+      seed,
+      codeHash: keyedHash(ctx.settings, codeFrom(ctx, seed)),
+      expiresAt,
+      tries: 0,
+    })
+    .onConflictDoUpdate({
+      target: resetCodes.userId,
+      set: { expiresAt: sql`greatest(${resetCodes.expiresAt}, excluded.expires_at)` },
+    })
+    .returning();
+  return { code: codeFrom(ctx, current.seed ?? seed), expiresAt: current.expiresAt };
+}
+
+/** For the operator of a server that sends no mail. Null if the address has no account. */
+export async function issueResetCode(ctx: ServerContext, email: string): Promise<ResetCode | null> {
+  const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
+  return user ? currentCode(ctx, user.id, CODE_MINUTES.issued) : null;
+}
+
 /** The code is made here, so that it never sits in the queue. */
 export async function sendResetCode(ctx: ServerContext, { riderId }: { riderId: string }): Promise<void> {
   const [user] = await ctx.db.select().from(users).where(eq(users.id, riderId));
   if (!user) return;
 
-  const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0');
-  const fresh = {
-    codeHash: keyedHash(ctx.settings, code),
-    expiresAt: addMinutes(ctx.clock.now(), CODE_MINUTES),
-    tries: 0,
-  };
-  await ctx.db
-    .insert(resetCodes)
-    .values({ userId: riderId, ...fresh })
-    .onConflictDoUpdate({ target: resetCodes.userId, set: fresh });
+  const { code } = await currentCode(ctx, riderId, CODE_MINUTES.mailed);
   await ctx.mailer?.send({
     to: user.email,
     subject: 'Your Pacewright code',
-    text: `Enter ${code} in Pacewright to choose a new password. It works once, for ${CODE_MINUTES} minutes.\n\nIf you didn't ask for it, you can ignore this email.`,
+    text: `Enter ${code} in Pacewright to choose a new password. It works once, for ${CODE_MINUTES.mailed} minutes.\n\nIf you didn't ask for it, you can ignore this email.`,
   });
 }
 
@@ -71,20 +106,13 @@ export async function resetPassword(
     .update(resetCodes)
     .set({ tries: sql`${resetCodes.tries} + 1` })
     .from(users)
-    .where(
-      and(
-        eq(users.id, resetCodes.userId),
-        eq(users.email, email),
-        lt(resetCodes.tries, CODE_TRIES),
-        gt(resetCodes.expiresAt, ctx.clock.now()),
-      ),
-    )
+    .where(and(eq(users.id, resetCodes.userId), eq(users.email, email), isUsable(ctx)))
     .returning({ riderId: resetCodes.userId, codeHash: resetCodes.codeHash });
   if (tried?.codeHash !== codeHash) throw wrongCode;
 
   const { riderId } = tried;
   const passwordHash = await hashPassword(password);
-  await forgetTries(ctx, [SIGN_IN_TRIES], email);
+  await forgetAllTries(ctx, email);
   return ctx.db.transaction(async (tx) => {
     const spent = await tx
       .delete(resetCodes)

@@ -1,13 +1,15 @@
-import { eq, lt, sql } from 'drizzle-orm';
+import { desc, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../db/database';
-import { devices, sessions } from '../db/schema/auth';
-import { signedOut } from '../http/api-error';
+import { devices, endedSecrets, sessions } from '../db/schema/auth';
+import { ApiError, signedOut } from '../http/api-error';
 import { hashSecret, newSecret } from './secrets';
 
 /** A token lives only as long as the app stays in memory, so this outlasts any normal use. */
 const SESSION_DAYS = 90;
 export const DEVICE_IDLE_DAYS = 365;
+/** Each launch of the app, and each browser tab, gets its own. */
+const SESSIONS_PER_DEVICE = 100;
 
 export interface IssuedSession {
   token: string;
@@ -36,6 +38,13 @@ export async function signInDevice(db: Queryable, riderId: string): Promise<Issu
   return issueSession(db, device, credential);
 }
 
+/** The refusal for a token or device credential that opens nothing. */
+export async function whySignedOut(db: Queryable, secret: string): Promise<ApiError> {
+  return (await db.$count(endedSecrets, eq(endedSecrets.hash, hashSecret(secret))))
+    ? new ApiError('signed_out', 'Your password was changed on another device. Sign in with the new one.')
+    : signedOut();
+}
+
 export function renewSession(db: Queryable, credential: string): Promise<IssuedSession> {
   return db.transaction(async (tx) => {
     const [device] = await tx
@@ -43,7 +52,15 @@ export function renewSession(db: Queryable, credential: string): Promise<IssuedS
       .set({ lastUsedAt: sql`now()` })
       .where(eq(devices.credentialHash, hashSecret(credential)))
       .returning();
-    if (!device) throw signedOut();
+    if (!device) throw await whySignedOut(tx, credential);
+
+    const oldest = tx
+      .select({ tokenHash: sessions.tokenHash })
+      .from(sessions)
+      .where(eq(sessions.deviceId, device.id))
+      .orderBy(desc(sessions.createdAt))
+      .offset(SESSIONS_PER_DEVICE - 1);
+    await tx.delete(sessions).where(inArray(sessions.tokenHash, oldest));
     return issueSession(tx, device, credential);
   });
 }
@@ -53,15 +70,18 @@ export async function signOutDevice(db: Queryable, deviceId: string): Promise<vo
   await db.delete(devices).where(eq(devices.id, deviceId));
 }
 
+/** For a changed password. */
 export async function signOutEverywhere(db: Queryable, riderId: string): Promise<void> {
+  await db.insert(endedSecrets).select(sql`
+    select ${devices.credentialHash}, ${devices.userId}, now() from ${devices} where ${devices.userId} = ${riderId}
+    union all
+    select ${sessions.tokenHash}, ${sessions.userId}, now() from ${sessions} where ${sessions.userId} = ${riderId}`);
   await db.delete(devices).where(eq(devices.userId, riderId));
 }
 
 export async function removeStaleSessions(db: Queryable): Promise<void> {
-  await db
-    .delete(sessions)
-    .where(lt(sessions.createdAt, sql`now() - make_interval(days => ${SESSION_DAYS})`));
-  await db
-    .delete(devices)
-    .where(lt(devices.lastUsedAt, sql`now() - make_interval(days => ${DEVICE_IDLE_DAYS})`));
+  const daysAgo = (days: number): SQL => sql`now() - make_interval(days => ${days})`;
+  await db.delete(sessions).where(lt(sessions.createdAt, daysAgo(SESSION_DAYS)));
+  await db.delete(endedSecrets).where(lt(endedSecrets.endedAt, daysAgo(SESSION_DAYS)));
+  await db.delete(devices).where(lt(devices.lastUsedAt, daysAgo(DEVICE_IDLE_DAYS)));
 }

@@ -1,4 +1,6 @@
-import { getTableName, inArray, lt } from 'drizzle-orm';
+import { eq, getTableName, lt, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { IPv6 } from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { ServerContext } from '../context';
@@ -6,21 +8,17 @@ import { throttles } from '../db/schema/auth';
 import { ApiError } from '../http/api-error';
 import { keyedHash } from './secrets';
 
-interface Allowance {
+export interface Allowance {
   name: string;
   tries: number;
   perSec: number;
 }
 
-export const SIGN_IN_TRIES: Allowance = { name: 'sign-in', tries: 10, perSec: 15 * 60 };
-export const CODE_REQUESTS: Allowance = { name: 'reset-code', tries: 5, perSec: 3600 };
-
-export function addressAllowance({ settings }: ServerContext): Allowance {
-  return { name: 'address', tries: settings.AUTH_REQUESTS_PER_HOUR, perSec: 3600 };
-}
-
-function keyFor(ctx: ServerContext, allowance: Allowance, subject: string): string {
-  return `${allowance.name}:${keyedHash(ctx.settings, subject)}`;
+/** One IPv6 customer holds a whole /64, so only that half of the address counts. */
+export function addressOf({ ip = '' }: FastifyRequest): string {
+  if (!IPv6.isValid(ip)) return ip;
+  const address = IPv6.parse(ip);
+  return address.isIPv4MappedAddress() ? ip : address.parts.slice(0, 4).join();
 }
 
 /** A limiter rejects with its count when the allowance is spent, and with an error when its store fails. */
@@ -31,8 +29,8 @@ export function refuseAsTooMany(rejection: unknown): never {
   throw new ApiError('too_many_tries', message, waitSec);
 }
 
-/** Counts one try for `subject`, in PostgreSQL so that the limit holds across processes. */
-export async function spendTry(ctx: ServerContext, allowance: Allowance, subject: string): Promise<void> {
+/** Counts one try for `subject`, in PostgreSQL so that the limit holds across processes. Gives the tries so far. */
+export async function spendTry(ctx: ServerContext, allowance: Allowance, subject: string): Promise<number> {
   const limiter = new RateLimiterPostgres({
     storeClient: ctx.db.$client,
     storeType: 'pool',
@@ -43,16 +41,18 @@ export async function spendTry(ctx: ServerContext, allowance: Allowance, subject
     points: allowance.tries,
     duration: allowance.perSec,
   });
-  await limiter.consume(keyFor(ctx, allowance, subject)).catch(refuseAsTooMany);
+  const key = `${allowance.name}:${keyedHash(ctx.settings, subject)}`;
+  return (await limiter.consume(key).catch(refuseAsTooMany)).consumedPoints;
 }
 
-export async function forgetTries(
-  ctx: ServerContext,
-  allowances: Allowance[],
-  subject: string,
-): Promise<void> {
-  const keys = allowances.map((allowance) => keyFor(ctx, allowance, subject));
-  await ctx.db.delete(throttles).where(inArray(throttles.key, keys));
+export async function forgetTries(ctx: ServerContext, { name }: Allowance, subject: string): Promise<void> {
+  await ctx.db.delete(throttles).where(eq(throttles.key, `${name}:${keyedHash(ctx.settings, subject)}`));
+}
+
+export async function forgetAllTries(ctx: ServerContext, subject: string): Promise<void> {
+  await ctx.db
+    .delete(throttles)
+    .where(sql`split_part(${throttles.key}, ':', 2) = ${keyedHash(ctx.settings, subject)}`);
 }
 
 export async function removeLapsedThrottles({ db }: ServerContext): Promise<void> {

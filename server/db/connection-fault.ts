@@ -1,3 +1,4 @@
+import { TimeoutError, withTimeout } from 'es-toolkit';
 import { DatabaseError } from 'pg';
 
 import { SetupError } from '../settings';
@@ -23,10 +24,18 @@ export function connectionSetupError(error: unknown): SetupError {
 const OUTAGE_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|08|57P|53300)/;
 // pg gives these no code.
 const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export function isDatabaseOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
+  if (error instanceof TimeoutError) return true;
   const hasOutageCode = 'code' in error && OUTAGE_CODE.test(String(error.code));
   return hasOutageCode || OUTAGE_MESSAGE.test(error.message) || isDatabaseOutage(error.cause);
+}
+
+const PROMPT_ANSWER_MS = 5000;
+
+/** For the small statement that a request begins with: a database that has frozen then counts as absent. */
+export function promptly<Result>(statement: PromiseLike<Result>): Promise<Result> {
+  return withTimeout(async () => statement, PROMPT_ANSWER_MS);
 }

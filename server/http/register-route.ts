@@ -6,6 +6,7 @@ import type { Route } from '@/contract/route';
 import { type RouteName, routes } from '@/contract/routes';
 
 import { admitCaller, type Caller, type OnboardedCaller } from '../auth/caller';
+import { addressOf } from '../auth/throttle';
 import type { ServerContext } from '../context';
 import type { Download, Handlers } from './handler';
 import { listsTag, replyTag } from './reply-tag';
@@ -66,7 +67,7 @@ export function registerRoutes(
 
         const run = (): Promise<unknown> =>
           handler({ ctx, request, reply, params, query, body, rider } as never);
-        const result = await (rider ? share.inTurn(rider.id, route, run) : run());
+        const result = await share.inTurn(rider?.id ?? addressOf(request), route, run);
         if (tag) reply.header('etag', tag);
         return sendResult(reply, route, result);
       },

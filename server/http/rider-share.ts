@@ -2,20 +2,27 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import type { Route } from '@/contract/route';
+import { routes } from '@/contract/routes';
 
 import { refuseAsTooMany } from '../auth/throttle';
 import { takeTurns } from '../riders/turns';
 import type { Settings } from '../settings';
 
-/** How many reads a change counts as, since most changes replan. */
-const CHANGE_COST = 5;
+/** In reads. Most changes replan, and an export reads everything. */
+const COST = { read: 1, change: 5, export: 100 };
 /** Of each sort, so that a slow upload or a change that waits doesn't hold up the rider's reads. */
 const REQUESTS_AT_ONCE = 2;
 
 export interface RiderShare {
   /** Refuses a rider who has spent this minute's requests. */
   count(riderId: string, route: Route): Promise<unknown>;
-  inTurn<Result>(riderId: string, route: Route, work: () => Promise<Result>): Promise<Result>;
+  /** `caller` is a rider's id, or a stranger's address. */
+  inTurn<Result>(caller: string, route: Route, work: () => Promise<Result>): Promise<Result>;
+}
+
+function costOf(route: Route): number {
+  if (route === routes.exportAccount) return COST.export;
+  return route.method === 'GET' ? COST.read : COST.change;
 }
 
 function sortOf({ method, body }: Route): string {
@@ -27,8 +34,7 @@ export function createRiderShare({ RIDER_REQUESTS_PER_MINUTE }: Settings): Rider
   const limiter = new RateLimiterMemory({ points: RIDER_REQUESTS_PER_MINUTE, duration: 60 });
   const inTurn = takeTurns(REQUESTS_AT_ONCE);
   return {
-    count: (riderId, { method }) =>
-      limiter.consume(riderId, method === 'GET' ? 1 : CHANGE_COST).catch(refuseAsTooMany),
-    inTurn: (riderId, route, work) => inTurn(`${sortOf(route)}:${riderId}`, work),
+    count: (riderId, route) => limiter.consume(riderId, costOf(route)).catch(refuseAsTooMany),
+    inTurn: (caller, route, work) => inTurn(`${sortOf(route)}:${caller}`, work),
   };
 }

@@ -1,21 +1,30 @@
 import { sql } from 'drizzle-orm';
 
+import { SOURCE_PROVIDERS, type SourceProvider } from '@/domain/ride/recording';
+
 import type { ServerContext } from '../context';
-import type { Queryable } from '../db/database';
+import type { Database, Queryable } from '../db/database';
 
 /** Lower runs first. */
 export const PRIORITY = { riderIsWaiting: -10, normal: 0, bulk: 10 } as const;
 
+/** Each has its own slots in every worker, so an outside service that hangs holds up only its own jobs. */
+export const LANES = ['main', 'coach', 'messages', ...SOURCE_PROVIDERS] as const;
+export type Lane = (typeof LANES)[number];
+
 /** Payloads hold ids only. One that names `riderId` is removed with that rider's account. */
-export type JobPayload = { riderId?: string } & Record<string, string | number | undefined>;
+export type JobPayload = { riderId?: string; provider?: SourceProvider } & Record<
+  string,
+  string | number | undefined
+>;
 
 /** Declared apart from its work, so that queueing a job needn't import what it does. */
 export interface JobKind<Payload extends JobPayload> {
   name: string;
-  /** Gives it slots apart from the main ones in every worker, so that a slow model or gateway holds up no ride. */
-  lane?: 'coach' | 'messages';
+  /** Unless given, the lane of the `provider` in its payload, or else the main one. */
+  lane?: Lane;
   priority?: number;
-  /** 25 unless given. Waits between tries are about 20 s at most for five minutes, then grow to 6 hours. */
+  /** 25 unless given. Waits between tries are under 10 s for five minutes, then grow to 6 hours. */
   maxAttempts?: number;
   /** A crontab pattern in UTC. However many workers there are, one of them runs it. */
   cron?: string;
@@ -41,6 +50,10 @@ export function job<Payload extends JobPayload>(
   return { ...kind, run };
 }
 
+function riderFlag(lane: Lane, riderId: string): string {
+  return `${lane}:${riderId}`;
+}
+
 /** Given a transaction, the job exists only if that transaction commits. */
 export async function enqueue<Payload extends JobPayload>(
   db: Queryable,
@@ -48,6 +61,9 @@ export async function enqueue<Payload extends JobPayload>(
   payload: Payload,
   delaySec = 0,
 ): Promise<void> {
+  const lane = kind.lane ?? payload.provider ?? 'main';
+  const { riderId } = payload;
+  const flags = riderId ? [lane, riderFlag(lane, riderId)] : [lane];
   const { rows } = await db.execute(sql`
     select id from graphile_worker.add_job(
       ${kind.name},
@@ -55,13 +71,17 @@ export async function enqueue<Payload extends JobPayload>(
       run_at => now() + make_interval(secs => ${delaySec}),
       max_attempts => ${kind.maxAttempts ?? null},
       job_key => ${kind.key ? `${kind.name}:${kind.key(payload)}` : null},
-      priority => ${kind.priority ?? PRIORITY.normal}
+      priority => ${kind.priority ?? PRIORITY.normal},
+      flags => ${sql.param(flags)}
     )`);
   // graphile-worker adds nothing if a worker takes the job with this key at the same moment.
   if (rows[0].id === null) await enqueue(db, kind, payload, delaySec);
 }
 
-export async function removeRiderJobs(db: Queryable, riderId: string): Promise<void> {
-  // graphile-worker's public view leaves payloads out, and its functions spare jobs that are running.
-  await db.execute(sql`delete from graphile_worker._private_jobs where payload ->> 'riderId' = ${riderId}`);
+/** For a rider who has been deleted. A job of theirs that is running ends by itself. */
+export async function removeRiderJobs(db: Database, riderId: string): Promise<void> {
+  const flags = sql.param(LANES.map((lane) => riderFlag(lane, riderId)));
+  await db.execute(
+    sql`select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where flags ?| ${flags}))`,
+  );
 }

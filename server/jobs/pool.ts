@@ -1,13 +1,16 @@
 import { EventEmitter } from 'node:events';
 
+import { once } from 'es-toolkit';
 import { parseCronItems, run, type WorkerEvents } from 'graphile-worker';
 
 import type { ServerContext } from '../context';
-import type { Job } from './job';
+import { type Job, LANES } from './job';
+import { beat, retrySoon } from './recovery';
+import { shareSlots } from './slots';
 import { runnerOptions } from './tasks';
 
 // New jobs wake a worker at once. The poll only finds delayed jobs and retries.
-const POLL_MS = 500;
+const POLL_MS = 1000;
 
 export interface JobPool {
   id: string;
@@ -29,6 +32,11 @@ export async function startPool(ctx: ServerContext, jobs: Job[]): Promise<JobPoo
     for (const event of ['worker:getJob:error', 'pool:gracefulShutdown', 'stop'] as const)
       events.once(event, resolve);
   });
+  events.on('job:error', ({ job }) => {
+    retrySoon(ctx.db, job).catch((err) => ctx.log.warn({ err }, "A job's wait couldn't be shortened"));
+  });
+  const firstBeat = once(async () => beat(ctx.db, await id));
+  const fullFlags = shareSlots(events, ctx.settings.WORKER_CONCURRENCY);
   const timed = jobs.flatMap(({ name, cron, priority }) =>
     cron ? [{ task: name, match: cron, options: { priority, jobKey: name, maxAttempts: 3 } }] : [],
   );
@@ -36,7 +44,8 @@ export async function startPool(ctx: ServerContext, jobs: Job[]): Promise<JobPoo
     ...runnerOptions(ctx, jobs),
     events,
     parsedCronItems: parseCronItems(timed),
-    concurrency: ctx.settings.WORKER_CONCURRENCY,
+    concurrency: LANES.length * ctx.settings.WORKER_CONCURRENCY,
+    forbiddenFlags: () => firstBeat().then(fullFlags),
     pollInterval: POLL_MS,
   });
   // `stop` rejects if the runner has already stopped itself.

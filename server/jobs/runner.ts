@@ -1,13 +1,10 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { groupBy } from 'es-toolkit';
-
 import type { ServerContext } from '../context';
-import { beat, HEARTBEAT_MS } from './heartbeat';
 import type { Job } from './job';
-import { startPool } from './pool';
-import { sweepQueue } from './sweep';
+import { type JobPool, startPool } from './pool';
+import { beat, freeAbandonedJobs, HEARTBEAT_MS } from './recovery';
 
 export interface JobRunner {
   /** Resolves once the jobs in hand are finished. */
@@ -17,24 +14,23 @@ export interface JobRunner {
 const RESTART_MS = 1000;
 
 /**
- * Works through the queue until stopped, with one pool for each lane. A pool that falters is replaced and gets no
- * more heartbeats, so that whatever it still holds is freed as a dead process's jobs are.
+ * Works through the queue until stopped. A pool that falters is replaced and gets no more heartbeats, so that
+ * whatever it still holds is freed as a dead process's jobs are.
  */
 export function runJobs(ctx: ServerContext, jobs: Job[]): JobRunner {
   const stopper = new AbortController();
   const stopAsked = once(stopper.signal, 'abort');
-  const soundPoolIds = new Set<string>();
+  let soundPool: JobPool | null = null;
 
-  async function workLane(laneJobs: Job[]): Promise<void> {
+  async function work(): Promise<void> {
     const retirements: Promise<unknown>[] = [];
     while (!stopper.signal.aborted) {
       try {
-        const pool = await startPool(ctx, laneJobs);
-        soundPoolIds.add(pool.id);
-        await Promise.race([pool.faltered, stopAsked]);
-        retirements.push(pool.retire());
+        soundPool = await startPool(ctx, jobs);
+        await Promise.race([soundPool.faltered, stopAsked]);
+        retirements.push(soundPool.retire());
         if (stopper.signal.aborted) break;
-        soundPoolIds.delete(pool.id);
+        soundPool = null;
         ctx.log.warn('A worker pool lost touch with the database, and is being replaced');
       } catch (err) {
         ctx.log.error({ err }, "A worker pool couldn't start");
@@ -45,15 +41,16 @@ export function runJobs(ctx: ServerContext, jobs: Job[]): JobRunner {
   }
 
   const heartbeat = setInterval(() => {
-    beat(ctx.db, [...soundPoolIds])
-      .then(() => sweepQueue(ctx.db, jobs))
+    if (!soundPool) return;
+    beat(ctx.db, soundPool.id)
+      .then(() => freeAbandonedJobs(ctx.db))
       .catch((err) => ctx.log.warn({ err }, 'A heartbeat failed'));
   }, HEARTBEAT_MS);
-  const lanes = Object.values(groupBy(jobs, ({ lane }) => lane ?? 'main')).map(workLane);
+  const working = work();
   return {
     async stop() {
       stopper.abort();
-      await Promise.all(lanes);
+      await working;
       clearInterval(heartbeat);
     },
   };

@@ -4,7 +4,11 @@ import { Logger, type RunnerOptions, type Task } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { users } from '../db/schema/users';
 import { describeFault } from '../log';
+import { RiderBusy } from '../riders/turns';
 import type { Job, JobPayload } from './job';
+
+/** Begins the stored error of a job that has used its last try. */
+export const GAVE_UP = 'Gave up: ';
 
 async function isRiderGone({ db }: ServerContext, { riderId }: JobPayload): Promise<boolean> {
   return riderId !== undefined && (await db.$count(users, eq(users.id, riderId))) === 0;
@@ -13,14 +17,16 @@ async function isRiderGone({ db }: ServerContext, { riderId }: JobPayload): Prom
 function taskFor(ctx: ServerContext, job: Job): Task {
   return async (given, { job: { attempts, max_attempts } }) => {
     const payload = given as JobPayload;
+    const isLast = attempts >= max_attempts;
     try {
-      await job.run(ctx, payload, { number: attempts, isLast: attempts >= max_attempts });
+      await job.run(ctx, payload, { number: attempts, isLast });
     } catch (err) {
       // In a database outage the check fails too, and must not hide the job's own fault.
       if (await isRiderGone(ctx, payload).catch(() => false)) return;
-      ctx.log.error({ err, job: job.name, attempt: attempts }, 'A job failed');
+      if (!(err instanceof RiderBusy))
+        ctx.log.error({ err, job: job.name, attempt: attempts }, 'A job failed');
       // The queue stores and logs the message of whatever is thrown.
-      throw new Error(describeFault(err).type);
+      throw new Error((isLast ? GAVE_UP : '') + describeFault(err).type);
     }
   };
 }

@@ -4,12 +4,13 @@ import { eq, sql } from 'drizzle-orm';
 import { random } from 'es-toolkit';
 
 import { type LocalDate, localDateAt } from '@/domain/calendar';
+import type { Cause } from '@/domain/plan/changes';
 
 import type { ServerContext } from '../context';
 import type { Transaction } from '../db/database';
 import { type ProfileRow, profiles } from '../db/schema/riders';
 import { signedOut } from '../http/api-error';
-import { takeTurns } from './turns';
+import { RiderBusy, takeTurns } from './turns';
 
 /**
  * One transaction that holds one rider's lock. Every change to rides or plans happens inside one, so they apply
@@ -26,6 +27,8 @@ export interface RiderScope {
   today: LocalDate;
   /** Days up to today whose workouts have changed, and whose rides must be matched again. */
   workoutDates: LocalDate[];
+  /** What has happened in this transaction, for the plan's list of changes to name. */
+  causes: Cause[];
 }
 
 /** The wait between tries for a lock that another process holds. It varies, so as not to fall into step with the holder. */
@@ -53,7 +56,7 @@ export async function lockRider(
   if (!profile) return null;
   const now = ctx.clock.now();
   const today = localDateAt(now, profile.timeZone);
-  return { ctx, tx, riderId, profile, profileBefore: profile, now, today, workoutDates: [] };
+  return { ctx, tx, riderId, profile, profileBefore: profile, now, today, workoutDates: [], causes: [] };
 }
 
 /**
@@ -72,12 +75,12 @@ export function withRider<Result>(
     return null;
   }
 
-  return inTurn(riderId, async (refuseIfLate) => {
+  return inTurn(riderId, async (deadline) => {
     for (;;) {
       const done = await ctx.db.transaction(workIfFree);
       if (done) return done.result;
       await sleep(random(RETRY_MS.min, RETRY_MS.max));
-      refuseIfLate();
+      if (performance.now() > deadline) throw new RiderBusy();
     }
   });
 }

@@ -1,4 +1,4 @@
-import { Semaphore } from 'es-toolkit';
+import { Semaphore, withTimeout } from 'es-toolkit';
 
 import { LIMITS } from '@/contract/limits';
 
@@ -11,27 +11,35 @@ export class RiderBusy extends ApiError {
   }
 }
 
-/** `refuseIfLate` throws `RiderBusy` once the wait has been too long. */
-type InTurn = <Result>(key: string, work: (refuseIfLate: () => void) => Promise<Result>) => Promise<Result>;
+/** `deadline`, by `performance.now()`, is when any further waiting should end in `RiderBusy`. */
+type InTurn = <Result>(key: string, work: (deadline: number) => Promise<Result>) => Promise<Result>;
+
+const WAIT_MS = LIMITS.turnWaitSec * 1000;
 
 /** Runs `atOnce` pieces of work for each key. The rest wait in memory, in order, and hold nothing that others need. */
 export function takeTurns(atOnce: number): InTurn {
   const queues = new Map<string, Semaphore>();
   return async (key, work) => {
-    const deadline = performance.now() + LIMITS.turnWaitSec * 1000;
-    function refuseIfLate(): void {
-      if (performance.now() > deadline) throw new RiderBusy();
-    }
-
+    const deadline = performance.now() + WAIT_MS;
     const queue = queues.get(key) ?? new Semaphore(atOnce);
     queues.set(key, queue);
-    await queue.acquire();
-    try {
-      refuseIfLate();
-      return await work(refuseIfLate);
-    } finally {
+    function passTurnOn(): void {
       queue.release();
       if (queue.available === atOnce) queues.delete(key);
+    }
+
+    const mustWait = queue.available === 0;
+    const turn = queue.acquire();
+    if (mustWait) {
+      await withTimeout(() => turn, WAIT_MS).catch(() => {
+        void turn.then(passTurnOn);
+        throw new RiderBusy();
+      });
+    }
+    try {
+      return await work(deadline);
+    } finally {
+      passTurnOn();
     }
   };
 }

@@ -1,11 +1,18 @@
+import type { SourceProvider } from '@/domain/ride/recording';
+
 import type { ConnectionRow } from '../db/schema/sources';
 import { type JobKind, PRIORITY } from '../jobs/job';
 
-export type LinkPayload = { riderId: string; connectionId: string };
+/** `provider` puts the job in that source's lane. */
+export type LinkPayload = { riderId: string; connectionId: string; provider?: SourceProvider };
 export type RidePayload = LinkPayload & { externalId: string };
 
-export function linkPayload({ id, userId }: Pick<ConnectionRow, 'id' | 'userId'>): LinkPayload {
-  return { riderId: userId, connectionId: id };
+export function linkPayload({
+  id,
+  userId,
+  provider,
+}: Pick<ConnectionRow, 'id' | 'userId' | 'provider'>): LinkPayload {
+  return { riderId: userId, connectionId: id, provider };
 }
 
 function perLink(name: string, priority: number): JobKind<LinkPayload> {

@@ -1,9 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { eq } from 'drizzle-orm';
-
 import type { ServerContext } from '../context';
-import { type ConnectionRow, connections } from '../db/schema/sources';
+import type { ConnectionRow } from '../db/schema/sources';
 import { matchCalendar } from './calendar/match-calendar';
 import { needsRefresh } from './links/link';
 import { openTokens } from './links/token-seal';
@@ -36,11 +34,4 @@ export async function revokeAtSources(ctx: ServerContext, deleted: ConnectionRow
     }),
   );
   await Promise.race([Promise.all(revocations), sleep(WAIT_MS, null, { ref: false })]);
-}
-
-export async function revokeLinks(ctx: ServerContext, riderId: string): Promise<void> {
-  await revokeAtSources(
-    ctx,
-    await ctx.db.delete(connections).where(eq(connections.userId, riderId)).returning(),
-  );
 }

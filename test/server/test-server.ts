@@ -4,6 +4,7 @@ import { inspect } from 'node:util';
 import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
 
+import { sendDueReminders } from '@/server/ability/reminders';
 import { buildApi } from '@/server/api';
 import { closeContext, openContext } from '@/server/context';
 import type { Job } from '@/server/jobs/job';
@@ -114,6 +115,7 @@ export async function startTestServer({ environment: extra, services }: Options 
     async travelTo(instant: string | Date) {
       now = new Date(instant);
       await runDueMidnights(ctx);
+      await sendDueReminders(ctx);
       await drain();
     },
 

@@ -1,7 +1,13 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { users } from '@/server/db/schema/users';
 import { startTestServer, TEST_PASSWORD, type TestServer } from '@/test/server/test-server';
+
+import { issueResetCode } from '../password-reset';
+import { hashPassword } from '../passwords';
+import { signOutEverywhere } from '../sessions';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -24,7 +30,15 @@ test('the mailed code sets a new password once, and ends all other sessions', as
   const { email, code, ...rider } = await riderWithCode();
   expect(await reset(email, ` ${code.slice(0, 3)} ${code.slice(3)}`)).toMatchObject({ riderId: rider.id });
 
-  await expect(rider.call('getAccount')).rejects.toMatchObject({ status: 401 });
+  const toldWhy = {
+    status: 401,
+    code: 'signed_out',
+    message: expect.stringContaining('password was changed'),
+  };
+  await expect(rider.call('getAccount')).rejects.toMatchObject(toldWhy);
+  await expect(
+    server.stranger.call('renewSession', { body: { deviceCredential: rider.deviceCredential } }),
+  ).rejects.toMatchObject(toldWhy);
   await expect(reset(email, code)).rejects.toMatchObject({ code: 'wrong_code' });
   expect((await server.stranger.send('logIn', { body: { email, password: TEST_PASSWORD } })).statusCode).toBe(
     401,
@@ -32,6 +46,43 @@ test('the mailed code sets a new password once, and ends all other sessions', as
   expect((await server.stranger.send('logIn', { body: { email, password: NEW_PASSWORD } })).statusCode).toBe(
     200,
   );
+});
+
+test('a sign-in that checked the old password while a reset was under way gets no session', async () => {
+  const { db } = server.ctx;
+  const { id, email } = await server.signUp();
+  const isWaiting = sql`datname = current_database() and wait_event_type = 'Lock'`;
+  const [intruder] = await db.transaction(async (tx) => {
+    await tx
+      .update(users)
+      .set({ passwordHash: await hashPassword(NEW_PASSWORD) })
+      .where(eq(users.id, id));
+    await signOutEverywhere(tx, id);
+    const signingIn = server.stranger.call('logIn', { body: { email, password: TEST_PASSWORD } });
+    await expect.poll(() => db.$count(sql`pg_stat_activity`, isWaiting), { timeout: 15_000 }).toBe(1);
+    return [signingIn.catch(({ code }) => code)];
+  });
+  expect(await intruder).toBe('wrong_credentials');
+});
+
+test('asking again sends the same code, and a new one once it is spent', async () => {
+  const { email, code } = await riderWithCode();
+  await askForCode(email);
+  await server.drain();
+  const texts = server.mails.filter(({ to }) => to === email).map(({ text }) => text);
+  expect(texts).toEqual([texts[0], texts[0]]);
+  await reset(email, code);
+  await askForCode(email);
+  await server.drain();
+  expect(server.mails.at(-1).text).not.toContain(code);
+});
+
+test("the operator's code lasts a day", async () => {
+  const { id, email } = await server.signUp();
+  const { code } = await issueResetCode(server.ctx, email);
+  server.setNow(addMinutes(server.ctx.clock.now(), 23 * 60));
+  expect(await reset(email, code)).toMatchObject({ riderId: id });
+  expect(await issueResetCode(server.ctx, 'nobody@example.com')).toBeNull();
 });
 
 test.each([

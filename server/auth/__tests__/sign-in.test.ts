@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { devices, sessions } from '@/server/db/schema/auth';
@@ -44,17 +45,33 @@ describe('signing up and in', () => {
     for (const secret of [TEST_PASSWORD, token, deviceCredential]) expect(stored).not.toContain(secret);
   });
 
-  test('ten wrong guesses lock an address, even when sent at once, and no other', async () => {
+  const statusFrom = async (remoteAddress, email, password = TEST_PASSWORD) =>
+    (
+      await server.api.inject({
+        method: 'POST',
+        url: '/auth/login',
+        payload: { email, password },
+        remoteAddress,
+      })
+    ).statusCode;
+
+  test("ten wrong guesses, even sent at once, shut out the guesser's network and not the owner", async () => {
     const [guessed, other] = [await server.signUp(), await server.signUp()];
     const statuses = await Promise.all(
-      Array.from({ length: 14 }, () => logIn(guessed.email, 'a guess').catch(({ status }) => status)),
+      range(14).map((host) => statusFrom(`2001:db8::${host}`, guessed.email, 'a guess')),
     );
     expect(statuses.filter((status) => status === 401)).toHaveLength(10);
-    await expect(logIn(guessed.email)).rejects.toMatchObject({
-      status: 429,
-      message: expect.stringContaining('15 min'),
-    });
-    expect(await logIn(other.email)).toMatchObject({ riderId: other.id });
+    expect(await statusFrom('2001:db8::99', guessed.email)).toBe(429);
+    expect(await statusFrom('2001:db8::99', other.email)).toBe(200);
+    expect(await logIn(guessed.email)).toMatchObject({ riderId: guessed.id });
+  });
+
+  test('after many guesses at one email, each new address gets only two, and the owner still gets in', async () => {
+    const { email } = await server.signUp();
+    await Promise.all(range(50).map(() => statusFrom('192.0.2.1', email, 'a guess')));
+    const statuses = await Promise.all(range(3).map(() => statusFrom('192.0.2.2', email, 'a guess')));
+    expect(statuses.toSorted()).toEqual([401, 401, 429]);
+    expect(await statusFrom('192.0.2.3', email)).toBe(200);
   });
 });
 

@@ -31,9 +31,18 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId), index().on(table.deviceId)],
 );
 
+/** The tokens and device credentials that a password reset ended, so that their holders can be told why. */
+export const endedSecrets = pgTable(
+  'ended_secrets',
+  { hash: text().primaryKey(), userId: riderColumn(), endedAt: instant().notNull().defaultNow() },
+  (table) => [index().on(table.userId)],
+);
+
 export const resetCodes = pgTable('reset_codes', {
   userId: riderColumn().primaryKey(),
   codeHash: text().notNull(),
+  /** With the server's key it gives the code again. Null for a code that can't be sent twice. */
+  seed: text(),
   expiresAt: instant().notNull(),
   tries: integer().notNull(),
 });

@@ -1,5 +1,5 @@
 import { countBy, range } from 'es-toolkit';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { routes } from '@/contract/routes';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
@@ -67,4 +67,16 @@ test.each([
     status: 400,
     message: 'A request can hold at most 500 fields and list items.',
   });
+});
+
+test('while the database gives no answer, health and signed-in routes answer 503 in 5 s', async () => {
+  const rider = await server.signUp();
+  const query = vi.spyOn(server.ctx.db.$client, 'query').mockReturnValue(new Promise(() => {}));
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers().restoreAllMocks());
+
+  const replies = Promise.all([server.stranger.send('getHealth'), rider.send('getAccount')]);
+  while (query.mock.calls.length < 2) await new Promise(setImmediate);
+  vi.advanceTimersByTime(5000);
+  expect(await replies).toMatchObject([{ statusCode: 503 }, { statusCode: 503 }]);
 });

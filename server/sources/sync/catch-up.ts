@@ -68,7 +68,7 @@ export async function catchUp(link: Link): Promise<void> {
 }
 
 export async function queueCatchUps(ctx: ServerContext): Promise<void> {
-  const { id, userId, status, catchUpQueuedAt } = connections;
+  const { id, status, catchUpQueuedAt } = connections;
   const now = ctx.clock.now();
   const isDue = and(eq(status, 'linked'), notBetween(catchUpQueuedAt, subHours(now, EVERY_HOURS), now));
   const queued = await ctx.db.transaction(async (tx) => {
@@ -82,7 +82,7 @@ export async function queueCatchUps(ctx: ServerContext): Promise<void> {
       .update(connections)
       .set({ catchUpQueuedAt: now })
       .where(inArray(id, batch))
-      .returning({ id, userId });
+      .returning();
     for (const connection of due) await enqueue(tx, CATCH_UP, linkPayload(connection));
     return due.length;
   });
