@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { daysBetween, type LocalDate } from '@/domain/calendar';
-import { ALTITUDE_M, COURSE_STEP_M } from '@/domain/events/course';
+import { COURSE_STEP_M, isCourse } from '@/domain/events/course';
 import { EVENT_PRIORITIES, EVENT_RANGES } from '@/domain/events/event';
 import { TIME_SOURCES } from '@/domain/events/expectation';
 import { READINESSES } from '@/domain/events/readiness';
@@ -12,15 +12,16 @@ import { checkEventDetails, eventDetailsShape, eventNameField, eventTypeField } 
 import { dateField, idField, idParams, orBlank, quantity } from './fields';
 import type { Routes } from './route';
 
+/** A course travels as text, since it has more altitudes than a request may have list items. */
+export function altitudesOf(course: string): number[] {
+  return course.trim().split(/\s+/).map(Number);
+}
+
 const COURSE_ERROR = 'That course is damaged. Choose its file again.';
-const altitudesField = z
-  .array(
-    z.number(COURSE_ERROR).min(ALTITUDE_M.min, COURSE_ERROR).max(ALTITUDE_M.max, COURSE_ERROR),
-    COURSE_ERROR,
-  )
-  .min(EVENT_RANGES.distanceM.min / COURSE_STEP_M + 1, COURSE_ERROR)
-  .max(EVENT_RANGES.distanceM.max / COURSE_STEP_M + 1, COURSE_ERROR)
-  .describe(`The course's altitude in metres, every ${COURSE_STEP_M} m from the start.`);
+const courseField = z
+  .string(COURSE_ERROR)
+  .refine((course) => isCourse(altitudesOf(course)), COURSE_ERROR)
+  .describe(`Altitudes in metres, every ${COURSE_STEP_M} m from the start, with spaces between.`);
 
 const enteredShape = {
   name: eventNameField,
@@ -36,7 +37,7 @@ export const newEventSchema = z
   .object({
     ...enteredShape,
     priority: z.enum(['B', 'C'], 'Choose priority B or C. Your A event is your goal.'),
-    altitudesM: altitudesField.nullish(),
+    course: courseField.nullish(),
     repeatUntil: dateField.nullish().describe('Repeats weekly, leaving out later days that have an event.'),
   })
   .superRefine(checkEventDetails)
@@ -56,9 +57,7 @@ export const eventChangeSchema = z
   .object({
     ...enteredShape,
     priority: z.enum(EVENT_PRIORITIES, 'Choose a priority.'),
-    altitudesM: altitudesField
-      .nullish()
-      .describe('Leave it out to keep the course, or send null to remove it.'),
+    course: courseField.nullish().describe('Leave it out to keep the course, or send null to remove it.'),
     withLaterWeeks: z.boolean().optional().describe('Also changes the rest of its series.'),
   })
   .superRefine(checkEventDetails);
@@ -141,7 +140,7 @@ export const courseSchema = z.object({
   name: z.string().nullable(),
   distanceM: z.int(),
   climbM: z.int(),
-  altitudesM: altitudesField,
+  course: courseField,
 });
 export type CourseFile = z.infer<typeof courseSchema>;
 

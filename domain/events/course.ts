@@ -7,7 +7,7 @@ import type { Terrain } from './physics';
 
 export const COURSE_STEP_M = 100;
 /** From below the Dead Sea's shore to above the highest road. */
-export const ALTITUDE_M = { min: -600, max: 7000 } as const;
+const ALTITUDE_M = { min: -600, max: 7000 } as const;
 
 /** A road that rises by less than this counts as flat. */
 const FALSE_FLAT = 0.015;
@@ -38,8 +38,8 @@ export interface Course extends Terrain {
   altitudesM: number[];
 }
 
-function isKnown(point: CoursePoint): point is KnownPoint {
-  return point.altitudeM !== null && point.altitudeM >= ALTITUDE_M.min && point.altitudeM <= ALTITUDE_M.max;
+function isWithin(value: number | null, { min, max }: { min: number; max: number }): boolean {
+  return value !== null && value >= min && value <= max;
 }
 
 function atEvenSteps(points: KnownPoint[], distanceM: number): number[] {
@@ -68,18 +68,26 @@ export function terrainOf(altitudesM: number[]): Terrain {
   return { distanceM: (altitudesM.length - 1) * COURSE_STEP_M, climbM: Math.round(climbM) };
 }
 
+export function isCourse(altitudesM: number[]): boolean {
+  const terrain = terrainOf(altitudesM);
+  return (
+    altitudesM.every((altitude) => isWithin(altitude, ALTITUDE_M)) &&
+    isWithin(terrain.distanceM, EVENT_RANGES.distanceM) &&
+    isClimbingPossible(terrain)
+  );
+}
+
 /** `points` are in order along the road. */
 export function courseFrom(points: CoursePoint[]): Course | Refusal {
   const lengthM = points.at(-1)?.distanceM ?? 0;
   if (lengthM < EVENT_RANGES.distanceM.min) return REFUSALS.noDistance;
   if (lengthM > EVENT_RANGES.distanceM.max) return REFUSALS.tooLong;
-  const known = points.filter(isKnown);
+  const known = points.filter((point): point is KnownPoint => isWithin(point.altitudeM, ALTITUDE_M));
   // Route planners with no elevation to give write the same one everywhere.
   if (known.every(({ altitudeM }) => altitudeM === known[0].altitudeM)) return REFUSALS.noAltitude;
 
   const altitudesM = byThrees(byThrees(atEvenSteps(known, lengthM), median), mean).map((m) => round(m, 1));
-  const terrain = terrainOf(altitudesM);
-  return isClimbingPossible(terrain) ? { ...terrain, altitudesM } : REFUSALS.impossible;
+  return isCourse(altitudesM) ? { ...terrainOf(altitudesM), altitudesM } : REFUSALS.impossible;
 }
 
 /** A climb runs from a low to a peak, and lasts through any dip or level stretch that is short enough. */

@@ -5,6 +5,7 @@ import { type LocalDate, plusDays } from '@/domain/calendar';
 import { reviewPacing } from '@/domain/events/debrief';
 import { thresholdsOn } from '@/domain/load/thresholds';
 
+import { readLevelsOn } from '../ability/read-ability';
 import type { Database } from '../db/database';
 import { plans } from '../db/schema/plans';
 import { rides } from '../db/schema/rides';
@@ -34,13 +35,15 @@ async function readSeasonReview(db: Database, riderId: string, end: LocalDate): 
     .where(and(eq(plans.userId, riderId), eq(plans.end, end)));
   if (!start) return null;
 
-  const [entries, { days, firstRideDate }, [totals]] = await Promise.all([
+  const [entries, { days, firstRideDate }, [totals], levelsBefore, levelsAfter] = await Promise.all([
     readEntries(db, riderId),
     readLoads(db, riderId, plusDays(start, -1), end),
     db
       .select({ rides: count(), riddenSec: sql<number>`coalesce(sum(${rides.durationSec}), 0)::int` })
       .from(rides)
       .where(and(eq(rides.userId, riderId), between(rides.localDate, start, end))),
+    readLevelsOn(db, riderId, start),
+    readLevelsOn(db, riderId, end),
   ]);
   const hadRidden = firstRideDate !== null && firstRideDate < start;
   return {
@@ -48,7 +51,11 @@ async function readSeasonReview(db: Database, riderId: string, end: LocalDate): 
     start,
     ftpW: { before: thresholdsOn(entries, start).ftpW, after: thresholdsOn(entries, end).ftpW },
     ctl: { before: hadRidden ? days[0].ctl : null, after: days[days.length - 1].ctl },
-    levels: [],
+    levels: levelsAfter.map(({ zone, level }) => ({
+      zone,
+      before: levelsBefore.find((each) => each.zone === zone)?.level ?? null,
+      after: level,
+    })),
   };
 }
 

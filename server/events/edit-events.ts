@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { isEqual, pick } from 'es-toolkit';
 
-import { type EventChange, type NewEvent, pastDateProblem } from '@/contract/events';
+import { altitudesOf, type EventChange, type NewEvent, pastDateProblem } from '@/contract/events';
 import { datesThrough, daysBetween, type LocalDate, plusDays } from '@/domain/calendar';
 import { findClimbs, terrainOf } from '@/domain/events/course';
 import { type EventGoal, goalOfEvent, IMPOSSIBLE_CLIMBING, isClimbingPossible } from '@/domain/events/event';
@@ -26,13 +26,15 @@ function refuse(problem: string | false | null): void {
 }
 
 /** A course gives the figures that the rider leaves out. */
-function entered(event: EventChange, altitudesM: number[] | null): EnteredEvent {
+function entered(event: EventChange, savedAltitudesM: number[] | null = null): EnteredEvent {
+  const kept = event.course === undefined ? savedAltitudesM : null;
+  const altitudesM = event.course ? altitudesOf(event.course) : kept;
   const course = altitudesM && terrainOf(altitudesM);
   const size = {
     distanceM: event.distanceM ?? course?.distanceM ?? null,
     climbM: event.climbM ?? course?.climbM ?? null,
   };
-  refuse(![size, course ?? size].every(isClimbingPossible) && IMPOSSIBLE_CLIMBING);
+  refuse(!isClimbingPossible(size) && IMPOSSIBLE_CLIMBING);
   return {
     ...pick(event, ['name', 'date', 'priority', 'type']),
     ...size,
@@ -119,7 +121,7 @@ export async function addEvent(scope: RiderScope, event: NewEvent): Promise<stri
       `You can have at most ${MOST_EVENTS_AHEAD} events ahead.`,
   );
   const shared = {
-    ...entered(event, event.altitudesM ?? null),
+    ...entered(event),
     userId: scope.riderId,
     seriesId: repeatUntil && randomUUID(),
   };
@@ -143,7 +145,7 @@ export async function changeEvent(scope: RiderScope, id: string, change: EventCh
   refuse(shift !== 0 && saved.priority === 'A' && !goal && "An earlier goal's event can't be moved.");
   refuse(shift !== 0 && pastDateProblem(change.date, scope.today));
 
-  const event = entered(change, change.altitudesM === undefined ? saved.altitudesM : change.altitudesM);
+  const event = entered(change, saved.altitudesM);
   const rows = before.map((row) => ({ ...row, ...event, date: plusDays(row.date, shift) }));
   const other = (await eventsFrom(scope, change.date)).find((each) =>
     rows.some(({ date }) => date === each.date),

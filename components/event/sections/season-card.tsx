@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
@@ -6,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Cell, Table, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Debrief } from '@/contract/events';
+import { ZONE_NAMES } from '@/domain/ability/zone-names';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDateRange } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
@@ -48,6 +50,8 @@ interface SeasonCardProps {
 }
 
 export function SeasonCard({ season, end, showsFtp }: SeasonCardProps): ReactNode {
+  const hasRisenFtp = (season.ftpW.after ?? 0) > (season.ftpW.before ?? 0);
+  const hasLowerLevel = season.levels.some(({ before, after }) => (after ?? 0) < (before ?? 0));
   return (
     <Card className="gap-2">
       <CardTitle title="Your season">
@@ -57,10 +61,14 @@ export function SeasonCard({ season, end, showsFtp }: SeasonCardProps): ReactNod
         {season.rides > 0
           ? `${formatCount(season.rides, 'ride')}, and ${formatDuration(season.riddenSec)} in the saddle.`
           : 'No rides were recorded.'}
+        {hasRisenFtp && hasLowerLevel && ' Levels are measured against your FTP, so raising it lowers them.'}
       </Text>
       <Table>
         {showsFtp && <ChangeRow label="FTP, watts" {...season.ftpW} />}
         <ChangeRow label="Fitness" {...season.ctl} />
+        {season.levels.map(({ zone, ...change }) => (
+          <ChangeRow key={zone} label={`${upperFirst(ZONE_NAMES[zone])} level`} decimals={1} {...change} />
+        ))}
       </Table>
     </Card>
   );

@@ -28,7 +28,7 @@ function ridesAt(ratio, count, distanceM = 70_000) {
 }
 
 describe('expected time', () => {
-  test.each([
+  test.for([
     [77, 301, 41.3, 514, 77, 5],
     [64, 234, 59.4, 834, 125, 1],
     [67, 176, 71.1, 916, 155, 13],
@@ -36,7 +36,7 @@ describe('expected time', () => {
     [62, 274, 137.2, 2115, 216, 26],
   ])(
     'a real ride at %i kg and NP %i, of %f km and %i m in %i minutes, is missed by %i%%',
-    (kg, np, km, climbM, minutes, errorPct) => {
+    ([kg, np, km, climbM, minutes, errorPct]) => {
       const sec = courseSec({ distanceM: km * 1000, climbM }, np, kg);
       expect(Math.abs(100 * (sec / 60 / minutes - 1) - errorPct)).toBeLessThan(1);
     },

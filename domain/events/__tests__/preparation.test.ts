@@ -30,7 +30,7 @@ function prepare(saturdayMinutes, changes = {}, date = EVENT_DATE) {
   });
 }
 
-test.each([
+test.for([
   [4, 200, 2.8, 40, 'ready'],
   [4, 200, 2.75, 40, 'hard_finish'],
   [4, 200, 1.9, 40, 'unprepared'],
@@ -40,7 +40,7 @@ test.each([
   [9, 401, 5, 40, 'unprepared'],
 ])(
   '%i hours and %i TSS, after a longest ride of %f hours and at a CTL of %i: %s',
-  (hours, tss, longest, ctl, readiness) => {
+  ([hours, tss, longest, ctl, readiness]) => {
     expect(readinessOf({ movingSec: hours * HOUR, tss }, longest * HOUR, ctl)).toBe(readiness);
   },
 );

@@ -11,6 +11,6 @@ export async function eventInputs(rider) {
   return {
     ids: { events: id },
     params: { date: '2027-03-03' },
-    fieldsOf: { events: { ...event, date: '2027-04-22', raceFormat: 'road', altitudesM: [10, 12, 11] } },
+    fieldsOf: { events: { ...event, date: '2027-04-22', raceFormat: 'road', course: '10 12 11' } },
   };
 }
