@@ -45,9 +45,15 @@ function entered(event: EventChange, savedAltitudesM: number[] | null = null): E
   };
 }
 
-/** A ride that becomes an event, or stops being one, must be matched again. */
-function noteDays(scope: RiderScope, rows: { date: LocalDate }[]): void {
-  scope.workoutDates.push(...rows.map(({ date }) => date).filter((date) => date <= scope.today));
+/** The first row names the change. A ride that becomes an event, or stops being one, must be matched again. */
+function note(
+  scope: RiderScope,
+  action: 'added' | 'changed' | 'removed',
+  rows: Pick<EventRow, 'id' | 'name' | 'date'>[],
+): void {
+  const [{ id, name, date }] = rows;
+  scope.causes.push({ kind: 'event', action, eventId: id, name, date });
+  scope.workoutDates.push(...rows.map((row) => row.date).filter((day) => day <= scope.today));
 }
 
 async function eventsFrom(
@@ -76,7 +82,6 @@ async function takeOut(scope: RiderScope, id: string, withLaterWeeks = false): P
           .where(and(own, eq(events.seriesId, seriesId), gte(events.date, date)))
           .returning()
       : [];
-  noteDays(scope, [row, ...later]);
   return [row, ...later];
 }
 
@@ -127,7 +132,7 @@ export async function addEvent(scope: RiderScope, event: NewEvent): Promise<stri
   };
   const rows = dates.map((day) => ({ ...shared, id: randomUUID(), date: day }));
   await scope.tx.insert(events).values(rows);
-  noteDays(scope, rows);
+  note(scope, 'added', rows);
   return rows[0].id;
 }
 
@@ -146,20 +151,22 @@ export async function changeEvent(scope: RiderScope, id: string, change: EventCh
   refuse(shift !== 0 && pastDateProblem(change.date, scope.today));
 
   const event = entered(change, saved.altitudesM);
-  const rows = before.map((row) => ({ ...row, ...event, date: plusDays(row.date, shift) }));
+  const seriesId = change.priority === 'C' ? saved.seriesId : null;
+  const rows = before.map((row) => ({ ...row, ...event, seriesId, date: plusDays(row.date, shift) }));
   const other = (await eventsFrom(scope, change.date)).find((each) =>
     rows.some(({ date }) => date === each.date),
   );
   if (other) throw dayTaken(other);
   await scope.tx.insert(events).values(rows);
-  noteDays(scope, rows);
+  note(scope, 'changed', [...rows, ...before]);
   if (goal) await changeGoal(scope, goal, goalOfEvent(event));
 }
 
 export async function removeEvent(scope: RiderScope, id: string, withLaterWeeks?: boolean): Promise<void> {
-  const [removed] = await takeOut(scope, id, withLaterWeeks);
+  const removed = await takeOut(scope, id, withLaterWeeks);
+  note(scope, 'removed', removed);
   refuse(
-    (await goalBehind(scope, removed)) &&
+    (await goalBehind(scope, removed[0])) &&
       'This event is your goal. To drop it, choose another in Goal & coach.',
   );
 }

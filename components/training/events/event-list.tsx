@@ -41,7 +41,7 @@ function Row({ title, subtitle, onPress, children }: RowProps): ReactNode {
 export function EventList(): ReactNode {
   const today = useCurrentDate();
   const ahead = useEvents().data?.filter(({ date }) => date >= today) ?? [];
-  const rowKey = ({ id, priority, seriesId }: RiderEvent): string => (priority === 'C' && seriesId) || id;
+  const rowKey = ({ id, seriesId }: RiderEvent): string => seriesId ?? id;
 
   return (
     <RowGroup>
