@@ -1,6 +1,7 @@
 import { absoluteTarget, intervalMidpoint } from '@/domain/plan/targets';
+import { thresholdFor } from '@/domain/player/step-target';
 
-import { type ExportedWorkout, thresholdOf } from './exported-workout';
+import type { ExportedWorkout } from './exported-workout';
 
 /** In these formats brackets open a section, `=` gives a setting and `;` starts a comment. None can be escaped. */
 const MARKUP = /[[\]=;]/g;
@@ -11,7 +12,7 @@ interface Scale {
 }
 
 export function encodeErg(workout: ExportedWorkout, fileName: string): string {
-  const ftpW = thresholdOf(workout);
+  const ftpW = thresholdFor('power', workout.calibration);
   const headings = [`FTP = ${ftpW}`, 'MINUTES WATTS'];
   return encodeCourse(workout, fileName, { headings, valueOf: (pct) => absoluteTarget(pct, ftpW) });
 }

@@ -1,50 +1,66 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { FitEncoderField } from 'fit-file-parser/encoder';
 
-import { absoluteTarget, intervalMidpoint } from '@/domain/plan/targets';
-import type { Interval } from '@/domain/plan/workout';
+import { choice, FIT_CYCLING, startFitFile, text, uint16, uint32 } from '@/domain/fit/fields';
+import type { StepRole } from '@/domain/plan/workout';
 
-import { type ExportedWorkout, thresholdOf } from './exported-workout';
-import { choice, FIT_CYCLING, startFitFile, text, uint16, uint32 } from './fit-fields';
+import { exportedBlocks, type ExportedStep, type ExportedWorkout } from './exported-workout';
 
 const WORKOUT_FILE = 5;
 const MESSAGE = { workout: 26, step: 27 };
-const TIMED = 0;
+const DURATION = { timed: 0, repeat: 6 };
 const CUSTOM_RANGE = 0;
-const INTENSITY = { active: 0, warmUp: 2, coolDown: 3 };
+const OPEN_TARGET = 2;
 /** The offset marks a target as watts or beats; without it, a device reads a percentage of its own settings. */
 const TARGET = { power: { type: 4, offset: 1000 }, hr: { type: 1, offset: 100 } };
+const INTENSITY: Record<StepRole, number> = { effort: 0, steady: 0, warm_up: 2, cool_down: 3, recovery: 4 };
+
+type Fields = Record<string, FitEncoderField>;
 
 export function encodeFitWorkout(workout: ExportedWorkout): Uint8Array {
-  const { title, date, intervals } = workout;
-  const serialNumber = createHash('sha256').update(title).digest().readUInt32BE();
+  const { title, date } = workout;
+  const blocks = exportedBlocks(workout);
+  const rows: Fields[] = [];
+  for (const { times, steps } of blocks) {
+    const first = rows.length;
+    rows.push(...steps.map(stepFields));
+    if (times > 1) rows.push(repeatFields(first, times));
+  }
+
+  // Any change of content makes it a new file, which a device that holds the old one will take.
+  const serialNumber = hash('sha256', JSON.stringify([title, blocks]), 'buffer').readUInt32BE();
   const file = startFitFile({ type: WORKOUT_FILE, serialNumber, createdAt: new Date(date) });
-  const heading = { sport: choice(4, FIT_CYCLING), steps: uint16(6, intervals.length), name: text(8, title) };
+  const heading = { sport: choice(4, FIT_CYCLING), steps: uint16(6, rows.length), name: text(8, title) };
   file.writeMessage(MESSAGE.workout, Object.values(heading));
-  intervals.forEach((_, index) => file.writeMessage(MESSAGE.step, stepFields(workout, index)));
+  rows.forEach((fields, index) =>
+    file.writeMessage(MESSAGE.step, [uint16(254, index), ...Object.values(fields)]),
+  );
   return file.close();
 }
 
-function stepFields(workout: ExportedWorkout, index: number): FitEncoderField[] {
-  const { sec, targetLowPct, targetHighPct, basis } = workout.intervals[index];
-  const { type, offset } = TARGET[basis];
-  const threshold = thresholdOf(workout);
-  return Object.values({
-    index: uint16(254, index),
-    durationType: choice(1, TIMED),
+function stepFields({ label, sec, role, advice, target }: ExportedStep): Fields {
+  return {
+    name: text(0, label),
+    durationType: choice(1, DURATION.timed),
     milliseconds: uint32(2, sec * 1000),
-    targetType: choice(3, type),
+    targetType: choice(3, target ? TARGET[target.basis].type : OPEN_TARGET),
     zone: uint32(4, CUSTOM_RANGE),
-    low: uint32(5, offset + absoluteTarget(targetLowPct, threshold)),
-    high: uint32(6, offset + absoluteTarget(targetHighPct, threshold)),
-    intensity: choice(7, intensityOf(workout.intervals, index)),
-  });
+    ...(target && {
+      low: uint32(5, TARGET[target.basis].offset + target.low),
+      high: uint32(6, TARGET[target.basis].offset + target.high),
+    }),
+    intensity: choice(7, INTENSITY[role]),
+    ...(advice && { notes: text(8, advice) }),
+  };
 }
 
-function intensityOf(intervals: Interval[], index: number): number {
-  const isHardest = intervals.every((other) => intervalMidpoint(other) <= intervalMidpoint(intervals[index]));
-  if (isHardest) return INTENSITY.active;
-  if (index === 0) return INTENSITY.warmUp;
-  return index === intervals.length - 1 ? INTENSITY.coolDown : INTENSITY.active;
+/** It follows its steps, and counts their first time through too. */
+function repeatFields(firstIndex: number, times: number): Fields {
+  return {
+    durationType: choice(1, DURATION.repeat),
+    from: uint32(2, firstIndex),
+    targetType: choice(3, OPEN_TARGET),
+    times: uint32(4, times),
+  };
 }

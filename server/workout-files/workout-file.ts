@@ -1,6 +1,7 @@
 import slugify from 'slugify';
 
-import { fileFormatsFor, type WorkoutFileFormat } from '@/contract/workout-files';
+import { formatRefusal, type WorkoutFileFormat } from '@/contract/workout-files';
+import { ApiError } from '@/server/http/api-error';
 
 import { encodeErg, encodeMrc } from './course';
 import type { ExportedWorkout } from './exported-workout';
@@ -25,11 +26,9 @@ const FORMATS: Record<WorkoutFileFormat, { type: string; encode: Encoder }> = {
   mrc: { type: 'text/plain; charset=utf-8', encode: encodeMrc },
 };
 
-/** `format` must be one of `fileFormatsFor(workout.intervals)`. */
 export function workoutFile(workout: ExportedWorkout, format: WorkoutFileFormat): WorkoutFile {
-  if (!fileFormatsFor(workout.intervals).includes(format)) {
-    throw new Error(`The ${format} format can't carry heart-rate targets.`);
-  }
+  const refusal = formatRefusal(workout, format);
+  if (refusal) throw new ApiError('invalid_input', refusal);
   const { type, encode } = FORMATS[format];
   const title = oneLine(workout.title);
   const name = `${fileStem(`${workout.date} ${title}`)}.${format}`;

@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { ConnectionNote } from '@/components/ui/connection-note';
@@ -7,7 +8,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
-import { fileFormatsFor, type WorkoutFileFormat } from '@/contract/workout-files';
+import { formatRefusal, WORKOUT_FILE_FORMATS, type WorkoutFileFormat } from '@/contract/workout-files';
 import { useWorkoutFile } from '@/hooks/use-workout-file';
 
 import type { ActionSheetProps } from './action-sheet-props';
@@ -21,7 +22,8 @@ const READERS: Record<WorkoutFileFormat, string> = {
 
 export function SendSheet({ workout, onClose }: ActionSheetProps): ReactNode {
   const file = useWorkoutFile(workout);
-  const formats = fileFormatsFor(workout.intervals);
+  const refusals = WORKOUT_FILE_FORMATS.map((format) => formatRefusal(workout, format));
+  const formats = WORKOUT_FILE_FORMATS.filter((_, index) => !refusals[index]);
   return (
     <Sheet title="Send to bike" subtitle={workout.title} onClose={onClose}>
       <RowGroup>
@@ -42,9 +44,7 @@ export function SendSheet({ workout, onClose }: ActionSheetProps): ReactNode {
         ))}
       </RowGroup>
       <Text variant="caption">
-        {formats.length === 1
-          ? 'Only FIT files can carry heart-rate targets.'
-          : 'Each file carries your current targets.'}
+        {uniq(compact(refusals)).join(' ') || 'Each file carries your current targets.'}
       </Text>
       <ConnectionNote error={file.error} />
     </Sheet>

@@ -9,17 +9,32 @@ const stepSchema = z.looseObject({
   type: z.literal('WorkoutStep'),
   stepOrder: z.int().min(1),
   intensity: z.enum(['WARMUP', 'ACTIVE', 'RECOVERY', 'REST', 'COOLDOWN']),
+  description: z.string().max(512),
   durationType: z.literal('TIME'),
   durationValue: z.number(),
   targetType: z.enum(['POWER', 'HEART_RATE', 'OPEN']),
 });
+const repeatSchema = z.object({
+  type: z.literal('WorkoutRepeatStep'),
+  stepOrder: z.int().min(1),
+  repeatType: z.literal('REPEAT_UNTIL_STEPS_CMPLT'),
+  repeatValue: z.int().min(1),
+  steps: z.array(stepSchema).min(1),
+});
+const stepsSchema = z
+  .array(z.union([stepSchema, repeatSchema]))
+  .min(1)
+  .refine((steps) => {
+    const all = steps.flatMap((step) => [step, ...(step.type === 'WorkoutRepeatStep' ? step.steps : [])]);
+    return all.length <= 100 && all.every(({ stepOrder }, index) => stepOrder === index + 1);
+  });
 const workoutSchema = z.looseObject({
   workoutName: z.string(),
   description: z.string().max(1024),
   sport: z.literal('CYCLING'),
   workoutProvider: z.string().max(20),
   workoutSourceId: z.string().max(20),
-  segments: z.array(z.looseObject({ steps: z.array(stepSchema).min(1).max(100) })).length(1),
+  segments: z.array(z.looseObject({ steps: stepsSchema })).length(1),
 });
 
 export function registerGarminTraining(api: FastifyInstance): void {

@@ -15,9 +15,14 @@ const intervalSchema = z.looseObject({
     )
     .min(1),
 });
+const repeatSchema = z.object({
+  exit_trigger_type: z.literal('repeat'),
+  exit_trigger_value: z.int().min(1),
+  intervals: z.array(intervalSchema).min(1),
+});
 const planSchema = z.object({
   header: z.looseObject({ name: z.string(), version: z.literal('1.0.0'), description: z.string().min(1) }),
-  intervals: z.array(intervalSchema).min(1),
+  intervals: z.array(z.union([intervalSchema, repeatSchema])).min(1),
 });
 
 export function registerWahooPlans(api: FastifyInstance): void {

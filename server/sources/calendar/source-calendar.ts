@@ -1,16 +1,8 @@
 import type { LocalDate } from '@/domain/calendar';
-import type { LabelledStep } from '@/domain/plan/step-groups';
-import type { TargetBasis } from '@/domain/plan/workout';
+import type { Block } from '@/domain/player/device-blocks';
+import type { ExportedStep } from '@/server/workout-files/exported-workout';
 
 import type { SourceApi } from '../wire/source-http';
-
-export interface CalendarStep extends Pick<LabelledStep, 'role' | 'label'> {
-  sec: number;
-  basis: TargetBasis;
-  /** Watts or beats, so that the FTP set on the device plays no part. */
-  low: number;
-  high: number;
-}
 
 export interface CalendarWorkout {
   /** A digest of everything else here. The source keeps it, so its calendar says which version it holds. */
@@ -19,7 +11,8 @@ export interface CalendarWorkout {
   noon: Date;
   title: string;
   note: string;
-  steps: CalendarStep[];
+  plannedSec: number;
+  blocks: Block<ExportedStep>[];
 }
 
 export interface CalendarEntry {

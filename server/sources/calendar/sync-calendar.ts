@@ -1,5 +1,6 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
 
+import { deviceStepCount } from '@/domain/player/device-blocks';
 import { type ConnectionRow, connections } from '@/server/db/schema/sources';
 import { enqueue } from '@/server/jobs/job';
 import { withRider } from '@/server/riders/rider-scope';
@@ -21,7 +22,7 @@ async function sendChanges(
 ): Promise<void> {
   if (!calendar) return;
   const week = connection.sendsWorkouts ? await withRider(ctx, connection.userId, weekAhead) : [];
-  const wanted = week.filter(({ steps }) => steps.length <= calendar.maxSteps);
+  const wanted = week.filter(({ blocks }) => deviceStepCount(blocks) <= calendar.maxSteps);
   const calendarMarks = wanted.map(({ mark }) => mark).join();
   if (calendarMarks === connection.calendarMarks) return;
 
@@ -42,8 +43,7 @@ export async function syncCalendar(link: Link, payload: LinkPayload): Promise<vo
     .set(TURN)
     .where(and(eq(connections.id, payload.connectionId), lte(connections.calendarBusyUntil, sql`now()`)))
     .returning();
-  if (!connection)
-    return withRider(ctx, payload.riderId, ({ tx }) => enqueue(tx, SYNC_CALENDAR, payload, BUSY_WAIT_SEC));
+  if (!connection) return enqueue(ctx.db, SYNC_CALENDAR, payload, BUSY_WAIT_SEC);
 
   try {
     await sendChanges(link, connection);

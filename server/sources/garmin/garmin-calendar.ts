@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
-import type {
-  CalendarEntry,
-  CalendarStep,
-  CalendarWorkout,
-  SourceCalendar,
-} from '../calendar/source-calendar';
+import type { StepRole } from '@/domain/plan/workout';
+import type { ExportedStep } from '@/server/workout-files/exported-workout';
+
+import type { CalendarEntry, CalendarWorkout, SourceCalendar } from '../calendar/source-calendar';
 import { unlessForbidden } from '../wire/source-errors';
 import { expectSuccess, isGone, readReply, type SourceApi, withQuery } from '../wire/source-http';
 import { orNull, readableItems, sourceId } from '../wire/source-json';
@@ -15,28 +13,45 @@ const PROVIDER = 'Pacewright';
 /** A workout has no field for an id of ours, so the mark ends its description, which holds 1,024 characters. */
 const MARK = /\[Pacewright (\w+)\]$/;
 const MAX_NOTE_CHARS = 950;
-const INTENSITY: Record<CalendarStep['role'], string> = {
+const INTENSITY: Record<StepRole, string> = {
   warm_up: 'WARMUP',
   effort: 'ACTIVE',
   steady: 'ACTIVE',
   recovery: 'RECOVERY',
   cool_down: 'COOLDOWN',
 };
+const TARGET_TYPES = { power: 'POWER', hr: 'HEART_RATE' };
 
 const schedulesReply = readableItems(z.object({ scheduleId: sourceId, workoutId: sourceId }));
 
-function workoutBody({ mark, title, note, steps }: CalendarWorkout): object {
-  const garminSteps = steps.map((step, index) => ({
+/** Steps are numbered through the whole workout, each repeat before its own steps. */
+function garminSteps(blocks: CalendarWorkout['blocks']): object[] {
+  let count = 0;
+  const garminStep = ({ role, label, advice, sec, target }: ExportedStep): object => ({
     type: 'WorkoutStep',
-    stepOrder: index + 1,
-    intensity: INTENSITY[step.role],
-    description: step.label,
+    stepOrder: ++count,
+    intensity: INTENSITY[role],
+    description: advice ? `${label}. ${advice}` : label,
     durationType: 'TIME',
-    durationValue: step.sec,
-    targetType: step.basis === 'power' ? 'POWER' : 'HEART_RATE',
-    targetValueLow: step.low,
-    targetValueHigh: step.high,
-  }));
+    durationValue: sec,
+    targetType: target ? TARGET_TYPES[target.basis] : 'OPEN',
+    targetValueLow: target?.low,
+    targetValueHigh: target?.high,
+  });
+  return blocks.flatMap(({ times, steps }) =>
+    times === 1
+      ? steps.map(garminStep)
+      : {
+          type: 'WorkoutRepeatStep',
+          stepOrder: ++count,
+          repeatType: 'REPEAT_UNTIL_STEPS_CMPLT',
+          repeatValue: times,
+          steps: steps.map(garminStep),
+        },
+  );
+}
+
+function workoutBody({ mark, title, note, blocks }: CalendarWorkout): object {
   return {
     workoutName: title,
     description: `${note.slice(0, MAX_NOTE_CHARS)}\n\n[${PROVIDER} ${mark}]`,
@@ -44,7 +59,7 @@ function workoutBody({ mark, title, note, steps }: CalendarWorkout): object {
     workoutProvider: PROVIDER,
     workoutSourceId: PROVIDER,
     isSessionTransitionEnabled: false,
-    segments: [{ segmentOrder: 1, sport: 'CYCLING', steps: garminSteps }],
+    segments: [{ segmentOrder: 1, sport: 'CYCLING', steps: garminSteps(blocks) }],
   };
 }
 

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { daysBetween } from '@/domain/calendar';
-import { sumOf } from '@/domain/numbers';
+import type { StepRole } from '@/domain/plan/workout';
+import type { ExportedStep } from '@/server/workout-files/exported-workout';
 
-import type { CalendarStep, CalendarWorkout, SourceCalendar } from '../calendar/source-calendar';
+import type { CalendarWorkout, SourceCalendar } from '../calendar/source-calendar';
 import { expectSuccess, readReply, type SourceApi, withQuery } from '../wire/source-http';
 import { orNull, sourceId } from '../wire/source-json';
 import type { WahooSettings } from './wahoo-settings';
@@ -13,7 +14,7 @@ const TOKEN_PREFIX = 'pacewright-';
 const BIKING = 0;
 const OUTDOOR = 1;
 const DAY_CODE_ZERO = '2020-01-01';
-const INTENSITY: Record<CalendarStep['role'], string> = {
+const INTENSITY: Record<StepRole, string> = {
   warm_up: 'wu',
   effort: 'active',
   steady: 'active',
@@ -23,7 +24,22 @@ const INTENSITY: Record<CalendarStep['role'], string> = {
 
 const planSchema = z.object({ id: sourceId, deleted: orNull(z.boolean()) });
 
-function planFile({ title, note, steps }: CalendarWorkout): string {
+/** Wahoo refuses an interval without a target, so one that the rider paces gets its effort out of 10. */
+function wahooInterval({ label, sec, role, target, outOfTen }: ExportedStep): object {
+  return {
+    name: label,
+    exit_trigger_type: 'time',
+    exit_trigger_value: sec,
+    intensity_type: INTENSITY[role],
+    targets: [
+      target
+        ? { type: target.basis === 'power' ? 'watts' : 'hr', low: target.low, high: target.high }
+        : { type: 'rpe', low: outOfTen, high: outOfTen },
+    ],
+  };
+}
+
+function planFile({ title, note, blocks }: CalendarWorkout): string {
   const header = {
     name: title,
     version: '1.0.0',
@@ -31,13 +47,12 @@ function planFile({ title, note, steps }: CalendarWorkout): string {
     workout_type_family: BIKING,
     workout_type_location: OUTDOOR,
   };
-  const intervals = steps.map(({ label, sec, role, basis, low, high }) => ({
-    name: label,
-    exit_trigger_type: 'time',
-    exit_trigger_value: sec,
-    intensity_type: INTENSITY[role],
-    targets: [{ type: basis === 'power' ? 'watts' : 'hr', low, high }],
-  }));
+  // A repeat's value leaves out the first time through.
+  const intervals = blocks.flatMap(({ times, steps }) =>
+    times === 1
+      ? steps.map(wahooInterval)
+      : { exit_trigger_type: 'repeat', exit_trigger_value: times - 1, intervals: steps.map(wahooInterval) },
+  );
   return `data:application/json;base64,${Buffer.from(JSON.stringify({ header, intervals })).toString('base64')}`;
 }
 
@@ -81,7 +96,7 @@ export function wahooCalendar({ apiUrl }: WahooSettings): SourceCalendar {
         'workout[workout_type_id]': String(BIKING),
         'workout[starts]': workout.noon.toISOString(),
         'workout[day_code]': String(daysBetween(DAY_CODE_ZERO, workout.date)),
-        'workout[minutes]': String(Math.round(sumOf(workout.steps, (step) => step.sec) / 60)),
+        'workout[minutes]': String(Math.round(workout.plannedSec / 60)),
         'workout[plan_id]': await uploadPlan(api, workout, now),
       };
       expectSuccess(await api({ method: 'POST', url: `${apiUrl}/workouts`, form }));

@@ -3,22 +3,41 @@ import FitParser from 'fit-file-parser';
 import { SaxesParser } from 'saxes';
 import { describe, expect, it } from 'vitest';
 
-import { fileFormatsFor, WORKOUT_FILE_FORMATS } from '@/contract/workout-files';
+import { formatRefusal, WORKOUT_FILE_FORMATS } from '@/contract/workout-files';
 import { shownInterval } from '@/domain/plan/targets';
-import type { Calibration } from '@/domain/plan/workout';
-import { step } from '@/test/builders/scoring';
+import { type Calibration, type Part, stepsOf } from '@/domain/plan/workout';
+import { SPRINT, stepAt } from '@/test/builders/player';
 
 import type { ExportedWorkout } from '../exported-workout';
 import { workoutFile } from '../workout-file';
 
-const STEPS = [step(600, 55, 75), step(100, 115, 125), step(300, 40, 60)];
+const WARM_UP = stepAt('warm_up', 600, 65, { lowPct: 55, highPct: 75 });
+const STEPS = [
+  WARM_UP,
+  stepAt('effort', 100, 120),
+  stepAt('cool_down', 300, 50, { lowPct: 40, highPct: 60 }),
+];
 const AWKWARD = 'Côte & <"Über"> 山\r\n3 × 15';
 const anyTitle = fc.string({ unit: 'binary', maxLength: 200, size: 'max' });
 
-function exported(title: string, changes: Partial<Calibration> = {}, steps = STEPS): ExportedWorkout {
+function exported(
+  title: string,
+  changes: Partial<Calibration> = {},
+  structure: Part[] = STEPS,
+): ExportedWorkout {
+  const steps = stepsOf(structure);
   const calibration = { ftpW: 250, thresholdHr: 160, maxHr: 180, factor: 1, ...changes };
   const intervals = steps.map((each) => shownInterval(each, calibration));
-  return { title, note: title, date: '2027-03-02', intervals, calibration };
+  return {
+    title,
+    note: title,
+    date: '2027-03-02',
+    family: 'vo2_long',
+    structure,
+    steps,
+    intervals,
+    calibration,
+  };
 }
 
 async function readFit(workout: ExportedWorkout) {
@@ -31,7 +50,7 @@ function readZwo(workout: ExportedWorkout) {
   const texts: string[] = [];
   const steps: Record<string, string>[] = [];
   parser.on('text', (text) => texts.push(text));
-  parser.on('opentag', ({ name, attributes }) => name === 'SteadyState' && steps.push(attributes));
+  parser.on('opentag', ({ name, attributes }) => attributes.Duration && steps.push({ name, ...attributes }));
   parser.write(workoutFile(workout, 'zwo').body.toString()).close();
   return { texts, steps };
 }
@@ -58,10 +77,66 @@ describe('a FIT workout', () => {
     });
   });
 
-  it('holds beats plus 100 for a rider with no FTP, never above 176', async () => {
+  it("holds beats plus 100 for a rider with no FTP, and no target where beats can't guide", async () => {
     expect(await readFit(exported('Hills', { ftpW: null }))).toMatchObject({
-      workout_step: [range(220, 244), { target_type: 'heart_rate', ...range(260, 276) }, range(207, 233)],
+      workout_step: [
+        { target_type: 'heart_rate', ...range(220, 244) },
+        { target_type: 'open', notes: '9 out of 10 by feel.' },
+        range(207, 233),
+      ],
     });
+  });
+
+  it('fits 79 steps into 16 with repeats, each named and with its role', async () => {
+    const set = {
+      times: 13,
+      parts: [stepAt('effort', 30, 115)],
+      rest: stepAt('recovery', 30, 50),
+    };
+    const workout = exported('30/30s', {}, [
+      WARM_UP,
+      { times: 3, parts: [set], rest: stepAt('recovery', 300, 50) },
+      STEPS[2],
+    ]);
+    const on = { wkt_step_name: 'VO2 max', intensity: 'active', duration_value: 30_000 };
+    const off = { wkt_step_name: 'Recover', intensity: 'recovery' };
+    const setFrom = (index: number) => [
+      on,
+      off,
+      { duration_type: 'repeat_until_steps_cmplt', duration_value: index, target_value: 12 },
+      on,
+    ];
+    expect(workout.steps).toHaveLength(79);
+    expect(await readFit(workout)).toMatchObject({
+      workout: [{ num_valid_steps: 16 }],
+      workout_step: [
+        { wkt_step_name: 'Warm-up' },
+        ...setFrom(1),
+        off,
+        ...setFrom(6),
+        off,
+        ...setFrom(11),
+        { wkt_step_name: 'Cool-down' },
+      ],
+    });
+  });
+
+  it.each([
+    ['a test', { family: 'test' }, ['power', 'open', 'power']],
+    ['a group ride', { family: 'group_ride' }, ['open', 'open', 'open']],
+    ['a sprint', exported('Sprints', {}, [WARM_UP, SPRINT]), ['power', 'open']],
+  ] as const)('leaves %s open', async (_, changes, types) => {
+    expect(await readFit({ ...exported('Hills'), ...changes })).toMatchObject({
+      workout_step: types.map((type) => ({ target_type: type })),
+    });
+  });
+
+  it('is a new file to a device after an FTP change, and only then', async () => {
+    const [first, again, changed] = await Promise.all(
+      [250, 250, 260].map(async (ftpW) => (await readFit(exported('Hills', { ftpW })))?.file_id),
+    );
+    expect(again).toEqual(first);
+    expect(changed).not.toEqual(first);
   });
 
   it('cuts a long title between characters', async () => {
@@ -73,9 +148,21 @@ describe('a FIT workout', () => {
 
 describe('a ZWO workout', () => {
   it('applies a 5% cut once to the midpoint of a range', () => {
-    const { texts, steps } = readZwo(exported('Over & Under', { factor: 0.95 }, [step(600, 90, 100)]));
+    const { texts, steps } = readZwo(exported('Over & Under', { factor: 0.95 }, [stepAt('effort', 600, 95)]));
     expect(texts).toContain('Over & Under');
-    expect(steps).toEqual([{ Duration: '600', Power: '0.905' }]);
+    expect(steps).toEqual([{ name: 'SteadyState', Duration: '600', Power: '0.905' }]);
+  });
+
+  it('lets the trainer go for a test and for a sprint', () => {
+    expect(readZwo({ ...exported('Test'), family: 'test' }).steps[1]).toEqual({
+      name: 'FreeRide',
+      Duration: '100',
+      FlatRoad: '1',
+    });
+    expect(readZwo(exported('Sprints', {}, [SPRINT])).steps).toMatchObject([
+      { name: 'MaxEffort', Duration: '12' },
+      { name: 'FreeRide', Duration: '18' },
+    ]);
   });
 
   it('keeps markup in a title as text', () => {
@@ -132,9 +219,18 @@ describe('workoutFile', () => {
     );
   });
 
-  it('offers a heart-rate workout as FIT alone, and refuses the other formats', () => {
-    const workout = exported('Hills', { ftpW: null });
-    expect(fileFormatsFor(workout.intervals)).toEqual(['fit']);
-    expect(() => workoutFile(workout, 'mrc')).toThrow("can't carry heart-rate targets");
+  it.each([
+    ['by heart rate', exported('Hills', { ftpW: null }), ['fit'], 'heart-rate targets'],
+    ['with a sprint', exported('Sprints', {}, [WARM_UP, SPRINT]), ['fit', 'zwo'], 'pace yourself'],
+    [
+      'of 51 unlike steps',
+      exported('Medley', {}, Array(17).fill(STEPS).flat()),
+      ['zwo', 'erg', 'mrc'],
+      'only 50 steps',
+    ],
+  ])('gives a workout %s only in formats that can hold it', (_, workout, offered, reason) => {
+    expect(WORKOUT_FILE_FORMATS.filter((format) => !formatRefusal(workout, format))).toEqual(offered);
+    const [refused] = WORKOUT_FILE_FORMATS.filter((format) => !offered.includes(format));
+    expect(() => workoutFile(workout, refused)).toThrow(reason);
   });
 });

@@ -1,0 +1,36 @@
+import { feelOf } from '../plan/feel';
+import { effortOf } from '../plan/intensity';
+import type { Step, TargetBasis, WorkoutFamily } from '../plan/workout';
+
+/**
+ * Who sets a step's pace. Only a `target` is for a device to hold: held, a test could only return the FTP that
+ * it was written from, and a sprint would be capped. The player and every export follow this.
+ */
+export type Pacing = 'target' | 'sprint' | 'test' | 'feel' | 'group';
+
+export function pacingOf(family: WorkoutFamily, step: Step, basis: TargetBasis): Pacing {
+  if (family === 'group_ride') return 'group';
+  if (family === 'test' && step.role === 'effort') return 'test';
+  if (step.allOutSec) return 'sprint';
+  return feelOf(step, basis) ? 'feel' : 'target';
+}
+
+const OUT_OF_TEN = { easy: 3, tempo: 5, sweet_spot: 6, threshold: 8, vo2: 9, anaerobic: 9, sprint: 10 };
+
+export function outOfTen(step: Step): number {
+  return OUT_OF_TEN[effortOf(step)];
+}
+
+/** What the rider is told in place of a target. */
+export function describeFreeStep(pacing: Exclude<Pacing, 'target'>, step: Step): string {
+  switch (pacing) {
+    case 'sprint':
+      return step.allOutSec === step.sec ? 'All out' : `All out for ${step.allOutSec} s`;
+    case 'test':
+      return 'Your best even pace';
+    case 'feel':
+      return `${outOfTen(step)} out of 10 by feel`;
+    case 'group':
+      return "At the group's pace";
+  }
+}
