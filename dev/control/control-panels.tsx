@@ -38,6 +38,9 @@ const APP_SWITCHES = {
   billing: ['accept', 'refuse', 'slow'],
   push: ['accept', 'refuse', 'slow'],
   store: ['trial', 'active', 'grace', 'expired'],
+  sensors: ['simulated', 'real'],
+  trainer: ['steady', 'fade', 'drop', 'refuse'],
+  speed: ['1', '60'],
 };
 
 interface Props {

@@ -15,3 +15,10 @@ export function formatEffort(sec: number): string {
   if (minutes === 0) return `${seconds} s`;
   return seconds === 0 ? `${minutes} min` : `${minutes} min ${seconds} s`;
 }
+
+/** A running clock: "4:42" or "1:04:42". */
+export function formatClock(sec: number): string {
+  const [hours, minutes, seconds] = [sec / 3600, (sec / 60) % 60, sec % 60].map(Math.floor);
+  const [first, ...rest] = hours > 0 ? [hours, minutes, seconds] : [minutes, seconds];
+  return [first, ...rest.map((part) => String(part).padStart(2, '0'))].join(':');
+}

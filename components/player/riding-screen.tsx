@@ -1,0 +1,159 @@
+import { clamp } from 'es-toolkit';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { trainerWatts } from '@/domain/player/live-ride';
+import type { KeptRide } from '@/lib/player/kept-rides';
+import { closePlayer, openFinish } from '@/lib/player/open-player';
+import type { RideRunner } from '@/lib/player/ride-runner';
+import type { Sensors } from '@/lib/sensors/sensors';
+
+import { EndDialog, SHORTEST_RIDE_SEC } from './end-dialog';
+import { MainFigure } from './sections/main-figure';
+import { ReadingTiles } from './sections/reading-tiles';
+import { RideChart } from './sections/ride-chart';
+import { RideControls } from './sections/ride-controls';
+import { SensorCards } from './sections/sensor-cards';
+import { SensorChips } from './sections/sensor-chips';
+import { StepHeading } from './sections/step-heading';
+import { useHandlebar } from './use-handlebar';
+import { useRidingScreen } from './use-riding-screen';
+
+/** Shares of the window's height. */
+const UPRIGHT = { figure: 0.165, chart: 0.1 };
+const SIDEWAYS = { figure: 0.3, chart: 0.16 };
+
+interface RidingScreenProps {
+  ride: KeptRide;
+  runner: RideRunner;
+  sensors: Sensors;
+}
+
+function Column({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={0}
+      className="flex-1"
+      contentContainerClassName="grow justify-between gap-2"
+      alwaysBounceVertical={false}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): ReactNode {
+  const { workout } = ride;
+  const view = useRidingScreen(ride, runner, sensors);
+  const { progress, status, remark } = view;
+  const [overlay, setOverlay] = useState<'sensors' | 'end' | null>(null);
+  const close = (): void => setOverlay(null);
+  useHandlebar(() => setOverlay('end'));
+
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isSideways = width > height;
+  const shares = isSideways ? SIDEWAYS : UPRIGHT;
+  const columnWidth = isSideways ? width / 2 : width;
+
+  const finish = useCallback(() => {
+    if (runner.state.getState().progress.riddenSec < SHORTEST_RIDE_SEC) setOverlay('end');
+    else void runner.finish().then(() => openFinish(ride));
+  }, [ride, runner]);
+
+  const topBar = (
+    <View className="flex-row items-center gap-2">
+      <SensorChips
+        sensors={sensors}
+        isHolding={trainerWatts(view) !== null}
+        onPress={() => setOverlay('sensors')}
+      />
+      <IconButton icon="close" label="End the ride" onPress={() => setOverlay('end')} />
+    </View>
+  );
+  const steering = (
+    <>
+      <StepHeading view={view} />
+      <MainFigure view={view} size={clamp(shares.figure * height, 72, 0.36 * columnWidth)} />
+      <View aria-live="polite" className="min-h-11 justify-center">
+        {remark && (
+          <Text weight="bold" tone={remark.tone} className="text-center">
+            {remark.words}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  const record = (
+    <>
+      <ReadingTiles view={view} />
+      <RideChart workout={workout} view={view} height={Math.round(shares.chart * height)} />
+    </>
+  );
+  const controls = (
+    <RideControls
+      runner={runner}
+      intensityPct={progress.intensityPct}
+      isRiding={status === 'riding'}
+      isPastEnd={view.isPastEnd}
+      onFinish={finish}
+    />
+  );
+
+  return (
+    <View
+      role="main"
+      className="absolute inset-0 bg-page"
+      style={{
+        paddingTop: insets.top,
+        paddingRight: insets.right,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+      }}
+    >
+      {isSideways ? (
+        <View className="flex-1 flex-row gap-6 px-5 py-2">
+          <Column>{steering}</Column>
+          <View className="flex-1 gap-2">
+            {topBar}
+            <Column>{record}</Column>
+            {controls}
+          </View>
+        </View>
+      ) : (
+        <View className="flex-1 gap-4 px-5 py-3">
+          {topBar}
+          <Column>
+            {steering}
+            {record}
+          </Column>
+          {controls}
+        </View>
+      )}
+
+      {overlay === 'sensors' && (
+        <Sheet
+          title="Your sensors"
+          subtitle={status === 'riding' ? 'The ride goes on' : undefined}
+          onClose={close}
+        >
+          <SensorCards sensors={sensors} workout={workout} />
+        </Sheet>
+      )}
+      {overlay === 'end' && (
+        <EndDialog
+          title="End the ride?"
+          progress={progress}
+          cancelLabel="Keep riding"
+          onSave={finish}
+          onDiscard={() => void runner.discard().finally(closePlayer)}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { MAX_DISPLAY_SCALE } from '@/constants/typography';
+import type { Measure } from '@/domain/sensors/latest-readings';
+
+import type { RidingView } from '../use-riding-screen';
+
+const MEASURES = {
+  power: { name: 'Power', unit: 'W', icon: 'flash', tone: 'z4' },
+  hr: { name: 'Heart rate', unit: 'bpm', icon: 'heart', tone: 'z6' },
+  cadence: { name: 'Cadence', unit: 'rpm', icon: 'sync', tone: 'muted' },
+} as const;
+
+function Tile({ measure, value, aim }: { measure: Measure; value: number | null; aim?: string }): ReactNode {
+  const { name, unit, icon, tone } = MEASURES[measure];
+  return (
+    <View accessible className="flex-1 rounded-card border border-line bg-card px-4 py-2">
+      <View className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={16} tone={aim ? 'accent' : tone} />
+        <Text
+          variant="secondary"
+          tone={aim ? 'accent' : 'soft'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
+          className="flex-1"
+        >
+          {aim ?? name}
+        </Text>
+      </View>
+      <Text tabular variant="hero" numberOfLines={1} allowFontScaling={false}>
+        {value ?? '–'}
+        <Text variant="chip" tone="muted" allowFontScaling={false}>{` ${unit}`}</Text>
+      </Text>
+    </View>
+  );
+}
+
+/** The readings that aren't the main figure. */
+export function ReadingTiles({ view: { basis, heard, sample, step } }: { view: RidingView }): ReactNode {
+  const other = basis === 'power' ? 'hr' : 'power';
+  const aim = step.cadence && `Aim ${step.cadence.low}–${step.cadence.high}`;
+  if (!heard.power && !heard[other]) {
+    return aim ? <Text variant="stat" tone="accent" className="text-center">{`${aim} rpm`}</Text> : null;
+  }
+  return (
+    <View className="flex-row gap-3">
+      <Tile measure={other} value={sample[other]} />
+      <Tile measure="cadence" value={sample.cadence} aim={aim} />
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FeelPicker } from '@/components/training/feel-picker';
+import { openRide } from '@/components/training/links';
+import { ScoreCard } from '@/components/training/score-card';
+import { Card } from '@/components/ui/card';
+import { CardTitle } from '@/components/ui/card-title';
+import { Chevron } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
+import { QueryView } from '@/components/ui/query-view';
+import { Stat } from '@/components/ui/stat';
+import type { Ride } from '@/contract/rides';
+import { useAccount } from '@/hooks/use-account';
+import { useQueueAction } from '@/hooks/use-actions';
+import { useRide } from '@/hooks/use-rides';
+import { hasCode } from '@/lib/backend/api-error';
+import { formatDuration } from '@/lib/format/durations';
+
+function Figures({ ride: { id, durationSec, tss, tssBasis, avgPower, avgHr } }: { ride: Ride }): ReactNode {
+  return (
+    <Card className="gap-2" onPress={() => openRide(id)}>
+      <CardTitle title="Your ride">
+        <Chevron />
+      </CardTitle>
+      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+        <Stat value={formatDuration(durationSec)} label="Time" />
+        {tssBasis !== 'none' && (
+          <Stat value={Math.round(tss)} label={tssBasis === 'feel' ? 'Estimated TSS' : 'TSS'} />
+        )}
+        {avgPower !== null && <Stat value={avgPower} unit="W" label="Average" />}
+        {avgHr !== null && <Stat value={avgHr} unit="bpm" label="Heart rate" />}
+      </View>
+    </Card>
+  );
+}
+
+export function SentRide({ id }: { id: string }): ReactNode {
+  const query = useRide(id);
+  const queueAction = useQueueAction();
+  if (useAccount().subscription?.state === 'expired' || hasCode(query.error, 'subscription_required')) {
+    const message = 'Your access has ended. The ride will be in your account when you are back.';
+    return <Notice icon="checkmark-circle" tone="good" title="Your ride is saved" message={message} />;
+  }
+  return (
+    <QueryView query={query} skeleton={[150, 170]}>
+      {(ride) => (
+        <>
+          {ride.score && <ScoreCard score={ride.score} />}
+          <Card className="gap-3">
+            <CardTitle title="How did it feel?" />
+            <FeelPicker
+              value={ride.feel}
+              onChange={(feel) =>
+                queueAction({
+                  route: 'rateRide',
+                  input: { params: { id }, body: { feel } },
+                  refusal: "Your rating wasn't saved.",
+                })
+              }
+            />
+          </Card>
+          <Figures ride={ride} />
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,39 @@
+import { deviceClock, type RideClock } from '@/lib/player/ride-clock';
+
+export interface FastClock extends RideClock {
+  /** Calls back for every second of this clock. Returns the function that stops. */
+  onSecond(listener: () => void): () => void;
+}
+
+/** Runs up to `speed` times as fast while a ride is under way, a whole second at a time so that none lacks its packets. */
+export function createFastClock(switches: { speed: number }): FastClock {
+  const listeners = new Set<() => void>();
+  let aheadMs = 0;
+  let racingMs: number | null = null;
+  const now = (): number => racingMs ?? deviceClock.now() + aheadMs;
+
+  return {
+    now,
+    onTick(onTick) {
+      if (switches.speed === 1) return deviceClock.onTick(onTick);
+      racingMs = now();
+      const timer = setInterval(() => {
+        racingMs = now() + 1000;
+        [...listeners, onTick].forEach((listener) => listener());
+      }, 1000 / switches.speed);
+      return () => {
+        clearInterval(timer);
+        aheadMs = now() - deviceClock.now();
+        racingMs = null;
+      };
+    },
+    onSecond(listener) {
+      listeners.add(listener);
+      const timer = setInterval(() => racingMs === null && listener(), 1000);
+      return () => {
+        listeners.delete(listener);
+        clearInterval(timer);
+      };
+    },
+  };
+}

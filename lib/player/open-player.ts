@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+import { useSession } from '@/lib/session/session';
+import { showToast } from '@/lib/toast';
+
+import { keepRide, type KeptRide } from './kept-rides';
+
+/** The ride that the player is open on. It stands outside the router, so no change of screen or session closes it. */
+export const useOpenRide = create<KeptRide | null>(() => null);
+
+export function openPlayer(ride: KeptRide): void {
+  useOpenRide.setState((open) => open ?? ride, true);
+}
+
+export function closePlayer(): void {
+  useOpenRide.setState(null, true);
+}
+
+export function openFinish({ id, riderId }: KeptRide): void {
+  if (useSession.getState().riderId === riderId) router.navigate({ pathname: '/finish', params: { id } });
+  else showToast('Your ride is safe on this device. Sign in to send it.');
+  closePlayer();
+}
+
+/** Ends an interrupted ride where it stopped. */
+export function finishAsRidden(ride: KeptRide): void {
+  void keepRide({ ...ride, isFinished: true });
+  openFinish(ride);
+}

@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+
+import { hasCode, messageOf } from '@/lib/backend/api-error';
+import { uploadFiles } from '@/lib/backend/upload';
+import { useSession } from '@/lib/session/session';
+
+import { forUpload } from './for-upload';
+import { forgetRide, keepRide, type KeptRide, keptRide, useKeptRideStore } from './kept-rides';
+import { type RideFile, rideFileOf } from './ride-file';
+
+export interface SentRide {
+  kept: KeptRide;
+  /** The server's id for it. */
+  rideId: string;
+  file: RideFile;
+}
+
+/** What has arrived since the launch, by the device's id for it. */
+export const useSentRides = create<Partial<Record<string, SentRide>>>(() => ({}));
+
+export function isDue({ isFinished, refusal }: KeptRide): boolean {
+  return isFinished && refusal === null;
+}
+
+async function send(kept: KeptRide, refresh: () => Promise<void>): Promise<void> {
+  const { id, riderId, workout, feel } = kept;
+  const file = await rideFileOf(kept);
+  if (useSession.getState().riderId !== riderId) return;
+  if (!file) return forgetRide(id);
+
+  const query = { workoutId: workout.id, name: workout.title, feel: feel ?? undefined };
+  const reply = await uploadFiles('saveRide', { query }, [forUpload(file)]);
+  await refresh();
+  // A rating given meanwhile goes with the next try.
+  if ((keptRide(id) ?? kept).feel !== feel) return;
+  useSentRides.setState({ [id]: { kept, rideId: reply.id, file } });
+  await forgetRide(id);
+}
+
+function nextRide(riderId: string): KeptRide | undefined {
+  if (useSession.getState().riderId !== riderId) return undefined;
+  return useKeptRideStore.getState().rides.find((ride) => ride.riderId === riderId && isDue(ride));
+}
+
+/** Sends a rider's finished rides, and rejects at the first that has to be tried again. A refused one is kept. */
+export async function sendRides(riderId: string, refresh: () => Promise<void>): Promise<void> {
+  for (let ride = nextRide(riderId); ride; ride = nextRide(riderId)) {
+    try {
+      await send(ride, refresh);
+    } catch (error) {
+      if (!hasCode(error, 'invalid_input', 'too_large', 'no_longer_applies')) throw error;
+      await keepRide({ ...ride, refusal: messageOf(error) });
+    }
+  }
+}
