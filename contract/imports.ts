@@ -11,6 +11,7 @@ const importedFileSchema = z.object({
   outcome: z.enum(IMPORT_OUTCOMES),
   rideId: idField.optional(),
   reason: z.string().optional(),
+  isDeleted: z.boolean().optional().describe('Its ride has been deleted since.'),
 });
 export type ImportedFile = z.infer<typeof importedFileSchema>;
 

@@ -4,8 +4,8 @@ import { NO_HR, NO_POWER } from './samples';
 // A device whose clock was never set counts from 1970 or, in a FIT file, gives dates up to July 1998.
 const EARLIEST_TIME = Date.UTC(1999, 0) / 1000;
 const LATEST_TIME = Date.UTC(2099, 0) / 1000;
-const MAX_HR = 250;
-const MAX_WATTS = 2500;
+export const MAX_HR = 250;
+export const MAX_WATTS = 2500;
 const NO_VALUE_WATTS = 0xffff;
 const SPIKE = { aboveWatts: 1000, maxSamples: 4, neighbourShare: 0.25 };
 
@@ -14,19 +14,22 @@ export interface CleanPoint {
   time: number;
   power: number;
   hr: number;
+  isStill: boolean;
+}
+
+export function isRealTime(time: number): boolean {
+  return time >= EARLIEST_TIME && time < LATEST_TIME;
 }
 
 /** Points in time order, one a second at most, without impossible times and readings. */
 export function cleanPoints(recorded: readonly RecordedPoint[]): CleanPoint[] {
-  const inOrder = recorded
-    .filter(({ time }) => time >= EARLIEST_TIME && time < LATEST_TIME)
-    .sort((a, b) => a.time - b.time);
+  const inOrder = recorded.filter(({ time }) => isRealTime(time)).sort((a, b) => a.time - b.time);
 
   const points: CleanPoint[] = [];
   let point: CleanPoint | undefined;
-  for (const { time, power, hr } of inOrder) {
+  for (const { time, power, hr, isStill = false } of inOrder) {
     if (point?.time !== Math.floor(time)) {
-      point = { time: Math.floor(time), power: NO_POWER, hr: NO_HR };
+      point = { time: Math.floor(time), power: NO_POWER, hr: NO_HR, isStill };
       points.push(point);
     }
     if (power !== null && power >= 0 && power < NO_VALUE_WATTS) point.power = Math.round(power);

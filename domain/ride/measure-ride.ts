@@ -57,12 +57,14 @@ export function measureHr(samples: RideSamples): HrMeasures {
   };
 }
 
+/** A device's averages stand for the whole ride, and set no best power. */
 export function measureRide({
   samples,
   durationSec,
-}: Pick<CleanedRide, 'samples' | 'durationSec'>): RideMeasures {
+  averages,
+}: Pick<CleanedRide, 'samples' | 'durationSec' | 'averages'>): RideMeasures {
   const watts = samples.power && readingsOf(samples.power, NO_POWER);
-  const powerSec = watts?.length ?? 0;
+  const powerSec = averages?.np ? durationSec : (watts?.length ?? 0);
   return {
     ...measureHr(samples),
     avgPower: watts && meanReading(watts, NO_POWER),
@@ -70,5 +72,6 @@ export function measureRide({
     powerSec,
     isPowerStream: powerSec / durationSec >= FULL_COVERAGE,
     bestPower: bestPowerCurve(samples),
+    ...(averages && { ...averages, hrSec: averages.avgHr ? durationSec : 0 }),
   };
 }

@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import { eq } from 'drizzle-orm';
 
 import type { ImportedFile } from '@/contract/imports';
@@ -16,7 +14,7 @@ import { arrivalsFromFile } from '../rides/arrival';
 import { storeRide } from '../rides/store-ride';
 import { openArchive } from './archive';
 import { dropReadChunks, type RangeReader } from './chunks';
-import { contentOf, ifDamaged } from './file-content';
+import { ifDamaged, wholeContent } from './file-content';
 import { isNamedAsRide } from './file-names';
 import { addPendingFiles } from './pending-files';
 import { IMPORT_REFUSALS } from './refusals';
@@ -47,7 +45,7 @@ async function readArchive(db: Database, read: RangeReader, archive: PendingFile
 
 async function readRides(read: RangeReader, file: PendingFile): Promise<Save | null> {
   if (file.unpackedBytes > LIMITS.rideFileBytes) return refuse(file, REFUSALS.tooLarge);
-  const bytes = await buffer(contentOf(read, file)).catch(ifDamaged(REFUSALS.damaged));
+  const bytes = await wholeContent(read, file).catch(ifDamaged(REFUSALS.damaged));
   if (isRefusal(bytes)) return refuse(file, bytes);
   const recordings = await readRideFile(bytes, file.listing);
   if (isRefusal(recordings)) return refuse(file, recordings);

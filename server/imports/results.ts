@@ -1,16 +1,18 @@
 import { and, eq, sum } from 'drizzle-orm';
+import { clamp } from 'es-toolkit';
 
 import type { ImportedFile, RideImport } from '@/contract/imports';
-import { clamp } from '@/domain/numbers';
 import type { Refusal } from '@/domain/ride/refusal';
 
 import type { Database } from '../db/database';
 import { insertRows } from '../db/insert-rows';
 import { importedFiles, pendingFiles, rideImports } from '../db/schema/imports';
+import { rides } from '../db/schema/rides';
 import { found } from '../http/api-error';
 import type { RiderScope } from '../riders/rider-scope';
+import { IMPORT_REFUSALS } from './refusals';
 
-/** The rest of the progress bar stands for settling. */
+/** The rest of the progress bar stands for scores, loads and the plan. */
 const READING_SHARE = 0.95;
 
 export function refusedFile(name: string, { refusal }: Refusal): ImportedFile {
@@ -36,19 +38,23 @@ export async function readImport(db: Database, riderId: string, importId: string
     .select({ unread: sum(pendingFiles.share) })
     .from(pendingFiles)
     .where(eq(pendingFiles.importId, importId));
-  const { name, outcome, rideId, reason } = importedFiles;
+  const { name, outcome, reason } = importedFiles;
   const files = await db
-    .select({ name, outcome, rideId, reason })
+    .select({ name, outcome, reason, rideId: rides.id })
     .from(importedFiles)
+    .leftJoin(rides, eq(rides.id, importedFiles.rideId))
     .where(eq(importedFiles.importId, importId))
     .orderBy(importedFiles.id);
+  // An archive is taken to hold no rides until one turns up.
+  const known = files.filter((file) => isDone || file.reason !== IMPORT_REFUSALS.noRideFiles.refusal);
   return {
     status: isDone ? 'done' : 'running',
     progress: isDone ? 1 : READING_SHARE * clamp(1 - Number(unread), 0, 1),
-    files: files.map((file) => ({
+    files: known.map((file) => ({
       ...file,
       rideId: file.rideId ?? undefined,
       reason: file.reason ?? undefined,
+      isDeleted: (file.outcome !== 'refused' && !file.rideId) || undefined,
     })),
   };
 }

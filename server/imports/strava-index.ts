@@ -1,36 +1,96 @@
+import { posix } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 import { parse } from 'csv-parse';
 
-import { LIMITS } from '@/contract/limits';
 import { cleanLabel } from '@/domain/ride/label';
+import type { Refusal } from '@/domain/ride/refusal';
 
 import type { Listing } from '../ride-files/read-ride-file';
+import { isNamedRide, sportNamed } from '../ride-files/sport';
+import { ifDamaged } from './file-content';
 
-export const STRAVA_INDEX = /(^|\/)activities\.csv$/;
-const LISTED_PATH = /^activities\/([^/\s]+)$/;
-const USUAL_COLUMNS = { 'Activity Name': 2, 'Activity Type': 3 };
+export const STRAVA_INDEX = /(^|\/)activities\.csv$/i;
+const ACTIVITY_PATH = /(?:^|\/)activities[/\\]([^/\\,;\t"]+)$/i;
+const USUAL_COLUMNS = { 'activity name': 2, 'activity type': 3 };
+/** Strava writes commas. A spreadsheet saves the file again with whichever its locale uses. */
+const DELIMITERS = [',', ';', '\t'];
+const MAX_ROW_CHARS = 2 ** 18;
+
+const UNREADABLE: Refusal = {
+  refusal:
+    "The export's activities.csv can't be read, so rides can't be told from other sports. " +
+    'Add the ZIP as Strava sent it, or save that file as CSV UTF-8.',
+};
 
 /** Headers are in the rider's language, but the first few columns keep their places. */
-function cell(header: string[], row: string[], title: keyof typeof USUAL_COLUMNS): string | null {
-  return cleanLabel(row.at(header.includes(title) ? header.indexOf(title) : USUAL_COLUMNS[title]) ?? null);
+function listingIn(row: string[], header: string[]): Listing {
+  const cell = (title: keyof typeof USUAL_COLUMNS): string | null =>
+    cleanLabel(row.at(header.includes(title) ? header.indexOf(title) : USUAL_COLUMNS[title]) ?? null);
+  return { name: cell('activity name'), sport: cell('activity type') ?? '' };
 }
 
-/** What a Strava export's activities.csv says about each file, by the file's name. */
-export function readStravaIndex(csv: AsyncIterable<Buffer>): Promise<Map<string, Listing>> {
-  const parser = parse({ bom: true, relaxColumnCount: true, relaxQuotes: true, skipEmptyLines: true });
+/** A file is still the listed one when the rider has unpacked it. */
+function keyOf(path: string): string {
+  return posix.basename(path).toLowerCase().replace(/\.gz$/, '');
+}
+
+function readListings(
+  csv: AsyncIterable<Buffer>,
+  delimiter: string,
+  fileNames: Set<string>,
+): Promise<Map<string, Listing>> {
+  const parser = parse({
+    delimiter,
+    recordDelimiter: ['\r\n', '\n', '\r'],
+    bom: true,
+    ltrim: true,
+    relaxColumnCount: true,
+    relaxQuotes: true,
+    skipEmptyLines: true,
+    maxRecordSize: MAX_ROW_CHARS,
+  });
   return pipeline(csv, parser, async (rows: AsyncIterable<string[]>) => {
     const listings = new Map<string, Listing>();
-    let header: string[] | undefined;
+    let header: string[] = [];
     for await (const row of rows) {
-      header ??= row;
-      const [fileName] = row.flatMap((text) => LISTED_PATH.exec(text)?.[1] ?? []);
-      if (!fileName || listings.size >= LIMITS.archiveEntries) continue;
-      listings.set(fileName, {
-        name: cell(header, row, 'Activity Name'),
-        sport: cell(header, row, 'Activity Type') ?? '',
-      });
+      const cells = row.map((text) => text.trim().toLowerCase());
+      const fileName = cells
+        .map((text) => keyOf(ACTIVITY_PATH.exec(text)?.[1] ?? ''))
+        .findLast((name) => fileNames.has(name));
+      if (!fileName) header = cells.includes('activity type') ? cells : header;
+      // The legs of a triathlon can share one file, and it is the bike leg that counts.
+      else if (!isNamedRide(sportNamed(listings.get(fileName)?.sport ?? '')))
+        listings.set(fileName, listingIn(row, header));
     }
     return listings;
   });
+}
+
+/** Bytes that weren't UTF-8, or columns that have moved. */
+function isGarbled(listings: Listing[]): boolean {
+  const hasLostLetters = listings.some(({ name, sport }) => `${name}${sport}`.includes('\uFFFD'));
+  const hasKeptLetters = listings.some(({ name, sport }) => /[^\0-\x7f\uFFFD]/.test(`${name}${sport}`));
+  return (hasLostLetters && !hasKeptLetters) || !listings.some(({ sport }) => /^\D+$/.test(sport));
+}
+
+/** What a Strava export's activities.csv says about each of `paths`. `open` reads it from the start. */
+export async function listingsFor(
+  paths: string[],
+  open: () => AsyncIterable<Buffer>,
+): Promise<(Listing | null)[] | Refusal> {
+  const fileNames = paths.map(keyOf);
+  for (const delimiter of DELIMITERS) {
+    const listings = await readListings(open(), delimiter, new Set(fileNames)).catch(ifDamaged(null));
+    if (!listings?.size) continue;
+    return isGarbled([...listings.values()])
+      ? UNREADABLE
+      : fileNames.map((name) => listings.get(name) ?? null);
+  }
+  return paths.some((path) => ACTIVITY_PATH.test(path)) ? UNREADABLE : paths.map(() => null);
+}
+
+export async function readStravaIndex(csv: AsyncIterable<Buffer>): Promise<{ get(name: string): Listing | undefined }> {
+  const listings = await readListings(csv, ',', { has: Boolean } as unknown as Set<string>);
+  return { get: (name) => listings.get(keyOf(name)) };
 }

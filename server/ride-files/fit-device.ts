@@ -1,4 +1,9 @@
-import { getFitGarminProductDisplayName, type ParsedFit } from 'fit-file-parser';
+import { getFitGarminProductDisplayName, getFitManufacturerName } from 'fit-file-parser/profile';
+
+import type { FitContents } from './fit-contents';
+
+const FILE_ID = { manufacturer: 1, product: 2, productName: 8 };
+const CREATOR_NAME_FIELD = 27;
 
 /** Makers whose name in the FIT profile isn't the one that riders know. */
 const BRANDS: Record<string, string> = {
@@ -20,13 +25,13 @@ function titleCase(profileName: string): string {
 }
 
 /** Such as "Garmin Edge 530" or "Zwift". */
-export function fitDeviceName(fit: ParsedFit): string | null {
-  const { manufacturer, product, product_name } = fit.file_ids?.[0] ?? {};
-  const creator = fit.device_infos?.find(({ device_index }) => String(device_index) === 'creator');
+export function fitDeviceName({ fileId, creator }: FitContents): string | null {
+  const manufacturer = getFitManufacturerName(fileId?.number(FILE_ID.manufacturer));
+  const names = [fileId?.text(FILE_ID.productName), creator?.text(CREATOR_NAME_FIELD)];
   const model =
-    (manufacturer === 'garmin' && getFitGarminProductDisplayName(product)) ||
-    [product_name, creator?.product_name].find((name) => typeof name === 'string' && MODEL_NAME.test(name));
-  if (typeof manufacturer !== 'string' || manufacturer === 'development') return model ?? null;
+    (manufacturer === 'garmin' && getFitGarminProductDisplayName(fileId?.number(FILE_ID.product))) ||
+    names.find((name) => name && MODEL_NAME.test(name));
+  if (!manufacturer || manufacturer === 'development') return model ?? null;
 
   const brand = BRANDS[manufacturer] ?? titleCase(manufacturer);
   if (!model) return brand;

@@ -1,11 +1,12 @@
+import { cleanLabel } from '@/domain/ride/label';
 import type { Refusal } from '@/domain/ride/refusal';
 
-import { type Activity, isRecorded, MAX_RECORDS } from './activity';
+import type { Activity } from './activity';
 import { REFUSALS } from './refusals';
 import { ANOTHER_SPORT, type Sport, sportNamed } from './sport';
 import type { TrackPoint } from './track';
-import { walkXml } from './xml';
-import { addPoint, blankPoint, readPointElement, xmlNumber } from './xml-point';
+import { readXml } from './xml';
+import { blankPoint, readPointElement, xmlNumber } from './xml-point';
 
 /** Strava's older exports give the sport as a number. */
 const STRAVA_SPORTS: Record<string, string | undefined> = {
@@ -24,37 +25,35 @@ function sportOf(type: string, creator: string): Sport {
   return name ? sportNamed(name) : ANOTHER_SPORT;
 }
 
-export function readGpx(xml: string): Activity[] | Refusal {
+export function readGpx(bytes: Buffer): Promise<Activity[] | Refusal> {
   const activities: Activity[] = [];
   let creator = '';
   let point: TrackPoint | null = null;
-  let hasPlaces = false;
 
-  const isWhole = walkXml(xml, {
-    isFull: () => activities.length > MAX_RECORDS,
-    open({ name, attributes }) {
-      if (name === 'gpx') creator = attributes.creator?.replace('StravaGPX', 'Strava') ?? '';
+  return readXml(bytes, {
+    activities,
+    open({ name }, attributes) {
+      if (name === 'gpx')
+        creator ||= cleanLabel(attributes.creator ?? null)?.replace('StravaGPX', 'Strava') ?? '';
       else if (name === 'trk') activities.push({ sport: 'unnamed', device: creator, track: [] });
-      else if (name === 'trkpt')
+      else if (name === 'rte') activities.push({ sport: REFUSALS.course, track: [] });
+      else if (name === 'trkpt' || name === 'rtept') {
         point = { ...blankPoint(), lat: xmlNumber(attributes.lat), lon: xmlNumber(attributes.lon) };
+      }
     },
     close({ name, parent }, text) {
-      hasPlaces ||= name === 'trkpt' || name === 'rtept';
       const activity = activities.at(-1);
       if (!activity) return;
-      if (point && name === 'trkpt') {
-        addPoint(activity, point);
+      if (point && (name === 'trkpt' || name === 'rtept')) {
+        activity.track.push(point);
         point = null;
       } else if (point) readPointElement(activity, point, name, text);
       else if (name === 'type' && parent === 'trk') activity.sport = sportOf(text, creator);
-      else if (name === 'name' && parent === 'trk') {
+      else if (name === 'name' && (parent === 'trk' || parent === 'rte')) {
         activity.name = text;
         // Runkeeper writes no type, and names every track after its sport.
         if (/runkeeper/i.test(creator)) activity.sport = sportNamed(text);
       }
     },
   });
-  if (activities.some(isRecorded)) return activities;
-  if (!isWhole) return REFUSALS.damaged;
-  return hasPlaces ? REFUSALS.course : REFUSALS.noActivity;
 }

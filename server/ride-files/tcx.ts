@@ -1,54 +1,80 @@
-import type { Refusal } from '@/domain/ride/refusal';
+import { sumBy } from 'es-toolkit';
 
-import { type Activity, isRecorded, MAX_RECORDS } from './activity';
+import type { RecordedSummary } from '@/domain/ride/recording';
+import { isRefusal, type Refusal } from '@/domain/ride/refusal';
+
+import type { Activity } from './activity';
 import { REFUSALS } from './refusals';
-import { ANOTHER_SPORT, sportNamed } from './sport';
+import { sportNamed } from './sport';
 import type { TrackPoint } from './track';
-import { walkXml } from './xml';
-import { addPoint, blankPoint, readPointElement, xmlNumber } from './xml-point';
+import { readXml } from './xml';
+import { blankPoint, readPointElement, readTime, xmlNumber } from './xml-point';
 
-/** Metres a second. */
-const WALKING_SPEED = 1.4;
+const LAP_FIELDS = new Map<string, keyof RecordedSummary>([
+  ['totaltimeseconds', 'sec'],
+  ['averageheartratebpm', 'avgHr'],
+  ['cadence', 'avgCadence'],
+  ['avgwatts', 'avgPower'],
+]);
 
-/** TCX has only "Other" for swims and hikes, but virtual rides are saved under it too. Pace tells them apart. */
-function isTooSlowToRide({ track, distanceM }: Activity): boolean {
-  if (!distanceM || track.length === 0 || track.some(({ power }) => power)) return false;
-  return distanceM < WALKING_SPEED * (track[track.length - 1].time - track[0].time);
+function blankLap(start: number): RecordedSummary {
+  return { start, sec: 0, avgPower: null, np: null, avgHr: null, avgCadence: null };
 }
 
-/** Lap times are left unread: many devices count their stops in them. */
-export function readTcx(xml: string): Activity[] | Refusal {
+function withLap(earlier: RecordedSummary, lap: RecordedSummary): RecordedSummary {
+  function meanOf(field: keyof RecordedSummary): number | null {
+    const given = [earlier, lap].filter((part) => part[field]);
+    return sumBy(given, (part) => Number(part[field]) * part.sec) / sumBy(given, ({ sec }) => sec) || null;
+  }
+  return {
+    ...earlier,
+    sec: earlier.sec + lap.sec,
+    avgPower: meanOf('avgPower'),
+    avgHr: meanOf('avgHr'),
+    avgCadence: meanOf('avgCadence'),
+  };
+}
+
+/** Many devices count their stops in a lap's time, so that serves only for an activity with no points. */
+export async function readTcx(bytes: Buffer): Promise<Activity[] | Refusal> {
   const activities: Activity[] = [];
   let activity: Activity | null = null;
+  let lap: RecordedSummary | null = null;
   let point: TrackPoint | null = null;
-  let withoutActivity: Refusal = REFUSALS.noActivity;
+  let hasWorkout = false;
 
-  const isWhole = walkXml(xml, {
-    isFull: () => activities.length > MAX_RECORDS,
-    open({ name, attributes }) {
+  function readLapElement(into: Activity, current: RecordedSummary, name: string, text: string): void {
+    const field = LAP_FIELDS.get(name);
+    if (field) current[field] = xmlNumber(text) ?? 0;
+    else if (name === 'distancemeters') into.distanceM = (into.distanceM ?? 0) + (xmlNumber(text) ?? 0);
+    else if (name === 'lap') {
+      if (current.sec > 0) into.summary = into.summary ? withLap(into.summary, current) : current;
+      lap = null;
+    }
+  }
+
+  const read = await readXml(bytes, {
+    activities,
+    open({ name }, { Sport = '', StartTime }) {
+      hasWorkout ||= name === 'workout';
       if (name === 'trackpoint') point = blankPoint();
-      else if (name === 'course' || name === 'workout') withoutActivity = REFUSALS[name];
-      else if (name === 'activity') {
-        activity = { sport: sportNamed(attributes.Sport ?? ''), track: [] };
+      else if (name === 'lap') lap = activity && blankLap(readTime(activity, StartTime));
+      else if (name === 'activity' || name === 'course') {
+        activity = { sport: name === 'course' ? REFUSALS.course : sportNamed(Sport), track: [] };
         activities.push(activity);
       }
     },
-    close({ name, parent, attributes }, text) {
+    close({ name, parent }, text) {
+      const subject = name === 'value' ? parent : name;
       if (name === 'trackpoint') {
-        if (activity && point) addPoint(activity, point);
+        if (point) activity?.track.push(point);
         point = null;
-      }
-      if (!activity) return;
-      if (point) readPointElement(activity, point, name === 'value' ? parent : name, text);
+      } else if (!activity || name === 'activity' || name === 'course') activity = null;
+      else if (point) readPointElement(activity, point, subject, text);
+      else if (lap) readLapElement(activity, lap, subject, text);
       else if (name === 'name' && parent === 'creator') activity.device = text;
-      else if (name === 'distancemeters' && parent === 'lap') {
-        activity.distanceM = (activity.distanceM ?? 0) + (xmlNumber(text) ?? 0);
-      } else if (name === 'activity') {
-        if (attributes.Sport === 'Other' && isTooSlowToRide(activity)) activity.sport = ANOTHER_SPORT;
-        activity = null;
-      }
+      else if (name === 'name' && parent === 'course') activity.name = text;
     },
   });
-  if (!isWhole && !activities.some(isRecorded)) return REFUSALS.damaged;
-  return activities.length > 0 ? activities : withoutActivity;
+  return hasWorkout && !isRefusal(read) && read.length === 0 ? REFUSALS.workout : read;
 }

@@ -11,6 +11,8 @@ const POINT_FIELDS = new Map<string, Exclude<keyof TrackPoint, 'time' | 'isStill
   ['hr', 'hr'],
   ['heartrate', 'hr'],
   ['heartratebpm', 'hr'],
+  ['cad', 'cadence'],
+  ['cadence', 'cadence'],
   ['distancemeters', 'odometerM'],
   ['altitudemeters', 'altitudeM'],
   ['ele', 'altitudeM'],
@@ -25,25 +27,34 @@ export function xmlNumber(text = ''): number | null {
 }
 
 export function blankPoint(): TrackPoint {
-  return { time: NaN, power: null, hr: null, odometerM: null, altitudeM: null, lat: null, lon: null };
+  return {
+    time: NaN,
+    power: null,
+    hr: null,
+    cadence: null,
+    isStill: false,
+    odometerM: null,
+    altitudeM: null,
+    lat: null,
+    lon: null,
+  };
 }
 
-/** Both formats mean UTC where they name no zone, and a time in UTC says nothing of the local clock. */
-function readTime(activity: Activity, point: TrackPoint, text: string): void {
+/**
+ * Unix seconds, or NaN. Notes the local offset where there is one: both formats mean UTC where they name no zone,
+ * and a time in UTC says nothing of the local clock.
+ */
+export function readTime(activity: Activity, text = ''): number {
   const match = ISO_TIME.exec(text);
-  if (!match) return;
+  if (!match) return NaN;
   const [, date, clock, sign, hours = 0, minutes = 0] = match;
   const offsetSec = (sign === '-' ? -1 : 1) * (Number(hours) * 3600 + Number(minutes) * 60);
-  point.time = Date.parse(`${date}T${clock}Z`) / 1000 - offsetSec;
   activity.utcOffsetSec ??= offsetSec || null;
+  return Date.parse(`${date}T${clock}Z`) / 1000 - offsetSec;
 }
 
 export function readPointElement(activity: Activity, point: TrackPoint, name: string, text: string): void {
   const field = POINT_FIELDS.get(name);
   if (field) point[field] ??= xmlNumber(text);
-  else if (name === 'time' && Number.isNaN(point.time)) readTime(activity, point, text);
-}
-
-export function addPoint(activity: Activity, point: TrackPoint): void {
-  if (!Number.isNaN(point.time)) activity.track.push(point);
+  else if (name === 'time' && Number.isNaN(point.time)) point.time = readTime(activity, text);
 }

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { and, eq, gt, inArray, lt, or, type SQL } from 'drizzle-orm';
-import { minBy, uniq } from 'es-toolkit';
+import { minBy, omit, uniq } from 'es-toolkit';
 
 import { isLoggedAs, isSameRide } from '@/domain/ride/duplicates';
 
@@ -45,6 +45,16 @@ export async function addCopy(scope: RiderScope, copy: NewCopy): Promise<StoreRe
   );
   const added = logged ? joinRide(scope, copy, [logged.rideId]) : startRide(scope, copy);
   return { outcome: 'added', rideId: await added };
+}
+
+/** Null if it isn't stored. Its ride keeps its id, and all that the rider has said about it. */
+export async function replaceCopy(scope: RiderScope, copy: NewCopy): Promise<StoreResult | null> {
+  const [stored] = await scope.tx
+    .update(rideCopies)
+    .set(omit(copy, ['arrivedAt']))
+    .where(copiesFrom(rideCopies, copy.userId, copy.provider, [copy.externalId]))
+    .returning({ rideId: rideCopies.rideId });
+  return stored ? { outcome: 'duplicate', rideId: await recount(scope, [stored.rideId]) } : null;
 }
 
 /** The copy itself, and those whose time on the clock overlaps it. */

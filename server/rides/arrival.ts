@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { tzOffset } from '@date-fns/tz';
+import { omit } from 'es-toolkit';
 
 import type { CleanedRide } from '@/domain/ride/clean-ride';
 import type { RideMeasures } from '@/domain/ride/measure-ride';
@@ -14,6 +15,8 @@ export interface ArrivingRide extends CopyOrigin {
   recording: Recording;
   /** Its page at the source. */
   url?: string | null;
+  /** The source has changed this copy, so it overwrites the one that is stored. */
+  replaces?: boolean;
 }
 
 export type StoreResult =
@@ -33,22 +36,27 @@ export function arrivalsFromFile(bytes: Buffer, recordings: Recording[]): Arrivi
   }));
 }
 
+/** Where the rider's phone was at that moment, as far as it has told us. */
+function timeZoneAt({ timeZone, pastTimeZones }: RiderScope['profile'], instant: Date): string {
+  return pastTimeZones.find(({ until }) => instant < new Date(until))?.timeZone ?? timeZone;
+}
+
 export function copyOf(
   { riderId, profile, now }: RiderScope,
   { provider, externalId, url = null }: ArrivingRide,
-  { samples, ...ride }: CleanedRide,
+  ride: CleanedRide,
   { bestPower, ...measures }: RideMeasures,
 ): NewCopy {
   return {
-    ...ride,
+    ...omit(ride, ['samples', 'averages']),
     ...measures,
-    ...packSamples(samples),
+    ...packSamples(ride.samples),
     userId: riderId,
     provider,
     externalId,
     url,
     arrivedAt: now,
-    homeOffsetSec: tzOffset(profile.timeZone, ride.startAt) * 60,
+    homeOffsetSec: tzOffset(timeZoneAt(profile, ride.startAt), ride.startAt) * 60,
     bestWatts: bestPower.map(({ watts }) => watts),
   };
 }

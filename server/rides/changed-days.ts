@@ -10,16 +10,19 @@ export const RECOMPUTE: JobKind<{ riderId: string }> = {
   name: 'settle_leftovers',
   key: ({ riderId }) => riderId,
 };
-/** Each stored ride puts the job off again, so it leaves a running import alone. */
+/** Each change puts the job off again, so it leaves a running import alone. */
 const LEFTOVERS_AFTER_SEC = 10;
+const queuedIn = new WeakSet<RiderScope>();
 
 /** Notes that the rides of these days have changed. Should the caller die before it recomputes, a job does. */
-export async function markDaysChanged({ tx, riderId }: RiderScope, dates: LocalDate[]): Promise<void> {
+export async function markDaysChanged(scope: RiderScope, dates: LocalDate[]): Promise<void> {
+  const { tx, riderId } = scope;
   await tx
     .insert(unsettledDays)
     .select(sql`select ${riderId}::uuid, unnest(${sql.param(dates)}::date[])`)
     .onConflictDoNothing();
-  await enqueue(tx, RECOMPUTE, { riderId }, LEFTOVERS_AFTER_SEC);
+  if (!queuedIn.has(scope)) await enqueue(tx, RECOMPUTE, { riderId }, LEFTOVERS_AFTER_SEC);
+  queuedIn.add(scope);
 }
 
 /** Oldest first. They come back if the transaction fails. */

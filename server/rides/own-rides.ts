@@ -14,8 +14,8 @@ import { isRefusal } from '@/domain/ride/refusal';
 import { workouts } from '../db/schema/plans';
 import { rideCopies, type RideRow, rides } from '../db/schema/rides';
 import { ApiError } from '../http/api-error';
-import { isFit } from '../ride-files/fit-framing';
 import { readRideFile } from '../ride-files/read-ride-file';
+import { receiveFile } from '../ride-files/receive-file';
 import type { RiderScope } from '../riders/rider-scope';
 import { withinReachOf } from '../scores/matching';
 import { joinRide, startRide, staysDeleted } from './add-copy';
@@ -120,20 +120,8 @@ export async function logRide(scope: RiderScope, logged: LoggedRide): Promise<{ 
 
 /** The ride in the request's one file. */
 export async function receiveRecording(request: FastifyRequest, name?: string): Promise<ArrivingRide[]> {
-  if (!request.isMultipart()) throw new ApiError('unsupported_type', 'Send the file as a multipart form.');
-  const bytes = await request
-    .file({ limits: { fileSize: MAX_RECORDED_RIDE_BYTES, parts: 10 } })
-    .then((part) => part?.toBuffer())
-    .catch((error: unknown) => {
-      if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError)) return undefined;
-      throw new ApiError(
-        'too_large',
-        `A recorded ride can be at most ${MAX_RECORDED_RIDE_BYTES / 2 ** 20} MB.`,
-      );
-    });
-  if (!bytes) throw new ApiError('invalid_input', "The ride's file didn't arrive whole.");
-  // Any other format can unpack to far more than a request should read.
-  const recordings = isFit(bytes) ? await readRideFile(bytes) : { refusal: "This isn't a FIT file." };
+  const bytes = await receiveFile(request, MAX_RECORDED_RIDE_BYTES, 'A recorded ride');
+  const recordings = await readRideFile(bytes, null, MAX_RECORDED_RIDE_BYTES);
   if (isRefusal(recordings)) throw new ApiError('invalid_input', recordings.refusal);
   return arrivalsFromFile(
     bytes,

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { compact, partition, uniq } from 'es-toolkit';
 
 import { groupCopies } from '@/domain/ride/duplicates';
 
+import { importedFiles } from '../db/schema/imports';
 import { type CopyRow, rideCopies, type RideRow, rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
 import { readEntries } from '../thresholds/entries';
@@ -59,7 +60,11 @@ export async function recount(scope: RiderScope, rideIds: string[]): Promise<str
     dates.push(ride.localDate);
   }
   const absorbed = rideIds.filter((id) => id !== kept.id);
-  await tx.delete(rides).where(inArray(rides.id, absorbed));
+  if (absorbed.length > 0) {
+    const namesOne = and(eq(importedFiles.userId, riderId), inArray(importedFiles.rideId, absorbed));
+    await tx.update(importedFiles).set({ rideId: kept.id }).where(namesOne);
+    await tx.delete(rides).where(inArray(rides.id, absorbed));
+  }
   await markDaysChanged(scope, dates);
   return kept.id;
 }

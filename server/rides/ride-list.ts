@@ -1,13 +1,14 @@
-import { and, desc, eq, exists, isNotNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, desc, eq, exists, isNotNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { dateField, idField, instantField } from '@/contract/fields';
 import type { RideSummary } from '@/contract/rides';
 import type { ReplyOf } from '@/contract/routes';
+import type { LocalDate } from '@/domain/calendar';
 
 import type { Database } from '../db/database';
-import { jsonRow } from '../db/json-select';
+import { jsonRow, jsonRows } from '../db/json-select';
 import { records } from '../db/schema/records';
 import { rides } from '../db/schema/rides';
 import { subquery } from '../db/subquery';
@@ -60,6 +61,21 @@ export async function readRidePage(
     rides: rows.slice(0, PAGE_SIZE).map(({ ride }) => ride),
     nextCursor: last && [last.ride.localDate, last.startAt.toISOString(), last.ride.id].join('_'),
   };
+}
+
+/** Oldest first. */
+export function ridesBetween(
+  riderId: string | SQLWrapper,
+  from: LocalDate | SQLWrapper,
+  to: LocalDate | SQLWrapper,
+): SQL<RideSummary[]> {
+  return jsonRows(
+    subquery
+      .select(summaryFields)
+      .from(rides)
+      .where(and(eq(rides.userId, riderId), between(localDate, from, to)))
+      .orderBy(localDate, rides.startAt, id),
+  );
 }
 
 /** The latest scored ride, or else the latest ride. */

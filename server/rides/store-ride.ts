@@ -3,12 +3,13 @@ import { measureRide } from '@/domain/ride/measure-ride';
 import { isRefusal } from '@/domain/ride/refusal';
 
 import type { RiderScope } from '../riders/rider-scope';
-import { addCopy } from './add-copy';
+import { addCopy, replaceCopy } from './add-copy';
 import { type ArrivingRide, copyOf, refused, type StoreResult } from './arrival';
 
 /** Every ride comes in here, from a file or a source. It costs the same whatever the rider's history. */
 export async function storeRide(scope: RiderScope, arriving: ArrivingRide): Promise<StoreResult> {
   const cleaned = cleanRide(arriving.recording);
   if (isRefusal(cleaned)) return refused(cleaned.refusal);
-  return addCopy(scope, copyOf(scope, arriving, cleaned, measureRide(cleaned)));
+  const copy = copyOf(scope, arriving, cleaned, measureRide(cleaned));
+  return (arriving.replaces && (await replaceCopy(scope, copy))) || addCopy(scope, copy);
 }

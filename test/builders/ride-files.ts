@@ -24,12 +24,14 @@ const at = (field: number, time: number) => instant(field, fromUnixTime(time));
 
 export const fit = {
   id: (type = FIT_TYPE.activity, ...more: FitEncoderField[]): FitMessage => [0, choice(0, type), ...more],
-  records: (points: RecordedPoint[], ...more: FitEncoderField[]) =>
-    points.map(({ time, power, hr }): FitMessage => [
+  records: (points: PlacedPoint[], ...more: FitEncoderField[]) =>
+    points.map(({ time, power, hr, cadence, northM }): FitMessage => [
       20,
       at(253, time),
       uint16(7, power ?? 0xffff),
       uint8(3, hr ?? 0xff),
+      ...(cadence === undefined ? [] : [uint8(4, cadence ?? 0xff)]),
+      ...(northM === undefined ? [] : [uint32(5, Math.round(100 * northM))]),
       ...more,
     ]),
   timer: (time: number, type: 'start' | 'stop'): FitMessage => [
@@ -54,7 +56,7 @@ export function fitFile(messages: FitMessage[]) {
 }
 
 export function fitActivity(
-  points: RecordedPoint[],
+  points: PlacedPoint[],
   sport = FIT_SPORT.cycling,
   ...summary: FitEncoderField[]
 ) {
@@ -63,18 +65,24 @@ export function fitActivity(
 
 const element = (name: string, value: unknown) => (value === null ? '' : `<${name}>${value}</${name}>`);
 const iso = (time: number) => fromUnixTime(time).toISOString();
-// Both formats ride north at 10 m/s, climbing half a metre a second.
-const latitude = (index: number) => (45 + index * 0.00008993).toFixed(7);
-const altitude = (index: number) => 100 + index / 2;
+/** Unless a point says otherwise, each is 10 m north of the last and half a metre higher. */
+export type PlacedPoint = RecordedPoint & { northM?: number; altitudeM?: number };
+const latitude = (northM: number) => (45 + northM * 0.000008993).toFixed(7);
 
-export function tcxFile(points: RecordedPoint[], { sport = 'Biking', distanceM = 10 * points.length } = {}) {
+/** The points, travelling at a steady speed. */
+export function travelling(points: RecordedPoint[], kmh: number): PlacedPoint[] {
+  return points.map((point) => ({ ...point, northM: ((point.time - points[0].time) * kmh) / 3.6 }));
+}
+
+export function tcxFile(points: PlacedPoint[], { sport = 'Biking', distanceM = 10 * points.length } = {}) {
   const track = points.map(
-    ({ time, power, hr }, index) => `
+    ({ time, power, hr, cadence = null, northM, altitudeM }, index) => `
       <Trackpoint>
         <Time>${iso(time)}</Time>
-        <Position><LatitudeDegrees>${latitude(index)}</LatitudeDegrees><LongitudeDegrees>6.5</LongitudeDegrees></Position>
-        <AltitudeMeters>${altitude(index)}</AltitudeMeters>
+        <Position><LatitudeDegrees>${latitude(northM ?? 10 * index)}</LatitudeDegrees><LongitudeDegrees>6.5</LongitudeDegrees></Position>
+        <AltitudeMeters>${altitudeM ?? 100 + index / 2}</AltitudeMeters>
         ${element('HeartRateBpm', hr && element('Value', hr))}
+        ${element('Cadence', cadence)}
         <Extensions><ns3:TPX>${element('ns3:Watts', power)}</ns3:TPX></Extensions>
       </Trackpoint>`,
   );
@@ -93,15 +101,15 @@ export function tcxFile(points: RecordedPoint[], { sport = 'Biking', distanceM =
 }
 
 export function gpxFile(
-  points: RecordedPoint[],
+  points: PlacedPoint[],
   { type = 'cycling', name = 'Col de Joux', creator = 'StravaGPX' } = {},
 ) {
   const track = points.map(
-    ({ time, power, hr }, index) => `
-    <trkpt lat="${latitude(index)}" lon="6.5">
-      <ele>${altitude(index)}</ele>
+    ({ time, power, hr, cadence = null, northM, altitudeM }, index) => `
+    <trkpt lat="${latitude(northM ?? 10 * index)}" lon="6.5">
+      <ele>${altitudeM ?? 100 + index / 2}</ele>
       <time>${iso(time)}</time>
-      <extensions>${element('power', power)}<gpxtpx:TrackPointExtension>${element('gpxtpx:hr', hr)}</gpxtpx:TrackPointExtension></extensions>
+      <extensions>${element('power', power)}<gpxtpx:TrackPointExtension>${element('gpxtpx:hr', hr)}${element('gpxtpx:cad', cadence)}</gpxtpx:TrackPointExtension></extensions>
     </trkpt>`,
   );
   return `<?xml version="1.0" encoding="UTF-8"?>

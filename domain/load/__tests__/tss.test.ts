@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { thresholdsOn } from '../thresholds';
 import { rideStress } from '../tss';
 
-const HOUR = { durationSec: 3600, np: 250, avgHr: 144, powerSec: 3600, isPowerStream: true };
+const HOUR = { durationSec: 3600, np: 250, avgHr: 144, powerSec: 3600, hrSec: 3600, isPowerStream: true };
+const NO_SENSORS = { np: null, avgHr: null, powerSec: 0, hrSec: 0, isPowerStream: false };
 const PATCHY = { powerSec: 1800, isPowerStream: false };
 
 test.each([
@@ -23,6 +24,17 @@ test.each([
     rider: { ftpW: null },
     tssBasis: 'none',
     tss: 0,
+  },
+  { when: 'heart rate is patchier than power', ride: { ...PATCHY, hrSec: 1700 }, tssBasis: 'power', tss: 50 },
+  { when: 'heart rate covers under a fifth', ride: { ...NO_SENSORS, avgHr: 215, hrSec: 700 }, tssBasis: 'none', tss: 0 },
+  { when: 'a ride with power is rated', ride: { feel: 1 }, tssBasis: 'power', tss: 100 },
+  { when: 'an hour without sensors felt easy', ride: { ...NO_SENSORS, feel: 1 }, tssBasis: 'feel', tss: 36 },
+  { when: 'it felt all out', ride: { ...NO_SENSORS, feel: 5 }, tssBasis: 'feel', tss: 100 },
+  {
+    when: 'four hours felt all out, which is no harder than a race as long',
+    ride: { ...NO_SENSORS, durationSec: 14_400, feel: 5 },
+    tssBasis: 'feel',
+    tss: 263.901582,
   },
 ])('TSS is $tss by $tssBasis when $when', ({ ride, rider, tssBasis, tss }) => {
   expect(rideStress({ ...HOUR, ...ride }, { ftpW: 250, thresholdHr: 160, ...rider })).toMatchObject({

@@ -1,16 +1,21 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { cleaned, recordingOf, RIDE_START } from '@/test/builders/recording';
+import { cleaned, pointsOf, recordingOf, RIDE_START } from '@/test/builders/recording';
 
 import { cleanRide } from '../clean-ride';
 import { isRefusal } from '../refusal';
 import { NO_HR, NO_POWER } from '../samples';
+import { stagesOf } from '../tours';
 
 const minute = [{ sec: 60, power: 200, hr: 140 }];
-const wattsAfterCleaning = (watts: number[]) => [
-  ...cleaned(recordingOf(watts.map((power) => ({ sec: 1, power })))).samples.power!,
-];
+/** A minute of riding follows the points, to make a ride of them. */
+function samplesOf(points) {
+  const rest = pointsOf(minute, Math.max(...points.map(({ time }) => time)) + 1);
+  const { power, hr } = cleaned(recordingOf([], { points: [...points, ...rest] })).samples;
+  return { power: [...power!.slice(0, -60)], hr: [...hr!.slice(0, -60)] };
+}
+const wattsAfterCleaning = (watts: number[]) => samplesOf(pointsOf(watts.map((power) => ({ sec: 1, power })))).power;
 
 describe('pauses', () => {
   it.each([
@@ -47,9 +52,9 @@ describe('pauses', () => {
 
   it('drops a stray point even from a ride of a few seconds', () => {
     const ride = cleaned(
-      recordingOf([{ sec: 1 }, { gapSec: 1e8 - 1 }, { sec: 5 }], { start: RIDE_START - 1e8 }),
+      recordingOf([{ sec: 1 }, { gapSec: 1e8 - 1 }, { sec: 15 }], { start: RIDE_START - 1e8 }),
     );
-    expect(ride.samples.stretches).toEqual([{ start: RIDE_START, sec: 5 }]);
+    expect(ride.samples.stretches).toEqual([{ start: RIDE_START, sec: 15 }]);
   });
 
   it.each([
@@ -62,10 +67,47 @@ describe('pauses', () => {
   });
 });
 
+describe('standing with the timer on', () => {
+  const hour = { sec: 3600, power: 200, hr: 140 };
+  function aroundStop(stop, changes = {}) {
+    const points = pointsOf([hour, stop, hour]).map((point, sec) => ({ ...point, isStill: sec >= 3600 && sec < 3600 + stop.sec }));
+    return cleaned(recordingOf([], { points, timerSec: points.length, ...changes }));
+  }
+
+  it.each([
+    ['is a pause after 10 minutes with the meter asleep', { sec: 600, hr: 80 }, 7200],
+    ['is riding when it is shorter', { sec: 599, hr: 80 }, 7799],
+    ['is riding while the meter reads, as on rollers before a race', { sec: 1500, power: 150 }, 8700],
+  ])('%s', (_, stop, durationSec) => {
+    expect(aroundStop(stop)).toMatchObject({ durationSec });
+  });
+
+  it("isn't taken off a timer that has left it out", () => {
+    expect(aroundStop({ sec: 1500 }, { timerSec: 7200 }).durationSec).toBe(7200);
+  });
+
+  it('is riding when the ride never moves', () => {
+    const points = pointsOf([{ sec: 3600, hr: 140 }]).map((point) => ({ ...point, isStill: true }));
+    expect(cleaned(recordingOf([], { points })).durationSec).toBe(3600);
+  });
+});
+
+describe('long breaks', () => {
+  const night = { gapSec: 6 * 3600 };
+  it.each([
+    ['part two rides of 10 minutes', [{ sec: 600 }, night, { sec: 600 }], [600, 600]],
+    ['must be over 6 hours', [{ sec: 600 }, { gapSec: 6 * 3600 - 1 }, { sec: 600 }], [1200]],
+    ['leave a few minutes with the ride before', [{ sec: 600 }, night, { sec: 300 }, night, { sec: 700 }], [900, 700]],
+    ['cut off a scrap of under 2 minutes', [{ sec: 119 }, night, { sec: 600 }], [600]],
+  ])('%s', (_, spells, durations) => {
+    expect(stagesOf(recordingOf(spells)).map((stage) => cleaned(stage).durationSec)).toEqual(durations);
+  });
+});
+
 describe('readings', () => {
   it('holds power across 10 s between records but not 11, and heart rate across both', () => {
     const spells = [10, 11, 1].map((sec) => ({ sec, everySec: sec, power: 200, hr: 140 }));
-    const { power, hr } = cleaned(recordingOf(spells)).samples;
+    const { power, hr } = samplesOf(pointsOf(spells));
     expect([...power!]).toEqual([...Array(11).fill(200), ...Array(10).fill(NO_POWER), 200]);
     expect([...hr!]).toEqual(Array(22).fill(140));
   });
@@ -75,7 +117,7 @@ describe('readings', () => {
       sec: 1,
       ...spell,
     }));
-    const { power, hr } = cleaned(recordingOf(spells)).samples;
+    const { power, hr } = samplesOf(pointsOf(spells));
     expect([...power!]).toEqual([100, 0, NO_POWER]);
     expect([...hr!]).toEqual([NO_HR, NO_HR, 120]);
   });
@@ -86,7 +128,7 @@ describe('readings', () => {
       { time: RIDE_START, power: 200, hr: null },
       { time: RIDE_START + 0.5, power: null, hr: 140 },
     ];
-    const { power, hr } = cleaned(recordingOf([], { points })).samples;
+    const { power, hr } = samplesOf(points);
     expect([...power!, ...hr!]).toEqual([200, 210, 140, 141]);
   });
 
@@ -102,9 +144,8 @@ describe('readings', () => {
     );
   });
 
-  it('has no power when it is all zero or from an e-bike', () => {
+  it('has no power when it is all zero', () => {
     expect(cleaned(recordingOf([{ sec: 60, power: 0 }])).samples.power).toBeNull();
-    expect(cleaned(recordingOf(minute, { isEbike: true })).samples.power).toBeNull();
   });
 });
 
@@ -115,7 +156,8 @@ describe('ranges', () => {
     expect(cleanRide(lasting(72 * 3600 + 1))).toEqual({ refusal: 'A ride can be at most 72 hours long.' });
   });
 
-  it('refuses a recording with no samples or no real date', () => {
+  it('refuses a recording of three seconds, or with no samples or no real date', () => {
+    expect(() => cleaned(recordingOf([{ sec: 3, power: 200 }]))).toThrow('under 10 seconds');
     expect(() => cleaned(recordingOf([]))).toThrow('no recorded samples');
     expect(() => cleaned(recordingOf(minute, { start: 5000 }))).toThrow('no usable date');
   });
@@ -124,6 +166,7 @@ describe('ranges', () => {
     [-25_199, -25_200],
     [20_700, 20_700],
     [-3, 0],
+    [4000, null],
     [-1_136_663_435, null],
   ])('reads a UTC offset of %i s as %s', (utcOffsetSec, expected) => {
     expect(cleaned(recordingOf(minute, { utcOffsetSec })).utcOffsetSec).toBe(expected);

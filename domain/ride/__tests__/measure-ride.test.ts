@@ -45,12 +45,20 @@ describe('measureRide', () => {
     expect(measureRide(rideOf([{ sec, power: 200 }, { sec: 100 - sec }])).isPowerStream).toBe(isPowerStream);
   });
 
+  it('gives the heart rate in the best 10 minutes of power, and the highest over 20 minutes', () => {
+    const spells = [{ sec: 1200, power: 200, hr: 170 }, { gapSec: 900 }, { sec: 600, power: 300, hr: 155 }, { sec: 300, power: 100, hr: 120 }];
+    expect(measureRide(rideOf(spells))).toMatchObject({ hrSec: 2100, hrAtBest10Min: 155, best20MinHr: 170 });
+  });
+
   it('has no figures for a ride without sensors', () => {
     expect(measureRide(rideOf([{ sec: 60 }]))).toEqual({
       avgPower: null,
       np: null,
       avgHr: null,
       powerSec: 0,
+      hrSec: 0,
+      hrAtBest10Min: null,
+      best20MinHr: null,
       isPowerStream: false,
       bestPower: [],
     });
