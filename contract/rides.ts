@@ -7,10 +7,10 @@ import { RIDE_PROVIDERS } from '@/domain/ride/recording';
 
 import { dateField, idField, idParams, instantField, orBlank, quantity, riderText } from './fields';
 import { LIMITS } from './limits';
+import { chartSchema, linkSchema, matchSchema } from './match';
 import { celebrationSchema, recordSchema } from './records';
 import type { Routes } from './route';
 import { scoreSchema } from './score';
-import { workoutSchema } from './workouts';
 
 const MAX_NOTE_CHARS = 2000;
 /** A day of riding at a sample a second takes under half of this. */
@@ -55,8 +55,6 @@ export const rideSummarySchema = z.object({
 });
 export type RideSummary = z.infer<typeof rideSummarySchema>;
 
-const series = z.array(z.int().nullable()).nullable();
-
 const rideSchema = rideSummarySchema.extend({
   startAt: instantField,
   localTime: z.string().describe('The start on the local clock, as HH:mm.'),
@@ -86,13 +84,8 @@ const rideSchema = rideSummarySchema.extend({
   zoneTime: z
     .object({ basis: z.enum(TARGET_BASES), sec: z.array(z.int()).describe('From zone 1 up.') })
     .nullable(),
-  chart: z
-    .object({ stepSec: z.int(), power: series, hr: series })
-    .describe('Means over steps of riding time.'),
-  score: scoreSchema.nullable(),
-  noScoreReason: z.string().nullable(),
-  workout: workoutSchema.pick({ id: true, title: true, family: true, steps: true }).nullable(),
-  linkableWorkouts: z.array(workoutSchema.pick({ id: true, title: true, date: true, plannedSec: true })),
+  chart: chartSchema,
+  ...matchSchema.shape,
   records: z.array(recordSchema).describe('The records this ride set when it was ridden, baselines aside.'),
   celebration: celebrationSchema.nullable(),
 });
@@ -171,6 +164,6 @@ export const rideRoutes = {
     method: 'PUT',
     path: '/rides/:id/workout',
     summary: 'Link a ride to a workout within a day of it, or unlink it with null',
-    body: z.object({ workoutId: idField.nullable() }),
+    body: linkSchema,
   },
 } as const satisfies Routes;

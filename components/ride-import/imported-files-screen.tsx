@@ -5,11 +5,10 @@ import { byOutcome, OUTCOME_LOOKS, tallyFiles } from '@/components/training/impo
 import { ImportedFileRow } from '@/components/training/imports/imported-file-row';
 import { LongList } from '@/components/ui/long-list';
 import { PushedScreen } from '@/components/ui/pushed-screen';
-import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import type { ImportedFile, ImportOutcome } from '@/contract/imports';
-import { useRideImport } from '@/hooks/use-ride-import';
+import { useRideImports } from '@/hooks/use-ride-import';
 import { joinFacts } from '@/lib/format/facts';
 
 const { added, duplicate, refused } = OUTCOME_LOOKS;
@@ -30,7 +29,7 @@ function FilesByOutcome({ files }: { files: ImportedFile[] }): ReactNode {
         renderItem={({ item }) => <ImportedFileRow file={item} />}
         ListEmptyComponent={
           <Text variant="secondary" className="py-8 text-center">
-            None in this import.
+            No files here.
           </Text>
         }
       />
@@ -39,17 +38,11 @@ function FilesByOutcome({ files }: { files: ImportedFile[] }): ReactNode {
 }
 
 export function ImportedFilesScreen(): ReactNode {
-  const { query } = useRideImport();
-  if (!query) return <Redirect href="/rides" />;
+  const { files, finishedCount } = useRideImports();
+  if (finishedCount === 0) return <Redirect href="/rides" />;
   return (
-    <PushedScreen
-      title="Imported files"
-      subtitle={query.data && joinFacts(...tallyFiles(query.data.files))}
-      scrolls={false}
-    >
-      <QueryView query={query} skeleton={[44, 320]}>
-        {({ files }) => <FilesByOutcome files={files} />}
-      </QueryView>
+    <PushedScreen title="Imported files" subtitle={joinFacts(...tallyFiles(files))} scrolls={false}>
+      <FilesByOutcome files={files} />
     </PushedScreen>
   );
 }

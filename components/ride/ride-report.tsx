@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { PERSONA_ICONS } from '@/components/rider-forms/wording';
 import { CelebrationBanner } from '@/components/training/celebrations/celebration-banner';
-import { CoachCard } from '@/components/training/coach-card';
+import { ScoreCard } from '@/components/training/score-card';
 import { ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
 import { Deferred } from '@/components/ui/deferred';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import type { ThresholdKind } from '@/contract/fitness';
 import type { Ride } from '@/contract/rides';
 import { useProfile } from '@/hooks/use-account';
@@ -15,19 +13,20 @@ import { showFailure, showToast } from '@/lib/toast';
 
 import { DeleteRideDialog } from './delete-ride-dialog';
 import { LinkSheet } from './link-sheet';
+import { AdviceCard } from './sections/advice-card';
 import { Badges } from './sections/badges';
 import { BestPowerCard } from './sections/best-power-card';
+import { JoinedRides } from './sections/joined-rides';
 import { LoadCard } from './sections/load-card';
 import { MetricsCard } from './sections/metrics-card';
 import { PlanAndRide } from './sections/plan-and-ride';
 import { RideOptions } from './sections/ride-options';
-import { ScoreCard } from './sections/score-card';
 import { SensorsCard } from './sections/sensors-card';
 import { ZonesCard } from './sections/zones-card';
 
 export function RideReport({ ride }: { ride: Ride }): ReactNode {
   const { id, celebration, score, noScoreReason, zoneTime } = ride;
-  const { units, weightKg, personaId } = useProfile();
+  const { units, weightKg } = useProfile();
   const excluding = useApiMutation('excludeRidePower');
   const [overlay, setOverlay] = useState<'link' | 'delete' | ThresholdKind | null>(null);
   const close = (): void => setOverlay(null);
@@ -49,14 +48,11 @@ export function RideReport({ ride }: { ride: Ride }): ReactNode {
       {score && (
         <>
           <ScoreCard score={score} />
-          <CoachCard label="Next time" icon={PERSONA_ICONS[personaId]}>
-            <Text variant="secondary" tone="ink">
-              {score.feedback}
-            </Text>
-          </CoachCard>
+          <AdviceCard advice={score} />
           <PlanAndRide ride={ride} basis={score.basis} />
         </>
       )}
+      <JoinedRides ride={ride} />
       <MetricsCard ride={ride} units={units} />
       <Deferred>
         <LoadCard ride={ride} onAddThreshold={setOverlay} />

@@ -1,10 +1,9 @@
 import { promisify } from 'node:util';
 import { constants, createGunzip, gunzip } from 'node:zlib';
 
-import { Mutex, uniq } from 'es-toolkit';
+import { Mutex } from 'es-toolkit';
 
 import { LIMITS } from '@/contract/limits';
-import { cleanLabel } from '@/domain/ride/label';
 import type { Recording } from '@/domain/ride/recording';
 import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 
@@ -12,10 +11,10 @@ import { type Activity, ridesAmong } from './activity';
 import { readFit } from './fit';
 import { isFit } from './fit-messages';
 import { readGpx } from './gpx';
+import { type Profile, profileOf } from './profile';
 import { largerThan, REFUSALS } from './refusals';
 import { isNamedRide, type Sport, sportNamed } from './sport';
 import { readTcx } from './tcx';
-import { distancesAlong } from './track';
 
 const XML_ROOT = /<(?:[\w.-]{1,50}:)?(gpx|TrainingCenterDatabase)[\s>]/i;
 const ROOT_WITHIN_BYTES = 2 ** 16;
@@ -24,18 +23,11 @@ const LENIENT = { finishFlush: constants.Z_SYNC_FLUSH };
 /** Files larger than this take turns, so that a process holds only one of them unpacked. */
 const LARGE_BYTES = 4 * 2 ** 20;
 const largeFileTurn = new Mutex();
-const RIDDEN_STEP_SHARE = 0.99;
 
 /** What an export's index says about one of its files. */
 export interface Listing {
   name: string | null;
   sport: string;
-}
-
-/** A route with its heights, and nothing of where it is. */
-export interface Profile {
-  name: string | null;
-  points: { distanceM: number; altitudeM: number | null }[];
 }
 
 /** Stops counting past `maxBytes`. Null for a damaged stream. */
@@ -113,21 +105,4 @@ export function readRideFile(
 /** The route of a course or of a recorded ride, in any of those formats. */
 export function readProfile(file: Buffer, maxBytes: number): Promise<Profile | Refusal> {
   return readFile(file, maxBytes, profileOf);
-}
-
-function profileOf(activities: Activity[]): Profile | Refusal {
-  // A GPX often gives its way twice, as a track and as a route of turns.
-  const tracks = activities.filter(({ sport, track }) => typeof sport === 'string' && track.length > 0);
-  const parts = tracks.length > 0 ? tracks : activities;
-  const track = parts.flatMap((part) => part.track);
-  const asRidden = distancesAlong(track);
-  const asDrawn = distancesAlong(track, Infinity);
-  // Route planners make their times up, so that more than a few of a course's steps look too fast to have been ridden.
-  const isRidden = uniq(asRidden.metres).length > uniq(asDrawn.metres).length * RIDDEN_STEP_SHARE;
-  const { points, metres } = isRidden ? asRidden : asDrawn;
-  if (!metres.at(-1)) return REFUSALS.noRoute;
-  return {
-    name: cleanLabel(parts[0].name ?? null),
-    points: points.map(({ altitudeM }, index) => ({ distanceM: metres[index], altitudeM })),
-  };
 }

@@ -57,7 +57,10 @@ function stepSec(from: TrackPoint, to: TrackPoint): number {
  * The metres travelled by each point that says where it is, by the odometer or else by positions. Steps that no
  * bicycle could make are left out, such as a bad fix, a reset odometer or a lift by train.
  */
-export function distancesAlong(track: TrackPoint[], maxSpeed = MAX_SPEED): { points: TrackPoint[]; metres: number[] } {
+export function distancesAlong(
+  track: TrackPoint[],
+  maxSpeed = MAX_SPEED,
+): { points: TrackPoint[]; metres: number[] } {
   function along(points: TrackPoint[], stepM: typeof greatCircleM): ReturnType<typeof distancesAlong> {
     let total = 0;
     const metres = points.map((point, index) => {

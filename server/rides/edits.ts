@@ -1,17 +1,13 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import type { rideEditSchema } from '@/contract/rides';
-import { daysBetween } from '@/domain/calendar';
 import type { Feel } from '@/domain/ride/feel';
 import { cleanLabel } from '@/domain/ride/label';
 
-import { workouts } from '../db/schema/plans';
 import { rideCopies, type RideRow, rides } from '../db/schema/rides';
-import { ApiError, found } from '../http/api-error';
+import { ApiError } from '../http/api-error';
 import type { RiderScope } from '../riders/rider-scope';
-import { LINK_REACH_DAYS } from '../scores/matching';
-import { markDaysChanged } from './changed-days';
 import { copiesFrom, type CopyOrigin } from './copies';
 import { recount } from './recount';
 
@@ -63,24 +59,4 @@ export async function rateRide(
   if (ride.feelActionIds.includes(actionId.toLowerCase())) return;
   const feelActionIds = [...ride.feelActionIds, actionId].slice(-REMEMBERED_RATINGS);
   await chooseFor(scope, ride.id, { feel, feelActionIds });
-}
-
-/** With null, takes the ride off its workout and keeps it from being matched again. */
-export async function linkRide(scope: RiderScope, ride: RideRow, workoutId: string | null): Promise<void> {
-  const { tx, riderId } = scope;
-  if (workoutId) {
-    const [workout] = await tx
-      .select({ date: workouts.date })
-      .from(workouts)
-      .where(and(eq(workouts.id, workoutId), eq(workouts.userId, riderId)));
-    if (Math.abs(daysBetween(ride.localDate, found(workout, 'workout').date)) > LINK_REACH_DAYS) {
-      throw new ApiError('invalid_input', 'A ride can only be linked to a workout within a day of it.');
-    }
-    await tx.update(rides).set({ linkedWorkoutId: null }).where(eq(rides.linkedWorkoutId, workoutId));
-  }
-  await tx
-    .update(rides)
-    .set({ linkedWorkoutId: workoutId, isUnlinked: !workoutId })
-    .where(eq(rides.id, ride.id));
-  await markDaysChanged(scope, [ride.localDate]);
 }

@@ -3,7 +3,8 @@ import type { rideRoutes } from '@/contract/rides';
 import type { RideRow } from '../db/schema/rides';
 import type { Call, Handlers } from '../http/handler';
 import { changeRider, type RiderScope } from '../riders/rider-scope';
-import { chooseFor, editRide, linkRide, rateRide } from './edits';
+import { linkRide } from '../scores/link-ride';
+import { chooseFor, editRide, rateRide } from './edits';
 import { logRide, receiveRecording, saveRecordedRide } from './own-rides';
 import { deleteRide } from './removal';
 import { readRide, readRideRow } from './ride-detail';
@@ -34,5 +35,5 @@ export const rideHandlers: Handlers<typeof rideRoutes> = {
     changeRide(call, (scope, { id }) => chooseFor(scope, id, { isPowerExcluded: call.body.isExcluded })),
   excludeRideHr: (call) =>
     changeRide(call, (scope, { id }) => chooseFor(scope, id, { isHrExcluded: call.body.isExcluded })),
-  linkRide: (call) => changeRide(call, (scope, ride) => linkRide(scope, ride, call.body.workoutId)),
+  linkRide: (call) => changeRide(call, (scope, ride) => linkRide(scope, ride, call.body)),
 };

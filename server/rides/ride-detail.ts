@@ -1,4 +1,4 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { pick, uniqBy } from 'es-toolkit';
 
 import type { Ride } from '@/contract/rides';
@@ -10,14 +10,12 @@ import type { RideSamples } from '@/domain/ride/samples';
 import { hrZoneTime, powerZoneTime } from '@/domain/ride/zone-time';
 
 import type { Database, Queryable } from '../db/database';
-import { workouts } from '../db/schema/plans';
 import { type RideRow, rides } from '../db/schema/rides';
 import { rideEventId } from '../events/event-ride';
 import { found } from '../http/api-error';
 import { readRideHonours } from '../records/read-records';
-import { withinReachOf } from '../scores/matching';
+import { readMatch } from '../scores/read-match';
 import { readCopies } from './copies';
-import { whyUnmatched, whyUnscored } from './no-score-reason';
 import { shownRideName } from './ride-list';
 import { readSamples } from './streams';
 
@@ -54,7 +52,6 @@ export async function readRide(db: Database, ride: RideRow, today: LocalDate): P
     bestPower: ride.bestWatts.map((watts, index) => ({ sec: CURVE_DURATIONS_SEC[index], watts })),
     zoneTime: zoneTimeOf(ride, samples),
     chart: rideChart(samples),
-    score: ride.score && { ...ride.score, intervals: ride.intervalResults },
     hasRecord: records.length > 0,
     records,
     celebration,
@@ -67,29 +64,4 @@ function zoneTimeOf({ tssBasis, working }: RideRow, { power, hr }: RideSamples):
   return tssBasis === 'power'
     ? power && { basis: 'power', sec: powerZoneTime(power, working.threshold) }
     : hr && { basis: 'hr', sec: hrZoneTime(hr, working.threshold) };
-}
-
-async function readMatch(
-  db: Database,
-  ride: RideRow,
-): Promise<Pick<Ride, 'workout' | 'linkableWorkouts' | 'noScoreReason'>> {
-  const { id, title, date, family, steps, plannedSec } = workouts;
-  const nearby = await db
-    .select({ id, title, date, family, steps, plannedSec, rideId: rides.id })
-    .from(workouts)
-    .leftJoin(rides, eq(rides.plannedWorkoutId, id))
-    .where(and(eq(workouts.userId, ride.userId), between(date, ...withinReachOf([ride.localDate]))))
-    .orderBy(date, id);
-
-  const matched = nearby.find((workout) => workout.id === ride.plannedWorkoutId);
-  const sameDay = nearby.filter((workout) => workout.date === ride.localDate);
-  const reason = matched ? whyUnscored(ride, matched.family) : whyUnmatched(ride, sameDay);
-  return {
-    workout: matched ? pick(matched, ['id', 'title', 'family', 'steps']) : null,
-    // A workout of the ride's own day is offered even when taken, since the wrong ride may have matched it.
-    linkableWorkouts: nearby
-      .filter((workout) => workout !== matched && (!workout.rideId || sameDay.includes(workout)))
-      .map((workout) => pick(workout, ['id', 'title', 'date', 'plannedSec'])),
-    noScoreReason: ride.score ? null : reason,
-  };
 }

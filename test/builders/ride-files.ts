@@ -5,7 +5,7 @@ import { FitEncoder, type FitEncoderField } from 'fit-file-parser/encoder';
 import { ZipFile } from 'yazl';
 
 import type { RecordedPoint } from '@/domain/ride/recording';
-import { choice, instant, uint8, uint16 } from '@/server/workout-files/fit-fields';
+import { choice, instant, uint8, uint16, uint32 } from '@/server/workout-files/fit-fields';
 
 export const FIT_SPORT = {
   generic: 0,
@@ -55,11 +55,7 @@ export function fitFile(messages: FitMessage[]) {
   return Buffer.from(encoder.close());
 }
 
-export function fitActivity(
-  points: PlacedPoint[],
-  sport = FIT_SPORT.cycling,
-  ...summary: FitEncoderField[]
-) {
+export function fitActivity(points: PlacedPoint[], sport = FIT_SPORT.cycling, ...summary: FitEncoderField[]) {
   return fitFile([fit.id(), ...fit.records(points), fit.session(points[0].time, sport, ...summary)]);
 }
 

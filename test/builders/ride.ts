@@ -40,6 +40,7 @@ export function aRide(changes: Partial<Ride> = {}): Ride {
     plannedWorkoutId: null,
     workout: null,
     linkableWorkouts: [],
+    joined: null,
     score: null,
     noScoreReason: 'No workout was planned for this day.',
     hasRecord: false,

@@ -4,6 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { ImportedFile } from '@/contract/imports';
 import { Backend } from '@/test/app/backend';
 import { press, see } from '@/test/app/gestures';
+import { aPickedFile } from '@/test/app/phone-files';
 import { passTime, renderApp, restartApp } from '@/test/app/render-app';
 import { aConnection } from '@/test/builders/connection';
 import { aRide, RIDE_ID } from '@/test/builders/ride';
@@ -17,7 +18,7 @@ const ADDED: ImportedFile = { name: 'evening.fit', outcome: 'added', rideId: RID
 const REFUSED: ImportedFile = { name: 'pool.fit', outcome: 'refused', reason: 'This is a swim.' };
 
 async function addFile(size = 1000) {
-  const assets = [{ name: 'export.zip', uri: 'file:///export.zip', size, lastModified: 0 }];
+  const assets = [{ ...aPickedFile('export.zip'), size }];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
   await press('Add a ride file');
 }

@@ -18,12 +18,15 @@ const MOST_LISTED_HERE = 3;
 
 export function ImportResult({
   files,
+  uploads,
   onDismiss,
 }: {
   files: ImportedFile[];
+  uploads: number;
   onDismiss: () => void;
 }): ReactNode {
-  const [added, rest] = tallyFiles(files);
+  const [tally, rest] = tallyFiles(files);
+  const added = uploads > 1 ? `${tally} from ${uploads} uploads` : tally;
   useAnnouncement(`${added}. ${rest}`);
 
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { useRideImport } from '@/hooks/use-ride-import';
+import { useRideImports } from '@/hooks/use-ride-import';
 import { useRideUpload, useUploadState } from '@/hooks/use-ride-upload';
 import { messageOf } from '@/lib/backend/api-error';
 import { formatCount } from '@/lib/format/numbers';
@@ -33,52 +33,50 @@ function Failure({ title, error, onRetry, onDismiss }: FailureProps): ReactNode 
   );
 }
 
-/** The latest file import, from its upload to its result. Draws nothing when there is none. */
-export function ImportStatus(): ReactNode {
+function UploadStatus(): ReactNode {
   const upload = useUploadState();
   const { send, abandon } = useRideUpload();
-  const { query, dismiss } = useRideImport();
-
-  if (upload?.error) {
-    return (
-      <Failure
-        title="The upload didn't finish"
-        error={upload.error}
-        onRetry={() => send(upload.files)}
-        onDismiss={abandon}
-      />
-    );
-  }
-  if (upload) {
-    return (
-      <Card outlined>
-        <ImportProgress
-          title={`Uploading ${formatCount(upload.files.length, 'file')}`}
-          share={upload.share}
-          note="Keep the app open until this finishes."
-        />
-      </Card>
-    );
-  }
-  if (!query) return null;
-  if (query.data?.status === 'done') return <ImportResult files={query.data.files} onDismiss={dismiss} />;
-  if (query.error) {
-    return (
-      <Failure
-        title="We couldn't check on your import"
-        error={query.error}
-        onRetry={query.refetch}
-        onDismiss={dismiss}
-      />
-    );
-  }
-  return (
+  if (!upload) return null;
+  const { files, share, error } = upload;
+  return error ? (
+    <Failure title="The upload didn't finish" error={error} onRetry={() => send(files)} onDismiss={abandon} />
+  ) : (
     <Card outlined>
       <ImportProgress
-        title="Reading your rides"
-        share={query.data?.progress ?? 0}
-        note="This carries on if you leave or close the app."
+        title={`Uploading ${formatCount(files.length, 'file')}`}
+        share={share}
+        note="Keep the app open until this finishes."
       />
     </Card>
+  );
+}
+
+/** File imports, from their upload to their result. Draws nothing when there is none. */
+export function ImportStatus(): ReactNode {
+  const { files, finishedCount, isReading, progress, error, retry, dismiss } = useRideImports();
+  return (
+    <>
+      <UploadStatus />
+      {isReading && (
+        <Card outlined>
+          <ImportProgress
+            title="Reading your rides"
+            share={progress}
+            note="This carries on if you leave or close the app."
+          />
+        </Card>
+      )}
+      {error && (
+        <Failure
+          title="We couldn't check on your import"
+          error={error}
+          onRetry={retry}
+          onDismiss={() => dismiss('failed')}
+        />
+      )}
+      {finishedCount > 0 && (
+        <ImportResult files={files} uploads={finishedCount} onDismiss={() => dismiss('finished')} />
+      )}
+    </>
   );
 }

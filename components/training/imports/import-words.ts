@@ -28,5 +28,7 @@ export function tallyOf(added: number, duplicates: number, refused: number): Tal
 
 export function tallyFiles(files: ImportedFile[]): Tally {
   const { added, duplicate, refused } = byOutcome(files);
-  return tallyOf(added.length, duplicate.length, refused.length);
+  const [tally, rest] = tallyOf(added.length, duplicate.length, refused.length);
+  const deleted = files.filter(({ isDeleted }) => isDeleted).length;
+  return [tally, joinFacts(rest, deleted > 0 && `${formatWhole(deleted)} since deleted`)];
 }

@@ -9,12 +9,14 @@ import type { ImportedFile } from '@/contract/imports';
 import { openRide } from '../links';
 import { OUTCOME_LOOKS } from './import-words';
 
+const DELETED = { label: 'Ride deleted', icon: 'trash-outline', tone: 'muted' } as const;
+
 export function ImportedFileRow({
-  file: { name, outcome, rideId, reason },
+  file: { name, outcome, rideId, reason, isDeleted },
 }: {
   file: ImportedFile;
 }): ReactNode {
-  const { label, icon, tone } = OUTCOME_LOOKS[outcome];
+  const { label, icon, tone } = isDeleted ? DELETED : OUTCOME_LOOKS[outcome];
   return (
     <TableRow onPress={rideId ? () => openRide(rideId) : undefined}>
       <Icon name={icon} tone={tone} />

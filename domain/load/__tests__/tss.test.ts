@@ -26,7 +26,12 @@ test.each([
     tss: 0,
   },
   { when: 'heart rate is patchier than power', ride: { ...PATCHY, hrSec: 1700 }, tssBasis: 'power', tss: 50 },
-  { when: 'heart rate covers under a fifth', ride: { ...NO_SENSORS, avgHr: 215, hrSec: 700 }, tssBasis: 'none', tss: 0 },
+  {
+    when: 'heart rate covers under a fifth',
+    ride: { ...NO_SENSORS, avgHr: 215, hrSec: 700 },
+    tssBasis: 'none',
+    tss: 0,
+  },
   { when: 'a ride with power is rated', ride: { feel: 1 }, tssBasis: 'power', tss: 100 },
   { when: 'an hour without sensors felt easy', ride: { ...NO_SENSORS, feel: 1 }, tssBasis: 'feel', tss: 36 },
   { when: 'it felt all out', ride: { ...NO_SENSORS, feel: 5 }, tssBasis: 'feel', tss: 100 },

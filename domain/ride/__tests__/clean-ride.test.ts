@@ -15,7 +15,8 @@ function samplesOf(points) {
   const { power, hr } = cleaned(recordingOf([], { points: [...points, ...rest] })).samples;
   return { power: [...power!.slice(0, -60)], hr: [...hr!.slice(0, -60)] };
 }
-const wattsAfterCleaning = (watts: number[]) => samplesOf(pointsOf(watts.map((power) => ({ sec: 1, power })))).power;
+const wattsAfterCleaning = (watts: number[]) =>
+  samplesOf(pointsOf(watts.map((power) => ({ sec: 1, power })))).power;
 
 describe('pauses', () => {
   it.each([
@@ -70,7 +71,10 @@ describe('pauses', () => {
 describe('standing with the timer on', () => {
   const hour = { sec: 3600, power: 200, hr: 140 };
   function aroundStop(stop, changes = {}) {
-    const points = pointsOf([hour, stop, hour]).map((point, sec) => ({ ...point, isStill: sec >= 3600 && sec < 3600 + stop.sec }));
+    const points = pointsOf([hour, stop, hour]).map((point, sec) => ({
+      ...point,
+      isStill: sec >= 3600 && sec < 3600 + stop.sec,
+    }));
     return cleaned(recordingOf([], { points, timerSec: points.length, ...changes }));
   }
 
@@ -97,7 +101,11 @@ describe('long breaks', () => {
   it.each([
     ['part two rides of 10 minutes', [{ sec: 600 }, night, { sec: 600 }], [600, 600]],
     ['must be over 6 hours', [{ sec: 600 }, { gapSec: 6 * 3600 - 1 }, { sec: 600 }], [1200]],
-    ['leave a few minutes with the ride before', [{ sec: 600 }, night, { sec: 300 }, night, { sec: 700 }], [900, 700]],
+    [
+      'leave a few minutes with the ride before',
+      [{ sec: 600 }, night, { sec: 300 }, night, { sec: 700 }],
+      [900, 700],
+    ],
     ['cut off a scrap of under 2 minutes', [{ sec: 119 }, night, { sec: 600 }], [600]],
   ])('%s', (_, spells, durations) => {
     expect(stagesOf(recordingOf(spells)).map((stage) => cleaned(stage).durationSec)).toEqual(durations);

@@ -99,16 +99,25 @@ describe('what counts as a ride', () => {
 
   it('refuses two hours at 2.7 km/h that name no sport, and takes them at 20 km/h or with power', async () => {
     const unnamed = (kmh, power) =>
-      readRide(fitActivity(travelling(pointsOf([{ sec: 7200, hr: 120, power, everySec: 5 }]), kmh), FIT_SPORT.generic));
+      readRide(
+        fitActivity(
+          travelling(pointsOf([{ sec: 7200, hr: 120, power, everySec: 5 }]), kmh),
+          FIT_SPORT.generic,
+        ),
+      );
     await expect(unnamed(2.7, null)).rejects.toThrow('too slow to be a ride');
     expect(await unnamed(20, null)).toMatchObject({ avgHr: 120 });
     expect(await unnamed(2.7, 200)).toMatchObject({ avgPower: 200 });
   });
 
   it('leaves out a leg that names no sport when it sits beside a bike leg', async () => {
-    const legs = [FIT_SPORT.generic, FIT_SPORT.cycling].map((sport, leg) => fit.session(RIDE_START + 60 * leg, sport));
+    const legs = [FIT_SPORT.generic, FIT_SPORT.cycling].map((sport, leg) =>
+      fit.session(RIDE_START + 60 * leg, sport),
+    );
     const file = fitFile([fit.id(), ...fit.records(pointsOf([{ sec: 120 }])), ...legs]);
-    expect(await readRideFile(file)).toMatchObject([{ points: { length: 60, 0: { time: RIDE_START + 60 } } }]);
+    expect(await readRideFile(file)).toMatchObject([
+      { points: { length: 60, 0: { time: RIDE_START + 60 } } },
+    ]);
   });
 
   it.each([
@@ -116,7 +125,9 @@ describe('what counts as a ride', () => {
     ['indoor cycling', 6, { isIndoor: true, isVirtual: false }],
     ['virtual activity', 58, { isIndoor: true, isVirtual: true }],
   ])('knows where "%s" was ridden', async (_, subSport, setting) => {
-    expect(await readRide(fitActivity(minute, FIT_SPORT.cycling, choice(6, subSport)))).toMatchObject(setting);
+    expect(await readRide(fitActivity(minute, FIT_SPORT.cycling, choice(6, subSport)))).toMatchObject(
+      setting,
+    );
   });
 
   it('takes only the bike leg of a triathlon', async () => {

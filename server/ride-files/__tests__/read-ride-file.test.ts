@@ -8,7 +8,16 @@ import { measureRide } from '@/domain/ride/measure-ride';
 import { isRefusal } from '@/domain/ride/refusal';
 import { uint16, uint32 } from '@/server/workout-files/fit-fields';
 import { pointsOf } from '@/test/builders/recording';
-import { fit, FIT_SPORT, FIT_TYPE, fitActivity, fitFile, gpxFile, tcxFile, travelling } from '@/test/builders/ride-files';
+import {
+  fit,
+  FIT_SPORT,
+  FIT_TYPE,
+  fitActivity,
+  fitFile,
+  gpxFile,
+  tcxFile,
+  travelling,
+} from '@/test/builders/ride-files';
 
 import { readProfile, readRideFile } from '../read-ride-file';
 import { readRide } from './read-ride';
@@ -52,16 +61,51 @@ describe('readRideFile', () => {
     ...['Run', 'Workout', 'Sail', 'Virtual Run', 'Lauf', 'Kajak fahren', 'Skifahren', 'Course à pied'],
     ...['Vélo elliptique', 'Carrera', 'Corsa', 'Motociclismo', 'Hardloopsessie', 'Бег', 'ランニング', '跑步'],
   ])('refuses what an export lists as "%s", whatever the file says', async (sport) => {
-    for (const type of ['', 'cycling']) await expect(listedAs(sport, type)).rejects.toThrow(/not (as )?a ride/);
+    for (const type of ['', 'cycling'])
+      await expect(listedAs(sport, type)).rejects.toThrow(/not (as )?a ride/);
   });
 
   it.each([
-    ['a ride', ['Ride', 'Radfahrt', 'Vélo', 'Sortie VTT', 'Bicicleta', 'Ciclismo', 'Pedalada', 'Fietsrit', 'Велосипед', 'ライド', '骑行', 'Bersepeda']],
-    ['an e-bike', ['E-Bike-Radfahrt', 'E-Mountainbike-Fahrt', 'Vélo électrique', 'Bicicleta elétrica', 'Bici elettrica', 'Электровелосипед', 'Eバイクライド', '电动自行车']],
-    ['virtual', ['Virtual Ride', 'Virtuelle Radfahrt', 'Sortie virtuelle', 'Pedalada virtual', 'バーチャルライド']],
+    [
+      'a ride',
+      [
+        'Ride',
+        'Radfahrt',
+        'Vélo',
+        'Sortie VTT',
+        'Bicicleta',
+        'Ciclismo',
+        'Pedalada',
+        'Fietsrit',
+        'Велосипед',
+        'ライド',
+        '骑行',
+        'Bersepeda',
+      ],
+    ],
+    [
+      'an e-bike',
+      [
+        'E-Bike-Radfahrt',
+        'E-Mountainbike-Fahrt',
+        'Vélo électrique',
+        'Bicicleta elétrica',
+        'Bici elettrica',
+        'Электровелосипед',
+        'Eバイクライド',
+        '电动自行车',
+      ],
+    ],
+    [
+      'virtual',
+      ['Virtual Ride', 'Virtuelle Radfahrt', 'Sortie virtuelle', 'Pedalada virtual', 'バーチャルライド'],
+    ],
   ])('knows %s in the languages of exports, whatever the file says', async (kind, sports) => {
     for (const sport of sports) {
-      expect(await listedAs(sport, 'running'), sport).toMatchObject({ isEbike: kind === 'an e-bike', isVirtual: kind === 'virtual' });
+      expect(await listedAs(sport, 'running'), sport).toMatchObject({
+        isEbike: kind === 'an e-bike',
+        isVirtual: kind === 'virtual',
+      });
     }
   });
 
@@ -90,11 +134,19 @@ describe('a file made to exhaust the server', () => {
   const [track] = /<trk>.*<\/trk>/s.exec(gpxFile(points.slice(0, 2)))!;
   /** Messages of one kind, each a single byte. */
   const fitOf = (kind: number, count: number) =>
-    Buffer.concat([Buffer.from(FILES.FIT.subarray(0, 14)).fill(0, 4, 8), Buffer.from([0x40, 0, 0, kind, 0, 0]), Buffer.alloc(count)]);
+    Buffer.concat([
+      Buffer.from(FILES.FIT.subarray(0, 14)).fill(0, 4, 8),
+      Buffer.from([0x40, 0, 0, kind, 0, 0]),
+      Buffer.alloc(count),
+    ]);
 
   it.each([
     ['1,000 tracks', () => inGpx(track.repeat(1000)), 'at most 200 tracks'],
-    ['a name of 40 MB', () => inGpx(track.replace('Col de Joux', '\r'.repeat(40 * 2 ** 20))), "can't be read"],
+    [
+      'a name of 40 MB',
+      () => inGpx(track.replace('Col de Joux', '\r'.repeat(40 * 2 ** 20))),
+      "can't be read",
+    ],
     ['endless points', () => inGpx(`<trk>${'<trkpt/>'.repeat(500_000)}</trk>`), 'at most 400,000 records'],
     ['endless records', () => fitOf(20, 5e6), 'at most 400,000 records'],
     ['endless laps', () => fitOf(19, 5e6), 'at most 400,000 records'],
@@ -111,9 +163,20 @@ describe('readProfile', () => {
   it.each([
     ['a GPX track with no times', untimed(gpxFile(way))],
     ['a GPX track with made-up times', gpxFile(way)],
-    ['a GPX route', untimed(gpxFile(way)).replace(/<\/?trkseg>/g, '').replaceAll('trk', 'rte')],
+    [
+      'a GPX route',
+      untimed(gpxFile(way))
+        .replace(/<\/?trkseg>/g, '')
+        .replaceAll('trk', 'rte'),
+    ],
     ['a TCX course', tcxFile(way).replace(/(<\/?)Activity\b/g, '$1Course')],
-    ['a FIT course', fitFile([fit.id(FIT_TYPE.course), ...way.flatMap((point, index) => fit.records([point], uint16(2, 3000 + Math.ceil(2.5 * index))))])],
+    [
+      'a FIT course',
+      fitFile([
+        fit.id(FIT_TYPE.course),
+        ...way.flatMap((point, index) => fit.records([point], uint16(2, 3000 + Math.ceil(2.5 * index)))),
+      ]),
+    ],
   ])('gives the distances and heights of %s', async (_, file) => {
     const { points: profile } = await readProfile(Buffer.from(file), 2 ** 20);
     expect(profile.at(-1)).toEqual({ distanceM: expect.closeTo(2000, 0), altitudeM: 101 });
@@ -121,6 +184,8 @@ describe('readProfile', () => {
 
   it('refuses a file with no route, and one that unpacks past the limit given', async () => {
     expect(await readProfile(FILES.FIT, 2 ** 20)).toEqual({ refusal: 'This file holds no route.' });
-    expect(await readProfile(gzipSync(Buffer.alloc(2 ** 21)), 2 ** 20)).toEqual({ refusal: 'A file can be at most 1 MB unpacked.' });
+    expect(await readProfile(gzipSync(Buffer.alloc(2 ** 21)), 2 ** 20)).toEqual({
+      refusal: 'A file can be at most 1 MB unpacked.',
+    });
   });
 });

@@ -6,7 +6,10 @@ import { gpxFile, tcxFile, travelling } from '@/test/builders/ride-files';
 import { readRideFile } from '../read-ride-file';
 import { readRide } from './read-ride';
 
-const points = pointsOf([{ sec: 61, power: 200, hr: 140 }]).map((point, sec) => ({ ...point, cadence: sec % 2 ? 0 : 90 }));
+const points = pointsOf([{ sec: 61, power: 200, hr: 140 }]).map((point, sec) => ({
+  ...point,
+  cadence: sec % 2 ? 0 : 90,
+}));
 const figures = {
   startAt: new Date('2027-02-28T09:00:00Z'),
   utcOffsetSec: null,
@@ -131,17 +134,27 @@ describe('GPX', () => {
 
   it('counts 50 hills of 8 m as 400 m, and nothing for an altimeter that wanders on the flat', async () => {
     const over = (heightM) =>
-      pointsOf([{ sec: 5001 }]).map((point, sec) => ({ ...point, altitudeM: 100 + heightM * Math.sin((Math.PI * sec) / 100) ** 2 }));
+      pointsOf([{ sec: 5001 }]).map((point, sec) => ({
+        ...point,
+        altitudeM: 100 + heightM * Math.sin((Math.PI * sec) / 100) ** 2,
+      }));
     expect(await readRide(gpxFile(over(8)))).toMatchObject({ elevationM: 400 });
     expect(await readRide(gpxFile(over(2.5)))).toMatchObject({ elevationM: 0 });
   });
 
   it('leaves out a long stop although the GPS wanders through it', async () => {
-    const points = pointsOf([{ sec: 600, hr: 140 }, { sec: 1500, hr: 70 }, { sec: 600, hr: 140 }]).map((point, sec) => ({
+    const points = pointsOf([
+      { sec: 600, hr: 140 },
+      { sec: 1500, hr: 70 },
+      { sec: 600, hr: 140 },
+    ]).map((point, sec) => ({
       ...point,
       northM: 8 * (Math.min(sec, 600) + Math.max(0, sec - 2100)) + 6 * Math.sin(sec),
     }));
-    expect(await readRide(gpxFile(points))).toMatchObject({ durationSec: expect.closeTo(1200, -1.5), avgHr: expect.closeTo(140, 0) });
+    expect(await readRide(gpxFile(points))).toMatchObject({
+      durationSec: expect.closeTo(1200, -1.5),
+      avgHr: expect.closeTo(140, 0),
+    });
   });
 
   it('expands no entity that the document defines', async () => {
