@@ -12,6 +12,9 @@ import { checkEventDetails, eventDetailsShape, eventNameField, eventTypeField } 
 import { dateField, idField, idParams, orBlank, quantity } from './fields';
 import type { Routes } from './route';
 
+/** It is read while the rider waits. A ten-hour recording in the wordiest format fits. */
+export const MAX_COURSE_FILE_BYTES = 25 * 2 ** 20;
+
 /** A course travels as text, since it has more altitudes than a request may have list items. */
 export function altitudesOf(course: string): number[] {
   return course.trim().split(/\s+/).map(Number);
@@ -136,7 +139,7 @@ const eventSchema = eventSummarySchema.extend({
 });
 export type RiderEvent = z.infer<typeof eventSchema>;
 
-export const courseSchema = z.object({
+const courseSchema = z.object({
   name: z.string().nullable(),
   distanceM: z.int(),
   climbM: z.int(),
@@ -208,6 +211,14 @@ export const eventRoutes = {
     query: z.object({
       withLaterWeeks: z.stringbool().optional().describe('Also removes the rest of its series.'),
     }),
+  },
+  readCourse: {
+    method: 'POST',
+    path: '/courses',
+    summary: 'Read a GPX, TCX or FIT route or ride as a course. Nothing is stored',
+    access: 'subscriber',
+    body: 'multipart',
+    reply: courseSchema,
   },
   getDebrief: {
     method: 'GET',

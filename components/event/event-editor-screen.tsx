@@ -17,6 +17,7 @@ import { useCurrentDate } from '@/hooks/use-current-date';
 import { goBack } from '@/lib/go-back';
 
 import { RemoveEventDialog } from './remove-event-dialog';
+import { CourseField } from './sections/course-field';
 import { PriorityFields } from './sections/priority-fields';
 import { useEventForm } from './use-event-form';
 import { WithEvent } from './with-event';
@@ -65,6 +66,7 @@ function EventEditor({ event, laterWeeks = 0, date }: EventEditorProps): ReactNo
         {event?.priority !== 'A' && <PriorityFields today={today} isNew={!event} laterWeeks={laterWeeks} />}
 
         <SectionLabel className="mt-3">Size, if you know it</SectionLabel>
+        <CourseField savedM={event?.courseM ?? null} units={units} />
         <EventSizeFields units={units} />
         <TextField
           control={form.control}

@@ -83,8 +83,8 @@ export function courseFrom(points: CoursePoint[]): Course | Refusal {
   if (lengthM < EVENT_RANGES.distanceM.min) return REFUSALS.noDistance;
   if (lengthM > EVENT_RANGES.distanceM.max) return REFUSALS.tooLong;
   const known = points.filter((point): point is KnownPoint => isWithin(point.altitudeM, ALTITUDE_M));
-  // Route planners with no elevation to give write the same one everywhere.
-  if (known.every(({ altitudeM }) => altitudeM === known[0].altitudeM)) return REFUSALS.noAltitude;
+  // Route planners with no elevation to give write 0 everywhere.
+  if (known.length < 2 || known.every(({ altitudeM }) => altitudeM === 0)) return REFUSALS.noAltitude;
 
   const altitudesM = byThrees(byThrees(atEvenSteps(known, lengthM), median), mean).map((m) => round(m, 1));
   return isCourse(altitudesM) ? { ...terrainOf(altitudesM), altitudesM } : REFUSALS.impossible;

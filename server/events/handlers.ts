@@ -2,6 +2,7 @@ import type { eventRoutes } from '@/contract/events';
 
 import type { Handlers } from '../http/handler';
 import { changeRider } from '../riders/rider-scope';
+import { receiveCourse } from './course-file';
 import { readDebrief } from './debrief';
 import { addEvent, changeEvent, removeEvent } from './edit-events';
 import { readEvents } from './read-events';
@@ -14,5 +15,6 @@ export const eventHandlers: Handlers<typeof eventRoutes> = {
     changeRider(ctx, rider.id, (scope) => changeEvent(scope, params.id, body)),
   removeEvent: ({ ctx, rider, params, query }) =>
     changeRider(ctx, rider.id, (scope) => removeEvent(scope, params.id, query.withLaterWeeks)),
+  readCourse: ({ request }) => receiveCourse(request),
   getDebrief: ({ ctx, rider, params }) => readDebrief(ctx.db, rider.id, params.date, rider.today),
 };

@@ -57,7 +57,7 @@ test('sparse points, a standstill, a gap in altitude and a spike all give the sa
 test.each([
   ['no points', [], /no route/],
   ['no altitude', pointsOf([null, null, null], 1000), /no altitude/],
-  ['one altitude throughout', pointsOf([0, 0, 0], 1000), /no altitude/],
+  ['an altitude of 0 throughout', pointsOf([0, 0, 0], 1000), /no altitude/],
   ['2,001 km', pointsOf([0, 10], 2_001_000), /over 2,000 km/],
   ['a cliff', pointsOf([0, 3000], 5000), /more climbing than any road/],
 ])('a course with %s is refused', (_, points, reason) => {

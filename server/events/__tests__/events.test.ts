@@ -7,7 +7,8 @@ import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { courseSec } from '@/domain/events/physics';
 import { events } from '@/server/db/schema/events';
 import { withRider } from '@/server/riders/rider-scope';
-import { roadOf } from '@/test/builders/events';
+import { roadOf, routeGpx } from '@/test/builders/events';
+import { uploadForm } from '@/test/builders/ride-files';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { rideAt, riderInTraining } from '@/test/server/training';
 
@@ -162,6 +163,23 @@ describe('bad input gets its reason and changes nothing', () => {
     await expect(attempt()).rejects.toMatchObject({ status: 400, message: expect.stringMatching(reason) });
     expect(await rider.list()).toEqual(before);
   });
+});
+
+test('a file is read as a course, with no positions and no ride, and one with no altitude is refused', async () => {
+  const rider = await riderWithGoal();
+  const read = (altitudesM) =>
+    rider.call('readCourse', { body: uploadForm({ 'route.gpx': routeGpx(altitudesM) }) });
+  expect(await read(roadOf([0.6, 7]))).toEqual({
+    name: 'Three Cols',
+    distanceM: 600,
+    climbM: 42,
+    course: '0 7 14 21 28 35 42',
+  });
+  await expect(read([null, null, null, null])).rejects.toMatchObject({
+    status: 400,
+    message: expect.stringMatching(/no altitude/),
+  });
+  expect(await rider.listRides()).toEqual([]);
 });
 
 test('outdoor rides calibrate the time, and virtual or assisted ones do not', async () => {
