@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { THRESHOLD_KINDS } from '@/domain/load/thresholds';
 import { LEVELS, type Thresholds, UNITS } from '@/domain/rider';
 
 import { availabilitySchema, dayAvailabilitySchema, goalSchema, personaIdField } from './coaching';
@@ -7,6 +8,7 @@ import {
   dateField,
   ftpField,
   idField,
+  instantField,
   maxHrField,
   orBlank,
   riderText,
@@ -45,6 +47,8 @@ export function thresholdsProblem({
   return null;
 }
 
+export const FEEL_WITH_FTP = 'Training by feel is for riders with no FTP.';
+
 export const newProfileSchema = z
   .object({
     weightKg: weightKgField,
@@ -61,6 +65,8 @@ export const newProfileSchema = z
   .superRefine((profile, context) => {
     const problem = thresholdsProblem(profile);
     if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: problem.message });
+    if (profile.isByFeel && profile.ftpW)
+      context.addIssue({ code: 'custom', path: ['ftpW'], message: FEEL_WITH_FTP });
   });
 
 export const onboardingSchema = z.object({
@@ -100,9 +106,16 @@ const accountSchema = z.object({
   id: idField,
   email: z.string(),
   today: dateField.describe("By the server's clock: in the profile's time zone, or UTC before onboarding."),
+  now: instantField
+    .optional()
+    .describe("The server's clock, from which a device works out the date where it is."),
   profile: profileSchema
     .nullable()
     .describe('Null until onboarding is finished, as are goal and subscription.'),
+  estimated: z
+    .array(z.enum(THRESHOLD_KINDS))
+    .default([])
+    .describe("The thresholds that are still estimates, and follow the profile's weight, level and maximum."),
   availability: z.array(dayAvailabilitySchema),
   goal: goalSchema.nullable(),
   subscription: subscriptionSchema.nullable(),

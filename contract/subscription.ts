@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { featureRoutes } from './features';
 import { dateField, instantField, riderText } from './fields';
 import type { Routes } from './route';
 
@@ -30,7 +29,6 @@ const subscriptionOfferSchema = subscriptionSchema.extend({
 export type SubscriptionOffer = z.infer<typeof subscriptionOfferSchema>;
 
 export const subscriptionRoutes = {
-  ...featureRoutes,
   getSubscription: {
     method: 'GET',
     path: '/subscription',

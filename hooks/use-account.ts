@@ -3,8 +3,14 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Account, Profile } from '@/contract/account';
 import { apiQuery } from '@/lib/backend/api-query';
 
-export function useAccountQuery(): UseQueryResult<Account> {
-  return useQuery({ ...apiQuery('getAccount'), refetchOnMount: false });
+/** The clock differs in every reply, and would have every screen drawn again. */
+const withoutClock = ({ now, ...account }: Account): Account => account;
+
+export function useAccountQuery(refetching?: {
+  refetchOnMount?: boolean;
+  refetchInterval?: number;
+}): UseQueryResult<Account> {
+  return useQuery({ ...apiQuery('getAccount'), select: withoutClock, refetchOnMount: false, ...refetching });
 }
 
 /** For screens behind sign-in, which open only once the account has loaded. */

@@ -10,6 +10,7 @@ import { AppState } from 'react-native';
 import { probeBackend } from '@/lib/backend/reachability';
 import { restoreActions } from '@/lib/offline/action-queue';
 import { watchOtherTabs } from '@/lib/other-tabs';
+import { restoreRides } from '@/lib/player/kept-rides';
 import { restoreSession, useSession } from '@/lib/session/session';
 import { keepSendingSignOut } from '@/lib/session/sign-out';
 
@@ -21,7 +22,7 @@ const FONT_FILES = { Manrope_500Medium, Manrope_600SemiBold, Manrope_700Bold, ..
 function useStoredState(): boolean {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
-    const restore = (): Promise<unknown> => Promise.all([restoreSession(), restoreActions()]);
+    const restore = (): Promise<unknown> => Promise.all([restoreSession(), restoreActions(), restoreRides()]);
     void restore().then(() => setIsRestored(true));
     return watchOtherTabs(restore);
   }, []);

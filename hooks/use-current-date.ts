@@ -1,8 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { daysBetween, type LocalDate, plusDays, toLocalDate } from '@/domain/calendar';
+import { type LocalDate, toLocalDate } from '@/domain/calendar';
+import { apiQuery } from '@/lib/backend/api-query';
 
-import { useAccount, useAccountQuery } from './use-account';
+import { useAccount } from './use-account';
 import { useIsOnline } from './use-is-online';
 
 function everyMinute(check: () => void): () => void {
@@ -10,14 +12,19 @@ function everyMinute(check: () => void): () => void {
   return () => clearInterval(timer);
 }
 
+/** The date where the device is, by the server's clock as last heard and the time that has passed since. */
 export function useDeviceDate(): LocalDate {
-  return useSyncExternalStore(everyMinute, () => toLocalDate(new Date()));
+  const client = useQueryClient();
+  return useSyncExternalStore(everyMinute, () => {
+    const heard = client.getQueryState(apiQuery('getAccount').queryKey);
+    const aheadMs = heard?.data?.now ? Date.parse(heard.data.now) - heard.dataUpdatedAt : 0;
+    return toLocalDate(new Date(Date.now() + aheadMs));
+  });
 }
 
-/** Today by the server's clock. Offline, the device counts the days since the server last said. */
+/** Today as the server has it, or as the device does while the server is out of reach or has yet to learn the zone. */
 export function useCurrentDate(): LocalDate {
-  const { today } = useAccount();
-  const heardOn = toLocalDate(new Date(useAccountQuery().dataUpdatedAt));
+  const { today, profile } = useAccount();
   const deviceDate = useDeviceDate();
-  return useIsOnline() ? today : plusDays(today, Math.max(0, daysBetween(heardOn, deviceDate)));
+  return useIsOnline() && profile ? today : deviceDate;
 }

@@ -7,6 +7,7 @@ import type { PushToken } from '@/lib/push/push';
 import { ServicesContext } from '@/lib/services';
 
 import { useProfile } from './use-account';
+import { useServerFeatures } from './use-server-features';
 
 /** Its data is null while the device withholds permission. */
 function usePushToken(): UseQueryResult<PushToken | null> {
@@ -14,20 +15,24 @@ function usePushToken(): UseQueryResult<PushToken | null> {
   return useQuery({ queryKey: ['pushToken'], queryFn: push ? () => push.getToken() : skipToken });
 }
 
-export type PushState = 'allowed' | 'blocked' | 'unsupported';
+/** `off` is a server with no gateway, `unsupported` a browser, and `failed` a phone that could get no token. */
+export type PushState = 'off' | 'unsupported' | 'failed' | 'blocked' | 'allowed';
 
 export function usePushState(): PushState {
   const { push } = use(ServicesContext);
-  const isBlocked = usePushToken().data === null;
+  const { data, isError } = usePushToken();
+  if (!useServerFeatures().hasPush) return 'off';
   if (!push) return 'unsupported';
-  return isBlocked ? 'blocked' : 'allowed';
+  if (isError) return 'failed';
+  return data === null ? 'blocked' : 'allowed';
 }
 
 /** Asks for permission once notifications are wanted, and tells the server this device's token. */
 export function usePushRegistration(): void {
   const { push } = use(ServicesContext);
   const { notificationsOn } = useProfile();
-  const shouldAsk = usePathname() !== '/onboarding' && notificationsOn;
+  const { hasPush } = useServerFeatures();
+  const shouldAsk = usePathname() !== '/onboarding' && hasPush && notificationsOn;
   const { data: token, refetch } = usePushToken();
   const { mutate: saveToken } = useMutation({
     mutationFn: (body: PushToken) => api('savePushToken', { body }),
@@ -36,7 +41,7 @@ export function usePushRegistration(): void {
   });
 
   useEffect(() => {
-    if (shouldAsk) void push?.requestPermission().then(() => refetch());
+    if (push && shouldAsk) void Promise.allSettled([push.requestPermission()]).then(() => refetch());
   }, [push, shouldAsk, refetch]);
 
   useEffect(() => {

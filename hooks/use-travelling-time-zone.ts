@@ -1,25 +1,31 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
+import { RETRY_MS } from '@/constants/timeouts';
+import { api } from '@/lib/backend/api';
+import { hasCode } from '@/lib/backend/api-error';
+import { apiQuery } from '@/lib/backend/api-query';
 import { deviceTimeZone } from '@/lib/device-time-zone';
 
-import { useProfile } from './use-account';
-import { useProfileChange } from './use-account-change';
-import { useIsOnline } from './use-is-online';
-
-/** Moves the profile to the device's time zone, so that a rider's day ends where they are. */
+/**
+ * Moves the profile to the device's time zone, so that a rider's day ends where they are. It does so once for each
+ * launch and each new zone, however many tries that takes. Any more, and two open devices would take turns for ever.
+ */
 export function useTravellingTimeZone(): void {
-  const profile = useProfile();
-  const changeProfile = useProfileChange();
-  const isOnline = useIsOnline();
-  const zoneHere = useSyncExternalStore(focusManager.subscribe, deviceTimeZone);
-
-  // It doesn't react to the profile, or two open devices in different zones would take turns for ever.
-  const moveTo = useEffectEvent((timeZone: string) => {
-    if (timeZone !== profile.timeZone) changeProfile.mutate({ body: { timeZone } });
+  const timeZone = useSyncExternalStore(focusManager.subscribe, deviceTimeZone);
+  useQuery({
+    queryKey: ['movedTo', timeZone],
+    async queryFn({ client }) {
+      const { profile } = await client.fetchQuery(apiQuery('getAccount'));
+      if (timeZone === profile?.timeZone) return false;
+      await api('changeProfile', { body: { timeZone } });
+      void client.invalidateQueries();
+      return true;
+    },
+    enabled: timeZone !== undefined,
+    staleTime: 'static',
+    gcTime: 0,
+    retry: (_, error) => !hasCode(error, 'invalid_input'),
+    retryDelay: RETRY_MS,
   });
-
-  useEffect(() => {
-    if (zoneHere && isOnline) moveTo(zoneHere);
-  }, [zoneHere, isOnline]);
 }

@@ -1,4 +1,5 @@
 import type { ErrorEvent } from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 let sentry: Promise<{ captureException(error: unknown): string }> | undefined;
 
@@ -27,7 +28,16 @@ export function startCrashReports(): void {
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
     const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
     sentry = import('@sentry/react-native').then((Sentry) => {
-      Sentry.init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: scrubEvent });
+      Sentry.init({
+        dsn,
+        release: `pacewright@${Constants.expoConfig?.version}`,
+        sendDefaultPii: false,
+        maxBreadcrumbs: 0,
+        beforeSend: scrubEvent,
+        // The native SDKs send crashes, hangs and sessions of their own, none of which pass through `beforeSend`.
+        enableNative: false,
+        enableNativeNagger: false,
+      });
       return Sentry;
     });
   }

@@ -22,4 +22,8 @@ function checkBundle(folder: string, platform: string): void {
 
 // Minifying and compiling to bytecode are slow, and change no bundle's list of modules.
 const flags = ['--platform', 'all', '--source-maps', '--no-minify', '--no-bytecode'];
-void withReleaseExport({ flags }, (folder) => PLATFORMS.forEach((platform) => checkBundle(folder, platform)));
+// Only written into the bundles, which are never run.
+const settings = { EXPO_PUBLIC_API_URL: 'https://pacewright.invalid' };
+void withReleaseExport({ flags, settings }, (folder) =>
+  PLATFORMS.forEach((platform) => checkBundle(folder, platform)),
+);

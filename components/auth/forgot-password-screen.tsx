@@ -4,10 +4,10 @@ import { NewPasswordStep } from './new-password-step';
 import { RequestCodeStep } from './request-code-step';
 
 export function ForgotPasswordScreen(): ReactNode {
-  const [isCodeSent, setIsCodeSent] = useState(false);
-  return isCodeSent ? (
-    <NewPasswordStep onBack={() => setIsCodeSent(false)} />
+  const [code, setCode] = useState<'sent' | 'held' | null>(null);
+  return code ? (
+    <NewPasswordStep isJustSent={code === 'sent'} onBack={() => setCode(null)} />
   ) : (
-    <RequestCodeStep onSent={() => setIsCodeSent(true)} />
+    <RequestCodeStep onNext={setCode} />
   );
 }

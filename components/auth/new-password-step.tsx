@@ -9,42 +9,47 @@ import { InlineError } from '@/components/ui/inline-error';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { resetPasswordSchema } from '@/contract/auth';
-import { useApiMutation } from '@/hooks/use-api';
 import { useNewSession } from '@/hooks/use-new-session';
-import { showFailure, showToast } from '@/lib/toast';
+import { useServerFeatures } from '@/hooks/use-server-features';
 
 import { useResetEmail } from './reset-email';
 import { PasswordField } from './sections/credential-fields';
+import { ResendButton } from './sections/resend-button';
 
-export function NewPasswordStep({ onBack }: { onBack: () => void }): ReactNode {
+export function NewPasswordStep({
+  isJustSent,
+  onBack,
+}: {
+  isJustSent: boolean;
+  onBack: () => void;
+}): ReactNode {
   const email = useResetEmail();
   const session = useNewSession('resetPassword');
-  const request = useApiMutation('requestResetCode');
+  const { hasMail } = useServerFeatures();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { email, code: '', password: '' },
   });
   const submit = handleSubmit((body) => session.mutate(body));
-  const sendAgain = (): void =>
-    request.mutate(
-      { body: { email } },
-      { onSuccess: () => showToast('A new code is on its way.'), onError: showFailure },
-    );
 
   const footer = (
     <>
       <Button label="Save and sign in" busy={session.isPending} onPress={submit} />
-      <Button variant="plain" label="Send a new code" busy={request.isPending} onPress={sendAgain} />
+      {hasMail && <ResendButton email={email} isJustSent={isJustSent} />}
     </>
   );
   return (
     <Screen header={<BackButton onPress={onBack} />} footer={footer}>
-      <Headline title="Check your email" lead={`If ${email} has an account, we've sent it a code.`} />
+      {isJustSent ? (
+        <Headline title="Check your email" lead={`If ${email} has an account, we've sent it a code.`} />
+      ) : (
+        <Headline title="Enter your code" lead={`Then choose a new password for ${email}.`} />
+      )}
       <TextField
         control={control}
         name="code"
         label="Code"
-        hint="It works once, for 10 minutes."
+        hint={isJustSent ? 'It works once, for 10 minutes.' : 'It works once.'}
         inputMode="numeric"
         autoComplete="one-time-code"
       />

@@ -6,10 +6,12 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { Headline } from '@/components/ui/headline';
 import { InlineError } from '@/components/ui/inline-error';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Wordmark } from '@/components/ui/wordmark';
 import { logInSchema, signUpSchema } from '@/contract/auth';
 import { useNewSession } from '@/hooks/use-new-session';
+import { useSession } from '@/lib/session/session';
 
 import { useResetEmail } from './reset-email';
 import { EmailField, PasswordField } from './sections/credential-fields';
@@ -36,6 +38,7 @@ export function SignInScreen(): ReactNode {
   const [isNew, setIsNew] = useState(false);
   const route = isNew ? 'signUp' : 'logIn';
   const mode = MODES[route];
+  const reason = useSession((state) => state.reason);
   const session = useNewSession(route);
   const { control, handleSubmit, setFocus, getValues, clearErrors } = useForm({
     resolver: zodResolver(mode.schema),
@@ -57,7 +60,11 @@ export function SignInScreen(): ReactNode {
   );
   return (
     <Screen header={<Wordmark />} footer={footer}>
-      <WorkoutArtwork />
+      {reason ? (
+        <Notice icon="log-out-outline" title="You were signed out" message={reason} />
+      ) : (
+        <WorkoutArtwork />
+      )}
       <Headline title={mode.title} lead={mode.lead} />
       <EmailField
         control={control}

@@ -9,6 +9,7 @@ import { JOB_POLL_MS } from '@/constants/timeouts';
 import type { PersonaId } from '@/domain/rider';
 import { useScreenQuery } from '@/hooks/use-api';
 import { usePlanRetry } from '@/hooks/use-plan-retry';
+import { useServerFeatures } from '@/hooks/use-server-features';
 import { apiQuery } from '@/lib/backend/api-query';
 
 import { BuildingPlan } from './sections/building-plan';
@@ -22,6 +23,7 @@ function connectRides(): void {
 }
 
 export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
+  const { hasSources } = useServerFeatures();
   const rebuild = usePlanRetry();
   const {
     data: plan,
@@ -36,13 +38,13 @@ export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
   if (plan?.status === 'active') {
     const footer = (
       <>
-        <Button label="Connect rides" onPress={connectRides} />
+        <Button label={hasSources ? 'Connect rides' : 'Add ride files'} onPress={connectRides} />
         <Button variant="plain" label="Not now" onPress={openToday} />
       </>
     );
     return (
       <Screen header={<Wordmark />} footer={footer}>
-        <PlanPreview plan={plan} />
+        <PlanPreview plan={plan} hasSources={hasSources} />
       </Screen>
     );
   }

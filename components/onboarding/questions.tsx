@@ -59,7 +59,7 @@ export function Questions({ draft }: { draft: Draft }): ReactNode {
     <FormProvider {...form}>
       <Screen scrollKey={STEPS[step]} header={header} footer={footer}>
         <Headline title={title} lead={lead} />
-        <Fields today={today} />
+        <Fields today={today} units={form.getValues('profile.units') ?? 'metric'} />
       </Screen>
     </FormProvider>
   );

@@ -12,6 +12,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useOnboard } from '@/hooks/use-account-change';
 
 import { type Answers, type Draft, keepDraft } from './draft';
+import { useFollowingEstimates } from './estimates';
 
 export const STEPS = ['profile', 'availability', 'goal', 'personaId'] as const;
 
@@ -46,6 +47,7 @@ export function useQuestions(draft: Draft, today: LocalDate): Questions {
     },
   });
   const { getValues, subscribe } = form;
+  useFollowingEstimates(form);
 
   useEffect(() => {
     const keep = (): void => void keepDraft(riderId, { step, answers: getValues() });

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { BackButton, ProfileButton } from '@/components/ui/header-parts';
 import { Wordmark } from '@/components/ui/wordmark';
-import { apiQuery } from '@/lib/backend/api-query';
+import { useAccountQuery } from '@/hooks/use-account';
 import { goBack } from '@/lib/go-back';
 
 import { Paywall } from './paywall';
@@ -13,7 +12,7 @@ const ACCESS_POLL_MS = 5000;
 /** Stands in the tabs' place once access has ended. */
 export function LockedScreen(): ReactNode {
   // Access can return with no word from this device: bought on another, or extended by the operator.
-  useQuery({ ...apiQuery('getAccount'), refetchInterval: ACCESS_POLL_MS });
+  useAccountQuery({ refetchInterval: ACCESS_POLL_MS });
   const header = (
     <>
       <Wordmark />

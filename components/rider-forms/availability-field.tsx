@@ -57,19 +57,27 @@ function DayRow({ weekday, day, onChange }: DayRowProps): ReactNode {
   );
 }
 
-export function AvailabilityField(): ReactNode {
-  const { field, fieldState } = useController<{ availability: DayAvailability[] }, 'availability'>({
-    name: 'availability',
-  });
-  const dayOn = (weekday: number): DayAvailability | undefined =>
-    field.value.find((day) => day.weekday === weekday);
-  const setDay = (changed: number, day: DayAvailability | undefined): void =>
-    field.onChange(WEEKDAY_NAMES.flatMap((_, weekday) => (weekday === changed ? day : dayOn(weekday)) ?? []));
+/** By weekday, what that day has become. Undefined is a day off. */
+export type DayEdits = Map<number, DayAvailability | undefined>;
+
+export function editWeek(week: DayAvailability[], edits: DayEdits): DayAvailability[] {
+  return WEEKDAY_NAMES.flatMap(
+    (_, weekday) =>
+      (edits.has(weekday) ? edits.get(weekday) : week.find((day) => day.weekday === weekday)) ?? [],
+  );
+}
+
+interface WeekEditorProps {
+  week: DayAvailability[];
+  setDay: (weekday: number, day: DayAvailability | undefined) => void;
+}
+
+export function WeekEditor({ week, setDay }: WeekEditorProps): ReactNode {
+  const dayOn = (weekday: number): DayAvailability | undefined => week.find((day) => day.weekday === weekday);
   const days = MONDAY_FIRST.flatMap((weekday) => dayOn(weekday) ?? []);
 
   return (
     <>
-      <InlineError message={fieldState.error?.message} />
       <RowGroup>
         {MONDAY_FIRST.map((weekday) => (
           <DayRow
@@ -84,6 +92,21 @@ export function AvailabilityField(): ReactNode {
         </Text>
       </RowGroup>
       {days.length > 0 && <GroupRideDays days={days} onChange={(day) => setDay(day.weekday, day)} />}
+    </>
+  );
+}
+
+export function AvailabilityField(): ReactNode {
+  const { field, fieldState } = useController<{ availability: DayAvailability[] }, 'availability'>({
+    name: 'availability',
+  });
+  return (
+    <>
+      <InlineError message={fieldState.error?.message} />
+      <WeekEditor
+        week={field.value}
+        setDay={(weekday, day) => field.onChange(editWeek(field.value, new Map([[weekday, day]])))}
+      />
     </>
   );
 }

@@ -12,6 +12,7 @@ import { EditorScreen } from '@/components/ui/editor-screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { goalSchema, personaIdField } from '@/contract/coaching';
 import { PERSONAS } from '@/domain/plan/personas';
+import type { Goal } from '@/domain/rider';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { useApiMutation } from '@/hooks/use-api';
 import { useCurrentDate } from '@/hooks/use-current-date';
@@ -20,20 +21,26 @@ export function CoachingScreen(): ReactNode {
   const today = useCurrentDate();
   const lastGoal = useAccount().goal;
   const isOver = lastGoal?.kind === 'event' && lastGoal.eventDate <= today;
-  const saved = { goal: isOver ? null : lastGoal, personaId: useProfile().personaId };
+  const profile = useProfile();
+  const saved = { goal: isOver ? null : lastGoal, personaId: profile.personaId };
   const change = useApiMutation('changeCoaching');
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useForm({
     resolver: zodResolver(z.object({ goal: goalSetOn(today, saved.goal), personaId: personaIdField })),
-    defaultValues: { ...saved, goal: { ...BLANK_GOAL, ...saved.goal } },
+    values: { ...saved, goal: { ...BLANK_GOAL, ...saved.goal } as Goal },
+    resetOptions: { keepDirtyValues: true },
   });
 
   const personaId = useWatch({ control: form.control, name: 'personaId' });
   // Parsing puts the keys in one order, and drops what is left in the fields of the other kind of goal.
   const goal = goalSchema.safeParse(useWatch({ control: form.control, name: 'goal' })).data;
   const isNewGoal = JSON.stringify(goal) !== JSON.stringify(goalSchema.safeParse(saved.goal).data);
-  const isChanged = isNewGoal || personaId !== saved.personaId;
-  const rebuild = (): void => change.mutate({ body: { personaId, goal: isNewGoal ? goal : undefined } });
+  const isNewCoach = personaId !== saved.personaId;
+  const isChanged = isNewGoal || isNewCoach;
+  const rebuild = (): void =>
+    change.mutate({
+      body: { personaId: isNewCoach ? personaId : undefined, goal: isNewGoal ? goal : undefined },
+    });
   const ask = form.handleSubmit(() => {
     change.reset();
     setIsConfirming(true);
@@ -51,7 +58,7 @@ export function CoachingScreen(): ReactNode {
     >
       <FormProvider {...form}>
         <SectionLabel className="mt-1">Goal</SectionLabel>
-        <GoalFields today={today} />
+        <GoalFields today={today} units={profile.units} />
         <SectionLabel className="mt-3">Coach</SectionLabel>
         <PersonaField />
       </FormProvider>

@@ -6,6 +6,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { TextField } from '@/components/ui/text-field';
 import { useAccount } from '@/hooks/use-account';
 import { api } from '@/lib/backend/api';
+import { forgetRidesOf } from '@/lib/player/kept-rides';
 import { wipeDevice } from '@/lib/session/sign-out';
 import { showToast } from '@/lib/toast';
 
@@ -18,6 +19,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const deletion = useMutation({
     mutationFn: () => api('deleteAccount'),
     async onSuccess() {
+      await forgetRidesOf(id);
       await wipeDevice(id);
       showToast('Your account and all its data are deleted.');
     },

@@ -2,7 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
+import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
+import { useKeptRides } from '@/hooks/use-kept-rides';
 import { formatCount } from '@/lib/format/numbers';
 import { useQueuedActions } from '@/lib/offline/action-queue';
 import { signOut } from '@/lib/session/sign-out';
@@ -10,6 +12,7 @@ import { signOut } from '@/lib/session/sign-out';
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { id } = useAccount();
   const unsent = useQueuedActions(id).length;
+  const hasUnsentRide = useKeptRides().length > 0;
   const { mutate, isPending } = useMutation({ mutationFn: () => signOut(id) });
 
   return (
@@ -28,6 +31,12 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
         busy: isPending,
       }}
       onClose={onClose}
-    />
+    >
+      {hasUnsentRide && (
+        <Text variant="secondary" className="text-center">
+          {"A ride that hasn't been sent stays on this device until you sign in again."}
+        </Text>
+      )}
+    </Dialog>
   );
 }

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { PlayerHost } from '@/components/player/player-host';
 import { PALETTES } from '@/constants/colors';
 import { useIsDark } from '@/hooks/use-colors';
 
@@ -19,11 +20,13 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeProvider value={useIsDark() ? DARK : LIGHT}>
       <StatusBar style="auto" />
-      <View className="flex-1 items-center bg-card">
-        <View className="w-full max-w-column flex-1 overflow-hidden border-line bg-page sm:border-x">
-          {children}
+      <PlayerHost>
+        <View className="flex-1 items-center bg-card">
+          <View className="w-full max-w-column flex-1 overflow-hidden border-line bg-page sm:border-x">
+            {children}
+          </View>
         </View>
-      </View>
+      </PlayerHost>
     </ThemeProvider>
   );
 }

@@ -2,11 +2,15 @@ import type { DehydrateOptions } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { routes } from '@/contract/routes';
 import { createPersister } from '@/lib/cache/persister';
 import { createQueryClient } from '@/lib/cache/query-client';
 import { useSession } from '@/lib/session/session';
 
-const EVERY_REPLY: DehydrateOptions = { shouldDehydrateQuery: ({ state }) => state.data !== undefined };
+const EVERY_REPLY: DehydrateOptions = {
+  shouldDehydrateQuery: ({ queryKey: [name], state }) =>
+    state.data !== undefined && (name === 'remembered' || String(name) in routes),
+};
 
 interface RiderCacheProps {
   riderId: string | null;

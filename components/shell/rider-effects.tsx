@@ -1,6 +1,7 @@
 import { openRide } from '@/components/training/links';
 import { useRenewalReceipt } from '@/hooks/use-billing';
 import { useFreshAccount } from '@/hooks/use-fresh-account';
+import { useRideSending } from '@/hooks/use-kept-rides';
 import { usePushEvents, usePushRegistration } from '@/hooks/use-push';
 import { useRideListTrimming } from '@/hooks/use-rides';
 import { useTrainingSync } from '@/hooks/use-training-sync';
@@ -11,6 +12,7 @@ export function RiderEffects(): null {
   useFreshAccount();
   useTravellingTimeZone();
   useTrainingSync();
+  useRideSending();
   useRideListTrimming();
   useRenewalReceipt();
   usePushRegistration();

@@ -8,7 +8,8 @@ import { useHeldLink } from '@/hooks/use-held-link';
 export function RootStack({ account }: { account: Account | null }): ReactNode {
   useHeldLink(Boolean(account?.profile));
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    // From iOS 26, a drag anywhere goes back unless told not to, and would take those meant for a chart.
+    <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Protected guard={account !== null}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="onboarding" />
@@ -16,6 +17,7 @@ export function RootStack({ account }: { account: Account | null }): ReactNode {
       </Stack.Protected>
       <Stack.Protected guard={Boolean(account?.profile)}>
         <Stack.Screen name="connect" />
+        <Stack.Screen name="finish" />
         <Stack.Screen name="subscribe" />
         <Stack.Screen name="settings/profile" />
         <Stack.Screen name="settings/availability" />
@@ -24,6 +26,9 @@ export function RootStack({ account }: { account: Account | null }): ReactNode {
           <Stack.Screen name="rides/[id]" />
           <Stack.Screen name="imported-files" />
           <Stack.Screen name="changes" />
+          <Stack.Screen name="events/[id]" />
+          <Stack.Screen name="events/edit" />
+          <Stack.Screen name="plan-summary" />
           <Stack.Screen name="settings/coaching" />
         </Stack.Protected>
       </Stack.Protected>

@@ -18,7 +18,7 @@ interface OverlayProps {
  * Only one may be open at a time, because iOS can't close two together.
  */
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -37,6 +37,8 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
         />
         <KeyboardAvoidingView
           behavior="padding"
+          // A sheet keeps clear of the home bar, which the keyboard covers.
+          keyboardVerticalOffset={placement === 'bottom' ? -bottom : 0}
           pointerEvents="box-none"
           style={{
             flex: 1,

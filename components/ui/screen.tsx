@@ -51,6 +51,7 @@ export function Screen({
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}
     >
+      {/* Android needs the padding too: drawn edge to edge, its window no longer shrinks for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className={`border-b ${isScrolled && !toolbar ? 'border-line' : 'border-page'}`}>
           <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-2.5">{header}</View>

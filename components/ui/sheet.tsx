@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
@@ -13,17 +13,20 @@ interface SheetProps {
   onClose: () => void;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  /** Keeps its full height, so that content that comes and goes moves nothing above it. */
+  isTall?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is mounted. */
-export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, subtitle, onClose, footer, isTall, children }: SheetProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   return (
     <Overlay label={title} placement="bottom" onClose={onClose}>
       <View
         className="shrink rounded-t-sheet border border-b-0 border-line bg-page"
-        style={{ paddingBottom: bottom }}
+        style={{ paddingBottom: bottom, height: isTall ? height : undefined }}
       >
         <View className="flex-row items-start gap-3 px-5 pb-3 pt-5">
           <View className="min-h-11 flex-1 justify-center">

@@ -31,7 +31,8 @@ test('a crash is reported even when it comes before Sentry has loaded', async ()
 test('an event keeps the kind and place of the error, and no email, token or ride data', async () => {
   startWith(DSN);
   await settle();
-  const [{ beforeSend }] = jest.mocked(Sentry.init).mock.calls[0];
+  const [{ beforeSend, enableNative }] = jest.mocked(Sentry.init).mock.calls[0];
+  expect(enableNative).toBe(false);
   const stacktrace = { frames: [{ function: 'RideScreen', lineno: 12 }] };
   const secrets = 'rider@example.com Bearer secret-token Morning loop';
 

@@ -11,11 +11,12 @@ import { signedOut } from '../http/api-error';
 import { readGoal } from '../plans/goals';
 import { readAvailability } from '../riders/availability';
 import { subscriptionAt } from '../subscription/subscription-state';
+import { readEstimatedKinds } from '../thresholds/first-thresholds';
 
 const SHOWN_COLUMNS = pick(profiles, profileSchema.keyof().options);
 
 export async function readAccount({ db, clock }: ServerContext, riderId: string): Promise<Account> {
-  const [[account], availability, goal] = await Promise.all([
+  const [[account], availability, goal, estimated] = await Promise.all([
     db
       .select({
         email: users.email,
@@ -28,6 +29,7 @@ export async function readAccount({ db, clock }: ServerContext, riderId: string)
       .where(eq(users.id, riderId)),
     readAvailability(db, riderId),
     readGoal(db, riderId),
+    readEstimatedKinds(db, riderId),
   ]);
   if (!account) throw signedOut();
 
@@ -38,7 +40,9 @@ export async function readAccount({ db, clock }: ServerContext, riderId: string)
     id: riderId,
     email,
     today,
+    now: now.toISOString(),
     profile,
+    estimated,
     availability,
     goal,
     subscription: terms && subscriptionAt(now, terms),

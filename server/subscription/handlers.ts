@@ -1,12 +1,10 @@
 import type { subscriptionRoutes } from '@/contract/subscription';
 
-import { featureHandlers } from '../features/handlers';
 import { readOutlook } from '../fitness/fitness-report';
 import type { Handlers } from '../http/handler';
 import { countPurchase } from './purchases';
 
 export const subscriptionHandlers: Handlers<typeof subscriptionRoutes> = {
-  ...featureHandlers,
   async getSubscription({ ctx, rider }) {
     return { ...rider.subscription, outlook: await readOutlook(ctx.db, rider.id, rider.today) };
   },

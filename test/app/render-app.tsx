@@ -29,8 +29,8 @@ export function passTime(ms: number) {
 
 /** Launches the whole app at `path`, with its real routes, against the in-memory backend. */
 export async function renderApp(path: string, options: AppOptions = {}) {
-  const { backend = new Backend(), billing = null, push = null, signIn = true } = options;
-  const services = { billing, push };
+  const { backend = new Backend(), signIn = true, ...given } = options;
+  const services = { billing: null, push: null, bluetooth: null, ...given };
   connectTo(backend);
   if (signIn) await beginSession(aSession());
   useSession.setState(useSession.getInitialState());

@@ -3,6 +3,8 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 import { useActionQueue } from '@/lib/offline/action-queue';
+import { useKeptRideStore } from '@/lib/player/kept-rides';
+import { closePlayer } from '@/lib/player/open-player';
 import { keepDeviceCredential } from '@/lib/session/device-credential';
 import { useSession } from '@/lib/session/session';
 import { useToasts } from '@/lib/toast';
@@ -22,6 +24,7 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/London' }]),
+  getLocales: jest.fn(() => [{ regionCode: 'GB', measurementSystem: 'uk' }]),
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -46,6 +49,8 @@ beforeEach(async () => {
   useSession.setState(useSession.getInitialState());
   useToasts.setState(useToasts.getInitialState());
   useActionQueue.setState({ actions: [] });
+  closePlayer();
+  useKeptRideStore.setState({ rides: [] });
   await AsyncStorage.clear();
   await keepDeviceCredential(null);
 });

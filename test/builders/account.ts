@@ -39,7 +39,9 @@ export function anAccount(changes: Partial<Account> = {}): Account {
     id: RIDER_ID,
     email: 'rider@example.com',
     today: TODAY,
+    now: new Date(`${changes.today ?? TODAY}T12:00`).toISOString(),
     profile: aProfile(),
+    estimated: [],
     availability: [
       { weekday: 2, minutes: 75, isGroupRide: false },
       { weekday: 4, minutes: 75, isGroupRide: false },

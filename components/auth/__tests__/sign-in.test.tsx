@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { Backend } from '@/test/app/backend';
 import { storedOnDevice } from '@/test/app/device-storage';
 import { fillIn, press, see } from '@/test/app/gestures';
-import { renderApp, restartApp } from '@/test/app/render-app';
+import { passTime, renderApp, restartApp } from '@/test/app/render-app';
+import { bareFeatures } from '@/test/builders/account';
 
 async function signIn(email = 'rider@example.com') {
   await fillIn('Email', email);
@@ -72,4 +74,38 @@ test('a wrong reset code is explained, and the right one signs the rider in', as
     email: 'rider@example.com',
     code: '123456',
   });
+});
+
+test('a second tap where Send code was asks for no new code, until a minute has passed', async () => {
+  const { backend } = await renderApp('/forgot-password', { signIn: false });
+  await fillIn('Email', 'rider@example.com');
+  await press('Send code');
+  await press(/Send a new code/);
+  expect(backend.calls('requestResetCode')).toHaveLength(1);
+
+  await passTime(60_000);
+  await press('Send a new code');
+  expect(backend.calls('requestResetCode')).toHaveLength(2);
+});
+
+test("a server with no mail promises none, and takes its operator's code", async () => {
+  const backend = new Backend({ getFeatures: bareFeatures({ contact: 'club@example.com' }) });
+  await renderApp('/forgot-password', { backend, signIn: false });
+  await see(/Ask .*club@example.com.* for a 6-digit code/);
+  expect(screen.queryByText('Send code')).toBeNull();
+  await fillIn('Email', 'rider@example.com');
+  await press('I have a code');
+  await fillIn('Code', '123456');
+  await fillIn('New password', 'a new password');
+  await press('Save and sign in');
+
+  await findTabs();
+  expect(backend.calls('requestResetCode')).toEqual([]);
+});
+
+test('a device that the server signs out is told why', async () => {
+  const backend = new Backend();
+  backend.fail('renewSession', 'signed_out', 'Your password was changed on another device.');
+  await renderApp('/', { backend });
+  await see('You were signed out', 'Your password was changed on another device.');
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getLocales, type Locale } from 'expo-localization';
 
 import { Backend } from '@/test/app/backend';
 import { fillIn, pickDate, press, see } from '@/test/app/gestures';
@@ -132,6 +133,65 @@ test('an estimated FTP stops being one when the rider types their own', async ()
 
   await fillIn('FTP', '210');
   expect(screen.queryByText(/An estimate to start from/)).toBeNull();
+});
+
+test('an estimated FTP follows the units, and goes when the rider has heart rate only', async () => {
+  await launch();
+  await fillIn('Weight', '180');
+  await press(/Beginner/, 'radio');
+  await press("I don't know");
+  await press(/I have power/, 'radio');
+  await press('Use this estimate');
+  await press('lb', 'radio');
+  expect(screen.getByLabelText('FTP')).toHaveDisplayValue('163');
+
+  await press("I don't know");
+  await press(/heart rate only/, 'radio');
+  await fillIn('Age', '40');
+  await press('Use this estimate');
+  expect(screen.getByLabelText('FTP')).toHaveDisplayValue('');
+  await fillIn('Maximum heart rate', '150');
+  expect(screen.getByLabelText('Threshold heart rate')).toHaveDisplayValue('134');
+});
+
+test('a rider with no sensors trains by feel, sees no beats, and sends no age', async () => {
+  const { backend } = await launch();
+  await giveWeightAndLevel();
+  await press("I don't know");
+  await press(/by feel/, 'radio');
+  await fillIn('Age', '40');
+  await press('Train by feel');
+  expect(screen.queryByText(/bpm/)).toBeNull();
+  await press('Continue');
+  await press('Continue');
+  const sent = jest.spyOn(globalThis, 'fetch');
+  await finishWithFocus();
+
+  expect(backend.calls('onboard')[0].body).toMatchObject({
+    profile: { ftpW: null, thresholdHr: 160, isThresholdHrEstimated: true, isByFeel: true },
+  });
+  expect(sent.mock.calls.map(([, request]) => request?.body).join()).not.toContain('"age"');
+});
+
+test.each([
+  [{ regionCode: 'US', measurementSystem: null }, 'lb'],
+  [{ regionCode: 'US', measurementSystem: 'metric' }, 'kg'],
+])('a device set to %j starts in %s', async (locale, unit) => {
+  jest.mocked(getLocales).mockReturnValueOnce([locale as Locale]);
+  await launch();
+  expect(await screen.findByRole('radio', { name: unit })).toBeChecked();
+});
+
+test("an event 4 weeks ahead of the rider's own evening is taken, though UTC is a day on", async () => {
+  const evening = { ...aNewAccount(), today: '2027-05-14', now: new Date('2027-05-13T18:00').toISOString() };
+  await renderApp('/', { backend: new Backend(accountReplies(evening)) });
+  await answerUpToGoal();
+  await press('Event', 'radio');
+  await fillIn('Event name', 'Canyon Century');
+  await press('Sportive', 'radio');
+  await pickDate('Event date', '2027-06-10');
+  await press('Continue');
+  await see('Choose your coach');
 });
 
 test('neither a lost connection nor a failed plan costs the rider their answers', async () => {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,15 +9,14 @@ import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import type { Plan } from '@/contract/plans';
 import { daysBetween } from '@/domain/calendar';
-import { sumOf } from '@/domain/numbers';
 import { PERSONAS } from '@/domain/plan/personas';
 import { formatDate } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
 
-export function PlanPreview({ plan }: { plan: Plan }): ReactNode {
+export function PlanPreview({ plan, hasSources }: { plan: Plan; hasSources: boolean }): ReactNode {
   const { start, end, weeks, workouts, personaId } = plan;
   const weekCount = (daysBetween(start, end) + 1) / 7;
-  const weeklySec = sumOf(workouts, (workout) => workout.plannedSec) / weekCount;
+  const weeklySec = sumBy(workouts, (workout) => workout.plannedSec) / weekCount;
   const peakTss = Math.max(1, ...weeks.map((week) => week.plannedTss));
 
   return (
@@ -27,7 +27,7 @@ export function PlanPreview({ plan }: { plan: Plan }): ReactNode {
       />
       <Card className="gap-2">
         <View className="flex-row flex-wrap justify-between gap-3">
-          <Stat size="title" value={Math.round(weekCount)} label="Weeks" />
+          <Stat size="title" value={weeks.length} label="Weeks" />
           <Stat size="title" value={workouts.length} label="Workouts" />
           <Stat size="title" value={formatDuration(weeklySec)} label="Average week" />
         </View>
@@ -59,7 +59,7 @@ export function PlanPreview({ plan }: { plan: Plan }): ReactNode {
         icon="link-outline"
         tone="accent"
         title="Next, bring your rides"
-        message="Link a source and each ride is scored as it arrives. Your past rides tell the coach where you start."
+        message={`${hasSources ? 'Link a source and each ride counts as it arrives.' : 'Add files from your bike computer or training app.'} Your past rides tell the coach where you start.`}
       />
     </>
   );

@@ -1,4 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Modal } from 'react-native';
 
 import { handOverFile } from '@/lib/backend/hand-over-file';
 import { addAction, useActionQueue } from '@/lib/offline/action-queue';
@@ -7,11 +9,12 @@ import { readDeviceCredential } from '@/lib/session/device-credential';
 import { Backend } from '@/test/app/backend';
 import { storedOnDevice } from '@/test/app/device-storage';
 import { fillIn, press, see } from '@/test/app/gestures';
+import { aPickedFile } from '@/test/app/phone-files';
 import { passTime, renderApp, restartApp } from '@/test/app/render-app';
 import { accountReplies } from '@/test/app/replies/account';
-import { anAccount, aProfile, RIDER_ID } from '@/test/builders/account';
+import { anAccount, aProfile, bareFeatures, RIDER_ID } from '@/test/builders/account';
 import { aPush, aStore } from '@/test/builders/device-services';
-import { aPlanHead, aToday, aWorkout } from '@/test/builders/training';
+import { aPlanHead, aToday, aWorkout, idOf } from '@/test/builders/training';
 
 describe('editors', () => {
   test('a weight is typed and shown in the units that the rider chose', async () => {
@@ -39,6 +42,32 @@ describe('editors', () => {
     await see('4 days · up to 6h 15m a week');
     expect(backend.calls('changeAvailability')[0].body).toEqual({
       availability: [{ weekday: 0, minutes: 75, isGroupRide: true }, ...anAccount().availability],
+    });
+  });
+
+  test('an editor that opens on old values takes the new ones, and sends only what was edited', async () => {
+    const { backend } = await renderApp('/settings');
+    await see('72 kg · Intermediate');
+    await passTime(100);
+    backend.answer('getAccount', anAccount({ profile: aProfile({ level: 'advanced' }) }));
+    backend.delay('getAccount', 1000);
+    await press(/Profile/);
+    await fillIn('Weight', '80');
+    await passTime(1100);
+    expect(screen.getByRole('radio', { name: /Advanced/ })).toBeChecked();
+
+    await press('Save');
+    expect(backend.calls('changeProfile')).toEqual([{ body: { weightKg: 80 } }]);
+  });
+
+  test('a day changed on another device outlasts a save of the week here', async () => {
+    const { backend } = await renderApp('/settings/availability');
+    await press('Sunday', 'switch');
+    const monday = { weekday: 1, minutes: 90, isGroupRide: false };
+    backend.answer('getAccount', anAccount({ availability: [monday] }));
+    await press('Save');
+    expect(backend.calls('changeAvailability')[0].body).toEqual({
+      availability: [{ weekday: 0, minutes: 60, isGroupRide: false }, monday],
     });
   });
 
@@ -119,6 +148,26 @@ describe('notifications', () => {
     expect(backend.calls('savePushToken')).toEqual([]);
   });
 
+  test('a phone that can get no token says so', async () => {
+    await renderApp('/settings', {
+      push: { ...aPush(), getToken: () => Promise.reject(new Error('No Firebase')) },
+    });
+    await see('Not working on this device');
+  });
+
+  test('a bare server asks for no permission, and offers neither pushes, sources nor a store', async () => {
+    const push = aPush();
+    await renderApp('/settings', {
+      backend: new Backend({ getFeatures: bareFeatures() }),
+      push,
+      billing: aStore(),
+    });
+    await see('Add ride files, or a whole export');
+    await passTime(1000);
+    expect(screen.queryByText(/notifications|source|subscri/i)).toBeNull();
+    expect(push.requestPermission).not.toHaveBeenCalled();
+  });
+
   test('the switch goes back when the change is not saved', async () => {
     const { backend } = await renderApp('/settings');
     backend.fail('changeProfile');
@@ -149,6 +198,33 @@ describe('account', () => {
     expect(backend.calls('logOut')).toHaveLength(1);
     expect(await storedOnDevice()).toBe('');
     expect(await readDeviceCredential()).toBeNull();
+  });
+
+  test("signing out deletes the rider's files, and leaves another rider's unsent actions", async () => {
+    await renderApp('/settings');
+    const picked = new File(aPickedFile().uri);
+    const [exported, font] = ['pacewright-2027-05-13.zip', 'ExponentAsset-1.ttf'].map(
+      (name) => new File(Paths.cache, name),
+    );
+    for (const file of [exported, font]) file.create();
+    await act(() => addAction(reschedule(aWorkout(), '2027-05-14'), { riderId: idOf(99) }));
+    await press('Sign out');
+    await press('Yes, sign out');
+    await restartApp('/');
+
+    expect([picked.exists, exported.exists, font.exists]).toEqual([false, false, true]);
+    expect(useActionQueue.getState().actions).toMatchObject([{ riderId: idOf(99) }]);
+  });
+
+  test('a deletion under way offers no Cancel that it could not keep', async () => {
+    const { backend } = await renderApp('/settings');
+    await press('Delete account');
+    await fillIn('Type DELETE to confirm', 'DELETE');
+    backend.delay('deleteAccount', 3000);
+    await press('Delete everything');
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+    act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+    await see('Deleting', 'Your account and all its data are deleted.');
   });
 
   test('signing out offline warns about unsent changes, then drops them', async () => {

@@ -21,13 +21,25 @@ interface PreferencesSectionProps {
 export function PreferencesSection({ preferences, pushState, onChange }: PreferencesSectionProps): ReactNode {
   return (
     <SettingsGroup title="Preferences">
-      <SwitchRow
-        icon="notifications-outline"
-        title="Notifications"
-        subtitle={pushState === 'unsupported' ? 'New records, in the phone app' : 'When a ride sets a record'}
-        value={preferences.notificationsOn}
-        onChange={(notificationsOn) => onChange({ notificationsOn })}
-      />
+      {pushState !== 'off' && (
+        <SwitchRow
+          icon="notifications-outline"
+          title="Notifications"
+          subtitle={
+            pushState === 'unsupported' ? 'New records, in the phone app' : 'When a ride sets a record'
+          }
+          value={preferences.notificationsOn}
+          onChange={(notificationsOn) => onChange({ notificationsOn })}
+        />
+      )}
+      {preferences.notificationsOn && pushState === 'failed' && (
+        <ListRow
+          icon="notifications-off-outline"
+          tone="caution"
+          title="Not working on this device"
+          subtitle="It couldn't register for them, and tries again each time you open the app."
+        />
+      )}
       {preferences.notificationsOn && pushState === 'blocked' && (
         <ListRow
           icon="notifications-off-outline"

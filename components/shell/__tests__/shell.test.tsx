@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
+import { API_VERSION } from '@/contract/features';
 import { addAction, useActionQueue } from '@/lib/offline/action-queue';
 import { reschedule } from '@/lib/offline/workout-action';
 import { Backend } from '@/test/app/backend';
@@ -9,7 +10,7 @@ import { storedOnDevice } from '@/test/app/device-storage';
 import { fillIn, press, see } from '@/test/app/gestures';
 import { passTime, renderApp, restartApp } from '@/test/app/render-app';
 import { accountReplies } from '@/test/app/replies/account';
-import { anAccount, aProfile, aSession, RIDER_ID } from '@/test/builders/account';
+import { anAccount, aProfile, aSession, RIDER_ID, someFeatures } from '@/test/builders/account';
 import { aPush } from '@/test/builders/device-services';
 import { aPlanChange, aWorkout, idOf } from '@/test/builders/training';
 
@@ -71,6 +72,20 @@ describe('a backend in trouble', () => {
     await restartApp('/', { backend });
     await see('Saturday 15 May');
   });
+
+  test('offline after a flight west, the day that had begun at home is not counted twice', async () => {
+    // 08:00 on Wednesday in Paris is 23:00 on Tuesday where the device is now.
+    const now = new Date('2027-05-11T23:00');
+    jest.useFakeTimers({ now });
+    const backend = new Backend({ getAccount: anAccount({ today: '2027-05-12', now: now.toISOString() }) });
+    await renderApp('/settings', { backend });
+    await see('rider@example.com');
+    await passTime(1000);
+    backend.goOffline();
+    jest.setSystemTime(new Date('2027-05-12T13:00'));
+    await restartApp('/', { backend });
+    await see('Offline', 'Wednesday 12 May');
+  });
 });
 
 describe('a 401', () => {
@@ -105,14 +120,25 @@ describe('a 401', () => {
   });
 });
 
-test("the profile follows the phone's time zone", async () => {
+test("the profile follows the phone's time zone once, though the first try times out", async () => {
   const backend = new Backend(
     accountReplies(anAccount({ profile: aProfile({ timeZone: 'America/Denver' }) })),
   );
+  backend.delay('changeProfile', 60_000);
   await renderApp('/settings', { backend });
   await see('rider@example.com');
+  await passTime(16_000);
+  backend.recover();
+  await passTime(5000);
   await returnToApp();
-  expect(backend.calls('changeProfile')).toEqual([{ body: { timeZone: 'Europe/London' } }]);
+  expect(backend.calls('changeProfile')).toEqual(Array(2).fill({ body: { timeZone: 'Europe/London' } }));
+});
+
+test('an app too old for its server says so', async () => {
+  const getFeatures = someFeatures({ oldestApiVersion: API_VERSION + 1 });
+  await renderApp('/settings', { backend: new Backend({ getFeatures }) });
+  await see('Time to update');
+  expect(screen.queryByText('Settings')).toBeNull();
 });
 
 test('a push opens its ride when tapped, and not before', async () => {

@@ -55,3 +55,40 @@ test('a profile change touches only the fields given, and keeps threshold under 
     message: expect.stringContaining('155 bpm'),
   });
 });
+
+test('estimates follow the answers behind them, until the rider gives a figure of their own', async () => {
+  const rider = await server.onboard({
+    profile: {
+      weightKg: 180,
+      level: 'beginner',
+      ftpW: 360,
+      isFtpEstimated: true,
+      isThresholdHrEstimated: true,
+    },
+  });
+  const change = (body) => rider.call('changeProfile', { body });
+  expect(await change({ weightKg: 81.65, maxHr: 150 })).toMatchObject({
+    profile: { ftpW: 163, thresholdHr: 134 },
+    estimated: ['ftp', 'threshold_hr'],
+  });
+  expect((await rider.call('getPlan')).workouts[0].calibration.ftpW).toBe(163);
+
+  await rider.call('addThreshold', { body: { kind: 'ftp', value: 200 } });
+  expect(await change({ level: 'advanced' })).toMatchObject({
+    profile: { ftpW: 200 },
+    estimated: ['threshold_hr'],
+  });
+});
+
+test('training by feel ends with a first FTP', async () => {
+  const rider = await server.onboard({
+    profile: { ftpW: null, isThresholdHrEstimated: true, isByFeel: true },
+  });
+  expect((await rider.call('getAccount')).profile.isByFeel).toBe(true);
+
+  await rider.call('addThreshold', { body: { kind: 'ftp', value: 200 } });
+  expect((await rider.call('getAccount')).profile.isByFeel).toBe(false);
+  await expect(rider.call('changeProfile', { body: { isByFeel: true } })).rejects.toMatchObject({
+    status: 400,
+  });
+});

@@ -15,7 +15,7 @@ beforeEach(() => {
 afterAll(() => server.close());
 
 const TRIAL_END = '2027-03-15T08:00:00Z';
-const buy = (rider, receipt = issueReceipt(server.ctx.clock.now())) =>
+const buy = (rider, receipt = issueReceipt(server.ctx.clock.now(), rider.id)) =>
   rider.call('submitReceipt', { body: { receipt } });
 
 async function accessAt(rider, instant) {
@@ -32,20 +32,31 @@ test('the trial lasts 14 days to the second, and the Paywall still gets its fore
 
 test('a purchase gives access until it runs out, then 7 days of grace', async () => {
   const rider = await server.onboard();
-  await buy(rider, issueReceipt(new Date('2027-05-01T08:00:00Z')));
+  await buy(rider, issueReceipt(new Date('2027-05-01T08:00:00Z'), rider.id));
   expect(await accessAt(rider, '2027-05-31T08:00:00Z')).toEqual(['active', 200]);
   expect(await accessAt(rider, '2027-06-08T07:59:59Z')).toEqual(['grace', 200]);
   expect(await accessAt(rider, '2027-06-08T08:00:00Z')).toEqual(['expired', 402]);
 });
 
-test("a false receipt and another account's are refused, while one's own can be restored", async () => {
+test("a false receipt and another rider's are refused, even before that rider has sent it", async () => {
   const [buyer, other] = [await server.onboard(), await server.onboard()];
-  const receipt = issueReceipt(server.ctx.clock.now());
-  expect(await buy(buyer, receipt)).toEqual(await buy(buyer, receipt));
-
+  const receipt = issueReceipt(server.ctx.clock.now(), buyer.id);
   for (const given of ['made up', receipt])
     await expect(buy(other, given)).rejects.toMatchObject({ status: 422 });
+  expect(await buy(buyer, receipt)).toEqual(await buy(buyer, receipt));
   expect(await accessAt(other, TRIAL_END)).toEqual(['expired', 402]);
+  expect(await accessAt(buyer, TRIAL_END)).toEqual(['active', 200]);
+});
+
+test('a purchase that names no buyer renews only the account that holds it', async () => {
+  const [buyer, other] = [await server.onboard(), await server.onboard()];
+  const purchase = { id: 'older', riderId: buyer.id, paidUntil: new Date('2027-04-01T08:00:00Z') };
+  server.ctx.receipts = { check: async () => purchase };
+  await buy(buyer);
+  Object.assign(purchase, { riderId: null, paidUntil: new Date('2027-05-01T08:00:00Z') });
+
+  await expect(buy(other)).rejects.toMatchObject({ status: 422 });
+  expect(await buy(buyer)).toMatchObject({ renewsAt: '2027-05-01T08:00:00.000Z' });
 });
 
 test('with no billing handed in, as in release, no request grants access', async () => {
@@ -66,9 +77,11 @@ test('with no billing handed in, as in release, no request grants access', async
   expect(await accessAt(rider, TRIAL_END)).toEqual(['expired', 402]);
 });
 
-test("an operator's extension adds to the access that is left", async () => {
+test("an operator's extension adds to the access that is left, and ends when it says", async () => {
   const rider = await server.onboard();
   expect(await extendAccess(server.ctx, rider.email, 30)).toEqual(new Date('2027-04-14T08:00:00Z'));
   expect(await accessAt(rider, '2027-04-13T08:00:00Z')).toEqual(['active', 200]);
+  expect(await rider.call('getSubscription')).toMatchObject({ isGranted: true, daysLeft: 1 });
+  expect(await accessAt(rider, '2027-04-14T08:00:00Z')).toEqual(['expired', 402]);
   expect(await extendAccess(server.ctx, 'nobody@example.com', 30)).toBeNull();
 });
