@@ -5,7 +5,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    include: ['{domain,contract,server,dev,bench}/**/__tests__/*.test.ts'],
+    include: ['{domain,contract,server,dev,bench,scripts}/**/__tests__/*.test.ts'],
     setupFiles: ['test/seed-properties.ts'],
     // Each file has its own database and mocks no module, so loading the server once per process is safe.
     isolate: false,

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 import { create } from 'zustand';
@@ -11,7 +10,7 @@ import { showFailure, showToast } from '@/lib/toast';
 
 import { useAccount } from './use-account';
 import { useIsOnline } from './use-is-online';
-import { useLatestImportId, useRideImport } from './use-ride-import';
+import { useRideImports } from './use-ride-import';
 
 const TOO_LARGE = `One upload can hold at most ${LIMITS.archiveBytes / 2 ** 30} GB. Add the files in smaller batches.`;
 
@@ -34,9 +33,8 @@ export function useUploadState(): Upload | undefined {
 /** True from the first byte sent until the server has read the last file. */
 export function useIsAddingFiles(): boolean {
   const upload = useUploadState();
-  const { query } = useRideImport();
-  if (upload) return !upload.error;
-  return query !== null && !query.error && query.data?.status !== 'done';
+  const { isReading } = useRideImports();
+  return upload ? !upload.error : isReading;
 }
 
 interface RideUpload {
@@ -46,10 +44,9 @@ interface RideUpload {
 }
 
 export function useRideUpload(): RideUpload {
-  const client = useQueryClient();
   const riderId = useAccount().id;
   const isOnline = useIsOnline();
-  const [, rememberImport] = useLatestImportId();
+  const { follow } = useRideImports();
   const report = (upload?: Upload): void => useUploads.setState({ [riderId]: upload });
 
   function forget(): void {
@@ -61,8 +58,7 @@ export function useRideUpload(): RideUpload {
     report({ files, share: 0 });
     try {
       const { id } = await uploadFiles('importRides', undefined, files, (share) => report({ files, share }));
-      client.removeQueries({ queryKey: ['getRideImport'] });
-      rememberImport(id);
+      follow(id);
       forget();
     } catch (error) {
       report({ files, share: 0, error });
