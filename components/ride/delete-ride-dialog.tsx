@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
+import type { Ride } from '@/contract/rides';
+import { isSource } from '@/domain/ride/recording';
 import { useRideDeletion } from '@/hooks/use-rides';
 import { goBack } from '@/lib/go-back';
 import { showToast } from '@/lib/toast';
 
-export function DeleteRideDialog({ rideId, onClose }: { rideId: string; onClose: () => void }): ReactNode {
-  const deletion = useRideDeletion(rideId);
+export function DeleteRideDialog({ ride, onClose }: { ride: Ride; onClose: () => void }): ReactNode {
+  const deletion = useRideDeletion(ride.id);
+  const isSynced = ride.sources.some(({ provider }) => isSource(provider));
+  const afterwards = isSynced ? " It stays at its source, and syncing won't bring it back." : '';
 
   function onSuccess(): void {
     onClose();
@@ -19,7 +23,7 @@ export function DeleteRideDialog({ rideId, onClose }: { rideId: string; onClose:
       destructive
       icon="trash-outline"
       title="Delete this ride?"
-      message="Your fitness and records are worked out again without it. It stays at its source, and syncing won't bring it back."
+      message={`Your fitness and records are worked out again without it.${afterwards}`}
       confirm={{
         label: 'Delete',
         busy: deletion.isPending,

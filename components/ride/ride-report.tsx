@@ -1,10 +1,13 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { CelebrationBanner } from '@/components/training/celebrations/celebration-banner';
 import { ScoreCard } from '@/components/training/score-card';
 import { ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
 import { Deferred } from '@/components/ui/deferred';
+import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
 import type { ThresholdKind } from '@/contract/fitness';
 import type { Ride } from '@/contract/rides';
 import { useProfile } from '@/hooks/use-account';
@@ -19,23 +22,25 @@ import { BestPowerCard } from './sections/best-power-card';
 import { JoinedRides } from './sections/joined-rides';
 import { LoadCard } from './sections/load-card';
 import { MetricsCard } from './sections/metrics-card';
+import { NoteCard } from './sections/note-card';
 import { PlanAndRide } from './sections/plan-and-ride';
 import { RideOptions } from './sections/ride-options';
 import { SensorsCard } from './sections/sensors-card';
 import { ZonesCard } from './sections/zones-card';
+import { type Sensor, SENSORS } from './sensors';
 
-export function RideReport({ ride }: { ride: Ride }): ReactNode {
-  const { id, celebration, score, noScoreReason, zoneTime } = ride;
+export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void }): ReactNode {
+  const { id, eventId, celebration, score, noScoreReason, zoneTime } = ride;
   const { units, weightKg } = useProfile();
-  const excluding = useApiMutation('excludeRidePower');
+  const excluding = { power: useApiMutation('excludeRidePower'), hr: useApiMutation('excludeRideHr') };
   const [overlay, setOverlay] = useState<'link' | 'delete' | ThresholdKind | null>(null);
   const close = (): void => setOverlay(null);
   const link = { label: 'Link to a workout', onPress: () => setOverlay('link') };
   const mayLink = !ride.workout && ride.linkableWorkouts.length > 0;
 
-  function excludePower(isExcluded: boolean): void {
-    const outcome = isExcluded ? "This ride's power no longer counts." : "This ride's power counts again.";
-    excluding.mutate(
+  function exclude(sensor: Sensor, isExcluded: boolean): void {
+    const outcome = `This ride's ${SENSORS[sensor].name.toLowerCase()} ${isExcluded ? 'no longer counts' : 'counts again'}.`;
+    excluding[sensor].mutate(
       { params: { id }, body: { isExcluded } },
       { onSuccess: () => showToast(outcome), onError: showFailure },
     );
@@ -45,6 +50,16 @@ export function RideReport({ ride }: { ride: Ride }): ReactNode {
     <>
       {celebration && <CelebrationBanner key={celebration.id} celebration={celebration} />}
       <Badges ride={ride} units={units} />
+      {eventId && (
+        <RowGroup>
+          <ListRow
+            icon="flag-outline"
+            title="See the debrief"
+            subtitle="This ride was your event"
+            onPress={() => router.navigate({ pathname: '/events/[id]', params: { id: eventId } })}
+          />
+        </RowGroup>
+      )}
       {score && (
         <>
           <ScoreCard score={score} />
@@ -53,6 +68,7 @@ export function RideReport({ ride }: { ride: Ride }): ReactNode {
         </>
       )}
       <JoinedRides ride={ride} />
+      {ride.note && <NoteCard note={ride.note} onEdit={onEdit} />}
       <MetricsCard ride={ride} units={units} />
       <Deferred>
         <LoadCard ride={ride} onAddThreshold={setOverlay} />
@@ -70,13 +86,14 @@ export function RideReport({ ride }: { ride: Ride }): ReactNode {
         <RideOptions
           ride={ride}
           onLink={link.onPress}
-          onExcludePower={excludePower}
+          onEdit={onEdit}
+          onExclude={exclude}
           onDelete={() => setOverlay('delete')}
         />
       </Deferred>
 
       {overlay === 'link' && <LinkSheet ride={ride} onClose={close} />}
-      {overlay === 'delete' && <DeleteRideDialog rideId={id} onClose={close} />}
+      {overlay === 'delete' && <DeleteRideDialog ride={ride} onClose={close} />}
       {(overlay === 'ftp' || overlay === 'threshold_hr') && <ThresholdSheet kind={overlay} onClose={close} />}
     </>
   );

@@ -1,17 +1,20 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { HistoryProgress, isImportingHistory } from '@/components/training/imports/history-progress';
 import { ImportStatus } from '@/components/training/imports/import-status';
+import { LogRideSheet } from '@/components/training/log-ride-sheet';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useProfile } from '@/hooks/use-account';
+import { usePendingActions } from '@/hooks/use-actions';
 import { useIsAddingFiles, useRideUpload } from '@/hooks/use-ride-upload';
 
 import { ListEnd } from './sections/list-end';
 import { NoRides } from './sections/no-rides';
+import { PendingRides } from './sections/pending-rides';
 import { RideList, type RideListRef } from './sections/ride-list';
 import { useRidesScreen } from './use-rides-screen';
 
@@ -20,6 +23,8 @@ export function RidesScreen(): ReactNode {
   const { pickFiles } = useRideUpload();
   const { units } = useProfile();
   const list = useRef<RideListRef>(null);
+  const [isLogging, setIsLogging] = useState(false);
+  const pendingLogs = usePendingActions('logRide');
   const importing = connections?.filter(isImportingHistory) ?? [];
   const areRidesComing = useIsAddingFiles() || importing.length > 0;
   const hasRides = Boolean(query.data?.length);
@@ -30,6 +35,18 @@ export function RidesScreen(): ReactNode {
     pickFiles();
   }
 
+  function logRide(): void {
+    list.current?.scrollToTop();
+    setIsLogging(true);
+  }
+
+  const ways = (
+    <View className="flex-row gap-2">
+      <IconButton icon="create-outline" label="Log a ride by hand" onPress={logRide} />
+      <IconButton icon="add" label="Add a ride file" onPress={addFile} />
+    </View>
+  );
+
   const arrivals = (
     <View className="gap-3 pb-1">
       <ImportStatus />
@@ -38,6 +55,7 @@ export function RidesScreen(): ReactNode {
           <HistoryProgress connection={connection} />
         </Card>
       ))}
+      <PendingRides logs={pendingLogs} />
     </View>
   );
 
@@ -45,7 +63,7 @@ export function RidesScreen(): ReactNode {
     <TabScreen
       title="Rides"
       subtitle={syncNote}
-      accessory={hasRides && <IconButton icon="add" label="Add a ride file" onPress={addFile} />}
+      accessory={(hasRides || pendingLogs.length > 0) && ways}
       scrolls={!hasRides}
     >
       {!hasRides && arrivals}
@@ -61,10 +79,18 @@ export function RidesScreen(): ReactNode {
               onEndReached={reachEnd}
             />
           ) : (
-            <NoRides connections={connections} areComing={areRidesComing} onAddFile={addFile} />
+            pendingLogs.length === 0 && (
+              <NoRides
+                connections={connections}
+                areComing={areRidesComing}
+                onAddFile={addFile}
+                onLog={logRide}
+              />
+            )
           )
         }
       </QueryView>
+      {isLogging && <LogRideSheet onClose={() => setIsLogging(false)} />}
     </TabScreen>
   );
 }

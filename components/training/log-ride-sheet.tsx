@@ -5,7 +5,6 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
-import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { loggedRideSchema } from '@/contract/rides';
 import type { Workout } from '@/contract/workouts';
@@ -18,6 +17,7 @@ import { joinFacts } from '@/lib/format/facts';
 import { formatTss } from '@/lib/format/numbers';
 
 import { FeelPicker } from './feel-picker';
+import { FormSheet } from './form-sheet';
 
 const effortSchema = loggedRideSchema.pick({ minutes: true, feel: true });
 
@@ -60,7 +60,8 @@ export function LogRideSheet({ date, workout, onClose }: LogRideSheetProps): Rea
   });
 
   return (
-    <Sheet
+    <FormSheet
+      hasTyping={Boolean(typed.name)}
       title={workout ? 'Log this workout' : 'Log a ride'}
       subtitle={
         date ? joinFacts(workout?.title, formatDate(date, 'shortWithWeekday')) : 'One that nothing recorded'
@@ -103,6 +104,6 @@ export function LogRideSheet({ date, workout, onClose }: LogRideSheetProps): Rea
       {!workout && (
         <TextField control={control} name="name" label="Name (optional)" placeholder="Spin class" />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

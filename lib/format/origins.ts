@@ -6,6 +6,7 @@ import { isSource } from '@/domain/ride/recording';
 
 import { formatDate, formatDay } from './dates';
 import { joinFacts } from './facts';
+import { formatTss } from './numbers';
 import { SOURCE_NAMES } from './sources';
 
 type Origin = Pick<RideSummary, 'provider' | 'device'>;
@@ -17,6 +18,18 @@ export function formatOrigin({ provider, device }: Origin): string {
   const source = SOURCE_NAMES[provider];
   if (!device) return source;
   return device.startsWith(source) ? device : `${device} via ${source}`;
+}
+
+/** Null for a ride outdoors, or one that doesn't say. */
+export function formatSetting({ isIndoor, isVirtual }: RideSummary): string | null {
+  if (isVirtual) return 'Virtual';
+  return isIndoor ? 'Indoors' : null;
+}
+
+/** "64 TSS", "about 52 TSS" for an estimate, or "No TSS". */
+export function formatRideLoad({ tss, tssBasis }: Pick<RideSummary, 'tss' | 'tssBasis'>): string {
+  if (tssBasis === 'none') return 'No TSS';
+  return tssBasis === 'feel' ? `about ${formatTss(tss)}` : formatTss(tss);
 }
 
 /** The credit that Garmin and Strava ask for beside anything worked out from their rides. It may be empty. */

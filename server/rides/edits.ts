@@ -59,4 +59,5 @@ export async function rateRide(
   if (ride.feelActionIds.includes(actionId.toLowerCase())) return;
   const feelActionIds = [...ride.feelActionIds, actionId].slice(-REMEMBERED_RATINGS);
   await chooseFor(scope, ride.id, { feel, feelActionIds });
+  scope.causes.push({ kind: 'rating', feel, rideName: ride.name });
 }

@@ -129,7 +129,7 @@ export async function receiveRecording(request: FastifyRequest, name?: string): 
   );
 }
 
-/** When the file is sent again, whatever the rider has said about its ride since then stands. */
+/** When the file is sent again, a rating or a link that the rider has given its ride since then stands. */
 export async function saveRecordedRide(
   scope: RiderScope,
   arrivals: ArrivingRide[],
@@ -143,7 +143,7 @@ export async function saveRecordedRide(
   const ride = await readRideRow(scope.tx, scope.riderId, stored.rideId);
   const workout = ride.isUnlinked ? undefined : await workoutNear(scope, ride.localDate, workoutId);
   await chooseFor(scope, ride.id, {
-    feel: ride.feel ?? feel ?? null,
+    feel: ride.feelActionIds.length === 0 && feel ? feel : ride.feel,
     linkedWorkoutId: ride.linkedWorkoutId ?? workout?.id,
   });
   return { id: ride.id };

@@ -4,8 +4,8 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { FitEncoder, type FitEncoderField } from 'fit-file-parser/encoder';
 import { ZipFile } from 'yazl';
 
+import { choice, instant, uint8, uint16, uint32 } from '@/domain/fit/fields';
 import type { RecordedPoint } from '@/domain/ride/recording';
-import { choice, instant, uint8, uint16, uint32 } from '@/server/workout-files/fit-fields';
 
 export const FIT_SPORT = {
   generic: 0,

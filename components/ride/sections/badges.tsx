@@ -6,12 +6,14 @@ import type { Ride } from '@/contract/rides';
 import { METRIC_DETAILS } from '@/domain/records/metrics';
 import type { Units } from '@/domain/rider';
 import { joinFacts } from '@/lib/format/facts';
-import { formatOrigin } from '@/lib/format/origins';
+import { formatOrigin, formatSetting } from '@/lib/format/origins';
 import { recordIn } from '@/lib/format/records';
 import { formatMeasure } from '@/lib/format/units';
 
 /** The device is named here, above the data, because Garmin allows no credit in a footnote. */
 export function Badges({ ride, units }: { ride: Ride; units: Units }): ReactNode {
+  const isLogged = ride.provider === 'manual';
+  const setting = formatSetting(ride);
   return (
     <View className="flex-row flex-wrap gap-2">
       {ride.records.map(({ id, metric, value }) => {
@@ -22,8 +24,9 @@ export function Badges({ ride, units }: { ride: Ride; units: Units }): ReactNode
           </View>
         );
       })}
-      <Chip icon="time-outline" label={ride.localTime} />
-      <Chip icon="hardware-chip-outline" label={formatOrigin(ride)} />
+      {!isLogged && <Chip icon="time-outline" label={ride.localTime} />}
+      <Chip icon={isLogged ? 'create-outline' : 'hardware-chip-outline'} label={formatOrigin(ride)} />
+      {setting && <Chip icon="home-outline" label={setting} />}
       {ride.workout && ride.workout.title !== ride.name && (
         <Chip icon="calendar-clear-outline" label={`Planned: ${ride.workout.title}`} />
       )}

@@ -12,7 +12,7 @@ import { distanceIn, elevationIn } from '@/lib/format/units';
 const CELL = 'w-1/2 min-[375px]:w-1/3';
 
 export function MetricsCard({ ride, units }: { ride: Ride; units: Units }): ReactNode {
-  const { avgPower, np, avgHr, distanceM } = ride;
+  const { avgPower, np, avgHr, avgCadence, distanceM } = ride;
   return (
     <Card className="flex-row items-start">
       <View className="flex-1 flex-row flex-wrap gap-y-3">
@@ -22,6 +22,7 @@ export function MetricsCard({ ride, units }: { ride: Ride; units: Units }): Reac
         {avgPower !== null && <Stat className={CELL} label="Average" value={avgPower} unit="W" />}
         {np !== null && <Stat className={CELL} label="Normalized" value={np} unit="W" />}
         {avgHr !== null && <Stat className={CELL} label="Heart rate" value={avgHr} unit="bpm" />}
+        {avgCadence !== null && <Stat className={CELL} label="Cadence" value={avgCadence} unit="rpm" />}
       </View>
       <GlossaryButton terms={['TSS', '0–100', 'NP', 'IF', 'FTP']} />
     </Card>

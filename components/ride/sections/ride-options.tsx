@@ -9,6 +9,8 @@ import type { Ride } from '@/contract/rides';
 import { formatOrigin } from '@/lib/format/origins';
 import { SOURCE_NAMES } from '@/lib/format/sources';
 
+import type { Sensor } from '../sensors';
+
 function SourceRow({ source }: { source: Ride['sources'][number] }): ReactNode {
   const { provider, device, url } = source;
   if (provider === 'manual') return <ListRow icon="create-outline" title={formatOrigin(source)} />;
@@ -29,14 +31,16 @@ function SourceRow({ source }: { source: Ride['sources'][number] }): ReactNode {
 interface RideOptionsProps {
   ride: Ride;
   onLink: () => void;
-  onExcludePower: (isExcluded: boolean) => void;
+  onEdit: () => void;
+  onExclude: (sensor: Sensor, isExcluded: boolean) => void;
   onDelete: () => void;
 }
 
-export function RideOptions({ ride, onLink, onExcludePower, onDelete }: RideOptionsProps): ReactNode {
-  const { workout, sources, isPowerExcluded } = ride;
+export function RideOptions({ ride, onLink, onEdit, onExclude, onDelete }: RideOptionsProps): ReactNode {
+  const { workout, sources, isPowerExcluded, isHrExcluded } = ride;
   return (
     <RowGroup>
+      {!ride.note && <ListRow icon="document-text-outline" title="Add a note" onPress={onEdit} />}
       {workout && (
         <ListRow
           icon="calendar-clear-outline"
@@ -49,13 +53,22 @@ export function RideOptions({ ride, onLink, onExcludePower, onDelete }: RideOpti
       {sources.map((source, index) => (
         <SourceRow key={index} source={source} />
       ))}
-      {(ride.chart.power || isPowerExcluded) && (
+      {(ride.np !== null || isPowerExcluded) && (
         <SwitchRow
           icon="flash-off-outline"
           title="Exclude power as faulty"
           subtitle="Keeps it out of your load, curve and records"
           value={isPowerExcluded}
-          onChange={onExcludePower}
+          onChange={(isExcluded) => onExclude('power', isExcluded)}
+        />
+      )}
+      {(ride.avgHr !== null || isHrExcluded) && (
+        <SwitchRow
+          icon="heart-dislike-outline"
+          title="Exclude heart rate as faulty"
+          subtitle="Keeps it out of your load, score and estimates"
+          value={isHrExcluded}
+          onChange={(isExcluded) => onExclude('hr', isExcluded)}
         />
       )}
       <ListRow icon="trash-outline" tone="bad" title="Delete ride" trailing={null} onPress={onDelete} />

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { CardTitle } from '@/components/ui/card-title';
 import { Cell } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Ride } from '@/contract/rides';
-import { sumOf } from '@/domain/numbers';
 import { ZONES } from '@/domain/plan/zones';
 import { useIsCramped } from '@/hooks/use-is-narrow';
 import { formatDuration } from '@/lib/format/durations';
@@ -16,7 +16,7 @@ import { SENSORS } from '../sensors';
 
 export function ZonesCard({ zoneTime }: { zoneTime: NonNullable<Ride['zoneTime']> }): ReactNode {
   const isCramped = useIsCramped();
-  const totalSec = sumOf(zoneTime.sec, (sec) => sec);
+  const totalSec = sum(zoneTime.sec);
   const longestSec = Math.max(...zoneTime.sec);
   return (
     <Card className="gap-2">

@@ -6,40 +6,36 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { Connection } from '@/contract/connections';
 
 interface NoRidesProps {
-  connections: Connection[] | undefined;
+  /** One for each source that the server offers. */
+  connections?: Connection[];
   areComing: boolean;
   onAddFile: () => void;
+  onLog: () => void;
 }
 
-export function NoRides({ connections, areComing, onAddFile }: NoRidesProps): ReactNode {
-  const empty = { icon: 'bicycle-outline', title: 'No rides yet' } as const;
-  const addFile = { label: 'Add a ride file', onPress: onAddFile };
-
+export function NoRides({ connections = [], areComing, onAddFile, onLog }: NoRidesProps): ReactNode {
   if (areComing) {
     return (
       <EmptyState
-        {...empty}
+        icon="bicycle-outline"
         title="Your rides are on their way"
         message="They appear here once they are read."
       />
     );
   }
-  if (connections?.length === 0) {
+
+  const empty = { icon: 'bicycle-outline', title: 'No rides yet' } as const;
+  const addFile = { label: 'Add a ride file', onPress: onAddFile };
+  const log = <Button variant="plain" label="Log a ride by hand" onPress={onLog} />;
+  const isLinked = connections.some(({ status }) => status === 'linked');
+  if (isLinked || connections.length === 0) {
+    const message = isLinked
+      ? 'Your next ride will arrive by itself. Older ones can come from files.'
+      : 'Add a FIT, TCX or GPX file, or a whole Strava or Garmin export.';
     return (
-      <EmptyState
-        {...empty}
-        message="Add a FIT, TCX or GPX file, or a whole Strava or Garmin export."
-        action={addFile}
-      />
-    );
-  }
-  if (connections?.some(({ status }) => status === 'linked')) {
-    return (
-      <EmptyState
-        {...empty}
-        message="Your next ride will arrive by itself. Older ones can come from files."
-        action={addFile}
-      />
+      <EmptyState {...empty} message={message} action={addFile}>
+        {log}
+      </EmptyState>
     );
   }
   return (
@@ -49,6 +45,7 @@ export function NoRides({ connections, areComing, onAddFile }: NoRidesProps): Re
       action={{ label: 'Connect rides', onPress: openConnect }}
     >
       <Button variant="plain" {...addFile} />
+      {log}
     </EmptyState>
   );
 }

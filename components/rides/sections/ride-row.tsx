@@ -7,13 +7,22 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { RideSummary } from '@/contract/rides';
+import type { LocalDate } from '@/domain/calendar';
 import type { Units } from '@/domain/rider';
 import { formatDate } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
-import { formatTss } from '@/lib/format/numbers';
-import { formatOrigin } from '@/lib/format/origins';
+import { formatOrigin, formatRideLoad, formatSetting } from '@/lib/format/origins';
 import { distanceIn, formatMeasure } from '@/lib/format/units';
+
+export function DayMark({ date }: { date: LocalDate }): ReactNode {
+  return (
+    <View className="min-w-9 items-center">
+      <Text variant="caption">{formatDate(date, 'shortWeekday')}</Text>
+      <Text variant="button">{formatDate(date, 'day')}</Text>
+    </View>
+  );
+}
 
 export const RideRow = memo(function RideRow({
   ride,
@@ -25,16 +34,13 @@ export const RideRow = memo(function RideRow({
   const { localDate, score } = ride;
   const facts = joinFacts(
     formatDuration(ride.durationSec),
-    ride.tssBasis === 'none' ? 'No TSS' : formatTss(ride.tss),
+    formatRideLoad(ride),
     ride.distanceM > 0 && formatMeasure(distanceIn(units, ride.distanceM)),
   );
 
   return (
     <Touchable onPress={() => openRide(ride.id)} className="flex-row items-center gap-2.5 pb-2">
-      <View className="min-w-9 items-center">
-        <Text variant="caption">{formatDate(localDate, 'shortWeekday')}</Text>
-        <Text variant="button">{formatDate(localDate, 'day')}</Text>
-      </View>
+      <DayMark date={localDate} />
       <View className="flex-1 flex-row items-center gap-2 rounded-row border border-line bg-card py-2.5 pl-3.5 pr-3">
         <View className="flex-1">
           <View className="flex-row items-center gap-1.5">
@@ -51,7 +57,7 @@ export const RideRow = memo(function RideRow({
             {facts}
           </Text>
           <Text variant="caption" numberOfLines={1}>
-            {formatOrigin(ride)}
+            {joinFacts(formatOrigin(ride), formatSetting(ride))}
           </Text>
           {score?.didTheWork === false && (
             <Text variant="chip" tone="caution">

@@ -3,8 +3,8 @@ import { FitBaseType } from 'fit-file-parser/encoder';
 import { describe, expect, it } from 'vitest';
 
 import { deviceRide } from '@/bench/device-rides';
+import { choice, text, uint8, uint16, uint32 } from '@/domain/fit/fields';
 import { trainingStress } from '@/domain/load/tss';
-import { choice, text, uint8, uint16, uint32 } from '@/server/workout-files/fit-fields';
 import { pointsOf, RIDE_START } from '@/test/builders/recording';
 import { fit, FIT_SPORT, FIT_TYPE, fitActivity, fitFile, travelling } from '@/test/builders/ride-files';
 

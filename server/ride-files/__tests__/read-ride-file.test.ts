@@ -3,10 +3,10 @@ import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { uint16, uint32 } from '@/domain/fit/fields';
 import { cleanRide } from '@/domain/ride/clean-ride';
 import { measureRide } from '@/domain/ride/measure-ride';
 import { isRefusal } from '@/domain/ride/refusal';
-import { uint16, uint32 } from '@/server/workout-files/fit-fields';
 import { pointsOf } from '@/test/builders/recording';
 import {
   fit,

@@ -1,8 +1,8 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { encodeFitActivity } from '@/dev/rides/fit-activity';
+import { uint16 } from '@/domain/fit/fields';
 import type { Recording } from '@/domain/ride/recording';
-import { uint16 } from '@/server/workout-files/fit-fields';
 import { pointsOf, recordingOf, RIDE_START } from '@/test/builders/recording';
 import { FIT_SPORT, fitActivity } from '@/test/builders/ride-files';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
