@@ -1,11 +1,4 @@
-import {
-  queryOptions,
-  skipToken,
-  useQueries,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { queryOptions, useQueries, useQueryClient } from '@tanstack/react-query';
 import { difference, meanBy, partition } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 
@@ -16,39 +9,6 @@ import { hasCode } from '@/lib/backend/api-error';
 import { allBut } from '@/lib/backend/api-query';
 
 import { useRemembered } from './use-remembered';
-
-export function useLatestImportId(): ReturnType<typeof useRemembered<string | null>> {
-  return useRemembered('latest-import');
-}
-
-/** Follows the latest import until it is done. `query` is null when there is none, or it was dismissed. */
-export function useRideImport(): { query: UseQueryResult<RideImport> | null; dismiss: () => void } {
-  const client = useQueryClient();
-  const [importId, rememberImport] = useLatestImportId();
-
-  async function check(id: string): Promise<RideImport> {
-    const reply = await api('getRideImport', { params: { id } });
-    if (reply.status === 'done') {
-      void client.invalidateQueries(allBut('getRideImport'));
-    }
-    return reply;
-  }
-
-  const query = useQuery<RideImport>({
-    queryKey: ['getRideImport', importId],
-    queryFn: importId ? () => check(importId) : skipToken,
-    enabled: ({ state }) => state.data?.status !== 'done',
-    refetchInterval: ({ state }) => !state.error && JOB_POLL_MS,
-  });
-
-  return {
-    query: importId ? query : null,
-    dismiss() {
-      rememberImport(null);
-      client.removeQueries({ queryKey: ['getRideImport'] });
-    },
-  };
-}
 
 const MOST_FOLLOWED = 20;
 
@@ -74,7 +34,7 @@ function isDone(reply: RideImport | undefined): boolean {
 export function useRideImports(): RideImports {
   const client = useQueryClient();
   const isFocused = useIsFocused();
-  // The first release remembered a single id.
+  // Version 1.0 remembered a single id.
   const [remembered, remember] = useRemembered<string[] | string | null>('latest-import');
   const ids = [remembered ?? []].flat();
 

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { CelebrationBanner } from '@/components/training/celebrations/celebration-banner';
+import { openEvent } from '@/components/training/events/event-links';
 import { ScoreCard } from '@/components/training/score-card';
 import { ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
 import { Deferred } from '@/components/ui/deferred';
@@ -56,7 +56,7 @@ export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void })
             icon="flag-outline"
             title="See the debrief"
             subtitle="This ride was your event"
-            onPress={() => router.navigate({ pathname: '/events/[id]', params: { id: eventId } })}
+            onPress={() => openEvent(eventId)}
           />
         </RowGroup>
       )}

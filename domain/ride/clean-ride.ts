@@ -2,7 +2,7 @@ import { meanBy } from 'es-toolkit';
 
 import { cleanPoints, isRealTime, MAX_HR, MAX_WATTS } from './clean-points';
 import { cleanLabel } from './label';
-import { secondsIn, splitAtPauses } from './pauses';
+import { PAUSE_GAP_SEC, secondsIn, splitAtPauses } from './pauses';
 import type { RecordedPoint, RecordedSummary, Recording } from './recording';
 import { isRefusal, type Refusal } from './refusal';
 import { resample } from './resample';
@@ -82,9 +82,11 @@ function fromPoints({ points, timerStops, timerSec }: Recording): Ridden | Refus
   if (problem) return problem;
 
   const samples = resample(riding);
+  // Sparse records mark moments, so the last of them opens no further second.
+  const clockSec = riding.ordinaryGapSec > PAUSE_GAP_SEC ? sampledSec - 1 : sampledSec;
   // A timer can outrun the samples, as when a file is cut off, but one far beyond them is damage.
   const longestSec = 2 * elapsedSecOf(samples.stretches) + QUARTER_HOUR_SEC + riding.standingSec;
-  const timedSec = wholeWithin(timerSec, Math.ceil(sampledSec / 4), longestSec) ?? sampledSec;
+  const timedSec = wholeWithin(timerSec, Math.ceil(sampledSec / 4), longestSec) ?? clockSec;
   // Some timers leave standing out themselves.
   const durationSec = Math.max(timedSec - riding.standingSec, Math.min(timedSec, sampledSec));
   return {

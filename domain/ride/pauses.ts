@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { CleanPoint } from './clean-points';
 import { NO_POWER, type Stretch } from './samples';
 
-const PAUSE_GAP_SEC = 30;
+export const PAUSE_GAP_SEC = 30;
 /** As seldom as a satellite tracker reports. */
 const MAX_SPACING_SEC = 600;
 const STANDING = { minSec: 600, movingShare: 0.05 };

@@ -159,7 +159,7 @@ describe('readings', () => {
 
 describe('ranges', () => {
   it('accepts 72 hours of riding and refuses a second more', () => {
-    const lasting = (sec: number) => recordingOf([{ sec: sec - 1, everySec: 20 }, { sec: 1 }]);
+    const lasting = (sec: number) => recordingOf([{ sec: sec - 1, everySec: 15 }, { sec: 1 }]);
     expect(cleaned(lasting(72 * 3600)).durationSec).toBe(72 * 3600);
     expect(cleanRide(lasting(72 * 3600 + 1))).toEqual({ refusal: 'A ride can be at most 72 hours long.' });
   });

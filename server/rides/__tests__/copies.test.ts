@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { rideCopies } from '@/server/db/schema/rides';
 import { withRider } from '@/server/riders/rider-scope';
 import { storeRide } from '@/server/rides/store-ride';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
@@ -92,6 +94,36 @@ describe('copies of one ride', () => {
       { durationSec: 3600 },
       { id: first.id, durationSec: 3600 },
     ]);
+  });
+
+  test.each([
+    [0, 1],
+    [1, 0],
+  ])('lend the counted one a sensor that it lacks, second by second (%i, %i)', async (...order) => {
+    const rider = await riderInTraining(server);
+    const watch = rideAt('2027-02-28T16:58Z', [
+      { sec: 120, hr: 90 },
+      { sec: 1800, hr: 130 },
+      { sec: 1800, hr: 150 },
+    ]);
+    const arrivals = [
+      [COPIES.garmin, 'garmin'],
+      [watch, 'wahoo'],
+    ];
+    await rider.deliver(...arrivals[order[0]]);
+    const { chart, ...ride } = await rider.ride(...arrivals[order[1]]);
+    expect(ride).toMatchObject({ provider: 'garmin', tss: 64, avgHr: 140 });
+    expect([chart.hr[0], chart.hr.at(-1)]).toEqual([130, 150]);
+  });
+
+  test('are kept only up to a number that no rider reaches', async () => {
+    const rider = await riderInTraining(server);
+    await rider.sync(async (scope) => {
+      const recording = rideAt(EVENING, [{ sec: 60 }]);
+      for (let copy = 0; copy < 40; copy++)
+        await storeRide(scope, { provider: 'file', externalId: `${copy}`, recording });
+    });
+    expect(await server.ctx.db.$count(rideCopies, eq(rideCopies.userId, rider.id))).toBe(16);
   });
 
   test('take a new title from their source', async () => {

@@ -1,10 +1,19 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { encodeFitActivity } from '@/dev/rides/fit-activity';
-import { uint16 } from '@/domain/fit/fields';
+import { choice, uint8, uint16, uint32 } from '@/domain/fit/fields';
 import type { Recording } from '@/domain/ride/recording';
 import { pointsOf, recordingOf, RIDE_START } from '@/test/builders/recording';
-import { FIT_SPORT, fitActivity } from '@/test/builders/ride-files';
+import {
+  fit,
+  FIT_SPORT,
+  fitActivity,
+  fitFile,
+  gpxFile,
+  travelling,
+  uploadForm,
+  zipFile,
+} from '@/test/builders/ride-files';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { hourAt, rideAt, riderInTraining, type TrainingRider } from '@/test/server/training';
 
@@ -153,4 +162,158 @@ test("an evening ride in Denver completes that day's workout for a rider from Pa
   const ride = await added(rider, hourAt('2027-03-10T02:30Z', 175, { utcOffsetSec: -7 * 3600 }));
   expect(ride).toMatchObject({ localDate: '2027-03-09', localTime: '19:30', name: 'Evening ride' });
   expect(await rider.call('getWorkout', { params: { id } })).toMatchObject({ status: 'done' });
+});
+
+test('an indoor ride at 18:00 in Los Angeles stays on that day when its local time is just UTC', async () => {
+  const rider = await riderInTraining(server, { profile: { timeZone: 'America/Los_Angeles' } });
+  const ride = await added(rider, hourAt('2027-02-28T02:00Z', 175, { utcOffsetSec: 0 }));
+  expect(ride).toMatchObject({ localDate: '2027-02-27', localTime: '18:00' });
+});
+
+test("a GPX from Los Angeles completes that day's workout when it is added after a flight to Paris", async () => {
+  const rider = await riderInTraining(server, { profile: { timeZone: 'America/Los_Angeles' } });
+  const [saturday] = [await rider.plan('2027-03-06'), await rider.plan('2027-03-07')];
+  server.setNow('2027-03-07T17:00Z');
+  await rider.call('changeProfile', { body: { timeZone: 'Europe/Paris' } });
+  server.setNow('2027-03-07T20:00Z');
+
+  const gpxAt = (start) => Buffer.from(gpxFile(hourAt(start, 175).points));
+  expect(await added(rider, gpxAt('2027-03-06T23:15Z'))).toMatchObject({
+    localDate: '2027-03-06',
+    localTime: '15:15',
+    plannedWorkoutId: saturday,
+  });
+  expect(await added(rider, gpxAt('2027-03-07T18:00Z'))).toMatchObject({ localTime: '19:00' });
+});
+
+test('two hours with a point every 48 s count as two hours', async () => {
+  const points = travelling(pointsOf([{ sec: 7201, hr: 136, everySec: 48 }]), 25);
+  expect(await added(await riderInTraining(server), Buffer.from(gpxFile(points)))).toMatchObject({
+    durationSec: 7200,
+    distanceM: expect.closeTo(50_000, -1),
+    tss: 144.5,
+  });
+});
+
+test("one minute of heart rate doesn't stand in for three hours of power", async () => {
+  const recording = recordingOf([{ sec: 10_800, power: 170 }, { sec: 60, hr: 215 }, { sec: 3540 }]);
+  expect(await added(await riderInTraining(server), recording)).toMatchObject({
+    tssBasis: 'power',
+    tss: expect.closeTo(139, 0),
+    isHrPatchy: true,
+  });
+});
+
+test('a 25-minute stop with the timer on and the meter asleep adds no TSS', async () => {
+  const hour = { sec: 3600, power: 200 };
+  const points = pointsOf([hour, { sec: 1500 }, hour]).map((point, sec) => ({
+    ...point,
+    northM: 8 * (Math.min(sec, 3600) + Math.max(0, sec - 5100)),
+  }));
+  const file = fitActivity(points, FIT_SPORT.cycling, uint32(8, 8_700_000));
+  expect(await added(await riderInTraining(server), file)).toMatchObject({ durationSec: 7200, tss: 128 });
+});
+
+test.each([
+  [
+    'FIT',
+    fitFile([
+      fit.id(),
+      fit.session(RIDE_START, FIT_SPORT.cycling, uint32(8, 3_600_000), uint32(9, 3_000_000), uint8(16, 144)),
+    ]),
+  ],
+  [
+    'TCX',
+    `<TrainingCenterDatabase><Activities><Activity Sport="Biking">${[
+      [1200, 124],
+      [2400, 154],
+    ].map(
+      ([sec, hr]) => `<Lap StartTime="2027-02-28T09:00:00Z">
+        <TotalTimeSeconds>${sec}</TotalTimeSeconds><DistanceMeters>15000</DistanceMeters>
+        <AverageHeartRateBpm><Value>${hr}</Value></AverageHeartRateBpm></Lap>`,
+    )}</Activity></Activities></TrainingCenterDatabase>`,
+  ],
+])('a %s summary with no samples is the ride, until its samples arrive', async (_, file) => {
+  const rider = await riderInTraining(server);
+  const summary = await added(rider, Buffer.from(file));
+  expect(summary).toMatchObject({
+    durationSec: 3600,
+    distanceM: 30_000,
+    avgHr: 144,
+    tss: 81,
+    chart: { hr: null },
+  });
+  expect(await rider.ride(recordingOf([{ sec: 3600, power: 200 }]))).toMatchObject({
+    id: summary.id,
+    tss: 64,
+    avgHr: 144,
+    distanceM: 30_000,
+  });
+});
+
+test('a seven-day tour in one track is a ride each day, with its own distance', async () => {
+  const days = [1, 2, 3, 4, 5, 6, 7].map((day) =>
+    travelling(pointsOf([{ sec: 14_401, hr: 128, everySec: 20 }], RIDE_START - (7 - day) * 86_400), 15 + day),
+  );
+  const rider = await riderInTraining(server);
+  expect(await rider.upload({ 'tour.gpx': gpxFile(days.flat()) })).toHaveLength(7);
+  expect((await rider.listRides()).reverse()).toMatchObject(
+    days.map((_, index) => ({
+      localDate: `2027-02-${22 + index}`,
+      tss: expect.closeTo(256, 0),
+      distanceM: expect.closeTo(4000 * (16 + index), -1),
+    })),
+  );
+});
+
+test("a trainer app's file gives its distance and setting to a head unit's that has neither", async () => {
+  const rider = await riderInTraining(server);
+  await rider.upload({
+    'app.fit': fitActivity(
+      pointsOf([{ sec: 3500, power: 200 }]),
+      FIT_SPORT.cycling,
+      choice(6, 58),
+      uint32(9, 3_240_000),
+      uint16(22, 210),
+    ),
+    'head-unit.fit': fitActivity(
+      pointsOf([{ sec: 3600, power: 200, hr: 140 }]).map((point) => ({ ...point, cadence: 90 })),
+    ),
+  });
+  const [only, ...others] = await rider.listRides();
+  expect(others).toEqual([]);
+  expect(await rider.readRide(only.id)).toMatchObject({
+    durationSec: 3600,
+    distanceM: 32_400,
+    elevationM: 210,
+    isVirtual: true,
+    avgCadence: 90,
+  });
+});
+
+test("a French export's e-bike ride adds no power, and its run is refused", async () => {
+  const rider = await riderInTraining(server);
+  const unnamed = (start) => gpxFile(rideAt(start, [{ sec: 1200, power: 330 }]).points, { type: '' });
+  const archive = await zipFile({
+    'activities/1.gpx': unnamed('2027-02-26T09:00Z'),
+    'activities/2.gpx': unnamed('2027-02-27T09:00Z'),
+    'activities.csv':
+      'ID,Date,Nom,Type,Fichier\n1,,Boulot,Vélo électrique,activities/1.gpx\n2,,Footing,Course à pied,activities/2.gpx',
+  });
+  expect(await rider.upload({ 'export.zip': archive })).toMatchObject([
+    { outcome: 'added' },
+    { outcome: 'refused', reason: 'This is saved as "Course à pied", not as a ride.' },
+  ]);
+  expect(await rider.call('getPowerCurve', { query: { period: 'all' } })).toEqual({ points: [] });
+});
+
+test("an import's list says when its ride has been deleted", async () => {
+  const rider = await riderInTraining(server);
+  const body = uploadForm({ 'ride.fit': fitActivity(pointsOf([{ sec: 60 }])) });
+  const params = await rider.call('importRides', { body });
+  await server.drain();
+  await rider.call('deleteRide', { params: (await rider.listRides())[0] });
+  expect((await rider.call('getRideImport', { params })).files).toEqual([
+    { name: 'ride.fit', outcome: 'added', isDeleted: true },
+  ]);
 });
