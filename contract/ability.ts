@@ -4,7 +4,9 @@ import { OFFER_CAUSES } from '@/domain/ability/offer';
 import { RIDE_ROLES } from '@/domain/ability/outcome';
 import { THRESHOLD_KINDS } from '@/domain/load/thresholds';
 import { TRAINING_ZONES } from '@/domain/plan/workout';
-import { LEVELS } from '@/domain/rider';
+import { RECORD_METRICS } from '@/domain/records/metrics';
+import { FEELS } from '@/domain/ride/feel';
+import { LEVELS, PERSONA_IDS } from '@/domain/rider';
 
 import { dateField, idField, idParams } from './fields';
 import type { Routes } from './route';
@@ -58,11 +60,15 @@ const abilitySchema = z.object({
   offer: offerSchema.nullable(),
 });
 
+const levelGains = z.array(z.object({ zone, before: z.number().nullable(), after: z.number() }));
+
 const rideEffectSchema = z.object({
+  feel: z.literal(FEELS).nullable().describe('The rating that the rest follows from.'),
   role: z.enum(RIDE_ROLES),
-  levels: z
-    .array(z.object({ zone, before: z.number().nullable(), after: z.number() }))
-    .describe('Each level that the ride raised, or showed for the first time.'),
+  zone: zone.nullable().describe('Of its workout.'),
+  levels: levelGains.describe(
+    'Each level that the ride raised, or showed for the first time. Biggest gain first.',
+  ),
   steps: z
     .array(z.number())
     .describe("What each feel multiplies the workout's difficulty by, where it sets the next."),
@@ -77,6 +83,19 @@ const rideEffectSchema = z.object({
     .describe('The workout that it sets.'),
 });
 export type RideEffect = z.infer<typeof rideEffectSchema>;
+
+const load = z.object({ sec: z.int(), tss: z.number() });
+const reviewSchema = z.object({
+  monday: dateField,
+  personaId: z.enum(PERSONA_IDS),
+  headline: z.string(),
+  days: z.array(z.object({ date: dateField, ridden: load, planned: load })),
+  records: z.array(z.object({ metric: z.enum(RECORD_METRICS), before: z.int(), after: z.int() })),
+  levels: levelGains,
+  focus: z.object({ title: z.string(), text: z.string() }).describe('One thing to work on.'),
+  ahead: z.object({ workouts: z.int(), sec: z.int(), text: z.string() }).describe('From today to Sunday.'),
+});
+export type Review = z.infer<typeof reviewSchema>;
 
 const HOUR_ERROR = 'The hour must be from 0 to 23.';
 const reminderSchema = z.object({
@@ -110,6 +129,20 @@ export const abilityRoutes = {
     access: 'subscriber',
     params: idParams,
     reply: rideEffectSchema,
+  },
+  getReview: {
+    method: 'GET',
+    path: '/review',
+    summary: 'Last week in review',
+    access: 'subscriber',
+    reply: reviewSchema,
+  },
+  markReviewRead: {
+    method: 'PUT',
+    path: '/review/read',
+    summary: "Take a week's review off Today",
+    access: 'subscriber',
+    body: z.object({ monday: dateField }),
   },
   getReminder: {
     method: 'GET',

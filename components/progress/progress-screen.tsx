@@ -10,6 +10,7 @@ import { joinFacts } from '@/lib/format/facts';
 import { formatDerivedCredit } from '@/lib/format/origins';
 import { formatWattsPerKg } from '@/lib/format/records';
 
+import { AbilityTab } from './ability/ability-tab';
 import { FitnessTab } from './fitness/fitness-tab';
 import { PowerCurveTab } from './power-curve/power-curve-tab';
 import { RecordsTab } from './records/records-tab';
@@ -18,11 +19,13 @@ import { SubTabs } from './sub-tabs';
 /** A link picks one by its key, as in /progress?tab=records. */
 const TABS = [
   { key: 'fitness', label: 'Fitness', Content: FitnessTab },
+  { key: 'ability', label: 'Ability', Content: AbilityTab },
   { key: 'power', label: 'Power curve', Content: PowerCurveTab },
   { key: 'records', label: 'Records', Content: RecordsTab },
 ];
 
-function describeThreshold({ ftpW, thresholdHr, weightKg }: Profile): string {
+function describeThreshold({ ftpW, thresholdHr, weightKg, isByFeel }: Profile): string {
+  if (isByFeel) return 'Training by feel';
   return ftpW
     ? joinFacts(`FTP ${ftpW} W`, `${formatWattsPerKg(ftpW, weightKg)} W/kg`)
     : `Threshold HR ${thresholdHr} bpm`;

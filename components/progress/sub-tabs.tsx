@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 
-/** Any larger, and the three labels run into each other. */
-const MAX_LABEL_SCALE = 1.2;
+/** Any larger, and the labels run into each other. */
+const MAX_LABEL_SCALE = 1.1;
 
 interface SubTabsProps {
   tabs: { key: string; label: string }[];

@@ -39,6 +39,16 @@ export const GLOSSARY = {
     meaning:
       'Bands of effort. You can chat in Z1 and Z2, and speak in short sentences in Z3. Z4 is your threshold, and Z5 to Z7 last only minutes or seconds.',
   },
+  '1–10': {
+    name: 'Level',
+    meaning:
+      'The hardest workout or ride that you have completed in a zone in six weeks. It fades after three weeks without that work, and after illness. A higher FTP lowers it, because the same workout then takes more watts.',
+  },
+  'W/beat': {
+    name: 'Watts per beat',
+    meaning:
+      "The power that you make for each heartbeat above rest, in each ride's best 10 minutes. It rises as you get fitter. Heat and tiredness lower it for a while.",
+  },
   Key: {
     name: 'Key workout',
     meaning:

@@ -6,11 +6,10 @@ import { sumBy } from 'es-toolkit';
 import { daysBetween, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { type DatedThreshold, thresholdsOn } from '../load/thresholds';
 import { EVIDENCE_DAYS, type RideEvidence } from './evidence';
+import { LEAST_CHANGE } from './offer';
 import { KEPT_PER_DAY, predictedPower, RIDES_FOR_ESTIMATE, showsPower } from './predicted-power';
 import { wattsPerBeatOf } from './watts-per-beat';
 
-/** About the noise of any estimate of FTP. */
-export const LEAST_CHANGE = 0.03;
 const BREAK_DAYS = 14;
 const SETTLING_DAYS = 28;
 

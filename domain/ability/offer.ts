@@ -2,6 +2,9 @@ import type { LocalDate } from '../calendar';
 import type { ThresholdKind } from '../load/thresholds';
 import type { Level } from '../rider';
 
+/** About the noise of any estimate of a threshold. */
+export const LEAST_CHANGE = 0.03;
+
 export const OFFER_CAUSES = [
   'test',
   'best_20_minutes',

@@ -7,8 +7,15 @@ import { DETECTION_DAYS, impliedFtp } from '../records/detected-ftp';
 import { LEVELS, RANGES } from '../rider';
 import type { Evidence, WorkoutEvidence } from './evidence';
 import { mostDifficulty } from './first-difficulty';
-import { type FtpEstimate, LEAST_CHANGE } from './ftp-estimate';
-import type { AbilityOffer, DetectedFtp, LevelOffer, OfferAnswer, ThresholdOffer } from './offer';
+import type { FtpEstimate } from './ftp-estimate';
+import {
+  type AbilityOffer,
+  type DetectedFtp,
+  LEAST_CHANGE,
+  type LevelOffer,
+  type OfferAnswer,
+  type ThresholdOffer,
+} from './offer';
 import { outcomeOf, setsTheNext, stepAfter } from './outcome';
 import { estimatedThresholdHr } from './threshold-hr';
 
@@ -102,7 +109,7 @@ function estimateOffer(
 ): ThresholdOffer | null {
   if (!estimated) return null;
   const offer = { kind, value: Math.round(estimated), current: inUse(kind, evidence) };
-  const change = offer.current ? estimated / offer.current - 1 : Infinity;
+  const change = offer.current ? offer.value / offer.current - 1 : Infinity;
   if (change >= LEAST_CHANGE) return { ...offer, cause: 'rides', date: evidence.today };
   const cause = failures(kind, evidence) ?? causeOfFall;
   return change <= -LEAST_CHANGE && cause ? { ...offer, ...cause } : null;

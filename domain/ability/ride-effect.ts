@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import { TRAINING_ZONES, type TrainingZone } from '../plan/workout';
 import { FEELS } from '../ride/feel';
 import type { Evidence, WorkoutEvidence } from './evidence';
@@ -20,12 +22,15 @@ export interface RideEffect {
   steps: number[];
 }
 
+/** Biggest gain first. */
 export function levelGains(
   before: (zone: TrainingZone) => number | null,
   after: typeof before,
 ): LevelChange[] {
-  return TRAINING_ZONES.map((zone) => ({ zone, before: before(zone), after: after(zone) ?? 0 })).filter(
-    (level) => level.after > (level.before ?? 0),
+  const levels = TRAINING_ZONES.map((zone) => ({ zone, before: before(zone), after: after(zone) ?? 0 }));
+  return sortBy(
+    levels.filter((level) => level.after > (level.before ?? 0)),
+    [(level) => (level.before ?? level.after) - level.after],
   );
 }
 

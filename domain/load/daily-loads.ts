@@ -1,8 +1,7 @@
 // Only days with a ride are worked out and kept. Any other day follows from the ridden day before it.
-import { groupBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 
 import { datesThrough, daysBetween, type LocalDate } from '../calendar';
-import { sumOf } from '../numbers';
 import { afterRest, type DailyLoad, loadAfter, loadSeries, NO_FITNESS } from './fitness';
 
 type DatedTss = Pick<DailyLoad, 'date' | 'tss'>;
@@ -38,6 +37,6 @@ export function forecastOf(
 ): DailyLoad[] {
   const [yesterday, today] = days.slice(-2);
   const byDate = groupBy(efforts, ({ date }) => date);
-  const tssOn = (date: LocalDate): number => sumOf(byDate[date] ?? [], ({ tss }) => tss);
+  const tssOn = (date: LocalDate): number => sumBy(byDate[date] ?? [], ({ tss }) => tss);
   return loadSeries(yesterday, datesThrough(today.date, end), tssOn).slice(1);
 }

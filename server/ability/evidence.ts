@@ -1,6 +1,6 @@
 import { and, between, eq, getTableColumns, gte, isNull, max, min, notInArray, sql, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { memoize, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import { EVIDENCE_DAYS, type RideEvidence, type WorkoutEvidence } from '@/domain/ability/evidence';
 import type { OfferEvidence } from '@/domain/ability/open-offer';
@@ -9,7 +9,7 @@ import { thresholdsOn } from '@/domain/load/thresholds';
 import { difficultyOf } from '@/domain/plan/difficulty';
 import type { TrainingZone, WorkoutFamily } from '@/domain/plan/workout';
 
-import type { Queryable } from '../db/database';
+import { oncePerConnection, type Queryable } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
 import { abilities, offerAnswers } from '../db/schema/ability';
 import { timeOff, workouts } from '../db/schema/plans';
@@ -75,61 +75,59 @@ const workoutEvidence = subquery
 
 const { date, factor, weeklyEstimates, report, offer, detectedFtp } = abilities;
 
-const evidenceStatement = memoize(
-  (db: Queryable) =>
-    db
-      .select({
-        ...pick(getTableColumns(profiles), ['level', 'maxHr']),
-        rides: jsonRows(rideEvidence),
-        workouts: jsonRows(workoutEvidence),
-        illnesses: jsonRows(
-          subquery
-            .select(pick(getTableColumns(timeOff), ['from', 'to']))
-            .from(timeOff)
-            .where(and(eq(timeOff.userId, riderId), gte(timeOff.to, since), eq(timeOff.kind, 'ill')))
-            .orderBy(timeOff.from),
-        ),
-        thresholdEntries: jsonRows(
-          subquery
-            .select(pick(getTableColumns(thresholdEntries), ['kind', 'value', 'effectiveDate']))
-            .from(thresholdEntries)
-            .where(eq(thresholdEntries.userId, riderId))
-            .orderBy(thresholdEntries.effectiveDate, thresholdEntries.sequence),
-        ),
-        answers: jsonRows(
-          subquery
-            .select(pick(getTableColumns(offerAnswers), ['offer', 'isAccepted', 'date']))
-            .from(offerAnswers)
-            .where(and(eq(offerAnswers.userId, riderId), gte(offerAnswers.date, since)))
-            .orderBy(offerAnswers.sequence),
-        ),
-        declinedFtpW: sql<number>`coalesce(${subquery
-          .select({ watts: max(rides.impliedFtpW) })
-          .from(rides)
-          .where(and(eq(rides.userId, riderId), rides.isFtpDeclined))}, 0)`,
-        firstRideDate: sql<LocalDate | null>`${subquery
-          .select({ date: min(rides.localDate) })
-          .from(rides)
-          .where(eq(rides.userId, riderId))}`,
-        stored: jsonRow(
-          subquery
-            .select({
-              date,
-              factor,
-              thresholdEntries: abilities.thresholdEntries,
-              weeklyEstimates,
-              report,
-              offer,
-              detectedFtp,
-            })
-            .from(abilities)
-            .where(eq(abilities.userId, riderId)),
-        ),
-      })
-      .from(profiles)
-      .where(eq(profiles.userId, riderId))
-      .prepare('ability_evidence'),
-  { getCacheKey: (db) => db._.session },
+const evidenceStatement = oncePerConnection((db) =>
+  db
+    .select({
+      ...pick(getTableColumns(profiles), ['level', 'maxHr']),
+      rides: jsonRows(rideEvidence),
+      workouts: jsonRows(workoutEvidence),
+      illnesses: jsonRows(
+        subquery
+          .select(pick(getTableColumns(timeOff), ['from', 'to']))
+          .from(timeOff)
+          .where(and(eq(timeOff.userId, riderId), gte(timeOff.to, since), eq(timeOff.kind, 'ill')))
+          .orderBy(timeOff.from),
+      ),
+      thresholdEntries: jsonRows(
+        subquery
+          .select(pick(getTableColumns(thresholdEntries), ['kind', 'value', 'effectiveDate']))
+          .from(thresholdEntries)
+          .where(eq(thresholdEntries.userId, riderId))
+          .orderBy(thresholdEntries.effectiveDate, thresholdEntries.sequence),
+      ),
+      answers: jsonRows(
+        subquery
+          .select(pick(getTableColumns(offerAnswers), ['offer', 'isAccepted', 'date']))
+          .from(offerAnswers)
+          .where(and(eq(offerAnswers.userId, riderId), gte(offerAnswers.date, since)))
+          .orderBy(offerAnswers.sequence),
+      ),
+      declinedFtpW: sql<number>`coalesce(${subquery
+        .select({ watts: max(rides.impliedFtpW) })
+        .from(rides)
+        .where(and(eq(rides.userId, riderId), rides.isFtpDeclined))}, 0)`,
+      firstRideDate: sql<LocalDate | null>`${subquery
+        .select({ date: min(rides.localDate) })
+        .from(rides)
+        .where(eq(rides.userId, riderId))}`,
+      stored: jsonRow(
+        subquery
+          .select({
+            date,
+            factor,
+            thresholdEntries: abilities.thresholdEntries,
+            weeklyEstimates,
+            report,
+            offer,
+            detectedFtp,
+          })
+          .from(abilities)
+          .where(eq(abilities.userId, riderId)),
+      ),
+    })
+    .from(profiles)
+    .where(eq(profiles.userId, riderId))
+    .prepare('ability_evidence'),
 );
 
 export type StoredAbility = Omit<typeof abilities.$inferSelect, 'userId' | 'reviewedWeek'>;

@@ -52,7 +52,8 @@ export async function readRideEffect(
   ride: RideRow,
   today: LocalDate,
 ): Promise<ReplyOf<'getRideEffect'>> {
-  const { workout, ...effect } = rideEffect(ride.id, (await readEvidence(db, ride.userId, today)).evidence);
+  const { workout, ...found } = rideEffect(ride.id, (await readEvidence(db, ride.userId, today)).evidence);
+  const effect = { ...found, feel: ride.feel, zone: workout?.zone ?? null };
   if (!workout || effect.role !== 'sets_next') return { ...effect, next: null };
   const [next] = await db
     .select(pick(getTableColumns(workouts), ['id', 'date', 'title']))

@@ -10,6 +10,7 @@ import type { Database } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
 import { goals, plans, workouts } from '../db/schema/plans';
 import { selectOnce, subquery } from '../db/subquery';
+import { formDay } from './form-day';
 import { currentFitness, loadHistory } from './loads';
 
 const RANGE_DAYS: Record<FitnessRange, number> = { '6w': 42, '3m': 91, '1y': 365 };
@@ -24,6 +25,7 @@ export async function readFitnessReport(
   const { plan, planned, detected, ...history } = await selectOnce(db, {
     // A ride just finished east of the rider's own time zone can be dated tomorrow.
     ...loadHistory(riderId, from, plusDays(today, 1)),
+    formDay: formDay(riderId, today),
     detected: storedAbility(riderId, 'detectedFtp'),
     plan: jsonRow(
       subquery

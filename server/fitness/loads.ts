@@ -3,7 +3,7 @@ import { and, between, desc, eq, gte, lt, max, min, sql, type SQLWrapper } from 
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { everyDayOf, riddenLoads } from '@/domain/load/daily-loads';
 import type { DailyLoad } from '@/domain/load/fitness';
-import { type Form, formToday } from '@/domain/load/form';
+import { type Form, type FormDay, formToday } from '@/domain/load/form';
 
 import type { Queryable } from '../db/database';
 import { insertRows } from '../db/insert-rows';
@@ -12,6 +12,7 @@ import { rides } from '../db/schema/rides';
 import { dailyLoads } from '../db/schema/training';
 import { selectOnce, type Subqueries, subquery } from '../db/subquery';
 import type { RiderScope } from '../riders/rider-scope';
+import { formDay } from './form-day';
 
 const { userId, date, tss, ctl, atl, tsb } = dailyLoads;
 
@@ -63,14 +64,17 @@ export function loadHistory(
   };
 }
 
-/** What `currentFitness` needs. */
-export function recentLoads(riderId: SQLWrapper, today: SQLWrapper): Subqueries<LoadHistory> {
-  return loadHistory(riderId, sql`${today}::date - 1`, today);
+export interface FormFacts extends LoadHistory {
+  formDay: FormDay;
 }
 
-export function currentFitness({ riddenDays, firstRideDate }: LoadHistory, today: LocalDate): Form {
-  const [before, latest] = everyDayOf(riddenDays, plusDays(today, -1), today);
-  return formToday(before, latest, firstRideDate);
+export function formFacts(riderId: SQLWrapper, today: SQLWrapper): Subqueries<FormFacts> {
+  return { ...loadHistory(riderId, sql`${today}::date - 1`, today), formDay: formDay(riderId, today) };
+}
+
+export function currentFitness(facts: FormFacts, today: LocalDate): Form {
+  const [before, latest] = everyDayOf(facts.riddenDays, plusDays(today, -1), today);
+  return formToday(before, latest, facts.firstRideDate, facts.formDay);
 }
 
 /** `days` has every date of the span, both ends included. */

@@ -7,11 +7,11 @@ import type { LocalDate } from '@/domain/calendar';
 import { storedAbility } from '../ability/read-ability';
 import { unreadReview } from '../ability/review';
 import type { Subqueries } from '../db/subquery';
-import { currentFitness, type LoadHistory, recentLoads } from '../fitness/loads';
+import { currentFitness, type FormFacts, formFacts } from '../fitness/loads';
 import { type CelebrationRow, celebrationsFrom, openCelebrations } from '../records/read-records';
 import { latestRide } from '../rides/ride-list';
 
-export interface TrainingPart extends LoadHistory, Pick<Today, 'latestRide' | 'detectedFtp'> {
+export interface TrainingPart extends FormFacts, Pick<Today, 'latestRide' | 'detectedFtp'> {
   abilityOffer: AbilityOffer | null;
   reviewWeek: LocalDate | null;
   celebrations: CelebrationRow[];
@@ -19,7 +19,7 @@ export interface TrainingPart extends LoadHistory, Pick<Today, 'latestRide' | 'd
 
 export function trainingPart(riderId: SQLWrapper, today: SQLWrapper): Subqueries<TrainingPart> {
   return {
-    ...recentLoads(riderId, today),
+    ...formFacts(riderId, today),
     latestRide: latestRide(riderId),
     detectedFtp: storedAbility(riderId, 'detectedFtp'),
     abilityOffer: storedAbility(riderId, 'offer'),

@@ -1,6 +1,8 @@
+import type { Review } from '@/contract/ability';
 import type { CurvePoint, FitnessReport, ThresholdEntry } from '@/contract/fitness';
 import type { Celebration, RideRecord } from '@/contract/records';
-import { plusDays } from '@/domain/calendar';
+import type { ReplyOf } from '@/contract/routes';
+import { datesThrough, mondayOf, plusDays } from '@/domain/calendar';
 
 import { TODAY } from './account';
 import { RIDE_ID } from './ride';
@@ -63,5 +65,41 @@ export function aCurve(wattsBySec: Record<number, number> = { 5: 862, 60: 438, 3
       rideId: RIDE_ID,
       date: '2027-05-11',
     })),
+  };
+}
+
+export function anAbility(changes: Partial<ReplyOf<'getAbility'>> = {}): ReplyOf<'getAbility'> {
+  const trend = (...values: number[]) =>
+    values.map((value, index) => ({ date: plusDays(TODAY, 7 * (index + 1 - values.length)), value }));
+  return {
+    estimatedFtpW: 254,
+    estimateHistory: trend(240, 240, 254),
+    estimatedThresholdHr: 161,
+    levels: [
+      { zone: 'sweet_spot', level: 4.6, isAssumed: false, change: 0.8 },
+      { zone: 'sprint', level: 2.9, isAssumed: true, change: null },
+    ],
+    predictedBests: [{ sec: 300, watts: 310 }],
+    wattsPerBeat: trend(2, 2.04, 2.1),
+    offer: null,
+    ...changes,
+  };
+}
+
+export function aReview(): Review {
+  const monday = plusDays(mondayOf(TODAY), -7);
+  return {
+    monday,
+    personaId: 'data',
+    headline: 'A strong week: seven rides, and your best 20 minutes yet.',
+    days: datesThrough(monday, plusDays(monday, 6)).map((date) => ({
+      date,
+      ridden: { sec: 3600, tss: 60 },
+      planned: { sec: 1800, tss: 50 },
+    })),
+    records: [{ metric: 'p20m', before: 266, after: 273 }],
+    levels: [{ zone: 'endurance', before: 5.1, after: 5.8 }],
+    focus: { title: 'Start easier.', text: 'On Saturday the early watts cost you later.' },
+    ahead: { workouts: 4, sec: 25200, text: 'Sweet spot 3 × 12 is on Tuesday.' },
   };
 }

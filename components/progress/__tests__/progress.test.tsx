@@ -11,6 +11,7 @@ import { anAccount, aProfile, TODAY } from '@/test/builders/account';
 import {
   aCurve,
   aFitnessReport,
+  anAbility,
   aRecord,
   aRecordCelebration,
   aThresholdEntry,
@@ -51,12 +52,17 @@ describe('Fitness', () => {
 
   it('labels a short history, and offers a detected FTP', async () => {
     const current = { ...aFitnessReport().current, isCalibrating: true };
-    const detectedFtp = { watts: 262, rideId: RIDE_ID, date: TODAY };
-    const backend = new Backend({ getFitness: aFitnessReport({ current, detectedFtp }) });
+    const offer = { kind: 'ftp', value: 262, current: 250, cause: 'best_20_minutes', date: TODAY } as const;
+    const backend = new Backend({
+      getFitness: aFitnessReport({ current }),
+      getAbility: anAbility({ offer }),
+    });
     await renderApp('/progress', { backend });
     await see('Still calibrating.');
     await press('Use 262 W');
-    expect(backend.calls('answerDetectedFtp')).toEqual([{ body: { watts: 262, accept: true } }]);
+    expect(backend.calls('answerAbilityOffer')).toEqual([
+      { body: { kind: 'ftp', value: 262, accept: true } },
+    ]);
   });
 
   it('refuses an FTP out of range, and adds a dated one', async () => {
@@ -89,6 +95,31 @@ describe('Fitness', () => {
     await press('Delete this entry');
     await press('Delete');
     await see('Keep at least one.');
+  });
+});
+
+describe('Ability', () => {
+  it('shows the estimate, levels, watts per beat and zones, and leads to the review', async () => {
+    const { backend } = await renderApp('/progress?tab=ability');
+    await see(/Your rides suggest 254 W, too near/, /5% more power than on 29 April/, '310 W');
+    expect(screen.getByLabelText('Sweet spot level 4.6, up 0.8 in 4 weeks')).toBeOnTheScreen();
+    await press('Your zones');
+    await see(/^226–262 W/);
+    await press('Close');
+
+    await press('Last week in review');
+    await see(/^A strong week/, 'Best 20 min, W', '7h · 420 TSS', /^4 workouts, 7h. Sweet spot/);
+    expect(backend.calls('markReviewRead')).toEqual([{ body: { monday: '2027-05-03' } }]);
+  });
+
+  it("gives a weak test's figure a button, and says why an answer wasn't taken", async () => {
+    const offer = { kind: 'ftp', value: 231, current: 250, cause: 'test', date: TODAY } as const;
+    const backend = new Backend({ getAbility: anAbility({ offer }) });
+    backend.fail('answerAbilityOffer', 'no_longer_applies', 'Your rides no longer suggest that.');
+    await renderApp('/progress?tab=ability', { backend });
+    await see(/Your test on 13 May puts your FTP 19 W lower/);
+    await press('Use 231 W');
+    await see('Your rides no longer suggest that.');
   });
 });
 

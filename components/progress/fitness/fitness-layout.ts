@@ -12,8 +12,10 @@ const LEAST_SPAN = 10;
 /** `offset` counts days from today, so the forecast's are positive. */
 export type ChartDay = FitnessReport['days'][number] & { offset: number };
 
+/** The forecast is drawn whole where it takes half of the chart at most. Otherwise its start takes a quarter. */
 export function chartDays({ days, forecast }: FitnessReport): ChartDay[] {
-  return [...days, ...forecast].map((day, index) => ({ ...day, offset: index - (days.length - 1) }));
+  const ahead = forecast.length <= days.length ? forecast : forecast.slice(0, days.length / 3);
+  return [...days, ...ahead].map((day, index) => ({ ...day, offset: index - (days.length - 1) }));
 }
 
 export interface FitnessLayout {

@@ -1,13 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
-import { DetectedFtpPrompt } from '@/components/training/thresholds/detected-ftp-prompt';
+import { OfferQuestion } from '@/components/training/offers/ability-offer';
 import { type ThresholdEdit, ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
+import { Card } from '@/components/ui/card';
 import { Deferred } from '@/components/ui/deferred';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { FitnessRange } from '@/contract/fitness';
 import { THRESHOLD_KINDS } from '@/domain/load/thresholds';
+import { useAbility } from '@/hooks/use-ability';
 import { useProfile } from '@/hooks/use-account';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useFitness, useThresholds } from '@/hooks/use-progress';
@@ -23,6 +25,7 @@ export function FitnessTab(): ReactNode {
   const [edit, setEdit] = useState<ThresholdEdit | null>(null);
   const fitness = useFitness(range);
   const thresholds = useThresholds();
+  const offer = useAbility().data?.offer;
   const today = useCurrentDate();
   const kindsInUseFirst = useProfile().ftpW ? THRESHOLD_KINDS : [...THRESHOLD_KINDS].reverse();
 
@@ -42,7 +45,11 @@ export function FitnessTab(): ReactNode {
               />
             )}
             <Deferred>
-              {report.detectedFtp && <DetectedFtpPrompt detected={report.detectedFtp} />}
+              {offer && offer.kind !== 'level' && (
+                <Card outlined>
+                  <OfferQuestion offer={offer} />
+                </Card>
+              )}
               <QueryView query={thresholds} skeleton={[140]}>
                 {({ entries }) =>
                   kindsInUseFirst.map((kind) => (

@@ -5,7 +5,7 @@ import { plusDays } from '@/domain/calendar';
 
 import { everyDayOf, riddenLoads } from '../daily-loads';
 import { correctedFitness } from '../fitness';
-import { formToday } from '../form';
+import { type FormDay, formToday } from '../form';
 
 const START = '2027-01-01';
 
@@ -15,9 +15,15 @@ function loadsOf(dailyTss: number[]) {
   return everyDayOf(riddenLoads(undefined, ridden), START, days.at(-1)!.date);
 }
 
-function formAfter(...spells: [days: number, tss: number][]) {
+function formOn(day: Partial<FormDay>, ...spells: [days: number, tss: number][]) {
   const [yesterday, today] = loadsOf(spells.flatMap(([days, tss]) => Array(days).fill(tss))).slice(-2);
-  return formToday(yesterday, today, START);
+  return formToday(yesterday, today, START, { health: 'well', hasTiredLegs: false, ahead: 'other', ...day });
+}
+
+/** On the morning of the last day, before its ride. */
+function formAfter(...spells: [days: number, tss: number][]) {
+  const [days, tss] = spells.at(-1)!;
+  return formOn({}, ...spells.slice(0, -1), [days - 1, tss], [1, 0]);
 }
 
 test('keeping only ridden days gives the values of the day-by-day formulas', () => {
@@ -52,8 +58,13 @@ test('a steady rider with a short history reads as balanced, however low the pla
   });
 });
 
-test('a ride today comes with a reminder that form lags by a day', () => {
-  expect(formAfter([200, 60]).reading).toContain("tomorrow's form");
+test('a fresh rider is ready for the workout ahead, unless they are ill, sore or have just ridden hard', () => {
+  const reading = (day, yesterdayTss = 0, todayTss = 0) =>
+    formOn({ ahead: 'key', ...day }, [120, 70], [6, 10], [1, yesterdayTss], [1, todayTss]).reading;
+  expect(reading({})).toBe("Very fresh, and ready for today's workout.");
+  const otherDays = [{ health: 'ill' }, { health: 'recovering' }, { hasTiredLegs: true }, { ahead: 'other' }];
+  for (const other of [...otherDays.map((day) => reading(day)), reading({}, 130), reading({}, 0, 130)])
+    expect(other).not.toContain('ready');
 });
 
 test('calibration ends after 90 days', () => {
@@ -68,9 +79,9 @@ test('there is no advice without load, or in the first three weeks', () => {
 test.each([
   { days: 7, tss: 150, reading: 'Very tired' },
   { days: 7, tss: 100, reading: 'builds fitness' },
-  { days: 7, tss: 40, reading: 'ready for a hard ride' },
+  { days: 7, tss: 40, reading: 'Fresh' },
   { days: 8, tss: 0, reading: 'Very fresh' },
-  { days: 300, tss: 0, reading: 'Ease back in' },
+  { days: 300, tss: 0, reading: 'fitness is fading' },
 ])('$days days at $tss TSS after months at 70 read as $reading', ({ days, tss, reading }) => {
   expect(formAfter([120, 70], [days, tss]).reading).toContain(reading);
 });

@@ -1,4 +1,11 @@
-import { aCurve, aFitnessReport, aRecord, aThresholdEntry } from '@/test/builders/progress';
+import {
+  aCurve,
+  aFitnessReport,
+  anAbility,
+  aRecord,
+  aReview,
+  aThresholdEntry,
+} from '@/test/builders/progress';
 
 import type { Replies } from './replies';
 
@@ -8,5 +15,9 @@ export function progressReplies(): Replies {
     getThresholds: { entries: [aThresholdEntry()] },
     getPowerCurve: aCurve(),
     getRecords: { records: [aRecord()], celebrations: [] },
+    getAbility: anAbility(),
+    getRideEffect: { feel: null, role: 'other', zone: null, levels: [], steps: [], next: null },
+    getReview: aReview(),
+    getReminder: { hour: null },
   };
 }
