@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { type SheetRequest, WorkoutSheet } from '@/components/training/actions/workout-sheet';
+import { ResumeRide } from '@/components/training/player/resume-ride';
 import { TimeOffButtons } from '@/components/training/time-off/time-off-buttons';
 import { QueryView } from '@/components/ui/query-view';
 import { TabScreen } from '@/components/ui/tab-screen';
@@ -32,6 +33,7 @@ export function TodayScreen(): ReactNode {
             <Notices today={today}>
               <DayCards today={today} date={date} agenda={agenda} onOpen={setRequest} />
             </Notices>
+            <ResumeRide />
             {today.latestChange && <LatestChange change={today.latestChange} />}
             <FitnessCard fitness={today.fitness} />
             <LatestRide ride={today.latestRide} date={date} />

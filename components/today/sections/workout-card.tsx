@@ -5,6 +5,7 @@ import { IntervalChart } from '@/components/charts/interval-chart';
 import { ActionRow, type WorkoutActionProps } from '@/components/training/actions/action-row';
 import { BeforeRiding } from '@/components/training/actions/before-riding';
 import { openRide, openWorkout } from '@/components/training/links';
+import { StartButton } from '@/components/training/player/start-button';
 import { PENDING_LOOK, statusLook } from '@/components/training/workout-status';
 import { WorkoutTitle } from '@/components/training/workout-title';
 import { Button } from '@/components/ui/button';
@@ -43,6 +44,7 @@ export function WorkoutCard({ workout, onOpen }: WorkoutActionProps): ReactNode 
       {status === 'planned' && (
         <>
           <ZoneChips workout={workout} />
+          <StartButton workout={workout} />
           <View className="gap-1">
             <ActionRow workout={workout} onOpen={onOpen} />
             <BeforeRiding workout={workout} onOpen={onOpen} />
