@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { CelebrationBanner } from '@/components/training/celebrations/celebration-banner';
 import { openEvent } from '@/components/training/events/event-links';
+import { FeelCard } from '@/components/training/feel-card';
 import { ScoreCard } from '@/components/training/score-card';
 import { ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
 import { Deferred } from '@/components/ui/deferred';
@@ -60,13 +61,10 @@ export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void })
           />
         </RowGroup>
       )}
-      {score && (
-        <>
-          <ScoreCard score={score} />
-          <AdviceCard advice={score} />
-          <PlanAndRide ride={ride} basis={score.basis} />
-        </>
-      )}
+      {score && <ScoreCard score={score} />}
+      <FeelCard ride={ride} />
+      {score && <AdviceCard advice={score} />}
+      {score && <PlanAndRide ride={ride} basis={score.basis} />}
       <JoinedRides ride={ride} />
       {ride.note && <NoteCard note={ride.note} onEdit={onEdit} />}
       <MetricsCard ride={ride} units={units} />

@@ -45,7 +45,7 @@ export async function readTcx(bytes: Buffer): Promise<Activity[] | Refusal> {
 
   function readLapElement(into: Activity, current: RecordedSummary, name: string, text: string): void {
     const field = LAP_FIELDS.get(name);
-    if (field) current[field] = xmlNumber(text) ?? 0;
+    if (field) current[field] ||= xmlNumber(text) ?? 0;
     else if (name === 'distancemeters') into.distanceM = (into.distanceM ?? 0) + (xmlNumber(text) ?? 0);
     else if (name === 'lap') {
       if (current.sec > 0) into.summary = into.summary ? withLap(into.summary, current) : current;
