@@ -20,7 +20,7 @@ export const logInSchema = z.object({ email, password: password.min(1, 'Enter yo
 export const resetRequestSchema = z.object({ email });
 
 export const RESET_CODE_DIGITS = 6;
-const CODE_ERROR = `Enter the ${RESET_CODE_DIGITS}-digit code from the email.`;
+const CODE_ERROR = `Enter the ${RESET_CODE_DIGITS}-digit code.`;
 export const resetPasswordSchema = signUpSchema.extend({
   code: z
     .string(CODE_ERROR)

@@ -30,6 +30,18 @@ const connectionSchema = z.object({
     })
     .nullable()
     .describe('The latest import of the last 90 days.'),
+  missed: z
+    .array(
+      z.object({
+        kind: z.enum(['ride', 'gap']).describe('A gap is a time in which the link was broken.'),
+        name: z.string().nullable(),
+        from: instantField,
+        to: instantField.nullable().describe('Null while the link is still broken.'),
+      }),
+    )
+    .describe(
+      "What the source has and the server can't fetch, oldest first. A ride leaves once its file is added.",
+    ),
 });
 export type Connection = z.infer<typeof connectionSchema>;
 
@@ -82,6 +94,13 @@ export const connectionRoutes = {
     access: 'rider',
     params,
     body: z.object({ sendsWorkouts: z.boolean() }),
+  },
+  dismissMissedRides: {
+    method: 'DELETE',
+    path: '/connections/:provider/missed',
+    summary: "Stop showing what couldn't be fetched",
+    access: 'rider',
+    params,
   },
   unlink: {
     method: 'DELETE',

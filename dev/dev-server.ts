@@ -4,25 +4,31 @@ import path from 'node:path';
 
 import { sendDueReminders } from '@/server/ability/reminders';
 import { buildApi } from '@/server/api';
-import { tieTo } from '@/server/child-process';
 import { closeContext, openContext } from '@/server/context';
 import type { Stop } from '@/server/lifecycle';
 import { runDueMidnights } from '@/server/plans/midnight';
 import { configuredServices } from '@/server/services';
-import { type Environment, readSettings } from '@/server/settings';
+import { type Environment, loadEnvironment, readSettings } from '@/server/settings';
 
 import { expoOrigins } from './addresses';
-import { registerControlPage } from './control/control-page';
 import { seedDemoRider } from './demo/demo-rider';
 import { createDevClock } from './dev-clock';
 import { registerDevRoutes } from './dev-routes';
 import type { DevTools } from './dev-tools';
 import { ensureDatabase, localDatabaseUrl } from './local-database';
+import { refuseReleaseDatabase } from './release-database';
 import { standInEnvironment, startStandIns } from './stand-ins';
 import { localReceipts } from './store-stand-in';
+import { tieTo } from './tie-to';
 
-function devDefaults(given: Environment): Environment {
+/** Never the `.env` in the project's folder, which holds a release's database and keys. */
+export function loadDevEnvironment(): Environment {
+  return loadEnvironment(path.join(__dirname, '.env'));
+}
+
+function devDefaults(given: Environment, networkHost?: string): Environment {
   return {
+    HOST: networkHost ? '0.0.0.0' : '127.0.0.1',
     DATABASE_URL: localDatabaseUrl('pacewright_dev'),
     SECRET_KEY: 'a key for development only, never for release',
     WEB_ORIGINS: expoOrigins(given).join(),
@@ -36,7 +42,7 @@ function devDefaults(given: Environment): Environment {
 }
 
 interface DevServerOptions {
-  /** Lets a phone on the same network open the consent pages and come back from them. */
+  /** Lets a phone on the same network reach the API and the consent pages. */
   networkHost?: string;
   hasDemoRider?: boolean;
 }
@@ -46,9 +52,10 @@ export async function startDevServer(
   given: Environment,
   { networkHost, hasDemoRider = true }: DevServerOptions = {},
 ): Promise<DevTools & { stop: Stop }> {
-  const chosen = { ...devDefaults(given), ...given };
+  const chosen = { ...devDefaults(given, networkHost), ...given };
   const settings = readSettings(chosen);
   await ensureDatabase(settings.DATABASE_URL);
+  await refuseReleaseDatabase(settings.DATABASE_URL);
 
   const clock = createDevClock();
   const standIns = await startStandIns(settings, clock, networkHost);
@@ -76,7 +83,6 @@ export async function startDevServer(
 
   const api = await buildApi(ctx);
   registerDevRoutes(api, dev);
-  registerControlPage(api, dev);
   if (hasDemoRider) await seedDemoRider(dev);
   await api.listen({ port: ctx.settings.PORT, host: ctx.settings.HOST });
 

@@ -1,16 +1,15 @@
 // `npm run dev`: the dev server, then Expo.
 import { spawn } from 'node:child_process';
 
-import { tieTo } from '@/server/child-process';
 import { runUntilStopped } from '@/server/lifecycle';
-import { loadEnvironment } from '@/server/settings';
 
 import { expoPort, networkHost } from './addresses';
-import { startDevServer } from './dev-server';
+import { loadDevEnvironment, startDevServer } from './dev-server';
 import { printPlaces, serverPlaces } from './places';
+import { tieTo } from './tie-to';
 
 runUntilStopped(async () => {
-  const environment = loadEnvironment();
+  const environment = loadDevEnvironment();
   const host = networkHost();
   const dev = await startDevServer(environment, { networkHost: host });
 

@@ -11,6 +11,8 @@ export interface CaughtPush {
 export interface PushGateway {
   url: string;
   pushes: CaughtPush[];
+  /** Gorush's `ios.enabled` and `android.enabled`, by its number for the platform. */
+  enabled: Record<1 | 2, boolean>;
   close(): Promise<void>;
 }
 
@@ -26,17 +28,20 @@ const requestSchema = z.object({ notifications: z.array(notificationSchema).min(
 /** Speaks Gorush's HTTP protocol on loopback, and keeps what it is asked to deliver. */
 export async function startPushGateway(): Promise<PushGateway> {
   const pushes: CaughtPush[] = [];
+  const enabled = { 1: true, 2: true };
   const gateway = Fastify();
   gateway.post('/api/push', async (request, reply) => {
     const { data: asked, error } = requestSchema.safeParse(request.body);
     if (error) return reply.code(400).send({ code: 400, message: z.prettifyError(error) });
 
-    const caught = asked.notifications.flatMap(({ tokens, title, message, data }) =>
-      tokens.map((token) => ({ token, title, body: message, data })),
-    );
+    const caught = asked.notifications
+      .filter(({ platform }) => enabled[platform])
+      .flatMap(({ tokens, title, message, data }) =>
+        tokens.map((token) => ({ token, title, body: message, data })),
+      );
     pushes.push(...caught);
     return { success: 'ok', counts: caught.length, logs: [] };
   });
   const url = await gateway.listen({ host: '127.0.0.1', port: 0 });
-  return { url, pushes, close: () => gateway.close() };
+  return { url, pushes, enabled, close: () => gateway.close() };
 }

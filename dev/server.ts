@@ -1,11 +1,10 @@
 import { runUntilStopped } from '@/server/lifecycle';
-import { loadEnvironment } from '@/server/settings';
 
-import { startDevServer } from './dev-server';
+import { loadDevEnvironment, startDevServer } from './dev-server';
 import { printPlaces, serverPlaces } from './places';
 
 runUntilStopped(async () => {
-  const dev = await startDevServer(loadEnvironment());
+  const dev = await startDevServer(loadDevEnvironment());
   printPlaces(serverPlaces(dev));
   return dev.stop;
 });

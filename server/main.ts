@@ -1,8 +1,11 @@
 import { fork } from 'node:child_process';
 
+import { version } from '@/package.json';
+
 import { buildApi } from './api';
-import { tieTo } from './child-process';
+import { keepRunning } from './child-process';
 import { closeContext, openContext, type ServerContext } from './context';
+import { releases } from './db/schema/workers';
 import { runUntilStopped, type Stop } from './lifecycle';
 import { configuredServices } from './services';
 import { loadEnvironment, readSettings, SetupError } from './settings';
@@ -18,10 +21,10 @@ async function startApi(ctx: ServerContext): Promise<Stop> {
   };
 }
 
-/** The worker gets a process of its own, so that decoding rides never holds up a request. */
+/** The worker gets a process of its own, so that decoding rides never holds up a request or ends the API. */
 async function startBoth(ctx: ServerContext): Promise<Stop> {
   const stopApi = await startApi(ctx);
-  const stopWorker = tieTo(fork(process.argv[1], ['worker']));
+  const stopWorker = keepRunning(() => fork(process.argv[1], ['worker']), ctx.log);
   return () => Promise.all([stopApi(), stopWorker()]);
 }
 
@@ -37,6 +40,7 @@ runUntilStopped(async () => {
 
   const environment = loadEnvironment();
   const ctx = await openContext(readSettings(environment), configuredServices(environment));
+  await ctx.db.insert(releases).values({ version }).onConflictDoNothing();
   const stop = await start(ctx);
   // For a supervisor that waits to hear it, as PM2 can.
   process.send?.('ready');

@@ -2,6 +2,7 @@ import { builtInCoach } from '@/domain/plan/built-in/built-in-coach';
 import type { Coach } from '@/domain/plan/coach';
 
 import { createModelCoach } from './coach/model-coach';
+import { createLog } from './log';
 import { type Mailer, smtpMailer } from './mail/mailer';
 import { gatewayPushSender, type PushSender } from './push/push-sender';
 import { type Environment, readSettings } from './settings';
@@ -35,6 +36,7 @@ export function configuredServices(environment: Environment): Services {
             url: MODEL_URL,
             model: MODEL_NAME,
             apiKey: MODEL_API_KEY,
+            log: createLog(settings.LOG_LEVEL),
             timeoutMs: MODEL_TIMEOUT_SEC * 1000,
           })
         : builtInCoach,

@@ -71,9 +71,9 @@ export function readSettings(environment: Environment): Settings {
   return checkEnvironment(settingsSchema, environment);
 }
 
-/** The process's environment, over what a `.env` file in the working folder holds. A blank value counts as unset. */
-export function loadEnvironment(): Environment {
-  if (existsSync('.env')) process.loadEnvFile();
+/** The process's environment, over what the file holds. A blank value counts as unset. */
+export function loadEnvironment(file = '.env'): Environment {
+  if (existsSync(file)) process.loadEnvFile(file);
   const trimmed = Object.entries(process.env).map(([name, value]) => [name, value?.trim()]);
   return Object.fromEntries(trimmed.filter(([, value]) => value));
 }

@@ -7,10 +7,8 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import type { SourceProvider } from '@/domain/ride/recording';
-import { useAccount } from '@/hooks/use-account';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useRideUpload } from '@/hooks/use-ride-upload';
 import { SOURCE_NAMES } from '@/lib/format/sources';
 import { goBack } from '@/lib/go-back';
 
@@ -20,19 +18,25 @@ import { SourceCard } from './sections/source-card';
 import { UnlinkDialog } from './unlink-dialog';
 import { useConnectScreen } from './use-connect-screen';
 
-function introduction(hasSources: boolean, isOnline: boolean): string {
-  if (!isOnline) return 'Linking a source and adding files need a connection.';
+function introduction(hasSources: boolean, hasAccess: boolean, isOnline: boolean): string {
+  if (!hasAccess) {
+    return hasSources
+      ? 'Rides from a linked source will be here when your access resumes. You can add files again then.'
+      : 'You can add ride files again once your access resumes.';
+  }
+  if (!isOnline)
+    return hasSources
+      ? 'Linking a source and adding files need a connection.'
+      : 'Adding files needs a connection.';
   return hasSources
     ? 'Link the place where your rides end up, and each new one is scored as soon as you finish.'
     : "Automatic sync isn't set up on this server. Add files from your bike computer or training app, and they are scored just the same.";
 }
 
 export function ConnectScreen(): ReactNode {
-  const { query, setback, forgetResult, controlsOf } = useConnectScreen();
-  const { pickFiles } = useRideUpload();
+  const { query, setback, forgetResult, addFiles, controlsOf } = useConnectScreen();
   const today = useCurrentDate();
   const isOnline = useIsOnline();
-  const mayAddFiles = useAccount().subscription?.state !== 'expired';
   const isLinked = query.data?.some(({ status }) => status === 'linked');
   const [unlinking, setUnlinking] = useState<SourceProvider | null>(null);
 
@@ -44,7 +48,9 @@ export function ConnectScreen(): ReactNode {
       <QueryView query={query} skeleton={[134, 134, 134]}>
         {(connections) => (
           <>
-            <Text variant="secondary">{introduction(connections.length > 0, isOnline)}</Text>
+            <Text variant="secondary">
+              {introduction(connections.length > 0, addFiles !== null, isOnline)}
+            </Text>
             {connections.map((connection) => (
               <SourceCard
                 key={connection.provider}
@@ -58,10 +64,10 @@ export function ConnectScreen(): ReactNode {
           </>
         )}
       </QueryView>
-      {mayAddFiles && (
+      {addFiles && (
         <>
           <ImportStatus />
-          <FilesCard isOnline={isOnline} onPick={pickFiles} />
+          <FilesCard isOnline={isOnline} onPick={addFiles} />
         </>
       )}
       {unlinking && <UnlinkDialog provider={unlinking} onClose={() => setUnlinking(null)} />}

@@ -3,9 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import type { Connection } from '@/contract/connections';
 import { SOURCE_PROVIDERS, type SourceProvider } from '@/domain/ride/recording';
+import { useAccount } from '@/hooks/use-account';
 import { useApiMutation } from '@/hooks/use-api';
 import { useConnections } from '@/hooks/use-connections';
 import { useLinking, useLinkResult } from '@/hooks/use-linking';
+import { useRideUpload } from '@/hooks/use-ride-upload';
 import { showFailure } from '@/lib/toast';
 
 import type { LinkProblem } from './link-problems';
@@ -16,6 +18,9 @@ export interface SourceControls {
   isAskingForHistory: boolean;
   link: () => void;
   importHistory: () => void;
+  /** Null while the rider's access has ended. */
+  addFiles: (() => void) | null;
+  dismissMissed: () => void;
   sendWorkouts: (sendsWorkouts: boolean) => void;
 }
 
@@ -24,6 +29,7 @@ interface ConnectScreenState {
   /** Why the consent that the rider has just come back from made no link. */
   setback: { provider: SourceProvider; problem: LinkProblem } | null;
   forgetResult: () => void;
+  addFiles: SourceControls['addFiles'];
   controlsOf: (provider: SourceProvider) => SourceControls;
 }
 
@@ -41,12 +47,16 @@ export function useConnectScreen(): ConnectScreenState {
   const linking = useLinking();
   const history = useApiMutation('importHistory');
   const calendar = useApiMutation('sendWorkouts');
+  const dismissal = useApiMutation('dismissMissedRides');
+  const { pickFiles } = useRideUpload();
+  const addFiles = useAccount().subscription?.state === 'expired' ? null : pickFiles;
 
   return {
     query: useConnections(),
     setback:
       returnedFrom && result && result !== 'linked' ? { provider: returnedFrom, problem: result } : null,
     forgetResult,
+    addFiles,
     controlsOf: (provider) => ({
       isLinking: provider === (linking.isPending ? linking.variables : redeeming),
       isJustLinked: returnedFrom === provider && result === 'linked',
@@ -56,6 +66,8 @@ export function useConnectScreen(): ConnectScreenState {
         linking.mutate(provider, TELL_FAILURE);
       },
       importHistory: () => history.mutate({ params: { provider } }, TELL_FAILURE),
+      addFiles,
+      dismissMissed: () => dismissal.mutate({ params: { provider } }, TELL_FAILURE),
       sendWorkouts: (sendsWorkouts) =>
         calendar.mutate({ params: { provider }, body: { sendsWorkouts } }, TELL_FAILURE),
     }),

@@ -1,10 +1,8 @@
-import { posix } from 'node:path';
-
 import { eq, sql } from 'drizzle-orm';
 import type { Entry, ZipFile } from 'yauzl';
 
 import { LIMITS } from '@/contract/limits';
-import type { Refusal } from '@/domain/ride/refusal';
+import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 
 import type { Database } from '../db/database';
 import { rideImports } from '../db/schema/imports';
@@ -13,8 +11,9 @@ import { contentOf, ifDamaged } from './file-content';
 import { mayHoldRides, shownName } from './file-names';
 import type { ImportRef } from './import-job';
 import type { FoundFile } from './pending-files';
+import { waitingRoom } from './quota';
 import { IMPORT_REFUSALS } from './refusals';
-import { readStravaIndex, STRAVA_INDEX } from './strava-index';
+import { listingsFor, STRAVA_INDEX } from './strava-index';
 import { openZip, packingOf, pathOf } from './zip';
 
 /** What all of an import's archives add up to. */
@@ -80,10 +79,15 @@ async function list(read: RangeReader, archive: FoundFile, before: Totals): Prom
       index = await locate(zip, entry, archive);
     }
   }
-  if (files.length === 0 && archive.depth === 0) return IMPORT_REFUSALS.noRideFiles;
 
-  const listings = index && (await readStravaIndex(contentOf(read, index)).catch(ifDamaged(null)));
-  for (const file of files) file.listing = listings?.get(posix.basename(file.name)) ?? null;
+  const listings = index
+    ? await listingsFor(
+        files.map(({ name }) => name),
+        () => contentOf(read, index),
+      )
+    : [];
+  if (isRefusal(listings)) return listings;
+  files.forEach((file, at) => (file.listing = listings[at] ?? null));
   return { files, totals };
 }
 
@@ -97,6 +101,11 @@ export async function openArchive(
   if (archive.depth > LIMITS.archiveNesting) return IMPORT_REFUSALS.tooDeep;
   if (archive.unpackedBytes > LIMITS.archiveBytes) return IMPORT_REFUSALS.tooLarge;
   const [before] = await db.select().from(rideImports).where(eq(rideImports.id, ref.importId));
+  if (archive.packing !== 'none') {
+    const grownBytes = before.storedBytes + archive.unpackedBytes;
+    if (grownBytes > LIMITS.uploadGrowth * before.uploadedBytes) return IMPORT_REFUSALS.growsTooLarge;
+    if (archive.unpackedBytes > (await waitingRoom(db, ref.riderId))) return IMPORT_REFUSALS.tooMuchWaiting;
+  }
   const stored =
     archive.packing === 'none' ? Promise.resolve(archive) : storeUnpacked(db, ref, read, archive);
   return stored.then((whole) => list(read, whole, before)).catch(ifDamaged(IMPORT_REFUSALS.damagedArchive));

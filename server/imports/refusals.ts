@@ -10,8 +10,17 @@ export const IMPORT_REFUSALS = {
     refusal: `An archive, or one upload, can hold at most ${LIMITS.archiveEntries.toLocaleString('en')} files.`,
   },
   tooDeep: { refusal: `Archives can be nested at most ${LIMITS.archiveNesting} levels deep.` },
+  growsTooLarge: {
+    refusal: `An archive inside another can unpack to at most ${LIMITS.uploadGrowth} times the upload's size. Add it on its own.`,
+  },
+  tooMuchWaiting: {
+    refusal: `At most ${LIMITS.waitingUploads} uploads, or ${LIMITS.waitingBytes / GB} GB, can wait to be read. Add this once the others are done.`,
+  },
+  accountFull: {
+    refusal: `An account can hold at most ${LIMITS.storedRecordings.toLocaleString('en')} recordings, or ${LIMITS.storedBytes / GB} GB of samples. Delete some rides first.`,
+  },
   damagedArchive: { refusal: 'This archive is damaged or incomplete. Try downloading it again.' },
   noRideFiles: { refusal: 'This archive holds no FIT, TCX or GPX activities.' },
   unreadable: { refusal: "This file is locked with a password, or packed in a way we can't open." },
-  fault: { refusal: "Something went wrong on our side, so this file wasn't imported." },
+  fault: { refusal: "Something went wrong on our side, so this file wasn't imported. Try adding it again." },
 } satisfies Record<string, Refusal>;

@@ -11,12 +11,12 @@ import type { ServerContext } from '../context';
 import { rideImports } from '../db/schema/imports';
 import { ApiError } from '../http/api-error';
 import { enqueue, PRIORITY } from '../jobs/job';
-import { withRider } from '../riders/rider-scope';
 import { type ChunkWriter, chunkWriter } from './chunks';
 import { ifDamaged } from './file-content';
 import { shownName } from './file-names';
 import { IMPORT_RIDES, type ImportRef } from './import-job';
 import { addPendingFiles, type FoundFile } from './pending-files';
+import { refuseWhenFull, waitingRoom } from './quota';
 import { IMPORT_REFUSALS } from './refusals';
 
 /** Room for the form's own boundaries and headers around an archive of the largest size. */
@@ -66,17 +66,19 @@ async function receiveFiles(request: FastifyRequest, writer: ChunkWriter): Promi
 }
 
 async function receive(ctx: ServerContext, ref: ImportRef, request: FastifyRequest): Promise<void> {
+  if ((await waitingRoom(ctx.db, ref.riderId)) < 0)
+    throw new ApiError('too_many_tries', IMPORT_REFUSALS.tooMuchWaiting.refusal);
   const writer = chunkWriter(ctx.db, ref, 0);
   const files = await receiveFiles(request, writer).catch(ifDamaged(null));
   if (!files) throw new ApiError('invalid_input', "The upload didn't arrive whole. Try again.");
   if (isRefusal(files)) throw new ApiError('too_large', files.refusal);
   if (files.length === 0) throw new ApiError('invalid_input', 'Choose at least one file to import.');
 
-  await withRider(ctx, ref.riderId, async ({ tx }) => {
-    await addPendingFiles(tx, ref, files, 1);
+  await ctx.db.transaction(async (tx) => {
+    await addPendingFiles(tx, ref, files, { share: 1, emptyResultId: null });
     await tx
       .update(rideImports)
-      .set({ status: 'running', storedBytes: writer.position() })
+      .set({ status: 'running', uploadedBytes: writer.position(), storedBytes: writer.position() })
       .where(eq(rideImports.id, ref.importId));
     // A file or two is done within this first slice, so it doesn't queue behind other riders' archives.
     await enqueue(tx, { ...IMPORT_RIDES, priority: PRIORITY.normal }, ref);
@@ -90,12 +92,14 @@ export async function receiveUpload(
   request: FastifyRequest,
 ): Promise<string> {
   if (!request.isMultipart()) throw new ApiError('unsupported_type', 'Send the files as a multipart form.');
-  if (Number(request.headers['content-length']) > LIMITS.archiveBytes + FORM_BYTES) {
+  const declaredBytes = Number(request.headers['content-length'] ?? 0);
+  if (declaredBytes > LIMITS.archiveBytes + FORM_BYTES) {
     throw new ApiError('too_large', IMPORT_REFUSALS.tooLarge.refusal);
   }
+  await refuseWhenFull(ctx.db, riderId);
   const [{ id }] = await ctx.db
     .insert(rideImports)
-    .values({ userId: riderId, status: 'receiving' })
+    .values({ userId: riderId, status: 'receiving', storedBytes: declaredBytes })
     .returning();
   try {
     await receive(ctx, { riderId, importId: id }, request);

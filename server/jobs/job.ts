@@ -30,6 +30,8 @@ export interface JobKind<Payload extends JobPayload> {
   cron?: string;
   /** Jobs with the same key collapse into one while they wait. */
   key?(payload: Payload): string;
+  /** Queueing it again doesn't move the time of one that is waiting. */
+  keepsItsTime?: boolean;
 }
 
 export interface Attempt {
@@ -72,7 +74,8 @@ export async function enqueue<Payload extends JobPayload>(
       max_attempts => ${kind.maxAttempts ?? null},
       job_key => ${kind.key ? `${kind.name}:${kind.key(payload)}` : null},
       priority => ${kind.priority ?? PRIORITY.normal},
-      flags => ${sql.param(flags)}
+      flags => ${sql.param(flags)},
+      job_key_mode => ${kind.keepsItsTime ? 'preserve_run_at' : 'replace'}
     )`);
   // graphile-worker adds nothing if a worker takes the job with this key at the same moment.
   if (rows[0].id === null) await enqueue(db, kind, payload, delaySec);

@@ -29,7 +29,7 @@ const neverConnected = z.object({
     code: z.enum(['ECONNREFUSED', 'EHOSTUNREACH', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT']),
   }),
 });
-const replySchema = z.object({ logs: z.array(z.object({ type: z.string() })).nullish() });
+const replySchema = z.object({ counts: z.number(), logs: z.array(z.object({ type: z.string() })).nullish() });
 
 /** Sends through a self-hosted gateway that speaks Gorush's HTTP protocol. */
 export function gatewayPushSender(url: string, iosTopic: string): PushSender {
@@ -42,6 +42,7 @@ export function gatewayPushSender(url: string, iosTopic: string): PushSender {
         platform: GATEWAY_PLATFORM[platform],
         title,
         message: body,
+        sound: 'default',
         data,
         ...forIos,
       };
@@ -60,8 +61,10 @@ export function gatewayPushSender(url: string, iosTopic: string): PushSender {
         const Fault = DOUBTFUL_STATUSES.includes(response.status) ? ServiceFault : PushNotSent;
         throw new Fault(`The push gateway answered ${response.status}.`);
       }
-      // The gateway answers 200 even when Apple or Google turned the push down.
-      const { logs } = replySchema.parse(await response.json());
+      // The gateway answers 200 even when it dropped the push, or Apple or Google turned it down.
+      const { counts, logs } = replySchema.parse(await response.json());
+      if (counts === 0)
+        throw new PushNotSent(`The push gateway took nothing. Set ${platform}.enabled in its settings.`);
       if (logs?.some(({ type }) => type === 'failed-push'))
         throw new ServiceFault("The push gateway couldn't deliver a push.");
     },

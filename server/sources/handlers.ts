@@ -12,9 +12,11 @@ import { linkPayload, SYNC_CALENDAR } from './job-kinds';
 import { connectionOf, listConnections } from './links/connection-list';
 import { beginConsent, redeemTicket } from './links/consent';
 import { updateConnection } from './links/link';
+import { deleteConnections, forgetDeliveries } from './links/past-links';
 import { revokeAtSources } from './revoke-links';
 import type { RideSource } from './ride-source';
 import { startHistory } from './sync/history';
+import { closeGap, dismissMissedRides } from './sync/missed-rides';
 
 function offeredSource({ sources }: ServerContext, provider: SourceProvider): RideSource {
   const source = sources[provider];
@@ -70,10 +72,20 @@ export const connectionHandlers: Handlers<typeof connectionRoutes> = {
     });
   },
 
+  dismissMissedRides: ({ ctx, rider, params: { provider } }) =>
+    withRider(ctx, rider.id, ({ tx }) => dismissMissedRides(tx, { userId: rider.id, provider })),
+
   async unlink({ ctx, rider, params: { provider }, query }) {
+    const link = { userId: rider.id, provider };
     const unlinked = await changeRider(ctx, rider.id, async (scope) => {
-      if (query.rides === 'remove') await removeCopies(scope, provider);
-      return scope.tx.delete(connections).where(connectionOf(rider.id, provider)).returning();
+      const deleted = await deleteConnections(scope.tx, connectionOf(rider.id, provider));
+      await closeGap(scope, link);
+      await dismissMissedRides(scope.tx, link);
+      if (query.rides === 'remove') {
+        await removeCopies(scope, provider);
+        await forgetDeliveries(scope.tx, link);
+      }
+      return deleted;
     });
     await revokeAtSources(ctx, unlinked);
   },

@@ -17,6 +17,8 @@ export interface Grant {
   tokens: IssuedTokens;
   athleteId: string;
   mayWriteWorkouts: boolean;
+  /** How far back a source that pushes its history is sure to reach under this grant. */
+  resentDays?: number;
 }
 
 export interface Consent {
@@ -45,8 +47,7 @@ export interface AwaitedRide extends Required<SourceRide> {
 export type SourceEvent = { athleteId: string } & (
   | { kind: 'ride'; ride: SourceRide }
   | { kind: 'renamed'; externalId: string; name: string }
-  | { kind: 'retyped'; externalId: string; isUnassistedRide: boolean }
-  | { kind: 'deleted'; externalId: string }
+  | { kind: 'retyped' | 'deleted'; externalId: string }
   | { kind: 'access_changed' }
 );
 
@@ -89,5 +90,7 @@ export interface RideSource {
   answerHandshake?(query: unknown): object;
 
   lacksPermission(reply: SourceReply): boolean;
+  /** Whose calls count together towards the source's rate limits. */
+  limitsCallsOf: 'everyone' | 'each rider';
   rateUsage(headers: Headers): RateUsage;
 }

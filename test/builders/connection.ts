@@ -9,6 +9,7 @@ export function aConnection(changes: Partial<Connection> = {}): Connection {
     takesWorkouts: false,
     sendsWorkouts: false,
     history: null,
+    missed: [],
     ...changes,
   };
 }

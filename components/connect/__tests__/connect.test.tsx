@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import type { Connection } from '@/contract/connections';
@@ -7,6 +8,7 @@ import { press, see } from '@/test/app/gestures';
 import { renderApp, restartApp } from '@/test/app/render-app';
 import { aConnection } from '@/test/builders/connection';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn(async () => ({ assets: null })) }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -103,4 +105,19 @@ it('offers files and a way onward when no source is configured', async () => {
   await see(/Automatic sync isn't set up/, 'Add a ride file');
   await press('Done');
   expect(getPathname()).toBe('/');
+});
+
+it("names what couldn't be fetched, and offers to add its file", async () => {
+  const [from, to] = ['2027-03-01T12:00:00Z', '2027-03-09T12:00:00Z'];
+  const { backend } = await openWith({
+    connections: [
+      aConnection({ status: 'linked', missed: [{ kind: 'ride', name: 'Lanes', from, to: from }] }),
+      aConnection({ provider: 'garmin', status: 'linked', missed: [{ kind: 'gap', name: null, from, to }] }),
+    ],
+  });
+  await see(/Lanes · Mon 1 Mar/, 'Any rides on 1–9 Mar');
+  await press('Add the file');
+  expect(getDocumentAsync).toHaveBeenCalled();
+  await press('Dismiss what is missing from Garmin');
+  expect(backend.calls('dismissMissedRides')).toEqual([{ params: { provider: 'garmin' } }]);
 });

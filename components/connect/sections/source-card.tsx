@@ -14,6 +14,7 @@ import { SOURCE_NAMES } from '@/lib/format/sources';
 
 import type { SourceControls } from '../use-connect-screen';
 import { HistoryStatus } from './history-status';
+import { MissedRides } from './missed-rides';
 import { SourceHeading } from './source-heading';
 
 const SOURCES = {
@@ -41,6 +42,7 @@ export function SourceCard({ connection, controls, today, isOnline, onUnlink }: 
   const { provider, status, lastSyncAt } = connection;
   const name = SOURCE_NAMES[provider];
   const isLinked = status === 'linked';
+  const hasAccess = controls.addFiles !== null;
   const isBroken = status === 'expired' || status === 'revoked';
   const button = { variant: 'quiet', className: 'grow', disabled: !isOnline } as const;
   const linkButton = {
@@ -69,7 +71,10 @@ export function SourceCard({ connection, controls, today, isOnline, onUnlink }: 
           tone="good"
         >{`${name} is linked. New rides will arrive by themselves.`}</Text>
       )}
-      {isLinked && <HistoryStatus connection={connection} />}
+      {connection.missed.length > 0 && (
+        <MissedRides connection={connection} controls={controls} isOnline={isOnline} />
+      )}
+      {isLinked && hasAccess && <HistoryStatus connection={connection} />}
       {isLinked && connection.takesWorkouts && (
         <View className="-mb-2 border-t border-line">
           <SwitchRow
@@ -84,7 +89,7 @@ export function SourceCard({ connection, controls, today, isOnline, onUnlink }: 
       <View className="flex-row flex-wrap gap-2">
         {status === 'unlinked' && <Button {...linkButton} label={`Connect with ${name}`} />}
         {isBroken && <Button {...linkButton} label="Reconnect" spokenLabel={`Reconnect ${name}`} />}
-        {isLinked && connection.givesHistory && !isImportingHistory(connection) && (
+        {isLinked && hasAccess && connection.givesHistory && !isImportingHistory(connection) && (
           <Button
             {...button}
             icon="time-outline"

@@ -48,15 +48,15 @@ function registerApi(api: FastifyInstance, site: Site): void {
       return reply.code(412).send({ errorMessage: `${needed} is required` });
   });
 
-  api.get('/wellness-api/rest/user/id', async (request) => {
+  api.get('/partner-gateway/rest/user/id', async (request) => {
     syncDeviceSoon(site, callerOf(request));
     return { userId: callerOf(request).id };
   });
-  api.get('/wellness-api/rest/user/permissions', async (request) => {
+  api.get('/partner-gateway/rest/user/permissions', async (request) => {
     const permissions = callerOf(request).scopes;
     return site.window.calls % 2 ? permissions : { permissions };
   });
-  api.delete('/wellness-api/rest/user/registration', async (request, reply) => {
+  api.delete('/partner-gateway/rest/user/registration', async (request, reply) => {
     callerOf(request).tokens = [];
     return reply.code(204).send();
   });

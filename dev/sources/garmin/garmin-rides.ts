@@ -42,9 +42,14 @@ export function registerGarminRides(api: FastifyInstance, site: Site): void {
     const ride = callerOf(request).rides.find((own) => own.id === id);
     if (!ride || spentTokens.has(token))
       return reply.code(410).send({ errorMessage: 'Invalid download token' });
-    if (failsToFetch(ride)) return reply.code(500).send();
     spentTokens.add(token);
-    return encodeFitActivity(recordingOf(ride));
+    const file = encodeFitActivity(recordingOf(ride));
+    if (!failsToFetch(ride)) return file;
+    // The connection drops halfway, and the link is spent all the same.
+    const { raw } = reply.hijack();
+    raw
+      .writeHead(200, { 'content-length': file.length })
+      .write(file.subarray(0, file.length / 2), () => raw.destroy());
   });
 
   api.get('/wellness-api/rest/activities', async (_request, reply) =>

@@ -1,9 +1,11 @@
 import { text } from 'node:stream/consumers';
 
 import { parse } from 'csv-parse/sync';
+import { range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
 
+import { missedRides } from '@/server/db/schema/sources';
 import { type SourceServer, startSourceServer } from '@/test/server/sources';
 import { hourAt, rideAt, riderInTraining } from '@/test/server/training';
 
@@ -20,6 +22,10 @@ beforeAll(async () => {
   const spells = [{ sec: 1800, power: 200, hr: 140 }, { gapSec: 600 }, { sec: 1800, power: 200 }];
   await rider.ride(rideAt('2027-02-27T09:00:00Z', spells, { name: FORMULA }));
   await other.ride(hourAt('2027-02-27T09:00:00Z', 200, { name: 'Not this rider' }));
+  const missed = { userId: rider.id, provider: 'wahoo' };
+  await server.ctx.db
+    .insert(missedRides)
+    .values(range(450).map((index) => ({ ...missed, externalId: String(index), from: new Date(index % 3) })));
   server.setNow('2027-04-01T08:00:00Z');
 
   const zip = await fromBufferPromise((await rider.send('exportAccount')).rawPayload);
@@ -57,4 +63,9 @@ test("a spreadsheet reads a rider's formula as text, and negative form as a numb
 
 test("it holds no secret and nothing of another rider's", () => {
   expect(Object.values(files).join()).not.toMatch(/Not this rider|token|hash|argon/i);
+});
+
+test('a table of several pages has each row once, in both forms', () => {
+  for (const rows of [rowsOf('missed-rides.csv'), JSON.parse(files['missed-rides.json'])])
+    expect(rows.map(({ externalId }) => Number(externalId)).sort((a, b) => a - b)).toEqual(range(450));
 });

@@ -28,7 +28,8 @@ export const rideImports = pgTable(
     status: text({ enum: ['receiving', 'running', 'done'] }).notNull(),
     /** When bytes last arrived, by the database's clock. */
     activeAt: instant().notNull().defaultNow(),
-    /** The first free address in the import's chunks. */
+    uploadedBytes: byteCount().default(0),
+    /** The first free address in the import's chunks. While receiving, the size that the request declared. */
     storedBytes: byteCount().default(0),
     /** This and `unpackedBytes` add up over every archive opened, nested ones included. */
     entries: integer().notNull().default(0),
@@ -72,6 +73,10 @@ export const pendingFiles = pgTable(
     /** Its part of the progress bar, from 0 to 1. */
     share: doublePrecision().notNull(),
     tries: integer().notNull().default(0),
+    /** A worker is reading it, or has died doing so. */
+    isHeld: boolean().notNull().default(false),
+    /** The result that says that its outermost archive holds no rides, until one of its files gives another. */
+    emptyResultId: bigint({ mode: 'number' }),
   },
   (table) => [
     index('pending_files_order_idx').on(table.importId, table.start, table.id),

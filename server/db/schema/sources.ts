@@ -29,6 +29,10 @@ export const connections = pgTable(
     sealedTokens: text().notNull(),
     accessExpiresAt: instant().notNull(),
     lastSyncAt: instant(),
+    /** Only for a source whose rides can be listed. */
+    listedAt: instant(),
+    /** The source has refused this rider's calls until then. */
+    pausedUntil: instant(),
     catchUpQueuedAt: instant().notNull(),
     historyStatus: text({ enum: ['running', 'waiting', 'done'] }),
     historyStartedAt: instant(),
@@ -45,6 +49,8 @@ export const connections = pgTable(
   ],
 );
 export type ConnectionRow = typeof connections.$inferSelect;
+/** Names a rider's link to a source, whether or not it exists now. */
+export type LinkKey = Pick<ConnectionRow, 'userId' | 'provider'>;
 
 /** A consent page that a rider has opened and not yet come back from. */
 export const linkRequests = pgTable(
@@ -85,6 +91,36 @@ export const deliveries = pgTable(
   (table) => [primaryKey({ columns: [table.connectionId, table.externalId] }), index().on(table.userId)],
 );
 export type DeliveryRow = typeof deliveries.$inferSelect;
+
+/** The stored rides of a link that has gone, until the same athlete is linked again. */
+export const pastDeliveries = pgTable(
+  'past_deliveries',
+  {
+    userId: riderColumn(),
+    provider: provider(),
+    externalAthleteId: text().notNull(),
+    externalId: text().notNull(),
+    startAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** One ride that couldn't be fetched or, with no `externalId`, a time in which none could. */
+export const missedRides = pgTable(
+  'missed_rides',
+  {
+    id: ownId(),
+    userId: riderColumn(),
+    provider: provider(),
+    externalId: text(),
+    name: text(),
+    from: instant().notNull(),
+    /** Null while the link is still broken. */
+    to: instant(),
+    isDismissed: boolean().notNull().default(false),
+  },
+  (table) => [uniqueIndex().on(table.userId, table.provider, table.externalId)],
+);
 
 /** A rate limit that has run out, or nearly, for every process to see. */
 export const sourcePauses = pgTable(

@@ -6,3 +6,9 @@ export const workerHeartbeats = pgTable('worker_heartbeats', {
   poolId: text().primaryKey(),
   beatAt: instant().notNull().defaultNow(),
 });
+
+/** Each version that has run on this database as a release, which keeps the dev entry out of it. */
+export const releases = pgTable('releases', {
+  version: text().primaryKey(),
+  firstStartedAt: instant().notNull().defaultNow(),
+});

@@ -1,13 +1,15 @@
+import { gzipSync } from 'node:zlib';
+
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 
 import { rideImports } from '@/server/db/schema/imports';
-import { fitActivity, zipFile } from '@/test/builders/ride-files';
+import { fitActivity, gpxFile, zipFile } from '@/test/builders/ride-files';
 import { startTestServer, type TestServer } from '@/test/server/test-server';
 
 import { chunkReader } from '../chunks';
-import { importFile } from '../import-file';
-import { tryNextFile } from '../pending-files';
+import { importFiles } from '../import-file';
+import { holdFiles, nextFiles } from '../pending-files';
 import { runImportSlice } from '../run-import';
 import { added, chunksOf, daysAgo, refused, upload } from './importing';
 
@@ -31,10 +33,16 @@ async function uploadArchive() {
   };
 }
 
-/** Every reading of the clock is 300 ms after the last, so a slice has time for one file. */
+const sliceOf = ({ importId }) => ({
+  ctx: server.ctx,
+  read: chunkReader(server.ctx.db, importId),
+  isOver: () => true,
+});
+
+/** Every reading of the clock is 500 ms after the last, so a slice has time for one file. */
 function slowDown() {
   let now = 0;
-  vi.spyOn(performance, 'now').mockImplementation(() => (now += 300));
+  vi.spyOn(performance, 'now').mockImplementation(() => (now += 500));
 }
 
 it('gives way after each slice, with progress that only rises', async () => {
@@ -60,17 +68,17 @@ it('records each file once when two workers race', async () => {
 
 it('takes over the file of a worker that went silent, and ignores that worker when it wakes', async () => {
   const { ref, result } = await uploadArchive();
-  const file = await tryNextFile(server.ctx.db, ref.importId);
+  const files = await nextFiles(server.ctx.db, ref.importId);
+  await holdFiles(server.ctx.db, files);
   await server.drain();
-  await importFile(server.ctx, chunkReader(server.ctx.db, ref.importId), file!);
+  await importFiles(sliceOf(ref), files);
   expect((await result()).files).toEqual(NAMES.map(added));
 });
 
 it("doesn't blame an archive or its entries when the database fails while they are read", async () => {
   const { db } = server.ctx;
   const { ref, result } = await uploadArchive();
-  const readNext = async () =>
-    importFile(server.ctx, chunkReader(db, ref.importId), (await tryNextFile(db, ref.importId))!);
+  const readNext = async () => importFiles(sliceOf(ref), await nextFiles(db, ref.importId));
   for (let depth = 0; depth < 2; depth++) {
     await db.execute(sql`alter table import_chunks rename column user_id to away`);
     await expect(readNext()).rejects.toThrow('Failed query');
@@ -85,7 +93,7 @@ it('gives up on a file that fails every time, and imports the rest', async () =>
   const { rider, ref, result } = await uploadArchive();
   const check = `user_id <> '${rider.id}' or name <> '1.fit' or outcome = 'refused'`;
   await server.ctx.db.execute(sql.raw(`alter table imported_files add check (${check})`));
-  for (let attempt = 0; attempt < 5; attempt++) await Promise.allSettled([runImportSlice(server.ctx, ref)]);
+  for (let attempt = 0; attempt < 6; attempt++) await Promise.allSettled([runImportSlice(server.ctx, ref)]);
   await server.drain();
   expect((await result()).files).toEqual([
     added('0.fit'),
@@ -93,6 +101,21 @@ it('gives up on a file that fails every time, and imports the rest', async () =>
     added('2.fit'),
   ]);
   expect((await rider.call('getRides', { query: {} })).rides).toHaveLength(2);
+});
+
+it('reads a file that a worker died holding only if it is too small to have been the cause', async () => {
+  const { db } = server.ctx;
+  const rider = await server.onboard();
+  const params = await upload(rider, {
+    'large.gpx.gz': gzipSync(gpxFile(daysAgo(1)) + ' '.repeat(5_000_000)),
+    'small.fit': fitActivity(daysAgo(2)),
+  });
+  await holdFiles(db, await nextFiles(db, params.id));
+  await server.drain();
+  expect((await rider.call('getRideImport', { params })).files).toEqual([
+    refused('large.gpx.gz', 'went wrong on our side'),
+    added('small.fit'),
+  ]);
 });
 
 it('leaves no row or job when the account is deleted in the middle', async () => {

@@ -1,4 +1,4 @@
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startPushGateway } from '@/dev/push-gateway';
 
@@ -36,12 +36,27 @@ test('a push reaches the gateway, and is safe to retry once that is gone', async
   );
 });
 
+test("a push for a platform that the gateway hasn't enabled isn't counted as sent", async () => {
+  const gateway = await startPushGateway();
+  onTestFinished(gateway.close);
+  gateway.enabled[1] = false;
+  await expect(gatewayPushSender(gateway.url, 'app.pacewright').send(MESSAGE)).rejects.toEqual(
+    new PushNotSent('The push gateway took nothing. Set ios.enabled in its settings.'),
+  );
+});
+
 test('only a push for iOS names a topic', async () => {
   const gateway = gatewayAnswering(200, { success: 'ok', counts: 1, logs: [] });
   await gateway.send(MESSAGE);
   await gateway.send({ ...MESSAGE, platform: 'android' });
 
-  const common = { tokens: ['abc'], title: 'New record', message: '300 W', data: { rideId: '7' } };
+  const common = {
+    tokens: ['abc'],
+    title: 'New record',
+    message: '300 W',
+    sound: 'default',
+    data: { rideId: '7' },
+  };
   expect(gateway.requests()).toEqual([
     { notifications: [{ ...common, platform: 1, topic: 'app.pacewright', collapse_id: '7' }] },
     { notifications: [{ ...common, platform: 2 }] },
@@ -53,7 +68,7 @@ test.each([
   { status: 504, reply: {}, mayRetry: false },
   {
     status: 200,
-    reply: { success: 'ok', logs: [{ type: 'failed-push', error: 'BadDeviceToken' }] },
+    reply: { success: 'ok', counts: 1, logs: [{ type: 'failed-push', error: 'BadDeviceToken' }] },
     mayRetry: false,
   },
 ])('a failure with status $status is safe to retry: $mayRetry', async ({ status, reply, mayRetry }) => {

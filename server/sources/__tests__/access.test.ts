@@ -1,6 +1,7 @@
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { SOURCE_PROVIDERS } from '@/domain/ride/recording';
+import { extendAccess } from '@/server/subscription/purchases';
 import {
   RIDE_SCOPE,
   type SourceServer,
@@ -77,6 +78,7 @@ describe.each(SOURCE_PROVIDERS)('access to %s', (provider) => {
 
 it('marks a link expired when its refresh token has lapsed', async () => {
   const rider = await server.linked('wahoo');
+  await extendAccess(server.ctx, rider.email, 90);
   server.passHours(61 * 24);
   await server.catchUp();
 

@@ -26,14 +26,16 @@ it("goes by heart rate when Strava's power is an estimate", async () => {
   expect((await rider.call('getToday')).detectedFtp).toBeNull();
 });
 
-it('waits for Strava streams that lag behind the webhook', async () => {
+it('waits for Strava streams that lag behind the webhook, at one read a try', async () => {
   const rider = await server.linked('strava');
-  await rider.add(upload(THIS_MORNING, undefined, { failingFetches: 1 }));
+  server.sources.strava.requests.length = 0;
+  await rider.add(upload(THIS_MORNING, undefined, { failingFetches: 3 }));
   await server.drain();
   expect(await rider.rides()).toEqual([]);
 
-  await server.hurry();
+  for (let retry = 0; retry < 3; retry++) await server.hurry();
   expect(await rider.rides()).toHaveLength(1);
+  expect(server.sources.strava.requests).toHaveLength(2 + 3);
 });
 
 it('stores a single-use Garmin file that was downloaded just before a crash, then lets it go', async () => {
@@ -89,6 +91,28 @@ it('counts power again when an e-bike ride is changed back, and keeps a ride tha
   expect(await ridesOnceUnassisted()).toEqual(rides);
 });
 
+it('keeps the id and excluded power of a ride that is switched to e-bike and back, and pushes no record twice', async () => {
+  const rider = await server.linked('strava');
+  await rider.call('savePushToken', { body: { token: 'phone', platform: 'ios' } });
+  await rider.add(upload('2027-02-20T09:00:00Z', [{ sec: 600, power: 200, hr: 120 }]));
+  await server.drain();
+  const { id } = await rider.add(upload(THIS_MORNING, [{ sec: 600, power: 240, hr: 150 }]));
+  await server.drain();
+  const [params] = await rider.rides();
+  async function switchAndBack() {
+    for (const sport of ['ebike', 'ride'] as const) {
+      await server.sources.strava.retypeRide(rider.athleteId, id, sport);
+      await server.drain();
+    }
+    return rider.call('getRide', { params });
+  }
+
+  expect(await switchAndBack()).toMatchObject({ tssBasis: 'power' });
+  expect(server.pushes).toHaveLength(1);
+  await rider.call('excludeRidePower', { params, body: { isExcluded: true } });
+  expect(await switchAndBack()).toMatchObject({ isPowerExcluded: true, tssBasis: 'hr' });
+});
+
 it("keeps a ride whose deletion Strava doesn't confirm", async () => {
   const rider = await server.linked('strava');
   const { id } = await rider.add(upload(THIS_MORNING));
@@ -116,6 +140,21 @@ describe.each(['strava', 'wahoo'] as const)('at %s', (provider) => {
     await (provider === 'wahoo' ? server.catchUp() : server.drain());
 
     expect(await rider.rides()).toMatchObject([{ localDate: '2027-02-28' }]);
+  });
+
+  it('a ride deleted while unlinked goes when its athlete is linked again, and not when another is', async () => {
+    const rider = await server.linked(provider);
+    const { id } = await rider.add(upload(THIS_MORNING));
+    await server.drain();
+    await rider.call('unlink', { params: { provider }, query: {} });
+    await server.sources[provider].deleteRide(rider.athleteId, id);
+
+    await server.link(rider, provider);
+    await server.catchUp();
+    expect(await rider.rides()).toHaveLength(1);
+    await server.link(rider, provider, { athleteId: rider.athleteId });
+    await server.drain();
+    expect(await rider.rides()).toEqual([]);
   });
 
   it('a ride that the rider deleted in the app comes back with neither a catch-up nor an import', async () => {

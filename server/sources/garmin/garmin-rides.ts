@@ -2,7 +2,7 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 
 import type { RideSource } from '../ride-source';
 import { downloadRideFile, readDownload } from '../wire/ride-download';
-import { unlessForbidden } from '../wire/source-errors';
+import { RideLost, RideNotReady, unlessForbidden } from '../wire/source-errors';
 import { expectSuccess, isGone, type SourceApi, withQuery } from '../wire/source-http';
 import type { GarminSettings } from './garmin-settings';
 import { EBIKE_TYPES, fileNotice } from './garmin-webhook';
@@ -40,9 +40,11 @@ export function garminRides({
       const { callbackURL, deviceName, activityType, startTimeInSeconds: start } = fileNotice.parse(summary);
       const renewingSpentLink: SourceApi = async (request) => {
         const reply = await api(request);
+        if (!isGone(reply) && !(reply.status === 400 && reply.body.includes('download token'))) return reply;
+        if (!hasBackfill) throw new RideLost();
         // Garmin refuses a window that it has seen, so each try's is a second longer.
-        if (hasBackfill && isGone(reply)) await backfill(api, start, start + ONE_RIDE_WINDOW_SEC + failures);
-        return reply;
+        await backfill(api, start, start + ONE_RIDE_WINDOW_SEC + failures);
+        throw new RideNotReady();
       };
       const file = await downloadOnce(() => downloadRideFile(renewingSpentLink, callbackURL, [apiUrl]));
       const device = deviceName?.replace(/^(garmin )?/i, 'Garmin ') ?? null;

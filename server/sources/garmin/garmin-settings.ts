@@ -15,7 +15,7 @@ const schema = z.object({
   GARMIN_AUTHORIZE_URL: webAddress.default('https://connect.garmin.com/oauth2Confirm'),
   GARMIN_TOKEN_URL: webAddress.default('https://diauth.garmin.com/di-oauth2-service/oauth/token'),
   GARMIN_API_URL: webAddress.default('https://apis.garmin.com'),
-  GARMIN_USER_PATH: z.string().startsWith('/', 'must start with /').default('/wellness-api/rest/user'),
+  GARMIN_USER_PATH: z.string().startsWith('/', 'must start with /').default('/partner-gateway/rest/user'),
   GARMIN_TIER: z.enum(['starter', 'enterprise'], 'must be starter or enterprise').default('starter'),
 });
 

@@ -14,6 +14,9 @@ import { readGarminWebhook } from './garmin-webhook';
 
 const READ_RIDES = 'ACTIVITY_EXPORT';
 const WRITE_WORKOUTS = 'WORKOUT_IMPORT';
+const READ_HISTORY = 'HISTORICAL_DATA_EXPORT';
+/** Each Enterprise agreement sets its own reach, of a month or more. */
+const LEAST_BACKFILL_DAYS = 30;
 
 // Garmin's guide shows a bare list, while working integrations report a wrapped one.
 const permissionsReply = z.union([
@@ -48,7 +51,12 @@ export function garminSource(settings: GarminSettings): RideSource {
       const permissions = await permissionsOf(api);
       if (!permissions.includes(READ_RIDES)) return null;
       const { userId } = readReply(await api({ url: `${userUrl}/id` }), z.object({ userId: sourceId }));
-      return { tokens, athleteId: userId, mayWriteWorkouts: permissions.includes(WRITE_WORKOUTS) };
+      return {
+        tokens,
+        athleteId: userId,
+        mayWriteWorkouts: permissions.includes(WRITE_WORKOUTS),
+        resentDays: settings.hasBackfill && permissions.includes(READ_HISTORY) ? LEAST_BACKFILL_DAYS : 0,
+      };
     },
 
     refresh: (refreshToken) =>
@@ -64,6 +72,8 @@ export function garminSource(settings: GarminSettings): RideSource {
 
     // A 403 without Garmin's own error body comes from the firewall in front of it.
     lacksPermission: ({ status, body }) => [403, 412].includes(status) && body.includes('errorMessage'),
+    // A 429 doesn't say whether it was the rider's limit or the application's, which is far higher.
+    limitsCallsOf: 'each rider',
     rateUsage: (headers) => ({ windows: [], waitSec: Number(headers.get('retry-after')) || 0 }),
   };
 }

@@ -4,7 +4,9 @@ import type { Connection } from '@/contract/connections';
 import { SOURCE_PROVIDERS, type SourceProvider } from '@/domain/ride/recording';
 import type { ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/db/database';
-import { type ConnectionRow, connections, deliveries } from '@/server/db/schema/sources';
+import { type ConnectionRow, connections, deliveries, missedRides } from '@/server/db/schema/sources';
+
+import { isStillMissed } from '../sync/missed-rides';
 
 export function connectionOf(riderId: string, provider: SourceProvider): SQL | undefined {
   return and(eq(connections.userId, riderId), eq(connections.provider, provider));
@@ -34,6 +36,7 @@ export async function listConnections(
   riderId: string,
 ): Promise<Connection[]> {
   const rows = await db.select().from(connections).where(eq(connections.userId, riderId));
+  const missed = await db.select().from(missedRides).where(isStillMissed(riderId)).orderBy(missedRides.from);
   const offered = SOURCE_PROVIDERS.flatMap((provider) => sources[provider] ?? []);
   return Promise.all(
     offered.map(async ({ provider, history, calendar }): Promise<Connection> => {
@@ -46,6 +49,14 @@ export async function listConnections(
         takesWorkouts: calendar !== undefined,
         sendsWorkouts: connection?.sendsWorkouts ?? false,
         history: await historyOf(db, connection),
+        missed: missed
+          .filter((row) => row.provider === provider)
+          .map(({ externalId, name, from, to }) => ({
+            kind: externalId ? 'ride' : 'gap',
+            name,
+            from: from.toISOString(),
+            to: to?.toISOString() ?? null,
+          })),
       };
     }),
   );

@@ -5,14 +5,17 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/db/database';
 import { type ConnectionRow, connections } from '@/server/db/schema/sources';
+import { takeTurns } from '@/server/riders/turns';
 
 import type { RideSource } from '../ride-source';
 import { AccessLost, PermissionMissing } from '../wire/source-errors';
 import { type SourceApi, withBearer } from '../wire/source-http';
-import { heedRateLimit, refuseWhilePaused } from './rate-pauses';
+import { admitCall, heedRateLimit } from './rate-pauses';
 import { openTokens, sealTokens } from './token-seal';
 
 const REFRESH_EARLY_SEC = 600;
+/** A refresh holds a database connection, so a source that hangs may have only one. */
+const inTurn = takeTurns(1);
 
 /** A working connection. Its `api` refreshes tokens and keeps within the source's rate limits. */
 export interface Link {
@@ -68,17 +71,17 @@ export async function openLink(
 
   const call: SourceApi = async (request) => {
     const reply = await withBearer(openTokens(ctx, link.connection).accessToken)(request);
-    await heedRateLimit(ctx, source, reply);
+    await heedRateLimit(link, reply);
     if (source.lacksPermission(reply)) throw new PermissionMissing();
     return reply;
   };
   const api: SourceApi = async (request) => {
-    await refuseWhilePaused(ctx, source, isBulk);
+    await admitCall(link, isBulk);
     if (!needsRefresh(ctx, link.connection)) {
       const reply = await call(request);
       if (reply.status !== 401) return reply;
     }
-    link.connection = await renewTokens(link);
+    link.connection = await inTurn(source.provider, () => renewTokens(link));
     return call(request);
   };
   const link: Link = { ctx, source, connection, api };

@@ -1,35 +1,53 @@
-// Each source counts our calls and reports the count in its replies, so no limit needs a setting here.
+// Each source counts our calls and reports the count in its replies, so its limits need no setting here.
 import { addSeconds } from 'date-fns/addSeconds';
+import { secondsInDay } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { getUnixTime } from 'date-fns/getUnixTime';
-import { and, desc, eq, gt, lte, not } from 'drizzle-orm';
+import { and, desc, eq, lte, not } from 'drizzle-orm';
 
+import { spendTry } from '@/server/auth/throttle';
 import type { ServerContext } from '@/server/context';
-import { sourcePauses } from '@/server/db/schema/sources';
+import { type ConnectionRow, connections, sourcePauses } from '@/server/db/schema/sources';
+import { ApiError } from '@/server/http/api-error';
 
 import type { RideSource } from '../ride-source';
-import { RateLimited } from '../wire/source-errors';
+import { TryLater } from '../wire/source-errors';
 import type { SourceReply } from '../wire/source-http';
 
 /** Imports and catch-ups stop here, which leaves the rest of a limit to new rides. */
 const BULK_SHARE = 0.8;
 const UNSTATED_WAIT_SEC = 60;
 
-export async function refuseWhilePaused(
-  ctx: ServerContext,
-  source: RideSource,
-  isBulk: boolean,
-): Promise<void> {
+interface LinkInUse {
+  ctx: ServerContext;
+  source: RideSource;
+  connection: ConnectionRow;
+}
+
+async function endOfPause({ ctx, source, connection }: LinkInUse, isBulk: boolean): Promise<Date | null> {
+  if (source.limitsCallsOf === 'each rider') return connection.pausedUntil;
   const { provider, isBulkOnly, startsAt, endsAt } = sourcePauses;
   const now = ctx.clock.now();
   const [pause] = await ctx.db
     .select({ endsAt })
     .from(sourcePauses)
-    .where(
-      and(eq(provider, source.provider), lte(startsAt, now), gt(endsAt, now), not(isBulkOnly).if(!isBulk)),
-    )
+    .where(and(eq(provider, source.provider), lte(startsAt, now), not(isBulkOnly).if(!isBulk)))
     .orderBy(desc(endsAt));
-  if (pause) throw new RateLimited(differenceInSeconds(pause.endsAt, now, { roundingMethod: 'ceil' }));
+  return pause?.endsAt ?? null;
+}
+
+/** Throws `TryLater` during a pause, or once the rider has had their day's share of a limit that all riders share. */
+export async function admitCall(link: LinkInUse, isBulk: boolean): Promise<void> {
+  const { ctx, source, connection } = link;
+  const endsAt = await endOfPause(link, isBulk);
+  const waitSec = endsAt ? differenceInSeconds(endsAt, ctx.clock.now(), { roundingMethod: 'ceil' }) : 0;
+  if (waitSec > 0) throw new TryLater(waitSec);
+  if (source.limitsCallsOf === 'each rider') return;
+
+  const share = { name: source.provider, tries: ctx.settings.SOURCE_CALLS_PER_DAY, perSec: secondsInDay };
+  await spendTry(ctx, share, connection.userId).catch((error: unknown) => {
+    throw error instanceof ApiError && error.waitSec ? new TryLater(error.waitSec) : error;
+  });
 }
 
 async function startPause(
@@ -47,8 +65,7 @@ async function startPause(
 
 /** Pauses every process once a limit is near or spent, and throws if this call was refused for it. */
 export async function heedRateLimit(
-  ctx: ServerContext,
-  source: RideSource,
+  { ctx, source, connection }: LinkInUse,
   reply: SourceReply,
 ): Promise<void> {
   const { windows, waitSec } = source.rateUsage(reply.headers);
@@ -63,6 +80,9 @@ export async function heedRateLimit(
   const spentSec = isRefused ? waitSec || secUntilBelow(1) || UNSTATED_WAIT_SEC : secUntilBelow(1);
   const nearSec = secUntilBelow(BULK_SHARE);
   if (nearSec > spentSec) await startPause(ctx, source, true, nearSec);
-  if (spentSec > 0) await startPause(ctx, source, false, spentSec);
-  if (isRefused) throw new RateLimited(spentSec);
+  if (spentSec > 0 && source.limitsCallsOf === 'each rider') {
+    const pausedUntil = addSeconds(ctx.clock.now(), spentSec);
+    await ctx.db.update(connections).set({ pausedUntil }).where(eq(connections.id, connection.id));
+  } else if (spentSec > 0) await startPause(ctx, source, false, spentSec);
+  if (isRefused) throw new TryLater(spentSec);
 }

@@ -1,14 +1,16 @@
 import { and, eq, ne } from 'drizzle-orm';
 
 import { connections } from '@/server/db/schema/sources';
-import type { RiderScope } from '@/server/riders/rider-scope';
+import { lockRider, type RiderScope } from '@/server/riders/rider-scope';
 
 import { queueCalendarSync } from '../queue-calendar-sync';
 import type { Grant, RideSource } from '../ride-source';
 import { queueAwaitedRides } from '../sync/deliveries';
 import { startHistory } from '../sync/history';
+import { closeGap } from '../sync/missed-rides';
 import { connectionOf } from './connection-list';
 import { updateConnection } from './link';
+import { deleteConnections, restoreDeliveries } from './past-links';
 import { sealTokens } from './token-seal';
 
 export async function saveGrant(
@@ -33,10 +35,16 @@ export async function saveGrant(
     await updateConnection(tx, other, tokens);
     return 'taken';
   }
-  if (other) await tx.delete(connections).where(eq(connections.id, other.id));
-  await tx
-    .delete(connections)
-    .where(and(connectionOf(riderId, provider), ne(connections.externalAthleteId, grant.athleteId)));
+  if (other) {
+    // Their Today stops asking them to reconnect. If their lock is held, their revision is going up anyway.
+    await lockRider(ctx, tx, other.userId);
+    await closeGap(scope, other);
+    await deleteConnections(tx, eq(connections.id, other.id));
+  }
+  await deleteConnections(
+    tx,
+    and(connectionOf(riderId, provider), ne(connections.externalAthleteId, grant.athleteId)),
+  );
 
   const linked = {
     ...tokens,
@@ -50,6 +58,8 @@ export async function saveGrant(
     .onConflictDoUpdate({ target: [connections.userId, connections.provider], set: linked })
     .returning();
 
+  await restoreDeliveries(tx, connection);
+  await closeGap(scope, connection, grant.resentDays);
   if (source.history !== 'none') await startHistory(scope, connection);
   await queueAwaitedRides(tx, connection);
   await queueCalendarSync(scope);

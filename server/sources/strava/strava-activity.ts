@@ -4,7 +4,7 @@ import type { Recording } from '@/domain/ride/recording';
 
 import { orNull, sourceId } from '../wire/source-json';
 
-export const UNASSISTED_SPORTS = [
+const UNASSISTED_SPORTS = [
   'Ride',
   'VirtualRide',
   'GravelRide',

@@ -1,8 +1,11 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { z } from 'zod';
 
-import type { RideSource } from '../ride-source';
-import { NO_SAMPLES } from '../wire/ride-download';
+import { stagesOf } from '@/domain/ride/tours';
+
+import type { RideSource, SourceRide } from '../ride-source';
+import { NO_SAMPLES, NOT_A_RIDE } from '../wire/ride-download';
+import { RideNotReady } from '../wire/source-errors';
 import { isGone, readReply, type SourceApi, withQuery } from '../wire/source-http';
 import { readableItems } from '../wire/source-json';
 import { type Activity, activitySchema, isCycling, recordingOf, streamsSchema } from './strava-activity';
@@ -10,6 +13,15 @@ import type { StravaSettings } from './strava-settings';
 
 const MAX_PAGES = 20;
 const STREAMS = { keys: 'time,watts,heartrate,cadence,moving', key_by_type: 'true' };
+
+function sourceRideOf(activity: Activity): SourceRide {
+  return {
+    externalId: activity.id,
+    name: activity.name,
+    startAt: new Date(activity.start_date),
+    summary: activity,
+  };
+}
 
 export function stravaRides({
   apiUrl,
@@ -32,24 +44,20 @@ export function stravaRides({
         if (listed.length === 0) break;
         activities.push(...listed);
       }
-      return activities.filter(isCycling).map((activity) => ({
-        externalId: activity.id,
-        name: activity.name,
-        startAt: new Date(activity.start_date),
-        summary: activity,
-      }));
+      return activities.filter(isCycling).map(sourceRideOf);
     },
 
-    async fetchStreams(api, { externalId, summary }) {
-      const listed = z.nullable(activitySchema).parse(summary);
-      const activity = listed ?? (await findRide(api, externalId));
-      if (!activity) return { refusal: "It isn't a ride." };
+    async fetchStreams(api, { externalId, name, summary, failures }) {
+      const known = z.nullable(activitySchema).parse(summary);
+      const activity = known ? { ...known, name: name ?? known.name } : await findRide(api, externalId);
+      if (!activity) return NOT_A_RIDE;
       if (activity.manual) return NO_SAMPLES;
 
       const reply = await api({ url: withQuery(`${apiUrl}/activities/${externalId}/streams`, STREAMS) });
-      // Streams can lag behind a webhook, so there a 404 is a failure worth another try.
-      if (listed && isGone(reply)) return NO_SAMPLES;
-      return [recordingOf(activity, readReply(reply, streamsSchema))];
+      // Streams can lag behind a webhook, but a ride that was first met in a listing has all that it will get.
+      if (isGone(reply) && known && failures === 0) return NO_SAMPLES;
+      if (isGone(reply)) throw new RideNotReady(sourceRideOf(activity));
+      return stagesOf(recordingOf(activity, readReply(reply, streamsSchema)));
     },
 
     onDeleted: async (api, externalId) => (await findRide(api, externalId)) === null,

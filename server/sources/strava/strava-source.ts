@@ -57,6 +57,7 @@ export function stravaSource(settings: StravaSettings): RideSource {
     answerHandshake: (query) => answerStravaHandshake(query, webhookSecret),
 
     lacksPermission: ({ status, body }) => status === 401 && body.includes('activity:read_permission'),
+    limitsCallsOf: 'everyone',
     rateUsage,
   };
 }

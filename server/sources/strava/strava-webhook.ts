@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import type { SourceEvent } from '../ride-source';
 import { orNull, sourceId } from '../wire/source-json';
-import { UNASSISTED_SPORTS } from './strava-activity';
 
 const eventSchema = z.object({
   object_type: z.enum(['activity', 'athlete']),
@@ -25,7 +24,7 @@ export function readStravaWebhook(body: unknown): SourceEvent[] {
 
   // An update can overtake its create. A ride that is already here is left alone.
   const ride: SourceEvent = updates?.type
-    ? { kind: 'retyped', athleteId, externalId, isUnassistedRide: UNASSISTED_SPORTS.includes(updates.type) }
+    ? { kind: 'retyped', athleteId, externalId }
     : { kind: 'ride', athleteId, ride: { externalId } };
   return updates?.title ? [ride, { kind: 'renamed', athleteId, externalId, name: updates.title }] : [ride];
 }

@@ -1,7 +1,7 @@
-import { subDays } from 'date-fns/subDays';
 import { eq, not } from 'drizzle-orm';
 
-import { type ConnectionRow, deliveries } from '@/server/db/schema/sources';
+import type { Queryable } from '@/server/db/database';
+import { type ConnectionRow, deliveries, type DeliveryRow } from '@/server/db/schema/sources';
 import { enqueue } from '@/server/jobs/job';
 import { changeRider, type RiderScope, withRider } from '@/server/riders/rider-scope';
 import { knownExternalIds } from '@/server/rides/copies';
@@ -9,9 +9,9 @@ import { knownExternalIds } from '@/server/rides/copies';
 import { IMPORT_HISTORY, type LinkPayload, linkPayload, LIST_HISTORY } from '../job-kinds';
 import { type Link, updateConnection } from '../links/link';
 import { deliveriesOf, isPending, newDelivery, noteDeliveries } from './deliveries';
-import { fetchDelivery, storeDelivery } from './fetch-delivery';
+import { fetchDelivery, RETRY_WAITS_SEC, storeDelivery } from './fetch-delivery';
+import { listRides, saveListing } from './listing';
 
-export const HISTORY_DAYS = 90;
 /** Between slices the worker is free for other riders' new rides. */
 const SLICE_RIDES = 10;
 /** A source that pushes its history never says that there was none. */
@@ -41,11 +41,14 @@ function showingWaits(work: HistoryWork): HistoryWork {
     });
 }
 
-export const listHistory = showingWaits(async ({ ctx, source, connection, api }, payload) => {
-  const now = ctx.clock.now();
-  const listed = await source.listRides(api, subDays(now, HISTORY_DAYS), now);
+export const listHistory = showingWaits(async (link, payload) => {
+  const { ctx, source, connection } = link;
+  const listing = await listRides(link);
+  const listed = listing.rides;
 
-  await withRider(ctx, payload.riderId, async ({ tx, riderId }) => {
+  await withRider(ctx, payload.riderId, async (scope) => {
+    const { tx, riderId, now } = scope;
+    await saveListing(scope, link, listing);
     const known = await knownExternalIds(
       tx,
       riderId,
@@ -65,25 +68,36 @@ export const listHistory = showingWaits(async ({ ctx, source, connection, api },
   });
 });
 
-/** Oldest first, so that the newest rides are measured against true records. */
-export const importHistorySlice = showingWaits(async (link, payload) => {
-  const { ctx, connection } = link;
-  const slice = await ctx.db
+/** Those that have failed least come first, then the oldest, so that the newest rides are measured against true records. */
+async function nextSlice(db: Queryable, connection: ConnectionRow): Promise<DeliveryRow[]> {
+  const pending = await db
     .select()
     .from(deliveries)
     .where(deliveriesOf(connection, isHistory, isPending))
     .orderBy(deliveries.failures, deliveries.startAt)
     .limit(SLICE_RIDES);
+  return pending.filter(({ failures }) => failures === pending[0].failures);
+}
 
+export const importHistorySlice = showingWaits(async (link, payload) => {
+  const { ctx, connection } = link;
+  const slice = await nextSlice(ctx.db, connection);
   for (const delivery of slice) {
     const fetched = await fetchDelivery(link, delivery);
-    await withRider(ctx, payload.riderId, (scope) =>
-      storeDelivery(scope, link, delivery.externalId, fetched),
-    );
-    await updateConnection(ctx.db, connection, { historyStatus: 'running' });
+    if (!fetched) continue;
+    await withRider(ctx, payload.riderId, async (scope) => {
+      await storeDelivery(scope, link, delivery.externalId, fetched);
+      await updateConnection(scope.tx, connection, { historyStatus: 'running' });
+    });
   }
-  await changeRider(ctx, payload.riderId, async (scope) => {
-    if (slice.length === SLICE_RIDES) await enqueue(scope.tx, IMPORT_HISTORY, payload);
-    else await updateConnection(scope.tx, connection, { historyStatus: 'done', lastSyncAt: scope.now });
+
+  await changeRider(ctx, payload.riderId, async ({ tx, now }) => {
+    const [next] = await nextSlice(tx, connection);
+    if (!next) return updateConnection(tx, connection, { historyStatus: 'done', lastSyncAt: now });
+    // Once only rides that have just failed are left, they wait together.
+    const waitSec =
+      next.failures > (slice.at(0)?.failures ?? 0) ? (RETRY_WAITS_SEC.at(next.failures - 1) ?? 0) : 0;
+    if (waitSec) await updateConnection(tx, connection, { historyStatus: 'waiting' });
+    await enqueue(tx, IMPORT_HISTORY, payload, waitSec);
   });
 });

@@ -18,14 +18,15 @@ export async function storeLegs(
   externalId: string,
   legs: Recording[],
 ): Promise<Partial<DeliveryRow>> {
-  const origin = { provider: source.provider, url: source.pageUrl?.(externalId) };
+  const origin = { provider: source.provider, url: source.pageUrl?.(externalId), replaces: true };
   const [first, ...later] = legs;
   const stored = await storeRide(scope, { ...origin, externalId, recording: first });
   for (const [index, recording] of later.entries()) {
     await storeRide(scope, { ...origin, externalId: `${externalId}:${index + 2}`, recording });
   }
   if (stored.outcome === 'refused') return stored;
-  return { outcome: stored.outcome, startAt: fromUnixTime(first.points[0].time) };
+  const start = first.points.at(0)?.time ?? first.summary?.start;
+  return { outcome: stored.outcome, startAt: start === undefined ? undefined : fromUnixTime(start) };
 }
 
 export async function removeLegs(scope: RiderScope, { source }: Link, externalId: string): Promise<void> {

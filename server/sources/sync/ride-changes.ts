@@ -1,12 +1,16 @@
+import { sql } from 'drizzle-orm';
+
 import { deliveries } from '@/server/db/schema/sources';
 import { changeRider, type RiderScope, withRider } from '@/server/riders/rider-scope';
 import { renameCopy } from '@/server/rides/edits';
 
 import type { RidePayload } from '../job-kinds';
-import { type Link, updateConnection } from '../links/link';
-import { deliveryOf, isPending, newDelivery, noteDeliveries, queueAwaitedRides } from './deliveries';
-import { fetchDelivery, storeDelivery } from './fetch-delivery';
+import type { Link } from '../links/link';
+import { TryLater } from '../wire/source-errors';
+import { deliveryOf, isPending, newDelivery, noteDeliveries } from './deliveries';
+import { fetchDelivery, RETRY_WAITS_SEC, storeDelivery } from './fetch-delivery';
 import { removeLegs } from './legs';
+import { forgetMissedRide } from './missed-rides';
 
 export async function fetchRide(link: Link, { riderId, externalId }: RidePayload): Promise<void> {
   const { ctx, connection } = link;
@@ -17,8 +21,8 @@ export async function fetchRide(link: Link, { riderId, externalId }: RidePayload
   if (!delivery) return;
 
   const fetched = await fetchDelivery(link, delivery);
+  if (!fetched) throw new TryLater(RETRY_WAITS_SEC[delivery.failures]);
   await changeRider(ctx, riderId, (scope) => storeDelivery(scope, link, externalId, fetched));
-  await updateConnection(ctx.db, connection, { lastSyncAt: ctx.clock.now() });
 }
 
 export async function renameRide(
@@ -33,6 +37,7 @@ export async function renameRide(
 
 async function removeRide(scope: RiderScope, link: Link, externalId: string): Promise<void> {
   await scope.tx.delete(deliveries).where(deliveryOf(link.connection, externalId));
+  await forgetMissedRide(scope, link.connection, externalId);
   await removeLegs(scope, link, externalId);
 }
 
@@ -42,11 +47,13 @@ export async function confirmDeletion(link: Link, { riderId, externalId }: RideP
   if (isGone) await changeRider(link.ctx, riderId, (scope) => removeRide(scope, link, externalId));
 }
 
-/** For a ride that the rider has marked as an e-bike's or as another sport, which changes what it counts for. */
-export async function replaceRide(link: Link, { riderId, externalId }: RidePayload): Promise<void> {
-  await changeRider(link.ctx, riderId, async (scope) => {
-    await removeRide(scope, link, externalId);
-    await noteDeliveries(scope.tx, [newDelivery(link.connection, { externalId }, scope.now)]);
-    await queueAwaitedRides(scope.tx, link.connection);
-  });
+/** For a ride whose sport the rider has changed. Its copy is overwritten, so the ride keeps its id and the rider's choices. */
+export async function replaceRide(link: Link, payload: RidePayload): Promise<void> {
+  const { db, clock } = link.ctx;
+  await noteDeliveries(
+    db,
+    [newDelivery(link.connection, { externalId: payload.externalId }, clock.now())],
+    sql`true`,
+  );
+  await fetchRide(link, payload);
 }

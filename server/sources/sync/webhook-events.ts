@@ -3,11 +3,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import { cleanLabel } from '@/domain/ride/label';
 import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/db/database';
-import { rideCopies } from '@/server/db/schema/rides';
 import { type ConnectionRow, connections, deliveries } from '@/server/db/schema/sources';
 import { users } from '@/server/db/schema/users';
 import { enqueue } from '@/server/jobs/job';
-import { copiesFrom } from '@/server/rides/copies';
 
 import { CHECK_ACCESS, CONFIRM_DELETION, linkPayload, RENAME_RIDE, REPLACE_RIDE } from '../job-kinds';
 import type { RideSource, SourceEvent, SourceRide } from '../ride-source';
@@ -29,20 +27,12 @@ async function saveRide({ tx, now, source, connection }: Arrival, ride: SourceRi
   await queueDelivery(tx, connection, { ...delivery, isHistory });
 }
 
-async function hasMotor({ tx, connection }: Arrival, externalId: string): Promise<boolean> {
-  const itsCopy = copiesFrom(rideCopies, connection.userId, connection.provider, [externalId]);
-  return (await tx.$count(rideCopies, and(itsCopy, rideCopies.isEbike))) > 0;
-}
-
 async function saveEvent(arrival: Arrival, event: SourceEvent): Promise<void> {
   const { tx, connection } = arrival;
   if (event.kind === 'ride') return saveRide(arrival, event.ride);
   if (event.kind === 'access_changed') return enqueue(tx, CHECK_ACCESS, linkPayload(connection));
 
   const { kind, externalId } = event;
-  // From road to gravel nothing changes, and a run that becomes a ride is simply new.
-  if (kind === 'retyped' && event.isUnassistedRide && !(await hasMotor(arrival, externalId)))
-    return saveRide(arrival, { externalId });
   if (kind === 'renamed')
     await tx
       .update(deliveries)

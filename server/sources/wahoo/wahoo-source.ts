@@ -57,6 +57,7 @@ export function wahooSource(settings: WahooSettings): RideSource {
     // A 403 that is a web page comes from the firewall in front of the API.
     lacksPermission: ({ status, headers }) =>
       status === 403 && !headers.get('content-type')?.includes('html'),
+    limitsCallsOf: 'everyone',
     rateUsage,
   };
 }

@@ -10,6 +10,10 @@ import { expectSuccess, type SourceApi } from './source-http';
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export const NO_SAMPLES: Refusal = { refusal: 'It was entered by hand, or has no recorded samples.' };
+export const NOT_A_RIDE: Refusal = { refusal: "It isn't a ride." };
+export const ELSEWHERE: Refusal = {
+  refusal: "Its file is at an address that this server doesn't download from.",
+};
 
 /** `url` comes from outside, so it is fetched only from one of `origins`. */
 export async function downloadRideFile(
@@ -17,9 +21,7 @@ export async function downloadRideFile(
   url: string,
   origins: string[],
 ): Promise<Buffer | Refusal> {
-  if (!origins.some((origin) => new URL(origin).origin === new URL(url).origin)) {
-    return { refusal: "Its file is at an address that this server doesn't download from." };
-  }
+  if (!origins.some((origin) => new URL(origin).origin === new URL(url).origin)) return ELSEWHERE;
   try {
     return expectSuccess(await api({ url, timeoutMs: DOWNLOAD_TIMEOUT_MS })).body;
   } catch (error) {

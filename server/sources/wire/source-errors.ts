@@ -8,7 +8,19 @@ export class AccessLost extends Error {
 /** The grant is alive, but doesn't cover the call. */
 export class PermissionMissing extends AccessLost {}
 
-export class RateLimited extends Error {
+/** The source is up, and says that it doesn't have this ride's samples yet. */
+export class RideNotReady extends Error {
+  /** What was `learned` of the ride is kept, so that the next try needn't ask again. */
+  constructor(readonly learned?: { name?: string | null; startAt?: Date; summary?: unknown }) {
+    super();
+  }
+}
+
+/** The source is up, and will never hand this ride over. */
+export class RideLost extends Error {}
+
+/** Puts the job off, without counting as one of its failures. */
+export class TryLater extends Error {
   constructor(readonly waitSec: number) {
     super();
   }
