@@ -36,8 +36,7 @@ export const eventTypeField = z.enum(EVENT_TYPES, 'Choose the type of event.');
 /** What any event may also say of itself. */
 export const eventDetailsShape = {
   distanceM: metresField(EVENT_RANGES.distanceM, {
-    unreadable:
-      'Give the distance like 170.5 or 1200. A mark before three digits could mean thousands or decimals.',
+    unreadable: 'Give the distance like 170.5 or 1200, with no thousands mark.',
     range: 'The distance must be from 200 m to 2,000 km (1,242 miles).',
   }),
   climbM: metresField(EVENT_RANGES.climbM, {

@@ -18,7 +18,7 @@ function open(path, events, profile = {}, replies = {}) {
 
 it('shows the time, the verdict, each climb and the fuel', async () => {
   await open(`/events/${FONDO.id}`, [FONDO]);
-  await see('8h 14m', '7h – 9h 28m', 'Expect a hard finish', /longest ride before it is 4h.*one of 5h/);
+  await see('8h 14m', '7h – 9h 30m', 'Expect a hard finish', /longest ride before it is 4h.*one of 5h/);
   await see('12 km at 6.5%', '164 W', '60–80 g', /Ask a clinician/);
 });
 
@@ -41,7 +41,7 @@ it('adds a weekly series in miles, after naming a distance that it cannot read',
   await press('Repeat weekly', 'switch');
   await fillIn('Distance', '1,000');
   await press('Add event');
-  await see(/thousands or decimals/);
+  await see(/no thousands mark/);
 
   await fillIn('Distance', '10');
   await press('Add event');
@@ -72,7 +72,7 @@ it('debriefs the A event, and starts the next block in one tap', async () => {
   const { backend } = await open(`/events/${FONDO.id}`, [aFondo({ date, ride: RIDE })], {}, { getToday });
   await see('You finished', '8h 5m', '9 min faster', 'You started too hard.', /through Wednesday 19 May/);
   expect(screen.getByLabelText('Endurance level: from 3.4 to 7.6')).toBeOnTheScreen();
-  await press('Plan this block');
+  await press('Start next block: Raise FTP');
   expect(backend.calls('changeCoaching')).toMatchObject([
     { body: { goal: { kind: 'focus', focus: 'ftp' } } },
   ]);

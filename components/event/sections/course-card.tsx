@@ -21,6 +21,11 @@ const SOURCES = {
   level: 'Moving time, guessed from your level and weight.',
 };
 
+/** To five minutes from an hour up: the ends of a range are not known any better. */
+function roughly(sec: number): string {
+  return formatEventTime(sec < 3600 ? sec : Math.round(sec / 300) * 300);
+}
+
 function ExpectedTime({ event, expected }: { event: RiderEvent; expected: Expectation }): ReactNode {
   const { movingSec, lowSec, highSec, source } = expected;
   return (
@@ -36,7 +41,7 @@ function ExpectedTime({ event, expected }: { event: RiderEvent; expected: Expect
               Likely range
             </Text>
             <Text variant="secondary" weight="bold" tone="ink">
-              {`${formatEventTime(lowSec)} – ${formatEventTime(highSec)}`}
+              {`${roughly(lowSec)} – ${roughly(highSec)}`}
             </Text>
           </View>
         )}

@@ -60,7 +60,7 @@ export function NextBlockButtons({
     <View className="gap-1">
       <InlineError message={start.error?.message} />
       <Button
-        label="Plan this block"
+        label={`Start next block: ${FOCUS_CHOICES[block.focus].title}`}
         busy={start.isPending || start.isSuccess}
         onPress={() =>
           start.mutate({ body: { goal: { kind: 'focus', focus: block.focus } } }, { onSuccess: onStarted })
