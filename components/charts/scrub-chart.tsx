@@ -3,7 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { ChartFrame } from './chart-frame';
-import { useSidewaysDrag } from './use-sideways-drag';
+import { ScrubArea } from './scrub-area';
 
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const KEY_STEPS: Partial<Record<string, number>> = {
@@ -42,8 +42,6 @@ export function ScrubChart({
 }: ScrubChartProps): ReactNode {
   const width = useRef(0);
   const choose = (wanted: number): void => onChoose(clamp(Math.round(wanted), 0, count - 1));
-  const chooseAt = (x: number): void => choose(indexAt(x, width.current));
-  const drag = useSidewaysDrag(chooseAt);
   const keyboard = {
     onKeyDown(event: { nativeEvent: { key: string }; preventDefault: () => void }): void {
       const step = KEY_STEPS[event.nativeEvent.key];
@@ -68,17 +66,13 @@ export function ScrubChart({
         choose(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
       onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
-      className="web:cursor-ew-resize web:touch-pan-y web:select-none"
-      {...drag.handlers}
       {...keyboard}
     >
-      <ChartFrame
-        summary={summary}
-        height={height}
-        onTap={(share) => drag.wasTap() && chooseAt(share * width.current)}
-      >
-        {children}
-      </ChartFrame>
+      <ScrubArea onScrub={(x) => choose(indexAt(x, width.current))}>
+        <ChartFrame summary={summary} height={height}>
+          {children}
+        </ChartFrame>
+      </ScrubArea>
     </View>
   );
 }

@@ -9,7 +9,17 @@ const MOST_CHARS_EACH = 1_500_000;
 /** Android stores 6 MB in all and browsers about 5, and unsent work must always find room. */
 const MOST_CHARS_IN_ALL = 2_000_000;
 /** What a rider can't train offline without. These get room first. */
-const NEEDED: unknown[] = ['getAccount', 'getFeatures', 'getToday', 'getPlan', 'remembered'];
+const NEEDED: unknown[] = [
+  'getAccount',
+  'getFeatures',
+  'getToday',
+  'getSeason',
+  'getCalendar',
+  'getUpcomingAlternatives',
+  'getEvents',
+  'getPlan',
+  'remembered',
+];
 
 export type StoredQuery = PersistedClient['clientState']['queries'][number];
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useActionQueue } from '@/lib/offline/action-queue';
 import { useKeptRideStore } from '@/lib/player/kept-rides';
 import { closePlayer } from '@/lib/player/open-player';
@@ -37,6 +38,9 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
+// Reanimated's own mock leaves this hook out.
+jest.mock('@/hooks/use-reduced-motion', () => ({ useReducedMotion: jest.fn() }));
+
 jest.mock('@/lib/backend/hand-over-file', () => ({ handOverFile: jest.fn() }));
 
 // Screen tests run on fake timers, so this is the app's time and not the test's.
@@ -45,6 +49,7 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  jest.mocked(useReducedMotion).mockReturnValue(true);
   onlineManager.setOnline(true);
   useSession.setState(useSession.getInitialState());
   useToasts.setState(useToasts.getInitialState());

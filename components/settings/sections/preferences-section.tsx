@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { ReminderSetting } from '@/components/training/reminder-setting';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -26,7 +27,7 @@ export function PreferencesSection({ preferences, pushState, onChange }: Prefere
           icon="notifications-outline"
           title="Notifications"
           subtitle={
-            pushState === 'unsupported' ? 'New records, in the phone app' : 'When a ride sets a record'
+            pushState === 'unsupported' ? 'Records and reminders, in the phone app' : 'Records and reminders'
           }
           value={preferences.notificationsOn}
           onChange={(notificationsOn) => onChange({ notificationsOn })}
@@ -49,6 +50,7 @@ export function PreferencesSection({ preferences, pushState, onChange }: Prefere
           onPress={Platform.OS === 'web' ? undefined : openSettings}
         />
       )}
+      {preferences.notificationsOn && pushState === 'allowed' && <ReminderSetting />}
       <View className="flex-row flex-wrap items-center justify-end gap-3 py-2.5">
         <Icon name="swap-horizontal" size={22} />
         <Text variant="rowTitle" className="grow">
