@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { LEGS } from '@/domain/plan/changes';
+
+import { todayAbilityShape } from './ability';
 import { providerField } from './connections';
 import { todayEventsShape } from './events';
 import { dateField } from './fields';
@@ -22,12 +25,14 @@ const todaySchema = z.object({
   nextWorkout: workoutSchema.nullable(),
   timeOff: timeOffSchema.nullable().describe('The time off that covers today.'),
   latestChange: planChangeSchema.nullable(),
-  offers: z.array(offerSchema),
+  legs: z.enum(LEGS).nullable().describe("Today's answer."),
+  offers: z.array(offerSchema).describe('The most pressing first.'),
   fitness: currentFitnessSchema,
   latestRide: rideSummarySchema.nullable().describe('The latest scored ride, or else the latest ride.'),
   detectedFtp: detectedFtpSchema.nullable(),
   celebrations: z.array(celebrationSchema),
   reconnect: z.array(providerField).describe('Sources whose link has expired or was revoked.'),
+  ...todayAbilityShape,
   ...todayEventsShape,
   subscription: subscriptionSchema,
 });
@@ -39,6 +44,7 @@ export const todayRoutes = {
     path: '/today',
     summary: 'Everything the Today screen shows',
     access: 'subscriber',
+    followsRevision: true,
     reply: todaySchema,
   },
 } as const satisfies Routes;

@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
-import { STEP_ROLES, TARGET_BASES, WORKOUT_FAMILIES, WORKOUT_STATUSES } from '@/domain/plan/workout';
-import { RANGES } from '@/domain/rider';
+import { CHOICE_KINDS } from '@/domain/plan/changes';
+import {
+  type Part,
+  STEP_ROLES,
+  TARGET_BASES,
+  TRAINING_ZONES,
+  WORKOUT_FAMILIES,
+  WORKOUT_STATUSES,
+} from '@/domain/plan/workout';
+import { PERSONA_IDS, RANGES } from '@/domain/rider';
 
 import { dateField, idField, idParams, quantity, riderText } from './fields';
 import { LIMITS } from './limits';
@@ -19,38 +27,59 @@ const stepSchema = z.object({
   cue: z.string().optional(),
 });
 
-const sessionShape = {
+function partsOf(part: z.ZodType<Part>): z.ZodType<Part> {
+  return z.union([
+    stepSchema,
+    z.object({ times: z.int(), parts: z.array(part), rest: stepSchema.optional() }),
+  ]);
+}
+
+const zoneField = z.enum(TRAINING_ZONES, 'Choose a zone.');
+
+const prescriptionShape = {
   title: z.string(),
   family: z.enum(WORKOUT_FAMILIES),
+  zone: zoneField,
+  level: z.number().describe('How difficult it is in its zone, from 1 to 10.'),
+  structure: z.array(partsOf(partsOf(stepSchema))).describe('Steps and repeats, as the coach wrote them.'),
+  steps: z.array(stepSchema).describe('The structure written out: the base target behind each interval.'),
   intervals: z
     .array(
       z.object({ sec: z.int(), targetLowPct: z.int(), targetHighPct: z.int(), basis: z.enum(TARGET_BASES) }),
     )
     .describe('The targets that the rider sees, after adaptation.'),
-  steps: z
-    .array(stepSchema)
-    .describe('The base target behind each interval, in % of FTP. Zones are read from these.'),
   calibration: z.object({
     ftpW: z.int().nullable(),
     thresholdHr: z.int().nullable(),
     maxHr: z.int().nullable(),
     factor: z.number(),
+    isByFeel: z.boolean().optional(),
   }),
   plannedTss: z.int(),
   plannedSec: z.int(),
   note: z.string(),
-  isKey: z.boolean(),
+  carbsG: z.int().describe('Grams of carbohydrate to eat an hour. 0 where none are needed.'),
   isTest: z.boolean(),
 };
 
 export const workoutSchema = z.object({
   id: idField,
   date: dateField,
-  ...sessionShape,
+  ...prescriptionShape,
+  isKey: z.boolean(),
+  progression: z
+    .enum(['up', 'same', 'down'])
+    .nullable()
+    .describe('For a key workout of the coach, how it compares with the last one in its zone.'),
+  personaId: z.enum(PERSONA_IDS).describe('The coach who wrote its note.'),
   status: z.enum(WORKOUT_STATUSES),
   skipReason: z.string().nullable(),
+  isMakeUp: z.boolean(),
   movedFrom: dateField.nullable().describe('For a make-up or a rescheduled workout, the day it came from.'),
   madeUpOn: dateField.nullable().describe('For a missed or skipped workout, the day of its make-up.'),
+  choices: z
+    .array(z.object({ changeId: idField, kind: z.enum(CHOICE_KINDS), canUndo: z.boolean() }))
+    .describe('What the rider has decided about it, oldest first.'),
   ride: z
     .object({
       id: idField,
@@ -63,18 +92,43 @@ export const workoutSchema = z.object({
 });
 export type Workout = z.infer<typeof workoutSchema>;
 
-const alternativeSchema = z.object({ id: z.string(), ...sessionShape });
+const alternativeSchema = z.object({ id: z.string(), ...prescriptionShape });
 export type Alternative = z.infer<typeof alternativeSchema>;
 const alternatives = z.array(alternativeSchema).describe('Up to three, the recommended one first.');
+const alternativeId = riderText('The workout', 200);
 
-const action = z.object({ actionId: idField.describe('Made by the client, so that sending twice is safe.') });
-export const skipReasonField = riderText('The reason', LIMITS.reasonChars);
-export const SHORTEST_REFIT_MINUTES = 20;
+const daySummarySchema = z.object({ title: z.string(), sec: z.int(), zone: zoneField }).nullable();
+export const effectSchema = z.object({
+  date: dateField,
+  before: daySummarySchema,
+  after: daySummarySchema,
+  headline: z.string().describe('Such as "Thursday becomes easy".'),
+  detail: z.string(),
+});
+export type ShownEffect = z.infer<typeof effectSchema>;
 
-const actionResultSchema = z.object({
-  warnings: z.array(z.string()).describe("What the rider's own move costs. The move is made all the same."),
+export const actionSchema = z.object({
+  actionId: idField.describe('Made by the client, so that sending twice is safe.'),
+  madeOn: dateField.optional().describe("The rider's date when they acted, if the action waited offline."),
+});
+export const previewableSchema = actionSchema.extend({
+  isPreview: z.boolean().optional().describe('Answer with what would change, and change nothing.'),
+});
+
+export const actionResultSchema = z.object({
+  changeId: idField.nullable().describe('Undo this to take the action back. Null where nothing changed.'),
+  warnings: z.array(z.string()).describe("What the rider's own choice costs. It stands all the same."),
+  effects: z.array(effectSchema),
+  week: z.object({ beforeSec: z.int(), afterSec: z.int() }).describe("Planned time in that day's week."),
 });
 export type ActionResult = z.infer<typeof actionResultSchema>;
+
+export const skipReasonField = riderText('The reason', LIMITS.reasonChars);
+/** A skip for this reason counts as sore legs. */
+export const TIRED_REASON = 'Too tired';
+
+const workoutMinutes = { label: 'The time', unit: 'min', whole: true, ...RANGES.workoutMinutes };
+export const CHALLENGES = ['easier', 'right', 'harder'] as const;
 
 const workoutAction = {
   method: 'POST',
@@ -105,45 +159,67 @@ export const workoutRoutes = {
     path: '/plan/alternatives',
     summary: "The alternatives of the next 14 days' workouts, for use offline",
     access: 'subscriber',
+    followsRevision: true,
     reply: z.object({ workouts: z.array(z.object({ workoutId: idField, alternatives })) }),
+  },
+  getLibrary: {
+    method: 'GET',
+    path: '/library',
+    summary: 'Workouts to add or swap in, by zone, length and difficulty',
+    access: 'subscriber',
+    query: z.object({
+      zone: zoneField,
+      minutes: quantity(workoutMinutes),
+      challenge: z.enum(CHALLENGES, 'Choose easier, right or harder.'),
+    }),
+    reply: z.object({
+      level: z.number().describe("The rider's level in that zone."),
+      workouts: alternatives,
+    }),
+  },
+  addWorkout: {
+    method: 'POST',
+    path: '/workouts',
+    summary: "Add a workout from the library to a day. Its id is the action's",
+    access: 'subscriber',
+    body: previewableSchema.extend({ date: dateField, alternativeId }),
+    reply: actionResultSchema,
   },
   skipWorkout: {
     ...workoutAction,
     path: '/workouts/:id/skip',
     summary: 'Skip a workout',
-    body: action.extend({ reason: skipReasonField.nullish() }),
+    body: actionSchema.extend({ reason: skipReasonField.nullish() }),
   },
   swapWorkout: {
     ...workoutAction,
     path: '/workouts/:id/swap',
-    summary: 'Replace a workout with one of its alternatives',
-    body: action.extend({ alternativeId: riderText('The alternative', 200) }),
+    summary: 'Replace a workout with one of its alternatives, or one from the library',
+    body: previewableSchema.extend({ alternativeId }),
   },
   rescheduleWorkout: {
     ...workoutAction,
     path: '/workouts/:id/reschedule',
     summary: "Move a workout to a day from today to the plan's end",
-    body: action.extend({ date: dateField }),
+    body: previewableSchema.extend({ date: dateField }),
+  },
+  resizeWorkout: {
+    ...workoutAction,
+    path: '/workouts/:id/resize',
+    summary: 'Make a workout longer or shorter, keeping its purpose',
+    body: previewableSchema.extend({ minutes: quantity(workoutMinutes) }),
   },
   shortenWorkout: {
     ...workoutAction,
     path: '/workouts/:id/shorten',
-    summary: 'Refit a workout to fewer minutes, keeping its purpose',
-    body: action.extend({
-      minutes: quantity({
-        label: 'The time',
-        unit: 'min',
-        whole: true,
-        min: SHORTEST_REFIT_MINUTES,
-        max: RANGES.dayMinutes.max,
-      }),
-    }),
+    summary: 'Resize a workout only if it is longer than this',
+    body: actionSchema.extend({ minutes: quantity(workoutMinutes) }),
   },
   completeWorkout: {
     ...workoutAction,
     path: '/workouts/:id/complete',
-    summary: 'Mark a workout as done when nothing recorded it',
-    body: action,
+    summary: 'Mark a workout as ridden to target, without logging a ride',
+    body: actionSchema,
   },
   getWorkoutFile: {
     method: 'GET',

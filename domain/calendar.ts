@@ -1,9 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { getDay } from 'date-fns/getDay';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A day on the rider's own calendar, as YYYY-MM-DD. Such strings sort and compare in date order. */
 export type LocalDate = string;
@@ -43,12 +40,12 @@ export function datesThrough(from: LocalDate, to: LocalDate): LocalDate[] {
 
 /** 0 is Sunday. */
 export function weekdayOf(date: LocalDate): number {
-  return getDay(parseISO(date));
+  return new Date(date).getUTCDay();
 }
 
 /** Training weeks run from Monday to Sunday. */
 export function mondayOf(date: LocalDate): LocalDate {
-  return toLocalDate(startOfISOWeek(parseISO(date)));
+  return plusDays(date, 1 - (weekdayOf(date) || 7));
 }
 
 export function earliestOf(...dates: LocalDate[]): LocalDate {
@@ -60,3 +57,12 @@ export function latestOf(...dates: LocalDate[]): LocalDate {
 }
 
 export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+const DAY_AND_MONTH = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long', timeZone: 'UTC' });
+
+/** "Tuesday 2 March", or just "Tuesday" where that is within the week from `today`. */
+export function dayName(date: LocalDate, today?: LocalDate): string {
+  const weekday = WEEKDAY_NAMES[weekdayOf(date)];
+  const isNear = today !== undefined && date >= today && daysBetween(today, date) < 7;
+  return isNear ? weekday : `${weekday} ${DAY_AND_MONTH.format(new Date(date))}`;
+}

@@ -1,4 +1,4 @@
-import type { LocalDate } from './calendar';
+import { type LocalDate, weekdayOf } from './calendar';
 
 export const LEVELS = ['beginner', 'intermediate', 'advanced', 'competitive'] as const;
 export const PERSONA_IDS = ['data', 'polarized', 'motivational'] as const;
@@ -67,6 +67,17 @@ export interface TimeOff {
   to: LocalDate;
 }
 
+export function trainingDayOn(availability: DayAvailability[], date: LocalDate): DayAvailability | undefined {
+  const weekday = weekdayOf(date);
+  return availability.find((day) => day.weekday === weekday);
+}
+
+/** Illness outranks a trip. */
+export function timeOffOn<Entry extends TimeOff>(timeOff: Entry[], date: LocalDate): Entry | undefined {
+  const covering = timeOff.filter(({ from, to }) => from <= date && date <= to);
+  return covering.find(({ kind }) => kind === 'ill') ?? covering.at(0);
+}
+
 /** What a rider may enter. Both ends are allowed. */
 export const RANGES = {
   weightKg: { min: 30, max: 250 },
@@ -74,5 +85,6 @@ export const RANGES = {
   thresholdHr: { min: 90, max: 220 },
   maxHr: { min: 100, max: 230 },
   dayMinutes: { min: 30, max: 480 },
+  workoutMinutes: { min: 20, max: 480 },
   eventDaysAhead: { min: 28, max: 364 },
 } as const;

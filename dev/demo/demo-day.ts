@@ -2,16 +2,13 @@ import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { and, eq } from 'drizzle-orm';
 
-import { rescheduleWorkout } from '@/domain/adaptation/actions';
-import { workoutsOn } from '@/domain/adaptation/plan-workouts';
-import { daysBetween, type LocalDate, plusDays } from '@/domain/calendar';
+import { daysBetween, type LocalDate } from '@/domain/calendar';
+import { answerOffer } from '@/server/ability/offers';
 import type { ServerContext } from '@/server/context';
+import { abilities } from '@/server/db/schema/ability';
 import { type WorkoutRow, workouts } from '@/server/db/schema/plans';
-import { editPlan } from '@/server/plans/edit-plan';
-import { changeRider, type RiderScope, withRider } from '@/server/riders/rider-scope';
+import { changeRider, type RiderScope } from '@/server/riders/rider-scope';
 import { storeRide } from '@/server/rides/store-ride';
-import { answerDetectedFtp } from '@/server/thresholds/changes';
-import { readDetectedFtp } from '@/server/thresholds/detected-ftp';
 
 import type { RideStyle } from '../rides/workout-ride';
 import { withNewId } from '../sources/athletes';
@@ -46,21 +43,14 @@ function styleFor({ family, isKey }: WorkoutRow, day: number): RideStyle {
   return (['fading', 'trainer', 'outdoors'] as const)[day % 3];
 }
 
-/** Pushes tomorrow's ride back a day, which leaves a riding day free for a make-up. */
-function clearTomorrow(scope: RiderScope): Promise<unknown> {
-  const [tomorrow, dayAfter] = [1, 2].map((days) => plusDays(scope.today, days));
-  return editPlan(scope, (state) => rescheduleWorkout(state, workoutsOn(state, tomorrow)[0], dayAfter));
-}
-
-async function acceptDetectedFtp(scope: RiderScope): Promise<void> {
-  const detected = await readDetectedFtp(scope.tx, scope.riderId, scope.today);
-  if (detected) await answerDetectedFtp(scope, { watts: detected.watts, accept: true });
+async function acceptOffer(scope: RiderScope): Promise<void> {
+  const [{ offer }] = await scope.tx.select().from(abilities).where(eq(abilities.userId, scope.riderId));
+  if (offer?.kind === 'ftp') await answerOffer(scope, { kind: 'ftp', value: offer.value, accept: true });
 }
 
 export async function liveDay(season: Season, date: LocalDate): Promise<void> {
   const { ctx, riderId } = season;
   const day = daysBetween(season.start, date);
-  if (day === MISSED_DAY) await withRider(ctx, riderId, clearTomorrow);
   const [workout] = await ctx.db
     .select()
     .from(workouts)
@@ -76,7 +66,7 @@ export async function liveDay(season: Season, date: LocalDate): Promise<void> {
     trueFtpW: TRUE_FTP_W,
   };
   await addRides(season, [localUpload({ kind: 'workout', workout, style: styleFor(workout, day) }, outing)]);
-  if (family === 'test') await changeRider(ctx, riderId, acceptDetectedFtp);
+  if (family === 'test') await changeRider(ctx, riderId, acceptOffer);
 }
 
 export function rideHillClimb(season: Season, date: LocalDate): Promise<void> {

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import { builtInCoach } from '@/domain/plan/built-in/built-in-coach';
 import { users } from '@/server/db/schema/users';
 
 import { linkAthlete, type SourceTools } from '../sources/link-athlete';
@@ -14,7 +13,7 @@ export async function seedDemoRider({ ctx: live, sources }: SourceTools): Promis
 
   // In one transaction, the worker can't run the season's jobs by today's clock, and a crash leaves no half rider.
   await live.db.transaction(async (tx) => {
-    const ctx = { ...live, db: Object.assign(tx, { $client: live.db.$client }), coach: builtInCoach };
+    const ctx = { ...live, db: Object.assign(tx, { $client: live.db.$client }), model: null };
     const { riderId, rides } = await liveDemoSeason(ctx);
     const usesStandIn = ctx.sources.strava?.webhookSecret === STAND_IN_KEYS.webhookSecret;
     if (usesStandIn) await linkAthlete({ ctx, sources }, riderId, 'strava', rides);

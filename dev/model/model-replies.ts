@@ -20,7 +20,7 @@ export const PROSE =
   'What a great goal! I suggest riding a little more each week, and resting when you feel tired.';
 
 function followOutline({ day, week, outline }: AssignedDay, index: number): ModelWorkout {
-  const reason = `${REASONS[index % REASONS.length]} in this ${week?.isRecovery ? 'recovery' : week?.phase} week`;
+  const reason = `${REASONS[index % REASONS.length]} in this ${week} week`;
   const note = `The stand-in model says that this ride ${reason}. ${CUES[index % CUES.length]}`;
   return { ...outline, day, family: modelFamilySchema.parse(outline.family), note };
 }
@@ -29,9 +29,9 @@ export function soundReply({ days }: Assignment): string {
   return JSON.stringify({ workouts: days.map(followOutline) });
 }
 
-/** Well-formed, but nobody could ride it, so it is the validator that has to refuse it. */
+/** Well-formed, but nobody could ride it, so it is the safety rules that have to refuse it. */
 export function recklessReply({ days }: Assignment): string {
-  const set = { repeats: 6, effortSec: 480, restSec: 60, pct: 120 };
+  const set = { repeats: 2, effortSec: 420, restSec: 30, pct: 120 };
   const workouts = days
     .map(followOutline)
     .map((workout): ModelWorkout => ({ ...workout, family: 'vo2_long', set }));

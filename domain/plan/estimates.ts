@@ -1,6 +1,7 @@
 // Starting figures for a rider who has no measured ones yet.
+import { sumBy } from 'es-toolkit';
+
 import type { Fitness } from '../load/fitness';
-import { sumOf } from '../numbers';
 import { type DayAvailability, type Level, RANGES } from '../rider';
 import type { TargetBasis } from './workout';
 
@@ -35,7 +36,7 @@ export function estimateFitness(level: Level, availability: DayAvailability[], b
   const { ctlPerHour, mostHours } = TYPICAL[level];
   const hours = Math.min(
     mostHours,
-    sumOf(availability, (day) => Math.min(day.minutes, MOST_COUNTED_DAY_MINUTES)) / 60,
+    sumBy(availability, (day) => Math.min(day.minutes, MOST_COUNTED_DAY_MINUTES)) / 60,
   );
   const ctl = Math.round(hours * ctlPerHour * LOAD_RATIO[basis]);
   return { ctl, atl: ctl };

@@ -1,6 +1,7 @@
 import { type Effort, effortOf } from './intensity';
-import { isWork, stepMidpoint } from './targets';
-import type { Step, TargetBasis } from './workout';
+import { basisFor, isWork, stepMidpoint } from './targets';
+import type { Calibration, Step } from './workout';
+import { zoneOf } from './zones';
 
 export const HEART_RATE_SETTLES_SEC = 180;
 const THRESHOLD_PCT = 100;
@@ -15,10 +16,14 @@ const OUT_OF_TEN: Record<Effort, number> = {
   sprint: 10,
 };
 
-/** How an effort should feel where heart rate can't guide it: under 3 minutes, or above threshold. */
-export function feelOf(step: Step, basis: TargetBasis): string | null {
+export function outOfTen(step: Step): number {
+  return zoneOf(stepMidpoint(step)) === 1 ? 2 : OUT_OF_TEN[effortOf(step)];
+}
+
+/** How a step should feel where no sensor can guide it. Heart rate can't under 3 minutes, or above threshold. */
+export function feelOf(step: Step, calibration: Pick<Calibration, 'ftpW' | 'isByFeel'>): string | null {
   const outrunsHeartRate = step.sec < HEART_RATE_SETTLES_SEC || stepMidpoint(step) > THRESHOLD_PCT;
-  return basis === 'hr' && isWork(step) && outrunsHeartRate
-    ? `${OUT_OF_TEN[effortOf(step)]} out of 10 by feel`
-    : null;
+  const isByFeel =
+    calibration.isByFeel || (basisFor(calibration) === 'hr' && isWork(step) && outrunsHeartRate);
+  return isByFeel ? `${outOfTen(step)} out of 10 by feel` : null;
 }

@@ -1,7 +1,8 @@
 // Work is classed by the midpoints of base steps, so adaptation never changes what kind of day it is.
-import { sumOf } from '../numbers';
+import { maxBy, sumBy } from 'es-toolkit';
+
 import { isWork, stepMidpoint } from './targets';
-import type { Step, WorkoutDesign } from './workout';
+import type { PrescribedWorkout, Step } from './workout';
 
 export type Effort = 'easy' | 'tempo' | 'sweet_spot' | 'threshold' | 'vo2' | 'anaerobic' | 'sprint';
 
@@ -12,10 +13,11 @@ export interface IntensityMix {
   hardSec: number;
 }
 
-type Classifiable = Pick<WorkoutDesign, 'family' | 'steps'>;
+type Classifiable = Pick<PrescribedWorkout, 'family' | 'steps'>;
 
 const FROM_PCT = { sweetSpot: 88, threshold: 95, vo2: 106, anaerobic: 121, sprint: 151 } as const;
 const HARD_DAY = { fromSweetSpotSec: 15 * 60, fromVo2Sec: 8 * 60, sprints: 4 } as const;
+export const SPRINT_SEC = 30;
 
 export function effortOf(step: Step): Effort {
   const pct = stepMidpoint(step);
@@ -28,46 +30,49 @@ export function effortOf(step: Step): Effort {
 }
 
 export function totalSec(steps: readonly { sec: number }[]): number {
-  return sumOf(steps, (step) => step.sec);
+  return sumBy(steps, (step) => step.sec);
 }
 
+/** The time in a workout's efforts. */
 export function workSec(steps: Step[]): number {
-  return totalSec(steps.filter(isWork));
+  return totalSec(steps.filter(({ role }) => role === 'effort'));
 }
 
-export function secondsAt(steps: Step[], ...efforts: Effort[]): number {
-  return totalSec(steps.filter((step) => efforts.includes(effortOf(step))));
-}
+// The planner asks this of the same workouts thousands of times.
+const counted = new WeakMap<Step[], Record<Effort, number>>();
 
-export function isSprint(step: Step): boolean {
-  return effortOf(step) === 'sprint';
-}
-
-function secondsFrom(steps: Step[], pct: number): number {
-  return sumOf(steps, (step) => (stepMidpoint(step) >= pct ? step.sec : 0));
+export function secondsByEffort(steps: Step[]): Record<Effort, number> {
+  let seconds = counted.get(steps);
+  if (!seconds) {
+    seconds = { easy: 0, tempo: 0, sweet_spot: 0, threshold: 0, vo2: 0, anaerobic: 0, sprint: 0 };
+    for (const step of steps) seconds[effortOf(step)] += step.sec;
+    counted.set(steps, seconds);
+  }
+  return seconds;
 }
 
 export function intensityMix(steps: Step[]): IntensityMix {
-  const hardSec = secondsFrom(steps, FROM_PCT.threshold);
-  const work = workSec(steps);
-  return { easySec: totalSec(steps) - work, moderateSec: work - hardSec, hardSec };
+  const { easy, tempo, sweet_spot, threshold, vo2, anaerobic, sprint } = secondsByEffort(steps);
+  return { easySec: easy, moderateSec: tempo + sweet_spot, hardSec: threshold + vo2 + anaerobic + sprint };
 }
 
 /** What a workout adds to the week's capped time at 95% or more. Tests are exempt. */
 export function cappedHardSec({ family, steps }: Classifiable): number {
-  return family === 'test' ? 0 : secondsFrom(steps, FROM_PCT.threshold);
+  return family === 'test' ? 0 : intensityMix(steps).hardSec;
 }
 
 function holdsHardWork(steps: Step[]): boolean {
+  const { sweet_spot, threshold, vo2, anaerobic, sprint } = secondsByEffort(steps);
+  const fromVo2 = vo2 + anaerobic + sprint;
   return (
-    secondsFrom(steps, FROM_PCT.sweetSpot) >= HARD_DAY.fromSweetSpotSec ||
-    secondsFrom(steps, FROM_PCT.vo2) >= HARD_DAY.fromVo2Sec ||
-    steps.filter(isSprint).length >= HARD_DAY.sprints
+    sweet_spot + threshold + fromVo2 >= HARD_DAY.fromSweetSpotSec ||
+    fromVo2 >= HARD_DAY.fromVo2Sec ||
+    sprint >= HARD_DAY.sprints * SPRINT_SEC
   );
 }
 
 export function isHard({ family, steps }: Classifiable): boolean {
-  return family === 'test' || family === 'group_ride' || holdsHardWork(steps);
+  return family === 'test' || family === 'group_ride' || family === 'anaerobic' || holdsHardWork(steps);
 }
 
 /** Two light workouts can add up to a hard day. */
@@ -77,17 +82,13 @@ export function isHardDay(workouts: Classifiable[]): boolean {
   );
 }
 
-/** The easy pace that a ride settles into after its warm-up. */
-export function cruisingStep(steps: Step[]): Step {
-  return steps.slice(1, -1).find((step) => !isWork(step)) ?? steps[0];
-}
-
 /** The step that a workout is about: its longest effort, or its easy pace where it has no efforts. */
 export function mainStep(steps: Step[]): Step {
-  if (!steps.some(isWork)) return cruisingStep(steps);
-  return steps.filter(isWork).reduce((longest, step) => (step.sec > longest.sec ? step : longest));
+  const efforts = steps.filter(({ role }) => role === 'effort');
+  return maxBy(efforts, ({ sec }) => sec) ?? cruisingStep(steps);
 }
 
-export function hardestStep(steps: Step[]): Step {
-  return steps.reduce((hardest, step) => (stepMidpoint(step) > stepMidpoint(hardest) ? step : hardest));
+/** The easy pace that a workout settles into after its warm-up. */
+export function cruisingStep(steps: Step[]): Step {
+  return steps.find(({ role }) => role === 'steady') ?? steps[0];
 }

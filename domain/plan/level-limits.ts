@@ -1,10 +1,10 @@
+// The limits are our own choice, from common coaching practice.
 import type { Level } from '../rider';
+import { repeatsDifficulty } from './difficulty';
+import type { TrainingZone } from './workout';
 
-/** How much of one kind of work a session holds: the first time it is ridden, and at most. */
-export interface Dose {
-  first: number;
-  most: number;
-}
+/** How much of a zone's work one workout holds, the first time and at most: minutes, or a count of sprints. */
+export type Dose = [first: number, most: number];
 
 export interface LevelLimits {
   ctlRisePerWeek: number;
@@ -13,10 +13,7 @@ export interface LevelLimits {
   hoursPerWeek: number;
   /** At 95% of FTP or more. */
   hardMinutesPerWeek: number;
-  sweetSpotMinutes: Dose;
-  thresholdMinutes: Dose;
-  vo2Minutes: Dose;
-  sprints: Dose;
+  doses: Record<TrainingZone, Dose>;
 }
 
 export const LEVEL_LIMITS: Record<Level, LevelLimits> = {
@@ -26,10 +23,14 @@ export const LEVEL_LIMITS: Record<Level, LevelLimits> = {
     hardDaysPerWeek: 1,
     hoursPerWeek: 8,
     hardMinutesPerWeek: 25,
-    sweetSpotMinutes: { first: 16, most: 40 },
-    thresholdMinutes: { first: 15, most: 24 },
-    vo2Minutes: { first: 8, most: 12 },
-    sprints: { first: 4, most: 5 },
+    doses: {
+      endurance: [90, 300],
+      sweet_spot: [16, 40],
+      threshold: [15, 24],
+      vo2_max: [8, 12],
+      anaerobic: [3, 6],
+      sprint: [4, 5],
+    },
   },
   intermediate: {
     ctlRisePerWeek: 5,
@@ -37,10 +38,14 @@ export const LEVEL_LIMITS: Record<Level, LevelLimits> = {
     hardDaysPerWeek: 2,
     hoursPerWeek: 12,
     hardMinutesPerWeek: 70,
-    sweetSpotMinutes: { first: 30, most: 60 },
-    thresholdMinutes: { first: 24, most: 40 },
-    vo2Minutes: { first: 12, most: 18 },
-    sprints: { first: 4, most: 8 },
+    doses: {
+      endurance: [150, 300],
+      sweet_spot: [30, 60],
+      threshold: [24, 40],
+      vo2_max: [12, 18],
+      anaerobic: [5, 10],
+      sprint: [4, 8],
+    },
   },
   advanced: {
     ctlRisePerWeek: 6,
@@ -48,10 +53,14 @@ export const LEVEL_LIMITS: Record<Level, LevelLimits> = {
     hardDaysPerWeek: 3,
     hoursPerWeek: 16,
     hardMinutesPerWeek: 100,
-    sweetSpotMinutes: { first: 40, most: 90 },
-    thresholdMinutes: { first: 30, most: 50 },
-    vo2Minutes: { first: 15, most: 24 },
-    sprints: { first: 6, most: 10 },
+    doses: {
+      endurance: [180, 360],
+      sweet_spot: [40, 90],
+      threshold: [30, 50],
+      vo2_max: [15, 24],
+      anaerobic: [6, 12],
+      sprint: [6, 10],
+    },
   },
   competitive: {
     ctlRisePerWeek: 7,
@@ -59,9 +68,31 @@ export const LEVEL_LIMITS: Record<Level, LevelLimits> = {
     hardDaysPerWeek: 3,
     hoursPerWeek: 20,
     hardMinutesPerWeek: 120,
-    sweetSpotMinutes: { first: 60, most: 120 },
-    thresholdMinutes: { first: 40, most: 64 },
-    vo2Minutes: { first: 18, most: 30 },
-    sprints: { first: 6, most: 12 },
+    doses: {
+      endurance: [210, 360],
+      sweet_spot: [60, 120],
+      threshold: [40, 64],
+      vo2_max: [18, 30],
+      anaerobic: [8, 15],
+      sprint: [6, 12],
+    },
   },
 };
+
+/** How a first dose is split, and the rest between its efforts. */
+const FIRST_SETS = {
+  sweet_spot: { times: 3, restSec: 300 },
+  threshold: { times: 4, restSec: 240 },
+  vo2_max: { times: 5, restSec: 150 },
+  anaerobic: { times: 6, restSec: 180 },
+};
+const EASY_TSS_PER_MINUTE = 0.7;
+
+/** Where a zone starts for a rider whose rides show nothing of it. */
+export function firstDifficulty(level: Level, zone: TrainingZone): number {
+  const [first] = LEVEL_LIMITS[level].doses[zone];
+  if (zone === 'sprint') return first;
+  if (zone === 'endurance') return first * EASY_TSS_PER_MINUTE;
+  const { times, restSec } = FIRST_SETS[zone];
+  return repeatsDifficulty(zone, times, (first * 60) / times, restSec);
+}

@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
+
 import { trainingStress } from '../load/tss';
-import { sumOf } from '../numbers';
 import { totalSec } from './intensity';
 import { intervalMidpoint } from './targets';
 import type { Interval } from './workout';
@@ -30,7 +31,7 @@ function normalizedPct(intervals: Interval[]): number {
 }
 
 function averagePct(intervals: Interval[]): number {
-  return sumOf(intervals, (interval) => interval.sec * intervalMidpoint(interval)) / totalSec(intervals);
+  return sumBy(intervals, (interval) => interval.sec * intervalMidpoint(interval)) / totalSec(intervals);
 }
 
 /** The whole TSS that riding every midpoint exactly would earn. */

@@ -1,23 +1,34 @@
+import { difficultyOf, levelOf } from './difficulty';
 import { totalSec } from './intensity';
-import { renderNote } from './note-figures';
 import { plannedStress } from './planned-stress';
-import { roleOf } from './step-groups';
 import { shownInterval } from './targets';
-import type { Calibration, PrescribedWorkout, WorkoutDesign } from './workout';
+import {
+  type Calibration,
+  FAMILY_ZONES,
+  type PrescribedWorkout,
+  stepsOf,
+  type WorkoutDesign,
+} from './workout';
 
 /** Works a design out for one rider. Any other fields, such as an id or a date, are kept. */
 export function prescribe<Design extends WorkoutDesign>(
   design: Design,
   calibration: Calibration,
 ): Design & PrescribedWorkout {
-  const intervals = design.steps.map((step) => shownInterval(step, calibration));
-  const figures = {
+  const steps = stepsOf(design.structure);
+  const intervals = steps.map((step) => shownInterval(step, calibration));
+  const plannedTss = plannedStress(intervals);
+  const zone = FAMILY_ZONES[design.family];
+  const difficulty = difficultyOf({ zone, steps, plannedTss });
+  return {
     ...design,
-    steps: design.steps.map((step, index) => ({ ...step, role: roleOf(design, index) })),
+    steps,
     calibration,
     intervals,
-    plannedTss: plannedStress(intervals),
-    plannedSec: totalSec(intervals),
+    plannedTss,
+    plannedSec: totalSec(steps),
+    zone,
+    difficulty,
+    level: levelOf(zone, difficulty),
   };
-  return { ...figures, note: renderNote(figures) };
 }

@@ -1,4 +1,5 @@
-import { clamp } from '../numbers';
+import { clamp } from 'es-toolkit';
+
 import type { Thresholds } from '../rider';
 import type { Calibration, Interval, Step, TargetBasis } from './workout';
 

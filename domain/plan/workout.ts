@@ -1,27 +1,7 @@
-import type { LocalDate } from '../calendar';
 import type { Thresholds } from '../rider';
 
 export const TARGET_BASES = ['power', 'hr'] as const;
 export const WORKOUT_STATUSES = ['planned', 'done', 'skipped', 'missed'] as const;
-export const WORKOUT_FAMILIES = [
-  'recovery',
-  'endurance',
-  'long_ride',
-  'tempo',
-  'sweet_spot',
-  'threshold',
-  'over_unders',
-  'climbing',
-  'vo2_long',
-  'vo2_short',
-  'anaerobic',
-  'sprints',
-  'race_simulation',
-  'openers',
-  'test',
-  'group_ride',
-] as const;
-
 export const STEP_ROLES = ['warm_up', 'effort', 'recovery', 'steady', 'cool_down'] as const;
 /** The zones in which a rider has a level. Tempo counts as sweet spot. */
 export const TRAINING_ZONES = [
@@ -33,11 +13,34 @@ export const TRAINING_ZONES = [
   'sprint',
 ] as const;
 
+/** Each family of workouts, with the zone that it trains. */
+export const FAMILY_ZONES = {
+  recovery: 'endurance',
+  endurance: 'endurance',
+  long_ride: 'endurance',
+  group_ride: 'endurance',
+  openers: 'endurance',
+  tempo: 'sweet_spot',
+  sweet_spot: 'sweet_spot',
+  big_gear: 'sweet_spot',
+  threshold: 'threshold',
+  over_unders: 'threshold',
+  climbing: 'threshold',
+  race_simulation: 'threshold',
+  test: 'threshold',
+  vo2_long: 'vo2_max',
+  vo2_short: 'vo2_max',
+  hill_repeats: 'vo2_max',
+  anaerobic: 'anaerobic',
+  sprints: 'sprint',
+} as const satisfies Record<string, TrainingZone>;
+export const WORKOUT_FAMILIES = Object.keys(FAMILY_ZONES) as [WorkoutFamily, ...WorkoutFamily[]];
+
 export type StepRole = (typeof STEP_ROLES)[number];
 export type TrainingZone = (typeof TRAINING_ZONES)[number];
 export type TargetBasis = (typeof TARGET_BASES)[number];
 export type WorkoutStatus = (typeof WORKOUT_STATUSES)[number];
-export type WorkoutFamily = (typeof WORKOUT_FAMILIES)[number];
+export type WorkoutFamily = keyof typeof FAMILY_ZONES;
 
 /** A base target: always in % of FTP and before adaptation, for heart-rate riders too. */
 export interface Step {
@@ -87,27 +90,50 @@ export interface Interval {
 export interface Calibration extends Thresholds {
   /** The adaptation factor; 1 leaves base targets as they are. */
   factor: number;
+  /** The rider has no sensor, so every target is put as a feeling. */
+  isByFeel?: boolean;
+}
+
+/** `repeats` efforts, each with `effortSec` of work at `pct` of FTP. */
+export interface IntervalSet {
+  repeats: number;
+  effortSec: number;
+  restSec: number;
+  pct: number;
+}
+
+/** The few figures from which a workout is built. */
+export interface Recipe {
+  family: WorkoutFamily;
+  minutes: number;
+  set?: IntervalSet;
+  /** Which of the family's patterns or drills. */
+  variant?: number;
+  /** Grams of carbohydrate an hour, where the workout practises an event's fuelling. */
+  carbsG?: number;
+  /** For a workout that no family's pattern gives. It is ridden as written. */
+  written?: { title: string; structure: Part[] };
 }
 
 /** What a coach writes. It stays valid when the rider's FTP or factor changes. */
 export interface WorkoutDesign {
   title: string;
   family: WorkoutFamily;
-  steps: Step[];
-  /** The note, with placeholders for each figure that depends on the calibration. */
-  noteTemplate: string;
-  isKey: boolean;
+  structure: Part[];
 }
 
 /** A design worked out for one rider. `intervals[i]` is `steps[i]` as shown. */
 export interface PrescribedWorkout extends WorkoutDesign {
+  steps: Step[];
   calibration: Calibration;
   intervals: Interval[];
   plannedTss: number;
   plannedSec: number;
-  note: string;
+  zone: TrainingZone;
+  difficulty: number;
+  level: number;
 }
 
-export interface DatedWorkout extends PrescribedWorkout {
-  date: LocalDate;
+export function isLost({ status }: { status: WorkoutStatus }): boolean {
+  return status === 'missed' || status === 'skipped';
 }

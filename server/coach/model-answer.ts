@@ -1,9 +1,9 @@
 // What the model must return. It uses only integers, enums and nulls, which every server's grammar can enforce.
 import { z } from 'zod';
 
-import { SHORTEST_RIDE_MINUTES } from '@/domain/plan/sessions/steps';
 import { INTERVAL_SEC, TARGET_PCT } from '@/domain/plan/targets';
-import { WORKOUT_FAMILIES } from '@/domain/plan/workout';
+import { type Recipe, WORKOUT_FAMILIES } from '@/domain/plan/workout';
+import type { DraftDay } from '@/domain/planner/state';
 import { RANGES } from '@/domain/rider';
 
 const MOST_REPEATS = 12;
@@ -15,7 +15,7 @@ export const modelFamilySchema = z.enum(WORKOUT_FAMILIES).exclude(['test', 'grou
 const modelWorkoutSchema = z.object({
   day: z.int().min(0).max(RANGES.eventDaysAhead.max),
   family: modelFamilySchema,
-  minutes: z.int().min(SHORTEST_RIDE_MINUTES).max(RANGES.dayMinutes.max),
+  minutes: z.int().min(RANGES.workoutMinutes.min).max(RANGES.dayMinutes.max),
   set: z
     .object({
       repeats: z.int().min(1).max(MOST_REPEATS),
@@ -31,3 +31,19 @@ export const modelAnswerSchema = z.object({ workouts: z.array(modelWorkoutSchema
 
 export type ModelWorkout = z.infer<typeof modelWorkoutSchema>;
 export type ModelAnswer = z.infer<typeof modelAnswerSchema>;
+
+/** A day as the built-in coach has it, for the model to write its own way. */
+export type OutlinedDay = DraftDay & { recipe: Recipe };
+
+export const UNUSABLE_ANSWER = "The language model's answer wasn't a usable plan.";
+
+/** The model has no draft to offer. The message is for the rider. */
+export class DraftError extends Error {
+  constructor(
+    message: string,
+    /** What the model should do differently. Empty where a second try can't help. */
+    readonly objections: string[] = [],
+  ) {
+    super(message);
+  }
+}

@@ -1,36 +1,63 @@
-import { earliestOf, mondayOf, plusDays } from '@/domain/calendar';
-import { advanceBrief } from '@/domain/plan/advance-brief';
-import { draftPlan } from '@/domain/plan/built-in/built-in-coach';
-import type { Coach, PlanBrief, PlanDraft } from '@/domain/plan/coach';
+// The built-in coach outlines the season, and a self-hosted language model writes the coming weeks.
+import { mapValues } from 'es-toolkit';
 
-import { modelFamilySchema } from './model-answer';
-import { type AskModel, createModelClient, type ModelSettings } from './model-client';
+import { NO_ABILITY } from '@/domain/ability/ability';
+import { earliestOf, type LocalDate } from '@/domain/calendar';
+import { warningText } from '@/domain/plan/warnings';
+import { takeIn } from '@/domain/planner/causes';
+import { draftedThrough } from '@/domain/planner/draft';
+import { replan, type Replanned } from '@/domain/planner/replan';
+import type { DraftDay } from '@/domain/planner/state';
+
+import { DraftError, modelFamilySchema, type OutlinedDay } from './model-answer';
+import type { AskModel } from './model-client';
 import { modelPrompt } from './model-prompt';
-import { workoutsFrom } from './model-workouts';
+import { draftFrom } from './model-workouts';
 
-/** Counting the week of the first workout, however little of it is left. */
-const WEEKS_AT_A_TIME = 3;
-
-async function draftWithModel(ask: AskModel, brief: PlanBrief, objections: string[]): Promise<PlanDraft> {
-  const base = draftPlan(brief);
-  const open = base.workouts.filter(({ family }) => modelFamilySchema.safeParse(family).success);
-  if (open.length === 0) return base;
-
-  const through = earliestOf(plusDays(mondayOf(open[0].date), 7 * WEEKS_AT_A_TIME - 1), brief.end);
-  const outlined = open.filter(({ date }) => date <= through);
-  const answer = await ask(modelPrompt(brief, base.outline, outlined, objections));
-  const written = workoutsFrom(answer, brief, outlined);
-  const coming = base.workouts
-    .filter(({ date }) => date <= through)
-    .map((workout) => written.find(({ date }) => date === workout.date) ?? workout);
-
-  // The later weeks are planned again, to follow safely from what the model wrote.
-  const later = draftPlan(advanceBrief(brief, coming, through)).workouts;
-  return { ...base, workouts: [...coming, ...later], modelWroteThrough: through };
+export interface ModelWeeks {
+  modelDraft: DraftDay[];
+  modelWroteThrough: LocalDate;
 }
 
-/** The built-in coach outlines the season, and a self-hosted language model writes the coming weeks. */
-export function createModelCoach(settings: ModelSettings): Coach {
-  const ask = createModelClient(settings);
-  return { kind: 'model', draft: (brief, objections) => draftWithModel(ask, brief, objections) };
+/** With their notes, no more fit in one answer. */
+const MOST_WORKOUTS = 12;
+
+/** A draft is safe if the planner finds nothing in it to ease. */
+function requireSafe(state: Replanned, modelDraft: DraftDay[]): void {
+  const { plan, memory, outlook } = state;
+  const trial = { ...state, plan: { ...plan, modelDraft }, memory: { ...memory, plannedOn: null } };
+  const ability = { ...NO_ABILITY, zones: mapValues(outlook.next, (next) => ({ difficulty: next, next })) };
+  const { eased } = replan(
+    takeIn(trial, [{ kind: 'model_weeks', from: modelDraft[0].date, to: plan.end }]),
+    ability,
+  );
+  const faults = modelDraft.flatMap(({ date }) => eased.get(date)?.slice(0, 1) ?? []).map(warningText);
+  if (faults.length > 0)
+    throw new DraftError("The language model's plan asked more of you than is safe.", [...new Set(faults)]);
+}
+
+/** Rejects with a DraftError. An answer that is refused gets one more try, where that can help. */
+export async function writeWeeks(ask: AskModel, state: Replanned, from: LocalDate): Promise<ModelWeeks> {
+  const isMakeUp = (date: LocalDate): boolean =>
+    state.workouts.some((workout) => workout.date === date && workout.makeUpFor);
+  const open = state.memory.shown.filter(
+    (day): day is OutlinedDay =>
+      day.date >= from && modelFamilySchema.safeParse(day.recipe?.family).success && !isMakeUp(day.date),
+  );
+  const outlined = open.slice(0, MOST_WORKOUTS);
+  const modelWroteThrough =
+    open.length > MOST_WORKOUTS
+      ? outlined[MOST_WORKOUTS - 1].date
+      : earliestOf(draftedThrough(state.today), state.plan.end);
+
+  async function attempt(objections: string[]): Promise<ModelWeeks> {
+    const modelDraft = draftFrom(await ask(modelPrompt(state, outlined, objections)), state, outlined);
+    requireSafe(state, modelDraft);
+    return { modelDraft, modelWroteThrough };
+  }
+  if (outlined.length === 0) return { modelDraft: [], modelWroteThrough };
+  return attempt([]).catch((error) => {
+    if (error instanceof DraftError && error.objections.length > 0) return attempt(error.objections);
+    throw error;
+  });
 }

@@ -1,46 +1,98 @@
-import { and, desc, eq, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, desc, eq, lt, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
-import type { PlanChange } from '@/contract/plans';
+import type { PlanChange, SetDay } from '@/contract/plans';
 import type { ReplyOf } from '@/contract/routes';
-import { undoChange } from '@/domain/adaptation/undo';
+import type { ShownEffect } from '@/contract/workouts';
 import type { LocalDate } from '@/domain/calendar';
+import type { Change, Effect } from '@/domain/plan/changes';
+import { changeWords, effectWords } from '@/domain/planner/change-words';
 
 import type { Queryable } from '../db/database';
 import { jsonRows } from '../db/json-select';
 import { planChanges } from '../db/schema/plans';
 import { selectOnce, subquery } from '../db/subquery';
-import { found } from '../http/api-error';
+import { ApiError, found } from '../http/api-error';
+import { saveAvailability } from '../riders/availability';
 import type { RiderScope } from '../riders/rider-scope';
-import { editPlan } from './edit-plan';
 
 const PAGE_SIZE = 30;
+const LISTED_FIELDS = ['id', 'madeOn', 'cause', 'words', 'effects', 'makeUp', 'undoUntil'] as const;
+
+export type ListedChange = Pick<Change, (typeof LISTED_FIELDS)[number]>;
+
+function standsFor(riderId: string | SQLWrapper): SQL | undefined {
+  return and(eq(planChanges.userId, riderId), not(planChanges.isUndone), not(planChanges.isSuperseded));
+}
 
 /** Newest first. */
-export function shownChanges(
+export function listedChanges(
   riderId: string | SQLWrapper,
-  today: LocalDate | SQLWrapper,
   filter: SQL | undefined,
   limit: number,
-): SQL<PlanChange[]> {
-  const { id, madeOn, madeBy, title, cause, before, after, isUndone, undoUntil } = planChanges;
-  const canUndo = sql<boolean>`coalesce(${undoUntil} >= ${today}, false)`;
+): SQL<ListedChange[]> {
   return jsonRows(
     subquery
-      .select({ id, madeOn, madeBy, title, cause, before, after, isUndone, canUndo })
+      .select(pick(planChanges, LISTED_FIELDS))
       .from(planChanges)
-      .where(and(eq(planChanges.userId, riderId), filter))
+      .where(and(standsFor(riderId), filter))
       .orderBy(desc(planChanges.position))
       .limit(limit),
   );
+}
+
+/** The dates to which the rider has given other than their usual time. */
+export function setDaysBetween(
+  riderId: string | SQLWrapper,
+  from: LocalDate | SQLWrapper,
+  to: LocalDate | SQLWrapper,
+): SQL<SetDay[]> {
+  const { id, cause, lastDay } = planChanges;
+  const date = sql<LocalDate>`(${cause} ->> 'date')::date`;
+  return jsonRows(
+    subquery
+      .select({
+        changeId: id,
+        date,
+        minutes: sql<number>`${cause} -> 'minutes'`,
+        isGroupRide: sql<boolean>`${cause} -> 'isGroupRide'`,
+      })
+      .from(planChanges)
+      .where(
+        and(
+          standsFor(riderId),
+          sql`${lastDay} >= ${from} and ${cause} ->> 'kind' = 'day'`,
+          between(date, from, to),
+        ),
+      )
+      .orderBy(date),
+  );
+}
+
+export function shownEffects(effects: Effect[], today: LocalDate): ShownEffect[] {
+  return effects
+    .filter(({ isOutdated }) => !isOutdated)
+    .map((effect) => ({ ...effect, ...effectWords(effect, today) }));
+}
+
+export function shownChange(change: ListedChange, today: LocalDate): PlanChange {
+  const { id, madeOn, effects, undoUntil } = change;
+  return {
+    id,
+    madeOn,
+    ...changeWords(change, today),
+    effects: shownEffects(effects, today),
+    canUndo: (undoUntil ?? '') >= today,
+  };
 }
 
 async function readChange(
   db: Queryable,
   riderId: string,
   id: string,
-): Promise<{ id: string; position: number; isUndone: boolean }> {
+): Promise<typeof planChanges.$inferSelect> {
   const [change] = await db
-    .select({ id: planChanges.id, position: planChanges.position, isUndone: planChanges.isUndone })
+    .select()
     .from(planChanges)
     .where(and(eq(planChanges.id, id), eq(planChanges.userId, riderId)));
   return found(change, 'change');
@@ -55,15 +107,28 @@ export async function readChanges(
   const isOlder = cursor
     ? lt(planChanges.position, (await readChange(db, riderId, cursor)).position)
     : undefined;
-  const { changes } = await selectOnce(db, { changes: shownChanges(riderId, today, isOlder, PAGE_SIZE + 1) });
+  const { changes } = await selectOnce(db, { changes: listedChanges(riderId, isOlder, PAGE_SIZE + 1) });
   return {
-    changes: changes.slice(0, PAGE_SIZE),
+    changes: changes.slice(0, PAGE_SIZE).map((change) => shownChange(change, today)),
     nextCursor: changes.length > PAGE_SIZE ? changes[PAGE_SIZE - 1].id : null,
   };
 }
 
 /** Safe to send twice. */
-export async function undo(scope: RiderScope, changeId: string): Promise<void> {
-  const { id, isUndone } = await readChange(scope.tx, scope.riderId, changeId);
-  if (!isUndone) await editPlan(scope, (state) => ({ state: undoChange(state, id) }));
+export async function undo(scope: RiderScope, id: string): Promise<void> {
+  const {
+    id: changeId,
+    isUndone,
+    isSuperseded,
+    undoUntil,
+    cause,
+  } = await readChange(scope.tx, scope.riderId, id);
+  if (isUndone) return;
+  if ((undoUntil ?? '') < scope.today || (cause.kind === 'availability' && isSuperseded))
+    throw new ApiError(
+      'no_longer_applies',
+      "That change can't be undone: its day has passed, or it has been ridden or replaced.",
+    );
+  if (cause.kind === 'availability') await saveAvailability(scope, cause.before);
+  scope.causes.push({ kind: 'undo', changeId });
 }

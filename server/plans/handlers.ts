@@ -1,52 +1,46 @@
 import type { planRoutes } from '@/contract/plans';
-import { answerOffer } from '@/domain/adaptation/offers';
-import type { PlanState } from '@/domain/adaptation/plan-state';
-import { addTimeOff, changeAvailability, endTimeOff } from '@/domain/adaptation/schedule';
+import { requireDayAhead } from '@/domain/planner/actions';
 
-import type { ServerContext } from '../context';
 import { found } from '../http/api-error';
 import type { Handlers } from '../http/handler';
-import { withRider } from '../riders/rider-scope';
+import { changeRider, withRider } from '../riders/rider-scope';
+import { answerLegs, answerOffer } from './answers';
 import { readChanges, undo } from './changes';
-import { editPlan } from './edit-plan';
-import { readPlan } from './read-plan';
-import { requestPlan } from './request-plan';
-
-function changePlan(
-  { ctx, rider }: { ctx: ServerContext; rider: { id: string } },
-  change: (state: PlanState) => PlanState,
-): Promise<void> {
-  return withRider(ctx, rider.id, async (scope) => {
-    await editPlan(scope, (state) => ({ state: change(state) }));
-  });
-}
+import { catchUp } from './midnight';
+import { readCalendar, readPlan, readSeason } from './read-plan';
+import { dropPlanRequest, requestPlan } from './request-plan';
+import { addTimeOff, changeAvailability, endTimeOff, timeOffCovering } from './schedule';
+import { stateFact } from './state-fact';
 
 export const planHandlers: Handlers<typeof planRoutes> = {
-  getPlan: ({ ctx, rider }) => readPlan(ctx.db, rider.id, rider.today),
+  getPlan: ({ ctx, rider }) => catchUp(ctx, rider).then(() => readPlan(ctx.db, rider.id, rider.today)),
+  getSeason: ({ ctx, rider }) => catchUp(ctx, rider).then(() => readSeason(ctx.db, rider.id, rider.today)),
+  getCalendar: ({ ctx, rider, query }) =>
+    catchUp(ctx, rider).then(() => readCalendar(ctx.db, rider.id, query)),
+
   changeCoaching: ({ ctx, rider, body }) => withRider(ctx, rider.id, (scope) => requestPlan(scope, body)),
+  dropPlanRequest: ({ ctx, rider }) => changeRider(ctx, rider.id, dropPlanRequest),
 
-  changeAvailability: (call) =>
-    changePlan(call, (state) => changeAvailability(state, call.body.availability)),
-
-  addTimeOff: ({ ctx, rider, body }) =>
-    withRider(
-      ctx,
-      rider.id,
-      async (scope) => (await editPlan(scope, (state) => addTimeOff(state, body))).entry,
-    ),
-
-  endTimeOff: (call) =>
-    changePlan(call, (state) => {
-      const entry = state.timeOff.find(({ id }) => id === call.params.id);
-      return endTimeOff(state, found(entry, 'time off'));
+  changeAvailability: ({ ctx, rider, body }) =>
+    changeRider(ctx, rider.id, (scope) => changeAvailability(scope, body.availability)),
+  setDay: (call) =>
+    stateFact(call, async (_scope, moment) => {
+      const { date } = call.params;
+      const { minutes, isGroupRide = false } = call.body;
+      requireDayAhead(date, moment);
+      return { cause: { kind: 'day', date, minutes, isGroupRide: isGroupRide && minutes > 0 }, date };
     }),
+  async addTimeOff({ ctx, rider, body }) {
+    await changeRider(ctx, rider.id, (scope) => addTimeOff(scope, body));
+    return found(await timeOffCovering(ctx.db, rider.id, body), 'time off');
+  },
+  endTimeOff: ({ ctx, rider, params }) => changeRider(ctx, rider.id, (scope) => endTimeOff(scope, params.id)),
 
-  answerOffer: ({ ctx, rider, params: { kind }, body: { accept } }) =>
-    withRider(ctx, rider.id, async (scope) => {
-      await editPlan(scope, (state) => ({ state: answerOffer(state, kind, accept) }));
-      if (kind === 'rebuild' && accept) await requestPlan(scope, {});
-    }),
+  answerLegs: ({ ctx, rider, params, body }) =>
+    changeRider(ctx, rider.id, (scope) => answerLegs(scope, params.date, body.legs)),
+  answerOffer: ({ ctx, rider, params, body }) =>
+    changeRider(ctx, rider.id, (scope) => answerOffer(scope, params.kind, body)),
 
   getPlanChanges: ({ ctx, rider, query }) => readChanges(ctx.db, rider.id, rider.today, query.cursor),
-  undoPlanChange: ({ ctx, rider, params }) => withRider(ctx, rider.id, (scope) => undo(scope, params.id)),
+  undoPlanChange: ({ ctx, rider, params }) => changeRider(ctx, rider.id, (scope) => undo(scope, params.id)),
 };

@@ -1,6 +1,5 @@
 import { type Job, job } from '../jobs/job';
-import { extendModelPlan } from './extend-model-plan';
-import { failStalledPlans, generatePlan } from './generate-plan';
+import { extendModelPlan, failStalledPlans, generatePlan } from './generate-plan';
 import {
   EXTEND_MODEL_PLAN,
   FAIL_STALLED_PLANS,
@@ -11,7 +10,8 @@ import {
 import { passMidnight, queueMidnights } from './midnight';
 
 export const planJobs: Job[] = [
-  job(GENERATE_PLAN, generatePlan),
+  job(GENERATE_PLAN.built_in, generatePlan),
+  job(GENERATE_PLAN.model, generatePlan),
   job(FAIL_STALLED_PLANS, failStalledPlans),
   job(EXTEND_MODEL_PLAN, extendModelPlan),
   job(QUEUE_MIDNIGHTS, queueMidnights),

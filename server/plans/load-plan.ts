@@ -1,144 +1,224 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 import {
   and,
-  asc,
+  between,
+  desc,
   eq,
   getTableColumns,
   gte,
-  isNotNull,
+  inArray,
   isNull,
+  lt,
+  ne,
   or,
   type SQL,
   sql,
-  type SQLWrapper,
-  sum,
 } from 'drizzle-orm';
 import { omit, pick } from 'es-toolkit';
 
-import type { MatchedRide, PlanState } from '@/domain/adaptation/plan-state';
-import { LOAD_MEMORY_DAYS } from '@/domain/adaptation/planning-fitness';
-import type { TrainingProfile } from '@/domain/adaptation/profile-change';
-import { earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
+import { datesThrough, earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
+import type { Cause } from '@/domain/plan/changes';
+import { spansAtStake } from '@/domain/planner/change-log';
+import { lookBackFrom } from '@/domain/planner/choices';
+import { draftedThrough } from '@/domain/planner/draft';
+import { LOAD_MEMORY_DAYS } from '@/domain/planner/fitness';
+import type { PlanState } from '@/domain/planner/state';
 
-import { adaptations, goals, planChanges, plans, timeOff, workouts } from '../db/schema/plans';
-import type { ProfileRow } from '../db/schema/riders';
+import { oncePerConnection } from '../db/database';
+import { jsonRow, jsonRows } from '../db/json-select';
+import { adaptations, goals, planChanges, plans, workouts } from '../db/schema/plans';
+import { availability, type ProfileRow } from '../db/schema/riders';
 import { rides } from '../db/schema/rides';
-import { readAvailability } from '../riders/availability';
+import { ONE_ROW, subquery } from '../db/subquery';
 import type { RiderScope } from '../riders/rider-scope';
+import { workoutTss } from '../workouts/shown-workouts';
+import { isCurrentPlanOf } from './plan-head';
 
-/** How far into an earlier plan the safety rules and the coach look. */
-const EARLIER_PLAN_DAYS = 56;
+/** An unplanned ride of half an hour makes a hard day from this intensity. By heart rate, the same riding reads higher. */
+const HARD_RIDE = { sec: 1800, intensity: 0.8, hrIntensity: 0.92 };
 
 export interface StoredPlan {
   planId: string;
+  /** False while the rider's first plan is still to be written. */
+  isInForce: boolean;
+  /** Still without its events. */
   state: PlanState;
+  /** Of every workout that a replan may write, also those too far ahead to have been read. */
+  rows: { id: string; date: LocalDate; fingerprint: string }[];
 }
 
-export const timeOffFields = omit(getTableColumns(timeOff), ['userId']);
+export const workoutFields = omit(getTableColumns(workouts), ['userId', 'planId', 'fingerprint']);
 
-/** The plan in force, and a newer one that is generating or failed. The literal lets a prepared statement use the partial index. */
-export function isCurrentPlanOf(riderId: string | SQLWrapper): SQL {
-  return sql`${plans.userId} = ${riderId} and ${plans.status} <> 'archived'`;
-}
-
-export function trainingProfile({ level, ftpW, thresholdHr, maxHr }: ProfileRow): TrainingProfile {
-  return { level, thresholds: { ftpW, thresholdHr, maxHr } };
-}
-
-async function readCalendar(
-  { tx, riderId }: RiderScope,
-  since: LocalDate,
-): Promise<Pick<PlanState, 'workouts' | 'rides'>> {
-  const hasStaleStatus = sql`(${workouts.status} = 'done') <> (${rides.id} is not null or ${workouts.isDoneByHand})`;
-  const rows = await tx
-    .select({
-      workout: omit(getTableColumns(workouts), ['userId', 'planId']),
-      ride: pick(getTableColumns(rides), [
-        'localDate',
-        'startAt',
-        'durationSec',
-        'tss',
-        'isHistory',
-        'impliedFtpW',
-        'score',
-      ]),
-    })
+/** One prepared statement, since it runs for every change and at every rider's midnight. */
+const planStatement = oncePerConnection((db) => {
+  const [riderId, from, through, dates, changedFrom, yearAgo] = [
+    'riderId',
+    'from',
+    'through',
+    'dates',
+    'changedFrom',
+    'yearAgo',
+  ].map(sql.placeholder);
+  const { id, date, family, status } = workouts;
+  const own = eq(workouts.userId, riderId);
+  const lastBefore = (filter: SQL | undefined, count: number): SQL =>
+    sql`${subquery
+      .select({ id })
+      .from(workouts)
+      .where(and(own, lt(date, from), gte(date, yearAgo), filter))
+      .orderBy(desc(date))
+      .limit(count)}`;
+  const hasRide = sql`exists ${subquery.select({ id: rides.id }).from(rides).where(eq(rides.plannedWorkoutId, id))}`;
+  const isStale = sql`(${status} = 'done') <> (${hasRide} or ${workouts.isDoneByHand})`;
+  const near = subquery
+    .select({ id })
     .from(workouts)
-    .leftJoin(rides, and(eq(rides.plannedWorkoutId, workouts.id), isNull(rides.joinedTo)))
-    .where(and(eq(workouts.userId, riderId), or(gte(workouts.date, since), hasStaleStatus)))
-    .orderBy(workouts.date, workouts.id);
+    .where(
+      and(
+        own,
+        gte(date, changedFrom),
+        or(between(date, from, through), sql`${date} = any(${dates}::date[])`, and(lt(date, from), isStale)),
+      ),
+    );
+  const lastHard = lastBefore(and(eq(status, 'done'), ne(workouts.zone, 'endurance')), 3);
+  const isNeeded = inArray(
+    id,
+    sql`(${near} union all ${lastBefore(eq(family, 'test'), 1)} union all ${lastHard})`,
+  );
 
-  const matched = rows.flatMap(({ workout, ride }): MatchedRide[] => {
-    if (!ride) return [];
-    const { localDate, startAt, score, ...figures } = ride;
-    const scores = {
-      score: score?.total ?? null,
-      workDelivered: score?.workDelivered ?? null,
-      didTheWork: score?.didTheWork ?? null,
-    };
-    return [{ ...figures, ...scores, workoutId: workout.id, date: localDate, startMs: startAt.getTime() }];
-  });
-  return { workouts: rows.map(({ workout }) => workout), rides: matched };
-}
+  const intensity = sql`sqrt(${rides.tss} * 36 / greatest(${rides.durationSec}, 1))`;
+  const isHardRide = sql`${rides.plannedWorkoutId} is null and ${rides.durationSec} >= ${HARD_RIDE.sec}
+    and ${intensity} >= case ${rides.tssBasis} when 'hr' then ${HARD_RIDE.hrIntensity}::float8 else ${HARD_RIDE.intensity}::float8 end`;
 
-async function readRiddenTss({ tx, riderId }: RiderScope, since: LocalDate): Promise<Map<LocalDate, number>> {
-  const days = await tx
-    .select({ date: rides.localDate, tss: sum(rides.tss).mapWith(Number) })
-    .from(rides)
-    .where(and(eq(rides.userId, riderId), gte(rides.localDate, since)))
-    .groupBy(rides.localDate);
-  return new Map(days.map(({ date, tss }) => [date, tss]));
-}
-
-/** The plan in force, or else the first one that the rider is waiting for. */
-export async function loadPlan(scope: RiderScope): Promise<StoredPlan> {
-  const { tx, riderId, today } = scope;
-  const [{ planId, status, memory, ...season }] = await tx
+  return db
     .select({
-      planId: plans.id,
-      memory: adaptations.memory,
-      goal: goals.goal,
-      ...pick(getTableColumns(plans), [
-        'status',
-        'personaId',
-        'start',
-        'goalStart',
-        'end',
-        'outline',
-        'tradeOffs',
-        'assumed',
-        'modelWroteThrough',
-      ]),
+      plan: jsonRow(
+        subquery
+          .select({
+            ...pick(getTableColumns(plans), [
+              'id',
+              'status',
+              'personaId',
+              'start',
+              'goalStart',
+              'end',
+              'outline',
+              'assumed',
+              'modelDraft',
+              'modelWroteThrough',
+            ]),
+            ...pick(getTableColumns(adaptations), ['memory', 'outlook']),
+            goal: goals.goal,
+          })
+          .from(plans)
+          .innerJoin(goals, eq(goals.id, plans.goalId))
+          .innerJoin(adaptations, eq(adaptations.userId, plans.userId))
+          .where(isCurrentPlanOf(riderId))
+          .orderBy(plans.version)
+          .limit(1),
+      ),
+      workouts: jsonRows(subquery.select(workoutFields).from(workouts).where(isNeeded).orderBy(date, id)),
+      rows: jsonRows(
+        subquery
+          .select({ id, date, fingerprint: workouts.fingerprint })
+          .from(workouts)
+          .where(and(own, gte(date, from))),
+      ),
+      rides: jsonRows(
+        subquery
+          .select({
+            workoutId: id,
+            date: rides.localDate,
+            startMs: sql<number>`extract(epoch from ${rides.startAt}) * 1000`,
+            tss: workoutTss,
+            isHistory: rides.isHistory,
+            score: sql<number | null>`${rides.score} -> 'total'`,
+            workDelivered: sql<number | null>`${rides.score} -> 'workDelivered'`,
+            feel: rides.feel,
+            testedFtpW: sql<
+              number | null
+            >`jsonb_path_query_first(${rides.score}, '$.testResult ? (@.kind == "ftp").value')`,
+          })
+          .from(workouts)
+          .innerJoin(rides, and(eq(rides.plannedWorkoutId, id), isNull(rides.joinedTo)))
+          .where(isNeeded),
+      ),
+      ridden: jsonRows(
+        subquery
+          .select({
+            date: rides.localDate,
+            tss: sql<number>`sum(${rides.tss})`,
+            isHard: sql<boolean>`bool_or(${isHardRide})`,
+          })
+          .from(rides)
+          .where(and(eq(rides.userId, riderId), gte(rides.localDate, yearAgo)))
+          .groupBy(rides.localDate),
+      ),
+      availability: jsonRows(
+        subquery
+          .select(pick(getTableColumns(availability), ['weekday', 'minutes', 'isGroupRide']))
+          .from(availability)
+          .where(eq(availability.userId, riderId))
+          .orderBy(availability.weekday),
+      ),
+      changes: jsonRows(
+        subquery
+          .select(omit(getTableColumns(planChanges), ['userId', 'position']))
+          .from(planChanges)
+          .where(
+            and(
+              eq(planChanges.userId, riderId),
+              or(isNull(planChanges.lastDay), gte(planChanges.lastDay, from)),
+            ),
+          )
+          .orderBy(planChanges.position),
+      ),
     })
-    .from(plans)
-    .innerJoin(goals, eq(goals.id, plans.goalId))
-    .innerJoin(adaptations, eq(adaptations.userId, plans.userId))
-    .where(isCurrentPlanOf(riderId))
-    .orderBy(asc(plans.version))
-    .limit(1);
+    .from(ONE_ROW)
+    .prepare('load_plan');
+});
 
-  const yearAgo = plusDays(today, -LOAD_MEMORY_DAYS);
+export function thresholdsOf({ ftpW, thresholdHr, maxHr, isByFeel }: ProfileRow): PlanState['thresholds'] {
+  return { ftpW, thresholdHr, maxHr, ...(isByFeel && { isByFeel }) };
+}
+
+/** Shaped like a name-based UUID, which is what ids are checked against. */
+function namedId(name: string): string {
+  return hash('md5', name).replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-3$3-8$4-');
+}
+
+/** The plan in force, or else the first one that the rider is waiting for, with what `causes` may touch. */
+export async function loadPlan(
+  { tx, riderId, today, profile }: RiderScope,
+  causes: Cause[] = [],
+): Promise<StoredPlan> {
+  const from = lookBackFrom(today);
+  const rideDates = causes.flatMap((cause) => (cause.kind === 'rides' ? plusDays(cause.from, -1) : []));
+  const [{ plan: found, rows, ridden, ...facts }] = await planStatement(tx).execute({
+    riderId,
+    from,
+    through: draftedThrough(today),
+    dates: spansAtStake(today, causes)
+      .slice(1)
+      .flatMap((span) => datesThrough(...span)),
+    changedFrom: earliestOf(from, ...rideDates),
+    yearAgo: plusDays(today, -LOAD_MEMORY_DAYS),
+  });
+  if (!found) throw new Error('An onboarded rider has no plan.');
+
+  const { id, status, memory, outlook, ...plan } = found;
   const state: PlanState = {
+    ...facts,
     today,
-    season,
+    level: profile.level,
+    thresholds: thresholdsOf(profile),
+    events: [],
+    ridden: new Map(ridden.map((day) => [day.date, day])),
+    plan,
     memory,
-    isInForce: status === 'active',
-    ...trainingProfile(scope.profile),
-    ...(await readCalendar(scope, earliestOf(season.start, plusDays(today, -EARLIER_PLAN_DAYS)))),
-    riddenTss: await readRiddenTss(scope, yearAgo),
-    availability: await readAvailability(tx, riderId),
-    timeOff: await tx
-      .select(timeOffFields)
-      .from(timeOff)
-      .where(and(eq(timeOff.userId, riderId), gte(timeOff.to, yearAgo)))
-      .orderBy(timeOff.from, timeOff.id),
-    changes: await tx
-      .select(omit(getTableColumns(planChanges), ['userId', 'position']))
-      .from(planChanges)
-      .where(and(eq(planChanges.userId, riderId), isNotNull(planChanges.undoUntil)))
-      .orderBy(planChanges.position),
-    newId: randomUUID,
+    outlook,
+    newId: (name) => (name ? namedId(`${riderId} ${name}`) : randomUUID()),
   };
-  return { planId, state };
+  return { planId: id, isInForce: status === 'active', state, rows };
 }

@@ -1,28 +1,49 @@
-import { eq, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import type { Today } from '@/contract/today';
 
 import { jsonRows } from '../db/json-select';
 import { goals, plans } from '../db/schema/plans';
 import { subquery } from '../db/subquery';
-import { isCurrentPlanOf } from './load-plan';
 
 type PlanHead = Today['plan'];
 export type PlanVersion = Omit<PlanHead, 'isInForce'>;
 
+/** The plan in force, and a newer one that is generating or failed. The literal lets a prepared statement use the partial index. */
+export function isCurrentPlanOf(riderId: string | SQLWrapper): SQL {
+  return sql`${plans.userId} = ${riderId} and ${plans.status} <> 'archived'`;
+}
+
 /** Oldest first. */
 export function currentVersions(riderId: string | SQLWrapper): SQL<PlanVersion[]> {
-  const { status, failure, start, end, version, personaId } = plans;
   return jsonRows(
     subquery
-      .select({ status, failure, start, end, version, personaId, goal: goals.goal })
+      .select({
+        ...pick(getTableColumns(plans), [
+          'status',
+          'failure',
+          'coach',
+          'start',
+          'end',
+          'version',
+          'personaId',
+        ]),
+        requestedAt: sql<string>`${plans.requestedAt}`,
+        goal: goals.goal,
+      })
       .from(plans)
       .innerJoin(goals, eq(goals.id, plans.goalId))
       .where(isCurrentPlanOf(riderId))
-      .orderBy(version),
+      .orderBy(plans.version),
   );
 }
 
 export function planHead([shown, newest = shown]: PlanVersion[]): PlanHead {
-  return { ...shown, status: newest.status, failure: newest.failure, isInForce: shown.status === 'active' };
+  return {
+    ...shown,
+    ...pick(newest, ['status', 'failure', 'coach']),
+    requestedAt: new Date(newest.requestedAt).toISOString(),
+    isInForce: shown.status === 'active',
+  };
 }

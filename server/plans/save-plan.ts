@@ -1,72 +1,134 @@
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { difference, differenceBy, isEqual, mapValues, omit } from 'es-toolkit';
+import { isEqual, mapValues, omit, pick } from 'es-toolkit';
 
-import { offersFor } from '@/domain/adaptation/offers';
-import type { PlanState } from '@/domain/adaptation/plan-state';
-import { editBetween } from '@/domain/adaptation/plan-workouts';
-import { planProgress } from '@/domain/adaptation/progress';
+import { midnightOf, plusDays } from '@/domain/calendar';
+import type { PlanState, PlanWorkout } from '@/domain/planner/state';
+import { timeOffOf } from '@/domain/planner/time-off';
+import { idOf } from '@/domain/workouts/library';
 
+import { oncePerConnection } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import { adaptations, planChanges, plans, retiredWorkouts, timeOff, workouts } from '../db/schema/plans';
-import { saveAvailability } from '../riders/availability';
 import type { RiderScope } from '../riders/rider-scope';
 import type { StoredPlan } from './load-plan';
 
-const incomingWorkout = mapValues(
-  omit(getTableColumns(workouts), ['id', 'userId', 'planId']),
-  ({ name }) => sql`excluded.${sql.identifier(toSnakeCase(name))}`,
-);
+/** A device holds no workouts further ahead than this, so it can't act on them late. */
+const RETIRED_DAYS = 70;
 
-async function saveWorkouts(
-  { tx, riderId }: RiderScope,
-  { planId, state }: StoredPlan,
-  next: PlanState,
-): Promise<void> {
-  const { before, after } = editBetween(state, next);
-  const removedIds = differenceBy(before, after, ({ id }) => id).map(({ id }) => id);
-  if (removedIds.length > 0) {
-    await tx.delete(workouts).where(inArray(workouts.id, removedIds));
-    await tx
-      .insert(retiredWorkouts)
-      .values(removedIds.map((workoutId) => ({ userId: riderId, workoutId })))
-      .onConflictDoNothing();
-  }
-  if (after.length > 0) {
-    await tx
-      .insert(workouts)
-      .values(after.map((workout) => ({ ...workout, userId: riderId, planId })))
-      .onConflictDoUpdate({ target: workouts.id, set: incomingWorkout });
-  }
+const columns = Object.entries(getTableColumns(workouts));
+const FIELDS = columns.map(([field]) => field) as (keyof PlanWorkout)[];
+
+/** The rows travel as one JSON value, which is several times quicker than a parameter for each field. */
+const upsertWorkouts = oncePerConnection((db) => {
+  const shape = columns.map(
+    ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+  );
+  const incoming = mapValues(
+    omit(getTableColumns(workouts), ['id', 'userId', 'planId']),
+    ({ name }) => sql`excluded.${sql.identifier(toSnakeCase(name))}`,
+  );
+  return db
+    .insert(workouts)
+    .select(
+      sql`select * from jsonb_to_recordset(${sql.placeholder('rows')}) as incoming(${sql.join(shape, sql`, `)})`,
+    )
+    .onConflictDoUpdate({
+      target: workouts.id,
+      set: incoming,
+      setWhere: sql`${workouts.userId} = excluded.user_id`,
+    })
+    .prepare('upsert_workouts');
+});
+
+/** Everything else about a workout follows from these. */
+function fingerprintOf(workout: PlanWorkout): string {
+  const { date, recipe, calibration, note, status, skipReason, movedFrom, makeUpFor, madeUpOn, choices } =
+    workout;
+  const { ftpW, thresholdHr, maxHr, factor, isByFeel } = calibration;
+  const { plannedTss, purpose, isKey, isEased, progression, personaId, isSkipped, isDoneByHand } = workout;
+  const parts = [
+    [date, idOf(recipe), plannedTss, note, ftpW, thresholdHr, maxHr, factor, isByFeel],
+    [purpose, isKey, isEased, progression, personaId, status, isSkipped, isDoneByHand, skipReason],
+    [movedFrom, makeUpFor, madeUpOn, choices.map(({ changeId, canUndo }) => [changeId, canUndo])],
+  ];
+  return hash('md5', JSON.stringify(parts), 'base64');
 }
 
-async function saveSchedule(scope: RiderScope, state: PlanState, next: PlanState): Promise<void> {
-  const { tx, riderId } = scope;
-  if (!isEqual(next.availability, state.availability)) await saveAvailability(scope, next.availability);
-  for (const { id } of difference(state.timeOff, next.timeOff))
-    await tx.delete(timeOff).where(eq(timeOff.id, id));
-  for (const entry of difference(next.timeOff, state.timeOff))
-    await tx.insert(timeOff).values({ ...entry, userId: riderId });
+async function saveWorkouts(
+  { tx, riderId, today }: RiderScope,
+  { planId, rows, state }: StoredPlan,
+  next: PlanWorkout[],
+): Promise<void> {
+  const ids = new Set(next.map(({ id }) => id));
+  const removed = rows.filter(({ id }) => !ids.has(id));
+  if (removed.length > 0) {
+    const gone = tx.$with('gone').as(
+      tx
+        .delete(workouts)
+        .where(inArray(workouts.id, sql`(select unnest(${sql.param(removed.map(({ id }) => id))}::uuid[]))`))
+        .returning({ userId: workouts.userId, workoutId: workouts.id, date: workouts.date }),
+    );
+    await tx
+      .with(gone)
+      .insert(retiredWorkouts)
+      .select(sql`select * from ${gone} where date <= ${plusDays(today, RETIRED_DAYS)}`)
+      .onConflictDoNothing();
+  }
+
+  const stored = new Map([
+    ...state.workouts.map((workout) => [workout.id, fingerprintOf(workout)] as const),
+    ...rows.map(({ id, fingerprint }) => [id, fingerprint] as const),
+  ]);
+  const changed = next.flatMap((workout) => {
+    const fingerprint = fingerprintOf(workout);
+    return stored.get(workout.id) === fingerprint
+      ? []
+      : { ...pick(workout, FIELDS), userId: riderId, planId, fingerprint };
+  });
+  if (changed.length > 0) await upsertWorkouts(tx).execute({ rows: JSON.stringify(changed) });
+}
+
+async function saveChanges({ tx, riderId }: RiderScope, state: PlanState, next: PlanState): Promise<void> {
+  const stored = new Map(state.changes.map((change) => [change.id, change]));
+  for (const change of next.changes.filter((each) => !isEqual(each, stored.get(each.id)))) {
+    if (stored.has(change.id)) await tx.update(planChanges).set(change).where(eq(planChanges.id, change.id));
+    else await tx.insert(planChanges).values({ ...change, userId: riderId });
+  }
+
+  const booked = timeOffOf(next.changes);
+  if (isEqual(booked, timeOffOf(state.changes))) return;
+  await tx.delete(timeOff).where(eq(timeOff.userId, riderId));
+  await insertRows(
+    tx,
+    timeOff,
+    booked.map((entry) => ({ ...entry, userId: riderId })),
+  );
+}
+
+export function riderDay({ today, profile: { timeZone } }: RiderScope): {
+  dayStartsAt: Date;
+  dayEndsAt: Date;
+} {
+  return { dayStartsAt: midnightOf(today, timeZone), dayEndsAt: midnightOf(plusDays(today, 1), timeZone) };
 }
 
 /** Writes only what differs from the stored plan. */
 export async function savePlan(scope: RiderScope, stored: StoredPlan, next: PlanState): Promise<void> {
   const { tx, riderId } = scope;
   const { planId, state } = stored;
-  await saveWorkouts(scope, stored, next);
-  await saveSchedule(scope, state, next);
-  if (next.season !== state.season)
+  await saveWorkouts(scope, stored, next.workouts);
+  await saveChanges(scope, state, next);
+  if (stored.isInForce && !isEqual(next.plan, state.plan)) {
     await tx
       .update(plans)
-      .set(omit(next.season, ['goal']))
-      .where(eq(plans.id, planId));
-  for (const change of difference(next.changes, state.changes)) {
-    await tx
-      .insert(planChanges)
-      .values({ ...change, userId: riderId })
-      .onConflictDoUpdate({ target: planChanges.id, set: change });
+      .set(pick(next.plan, ['outline', 'assumed']))
+      .where(and(eq(plans.id, planId), eq(plans.userId, riderId)));
   }
   await tx
     .update(adaptations)
-    .set({ memory: next.memory, offers: offersFor(next), progress: planProgress(next) })
+    .set({ memory: next.memory, outlook: next.outlook, ...riderDay(scope) })
     .where(eq(adaptations.userId, riderId));
 }

@@ -1,46 +1,57 @@
-import { and, desc, eq, gt, gte, lte, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lt, lte, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { PlanChange } from '@/contract/plans';
 import type { Today } from '@/contract/today';
 import type { Workout } from '@/contract/workouts';
-import type { Offer } from '@/domain/adaptation/plan-state';
-import type { Progress } from '@/domain/adaptation/progress';
 import { daysBetween, type LocalDate } from '@/domain/calendar';
+import { type CountedWorkout, progressOf } from '@/domain/planner/progress';
 
 import { jsonRow } from '../db/json-select';
-import { adaptations, timeOff, workouts } from '../db/schema/plans';
+import { adaptations, plans, timeOff, workouts } from '../db/schema/plans';
 import { type Subqueries, subquery } from '../db/subquery';
-import { shownWorkouts } from '../workouts/shown-workouts';
-import { shownChanges } from './changes';
-import { timeOffFields } from './load-plan';
+import { countedWorkouts, shownWorkouts } from '../workouts/shown-workouts';
+import { type ListedChange, listedChanges, shownChange } from './changes';
 import { currentVersions, planHead, type PlanVersion } from './plan-head';
+import { timeOffFields } from './schedule';
 
 /** How long the latest change stays on Today. */
-const NEWS_DAYS = 14;
+const NEWS_DAYS = 7;
 
 export interface PlanPart extends Pick<Today, 'workouts' | 'timeOff'> {
   planVersions: PlanVersion[];
   nextWorkouts: Workout[];
-  latestChanges: PlanChange[];
-  adaptation: { offers: Offer[]; progress: Progress | null } | null;
+  /** Empty until the plan has ended. */
+  endedWorkouts: CountedWorkout[];
+  latestChanges: ListedChange[];
+  asked: Pick<Today, 'offers' | 'legs'> | null;
 }
 
 export function planPart(riderId: SQLWrapper, today: SQLWrapper): Subqueries<PlanPart> {
-  const { offers, progress } = adaptations;
+  const endedStart = subquery
+    .select({ start: plans.start })
+    .from(plans)
+    .where(and(eq(plans.userId, riderId), sql`${plans.status} = 'active'`, lt(plans.end, today)));
   return {
     planVersions: currentVersions(riderId),
     workouts: shownWorkouts(riderId, eq(workouts.date, today)),
     nextWorkouts: shownWorkouts(riderId, and(gt(workouts.date, today), eq(workouts.status, 'planned')), 1),
-    latestChanges: shownChanges(riderId, today, undefined, 1),
-    adaptation: jsonRow(
-      subquery.select({ offers, progress }).from(adaptations).where(eq(adaptations.userId, riderId)),
+    endedWorkouts: countedWorkouts(riderId, gte(workouts.date, endedStart)),
+    latestChanges: listedChanges(riderId, undefined, 1),
+    asked: jsonRow(
+      subquery
+        .select({
+          offers: sql<Today['offers']>`coalesce(${adaptations.outlook} -> 'offers', '[]')`,
+          legs: sql<Today['legs']>`${adaptations.memory} -> 'legs' -> ${today}::text`,
+        })
+        .from(adaptations)
+        .where(eq(adaptations.userId, riderId)),
     ),
     timeOff: jsonRow(
       subquery
         .select(timeOffFields)
         .from(timeOff)
         .where(and(eq(timeOff.userId, riderId), lte(timeOff.from, today), gte(timeOff.to, today)))
-        .orderBy(desc(timeOff.to))
+        // Illness outranks a trip.
+        .orderBy(desc(timeOff.kind))
         .limit(1),
     ),
   };
@@ -49,16 +60,20 @@ export function planPart(riderId: SQLWrapper, today: SQLWrapper): Subqueries<Pla
 export function finishPlanPart(
   part: PlanPart,
   today: LocalDate,
-): Pick<Today, 'plan' | 'planSummary' | 'workouts' | 'nextWorkout' | 'timeOff' | 'latestChange' | 'offers'> {
+): Pick<
+  Today,
+  'plan' | 'planSummary' | 'workouts' | 'nextWorkout' | 'timeOff' | 'latestChange' | 'legs' | 'offers'
+> {
   const plan = planHead(part.planVersions);
-  const { offers = [], progress = null } = part.adaptation ?? {};
+  const latest = part.latestChanges.find(({ madeOn }) => daysBetween(madeOn, today) < NEWS_DAYS);
   return {
     plan,
-    planSummary: plan.isInForce && plan.end < today ? progress : null,
+    planSummary: plan.isInForce && plan.end < today ? progressOf(part.endedWorkouts) : null,
     workouts: part.workouts,
     nextWorkout: part.nextWorkouts.at(0) ?? null,
     timeOff: part.timeOff,
-    latestChange: part.latestChanges.find(({ madeOn }) => daysBetween(madeOn, today) < NEWS_DAYS) ?? null,
-    offers: plan.status === 'generating' ? [] : offers,
+    latestChange: latest ? shownChange(latest, today) : null,
+    legs: part.asked?.legs ?? null,
+    offers: plan.status === 'generating' ? [] : (part.asked?.offers ?? []),
   };
 }

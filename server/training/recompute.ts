@@ -1,7 +1,9 @@
+import type { LocalDate } from '@/domain/calendar';
+
+import { rebuildAbility } from '../ability/rebuild-ability';
 import { rebuildLoads } from '../fitness/loads';
 import { rebuildAllTimeCurve } from '../fitness/power-curve';
-import { adaptPlan } from '../plans/adapt-plan';
-import { followProfile } from '../plans/follow-profile';
+import { type PlanUpdate, updatePlan } from '../plans/update-plan';
 import { queuePushes } from '../push/ride-pushes';
 import { celebrateWeeks } from '../records/completed-weeks';
 import { rebuildRecords } from '../records/rebuild-records';
@@ -12,24 +14,33 @@ import { matchRides } from '../scores/matching';
 import { scoreRides } from '../scores/scoring';
 import { queueCalendarSync } from '../sources/queue-calendar-sync';
 
-/** Brings everything that follows from a rider's facts up to date, from the earliest changed day on. Safe to repeat. */
-export async function recompute(scope: RiderScope): Promise<void> {
-  await followProfile(scope, scope.profileBefore);
-  const { workoutDates } = scope;
-  const rideDates = await takeChangedDays(scope);
-  const rematchedDates = await matchRides(scope, [...rideDates, ...workoutDates]);
-  await scoreRides(scope, [...rideDates, ...rematchedDates]);
+async function matchAndScore(scope: RiderScope, dates: LocalDate[]): Promise<void> {
+  if (dates.length > 0) await scoreRides(scope, [...dates, ...(await matchRides(scope, dates))]);
+}
 
+/** Brings everything that follows from a rider's facts up to date, from the earliest changed day on. Safe to repeat. */
+export async function recompute(scope: RiderScope): Promise<PlanUpdate> {
+  const rideDates = await takeChangedDays(scope);
+  await matchAndScore(scope, [...rideDates, ...scope.workoutDates]);
   const [earliest] = rideDates;
   if (earliest) {
     await rebuildLoads(scope, earliest);
     await rebuildAllTimeCurve(scope, earliest);
+    scope.causes.push({ kind: 'rides', from: earliest, to: rideDates[rideDates.length - 1] });
   }
-  const newRecords = earliest ? await rebuildRecords(scope, earliest) : [];
 
-  await adaptPlan(scope);
+  const update = await updatePlan(scope, (factor) => rebuildAbility(scope, factor, rideDates));
+  // A workout that lands on a day already ridden may take that ride, which the plan must then hear of.
+  const riddenDates = update.workoutDates.filter((date) => update.state.ridden.has(date));
+  if (riddenDates.length > 0) {
+    await matchAndScore(scope, riddenDates);
+    update.state = (
+      await updatePlan(scope, (factor) => rebuildAbility(scope, factor, riddenDates.sort()))
+    ).state;
+  }
   await queueCalendarSync(scope);
 
-  await celebrateWeeks(scope, [...rideDates, ...workoutDates]);
-  await queuePushes(scope, await celebrateRides(scope, newRecords));
+  await celebrateWeeks(scope, [...rideDates, ...update.statusDates]);
+  if (earliest) await queuePushes(scope, await celebrateRides(scope, await rebuildRecords(scope, earliest)));
+  return update;
 }

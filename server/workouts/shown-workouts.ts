@@ -1,7 +1,9 @@
 import { and, eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 
 import type { Workout } from '@/contract/workouts';
+import type { CountedWorkout } from '@/domain/planner/progress';
 
 import type { Queryable } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
@@ -10,34 +12,54 @@ import { rides } from '../db/schema/rides';
 import { selectOnce, subquery } from '../db/subquery';
 import { found } from '../http/api-error';
 
-/** What a rider is shown of any session, planned or on offer. */
-export const SESSION_FIELDS = [
-  'id',
-  'title',
-  'family',
-  'intervals',
-  'steps',
-  'calibration',
-  'plannedTss',
-  'plannedSec',
-  'note',
-  'isKey',
-] as const;
+const parts = alias(rides, 'parts');
+
+/** A workout may have been ridden as several recordings. */
+export const workoutTss = sql<number>`${subquery
+  .select({ tss: sql`sum(${parts.tss})` })
+  .from(parts)
+  .where(eq(parts.plannedWorkoutId, workouts.id))}`;
+
+const ride = jsonRow(
+  subquery
+    .select({
+      id: rides.id,
+      tss: workoutTss,
+      score: sql<number | null>`${rides.score} -> 'total'`,
+      didTheWork: sql<boolean>`coalesce(${rides.score} -> 'didTheWork', 'true')`,
+    })
+    .from(rides)
+    .where(and(eq(rides.plannedWorkoutId, workouts.id), isNull(rides.joinedTo))),
+);
+
+const countedFields = { ...pick(workouts, ['date', 'status', 'plannedTss', 'madeUpOn']), ride };
 
 const shownFields = {
-  ...pick(workouts, [...SESSION_FIELDS, 'date', 'status', 'skipReason', 'movedFrom', 'madeUpOn']),
+  ...countedFields,
+  ...pick(workouts, [
+    'id',
+    'title',
+    'family',
+    'zone',
+    'level',
+    'structure',
+    'steps',
+    'intervals',
+    'calibration',
+  ]),
+  ...pick(workouts, [
+    'plannedSec',
+    'note',
+    'carbsG',
+    'isKey',
+    'progression',
+    'personaId',
+    'skipReason',
+    'movedFrom',
+    'choices',
+  ]),
   isTest: sql<boolean>`${workouts.family} = 'test'`,
-  ride: jsonRow(
-    subquery
-      .select({
-        id: rides.id,
-        tss: rides.tss,
-        score: sql<number | null>`${rides.score} -> 'total'`,
-        didTheWork: sql<boolean>`coalesce(${rides.score} -> 'didTheWork', 'true')`,
-      })
-      .from(rides)
-      .where(and(eq(rides.plannedWorkoutId, workouts.id), isNull(rides.joinedTo))),
-  ),
+  isMakeUp: sql<boolean>`${workouts.makeUpFor} is not null`,
 };
 
 /** In date order. */
@@ -52,6 +74,16 @@ export function shownWorkouts(
     .where(and(eq(workouts.userId, riderId), filter))
     .orderBy(workouts.date, workouts.id);
   return jsonRows(limit ? select.limit(limit) : select);
+}
+
+/** Only what progress is counted from. */
+export function countedWorkouts(riderId: SQLWrapper, filter: SQL): SQL<CountedWorkout[]> {
+  return jsonRows(
+    subquery
+      .select(countedFields)
+      .from(workouts)
+      .where(and(eq(workouts.userId, riderId), filter)),
+  );
 }
 
 export async function readWorkout(db: Queryable, riderId: string, id: string): Promise<Workout> {

@@ -1,9 +1,16 @@
+import { randomUUID } from 'node:crypto';
+
 import { eq } from 'drizzle-orm';
 
+import { totalSec } from '@/domain/plan/intensity';
 import { prescribe } from '@/domain/plan/prescribe';
-import type { WorkoutDesign, WorkoutFamily } from '@/domain/plan/workout';
+import type { Recipe, Step, WorkoutFamily } from '@/domain/plan/workout';
+import { add } from '@/domain/planner/actions';
 import type { Recording, RideProvider } from '@/domain/ride/recording';
+import { build } from '@/domain/workouts/build';
 import { plans, workouts } from '@/server/db/schema/plans';
+import { availability } from '@/server/db/schema/riders';
+import { thresholdsOf } from '@/server/plans/load-plan';
 import { changeRider, type RiderScope } from '@/server/riders/rider-scope';
 import { storeRide } from '@/server/rides/store-ride';
 
@@ -22,29 +29,49 @@ export function hourAt(start: string, power: number, changes?: Partial<Recording
   return rideAt(start, [{ sec: 3600, power }], changes);
 }
 
-/** A row for the workouts table: riding at 70% of FTP. */
-export async function steadyWorkout({ tx, riderId, profile }: RiderScope, date: string, minutes: number) {
-  const { ftpW, thresholdHr, maxHr } = profile;
-  const [plan] = await tx.select().from(plans).where(eq(plans.userId, riderId));
+/** Riding at 70% of FTP. */
+function steadyRecipe(minutes: number, family: WorkoutFamily): Recipe {
   const half = { role: 'steady' as const, sec: minutes * 30, lowPct: 60, highPct: 80 };
-  const design: WorkoutDesign = {
-    title: 'Steady',
-    family: 'endurance',
-    steps: [half, half],
-    noteTemplate: 'Hold it.',
-    isKey: false,
-  };
+  return { family, minutes, written: { title: 'Steady', structure: [half, half] } };
+}
+
+/** A row for the workouts table. The planner leaves it alone if its day has passed. */
+export async function steadyWorkout(
+  { tx, riderId, profile }: RiderScope,
+  date: string,
+  minutes: number,
+  recipe = steadyRecipe(minutes, 'endurance'),
+) {
+  const [plan] = await tx.select().from(plans).where(eq(plans.userId, riderId));
   return {
-    ...prescribe(design, { ftpW, thresholdHr, maxHr, factor: 1 }),
-    userId: riderId,
-    planId: plan.id,
-    date,
-    status: 'planned' as const,
-    isRidersChoice: true,
-    isDoneByHand: false,
-    isSkipped: false,
-    isMakeUpDecided: false,
+    ...prescribe({ ...build(recipe), recipe }, { ...thresholdsOf(profile), factor: 1 }),
+    ...{ userId: riderId, planId: plan.id, personaId: plan.personaId, date, status: 'missed' as const },
+    ...{ noteTemplate: 'Hold it.', note: 'Hold it.', carbsG: 0, choices: [], fingerprint: '' },
+    ...{ isKey: false, isEased: false, isDoneByHand: false, isSkipped: false },
   };
+}
+
+/** Puts a workout on any day, and gives its id. Recompute afterwards. */
+export async function planWorkout(scope: RiderScope, date: string, recipe: Recipe) {
+  const id = randomUUID();
+  if (date >= scope.today)
+    scope.causes.push(add({ today: scope.today, plan: { start: date, end: date } }, { id, date, recipe }));
+  else {
+    await scope.tx
+      .insert(workouts)
+      .values({ ...(await steadyWorkout(scope, date, recipe.minutes, recipe)), id });
+    scope.workoutDates.push(date);
+  }
+  return id;
+}
+
+export function planSteady(
+  scope: RiderScope,
+  date: string,
+  minutes: number,
+  family: WorkoutFamily = 'endurance',
+) {
+  return planWorkout(scope, date, steadyRecipe(minutes, family));
 }
 
 /** A rider with a phone that takes pushes, and an empty calendar on which a test plans just what it needs. */
@@ -52,7 +79,9 @@ export async function riderInTraining(server: TestServer, answers?: AnswerChange
   const { ctx } = server;
   const rider = await server.onboard({ availability: MONDAY_TO_WEDNESDAY, ...answers });
   await rider.call('savePushToken', { body: { token: rider.id, platform: 'ios' } });
-  await ctx.db.delete(workouts).where(eq(workouts.userId, rider.id));
+  await changeRider(ctx, rider.id, ({ tx }) =>
+    tx.delete(availability).where(eq(availability.userId, rider.id)),
+  );
 
   /** Does `work` as a source would, then recomputes and runs the jobs that follow. */
   async function sync<Result>(work: (scope: RiderScope) => Promise<Result>) {
@@ -99,12 +128,20 @@ export async function riderInTraining(server: TestServer, answers?: AnswerChange
 
     /** Plans a steady workout, and returns its id. */
     plan(date: string, minutes = 60, family: WorkoutFamily = 'endurance') {
-      return changeRider(ctx, rider.id, async (scope) => {
-        const workout = { ...(await steadyWorkout(scope, date, minutes)), family };
-        const [{ id }] = await scope.tx.insert(workouts).values(workout).returning();
-        scope.workoutDates.push(date);
-        return id;
-      });
+      return changeRider(ctx, rider.id, (scope) => planSteady(scope, date, minutes, family));
+    },
+
+    /** Plans a workout of these very steps, and returns its id. */
+    planSteps(
+      date: string,
+      { title = 'Intervals', family, steps }: { title?: string; family: WorkoutFamily; steps: Step[] },
+    ) {
+      const recipe = {
+        family,
+        minutes: Math.ceil(totalSec(steps) / 60),
+        written: { title, structure: steps },
+      };
+      return changeRider(ctx, rider.id, (scope) => planWorkout(scope, date, recipe));
     },
   };
 }

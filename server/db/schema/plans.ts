@@ -3,6 +3,7 @@ import {
   bigint,
   boolean,
   date,
+  doublePrecision,
   index,
   integer,
   jsonb,
@@ -14,21 +15,11 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { PLAN_STATUSES } from '@/contract/plans';
-import {
-  CHANGE_AUTHORS,
-  type Memory,
-  type Offer,
-  type Reversal,
-  type Season,
-} from '@/domain/adaptation/plan-state';
-import type { Progress } from '@/domain/adaptation/progress';
-import {
-  type Calibration,
-  type Interval,
-  type Step,
-  WORKOUT_FAMILIES,
-  WORKOUT_STATUSES,
-} from '@/domain/plan/workout';
+import type { ActionResult } from '@/contract/workouts';
+import type { Change } from '@/domain/plan/changes';
+import { COACH_KINDS } from '@/domain/plan/season';
+import { TRAINING_ZONES, WORKOUT_FAMILIES, WORKOUT_STATUSES } from '@/domain/plan/workout';
+import type { Memory, Outlook, Plan, PlanWorkout } from '@/domain/planner/state';
 import { type Goal, PERSONA_IDS, TIME_OFF_KINDS } from '@/domain/rider';
 
 import { instant, ownId, riderColumn } from './users';
@@ -60,10 +51,12 @@ export const plans = pgTable(
     start: date().notNull(),
     goalStart: date().notNull(),
     end: date().notNull(),
-    outline: jsonb().$type<Season['outline']>().notNull(),
-    tradeOffs: jsonb().$type<string[]>().notNull(),
-    assumed: jsonb().$type<Season['assumed']>().notNull(),
+    outline: jsonb().$type<Plan['outline']>().notNull(),
+    assumed: jsonb().$type<Plan['assumed']>().notNull(),
+    modelDraft: jsonb().$type<Plan['modelDraft']>().notNull(),
     modelWroteThrough: date(),
+    /** Who was asked to write it. */
+    coach: text({ enum: COACH_KINDS }).notNull(),
     /** By the database's clock, as are the jobs that it times. */
     requestedAt: instant().notNull().defaultNow(),
   },
@@ -91,23 +84,35 @@ export const workouts = pgTable(
     date: date().notNull(),
     title: text().notNull(),
     family: text({ enum: WORKOUT_FAMILIES }).notNull(),
-    steps: jsonb().$type<Step[]>().notNull(),
-    calibration: jsonb().$type<Calibration>().notNull(),
-    intervals: jsonb().$type<Interval[]>().notNull(),
+    recipe: jsonb().$type<PlanWorkout['recipe']>().notNull(),
+    structure: jsonb().$type<PlanWorkout['structure']>().notNull(),
+    steps: jsonb().$type<PlanWorkout['steps']>().notNull(),
+    calibration: jsonb().$type<PlanWorkout['calibration']>().notNull(),
+    intervals: jsonb().$type<PlanWorkout['intervals']>().notNull(),
     plannedTss: integer().notNull(),
     plannedSec: integer().notNull(),
+    zone: text({ enum: TRAINING_ZONES }).notNull(),
+    difficulty: doublePrecision().notNull(),
+    level: doublePrecision().notNull(),
+    purpose: text({ enum: WORKOUT_FAMILIES }),
+    isKey: boolean().notNull(),
+    isEased: boolean().notNull(),
+    progression: text().$type<PlanWorkout['progression']>(),
     noteTemplate: text().notNull(),
     note: text().notNull(),
-    isKey: boolean().notNull(),
+    carbsG: integer().notNull(),
+    personaId: text({ enum: PERSONA_IDS }).notNull(),
     status: text({ enum: WORKOUT_STATUSES }).notNull(),
     isDoneByHand: boolean().notNull(),
     isSkipped: boolean().notNull(),
     skipReason: text(),
-    isRidersChoice: boolean().notNull(),
+    choices: jsonb().$type<PlanWorkout['choices']>().notNull(),
+    original: jsonb().$type<PlanWorkout['original']>(),
     movedFrom: date(),
     makeUpFor: uuid(),
     madeUpOn: date(),
-    isMakeUpDecided: boolean().notNull(),
+    /** A hash of the rest, so that a replan can tell which rows to write without reading them. */
+    fingerprint: text().notNull(),
   },
   (table) => [index().on(table.userId, table.date), index().on(table.planId)],
 );
@@ -116,17 +121,18 @@ export type WorkoutRow = typeof workouts.$inferSelect;
 /** The ids of deleted workouts, so that a late action on one can be told from an action on nothing. */
 export const retiredWorkouts = pgTable(
   'retired_workouts',
-  { userId: riderColumn(), workoutId: uuid().notNull() },
+  { userId: riderColumn(), workoutId: uuid().notNull(), date: date() },
   (table) => [primaryKey({ columns: [table.userId, table.workoutId] })],
 );
 
 /** Each action that has been applied, with the reply to give if it is sent again. */
 export const workoutActions = pgTable(
   'workout_actions',
-  { userId: riderColumn(), actionId: uuid().notNull(), warnings: jsonb().$type<string[]>().notNull() },
+  { userId: riderColumn(), actionId: uuid().notNull(), result: jsonb().$type<ActionResult>().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.actionId] })],
 );
 
+/** What the changes that book and end time off add up to. */
 export const timeOff = pgTable(
   'time_off',
   {
@@ -139,6 +145,7 @@ export const timeOff = pgTable(
   (table) => [index().on(table.userId, table.to)],
 );
 
+/** The rider's facts, and every other cause for which the plan changed. */
 export const planChanges = pgTable(
   'plan_changes',
   {
@@ -146,21 +153,17 @@ export const planChanges = pgTable(
     userId: riderColumn(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     madeOn: date().notNull(),
-    madeBy: text({ enum: CHANGE_AUTHORS }).notNull(),
-    title: text().notNull(),
-    cause: text().notNull(),
-    before: text().notNull(),
-    after: text().notNull(),
-    reversal: jsonb().$type<Reversal>(),
+    cause: jsonb().$type<Change['cause']>().notNull(),
+    words: jsonb().$type<Change['words']>(),
+    effects: jsonb().$type<Change['effects']>().notNull(),
+    warnings: jsonb().$type<Change['warnings']>().notNull(),
+    makeUp: text(),
+    lastDay: date(),
     undoUntil: date(),
     isUndone: boolean().notNull(),
+    isSuperseded: boolean().notNull(),
   },
-  (table) => [
-    index().on(table.userId, table.position),
-    index('plan_changes_open_index')
-      .on(table.userId)
-      .where(sql`undo_until is not null`),
-  ],
+  (table) => [index().on(table.userId, table.position), index().on(table.userId, table.lastDay)],
 );
 
 export const adaptations = pgTable(
@@ -168,10 +171,8 @@ export const adaptations = pgTable(
   {
     userId: riderColumn().primaryKey(),
     memory: jsonb().$type<Memory>().notNull(),
-    /** This and `progress` are worked out at each write, so that Today only reads them. */
-    offers: jsonb().$type<Offer[]>().notNull().default([]),
-    progress: jsonb().$type<Progress>(),
-    /** The rider's day for which the midnight work has been done. */
+    outlook: jsonb().$type<Outlook>(),
+    /** The rider's day on which they were last replanned. */
     dayStartsAt: instant().notNull(),
     dayEndsAt: instant().notNull(),
   },

@@ -1,0 +1,188 @@
+import type { Persona } from './persona';
+
+/** Precise and unhurried; explains by cause and measurement. */
+export const ANALYST: Persona = {
+  name: 'The Analyst',
+  style: 'Data-driven',
+  philosophy: 'Sweet-spot and threshold work in measured steps, for the most fitness from each hour.',
+  mix: { easyPct: 75, moderatePct: 15, hardPct: 10 },
+  picks: {
+    staple: 'sweet_spot',
+    steady: 'sweet_spot',
+    hills: 'big_gear',
+    extra: 'sweet_spot',
+    gentle: 'tempo',
+  },
+  lateEffortPct: { hard: 90, light: 82 },
+  mostHardShare: 1,
+  notes: {
+    recovery: [
+      'At only {load}, this spin lets fatigue fall. Stay at {easy}, or lower.',
+      'Light pedalling keeps the legs moving at almost no cost. Treat {easy} as a ceiling.',
+      'Small gear, flat road, {easy}.',
+      'The aim is blood flow, not load, so {easy} is plenty.',
+      'A spin at {easy} should leave you fresher than it found you.',
+      'Anything above {easy} would only delay your recovery.',
+      'Keep to {easy}, with next to no pressure on the pedals.',
+      'This is the cheapest ride of the week, provided that it stays at {easy}.',
+    ],
+    endurance: [
+      'This adds {load} of aerobic work for little fatigue. Spend most of it at {easy}.',
+      'Easy volume is what lets you absorb hard work. Sit at about {easy}.',
+      'Time at about {easy} teaches your muscles to spare carbohydrate.',
+      'Regular easy riding is the cheapest fitness there is. Cruise at {easy}.',
+      'Aim for about {easy}, with as little coasting as you can.',
+      'If you can talk in whole sentences at about {easy}, the pace is right.',
+      'Hills are where easy rides go wrong. Gear down early, and stay near {easy}.',
+      'Your heart pumps more with each beat after many hours at about {easy}.',
+      'Going harder than planned would add fatigue faster than fitness. Hold about {easy}.',
+      'Use this ride to check your position: loose grip, soft elbows, about {easy}.',
+      'Riding at about {easy} grows the small blood vessels that feed your muscles.',
+      'Even pressure matters more than speed here. Keep near {easy}, whatever the wind does.',
+      'Frequency counts for as much as length, and this is {load} more. Settle at about {easy}.',
+      'The last minutes should feel much like the first. Stay around {easy}.',
+      'No single ride at about {easy} shows in your figures, but a month of them does.',
+    ],
+    long_ride: [
+      'Duration trains fatigue resistance, and this is {load} of it. Hold about {easy}.',
+      'The last third of a long ride is where durability improves. Keep near {easy}, on the hills too.',
+      'Pacing decides how a long ride ends. Start at {easy}, and finish no slower.',
+    ],
+    late_efforts: [
+      '{work} of efforts late in a long ride tests your pace on tired legs. Cruise at {easy}, then work at {main}.',
+      'Late efforts show how well your fitness lasts. Ride them at {main}, and the rest at {easy}.',
+      'What you save early, you can spend late. Keep to {easy} until the efforts at {main}.',
+    ],
+    group_ride: [
+      'I count your group ride as a hard day, at about {load}. There are no targets.',
+      'A group supplies surges that are hard to copy alone. Turn for home on time.',
+      'Sitting on a wheel saves about a third of your effort, so use that when you tire.',
+      'Ignore the numbers, and keep to the planned time.',
+      'Short turns on the front cost far less than one long one.',
+      'The surges make this a hard day, however gentle its average looks.',
+    ],
+    openers: [
+      '{work} of intensity keeps you sharp and adds almost no fatigue. Ride each effort at {main}.',
+      'A few brief efforts stop rested legs from going flat. Touch {main}, then go back to easy.',
+      'These efforts prime you rather than train you. Keep them to {main}, and add nothing.',
+    ],
+    test: [
+      'Every target rests on your threshold, so we measure it. Start near {main} and finish with nothing left. {result}',
+      'A test gives a true reading only if it is evenly paced. Begin near {main}, and lift it late. {result}',
+    ],
+    tempo: [
+      '{work} of tempo builds muscular endurance at a modest cost. Hold {main}.',
+      'Tempo raises the pace that you can hold for hours. Settle at {main}, at {cadence}.',
+      'This is firm riding, not hard riding. Going over {main} only adds fatigue.',
+      'Tempo is the bridge from easy riding to intervals. Keep it at {main}.',
+    ],
+    sweet_spot: [
+      '{work} at sweet spot gives most of the gain of threshold for less fatigue. Ride it at {main}.',
+      'Sweet spot has the best return per minute that I can offer. Hold {main}, at {cadence}.',
+      'Time just under threshold pushes it up from below. Keep to {main}, as evenly as you can.',
+      'The gain here comes from minutes, not from extra effort. Stay at {main}.',
+      'Judge this one by its last effort, which should match the first at {main}.',
+    ],
+    big_gear: [
+      'Steep roads force a low cadence, so we train it: {main} at {cadence}.',
+      '{work} in a big gear builds the force that climbing needs. Hold {main} at {cadence}, then lift to {peak}.',
+      'Slow pedalling recruits more muscle for the same pace. Stay seated at {main} and {cadence}.',
+    ],
+    threshold: [
+      '{work} at threshold is the most direct way to raise it. Target {main}.',
+      'Work at threshold extends how long you can stay there. Ease up to {main}, then hold it level.',
+      'This trains you to clear lactate as fast as you make it. Ride at {main} and {cadence}.',
+      'Even pacing tells me more than a big start, so keep every effort at {main}.',
+    ],
+    over_unders: [
+      'Crossing threshold and back trains you to recover under load. Unders are at {main}, and overs at {peak}.',
+      '{work} around threshold mirrors real changes of pace. Lift to {peak}, then settle at {main}.',
+      'The unders matter most: after each spell at {peak}, drop only to {main}.',
+    ],
+    climbing: [
+      'Climbs reward a steady effort, so here is {work} of it. Stay seated at {main} and {cadence}.',
+      'This rehearses a climb: an even {main} at {cadence}, and {peak} over the top.',
+      'A surge costs least when the pace around it is steady. Hold {main} at {cadence}, and surge at {peak}.',
+    ],
+    race_simulation: [
+      'Races turn on one pattern: attack at {peak}, then hold the gap at {main}.',
+      'This is {work} of the efforts that decide a race. Go clear at {peak}, and settle at {main}.',
+    ],
+    vo2_long: [
+      '{work} at VO2 max lifts the ceiling above your threshold. Ride it at {main}.',
+      'Efforts this long keep oxygen uptake near its peak. Hold {main}, at {cadence}.',
+      'A fast start costs you the finish, so ride every effort at {main}.',
+      'The later efforts bring most of the gain. Work at {main}, and recover fully.',
+    ],
+    vo2_short: [
+      'Short rests keep oxygen uptake high, so you collect {work} of hard work. Hit {main} on each burst.',
+      'Broken efforts reach VO2 max with less strain on the legs. Hold {main}, in the early bursts too.',
+      'This is the rhythm of a circuit race: {main}, a short breather, and again.',
+    ],
+    hill_repeats: [
+      'Short climbs are decided at VO2 max. Ride them at {main} and {cadence}.',
+      '{work} of hard climbing raises your ceiling. Hold {main} at {cadence}, and finish at {peak}.',
+      'A gradient makes a hard effort easier to hold level. Keep to {main}, at {cadence}.',
+    ],
+    anaerobic: [
+      'These efforts enlarge the reserve that you spend above threshold. Ride each at {main}.',
+      '{work} well above VO2 max trains you to repeat attacks. Aim for {main}, and take all of the rest.',
+      'Quality matters more than count here: stop if you fall well short of {main}.',
+    ],
+    sprints: [
+      'Maximal efforts recruit fibres that steady riding never reaches. Sprint at {main}.',
+      'Peak power improves only when each sprint starts fresh, so take all of the rest.',
+      'Most of a sprint is won in its first pedal strokes. Give those {main}.',
+      'Speed is force times cadence, so wind each sprint up through {cadence}.',
+    ],
+  },
+  occasions: {
+    up: [
+      'It is one measured step on from {last}.',
+      'After {last}, this is the next increment.',
+      'It asks a little more than {last}.',
+    ],
+    same: [
+      'It is about as difficult as {last}.',
+      'It holds the level of {last}.',
+      'The load is much that of {last}.',
+    ],
+    down: [
+      'It is lighter than {last}, on purpose.',
+      'It asks less than {last}.',
+      'I have set it below {last}.',
+    ],
+    felt_easy: ['You had plenty left after {last}, so I have moved you on.'],
+    struggled: ['{last} was at your limit, so this one asks no more.'],
+    base: [
+      'Base work now sets how much you can handle later.',
+      'Load rises slowly in base, so that tendons keep up with lungs.',
+      'Aerobic gains take the longest, which is why they come first.',
+    ],
+    build: [
+      'This block turns your base into specific fitness.',
+      'Some fatigue is expected in the build.',
+      'The build works only if each ride stays on target.',
+    ],
+    peak: [
+      'This is the last block in which fitness can still rise.',
+      'Load is near its highest, so sleep and food count as training.',
+      'In the peak block, precision beats extra effort.',
+    ],
+    recovery: [
+      'A lighter week is when training becomes fitness.',
+      'Load is down on purpose this week.',
+      'Lighter days now make room for the next step.',
+    ],
+    taper: [
+      'In the taper, fatigue falls much faster than fitness.',
+      'Volume is down so that form can rise for your event.',
+      'Extra work this close to the event would only cost form.',
+    ],
+    comeback: [
+      'After a break, load goes back up in steps.',
+      'I have kept it light while you find your rhythm again.',
+      'A gradual return costs less than a setback.',
+    ],
+  },
+};

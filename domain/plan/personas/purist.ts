@@ -1,0 +1,163 @@
+import type { Persona } from './persona';
+
+/** Spare and firm; easy is easy and hard is hard. */
+export const PURIST: Persona = {
+  name: 'The Purist',
+  style: 'Polarized',
+  philosophy: 'About 80% truly easy and up to 20% properly hard, with almost nothing in between.',
+  mix: { easyPct: 80, moderatePct: 0, hardPct: 20 },
+  picks: {
+    staple: 'vo2_long',
+    steady: 'threshold',
+    hills: 'hill_repeats',
+    extra: 'vo2_short',
+    gentle: 'endurance',
+  },
+  lateEffortPct: { hard: 96, light: 96 },
+  mostHardShare: 0.22,
+  notes: {
+    recovery: [
+      'This is rest, taken on a bike. Stay at {easy}.',
+      'Turn the legs over at {easy}. Nothing more.',
+      'If {easy} feels too slow, it is right.',
+      'Keep to {easy}. Let everyone pass.',
+      'Small gear, {easy}, home.',
+      'Ride at {easy}, as if carrying eggs.',
+      'There is nothing to prove at {easy}.',
+      'Spin at {easy}, then put your feet up.',
+    ],
+    endurance: [
+      'Easy riding builds the engine. Stay around {easy}.',
+      'Easy days pay for hard days. Keep near {easy}, even uphill.',
+      'Most good training is quiet and unremarkable. Settle at about {easy}.',
+      'The discipline here is holding back, to about {easy}.',
+      'Ride at about {easy}. Chase no one.',
+      'If you cannot talk, you are over {easy}.',
+      'About {easy}. Brisk is not hard.',
+      'Speed means nothing on this ride. Hold about {easy}.',
+      'Soft hands, still shoulders, about {easy}.',
+      'The middle ground tempts everyone. Stay under it, near {easy}.',
+      'Come home able to do it again. About {easy} will see to that.',
+      'Hours at about {easy} are never wasted.',
+      'Let the hill slow you down. Stay near {easy}.',
+      'Patience, at about {easy}.',
+      'Pedal all the way, at about {easy}. That is the whole task.',
+    ],
+    long_ride: [
+      'Nothing replaces a long, easy ride. Stay around {easy}.',
+      'Let the distance do the work, not the pace. Keep near {easy}.',
+      'Ride at about {easy}, and come home with something left.',
+    ],
+    late_efforts: [
+      'Long and easy at {easy}, then hard at {main}. Nothing between.',
+      'Anyone can ride hard when fresh. Hold {easy}, and save {main} for the end.',
+      'The miles come first, at {easy}. Then {work} at {main}.',
+    ],
+    group_ride: [
+      'A group ride is never easy, so it counts as hard. No targets.',
+      'Company makes you ride hard. We plan for that.',
+      'Ride the hills hard, and sit in for the rest.',
+      'Go home on time, whatever the others do.',
+      'Take your turn. Do not take theirs.',
+      'This is a hard day. Let it be one.',
+    ],
+    openers: [
+      'Wake the legs. Do not tire them. Touch {main}, then ride easy.',
+      'A reminder of speed, and no more. Each at {main}.',
+      'Lift to {main}. Finish wanting more.',
+    ],
+    test: [
+      'To keep easy and hard apart, we must know where the line is. Begin near {main}. End empty. {result}',
+      'One honest effort. Start near {main}, and leave nothing. {result}',
+    ],
+    tempo: ['Tempo is the middle ground. Visit it rarely, at {main}.', 'Hold {main}, and no more.'],
+    sweet_spot: [
+      'Sweet spot is not my way, but it is honest work. Hold {main}.',
+      'Ride it at {main}, and treat it as a hard day.',
+    ],
+    big_gear: [
+      'A big gear, turned slowly: {main} at {cadence}.',
+      'Press, do not stamp. Hold {main} at {cadence}.',
+    ],
+    threshold: [
+      'This is what the easy days were for. Work at {main}.',
+      'Long, hard efforts teach you to stay at your limit. Hold {main} from first to last.',
+      '{work} of real work, at {main}. Rest very easy.',
+      'Find {main} at {cadence}. Stay there.',
+    ],
+    over_unders: [
+      'Hard at {main}, then harder at {peak}. You learn to recover without resting.',
+      'The road never holds one pace. Rise to {peak}. Return to {main}, not below.',
+      'Under at {main}, over at {peak}. Neither is a rest.',
+    ],
+    climbing: [
+      'A climb hides nothing. Seated at {main} and {cadence}, over the top at {peak}.',
+      'You learn to climb by climbing: {work} of it, at {main} and {cadence}.',
+      'Still shoulders at {main}. Turn the gear at {cadence}.',
+    ],
+    race_simulation: [
+      'Attack at {peak}, hold at {main}. That is racing.',
+      'Practise the move before you need it. Go clear at {peak}, stay clear at {main}.',
+    ],
+    vo2_long: [
+      'Hard means hard: {work} at {main}.',
+      'These efforts raise the ceiling. Work at {main}, and barely pedal afterwards.',
+      'Hold {main}. End as you began.',
+      'Breathe deep at {main} and {cadence}. Count only this effort.',
+    ],
+    vo2_short: [
+      'Short bursts at {main}, short rests. The heart never comes down.',
+      '{work} of hard riding, in pieces you can bear. On at {main}. Off means off.',
+      'Every burst at {main}, the first no harder than the last.',
+    ],
+    hill_repeats: [
+      'Up at {main} and {cadence}. Down as slowly as you like.',
+      'One hill, again and again. Seated at {main} and {cadence}, standing at {peak}.',
+      'The hill sets the terms. Meet it at {main} and {cadence}.',
+    ],
+    anaerobic: [
+      'Brief and severe, at {main}. This is how attacks are made.',
+      'A little of this goes a long way: {work} at {main} is enough.',
+      'Commit to {main}. Stop when you cannot reach it.',
+    ],
+    sprints: [
+      'All or nothing: the purest workout there is.',
+      'Speed comes from full effort on fresh legs. Take the whole rest.',
+      'Sprint at {main}. Then hardly pedal.',
+      'Wind the gear through {cadence}. Hold nothing back.',
+    ],
+  },
+  occasions: {
+    up: ['One step on from {last}.', 'More than {last}. Not much more.', 'After {last}, this.'],
+    same: ['The same weight as {last}.', 'No harder than {last}. Do it well.', 'We stay level with {last}.'],
+    down: ['Less than {last}, by design.', 'Lighter than {last}.', 'A step back from {last}.'],
+    felt_easy: ['{last} did not trouble you. So we move on.'],
+    struggled: ['{last} took all you had. We add nothing.'],
+    base: [
+      'Base takes patience.',
+      'It is early. There is no hurry.',
+      'What you lay down now carries the season.',
+    ],
+    build: [
+      'In the build, the contrast matters most.',
+      'Tired legs are part of the build.',
+      'The middle of a plan is where it is won.',
+    ],
+    peak: [
+      'This is the last full block. Waste nothing.',
+      'These are big weeks. Sleep well.',
+      'The goal is near. Change nothing.',
+    ],
+    recovery: ['You grow in the light week.', 'Let the work settle.', 'Rest is part of the work.'],
+    taper: [
+      'Arrive fresh.',
+      'In the taper, less is the training.',
+      'Restless legs before an event are a good sign.',
+    ],
+    comeback: [
+      'You have been off. Return slowly.',
+      'Lost days are not made up.',
+      'First the habit, then the load.',
+    ],
+  },
+};

@@ -1,0 +1,251 @@
+// The calendar that the planner works on: one entry a day, in whole weeks, from four weeks ago to the plan's end.
+import { groupBy, keyBy, sumBy } from 'es-toolkit';
+
+import { datesThrough, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
+import { recoveryDays } from '../events/recovery';
+import { afterRest, loadAfter, NO_FITNESS } from '../load/fitness';
+import { inForce, type OriginalWorkout } from '../plan/changes';
+import { type GoalTable, goalTable } from '../plan/goals';
+import { LEVEL_LIMITS, type LevelLimits } from '../plan/level-limits';
+import { type Persona, PERSONAS } from '../plan/personas';
+import { prescribe } from '../plan/prescribe';
+import type { LoadedDay, Violation } from '../plan/safety';
+import type { Phase } from '../plan/season';
+import { type Calibration, isLost, type Recipe, type WorkoutFamily } from '../plan/workout';
+import { RANGES, type SeasonEvent, timeOffOn } from '../rider';
+import { build } from '../workouts/build';
+import { idOf } from '../workouts/library';
+import type { NotedWorkout } from '../workouts/notes';
+import { fixedWorkouts, lookBackFrom, newWorkout } from './choices';
+import { calibrationOn } from './factor';
+import { morningFitness } from './fitness';
+import { type DraftDay, type PlanWorkout, type Replanning, rideOf } from './state';
+import { timeOffOf } from './time-off';
+
+/** `basics` is a beginner's first fortnight, and `easing` the week before a taper. */
+export type Stage = 'loading' | 'basics' | 'comeback' | 'recovery' | 'easing' | 'taper';
+
+/** What the coach means a day for, before any figure is known. */
+export interface Slot {
+  family: WorkoutFamily;
+  /** Its place on the week's menu, which a test or a gentler workout may fill. */
+  purpose: WorkoutFamily;
+  minutes: number;
+  isKey: boolean;
+  mayBeHard: boolean;
+}
+
+export interface Day extends LoadedDay {
+  index: number;
+  event: SeasonEvent | undefined;
+  /** The rider gave this very date its minutes. */
+  isOneOff: boolean;
+  /** Past, ridden, or the rider's own. */
+  fixed: PlanWorkout[];
+  /** The load of its rides, its event and its fixed workouts. */
+  fixedTss: number;
+  /** What is left for the coach. */
+  freeMinutes: number;
+
+  phase: Phase;
+  stage: Stage;
+  /** How many loading weeks have gone before. */
+  turn: number;
+  ceiling: 'none' | 'not_hard' | 'easy';
+  slot: Slot | null;
+
+  /** The coach's workout. */
+  session: NotedWorkout | null;
+  /** Where the session was written before. */
+  drafted?: DraftDay;
+  /** The difficulty that the rider's level calls for. */
+  asked?: number;
+  /** The day has begun, so only the rider changes it. */
+  isLocked?: boolean;
+  makesUp?: OriginalWorkout;
+  /** The rules for which the session was eased. */
+  easedFor: Violation[];
+}
+
+export interface Planning {
+  state: Replanning;
+  days: Day[];
+  todayIndex: number;
+  /** Those before the first day too. */
+  fixed: PlanWorkout[];
+  limits: LevelLimits;
+  persona: Persona;
+  goal: GoalTable;
+  goalEvent: SeasonEvent | undefined;
+  /** Of a usual week's six longest days. */
+  weekMinutes: number;
+  /** From tomorrow on. */
+  calibration: Calibration;
+  prescribed(recipe: Recipe, date: LocalDate): NotedWorkout;
+}
+
+export function setSession({ prescribed }: Planning, day: Day, recipe: Recipe | null): void {
+  day.session = recipe && prescribed(recipe, day.date);
+  day.workouts = day.fixed.filter((workout) => !isLost(workout));
+  if (day.session) day.workouts.push(day.session);
+  day.tss = day.fixedTss + (day.session?.plannedTss ?? 0);
+}
+
+/** Runs the load of these days forward from the evening before them. */
+export function project(days: Day[], [first, last]: [number, number]): void {
+  for (let index = first; index <= last && index < days.length; index++) {
+    const day = days[index];
+    ({ ctl: day.ctl, atl: day.atl } = loadAfter(days[index - 1], day.date, day.tss));
+  }
+}
+
+export function weekOf({ days }: Planning, { index }: Day): Day[] {
+  return days.slice(index - (index % 7), index - (index % 7) + 7);
+}
+
+/** A workout keeps its id while its day and family stay, also if it goes and comes back. */
+export function idFor(
+  { state, fixed }: Pick<Planning, 'state' | 'fixed'>,
+  date: LocalDate,
+  family: WorkoutFamily,
+): string {
+  const isFree = (id: string): boolean => fixed.every((workout) => workout.id !== id);
+  let id = state.workouts.find((each) => each.date === date && each.family === family && !each.original)?.id;
+  for (let name = `${date} ${family}`; !id || !isFree(id); name += '+') id = state.newId(name);
+  return id;
+}
+
+function prescriber(state: Replanning): Pick<Planning, 'calibration' | 'prescribed'> {
+  const [todays, calibration] = [0, 1].map((days) => calibrationOn(state, plusDays(state.today, days)));
+  const known = new Map<string, NotedWorkout>();
+  return {
+    calibration,
+    prescribed(recipe, date) {
+      const isToday = date === state.today;
+      const key = `${idOf(recipe)} ${recipe.set?.restSec} ${recipe.carbsG} ${(isToday || recipe.written) && date}`;
+      const workout =
+        known.get(key) ?? prescribe({ ...build(recipe), recipe }, isToday ? todays : calibration);
+      known.set(key, workout);
+      return workout;
+    },
+  };
+}
+
+function fixedTssOf(state: Replanning, date: LocalDate, fixed: PlanWorkout[], event?: SeasonEvent): number {
+  const ridden = state.ridden.get(date)?.tss ?? 0;
+  const unmeasured = fixed.filter((workout) => !isLost(workout) && !rideOf(state, workout)?.tss);
+  return (
+    Math.max(ridden, event && date >= state.today ? event.tss : 0) +
+    sumBy(unmeasured, (each) => each.plannedTss)
+  );
+}
+
+/** Works back from this morning, so that the rules can see how fast fitness has lately risen. */
+function projectBack(state: Replanning, past: Day[]): void {
+  const { knownFrom, ...morning } = morningFitness(state);
+  let { ctl } = morning;
+  for (const day of past.toReversed()) {
+    Object.assign(day, { ctl, atl: morning.atl });
+    if (day.date < knownFrom) continue;
+    ctl = (ctl - loadAfter(NO_FITNESS, day.date, day.tss).ctl) / afterRest({ ctl: 1, atl: 1 }, 1).ctl;
+  }
+}
+
+/** Lays the rider's facts out day by day. */
+export function layFacts(state: Replanning): Planning {
+  const { today, plan, availability, changes } = state;
+  const { workouts: fixed, closedDates } = fixedWorkouts(state);
+  const { calibration, prescribed } = prescriber(state);
+  const fixedOn = groupBy(fixed, ({ date }) => date);
+  const eventOn = keyBy(state.events, ({ date }) => date);
+  const setOn = keyBy(inForce(changes, 'day'), ({ cause }) => cause.date);
+  const timeOff = timeOffOf(changes);
+  const lastDate = latestOf(today, plan.end, ...Object.keys(fixedOn));
+
+  function groupRide(date: LocalDate, minutes: number): PlanWorkout {
+    const recipe: Recipe = { family: 'group_ride', minutes };
+    const id = idFor({ state, fixed }, date, recipe.family);
+    const placed = {
+      id,
+      date,
+      recipe,
+      purpose: null,
+      isKey: false,
+      isEased: false,
+      makeUpFor: null,
+      movedFrom: null,
+    };
+    return newWorkout(state, placed, prescribed(recipe, date));
+  }
+
+  /** A group ride that the rider gives to a date opens it again, unless they have decided about that one too. */
+  function isClosed(date: LocalDate): boolean {
+    if (!closedDates.has(date) || !setOn[date]?.cause.isGroupRide) return closedDates.has(date);
+    const later = changes.slice(changes.indexOf(setOn[date]));
+    return inForce(later, 'skip', 'move', 'swap', 'resize', 'ease', 'complete').some(
+      ({ cause }) => cause.original.date === date && cause.original.purpose === null,
+    );
+  }
+
+  const days = datesThrough(lookBackFrom(today), plusDays(mondayOf(lastDate), 6)).map((date, index): Day => {
+    const given = setOn[date]?.cause ?? availability.find(({ weekday }) => weekday === (index + 1) % 7);
+    const minutes = given?.minutes ?? 0;
+    const event: SeasonEvent | undefined = eventOn[date];
+    const absence = timeOffOn(timeOff, date)?.kind ?? null;
+    const own = fixedOn[date] ?? [];
+    const isRidden = own.some(({ status, original }) => status === 'done' && !original);
+    const isOpen =
+      date >= today && date <= plan.end && minutes > 0 && !absence && !event && !isRidden && !isClosed(date);
+    if (isOpen && given.isGroupRide) own.push(groupRide(date, minutes));
+
+    const workouts = own.filter((workout) => !isLost(workout));
+    const left = minutes - sumBy(workouts, ({ plannedSec }) => plannedSec) / 60;
+    const fixedTss = fixedTssOf(state, date, own, event);
+    return {
+      date,
+      index,
+      minutes,
+      isOneOff: date in setOn,
+      timeOff: absence,
+      event,
+      hasEvent: !!event,
+      isAroundEvent: false,
+      isHard: state.ridden.get(date)?.isHard,
+      fixed: own,
+      workouts,
+      fixedTss,
+      tss: fixedTss,
+      ...NO_FITNESS,
+      freeMinutes: isOpen && left >= Math.min(minutes, RANGES.dayMinutes.min) ? Math.floor(left) : 0,
+      phase: 'base',
+      stage: 'loading',
+      turn: 0,
+      ceiling: 'none',
+      slot: null,
+      session: null,
+      easedFor: [],
+    };
+  });
+
+  for (const { event, index } of days) {
+    if (event) for (const day of days.slice(index, index + recoveryDays(event) + 1)) day.isAroundEvent = true;
+  }
+  const todayIndex = days.findIndex(({ date }) => date === today);
+  projectBack(state, days.slice(0, todayIndex));
+
+  const goalEvent = plan.goal.kind === 'event' ? eventOn[plan.end] : undefined;
+  const longestFirst = availability.map(({ minutes }) => minutes).sort((a, b) => b - a);
+  return {
+    state,
+    days,
+    todayIndex,
+    fixed,
+    limits: LEVEL_LIMITS[state.level],
+    persona: PERSONAS[plan.personaId],
+    goal: goalTable(plan.goal, goalEvent?.movingSec),
+    goalEvent,
+    weekMinutes: sumBy(longestFirst.slice(0, 6), (each) => each),
+    calibration,
+    prescribed,
+  };
+}

@@ -1,0 +1,180 @@
+// Gives each free day a purpose. It reads only the rider's facts, never their figures, so riding doesn't reshuffle a week.
+import { chunk, combinations, maxBy, minBy, range, sumBy } from 'es-toolkit';
+
+import { isHardDay } from '../plan/intensity';
+import type { Persona } from '../plan/personas';
+import { isLost, type WorkoutFamily } from '../plan/workout';
+import { isIntervalFamily } from '../workouts/interval-families';
+import type { Day, Planning, Slot } from './days';
+import { TAPER_DAYS } from './outline';
+
+const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 75, shortestLong: 90, shortestKeyLong: 60 };
+const KEY_WORKOUTS = 2;
+const DAYS_FOR_A_THIRD_HARD_DAY = 5;
+
+function easySlot({ days }: Planning, day: Day): Slot {
+  const before = days[day.index - 1];
+  const needsRest = before.timeOff === 'ill' || (before.event && before.event.priority !== 'C');
+  const family = needsRest ? 'recovery' : 'endurance';
+  const minutes = day.ceiling === 'easy' ? Math.min(day.freeMinutes, MINUTES.easyDay) : day.freeMinutes;
+  return { family, purpose: family, minutes, isKey: false, mayBeHard: false };
+}
+
+/** A lost workout still holds its place in the week, until its make-up takes that over. */
+export function isMeantHard({ fixed }: Planning, day: Day | undefined): boolean {
+  if (!day) return false;
+  if (day.hasEvent || day.slot?.mayBeHard) return true;
+  const held = day.fixed.filter(({ id }) => fixed.every(({ makeUpFor }) => makeUpFor !== id));
+  return isHardDay(held) || held.some(({ original, purpose }) => !original && isOnMenu(purpose));
+}
+
+function isOnMenu(purpose: WorkoutFamily | null): boolean {
+  return purpose !== null && purpose !== 'openers' && isIntervalFamily(purpose);
+}
+
+export function hasHardNeighbour(planning: Planning, { index }: Day): boolean {
+  return isMeantHard(planning, planning.days[index - 1]) || isMeantHard(planning, planning.days[index + 1]);
+}
+
+export function hardDaysLeft(planning: Planning, week: Day[]): number {
+  return planning.limits.hardDaysPerWeek - week.filter((day) => isMeantHard(planning, day)).length;
+}
+
+/** A rider who is free every day rests on the shortest, and Monday wins a tie. */
+function keepDayOff({ state }: Planning, week: Day[]): void {
+  const shortest = (days: Day[]): Day | undefined =>
+    minBy(days, ({ minutes, isOneOff }) => minutes + (isOneOff ? 1000 : 0));
+  const isGroupDay = ({ index }: Day): boolean =>
+    state.availability.some(({ weekday, isGroupRide }) => isGroupRide && weekday === (index + 1) % 7);
+  const usual = week.filter((day) => !day.isOneOff && !day.hasEvent && !isGroupDay(day));
+  const usualRest = week.every(({ minutes, hasEvent }) => minutes > 0 || hasEvent) && shortest(usual);
+  if (usualRest) usualRest.freeMinutes = 0;
+
+  const isBusy = ({ freeMinutes, hasEvent, fixed }: Day): boolean =>
+    freeMinutes > 0 || hasEvent || fixed.some((workout) => !isLost(workout) || workout.status === 'missed');
+  const rest = week.every(isBusy) && shortest(week.filter(({ freeMinutes }) => freeMinutes > 0));
+  if (rest) rest.freeMinutes = 0;
+}
+
+/** What the week's past workouts, and those that the rider took over, were for. */
+function usedPurposes({ fixed }: Planning, week: Day[]): (WorkoutFamily | null)[] {
+  return fixed
+    .map((workout) => workout.original ?? workout)
+    .filter(({ date }) => date >= week[0].date && date <= week[6].date)
+    .map(({ purpose }) => purpose);
+}
+
+function menuLeft(planning: Planning, week: Day[], { phase, turn }: Day): Pick<Slot, 'purpose' | 'isKey'>[] {
+  const { goal, persona, state } = planning;
+  const lists = phase === 'base' || phase === 'build' ? goal[phase] : (goal.peak ?? goal.build);
+  const menu = lists
+    .slice(0, state.availability.length >= DAYS_FOR_A_THIRD_HARD_DAY ? undefined : KEY_WORKOUTS)
+    .map((list, place) => {
+      const entry = list[turn % list.length];
+      const purpose =
+        entry in persona.picks ? persona.picks[entry as keyof Persona['picks']] : (entry as WorkoutFamily);
+      return { purpose, isKey: place < KEY_WORKOUTS };
+    });
+  for (const used of usedPurposes(planning, week).filter(isOnMenu)) {
+    // With no match this drops the last, and least important.
+    menu.splice(
+      menu.findIndex(({ purpose }) => purpose === used),
+      1,
+    );
+  }
+  return menu.slice(0, Math.max(0, hardDaysLeft(planning, week)));
+}
+
+function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefined {
+  if (usedPurposes(planning, week).includes('long_ride')) return undefined;
+  const suitable = open.filter(
+    ({ stage, ceiling }) => stage !== 'recovery' && stage !== 'taper' && ceiling !== 'easy',
+  );
+  const longest = maxBy(suitable.toReversed(), ({ freeMinutes }) => freeMinutes);
+  const least = planning.goal.lateEfforts === 'steady' ? MINUTES.shortestKeyLong : MINUTES.shortestLong;
+  // A longer group ride is the week's long ride already, and a much shorter day than the usual one is no long ride.
+  const groupMinutes = week
+    .flatMap(({ fixed }) => fixed.filter(({ family }) => family === 'group_ride'))
+    .map(({ recipe }) => recipe.minutes);
+  const usualMinutes = planning.state.availability
+    .filter(({ isGroupRide }) => !isGroupRide)
+    .map(({ minutes }) => Math.min(minutes, MINUTES.shortestLong));
+  return longest && longest.freeMinutes >= Math.max(least, ...groupMinutes, ...usualMinutes)
+    ? longest
+    : undefined;
+}
+
+/** As many as fit with a day between them, on roomy days, and away from the long ride. */
+function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day | undefined): Day[] {
+  const { state, goal } = planning;
+  const isWholeWeek = week.every(({ date, timeOff }) => date >= state.plan.start && !timeOff);
+  const mayTakeLongDay = goal.lateEfforts !== 'steady' && (isWholeWeek || state.availability.length === 1);
+  const longIndex =
+    (longDay ?? week.find(({ fixed }) => fixed.some(({ purpose }) => purpose === 'long_ride')))?.index ?? NaN;
+  const suitable = week.filter(
+    (day) =>
+      day.freeMinutes >= MINUTES.shortestHard &&
+      day.ceiling === 'none' &&
+      day.stage !== 'recovery' &&
+      (day !== longDay || (mayTakeLongDay && !day.isOneOff)) &&
+      !hasHardNeighbour(planning, day),
+  );
+  const merit = ({ index, freeMinutes }: Day): number => {
+    const daysAfterLong = (index - longIndex + 7) % 7;
+    const penalty = { 0: 500, 1: 60, 6: 20 }[daysAfterLong] ?? 0;
+    return 1000 + Math.min(freeMinutes, MINUTES.roomyHard) - penalty - (index % 7) / 10;
+  };
+  // Sunday and Monday are neighbours too, since next week is likely to be the same.
+  const areApart = (days: Day[]): boolean =>
+    days.every(({ index }) => days.every((other) => (other.index - index + 7) % 7 !== 1));
+  const options = range(most + 1).flatMap((count) => combinations(suitable, count));
+  return maxBy(options.filter(areApart), (days) => sumBy(days, merit)) ?? [];
+}
+
+function layOutWeek(planning: Planning, week: Day[]): void {
+  const { state, goal, persona } = planning;
+  keepDayOff(planning, week);
+  const open = week.filter(({ freeMinutes }) => freeMinutes > 0);
+  if (open.length === 0) return;
+  for (const day of open) day.slot = easySlot(planning, day);
+
+  const longDay = longDayOf(planning, week, open);
+  const menu = menuLeft(planning, week, open[0]);
+  const hardDays = hardDaysOf(planning, week, menu.length, longDay);
+  for (const [place, day] of hardDays.entries()) {
+    const isGentle = day.stage === 'basics' || day.stage === 'comeback';
+    const family = isGentle ? persona.picks.gentle : menu[place].purpose;
+    day.slot = { ...menu[place], family, minutes: day.freeMinutes, mayBeHard: true };
+  }
+
+  if (!longDay || hardDays.includes(longDay)) return;
+  longDay.slot = {
+    family: 'long_ride',
+    purpose: 'long_ride',
+    minutes: longDay.freeMinutes,
+    isKey: state.plan.goal.kind === 'event' || goal.lateEfforts === 'steady',
+    mayBeHard:
+      !!goal.lateEfforts &&
+      longDay.ceiling === 'none' &&
+      hardDaysLeft(planning, week) > 0 &&
+      !hasHardNeighbour(planning, longDay) &&
+      !(longDay === week[6] && isMeantHard(planning, week[0])),
+  };
+}
+
+/** The last ride before an A or B event wakes the legs. */
+function placeOpeners({ days }: Planning): void {
+  for (const { event, index } of days) {
+    if (!event || event.priority === 'C') continue;
+    const last = days
+      .slice(Math.max(0, index - (event.priority === 'A' ? TAPER_DAYS : 3)), index)
+      .findLast(({ slot }) => slot);
+    if (last?.slot?.family === 'endurance' && !last.isAroundEvent)
+      last.slot = { ...last.slot, family: 'openers', purpose: 'openers' };
+  }
+}
+
+export function layOutWeeks(planning: Planning): void {
+  for (const week of chunk(planning.days, 7)) layOutWeek(planning, week);
+  placeOpeners(planning);
+}

@@ -1,0 +1,103 @@
+// A missed or skipped key workout moves to the first day within a week that can safely take it.
+import { daysBetween } from '../calendar';
+import type { OriginalWorkout } from '../plan/changes';
+import { findViolations, illnessBefore } from '../plan/safety';
+import { FAMILY_ZONES } from '../plan/workout';
+import { leastMinutes, resized } from '../workouts/refit';
+import { unridden } from './choices';
+import { type Day, type Planning, setSession } from './days';
+import type { Draft } from './draft';
+import { makeSafe, spanOf } from './ease';
+
+export const MAKE_UP_DAYS = 7;
+/** A long ride is only made up where this much of it fits. */
+const LEAST_LONG_SHARE = 0.7;
+
+/** The key workouts that call for a make-up, whether or not they have one. */
+export function owedWorkouts({ state, days }: Planning): OriginalWorkout[] {
+  return days.flatMap((day) =>
+    day.fixed.flatMap((workout) => {
+      const lost = unridden(workout);
+      if (!lost || lost.makeUpFor || day.timeOff) return [];
+      const wasMatched = (state.ridden.get(day.date)?.tss ?? 0) >= workout.plannedTss && workout === lost;
+      const isDeclined = state.changes.some(
+        ({ cause, isUndone }) => isUndone && cause.kind === 'missed' && cause.workoutId === lost.id,
+      );
+      return wasMatched || isDeclined ? [] : lost;
+    }),
+  );
+}
+
+function canTake({ days }: Planning, day: Day, lost: OriginalWorkout): boolean {
+  const { slot, session, index } = day;
+  const { family, minutes } = lost.recipe;
+  const gap = daysBetween(lost.date, day.date);
+  if (
+    !slot ||
+    day.makesUp ||
+    gap < 1 ||
+    gap > MAKE_UP_DAYS ||
+    day.ceiling !== 'none' ||
+    day.stage === 'taper'
+  )
+    return false;
+  // Nothing is made up after an illness.
+  if (illnessBefore(days, index)) return false;
+
+  const isNextWeek = gap > index % 7;
+  const isSameKind = FAMILY_ZONES[slot.family] === FAMILY_ZONES[family] && slot.family !== 'test';
+  const isEasy = !session || (!slot.isKey && session.zone === 'endurance' && !slot.mayBeHard);
+  const fits =
+    slot.minutes >= (family === 'long_ride' ? LEAST_LONG_SHARE * minutes : leastMinutes(lost.recipe));
+  return fits && (isEasy || (isNextWeek && (isSameKind || (family === 'test' && slot.mayBeHard))));
+}
+
+/** Easy rides may give way to it, but no other key workout. */
+function tryOn(planning: Planning, window: Day[], day: Day, lost: OriginalWorkout): boolean {
+  const before = window.map(({ session, easedFor }) => ({
+    recipe: session?.recipe ?? null,
+    easedFor: [...easedFor],
+  }));
+  const minutes = Math.min(lost.recipe.minutes, day.freeMinutes);
+  for (const length of new Set([
+    minutes,
+    Math.min(minutes, Math.max(leastMinutes(lost.recipe), Math.ceil((LEAST_LONG_SHARE * minutes) / 5) * 5)),
+  ])) {
+    setSession(planning, day, length === lost.recipe.minutes ? lost.recipe : resized(lost.recipe, length));
+    makeSafe(
+      planning,
+      window,
+      window.filter((other) => other !== day && !other.isLocked && !other.makesUp && !other.slot?.isKey),
+    );
+    const violations = findViolations(planning.days, spanOf(window), planning.limits);
+    if (!violations.some(({ from, to }) => from <= day.date && day.date <= to)) return true;
+    for (const [place, other] of window.entries()) {
+      setSession(planning, other, before[place].recipe);
+      other.easedFor = [...before[place].easedFor];
+    }
+  }
+  return false;
+}
+
+export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWorkout[], draft: Draft): void {
+  const { days, fixed, state } = planning;
+  for (const lost of owed) {
+    if (daysBetween(lost.date, window[0].date) > MAKE_UP_DAYS) continue;
+    if (fixed.some(({ makeUpFor }) => makeUpFor === lost.id) || days.some(({ makesUp }) => makesUp === lost))
+      continue;
+
+    // One that the rider has seen never comes sooner, and once its day has begun it stays.
+    const seen = [...draft.locked, ...draft.days].find(
+      ({ slot, date }) => slot === lost.id && date >= state.today,
+    );
+    const wanted = seen?.recipe ? { ...lost, recipe: seen.recipe } : lost;
+    const hasBegun = !!seen && draft.locked.includes(seen);
+    const day = window.find((each) => {
+      if (each.date < (seen?.date ?? '') || !canTake(planning, each, lost)) return false;
+      if (!hasBegun || each.date !== state.today) return tryOn(planning, window, each, wanted);
+      setSession(planning, each, wanted.recipe);
+      return true;
+    });
+    if (day) day.makesUp = lost;
+  }
+}

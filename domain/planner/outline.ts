@@ -1,0 +1,148 @@
+// The season's shape: its phases, which weeks load and which recover, and the days that must stay easy.
+import { chunk, maxBy } from 'es-toolkit';
+
+import { daysBetween, mondayOf, plusDays } from '../calendar';
+import { recoveryDays } from '../events/recovery';
+import { inForce } from '../plan/changes';
+import { AFTER_ILLNESS, easyDaysAfter, illnessBefore } from '../plan/safety';
+import type { OutlineWeek, Phase } from '../plan/season';
+import type { Day, Planning, Stage } from './days';
+import { timeOffOf } from './time-off';
+
+export const TAPER_DAYS = 7;
+export const BASICS_DAYS = 14;
+/** A break this long is followed by a gentle week. */
+export const LONG_BREAK_DAYS = 14;
+/** A break this long stands in for a recovery week. */
+const RESTFUL_BREAK_DAYS = 5;
+const MOST_LOADING_WEEKS = 3;
+const FROM_WEEK_MINUTES = { recoveryWeeks: 180, easing: 360 };
+/** The share of the plan at which each phase ends. */
+const PHASE_ENDS = { base: 0.4, build: 0.75 };
+const EASY_DAYS_BEFORE = { A: 2, B: 3, C: 1 };
+
+function mark(
+  days: Day[],
+  from: number,
+  count: number,
+  change: Partial<Pick<Day, 'stage' | 'ceiling'>>,
+): void {
+  for (const day of days.slice(Math.max(0, from), Math.max(0, from + count))) Object.assign(day, change);
+}
+
+/** Later marks outrank earlier ones. */
+function markDays({ state, days, weekMinutes }: Planning): void {
+  const { plan, changes, memory, level } = state;
+  const indexOf = (date: string): number => daysBetween(days[0].date, date);
+  const end = indexOf(plan.end);
+
+  if (level === 'beginner') mark(days, indexOf(memory.firstDay), BASICS_DAYS, { stage: 'basics' });
+  for (const { kind, from, to } of timeOffOf(changes)) {
+    const isLong =
+      daysBetween(from, to) + 1 >= (kind === 'ill' ? AFTER_ILLNESS.lightFromDays : LONG_BREAK_DAYS);
+    if (isLong) mark(days, indexOf(to) + 1, 7, { stage: 'comeback' });
+  }
+  for (const { cause } of inForce(changes, 'restart', 'recovery_week'))
+    mark(days, indexOf(cause.from), 7, { stage: cause.kind === 'restart' ? 'comeback' : 'recovery' });
+  if (plan.goal.kind === 'focus') mark(days, end - 6, 7, { stage: 'recovery' });
+  else {
+    if (weekMinutes >= FROM_WEEK_MINUTES.easing)
+      mark(days, end - 2 * TAPER_DAYS, TAPER_DAYS, { stage: 'easing' });
+    mark(days, end - TAPER_DAYS, TAPER_DAYS + 1, { stage: 'taper' });
+  }
+
+  const events = days.flatMap(({ event, index }) => (event ? { ...event, index } : []));
+  for (const event of events) mark(days, event.index + 1, recoveryDays(event), { ceiling: 'not_hard' });
+  for (const event of events) {
+    const { index, priority } = event;
+    mark(days, index - EASY_DAYS_BEFORE[priority], EASY_DAYS_BEFORE[priority], { ceiling: 'easy' });
+    if (priority !== 'C') mark(days, index + 1, recoveryDays(event), { ceiling: 'easy' });
+    if (priority === 'A') mark(days, index + 1, recoveryDays(event), { stage: 'recovery' });
+  }
+  for (const { cause } of inForce(changes, 'skip', 'ease')) {
+    const isSore = cause.kind === 'skip' ? cause.isTired : cause.legs === 'sore';
+    if (isSore) mark(days, indexOf(cause.date) + 1, 1, { ceiling: 'easy' });
+  }
+  for (const day of days) {
+    const illness = illnessBefore(days, day.index);
+    if (illness && illness.dayBack <= easyDaysAfter(illness.length)) day.ceiling = 'easy';
+  }
+}
+
+function isMostly(week: Day[], isSo: (day: Day) => boolean): boolean {
+  return week.filter(isSo).length > week.length / 2;
+}
+
+/** The weeks that are light for a reason of their own. A break that straddles two weeks makes one of them so. */
+function lightWeeks({ state }: Planning, weeks: Day[][]): Set<Day[]> {
+  const loading: Stage[] = ['loading', 'basics'];
+  const light = weeks.filter(
+    (week) =>
+      week.filter(({ timeOff }) => timeOff).length >= RESTFUL_BREAK_DAYS ||
+      isMostly(
+        week.filter(({ timeOff }) => !timeOff),
+        ({ stage }) => !loading.includes(stage),
+      ),
+  );
+  const straddled = timeOffOf(state.changes)
+    .filter(({ from, to }) => daysBetween(from, to) + 1 >= RESTFUL_BREAK_DAYS)
+    .flatMap(({ from, to }) => {
+      const daysOff = (week: Day[]): number => week.filter(({ date }) => from <= date && date <= to).length;
+      const most = maxBy(weeks, daysOff);
+      return most && daysOff(most) >= 3 ? [most] : [];
+    });
+  return new Set([...light, ...straddled]);
+}
+
+/** Shares the weeks before the next light one evenly among as few blocks as will do. */
+function blockLength(weeks: number): number {
+  const recoveryWeeks = Math.floor(weeks / (MOST_LOADING_WEEKS + 1));
+  return Math.ceil((weeks - recoveryWeeks) / (recoveryWeeks + 1));
+}
+
+function phaseOf({ state: { plan } }: Planning, week: Day[]): Phase {
+  if (isMostly(week, ({ stage }) => stage === 'taper' || stage === 'easing')) return 'taper';
+  const share =
+    daysBetween(plan.goalStart, week[week.length - 1].date) / daysBetween(plan.goalStart, plan.end);
+  if (share <= PHASE_ENDS.base) return 'base';
+  return share <= PHASE_ENDS.build ? 'build' : 'peak';
+}
+
+/** Marks each day's phase, stage and ceiling, and returns the plan's weeks. Past weeks stay as they were. */
+export function outlineSeason(planning: Planning): OutlineWeek[] {
+  const { plan, today } = planning.state;
+  markDays(planning);
+  const weeks = chunk(planning.days, 7)
+    .map((week) => week.filter(({ date }) => date >= plan.start && date <= plan.end))
+    .filter((week) => week.length > 0);
+  const light = lightWeeks(planning, weeks);
+  const outline = plan.outline.filter(
+    ({ monday }) => monday >= mondayOf(plan.start) && monday < mondayOf(today),
+  );
+  const firstMonday = planning.days[0].date;
+  let turn = outline.filter(({ monday, isRecovery }) => monday < firstMonday && !isRecovery).length;
+  let run = 0;
+
+  for (const [place, week] of weeks.entries()) {
+    const monday = mondayOf(week[0].date);
+    const nextLight = weeks.findIndex((other, index) => index >= place && light.has(other));
+    const isDue =
+      planning.weekMinutes >= FROM_WEEK_MINUTES.recoveryWeeks &&
+      run >= blockLength(run + (nextLight < 0 ? weeks.length : nextLight) - place);
+    let entry = outline.find((past) => past.monday === monday);
+    if (!entry) {
+      const phase = phaseOf(planning, week);
+      entry = { monday, phase, isRecovery: phase !== 'taper' && (light.has(week) || isDue) };
+      outline.push(entry);
+    }
+    for (const day of week) {
+      Object.assign(day, { phase: entry.phase, turn });
+      if (entry.isRecovery && day.stage === 'loading') day.stage = 'recovery';
+    }
+    // A plan that begins on a Sunday has not yet had a loading week.
+    const counts = week.length > 1 || plusDays(monday, 6) !== plan.start;
+    run = entry.isRecovery || light.has(week) ? 0 : run + Number(counts);
+    if (!entry.isRecovery) turn++;
+  }
+  return outline.sort((a, b) => a.monday.localeCompare(b.monday));
+}

@@ -1,0 +1,243 @@
+// Fills a slot with the workout that the rider is ready for, taking each one before it as completed.
+import { clamp, mapValues, median, sumBy } from 'es-toolkit';
+
+import type { Ability } from '../ability/ability';
+import { USUAL_STEP } from '../ability/outcome';
+import { daysBetween } from '../calendar';
+import { neededRideSec } from '../events/readiness';
+import { cappedHardSec } from '../plan/intensity';
+import { firstDifficulty } from '../plan/level-limits';
+import { FAMILY_ZONES, type IntervalSet, type Recipe, type TrainingZone } from '../plan/workout';
+import { EASY_VARIANTS, FOOD_FROM_MINUTES, LATE_EFFORTS, TEST_WITH_SPRINTS } from '../workouts/build';
+import { chooseSet } from '../workouts/choose-set';
+import { type IntervalFamily, isIntervalFamily } from '../workouts/interval-families';
+import type { NotedWorkout } from '../workouts/notes';
+import { LATE_SHARE, recoverySpin } from '../workouts/refit';
+import { roundMinutes } from '../workouts/steps';
+import { type Day, type Planning, type Slot, type Stage, weekOf } from './days';
+import { BASICS_DAYS } from './outline';
+
+export interface Progression {
+  /** The difficulty of the next workout in each zone. */
+  next: Record<TrainingZone, number>;
+  /** The longest ride that the rider is ready for. */
+  reachMinutes: number;
+  /** What the last long ride practised, in grams an hour. */
+  carbsG: number;
+  /** The interval workouts of the last weeks. */
+  recent: { index: number; recipe: Recipe }[];
+  bestPct: Ability['bestPct'];
+}
+
+/** Of the rider's next difficulty. */
+const STAGE_SHARES: Record<Stage, number> = {
+  loading: 1,
+  basics: 0.4,
+  comeback: 0.4,
+  recovery: 1,
+  easing: 0.8,
+  taper: 0.4,
+};
+const MINUTES = { test: 75, openers: 45, anyEasyRide: 120, reachStep: 15 };
+/** Of the long ride, for the week's other rides. */
+const SHORTER_RIDE_SHARE = 0.75;
+const RECENT_DAYS = 28;
+const CARBS_G = { step: 10, first: 40 };
+/** A warm-up's openers count towards the week's hard minutes. */
+const OPENERS_SEC = 90;
+/** Just under what makes a hard day. */
+const LIGHT_DAY_MINUTES = { steady: 14, attacks: 6 };
+
+export function startingProgression(planning: Planning, { zones, bestPct }: Ability): Progression {
+  const { state, limits, days, todayIndex } = planning;
+  const next = mapValues(limits.doses, (_, zone) => zones[zone]?.next ?? firstDifficulty(state.level, zone));
+  const hourTss = planning.prescribed({ family: 'endurance', minutes: 180 }, state.plan.end).plannedTss / 3;
+  const past = days
+    .slice(0, todayIndex + 1)
+    .flatMap(({ index, fixed }) =>
+      fixed.filter(({ status }) => status === 'done').map(({ recipe }) => ({ index, recipe })),
+    );
+  return {
+    next,
+    reachMinutes: Math.max(limits.doses.endurance[0], (60 * (zones.endurance?.next ?? 0)) / hourTss),
+    carbsG: past.findLast(({ recipe }) => recipe.carbsG)?.recipe.carbsG ?? 0,
+    recent: past.filter(({ recipe }) => recipe.set),
+    bestPct,
+  };
+}
+
+/** Mirrors what the rider model will make of the workout once it has been ridden as planned. */
+export function after(
+  progression: Progression,
+  { index }: Day,
+  workout: NotedWorkout,
+  isEased: boolean,
+): Progression {
+  const { zone, difficulty, family, recipe } = workout;
+  const { next, reachMinutes, carbsG, recent } = progression;
+  if (family === 'test' || family === 'group_ride') return progression;
+  const grown = Math.max(recipe.minutes * USUAL_STEP, recipe.minutes + MINUTES.reachStep);
+  return {
+    ...progression,
+    next: { ...next, [zone]: Math.max(next[zone], isEased ? difficulty : difficulty * USUAL_STEP) },
+    reachMinutes: Math.max(reachMinutes, grown),
+    carbsG: recipe.carbsG ?? carbsG,
+    recent: recipe.set
+      ? [...recent.filter((each) => index - each.index < RECENT_DAYS), { index, recipe }]
+      : recent,
+  };
+}
+
+export function shareOf({ state }: Planning, { stage, date }: Day): number {
+  const growth = stage === 'basics' ? 1 + daysBetween(state.memory.firstDay, date) / BASICS_DAYS : 1;
+  return STAGE_SHARES[stage] * growth;
+}
+
+/** The difficulty that a day calls for, if it is for intervals. */
+export function askedOf(planning: Planning, day: Day, { next }: Progression): number | undefined {
+  const family = day.slot?.family;
+  if (!family || family === 'openers' || !isIntervalFamily(family)) return undefined;
+  return next[FAMILY_ZONES[family]] * shareOf(planning, day);
+}
+
+/** The long ride that the goal needs, in minutes. */
+export function neededMinutes({ goal, goalEvent, limits }: Planning): number {
+  if (goal.lateEfforts !== 'steady') return FOOD_FROM_MINUTES;
+  return goalEvent?.movingSec
+    ? roundMinutes(neededRideSec(goalEvent.movingSec) / 60, Math.ceil)
+    : limits.doses.endurance[0];
+}
+
+function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: Progression): number {
+  if (day.isOneOff) return slot.minutes;
+  const reach = Math.min(reachMinutes, planning.limits.doses.endurance[1]);
+  const week = weekOf(planning, day);
+  const longest =
+    week.find((other) => other.slot?.purpose === 'long_ride') ??
+    week.findLast(({ minutes }) => week.every((other) => other.minutes <= minutes));
+  const most =
+    day === longest ? reach : Math.min(reach, Math.max(MINUTES.anyEasyRide, SHORTER_RIDE_SHARE * reach));
+  return Math.min(slot.minutes, roundMinutes(most));
+}
+
+/** The week's time at 95% or more that is left for this day, with a first dose kept back for each later one. */
+function hardSecLeft(planning: Planning, day: Day): number {
+  const { limits, persona, weekMinutes } = planning;
+  const week = weekOf(planning, day);
+  const weekSec = 60 * Math.min(limits.hardMinutesPerWeek, persona.mostHardShare * weekMinutes);
+  const spent = sumBy(week, (other) => (other === day ? 0 : sumBy(other.workouts, cappedHardSec)));
+  const later = week.filter(
+    ({ index, slot }) =>
+      index > day.index &&
+      slot?.mayBeHard &&
+      FAMILY_ZONES[slot.family] !== 'sweet_spot' &&
+      slot.family !== 'test',
+  );
+  const firstDoseSec = ({ slot }: Day): number => {
+    const zone = FAMILY_ZONES[slot?.family ?? 'endurance'];
+    return OPENERS_SEC + 60 * (zone === 'endurance' ? LIGHT_DAY_MINUTES.steady : limits.doses[zone][0]);
+  };
+  const left = weekSec - spent;
+  return (
+    left - Math.min(sumBy(later, firstDoseSec), (left * later.length) / (later.length + 1)) - OPENERS_SEC
+  );
+}
+
+export function intervalRecipe(
+  planning: Planning,
+  day: Day,
+  progression: Progression,
+  { family, minutes }: { family: IntervalFamily; minutes: number },
+): Recipe {
+  const chosen = chooseSet({
+    family,
+    minutes,
+    difficulty: askedOf(planning, day, progression) ?? 3,
+    factor: planning.calibration.factor,
+    limits: planning.limits,
+    hardSec: hardSecLeft(planning, day),
+    bestPct: progression.bestPct,
+    recent: progression.recent
+      .filter(({ index }) => day.index - index < RECENT_DAYS)
+      .map(({ recipe }) => recipe),
+  });
+  return chosen ?? { family: 'endurance', minutes };
+}
+
+/** They grow through the plan, and take the length of the course's climbs where it has some. */
+function lateEfforts(
+  planning: Planning,
+  day: Day,
+  slot: Slot,
+  minutes: number,
+): Pick<Recipe, 'set' | 'variant'> | undefined {
+  const { goal, goalEvent, persona, limits } = planning;
+  const isLoading = day.stage === 'loading' || day.stage === 'easing';
+  if (!goal.lateEfforts || !isLoading || day.ceiling !== 'none') return undefined;
+  const isAttacks = goal.lateEfforts === 'attacks';
+  if (isAttacks && day.phase === 'base') return undefined;
+
+  const pct = isAttacks ? 125 : persona.lateEffortPct[slot.mayBeHard ? 'hard' : 'light'];
+  const [dose] = limits.doses[isAttacks ? 'anaerobic' : pct >= 95 ? 'threshold' : 'sweet_spot'];
+  const workMinutes = Math.min(
+    dose * (day.phase === 'base' ? 0.6 : 1),
+    0.7 * LATE_SHARE * minutes,
+    pct >= 88 && !slot.mayBeHard ? LIGHT_DAY_MINUTES[goal.lateEfforts] : Infinity,
+    pct >= 95 ? hardSecLeft(planning, day) / 60 : Infinity,
+  );
+  const climbs = goalEvent?.climbsSec ?? [];
+  const usualMinutes = climbs.length > 0 ? clamp(median(climbs) / 60, 3, 30) : 12;
+  // Going round three shapes keeps one week's long ride from being the last one again.
+  const effortMinutes = isAttacks
+    ? [1, 0.75, 1.25][day.turn % 3]
+    : usualMinutes * [1, 0.75, 1.25][day.turn % 3];
+  const repeats = clamp((isAttacks ? Math.floor : Math.round)(workMinutes / effortMinutes), 1, 8);
+  const effortSec = isAttacks
+    ? effortMinutes * 60
+    : 60 * Math.floor(workMinutes / repeats - (day.turn % 3 === 1 ? 1 : 0));
+  if (workMinutes < 3 || effortSec < 45) return undefined;
+  const restSec = clamp(
+    60 * Math.floor((LATE_SHARE * minutes - (repeats * effortSec) / 60) / repeats),
+    60,
+    300,
+  );
+  const set: IntervalSet = { repeats, effortSec, restSec, pct };
+  return {
+    set,
+    variant: isAttacks ? LATE_EFFORTS.attacks : LATE_EFFORTS[climbs.length > 0 ? 'climbs' : 'steady'],
+  };
+}
+
+/** Long rides build to the event's figure a step at a time, starting high enough to rehearse it twice. */
+function carbsOf({ goalEvent, days }: Planning, day: Day, { carbsG }: Progression): Pick<Recipe, 'carbsG'> {
+  if (!goalEvent || goalEvent.carbsPerHour <= CARBS_G.first) return {};
+  const ridesLeft =
+    carbsG > 0 ? 0 : days.slice(day.index).filter(({ slot }) => slot?.family === 'long_ride').length;
+  const first = Math.max(CARBS_G.first, goalEvent.carbsPerHour - CARBS_G.step * (ridesLeft - 2));
+  return {
+    carbsG: Math.min(goalEvent.carbsPerHour, carbsG > 0 ? carbsG + CARBS_G.step : Math.min(60, first)),
+  };
+}
+
+/** As long as the day and the rider allow. The week is fitted to their fitness afterwards. */
+export function freshRecipe(planning: Planning, day: Day, slot: Slot, progression: Progression): Recipe {
+  const { family } = slot;
+  const minutes = minutesOf(planning, day, slot, progression);
+  if (family === 'recovery') return recoverySpin({ minutes });
+  if (family === 'openers')
+    return intervalRecipe(planning, day, progression, {
+      family,
+      minutes: Math.min(minutes, MINUTES.openers),
+    });
+  if (isIntervalFamily(family)) return intervalRecipe(planning, day, progression, { family, minutes });
+  if (family === 'test') {
+    const { goal } = planning.state.plan;
+    const variant = goal.kind === 'focus' && goal.focus === 'sprint' ? TEST_WITH_SPRINTS : 0;
+    return { family, minutes: Math.min(minutes, MINUTES.test), variant };
+  }
+  const dayNumber = daysBetween(planning.state.memory.firstDay, day.date);
+  const variant = Math.abs(family === 'long_ride' ? day.turn : dayNumber) % EASY_VARIANTS;
+  if (family !== 'long_ride') return { family, minutes, variant };
+  const fuel = minutes >= FOOD_FROM_MINUTES ? carbsOf(planning, day, progression) : {};
+  return { family, minutes, variant, ...lateEfforts(planning, day, slot, minutes), ...fuel };
+}

@@ -1,0 +1,144 @@
+// The only way that the coach's workouts come to exist or change. The rider states facts, and this fills in the days
+// around them. Call `takeIn` first, since the rider model needs the factor that it settles.
+import { groupBy, pickBy } from 'es-toolkit';
+
+import type { Ability } from '../ability/ability';
+import { daysBetween, type LocalDate } from '../calendar';
+import { findViolations, type Violation } from '../plan/safety';
+import { isIntervalFamily } from '../workouts/interval-families';
+import { leastMinutes } from '../workouts/refit';
+import { roundMinutes } from '../workouts/steps';
+import { annotate } from './annotate';
+import { logChanges } from './change-log';
+import { type Day, layFacts, type Planning, project, setSession } from './days';
+import { type Draft, draftedFor, readDraft, writeDraft } from './draft';
+import { makeSafe } from './ease';
+import { layOutWeeks } from './layout';
+import { owedWorkouts, placeMakeUps } from './make-ups';
+import { proposals } from './offers';
+import { outlineSeason, TAPER_DAYS } from './outline';
+import { after, askedOf, freshRecipe, type Progression, shareOf, startingProgression } from './progression';
+import type { Outlook, PlanState, Replanning } from './state';
+import { placeTests } from './test-days';
+import { hoursAdvice, tradeOffsOf } from './trade-offs';
+import { fitVolume } from './volume';
+
+export interface Replanned extends PlanState {
+  outlook: Outlook;
+  /** By date, the rules for which a drafted workout had to be eased. */
+  eased: Map<LocalDate, Violation[]>;
+}
+
+/** The stretches that are sized together: each week from today on, and an event's last fortnight as one. */
+function windowsOf({ days, todayIndex, state }: Planning): Day[][] {
+  const { goal, end } = state.plan;
+  const endIndex = daysBetween(days[0].date, end);
+  const isNearEvent = (index: number): boolean => goal.kind === 'event' && index >= endIndex - 2 * TAPER_DAYS;
+  const coming = days.slice(todayIndex, Math.max(0, endIndex + 1));
+  return Object.values(
+    groupBy(coming, ({ index }) => (isNearEvent(index) ? days.length : Math.floor(index / 7))),
+  );
+}
+
+function afterDay(planning: Planning, before: Progression, day: Day): Progression {
+  const own = day.fixed.filter(({ status }) => status === 'planned');
+  const progression = own.reduce((next, workout) => after(next, day, workout, workout.isEased), before);
+  return day.session
+    ? after(progression, day, day.session, day.makesUp?.isEased ?? shareOf(planning, day) < 1)
+    : progression;
+}
+
+/** Takes what was written for the day, or else writes it. A new level changes a workout's efforts, not its length. */
+function fillSlot(planning: Planning, draft: Draft, day: Day, progression: Progression): void {
+  if (!day.slot) return;
+  day.asked = askedOf(planning, day, progression);
+  const { entry, suits } = draftedFor(planning, draft, day) ?? {};
+  day.drafted = entry;
+  if (entry && suits) return setSession(planning, day, entry.recipe);
+
+  const recipe = freshRecipe(planning, day, day.slot, progression);
+  const least = isIntervalFamily(recipe.family) ? roundMinutes(leastMinutes(recipe), Math.ceil) : 0;
+  const minutes = Math.min(recipe.minutes, Math.max(entry?.recipe?.minutes ?? Infinity, least));
+  setSession(planning, day, { ...recipe, minutes });
+}
+
+export function replan(state: Replanning, ability: Ability): Replanned {
+  const { today, plan, memory } = state;
+  const planning = layFacts(state);
+  const { days, todayIndex, limits } = planning;
+  const outline = outlineSeason(planning);
+  layOutWeeks(planning);
+  placeTests(planning);
+
+  const draft = readDraft(state);
+  const owed = owedWorkouts(planning);
+  const first = startingProgression(planning, ability);
+  let progression = first;
+  // Until a day is written, the rules take it to be as hard as it is meant to be.
+  for (const day of days) day.isHard ||= day.slot?.mayBeHard && day.stage !== 'basics';
+
+  for (const window of windowsOf(planning)) {
+    window.reduce((before, day) => {
+      day.isHard = state.ridden.get(day.date)?.isHard;
+      // The long ride grows from week to week, not within one.
+      fillSlot(planning, draft, day, { ...before, reachMinutes: progression.reachMinutes });
+      return afterDay(planning, before, day);
+    }, progression);
+    fitVolume(planning, window);
+    placeMakeUps(planning, window, owed, draft);
+    makeSafe(
+      planning,
+      window,
+      window.filter(({ isLocked, makesUp }) => !isLocked && !makesUp),
+    );
+    for (const day of window) {
+      day.asked = askedOf(planning, day, progression);
+      progression = afterDay(planning, progression, day);
+    }
+  }
+
+  const span: [number, number] = [todayIndex, days.length - 1];
+  project(days, span);
+  const ownDates = days
+    .filter(({ fixed }) => fixed.some(({ status }) => status === 'planned'))
+    .map(({ date }) => date);
+  const warnings =
+    ownDates.length === 0
+      ? []
+      : findViolations(days, span, limits).filter(({ from, to }) =>
+          ownDates.some((date) => from <= date && date <= to),
+        );
+  const workouts = annotate(planning);
+  const { news, ...unchanged } = state;
+  const next: PlanState = {
+    ...unchanged,
+    plan: { ...plan, outline },
+    workouts,
+    changes: logChanges(state, { workouts, owed, warnings }),
+    memory: {
+      ...memory,
+      ...writeDraft(planning, draft),
+      plannedOn: today,
+      legs: pickBy(memory.legs, (_, date) => daysBetween(date, today) < 7) as typeof memory.legs,
+    },
+  };
+
+  const { ctl, atl } = days[todayIndex - 1];
+  const coming = days.slice(todayIndex).filter(({ date }) => date <= plan.end);
+  return {
+    ...next,
+    outlook: {
+      projection: { ctl, atl, date: today, tss: coming.map(({ tss }) => Math.round(tss)) },
+      factor: planning.calibration.factor,
+      next: first.next,
+      warnings,
+      tradeOffs: tradeOffsOf(planning),
+      offers: proposals(next, hoursAdvice(planning)).map(({ kind, title, reason }) => ({
+        kind,
+        title,
+        reason,
+      })),
+    },
+    eased: new Map(days.filter(({ drafted }) => drafted).map(({ date, easedFor }) => [date, easedFor])),
+  };
+}

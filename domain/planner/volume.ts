@@ -1,0 +1,133 @@
+// How much a stretch of days should hold. These are the coach's aims: the safety rules are checked afterwards.
+import { chunk, groupBy, mean, sumBy } from 'es-toolkit';
+
+import { afterRest } from '../load/fitness';
+import { intensityMix } from '../plan/intensity';
+import { checkLoad } from '../plan/safety';
+import type { PrescribedWorkout } from '../plan/workout';
+import type { Day, Planning, Stage } from './days';
+import { ease, type Excess, LESS_TIME, LESS_WORK, LIGHT_WEEK, spanOf, TAPER } from './ease';
+
+/** Loading weeks stay this far inside the limits, so that an ordinary ride's extra load changes nothing. */
+const MARGIN = { rampShare: 0.9, tsb: 1.5 };
+/** Of the loading weeks' TSS. */
+const RECOVERY_SHARE = 0.68;
+/** Of the biggest week's time. The figures rest on a meta-analysis by Bosquet and others, 2007. */
+const TIME_SHARES = { easing: 0.8, taper: 0.56, leastTaper: 0.46 };
+/** Form on the event's morning. A rider with little fitness has little fatigue to shed. */
+const EVENT_TSB = { fromCtl: 38, fit: 6, unfit: -2 };
+
+function planned({ fixed, session }: Day): PrescribedWorkout[] {
+  const own = fixed.filter(({ makeUpFor }) => !makeUpFor);
+  return session ? [...own, session] : own;
+}
+
+const tssOf = (days: Day[]): number =>
+  sumBy(days, (day) => sumBy(planned(day), ({ plannedTss }) => plannedTss));
+const secOf = (days: Day[]): number =>
+  sumBy(days, (day) => sumBy(planned(day), ({ plannedSec }) => plannedSec));
+
+function excess(days: Day[], remedies: Excess['remedies']): Excess {
+  return { from: days[0].date, to: days[days.length - 1].date, remedies };
+}
+
+/** How much of a usual week's riding time these days are. */
+function weekShare({ state, weekMinutes }: Planning, days: Day[]): number {
+  const usualMinutes = ({ index, timeOff }: Day): number =>
+    timeOff ? 0 : (state.availability.find(({ weekday }) => weekday === (index + 1) % 7)?.minutes ?? 0);
+  return Math.min(1, sumBy(days, usualMinutes) / weekMinutes);
+}
+
+/** The week's TSS that raises fitness from `ctl` by `rise`. */
+export function weekTssFor(ctl: number, rise: number): number {
+  return 7 * (ctl + rise / (1 - afterRest({ ctl: 1, atl: 1 }, 7).ctl));
+}
+
+function weeksBefore({ days }: Planning, { index }: Day): Day[][] {
+  return chunk(days.slice(0, index - (index % 7)), 7);
+}
+
+/** The mean TSS of the whole loading weeks that have just ended. */
+function loadingTss(planning: Planning, first: Day): number {
+  const isLoading = ({ stage, date, timeOff }: Day): boolean =>
+    (stage === 'loading' || stage === 'basics') && date >= planning.state.plan.start && !timeOff;
+  const weeks = weeksBefore(planning, first).slice(-3);
+  const block = weeks
+    .slice(weeks.findLastIndex((week) => !week.some(isLoading)) + 1)
+    .filter((week) => week.every(isLoading));
+  return block.length > 0 ? mean(block.map(tssOf)) : weekTssFor(planning.days[first.index - 1].ctl, 0);
+}
+
+type Aim = () => Excess | false;
+
+function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean): Aim[] {
+  const { limits, persona } = planning;
+  const share = weekShare(planning, days);
+  if (stage === 'recovery') {
+    const mostTss = RECOVERY_SHARE * share * loadingTss(planning, days[0]);
+    return [() => tssOf(days) > mostTss && excess(days, LIGHT_WEEK)];
+  }
+  if (stage === 'easing' || stage === 'taper') {
+    const mostSec = TIME_SHARES[stage] * share * biggestSec(planning, days[0]);
+    return [() => secOf(days) > mostSec && excess(days, stage === 'taper' ? TAPER : LESS_TIME)];
+  }
+  const rise = stage === 'comeback' ? 0 : MARGIN.rampShare * limits.ctlRisePerWeek;
+  const mostTss = share * weekTssFor(planning.days[days[0].index - 1].ctl, rise);
+  const hardSec = (): number => sumBy(days.flatMap(planned), ({ steps }) => intensityMix(steps).hardSec);
+  return [
+    () => isNew && tssOf(days) > mostTss && excess(days, LESS_TIME),
+    () =>
+      persona.mostHardShare < 1 &&
+      hardSec() > (persona.mostHardShare + 0.02) * secOf(days) &&
+      excess(days, LESS_WORK),
+  ];
+}
+
+function biggestSec(planning: Planning, first: Day): number {
+  return Math.max(...weeksBefore(planning, first).map(secOf)) || planning.weekMinutes * 60;
+}
+
+/** If the rider would not be fresh for the event, the taper goes deeper, and then the week before it eases. */
+function freshnessAims(planning: Planning, window: Day[]): Aim[] {
+  const { taper = [] } = groupBy(window, ({ stage }) => stage) as Partial<Record<Stage, Day[]>>;
+  if (taper.length === 0) return [];
+  const eve = planning.days[taper[taper.length - 1].index - 1];
+  const isTired = (): boolean =>
+    eve.ctl - eve.atl < (eve.ctl >= EVENT_TSB.fromCtl ? EVENT_TSB.fit : EVENT_TSB.unfit);
+  const leastSec = TIME_SHARES.leastTaper * weekShare(planning, taper) * biggestSec(planning, taper[0]);
+  const before = window.filter((day) => !taper.includes(day));
+  return [
+    () => isTired() && secOf(taper) > leastSec && excess(taper, LESS_TIME),
+    () => isTired() && before.length > 0 && excess(before, LIGHT_WEEK),
+  ];
+}
+
+/** Sizes the workouts that have just been written. Those that the rider has seen already stay as they are. */
+export function fitVolume(planning: Planning, window: Day[]): void {
+  const { days, limits } = planning;
+  const fresh = window.filter(({ session, drafted }) => session && !drafted);
+  if (fresh.length === 0) return;
+  const isNew = window.every(({ drafted, isLocked }) => !drafted || isLocked);
+  const aims = [
+    ...Object.entries(groupBy(window, ({ stage }) => stage)).flatMap(([stage, run]) =>
+      stageAims(planning, stage as Stage, run, isNew),
+    ),
+    ...freshnessAims(planning, window),
+  ];
+  const inside = {
+    ...limits,
+    ctlRisePerWeek: MARGIN.rampShare * limits.ctlRisePerWeek,
+    lowestTsb: limits.lowestTsb + MARGIN.tsb,
+  };
+
+  ease(planning, window, fresh, function* () {
+    for (const aim of aims) {
+      const found = aim();
+      if (found) yield found;
+    }
+    if (isNew)
+      for (const { from, to, rule } of checkLoad(days, spanOf(window), inside)) {
+        if (rule === 'ramp' || rule === 'form') yield { from, to, remedies: LESS_TIME };
+      }
+  });
+}

@@ -1,0 +1,189 @@
+// Turns a recipe into a workout's title and structure, exactly as long as the recipe says.
+import { clamp } from 'es-toolkit';
+
+import { isHard, totalSec } from '../plan/intensity';
+import { LEAST_COOL_DOWN_SEC, LEAST_WARM_UP_SEC } from '../plan/safety';
+import {
+  FAMILY_ZONES,
+  type IntervalSet,
+  type Part,
+  type Recipe,
+  stepsOf,
+  type WorkoutDesign,
+} from '../plan/workout';
+import { INTERVAL_FAMILIES, type IntervalFamily, isIntervalFamily, setParts } from './interval-families';
+import {
+  buildingWarmUp,
+  CADENCE,
+  coolDown,
+  EASY_PCT,
+  easyStep,
+  easyWarmUp,
+  effortStep,
+  recoveryStep,
+  repeat,
+  sprintStep,
+  steadySteps,
+} from './steps';
+
+type Built = Omit<WorkoutDesign, 'family'>;
+
+export const FOOD_FROM_MINUTES = 90;
+/** FTP is read from a ride's best 20 minutes, so a shorter test's result has to be entered by hand. */
+export const FULL_TEST_SEC = 20 * 60;
+export const WARM_UP_AND_COOL_DOWN_SEC = LEAST_WARM_UP_SEC + LEAST_COOL_DOWN_SEC;
+/** What a long ride's late efforts are like. */
+export const LATE_EFFORTS = { steady: 0, climbs: 1, attacks: 2 } as const;
+export const TEST_WITH_SPRINTS = 1;
+
+export function partsSec(parts: Part[]): number {
+  return totalSec(stepsOf(parts));
+}
+
+const wholeFives = (sec: number): number => 300 * Math.floor(sec / 300);
+
+/** A few stretches that differ from the cruising pace, spread through `sec`. */
+function withStretches(sec: number, stretch: (sec: number) => Part, stretchSec: number): Part[] {
+  const times = clamp(Math.floor(sec / (3 * stretchSec)), 1, 6);
+  const gapSec = Math.min(3000, 60 * Math.floor((sec / times - stretchSec) / 60));
+  if (gapSec < 60) return steadySteps(sec);
+  const round = [...steadySteps(gapSec), stretch(stretchSec)];
+  return [...repeat(times, round), ...steadySteps(sec - times * (gapSec + stretchSec))];
+}
+
+const EASY_PATTERNS: { title: string; longTitle: string; parts(sec: number): Part[] }[] = [
+  { title: 'Steady endurance', longTitle: 'Long ride', parts: steadySteps },
+  {
+    title: 'Rolling endurance',
+    longTitle: 'Rolling long ride',
+    parts: (sec) =>
+      withStretches(
+        sec,
+        (each) => easyStep('steady', each, EASY_PCT.brisk, { label: 'Brisk' }),
+        sec > 5400 ? 600 : 240,
+      ),
+  },
+  {
+    title: 'Rising endurance',
+    longTitle: 'Long ride, brisk finish',
+    parts: (sec) => [
+      ...steadySteps(sec - wholeFives(sec / 3)),
+      ...steadySteps(wholeFives(sec / 3), EASY_PCT.brisk),
+    ],
+  },
+  {
+    title: 'Endurance with spin-ups',
+    longTitle: 'Long ride with spin-ups',
+    parts(sec) {
+      const details = {
+        label: 'Spin-up',
+        cadence: CADENCE.spinning,
+        cue: 'A lighter gear and faster legs, without bouncing.',
+      };
+      return withStretches(sec, (each) => easyStep('steady', each, 70, details), 120);
+    },
+  },
+];
+
+export const EASY_VARIANTS = EASY_PATTERNS.length;
+
+function easyRide({ family, minutes, variant = 0 }: Recipe): Built {
+  const { title, longTitle, parts } = EASY_PATTERNS[variant % EASY_VARIANTS];
+  const warmUpSec = minutes < 45 ? 300 : LEAST_WARM_UP_SEC;
+  return {
+    title: family === 'long_ride' && minutes >= FOOD_FROM_MINUTES ? longTitle : title,
+    structure: [easyWarmUp(warmUpSec), ...parts(minutes * 60 - warmUpSec - LEAST_COOL_DOWN_SEC), coolDown()],
+  };
+}
+
+export function lateEfforts({ repeats, effortSec, restSec, pct }: IntervalSet, variant = 0): Part[] {
+  const details = [
+    { cue: 'Lift the pace on tired legs, and keep it smooth.' },
+    { label: 'Climb', cadence: CADENCE.climbing, cue: "Ride it as you will the event's climbs." },
+    { label: 'Attack', cue: 'Go hard, as the winning move will.' },
+  ][variant];
+  return repeat(
+    repeats,
+    [effortStep(effortSec, pct, details)],
+    easyStep('recovery', restSec, EASY_PCT.warmUp),
+  );
+}
+
+function longRide({ minutes, variant = 0 }: Recipe, set: IntervalSet): Built {
+  const efforts = lateEfforts(set, variant);
+  const isHardRide = isHard({ family: 'long_ride', steps: stepsOf(efforts) });
+  const warmUp = isHardRide ? buildingWarmUp(10, 110) : [easyWarmUp(LEAST_WARM_UP_SEC)];
+  const ending = [...efforts, coolDown(2 * LEAST_COOL_DOWN_SEC)];
+  return {
+    title: `Long ride, late ${['efforts', 'climbs', 'attacks'][variant]}`,
+    structure: [...warmUp, ...steadySteps(minutes * 60 - LEAST_WARM_UP_SEC - partsSec(ending)), ...ending],
+  };
+}
+
+/** Spare time goes to the warm-up, then to easy riding, most of it afterwards, since efforts need fresh legs. */
+function around(main: Part[], { family, minutes }: Recipe): Part[] {
+  const spareSec = minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC - partsSec(main);
+  const warmUpMinutes = spareSec >= 300 ? 15 : 10;
+  const leftSec = spareSec - (warmUpMinutes - 10) * 60;
+  const easySec = leftSec < 600 ? 0 : wholeFives(leftSec);
+  const beforeSec = easySec < 2700 || family === 'test' ? 0 : Math.min(1800, wholeFives(easySec / 3));
+  // Openers are taken from another zone than the workout's own, so as not to use up its limit.
+  const openerPct = FAMILY_ZONES[family] === 'threshold' ? 110 : 100;
+  const isGentle = family === 'tempo' || family === 'openers';
+  return [
+    ...(isGentle ? [easyWarmUp(warmUpMinutes * 60)] : buildingWarmUp(warmUpMinutes, openerPct)),
+    ...steadySteps(beforeSec),
+    ...main,
+    ...steadySteps(easySec - beforeSec),
+    coolDown(LEAST_COOL_DOWN_SEC + leftSec - easySec),
+  ];
+}
+
+function intervals(recipe: Recipe, family: IntervalFamily, set: IntervalSet): Built {
+  return {
+    title: INTERVAL_FAMILIES[family].title(set, recipe.variant ?? 0),
+    structure: around(setParts(family, set, recipe.variant), recipe),
+  };
+}
+
+function test(recipe: Recipe): Built {
+  const roomSec = recipe.minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC;
+  const details = {
+    label: 'Test effort',
+    cue: 'Start a little under what you think you can hold, and finish empty.',
+  };
+  const effort =
+    roomSec >= FULL_TEST_SEC ? effortStep(FULL_TEST_SEC, 105, details) : effortStep(480, 111, details);
+  const sprint = [sprintStep(15, { label: 'Test sprint', cue: 'Your very best 15 s.' }), recoveryStep(270)];
+  const sprints =
+    recipe.variant === TEST_WITH_SPRINTS ? Math.min(2, Math.floor((roomSec - effort.sec) / 300)) : 0;
+  const name = sprints > 0 ? 'Sprint and threshold test' : 'Threshold test';
+  return {
+    title: effort.sec < FULL_TEST_SEC ? `${name}, 8 min` : name,
+    structure: around([...(sprints > 0 ? repeat(sprints, sprint) : []), effort], recipe),
+  };
+}
+
+function groupRide({ minutes }: Recipe): Built {
+  const riding = steadySteps(minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC, EASY_PCT.group);
+  return { title: 'Group ride', structure: [easyWarmUp(LEAST_WARM_UP_SEC), ...riding, coolDown()] };
+}
+
+function built(recipe: Recipe): Built {
+  const { family, minutes, set } = recipe;
+  if (family === 'test') return test(recipe);
+  if (family === 'group_ride') return groupRide(recipe);
+  if (family === 'recovery')
+    return { title: 'Recovery spin', structure: steadySteps(minutes * 60, EASY_PCT.recovery) };
+  if (!set) return easyRide(recipe);
+  return isIntervalFamily(family) ? intervals(recipe, family, set) : longRide(recipe, set);
+}
+
+export function build(recipe: Recipe): WorkoutDesign {
+  const { family, minutes, written } = recipe;
+  if (written) return { ...written, family };
+  const { title, structure } = built(recipe);
+  const [first, ...rest] = structure;
+  const food = { ...first, cue: 'Start gently. Eat a little every 20 minutes, and drink to thirst.' };
+  return { title, family, structure: minutes >= FOOD_FROM_MINUTES ? [food, ...rest] : structure };
+}

@@ -1,0 +1,251 @@
+// Each family of interval workouts: the sets that it may hold, and what one effort looks like.
+import { clamp } from 'es-toolkit';
+
+import type { IntervalSet, Part, WorkoutFamily } from '../plan/workout';
+import { CADENCE, effortStep, recoveryStep, repeat, sprintStep } from './steps';
+
+export type IntervalFamily = Exclude<
+  WorkoutFamily,
+  'recovery' | 'endurance' | 'long_ride' | 'group_ride' | 'test'
+>;
+
+interface Family {
+  title(set: IntervalSet, variant: number): string;
+  repeats: [fewest: number, most: number];
+  effortSecs: number[];
+  /** In % of FTP, the usual one first. */
+  pcts(effortSec: number): number[];
+  restSec(effortSec: number): number;
+  effort(sec: number, pct: number, variant: number): Part[];
+}
+
+const minutes = (...list: number[]): number[] => list.map((each) => each * 60);
+
+function named(name: string): Family['title'] {
+  return ({ repeats, effortSec }) => {
+    const length = effortSec < 120 ? `${effortSec} s` : `${effortSec / 60}`.replace('.5', '½');
+    return `${name} ${repeats} × ${length}`;
+  };
+}
+
+/** A share of the effort, in whole minutes from 1 to 5. */
+function restOf(share: number): Family['restSec'] {
+  return (sec) => 60 * clamp(Math.floor((share * sec) / 60), 1, 5);
+}
+
+const SPRINT_DRILLS = [
+  {
+    name: 'Jumps',
+    parts: [
+      sprintStep(10, {
+        label: 'Jump',
+        cadence: { low: 100, high: 120 },
+        cue: 'Out of the saddle, all out for 10 s, then soft-pedal.',
+      }),
+    ],
+  },
+  {
+    name: 'Standing starts',
+    parts: [
+      sprintStep(15, {
+        label: 'Standing start',
+        cadence: { low: 50, high: 100 },
+        cue: 'From walking pace in a big gear, all out for 15 s.',
+      }),
+    ],
+  },
+  {
+    name: 'Lead-outs',
+    parts: [
+      effortStep(30, 115, { label: 'Lead-out', cue: 'Wind it up, as if on a wheel.' }),
+      sprintStep(15, {
+        label: 'Sprint',
+        cadence: { low: 105, high: 125 },
+        cue: 'Kick, and hold it for 15 s to the line.',
+      }),
+    ],
+  },
+];
+
+const drill = (variant: number): (typeof SPRINT_DRILLS)[number] =>
+  SPRINT_DRILLS[variant % SPRINT_DRILLS.length];
+const vo2Pct = (sec: number): number => Math.min(116, Math.round(119.5 - sec / 40));
+
+export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
+  openers: {
+    title: () => 'Openers',
+    repeats: [2, 4],
+    effortSecs: [60],
+    pcts: () => [105],
+    restSec: () => 120,
+    effort: (sec, pct) => [
+      effortStep(sec, pct, { label: 'Opener', cadence: CADENCE.quick, cue: 'Lively, never a strain.' }),
+    ],
+  },
+  tempo: {
+    title: named('Tempo'),
+    repeats: [1, 4],
+    effortSecs: minutes(4, 5, 6, 7, 8, 10, 12, 15, 20, 25, 30),
+    pcts: () => [80],
+    restSec: restOf(0.5),
+    effort: (sec, pct) => [
+      effortStep(sec, pct, { cadence: CADENCE.steady, cue: 'Firm, but you can still speak in sentences.' }),
+    ],
+  },
+  sweet_spot: {
+    title: named('Sweet spot'),
+    repeats: [1, 6],
+    effortSecs: minutes(4, 5, 6, 7, 8, 9, 10, 12, 13, 14, 15, 18, 20, 25, 30, 35, 40, 45, 60),
+    pcts: () => [90, 91, 89],
+    restSec: restOf(0.35),
+    effort: (sec, pct) => [
+      effortStep(sec, pct, { cadence: CADENCE.steady, cue: 'Settle in, and keep the pressure even.' }),
+    ],
+  },
+  big_gear: {
+    title: named('Big-gear climbs'),
+    repeats: [1, 6],
+    effortSecs: minutes(4, 5, 6, 7, 8, 10, 12, 15, 18, 20),
+    pcts: () => [89, 88],
+    restSec: restOf(0.35),
+    effort: (sec, pct) => [
+      effortStep(sec - 60, pct, {
+        label: 'Climb',
+        cadence: CADENCE.bigGear,
+        cue: 'Seated, in a big gear. Shift down if your knees complain.',
+      }),
+      effortStep(60, 102, { label: 'Over the top', cue: 'Shift down, and lift the pace over the top.' }),
+    ],
+  },
+  threshold: {
+    title: named('Threshold'),
+    repeats: [1, 6],
+    effortSecs: minutes(4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 15, 16, 18, 20),
+    pcts: (sec) => (sec <= 600 ? [100, 99, 98] : [98, 97]),
+    restSec: restOf(0.5),
+    effort: (sec, pct) => [
+      effortStep(sec, pct, {
+        cadence: CADENCE.steady,
+        cue: 'Ease into it: the first minute should feel too easy.',
+      }),
+    ],
+  },
+  over_unders: {
+    title: named('Over-unders'),
+    repeats: [1, 6],
+    effortSecs: minutes(4, 6, 8, 9, 10, 12, 15, 16, 18, 20, 21),
+    pcts: () => [95, 96],
+    restSec: restOf(0.5),
+    effort(sec, pct) {
+      const roundSec = [180, 240, 300].find((each) => sec % each === 0) ?? sec;
+      return repeat(sec / roundSec, [
+        effortStep(roundSec - 60, pct, {
+          label: 'Under',
+          cue: 'Back to just under threshold, and no easier.',
+        }),
+        effortStep(60, 105, { label: 'Over', cadence: CADENCE.quick, cue: 'Lift it by pedalling faster.' }),
+      ]);
+    },
+  },
+  climbing: {
+    title: named('Climbs'),
+    repeats: [1, 6],
+    effortSecs: minutes(4, 5, 6, 7, 8, 10, 12, 13, 15, 18, 20),
+    pcts: () => [96, 97, 95],
+    restSec: restOf(0.5),
+    effort(sec, pct) {
+      const climb = (part: number): Part =>
+        effortStep(part, pct, {
+          label: 'Climb',
+          cadence: CADENCE.climbing,
+          cue: 'Seated, with a still upper body.',
+        });
+      const surge = effortStep(30, 112, { label: 'Surge', cue: 'Stand for a steep corner.' });
+      const top = effortStep(30, 112, { label: 'Over the top', cue: 'Push over the top.' });
+      return sec < 480 ? [climb(sec - 30), top] : [climb(sec / 2 - 30), surge, climb(sec / 2 - 30), top];
+    },
+  },
+  race_simulation: {
+    title: named('Breakaways'),
+    repeats: [1, 5],
+    effortSecs: minutes(4, 5, 6, 7, 8, 10, 12),
+    pcts: () => [96, 95],
+    restSec: restOf(0.75),
+    effort: (sec, pct) => [
+      effortStep(30, 125, { label: 'Attack', cue: 'Jump clear.' }),
+      effortStep(sec - 30, pct, { label: 'Hold the gap', cue: 'Get low, and settle without slowing.' }),
+    ],
+  },
+  vo2_long: {
+    title: named('VO2 max'),
+    repeats: [2, 10],
+    effortSecs: [90, 120, 150, 180, 210, 240, 270, 300],
+    pcts: (sec) => [vo2Pct(sec), vo2Pct(sec) - 1],
+    restSec: (sec) => Math.min(sec, 240),
+    effort: (sec, pct) => [
+      effortStep(sec, pct, {
+        cadence: CADENCE.quick,
+        cue: 'Quick legs and deep breaths. Hold it level to the end.',
+      }),
+    ],
+  },
+  vo2_short: {
+    title: ({ repeats, effortSec }) => `30/30s ${repeats} × ${effortSec / 30}`,
+    repeats: [1, 5],
+    effortSecs: [180, 210, 240, 270, 300, 330, 360, 390, 420, 450],
+    pcts: () => [120],
+    restSec: () => 240,
+    effort: (sec, pct) =>
+      repeat(sec / 30, [effortStep(30, pct, { label: 'On', cadence: CADENCE.quick })], recoveryStep(30)),
+  },
+  hill_repeats: {
+    title: named('Hill repeats'),
+    repeats: [2, 10],
+    effortSecs: [90, 120, 150, 180, 210, 240, 270, 300],
+    pcts: (sec) => [vo2Pct(sec) - 2, vo2Pct(sec) - 3],
+    restSec: (sec) => Math.min(sec, 240),
+    effort: (sec, pct) => [
+      effortStep(sec - 30, pct, {
+        label: 'Climb',
+        cadence: CADENCE.climbing,
+        cue: 'Seated, pressing a firm gear.',
+      }),
+      effortStep(30, 120, { label: 'Over the top', cue: 'Stand, and drive over the top.' }),
+    ],
+  },
+  anaerobic: {
+    title: named('Anaerobic'),
+    repeats: [3, 12],
+    effortSecs: [45, 60, 75, 90],
+    pcts: (sec) => [Math.round(142 - sec / 5), Math.round(140 - sec / 5)],
+    restSec: () => 180,
+    effort: (sec, pct) => [
+      effortStep(sec, pct, {
+        cadence: CADENCE.spinning,
+        cue: 'Start out of the saddle, then sit and hang on.',
+      }),
+    ],
+  },
+  sprints: {
+    title: ({ repeats }, variant) => `${drill(variant).name} × ${repeats}`,
+    repeats: [2, 12],
+    effortSecs: [30],
+    pcts: () => [180],
+    restSec: () => 240,
+    effort: (_sec, _pct, variant) => drill(variant).parts,
+  },
+};
+
+export function isIntervalFamily(family: WorkoutFamily): family is IntervalFamily {
+  return family in INTERVAL_FAMILIES;
+}
+
+/** From the first effort to the last. */
+export function setParts(family: IntervalFamily, set: IntervalSet, variant = 0): Part[] {
+  const effort = INTERVAL_FAMILIES[family].effort(set.effortSec, set.pct, variant);
+  return repeat(set.repeats, effort, recoveryStep(set.restSec));
+}
+
+export function variantsOf(family: IntervalFamily): number {
+  return family === 'sprints' ? SPRINT_DRILLS.length : 1;
+}
