@@ -5,7 +5,7 @@ import { addMonths } from 'date-fns/addMonths';
 
 import type { ReceiptChecker } from '@/server/subscription/receipt-checker';
 
-export function issueReceipt(now: Date, riderId = ''): string {
+export function issueReceipt(now: Date, riderId: string): string {
   return `local:${randomUUID()}:${riderId}:${addMonths(now, 1).getTime()}`;
 }
 

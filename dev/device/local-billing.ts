@@ -12,7 +12,7 @@ export function createLocalBilling(apiUrl: string, switches: Switches): Billing 
   async function issueReceipt(riderId: string | null): Promise<string> {
     if (!(await agrees(switches.billing))) throw new Error('The local store is set to refuse.');
     buyerId = riderId;
-    const response = await fetch(`${apiUrl}/dev/receipts`, {
+    const response = await fetch(`${apiUrl}/stand-ins/receipts`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify({ riderId }),

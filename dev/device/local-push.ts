@@ -10,7 +10,6 @@ const POLL_MS = 2000;
 const TOKEN_KEY = 'local-push-token';
 
 interface SentPush {
-  token: string;
   title: string;
   body: string;
   data?: { rideId?: string };
@@ -29,10 +28,9 @@ export function createLocalPush(apiUrl: string, switches: Switches): Push {
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
 
   async function fetchOwnPushes(): Promise<SentPush[]> {
-    const token = await ownToken;
-    const response = await fetch(`${apiUrl}/dev/pushes`);
+    const response = await fetch(`${apiUrl}/stand-ins/pushes/${await ownToken}`);
     const { pushes }: { pushes: SentPush[] } = await response.json();
-    return pushes.filter((push) => push.token === token);
+    return pushes;
   }
 
   return {

@@ -4,10 +4,7 @@ import type { ChatCompletionMessageParam } from 'openai/resources/chat/completio
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
-import { DraftError } from '@/domain/plan/coach';
-
-import { type ModelAnswer, modelAnswerSchema } from './model-answer';
-import { UNUSABLE_ANSWER } from './model-workouts';
+import { DraftError, type ModelAnswer, modelAnswerSchema, UNUSABLE_ANSWER } from './model-answer';
 
 export interface ModelSettings {
   /** Of an OpenAI-compatible API, such as http://localhost:11434/v1. */
