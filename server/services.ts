@@ -1,7 +1,4 @@
-import { builtInCoach } from '@/domain/plan/built-in/built-in-coach';
-import type { Coach } from '@/domain/plan/coach';
-
-import { createModelCoach } from './coach/model-coach';
+import { type AskModel, createModelClient } from './coach/model-client';
 import { createLog } from './log';
 import { type Mailer, smtpMailer } from './mail/mailer';
 import { gatewayPushSender, type PushSender } from './push/push-sender';
@@ -16,7 +13,7 @@ export interface Clock {
 /** The clock and the outside world, handed in by an entry point. Null means that the service is off. */
 export interface Services {
   clock: Clock;
-  coach: Coach;
+  model: AskModel | null;
   mailer: Mailer | null;
   push: PushSender | null;
   sources: RideSources;
@@ -30,16 +27,16 @@ export function configuredServices(environment: Environment): Services {
   const { MODEL_URL, MODEL_NAME, MODEL_API_KEY, MODEL_TIMEOUT_SEC } = settings;
   return {
     clock: { now: () => new Date() },
-    coach:
+    model:
       MODEL_URL && MODEL_NAME
-        ? createModelCoach({
+        ? createModelClient({
             url: MODEL_URL,
             model: MODEL_NAME,
             apiKey: MODEL_API_KEY,
             log: createLog(settings.LOG_LEVEL),
             timeoutMs: MODEL_TIMEOUT_SEC * 1000,
           })
-        : builtInCoach,
+        : null,
     mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : null,
     push: PUSH_GATEWAY_URL ? gatewayPushSender(PUSH_GATEWAY_URL, PUSH_IOS_TOPIC) : null,
     sources: configuredSources(environment),
