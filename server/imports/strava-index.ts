@@ -89,10 +89,3 @@ export async function listingsFor(
   }
   return paths.some((path) => ACTIVITY_PATH.test(path)) ? UNREADABLE : paths.map(() => null);
 }
-
-export async function readStravaIndex(
-  csv: AsyncIterable<Buffer>,
-): Promise<{ get(name: string): Listing | undefined }> {
-  const listings = await readListings(csv, ',', { has: Boolean } as unknown as Set<string>);
-  return { get: (name) => listings.get(keyOf(name)) };
-}

@@ -1,6 +1,9 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import type { Refusal } from '@/domain/ride/refusal';
 
 import { chainedFiles, type FitMessage, messagesIn } from './fit-messages';
+import type { Pieces } from './pieces';
 import { FILE_LIMITS, REFUSALS } from './refusals';
 import type { TrackPoint } from './track';
 
@@ -30,7 +33,8 @@ const TIMER = { subject: 0, start: 0, stops: [1, 4, 8, 9] };
 const DEVICE_INDEX = { field: 0, creator: 0 };
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 /** Some devices write heartbeats, satellites and gears beside each record. */
-const MAX_MESSAGES = 10 * FILE_LIMITS.points;
+const MAX_MESSAGES = 6 * FILE_LIMITS.points;
+const MESSAGES_AT_ONCE = 20_000;
 
 /** What a ride needs of one FIT file. */
 export interface FitContents {
@@ -81,17 +85,32 @@ function keep(file: FitContents, message: FitMessage): void {
   }
 }
 
-/** One for each of the files chained in `bytes`. The limits hold for them all together. */
-export function fitContents(bytes: Buffer): FitContents[] | Refusal {
+/** Null if it is too large. */
+async function wholeFile(pieces: Pieces): Promise<Buffer | null> {
+  const held: Buffer[] = [];
+  let size = 0;
+  for await (const piece of pieces) {
+    size += piece.length;
+    if (size > FILE_LIMITS.fitMb * 2 ** 20) return null;
+    held.push(piece);
+  }
+  return Buffer.concat(held);
+}
+
+/** One for each of the FIT files that are chained in this one. The limits hold for them all together. */
+export async function fitContents(pieces: Pieces): Promise<FitContents[] | Refusal> {
+  const bytes = await wholeFile(pieces);
+  if (!bytes) return REFUSALS.fitTooLarge;
   const files: FitContents[] = [];
   const earlier = { points: 0, activities: 0 };
   let messages = 0;
   for (const data of chainedFiles(bytes)) {
     const file: FitContents = { sessions: [], timer: [], track: [] };
     for (const message of messagesIn(data)) {
-      keep(file, message);
+      if (message) keep(file, message);
+      if (++messages % MESSAGES_AT_ONCE === 0) await letOthersRun();
       const points = earlier.points + file.track.length + file.timer.length;
-      if (points > FILE_LIMITS.points || ++messages > MAX_MESSAGES) return REFUSALS.tooManyPoints;
+      if (points > FILE_LIMITS.points || messages > MAX_MESSAGES) return REFUSALS.tooManyPoints;
       if (file.sessions.length > FILE_LIMITS.activities) break;
     }
     earlier.points += file.track.length + file.timer.length;

@@ -120,8 +120,8 @@ function definitionAt(data: Buffer, start: number): { definition: Definition; en
   return { definition: { kind, bytes, isLittleEndian, fields }, end };
 }
 
-/** A file's data messages, up to where it ends or is damaged. */
-export function* messagesIn(data: Buffer): Generator<FitMessage> {
+/** A file's messages, up to where it ends or is damaged. A definition gives null. */
+export function* messagesIn(data: Buffer): Generator<FitMessage | null> {
   const definitions: (Definition | undefined)[] = [];
   let lastTime: number | null = null;
   for (let start = 0; start < data.length;) {
@@ -132,6 +132,7 @@ export function* messagesIn(data: Buffer): Generator<FitMessage> {
       if (!defined) return;
       definitions[header & 0x0f] = defined.definition;
       start = defined.end;
+      yield null;
       continue;
     }
     if (!isTimeCompressed && header & DEVELOPER_FIELDS_BIT) return;

@@ -9,6 +9,7 @@ import type { Activity } from './activity';
 import { type FitContents, fitContents } from './fit-contents';
 import { fitDeviceName } from './fit-device';
 import type { FitMessage } from './fit-messages';
+import type { Pieces } from './pieces';
 import { REFUSALS } from './refusals';
 import { ANOTHER_SPORT, type Sport, sportNamed } from './sport';
 import type { TrackPoint } from './track';
@@ -93,8 +94,8 @@ function typeOf({ fileId }: FitContents): number {
   return fileId?.number(FILE_TYPE.field) ?? FILE_TYPE.activity;
 }
 
-export function readFit(bytes: Buffer): Activity[] | Refusal {
-  const files = fitContents(bytes);
+export async function readFit(pieces: Pieces): Promise<Activity[] | Refusal> {
+  const files = await fitContents(pieces);
   if (isRefusal(files)) return files;
   const recorded = files.filter((file) => typeOf(file) === FILE_TYPE.activity);
   if (recorded.length > 0) return recorded.flatMap(activitiesOf);

@@ -2,6 +2,7 @@ import { cleanLabel } from '@/domain/ride/label';
 import type { Refusal } from '@/domain/ride/refusal';
 
 import type { Activity } from './activity';
+import type { Pieces } from './pieces';
 import { REFUSALS } from './refusals';
 import { ANOTHER_SPORT, type Sport, sportNamed } from './sport';
 import type { TrackPoint } from './track';
@@ -25,12 +26,12 @@ function sportOf(type: string, creator: string): Sport {
   return name ? sportNamed(name) : ANOTHER_SPORT;
 }
 
-export function readGpx(bytes: Buffer): Promise<Activity[] | Refusal> {
+export function readGpx(file: Pieces): Promise<Activity[] | Refusal> {
   const activities: Activity[] = [];
   let creator = '';
   let point: TrackPoint | null = null;
 
-  return readXml(bytes, {
+  return readXml(file, {
     activities,
     open({ name }, attributes) {
       if (name === 'gpx')

@@ -1,6 +1,3 @@
-import { promisify } from 'node:util';
-import { constants, createGunzip, gunzip } from 'node:zlib';
-
 import { Mutex } from 'es-toolkit';
 
 import { LIMITS } from '@/contract/limits';
@@ -11,16 +8,14 @@ import { type Activity, ridesAmong } from './activity';
 import { readFit } from './fit';
 import { isFit } from './fit-messages';
 import { readGpx } from './gpx';
+import { isUnpackingFault, openFile, type Pieces } from './pieces';
 import { type Profile, profileOf } from './profile';
 import { largerThan, REFUSALS } from './refusals';
 import { isNamedRide, type Sport, sportNamed } from './sport';
 import { readTcx } from './tcx';
 
 const XML_ROOT = /<(?:[\w.-]{1,50}:)?(gpx|TrainingCenterDatabase)[\s>]/i;
-const ROOT_WITHIN_BYTES = 2 ** 16;
-/** With this flush, a stream that was cut off gives what it has instead of failing. */
-const LENIENT = { finishFlush: constants.Z_SYNC_FLUSH };
-/** Files larger than this take turns, so that a process holds only one of them unpacked. */
+/** Files larger than this take turns, so that a process holds the points of only one of them. */
 const LARGE_BYTES = 4 * 2 ** 20;
 const largeFileTurn = new Mutex();
 
@@ -30,47 +25,40 @@ export interface Listing {
   sport: string;
 }
 
-/** Stops counting past `maxBytes`. Null for a damaged stream. */
-async function unpackedSize(gzip: Buffer, maxBytes: number): Promise<number | null> {
-  let size = 0;
-  try {
-    for await (const piece of createGunzip({ ...LENIENT, chunkSize: 2 ** 16 }).end(gzip)) {
-      size += (piece as Buffer).length;
-      if (size > maxBytes) break;
-    }
-    return size;
-  } catch {
-    return null;
-  }
-}
-
-async function activitiesIn(bytes: Buffer): Promise<Activity[] | Refusal> {
-  if (bytes.length === 0) return REFUSALS.empty;
-  if (isFit(bytes)) return readFit(bytes);
-  const root = XML_ROOT.exec(bytes.toString('latin1', 0, ROOT_WITHIN_BYTES))?.[1];
+function readerFor(head: Buffer): typeof readFit | Refusal {
+  if (head.length === 0) return REFUSALS.empty;
+  if (isFit(head)) return readFit;
+  const root = XML_ROOT.exec(head.toString('latin1'))?.[1];
   if (!root) return REFUSALS.unknownFormat;
-  return root.toLowerCase() === 'gpx' ? readGpx(bytes) : readTcx(bytes);
+  return root.toLowerCase() === 'gpx' ? readGpx : readTcx;
 }
 
 async function readFile<Result>(
-  file: Buffer,
+  file: Buffer | Pieces,
   maxBytes: number,
   extract: (activities: Activity[]) => Result,
 ): Promise<Result | Refusal> {
-  const isGzip = file[0] === 0x1f && file[1] === 0x8b;
-  const size = isGzip ? await unpackedSize(file, maxBytes) : file.length;
-  if (size === null) return REFUSALS.damaged;
-  if (size > maxBytes) return largerThan(maxBytes);
+  let size = 0;
+  async function* counted(pieces: Pieces): Pieces {
+    for await (const piece of pieces) {
+      if (size <= LARGE_BYTES && size + piece.length > LARGE_BYTES) await largeFileTurn.acquire();
+      size += piece.length;
+      if (size > maxBytes) return;
+      yield piece;
+    }
+  }
 
-  const turn = size > LARGE_BYTES ? largeFileTurn : null;
-  await turn?.acquire();
   try {
-    // Into one buffer of the right size, because joining pieces takes twice the memory.
-    const options = { ...LENIENT, chunkSize: size + constants.Z_MIN_CHUNK };
-    const activities = await activitiesIn(isGzip ? await promisify(gunzip)(file, options) : file);
+    const { head, pieces } = await openFile(file);
+    const read = readerFor(head);
+    const activities = isRefusal(read) ? read : await read(counted(pieces));
+    if (size > maxBytes) return largerThan(maxBytes);
     return isRefusal(activities) ? activities : extract(activities);
+  } catch (error) {
+    if (isUnpackingFault(error)) return REFUSALS.damaged;
+    throw error;
   } finally {
-    turn?.release();
+    if (size > LARGE_BYTES) largeFileTurn.release();
   }
 }
 
@@ -95,7 +83,7 @@ function moreExact(listed: Sport, recorded: Sport): Sport {
 
 /** The rides in a FIT, TCX or GPX file, gzipped or not: at least one, or else the reason why not. */
 export function readRideFile(
-  file: Buffer,
+  file: Buffer | Pieces,
   listing?: Listing | null,
   maxBytes = LIMITS.rideFileBytes,
 ): Promise<Recording[] | Refusal> {

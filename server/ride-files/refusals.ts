@@ -2,7 +2,7 @@ import { LIMITS } from '@/contract/limits';
 import type { Refusal } from '@/domain/ride/refusal';
 
 /** These bound the memory that reading one file takes, and the time that storing its rides does. */
-export const FILE_LIMITS = { points: 400_000, activities: 200, hours: 1000 };
+export const FILE_LIMITS = { points: 300_000, fitMb: 32, activities: 200, hours: 1000 };
 
 function atMost(count: number, what: string): Refusal {
   return { refusal: `One file can hold at most ${count.toLocaleString('en')} ${what}. Export it in parts.` };
@@ -16,6 +16,7 @@ export const REFUSALS = {
   tooManyPoints: atMost(FILE_LIMITS.points, 'records'),
   tooManyActivities: atMost(FILE_LIMITS.activities, 'tracks or activities'),
   tooManyHours: atMost(FILE_LIMITS.hours, 'hours'),
+  fitTooLarge: { refusal: `A FIT file can be at most ${FILE_LIMITS.fitMb} MB.` },
   tooSlow: { refusal: 'This names no sport, and is too slow to be a ride.' },
   empty: { refusal: 'This file is empty.' },
   unknownFormat: { refusal: "This isn't a FIT, TCX or GPX file." },

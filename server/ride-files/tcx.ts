@@ -4,6 +4,7 @@ import type { RecordedSummary } from '@/domain/ride/recording';
 import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 
 import type { Activity } from './activity';
+import type { Pieces } from './pieces';
 import { REFUSALS } from './refusals';
 import { sportNamed } from './sport';
 import type { TrackPoint } from './track';
@@ -36,7 +37,7 @@ function withLap(earlier: RecordedSummary, lap: RecordedSummary): RecordedSummar
 }
 
 /** Many devices count their stops in a lap's time, so that serves only for an activity with no points. */
-export async function readTcx(bytes: Buffer): Promise<Activity[] | Refusal> {
+export async function readTcx(file: Pieces): Promise<Activity[] | Refusal> {
   const activities: Activity[] = [];
   let activity: Activity | null = null;
   let lap: RecordedSummary | null = null;
@@ -53,7 +54,7 @@ export async function readTcx(bytes: Buffer): Promise<Activity[] | Refusal> {
     }
   }
 
-  const read = await readXml(bytes, {
+  const read = await readXml(file, {
     activities,
     open({ name }, { Sport = '', StartTime }) {
       hasWorkout ||= name === 'workout';

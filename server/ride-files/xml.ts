@@ -5,6 +5,7 @@ import { SaxesParser } from 'saxes';
 import type { Refusal } from '@/domain/ride/refusal';
 
 import type { Activity } from './activity';
+import type { Pieces } from './pieces';
 import { FILE_LIMITS, REFUSALS } from './refusals';
 
 const MAX_DEPTH = 50;
@@ -29,11 +30,19 @@ interface XmlReader {
   close(element: XmlElement, text: string): void;
 }
 
+async function* textOf(file: Pieces): AsyncGenerator<string> {
+  const decoder = new TextDecoder();
+  for await (const piece of file) {
+    for (let at = 0; at < piece.length; at += CHUNK_BYTES) {
+      yield decoder.decode(piece.subarray(at, at + CHUNK_BYTES), { stream: true });
+    }
+  }
+}
+
 /** Visits every element that can be read. A document that is cut off or damaged gives what came before. */
-export async function readXml(bytes: Buffer, reader: XmlReader): Promise<Activity[] | Refusal> {
+export async function readXml(file: Pieces, reader: XmlReader): Promise<Activity[] | Refusal> {
   const { activities } = reader;
   const parser = new SaxesParser({ xmlns: false, position: false });
-  const decoder = new TextDecoder();
   const path: XmlElement[] = [];
   let text = '';
   let faults = 0;
@@ -62,10 +71,10 @@ export async function readXml(bytes: Buffer, reader: XmlReader): Promise<Activit
   });
 
   let points = 0;
-  const isNoise = (): boolean =>
-    faults > MAX_FAULTS || path.length > MAX_DEPTH || chunksWithoutTag++ > MAX_CHUNKS_WITHOUT_TAG;
-  for (let at = bytes.indexOf('<'); at < bytes.length && !isNoise(); at += CHUNK_BYTES) {
-    parser.write(decoder.decode(bytes.subarray(at, at + CHUNK_BYTES), { stream: true }));
+  for await (const chunk of textOf(file)) {
+    if (faults > MAX_FAULTS || path.length > MAX_DEPTH || chunksWithoutTag++ > MAX_CHUNKS_WITHOUT_TAG) break;
+    // Strava's TCX files begin with spaces.
+    parser.write(path.length === 0 ? chunk.trimStart() : chunk);
     if (activities.length > FILE_LIMITS.activities) return REFUSALS.tooManyActivities;
     points = activities.reduce((sum, { track }) => sum + track.length, 0);
     if (points > FILE_LIMITS.points) return REFUSALS.tooManyPoints;

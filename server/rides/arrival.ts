@@ -6,7 +6,10 @@ import { omit } from 'es-toolkit';
 import type { CleanedRide } from '@/domain/ride/clean-ride';
 import type { RideMeasures } from '@/domain/ride/measure-ride';
 import type { Recording } from '@/domain/ride/recording';
+import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 
+import type { Pieces } from '../ride-files/pieces';
+import { type Listing, readRideFile } from '../ride-files/read-ride-file';
 import type { RiderScope } from '../riders/rider-scope';
 import type { CopyOrigin, NewCopy } from './copies';
 import { packSamples } from './streams';
@@ -27,6 +30,29 @@ export function refused(reason: string): StoreResult {
 }
 
 /** A file is known by its content, so the same one added twice is stored once. */
+export async function readArrivals(
+  file: Pieces | Buffer[],
+  listing: Listing | null,
+  maxBytes: number,
+): Promise<ArrivingRide[] | Refusal> {
+  const hash = createHash('sha256');
+  async function* hashed(): Pieces {
+    for await (const piece of file) {
+      hash.update(piece);
+      yield piece;
+    }
+  }
+  const recordings = await readRideFile(hashed(), listing, maxBytes);
+  if (isRefusal(recordings)) return recordings;
+  // A copy, because unpacking reads ahead and may not have stopped yet.
+  const fileId = hash.copy().digest('base64url');
+  return recordings.map((recording, index) => ({
+    provider: 'file',
+    externalId: `${fileId}:${index}`,
+    recording,
+  }));
+}
+
 export function arrivalsFromFile(bytes: Buffer, recordings: Recording[]): ArrivingRide[] {
   const hash = createHash('sha256').update(bytes).digest('base64url');
   return recordings.map((recording, index) => ({

@@ -2,6 +2,7 @@ import type { rideRoutes } from '@/contract/rides';
 
 import type { RideRow } from '../db/schema/rides';
 import type { Call, Handlers } from '../http/handler';
+import { refuseWhenFull } from '../imports/quota';
 import { changeRider, type RiderScope } from '../riders/rider-scope';
 import { linkRide } from '../scores/link-ride';
 import { chooseFor, editRide, rateRide } from './edits';
@@ -24,8 +25,12 @@ export const rideHandlers: Handlers<typeof rideRoutes> = {
   getRide: async ({ ctx, rider, params }) =>
     readRide(ctx.db, await readRideRow(ctx.db, rider.id, params.id), rider.today),
   deleteRide: (call) => changeRide(call, deleteRide),
-  logRide: ({ ctx, rider, body }) => changeRider(ctx, rider.id, (scope) => logRide(scope, body)),
+  async logRide({ ctx, rider, body }) {
+    await refuseWhenFull(ctx.db, rider.id);
+    return changeRider(ctx, rider.id, (scope) => logRide(scope, body));
+  },
   async saveRide({ ctx, rider, query, request }) {
+    await refuseWhenFull(ctx.db, rider.id);
     const arrivals = await receiveRecording(request, query.name);
     return changeRider(ctx, rider.id, (scope) => saveRecordedRide(scope, arrivals, query));
   },

@@ -14,12 +14,11 @@ import { isRefusal } from '@/domain/ride/refusal';
 import { workouts } from '../db/schema/plans';
 import { rideCopies, type RideRow, rides } from '../db/schema/rides';
 import { ApiError } from '../http/api-error';
-import { readRideFile } from '../ride-files/read-ride-file';
 import { receiveFile } from '../ride-files/receive-file';
 import type { RiderScope } from '../riders/rider-scope';
 import { withinReachOf } from '../scores/matching';
 import { joinRide, startRide, staysDeleted } from './add-copy';
-import { arrivalsFromFile, type ArrivingRide } from './arrival';
+import { type ArrivingRide, readArrivals } from './arrival';
 import { copiesFrom, type NewCopy } from './copies';
 import { chooseFor } from './edits';
 import { readRideRow } from './ride-detail';
@@ -121,12 +120,9 @@ export async function logRide(scope: RiderScope, logged: LoggedRide): Promise<{ 
 /** The ride in the request's one file. */
 export async function receiveRecording(request: FastifyRequest, name?: string): Promise<ArrivingRide[]> {
   const bytes = await receiveFile(request, MAX_RECORDED_RIDE_BYTES, 'A recorded ride');
-  const recordings = await readRideFile(bytes, null, MAX_RECORDED_RIDE_BYTES);
-  if (isRefusal(recordings)) throw new ApiError('invalid_input', recordings.refusal);
-  return arrivalsFromFile(
-    bytes,
-    recordings.map((recording) => ({ ...recording, name: name ?? null })),
-  );
+  const arrivals = await readArrivals([bytes], { name: name ?? null, sport: '' }, MAX_RECORDED_RIDE_BYTES);
+  if (isRefusal(arrivals)) throw new ApiError('invalid_input', arrivals.refusal);
+  return arrivals;
 }
 
 /** When the file is sent again, a rating or a link that the rider has given its ride since then stands. */

@@ -221,7 +221,7 @@ describe('framing', () => {
   it("reads the same records as fit-file-parser's own decoder", async () => {
     const file = deviceRide(new Date('2027-02-28T09:00Z'), 600, 1);
     const { records } = await new FitParser().parseAsync(file);
-    expect(fitContents(file)[0].track).toEqual(
+    expect((await fitContents([file]))[0].track).toEqual(
       records.map((record) => ({
         time: record.timestamp / 1000,
         power: record.power ?? null,

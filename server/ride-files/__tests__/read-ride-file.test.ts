@@ -42,7 +42,10 @@ describe('readRideFile', () => {
     ['is empty', ''],
     ["isn't a FIT, TCX or GPX file", '<html><body>Sign in to download</body></html>'],
     ['is damaged', Buffer.from([0x1f, 0x8b, 9, 9, 9, 9, 9, 9, 9, 9, 9, 9])],
-    ['at most 100 MB', Buffer.concat(Array(101).fill(gzipSync(Buffer.alloc(2 ** 20))))],
+    [
+      'at most 32 MB',
+      Buffer.concat([gzipSync(FILES.FIT), ...Array(33).fill(gzipSync(Buffer.alloc(2 ** 20)))]),
+    ],
     ["can't be read", `<gpx>${'<a>'.repeat(1_000_000)}`],
   ])('refuses with "%s"', async (reason, file) => {
     await expect(readRide(file)).rejects.toThrow(reason);
@@ -147,9 +150,9 @@ describe('a file made to exhaust the server', () => {
       () => inGpx(track.replace('Col de Joux', '\r'.repeat(40 * 2 ** 20))),
       "can't be read",
     ],
-    ['endless points', () => inGpx(`<trk>${'<trkpt/>'.repeat(500_000)}</trk>`), 'at most 400,000 records'],
-    ['endless records', () => fitOf(20, 5e6), 'at most 400,000 records'],
-    ['endless laps', () => fitOf(19, 5e6), 'at most 400,000 records'],
+    ['endless points', () => inGpx(`<trk>${'<trkpt/>'.repeat(310_000)}</trk>`), 'at most 300,000 records'],
+    ['endless records', () => fitOf(20, 5e6), 'at most 300,000 records'],
+    ['endless laps', () => fitOf(19, 5e6), 'at most 300,000 records'],
     ['endless sessions', () => fitOf(18, 5e6), 'at most 200 tracks'],
   ])('is refused when it holds %s', async (_, file, reason) => {
     await expect(readRide(file())).rejects.toThrow(reason);
@@ -184,7 +187,7 @@ describe('readProfile', () => {
 
   it('refuses a file with no route, and one that unpacks past the limit given', async () => {
     expect(await readProfile(FILES.FIT, 2 ** 20)).toEqual({ refusal: 'This file holds no route.' });
-    expect(await readProfile(gzipSync(Buffer.alloc(2 ** 21)), 2 ** 20)).toEqual({
+    expect(await readProfile(gzipSync(`<gpx>${'<a>text</a>'.repeat(1e5)}`), 2 ** 20)).toEqual({
       refusal: 'A file can be at most 1 MB unpacked.',
     });
   });
