@@ -3,13 +3,9 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import type { Alternative, Workout } from '@/contract/workouts';
 import { apiQuery } from '@/lib/backend/api-query';
 
-import { PLAN_FRESH_MS } from './use-plan';
-
-export const upcomingAlternativesQuery = { ...apiQuery('getUpcomingAlternatives'), staleTime: PLAN_FRESH_MS };
-
 /** Those of the next 14 days are already on the device, and show at once. */
 export function useAlternatives({ id, title }: Workout): UseQueryResult<Alternative[]> {
-  const upcoming = useQueryClient().getQueryData(upcomingAlternativesQuery.queryKey);
+  const upcoming = useQueryClient().getQueryData(apiQuery('getUpcomingAlternatives').queryKey);
   return useQuery({
     ...apiQuery('getAlternatives', { params: { id } }),
     initialData: upcoming?.workouts.find(({ workoutId }) => workoutId === id),

@@ -1,21 +1,34 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 
+import type { Calendar } from '@/contract/plans';
+import type { Workout } from '@/contract/workouts';
 import { apiQuery } from '@/lib/backend/api-query';
+import { useQueuedActions } from '@/lib/offline/action-queue';
 import { type ShownWorkout, withQueuedActions } from '@/lib/offline/workout-action';
 
-import { usePlan } from './use-plan';
+import { useAccount } from './use-account';
+import { useScreenQuery } from './use-api';
+import type { JoinedQuery } from './use-calendar';
 
-type WorkoutQuery = Omit<UseQueryResult, 'data'> & { data: ShownWorkout | undefined };
+/** The newest copy in any reply that lists workouts. */
+function savedWorkout(client: QueryClient, id: string): Workout | undefined {
+  return client
+    .getQueryCache()
+    .findAll({ predicate: ({ queryKey: [route] }) => route === 'getCalendar' || route === 'getToday' })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state }) => (state.data as Pick<Calendar, 'workouts'> | undefined)?.workouts ?? [])
+    .find((workout) => workout.id === id);
+}
 
-/** Read from the plan, so that it opens at once and offline. Only one from outside the plan is asked for. */
-export function useWorkout(id: string): WorkoutQuery {
-  const plan = usePlan();
-  const inPlan = plan.data?.workouts.find((workout) => workout.id === id);
-  const isOutsidePlan = plan.data !== undefined && !inPlan;
-  const outside = useQuery({
+/** It starts from the saved calendar, so that it opens at once and offline. */
+export function useWorkout(id: string): JoinedQuery<ShownWorkout> {
+  const client = useQueryClient();
+  const queue = useQueuedActions(useAccount().id);
+  return useScreenQuery({
     ...apiQuery('getWorkout', { params: { id } }),
-    enabled: isOutsidePlan,
-    select: (workout) => withQueuedActions(workout, []),
+    initialData: () => savedWorkout(client, id),
+    // The calendar is kept fresher than a copy from an earlier look would be.
+    gcTime: 0,
+    select: (workout) => withQueuedActions(workout, queue),
   });
-  return isOutsidePlan ? outside : { ...plan, data: inPlan };
 }

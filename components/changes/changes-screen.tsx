@@ -4,17 +4,16 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
-import { useApiMutation } from '@/hooks/use-api';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { usePlanChanges } from '@/hooks/use-plan-changes';
+import { useUndo } from '@/hooks/use-undo';
 import { goBack } from '@/lib/go-back';
-import { showFailure } from '@/lib/toast';
 
 import { ChangeCard } from './sections/change-card';
 
 export function ChangesScreen(): ReactNode {
   const query = usePlanChanges();
-  const undoing = useApiMutation('undoPlanChange');
+  const undoing = useUndo();
   const today = useCurrentDate();
 
   return (
@@ -34,8 +33,8 @@ export function ChangesScreen(): ReactNode {
                 key={change.id}
                 change={change}
                 today={today}
-                isUndoing={undoing.isPending && undoing.variables.params.id === change.id}
-                onUndo={() => undoing.mutate({ params: { id: change.id } }, { onError: showFailure })}
+                isUndoing={undoing.isPending && undoing.variables === change.id}
+                onUndo={() => undoing.mutate(change.id)}
               />
             ))
           )

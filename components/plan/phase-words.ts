@@ -1,5 +1,5 @@
 import type { PlanWeek } from '@/contract/plans';
-import type { Phase } from '@/domain/plan/coach';
+import type { Phase } from '@/domain/plan/season';
 
 interface WeekWords {
   name: string;

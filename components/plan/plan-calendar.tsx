@@ -1,50 +1,52 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { openCoaching } from '@/components/training/links';
-import { planDay } from '@/components/training/plan-day';
-import { TimeOffButtons } from '@/components/training/time-off/time-off-buttons';
-import { TimeOffNotice } from '@/components/training/time-off/time-off-notice';
-import { Button } from '@/components/ui/button';
-import { Deferred } from '@/components/ui/deferred';
-import { datesThrough, plusDays } from '@/domain/calendar';
-import { useCurrentDate } from '@/hooks/use-current-date';
-import type { ShownPlan } from '@/hooks/use-plan';
+import { DaySheet } from '@/components/training/day/day-sheet';
+import { QueryView } from '@/components/ui/query-view';
+import type { Season } from '@/contract/plans';
+import { latestOf, type LocalDate, mondayOf, plusDays } from '@/domain/calendar';
+import { useDays } from '@/hooks/use-days';
 
-import { AboutPlan } from './sections/about-plan';
+import type { Period } from './period';
 import { DayRow } from './sections/day-row';
-import { ProgressCard } from './sections/progress-card';
+import { MonthGrid } from './sections/month-grid';
 import { WeekMix } from './sections/week-mix';
-import { WeekSwitcher } from './sections/week-switcher';
-import { useShownWeek } from './use-shown-week';
+import { WeekSummary } from './sections/week-summary';
 
-export function PlanCalendar({ plan }: { plan: ShownPlan }): ReactNode {
-  const today = useCurrentDate();
-  const shown = useShownWeek(plan.weeks, today);
-  const week = plan.weeks[shown.index];
-  const dates = datesThrough(week.monday, plusDays(week.monday, 6)).filter(
-    (date) => plan.start <= date && date <= plan.end,
-  );
+interface PlanCalendarProps {
+  period: Period;
+  season: Season;
+  today: LocalDate;
+}
+
+export function PlanCalendar({ period, season, today }: PlanCalendarProps): ReactNode {
+  const query = useDays(mondayOf(period.from), plusDays(mondayOf(period.to), 6));
+  const [openDate, setOpenDate] = useState<LocalDate | null>(null);
+  const week = season.weeks.find(({ monday }) => monday === period.from);
+  const isMonth = period.unit === 'month';
 
   return (
     <>
-      <ProgressCard plan={plan} shown={shown} />
-      <View className="gap-2">
-        <WeekSwitcher {...shown} />
-        {dates.map((date) => (
-          <DayRow key={date} day={planDay(plan, date)} isToday={date === today} />
-        ))}
-      </View>
-      <Deferred>
-        <WeekMix week={week} />
-        {plan.timeOff.map(
-          (timeOff) =>
-            timeOff.to >= today && <TimeOffNotice key={timeOff.id} timeOff={timeOff} planEnd={plan.end} />,
-        )}
-        {today < plan.end && <TimeOffButtons planEnd={plan.end} />}
-        {today > plan.end && <Button label="Create a plan" onPress={openCoaching} />}
-        <AboutPlan plan={plan} />
-      </Deferred>
+      <QueryView query={query} skeleton={isMonth ? [440] : [96, 62, 62, 62, 62, 62]}>
+        {(days) =>
+          isMonth ? (
+            <MonthGrid days={days} month={period} today={today} onOpen={setOpenDate} />
+          ) : (
+            <>
+              <WeekSummary days={days} hasBegun={period.from <= today} />
+              <View className="gap-2">
+                {days
+                  .filter(({ date, event }) => date <= latestOf(season.end, today) || event)
+                  .map((day) => (
+                    <DayRow key={day.date} day={day} today={today} onOpen={() => setOpenDate(day.date)} />
+                  ))}
+              </View>
+              {week && period.to >= today && <WeekMix week={week} days={days} />}
+            </>
+          )
+        }
+      </QueryView>
+      {openDate && <DaySheet date={openDate} onClose={() => setOpenDate(null)} />}
     </>
   );
 }

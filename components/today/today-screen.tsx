@@ -1,6 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import { AccessNotice, isAccessEnding } from '@/components/training/access-notice';
 import { type SheetRequest, WorkoutSheet } from '@/components/training/actions/workout-sheet';
+import { EventCountdown } from '@/components/training/events/event-countdown';
+import { LatestFeelCard } from '@/components/training/feel-card';
 import { ResumeRide } from '@/components/training/player/resume-ride';
 import { TimeOffButtons } from '@/components/training/time-off/time-off-buttons';
 import { QueryView } from '@/components/ui/query-view';
@@ -8,36 +11,43 @@ import { TabScreen } from '@/components/ui/tab-screen';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { formatDate } from '@/lib/format/dates';
 
+import { LegsCard } from './legs-card';
+import { NewsRows } from './news-rows';
 import { DayCards } from './sections/day-cards';
-import { EventCountdown } from './sections/event-countdown';
 import { FitnessCard } from './sections/fitness-card';
 import { LatestChange } from './sections/latest-change';
 import { LatestRide } from './sections/latest-ride';
-import { Notices } from './sections/notices';
+import { ReconnectNotice } from './sections/reconnect-notice';
 import { useTodayScreen } from './use-today-screen';
 
 export function TodayScreen(): ReactNode {
-  const { query, date, agenda } = useTodayScreen();
+  const { query, agenda, isOvertaken } = useTodayScreen();
   const isNarrow = useIsNarrow();
   const [request, setRequest] = useState<SheetRequest | null>(null);
+  const { date, event, timeOff, workouts } = agenda;
+  const isIll = timeOff?.kind === 'ill';
+  const asksAboutLegs = !event && !isIll && workouts.some(({ status }) => status === 'planned');
 
   return (
     <TabScreen
       title="Today"
       subtitle={formatDate(date, isNarrow ? 'mediumWithWeekday' : 'longWithWeekday')}
-      accessory={query.data && <EventCountdown goal={query.data.plan.goal} date={date} />}
+      accessory={query.data && <EventCountdown events={query.data.events} date={date} />}
     >
-      <QueryView query={query} skeleton={[330, 104, 86]}>
+      <QueryView query={query} skeleton={[380, 62, 104, 86]}>
         {(today) => (
           <>
-            <Notices today={today}>
-              <DayCards today={today} date={date} agenda={agenda} onOpen={setRequest} />
-            </Notices>
+            {today.reconnect.length > 0 && <ReconnectNotice providers={today.reconnect} />}
+            <DayCards today={today} agenda={agenda} onOpen={setRequest} />
             <ResumeRide />
-            {today.latestChange && <LatestChange change={today.latestChange} />}
-            <FitnessCard fitness={today.fitness} />
+            {asksAboutLegs && <LegsCard today={today} date={date} />}
+            {!isIll && <LatestFeelCard ride={today.latestRide} />}
+            <FitnessCard fitness={today.fitness} hasReading={!isOvertaken} />
+            {!isIll && <NewsRows today={today} agenda={agenda} />}
+            {isAccessEnding(today.subscription) && <AccessNotice subscription={today.subscription} />}
+            {today.latestChange && !isOvertaken && <LatestChange change={today.latestChange} />}
             <LatestRide ride={today.latestRide} date={date} />
-            {today.plan.isInForce && date < today.plan.end && !today.timeOff && (
+            {today.plan.isInForce && date < today.plan.end && !timeOff && (
               <TimeOffButtons planEnd={today.plan.end} />
             )}
           </>

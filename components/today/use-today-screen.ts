@@ -1,28 +1,54 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Today } from '@/contract/today';
-import type { LocalDate } from '@/domain/calendar';
+import { plusDays } from '@/domain/calendar';
+import { timeOffOn } from '@/domain/rider';
 import { useAccount } from '@/hooks/use-account';
+import { useCalendar } from '@/hooks/use-calendar';
 import { useCurrentDate } from '@/hooks/use-current-date';
-import { usePlan } from '@/hooks/use-plan';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useKeptRides } from '@/hooks/use-kept-rides';
+import { useSeason } from '@/hooks/use-season';
 import { useToday } from '@/hooks/use-today';
 import { useQueuedActions } from '@/lib/offline/action-queue';
 import { withQueuedActions } from '@/lib/offline/workout-action';
 
-import { type Agenda, agendaFor } from './agenda';
+import { type Agenda, workoutsFor } from './agenda';
 
-export function useTodayScreen(): { query: UseQueryResult<Today>; date: LocalDate; agenda: Agenda } {
+interface TodayState {
+  query: UseQueryResult<Today>;
+  agenda: Agenda;
+  /** The server's sentences may no longer be true: a day has begun, or the rider has acted, since it was last in reach. */
+  isOvertaken: boolean;
+}
+
+export function useTodayScreen(): TodayState {
   const query = useToday();
   const date = useCurrentDate();
   const queue = useQueuedActions(useAccount().id);
-  const plan = usePlan().data;
+  const calendar = useCalendar(date, plusDays(date, 7)).data;
+  const season = useSeason().data;
+  const isOnline = useIsOnline();
+  const unsentCount = queue.length + useKeptRides().length;
   const today = query.data;
+  const isCurrent = today?.date === date;
 
-  // The reply knows nothing of a workout moved here offline, nor of a day that has begun since. The plan does.
-  if (plan && (queue.length > 0 || today?.date !== date))
-    return { query, date, agenda: agendaFor(date, plan.workouts) };
-
+  // The reply knows nothing of a workout moved here offline, nor of a day that has begun since. The calendar does.
   const listed = today?.workouts.concat(today.nextWorkout ?? []) ?? [];
-  const known = listed.map((workout) => withQueuedActions(workout, queue));
-  return { query, date, agenda: agendaFor(date, known) };
+  const known =
+    calendar && (queue.length > 0 || !isCurrent)
+      ? calendar.workouts
+      : listed.map((workout) => withQueuedActions(workout, queue));
+  return {
+    query,
+    isOvertaken: !isOnline && (!isCurrent || unsentCount > 0),
+    agenda: {
+      date,
+      event: today?.events.find((event) => event.date === date),
+      timeOff: isCurrent ? (today.timeOff ?? undefined) : timeOffOn(season?.timeOff ?? [], date),
+      rides: calendar?.rides.filter(({ localDate }) => localDate === date) ?? [],
+      setDay: calendar?.setDays.find((setDay) => setDay.date === date),
+      ...workoutsFor(date, known),
+    },
+  };
 }

@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
 
+import type { LocalDate } from '@/domain/calendar';
+
 export function openWorkout(id: string): void {
   router.navigate({ pathname: '/workouts/[id]', params: { id } });
+}
+
+/** To add a workout to that day, or to choose one in place of `workoutId`. */
+export function openLibrary(date: LocalDate, workoutId?: string): void {
+  router.navigate({ pathname: '/library', params: { date, workoutId } });
 }
 
 export function openRide(id: string): void {
@@ -14,6 +21,10 @@ export function openChanges(): void {
 
 export function openCoaching(): void {
   router.navigate('/settings/coaching');
+}
+
+export function openAvailability(): void {
+  router.navigate('/settings/availability');
 }
 
 export function openConnect(): void {

@@ -1,7 +1,16 @@
+import { isEqual, omit } from 'es-toolkit';
+
 import { feelOf } from './feel';
-import { type Effort, effortOf, mainStep } from './intensity';
-import { isWork, stepMidpoint } from './targets';
-import type { Interval, PrescribedWorkout, Step, StepRole, WorkoutFamily } from './workout';
+import { type Effort, effortOf } from './intensity';
+import { stepMidpoint } from './targets';
+import {
+  type Interval,
+  type Part,
+  type PrescribedWorkout,
+  type Step,
+  type StepRole,
+  stepsOf,
+} from './workout';
 import { type Zone, zoneOf } from './zones';
 
 export interface LabelledStep {
@@ -10,23 +19,31 @@ export interface LabelledStep {
   role: StepRole;
   label: string;
   zone: Zone;
-  /** Set where heart rate can't guide the effort, such as "9 out of 10 by feel". Show it in place of beats. */
+  /** Set where no sensor can guide the effort, such as "9 out of 10 by feel". Show it in place of beats. */
   feel: string | null;
   step: Step;
   interval: Interval;
 }
 
-/** `steps`, ridden `times` times, with `between` after each time but the last. */
-export interface StepGroup {
+/** `parts`, ridden `times` times, with `rest` after each time but the last. */
+export interface LabelledRepeat {
+  /** That of its first step. */
+  index: number;
   times: number;
-  steps: LabelledStep[];
-  between: LabelledStep | null;
+  parts: LabelledPart[];
+  rest: LabelledStep | null;
 }
 
-type Design = Pick<PrescribedWorkout, 'family' | 'steps'>;
-type Structure = Design & Pick<PrescribedWorkout, 'intervals'>;
+export type LabelledPart = LabelledStep | LabelledRepeat;
 
-const REPEAT_LENGTHS = [1, 2, 3];
+type Design = Pick<PrescribedWorkout, 'family' | 'steps'>;
+type Prescription = Design & Pick<PrescribedWorkout, 'intervals' | 'calibration'>;
+
+const ROLE_LABELS: Partial<Record<StepRole, string>> = {
+  warm_up: 'Warm-up',
+  recovery: 'Recover',
+  cool_down: 'Cool-down',
+};
 
 const EFFORT_LABELS: Record<Effort, string> = {
   easy: 'Endurance',
@@ -38,122 +55,38 @@ const EFFORT_LABELS: Record<Effort, string> = {
   sprint: 'Sprint',
 };
 
-/** Families with their own words for the main effort, and for the surges above it. */
-const FAMILY_LABELS: Partial<Record<WorkoutFamily, { main: string; surge?: string }>> = {
-  over_unders: { main: 'Under', surge: 'Over' },
-  climbing: { main: 'Climb', surge: 'Over the top' },
-  race_simulation: { main: 'Hold the gap', surge: 'Attack' },
-  openers: { main: 'Opener' },
-  test: { main: 'Test effort' },
-};
-
-export function roleOf({ steps }: Design, index: number): StepRole {
-  if (isWork(steps[index])) return 'effort';
-  if (steps.length < 3) return 'steady';
-  if (index === 0) return 'warm_up';
-  if (index === steps.length - 1) return 'cool_down';
-  return zoneOf(stepMidpoint(steps[index])) === 1 ? 'recovery' : 'steady';
-}
-
-function workLabel({ family, steps }: Design, step: Step): string {
-  const effort = effortOf(step);
-  const isSurge = stepMidpoint(step) > stepMidpoint(mainStep(steps));
-  const ownWord = effort === 'sprint' ? undefined : FAMILY_LABELS[family]?.[isSurge ? 'surge' : 'main'];
-  return ownWord ?? EFFORT_LABELS[effort];
-}
-
-export function stepLabel(workout: Design, index: number): string {
-  const step = workout.steps[index];
-  const role = roleOf(workout, index);
-  if (role === 'warm_up') return 'Warm-up';
-  if (role === 'cool_down') return 'Cool-down';
-  if (role === 'recovery') return 'Recover';
-  if (workout.family === 'group_ride') return 'Group ride';
-  if (role === 'effort') return workLabel(workout, step);
-  return zoneOf(stepMidpoint(step)) === 1 ? 'Easy spin' : EFFORT_LABELS.easy;
+export function stepLabel({ family, steps }: Design, index: number): string {
+  const step = steps[index];
+  const given = step.label ?? ROLE_LABELS[step.role];
+  if (given) return given;
+  if (family === 'group_ride') return 'Group ride';
+  return zoneOf(stepMidpoint(step)) === 1 ? 'Easy spin' : EFFORT_LABELS[effortOf(step)];
 }
 
 /** One entry for each interval, in order. */
-export function labelSteps(workout: Structure): LabelledStep[] {
-  return workout.steps.map((step, index) => {
-    const role = roleOf(workout, index);
-    const interval = workout.intervals[index];
-    return {
-      index,
-      role,
-      label: stepLabel(workout, index),
-      zone: zoneOf(stepMidpoint(step)),
-      feel: feelOf(step, interval.basis),
-      step,
-      interval,
-    };
-  });
+export function labelSteps(workout: Prescription): LabelledStep[] {
+  return workout.steps.map((step, index) => ({
+    index,
+    role: step.role,
+    label: stepLabel(workout, index),
+    zone: zoneOf(stepMidpoint(step)),
+    feel: feelOf(step, workout.calibration),
+    step,
+    interval: workout.intervals[index],
+  }));
 }
 
-function isSame({ role, step }: LabelledStep, other: LabelledStep | undefined): boolean {
-  return (
-    role === other?.role &&
-    step.sec === other.step.sec &&
-    step.lowPct === other.step.lowPct &&
-    step.highPct === other.step.highPct
-  );
+function continues(step: Step, next: Step): boolean {
+  const saysNothingNew = !next.cue || next.cue === step.cue;
+  return saysNothingNew && isEqual(omit(step, ['sec', 'cue']), omit(next, ['sec', 'cue']));
 }
 
-function stepCount({ times, steps, between }: StepGroup): number {
-  return times * steps.length + (between ? times - 1 : 0);
-}
-
-/** Counts how often the first `length` of `rest` come round. */
-function repeatOf(rest: LabelledStep[], length: number, between: LabelledStep | null): StepGroup {
-  const group = { times: 1, steps: rest.slice(0, length), between };
-  const round = between ? [between, ...group.steps] : group.steps;
-  while (round.every((step, offset) => isSame(step, rest[stepCount(group) + offset]))) group.times++;
-  return group;
-}
-
-/** The repeat that covers the most steps from the start of `rest`, or else its first step alone. */
-function leadingGroup(rest: LabelledStep[]): StepGroup {
-  const [first] = rest;
-  const repeats = REPEAT_LENGTHS.filter((length) => length < rest.length).flatMap((length) => {
-    const next = rest[length];
-    const isBreather = next.role !== 'effort' && stepMidpoint(next.step) < stepMidpoint(first.step);
-    if (isBreather) return repeatOf(rest, length, next);
-    return first.role === 'effort' ? repeatOf(rest, length, null) : [];
-  });
-  return repeats
-    .filter(({ times }) => times > 1)
-    .reduce((best, group) => (stepCount(group) > stepCount(best) ? group : best), {
-      times: 1,
-      steps: [first],
-      between: null,
-    });
-}
-
-function asBetween(step: LabelledStep): LabelledStep {
-  return { ...step, label: `${step.label} between` };
-}
-
-function foldRepeats(steps: LabelledStep[]): StepGroup[] {
-  const groups: StepGroup[] = [];
-  let rest = steps;
-  while (rest.length > 0) {
-    const group = leadingGroup(rest);
-    groups.push({ ...group, between: group.between && asBetween(group.between) });
-    rest = rest.slice(stepCount(group));
-  }
-  return groups;
-}
-
-/** The workout as a rider would write it: repeats are folded up, and steady riding split at the hour is joined. */
-export function groupStepsForReading(workout: Structure): StepGroup[] {
-  const joined: LabelledStep[] = [];
-  for (const next of labelSteps(workout)) {
+/** Steady riding is split into steps of an hour at most, which a rider reads as one. */
+function joinSplitSteps(parts: LabelledPart[]): LabelledPart[] {
+  const joined: LabelledPart[] = [];
+  for (const next of parts) {
     const last = joined.at(-1);
-    if (
-      last?.role === 'steady' &&
-      next.role === 'steady' &&
-      stepMidpoint(last.step) === stepMidpoint(next.step)
-    ) {
+    if (last && 'step' in last && 'step' in next && continues(last.step, next.step)) {
       const sec = last.step.sec + next.step.sec;
       joined[joined.length - 1] = {
         ...last,
@@ -162,5 +95,22 @@ export function groupStepsForReading(workout: Structure): StepGroup[] {
       };
     } else joined.push(next);
   }
-  return foldRepeats(joined);
+  return joined;
+}
+
+/** The workout's steps and repeats as the coach wrote them, each with the target that the rider sees. */
+export function labelStructure(workout: Prescription & Pick<PrescribedWorkout, 'structure'>): LabelledPart[] {
+  const steps = labelSteps(workout);
+
+  function label(parts: Part[], firstIndex: number): LabelledPart[] {
+    return parts.flatMap((part, place): LabelledPart | LabelledPart[] => {
+      const index = firstIndex + stepsOf(parts.slice(0, place)).length;
+      if (!('times' in part)) return steps[index];
+      if (part.times === 1) return label(part.parts, index);
+      const rest = part.rest ? steps[index + stepsOf(part.parts).length] : null;
+      return { index, times: part.times, parts: label(part.parts, index), rest };
+    });
+  }
+
+  return joinSplitSteps(label(workout.structure, 0));
 }

@@ -1,7 +1,9 @@
-import type { Workout } from '@/contract/workouts';
-import { groupStepsForReading, type LabelledStep, type StepGroup } from '@/domain/plan/step-groups';
+import type { Alternative } from '@/contract/workouts';
+import { mainStep } from '@/domain/plan/intensity';
+import { type LabelledPart, type LabelledStep, labelSteps, labelStructure } from '@/domain/plan/step-groups';
 import { absoluteTarget, basisFor, TARGET_PCT } from '@/domain/plan/targets';
 import type { Calibration, Interval } from '@/domain/plan/workout';
+import { describeFreeStep, pacingOf } from '@/domain/player/pacing';
 
 import { formatEffort } from './durations';
 
@@ -26,26 +28,42 @@ export function formatTarget(interval: Interval, calibration: Calibration): stri
   return `${formatBand(interval, (pct) => absoluteTarget(pct, calibration[threshold] ?? 0))} ${unit}`;
 }
 
+/** "All out" or "9 out of 10 by feel", for a step on which the rider sets the pace. */
+export function formatFreePace({ family, calibration }: Alternative, { step }: LabelledStep): string | null {
+  const pacing = pacingOf(family, step, calibration);
+  return pacing === 'target' ? null : describeFreeStep(pacing, step);
+}
+
+function formatPace(workout: Alternative, step: LabelledStep): string {
+  return formatFreePace(workout, step) ?? formatTarget(step.interval, workout.calibration);
+}
+
+/** "Z4 at 238–263 W", or how its main effort should feel. */
+export function formatMainTarget(workout: Alternative): string {
+  const main = labelSteps(workout)[workout.steps.indexOf(mainStep(workout.steps))];
+  return (
+    formatFreePace(workout, main) ?? `Z${main.zone} at ${formatTarget(main.interval, workout.calibration)}`
+  );
+}
+
 /** "FTP 250" or "Threshold 160". */
-export function formatThreshold({ calibration }: Workout): string {
+export function formatThreshold({ calibration }: Alternative): string {
+  if (calibration.isByFeel) return 'Threshold';
   return basisFor(calibration) === 'power'
     ? `FTP ${calibration.ftpW}`
     : `Threshold ${calibration.thresholdHr}`;
 }
 
-function describeGroup({ times, steps, between }: StepGroup, calibration: Calibration): string {
-  const describe = ({ label, interval, feel }: LabelledStep): string =>
-    `${label} ${formatEffort(interval.sec)} at ${feel ?? formatTarget(interval, calibration)}`;
-  const round = steps
-    .concat(between ?? [])
-    .map(describe)
-    .join(', ');
-  return times > 1 ? `${times} times: ${round}.` : `${round}.`;
-}
-
 /** The interval chart in words. */
-export function describeIntervals(workout: Workout): string {
-  return groupStepsForReading(workout)
-    .map((group) => describeGroup(group, workout.calibration))
+export function describeIntervals(workout: Alternative): string {
+  const describe = (part: LabelledPart): string =>
+    'times' in part
+      ? `${part.times} times: ${part.parts
+          .concat(part.rest ?? [])
+          .map(describe)
+          .join(', ')}`
+      : `${part.label} ${formatEffort(part.interval.sec)} (${formatPace(workout, part)})`;
+  return labelStructure(workout)
+    .map((part) => `${describe(part)}.`)
     .join(' ');
 }

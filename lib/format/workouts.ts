@@ -19,12 +19,17 @@ export function formatWorkoutRole({ isTest, isKey }: Workout): string | null {
   return isKey ? 'Key workout' : null;
 }
 
-/** "Sunday" within a week of `from`, and "23 May" beyond, where a weekday would be ambiguous. */
-function formatNearDay(date: LocalDate, from: LocalDate, style: 'weekday' | 'shortWeekday'): string {
-  return formatDate(date, Math.abs(daysBetween(from, date)) < 7 ? style : 'short');
+export function formatRideSize({ durationSec, tss }: { durationSec: number; tss: number }): string {
+  return joinFacts(formatDuration(durationSec), tss > 0 && formatTss(tss));
 }
 
-export function formatMove({ date, madeUpOn, movedFrom }: Workout): string | null {
-  if (madeUpOn) return `Moved to ${formatNearDay(madeUpOn, date, 'weekday')}`;
-  return movedFrom && `From ${formatNearDay(movedFrom, date, 'shortWeekday')}`;
+/** "Sunday" within a week of `from`, and "23 May" beyond, where a weekday would be ambiguous. */
+export function formatNearDay(date: LocalDate, from: LocalDate): string {
+  return formatDate(date, Math.abs(daysBetween(from, date)) < 7 ? 'weekday' : 'short');
+}
+
+/** Ties a lost workout and its make-up to each other. */
+export function formatMakeUp({ date, madeUpOn, movedFrom, isMakeUp }: Workout): string | null {
+  if (madeUpOn) return `Make-up on ${formatNearDay(madeUpOn, date)}`;
+  return isMakeUp && movedFrom ? `Make-up for ${formatNearDay(movedFrom, date)}` : null;
 }

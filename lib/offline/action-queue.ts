@@ -5,7 +5,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Action, Maker, QueuedAction } from './action';
 import { readStoredAction } from './stored-action';
-import { replaces } from './workout-action';
 
 /** Each action has a key of its own, so that no browser tab can write over another's. */
 const KEY_PREFIX = 'action:';
@@ -34,7 +33,6 @@ export function removeActions(isRemoved: (action: QueuedAction) => boolean): voi
 export function addAction(action: Action, maker: Maker): Promise<void> {
   const place = (useActionQueue.getState().actions.at(-1)?.place ?? 0) + 1;
   const queued = { ...action, ...maker, actionId: randomUUID(), place };
-  removeActions((earlier) => replaces(queued, earlier));
   useActionQueue.setState(({ actions }) => ({ actions: [...actions, queued] }));
   return AsyncStorage.setItem(KEY_PREFIX + queued.actionId, JSON.stringify(queued));
 }

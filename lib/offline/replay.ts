@@ -1,21 +1,28 @@
+import { pick } from 'es-toolkit';
+
 import type { ActionResult } from '@/contract/workouts';
+import type { LocalDate } from '@/domain/calendar';
 import { api, type InputArgs } from '@/lib/backend/api';
 import { hasCode, messageOf } from '@/lib/backend/api-error';
 import { useSession } from '@/lib/session/session';
 import { showToast } from '@/lib/toast';
 
-import type { ActionRoute, QueuedAction } from './action';
+import type { ActionRoute, Call, QueuedAction } from './action';
 import { removeActions, useActionQueue } from './action-queue';
 
-function send({ route, input, actionId, madeOn }: QueuedAction): Promise<Partial<ActionResult> | void> {
-  const stamped = { ...input, body: { ...input.body, actionId, madeOn } };
+/** Calls the route, with `stamp` added to its body. */
+export function sendAction(
+  { route, input }: Call,
+  stamp: { actionId: string; madeOn?: LocalDate; isPreview?: boolean },
+): Promise<Partial<ActionResult> | void> {
+  const stamped = { ...input, body: { ...input.body, ...stamp } };
   return api(route, ...([stamped] as InputArgs<ActionRoute>)) as Promise<Partial<ActionResult> | void>;
 }
 
 /** What the rider should hear, if anything, of the server's last word on an action. It throws when there was none. */
 async function deliver(action: QueuedAction): Promise<string | undefined> {
   try {
-    return (await send(action))?.warnings?.join(' ');
+    return (await sendAction(action, pick(action, ['actionId', 'madeOn'])))?.warnings?.join(' ');
   } catch (error) {
     if (!hasCode(error, 'no_longer_applies', 'not_found', 'invalid_input', 'too_large')) throw error;
     return `${action.refusal} ${messageOf(error)}`;

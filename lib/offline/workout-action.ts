@@ -1,7 +1,7 @@
 import type { Alternative, Workout } from '@/contract/workouts';
 import type { LocalDate } from '@/domain/calendar';
 
-import type { Action } from './action';
+import type { Action, QueuedAction } from './action';
 
 type Named = Pick<Workout, 'id' | 'title'>;
 export type WorkoutAction = Action<'skipWorkout' | 'swapWorkout' | 'rescheduleWorkout'>;
@@ -26,51 +26,58 @@ export function swap(
   };
 }
 
-export function reschedule({ id, title }: Named, date: LocalDate): WorkoutAction {
+export function reschedule(
+  { id, title, date: movedFrom }: Named & { date?: LocalDate },
+  date: LocalDate,
+): WorkoutAction {
   return {
     route: 'rescheduleWorkout',
     input: { params: { id }, body: { date } },
     refusal: `${title} wasn't moved.`,
+    movedFrom,
   };
 }
 
-/** Both swaps chose among the alternatives of the workout that the server knows, so only the later should go. */
-export function replaces(later: Action, earlier: Action): boolean {
-  const areSwaps = later.route === 'swapWorkout' && earlier.route === 'swapWorkout';
-  return areSwaps && later.input.params.id === earlier.input.params.id;
-}
+/** While it is pending, its `changeId` is the id of the action in the queue. */
+export type ShownChoice = Workout['choices'][number] & { isPending?: boolean };
 
 export interface ShownWorkout extends Workout {
+  choices: ShownChoice[];
   isPending: boolean;
 }
 
-function changesTo(workout: Workout, action: Action): Partial<Workout> | false {
+function workoutIdOf({ route, input }: Action): unknown {
+  if (route === 'logRide') return input.body.workoutId;
+  return 'params' in input && 'id' in input.params && input.params.id;
+}
+
+function applyAction(workout: ShownWorkout, action: QueuedAction): ShownWorkout {
+  const chosen = (kind: ShownChoice['kind'], changes: Partial<Workout> | undefined): ShownWorkout => ({
+    ...workout,
+    ...changes,
+    choices: [...workout.choices, { changeId: action.actionId, kind, canUndo: true, isPending: true }],
+    isPending: true,
+  });
   switch (action.route) {
     case 'skipWorkout':
-      return (
-        action.input.params.id === workout.id && {
-          status: 'skipped',
-          skipReason: action.input.body.reason ?? null,
-        }
-      );
+      return chosen('skip', { status: 'skipped', skipReason: action.input.body.reason ?? null });
     case 'swapWorkout':
-      return action.input.params.id === workout.id && { ...action.swappedIn };
+      return chosen('swap', { ...action.swappedIn, progression: null });
     case 'rescheduleWorkout': {
       const { date } = action.input.body;
       const movedFrom = date === workout.date ? workout.movedFrom : workout.date;
-      return action.input.params.id === workout.id && { status: 'planned', date, movedFrom };
+      return chosen('move', { status: 'planned', date, movedFrom });
     }
+    case 'logRide':
+      return { ...workout, status: 'done', isPending: true };
     default:
-      return false;
+      return workout;
   }
 }
 
 /** The workout as it will be once the queue has been sent. No action undoes one that was ridden meanwhile. */
-export function withQueuedActions(workout: Workout, queue: Action[]): ShownWorkout {
-  const saved = { ...workout, isPending: false };
-  if (workout.status === 'done') return saved;
-  return queue.reduce((shown, action) => {
-    const changes = changesTo(shown, action);
-    return changes ? { ...shown, ...changes, isPending: true } : shown;
-  }, saved);
+export function withQueuedActions(workout: Workout, queue: QueuedAction[]): ShownWorkout {
+  const actions =
+    workout.status === 'done' ? [] : queue.filter((action) => workoutIdOf(action) === workout.id);
+  return actions.reduce(applyAction, { ...workout, isPending: false });
 }

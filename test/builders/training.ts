@@ -1,11 +1,14 @@
-import type { Plan, PlanChange, PlanWeek } from '@/contract/plans';
+import { omit } from 'es-toolkit';
+
+import type { Plan, PlanChange } from '@/contract/plans';
 import type { Today } from '@/contract/today';
-import type { Alternative, Workout } from '@/contract/workouts';
+import type { ActionResult, Alternative, ShownEffect, Workout } from '@/contract/workouts';
 import { plusDays } from '@/domain/calendar';
 import { prescribe } from '@/domain/plan/prescribe';
 
 import { aSubscription, TODAY } from './account';
-import { repeats, step } from './scoring';
+import { anEvent } from './events';
+import { step } from './scoring';
 
 const CALIBRATION = { ftpW: 250, thresholdHr: 160, maxHr: 180, factor: 1 };
 
@@ -13,28 +16,35 @@ export function idOf(serial: number) {
   return `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
 }
 
-/** Targets, length and load follow from `steps` and `calibration`. */
+const THRESHOLD_3_X_12 = [
+  step(900, 50, 70, 'warm_up'),
+  { times: 3, parts: [step(720, 95, 105)], rest: step(420, 40, 60, 'recovery') },
+  step(600, 40, 60, 'cool_down'),
+];
+
+/** Targets, length and load follow from `calibration`, and from `structure` or `steps`. */
 export function aWorkout(changes: Partial<Workout> = {}): Workout {
-  const { family, steps } = repeats('threshold', 3, step(720, 95, 105), 420);
-  const design = {
-    title: 'Threshold 3 × 12',
-    family,
-    steps,
-    isKey: true,
-    noteTemplate: 'Start steady.',
-    ...changes,
-  };
-  const { noteTemplate, ...session } = prescribe(design, changes.calibration ?? CALIBRATION);
+  const { title = 'Threshold 3 × 12', family = 'threshold', calibration = CALIBRATION } = changes;
+  const structure = changes.structure ?? changes.steps ?? THRESHOLD_3_X_12;
+  const { difficulty, ...prescription } = prescribe({ title, family, structure }, calibration);
   return {
     id: idOf(1),
     date: TODAY,
+    ...prescription,
+    note: 'Start steady.',
+    carbsG: 0,
     isTest: false,
+    isKey: true,
+    progression: null,
+    personaId: 'data',
     status: 'planned',
     skipReason: null,
+    isMakeUp: false,
     movedFrom: null,
     madeUpOn: null,
+    choices: [],
     ride: null,
-    ...session,
+    ...changes,
   };
 }
 
@@ -49,11 +59,43 @@ export function anEasyRide(changes: Partial<Workout> = {}): Workout {
 }
 
 export function anAlternative(changes: Partial<Alternative>): Alternative {
-  const { date, status, skipReason, movedFrom, madeUpOn, ride, ...alternative } = aWorkout(changes);
-  return alternative;
+  return omit(aWorkout(changes), [
+    'date',
+    'isKey',
+    'progression',
+    'personaId',
+    'status',
+    'skipReason',
+    'isMakeUp',
+    'movedFrom',
+    'madeUpOn',
+    'choices',
+    'ride',
+  ]);
 }
 
-function aWeek(index: number): PlanWeek {
+export function anActionResult(changes: Partial<ActionResult> = {}): ActionResult {
+  return {
+    changeId: idOf(101),
+    warnings: [],
+    effects: [],
+    week: { beforeSec: 18_000, afterSec: 18_000 },
+    ...changes,
+  };
+}
+
+export function anEffect(changes: Partial<ShownEffect> = {}): ShownEffect {
+  return {
+    date: TODAY,
+    before: { title: 'Threshold 3 × 12', sec: 4500, zone: 'threshold', isHard: true },
+    after: { title: 'Recovery spin', sec: 2700, zone: 'endurance', isHard: false },
+    headline: 'Thursday becomes easy',
+    detail: 'Threshold 3 × 12 → Recovery spin',
+    ...changes,
+  };
+}
+
+function aWeek(index: number): Plan['weeks'][number] {
   return {
     monday: plusDays('2027-04-12', 7 * index),
     phase: (['base', 'build', 'peak', 'taper'] as const)[Math.floor(index / 3)],
@@ -66,10 +108,22 @@ function aWeek(index: number): PlanWeek {
   };
 }
 
+export function aGoalEvent() {
+  return anEvent({
+    name: 'Three Valleys Sportive',
+    date: '2027-06-20',
+    priority: 'A',
+    type: 'sportive',
+    raceFormat: null,
+  });
+}
+
 export function aPlanHead(changes: Partial<Today['plan']> = {}): Today['plan'] {
   return {
     status: 'active',
     failure: null,
+    requestedAt: '2027-04-12T08:00:00.000Z',
+    coach: 'built_in',
     isInForce: true,
     start: '2027-04-12',
     end: '2027-06-20',
@@ -111,7 +165,7 @@ export function aPlanChange(changes: Partial<PlanChange> = {}): PlanChange {
     before: 'Threshold at 250 W',
     after: 'Threshold at 258 W',
     canUndo: true,
-    isUndone: false,
+    effects: [],
     ...changes,
   };
 }
@@ -125,6 +179,7 @@ export function aToday(changes: Partial<Today> = {}): Today {
     nextWorkout: null,
     timeOff: null,
     latestChange: null,
+    legs: null,
     offers: [],
     fitness: {
       ctl: 47.2,
@@ -137,6 +192,8 @@ export function aToday(changes: Partial<Today> = {}): Today {
     detectedFtp: null,
     celebrations: [],
     reconnect: [],
+    events: [aGoalEvent()],
+    nextBlock: null,
     subscription: aSubscription(),
     ...changes,
   };

@@ -53,7 +53,7 @@ test('check 8: the pending skip outlasts a restart while the backend is out of r
   site,
   page,
 }) => {
-  await Promise.all(['getToday', 'getPlan'].map(app.waitForSaved));
+  await Promise.all(['getToday', 'getCalendar'].map(app.waitForSaved));
   const restoreBackend = await app.loseBackend();
   await skipToday(app);
   await app.see('Waiting to sync');

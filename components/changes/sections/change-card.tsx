@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Effects } from '@/components/training/effects';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -8,7 +9,6 @@ import { Text } from '@/components/ui/text';
 import type { PlanChange } from '@/contract/plans';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDay } from '@/lib/format/dates';
-import { joinFacts } from '@/lib/format/facts';
 
 const AUTHORS = {
   coach: { children: 'Your coach', icon: 'shuffle-outline', tone: 'accent' },
@@ -41,23 +41,24 @@ interface ChangeCardProps {
 }
 
 export function ChangeCard({ change, today, isUndoing, onUndo }: ChangeCardProps): ReactNode {
-  const { title, isUndone } = change;
+  const { title, before, after, effects } = change;
   return (
     <Card outlined={change.madeBy === 'coach'} className="gap-3">
       <View className="gap-0.5">
         <View className="mb-1 flex-row flex-wrap justify-between gap-x-3">
           <SectionLabel {...AUTHORS[change.madeBy]} />
-          <Text variant="caption">{joinFacts(formatDay(change.madeOn, today), isUndone && 'Undone')}</Text>
+          <Text variant="caption">{formatDay(change.madeOn, today)}</Text>
         </View>
-        <Text variant="rowTitle" tone={isUndone ? 'muted' : 'ink'} className={isUndone ? 'line-through' : ''}>
-          {title}
-        </Text>
+        <Text variant="rowTitle">{title}</Text>
         <Text variant="secondary">{change.cause}</Text>
       </View>
-      <View className="gap-1 border-t border-line pt-3">
-        <Side label="Before" text={change.before} isInForce={isUndone} />
-        <Side label="After" text={change.after} isInForce={!isUndone} />
-      </View>
+      {(after !== '' || effects.length > 0) && (
+        <View className="gap-2 border-t border-line pt-3">
+          {before !== '' && <Side label="Before" text={before} isInForce={false} />}
+          {after !== '' && <Side label="After" text={after} isInForce />}
+          <Effects effects={effects} />
+        </View>
+      )}
       {change.canUndo && (
         <Button
           variant="quiet"

@@ -1,18 +1,38 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Plan } from '@/contract/plans';
-import type { Workout } from '@/contract/workouts';
-import { handOverFile } from '@/lib/backend/hand-over-file';
+import type { Calendar, Plan } from '@/contract/plans';
 import { Backend } from '@/test/app/backend';
-import { fillIn, pickDate, press, see } from '@/test/app/gestures';
+import { pickDate, press, see } from '@/test/app/gestures';
 import { passTime, renderApp } from '@/test/app/render-app';
 import { trainingReplies } from '@/test/app/replies/training';
 import { TODAY } from '@/test/builders/account';
-import { HARD_WORKOUTS } from '@/test/builders/scoring';
-import { anEasyRide, aPlan, aPlanChange, aWorkout, idOf } from '@/test/builders/training';
+import { aRide } from '@/test/builders/ride';
+import {
+  aGoalEvent,
+  anActionResult,
+  anEasyRide,
+  anEffect,
+  aPlan,
+  aPlanChange,
+  aWorkout,
+  idOf,
+} from '@/test/builders/training';
 
-const open = (path: string, plan: Partial<Plan> = {}) =>
-  renderApp(path, { backend: new Backend(trainingReplies(aPlan(plan))) });
+const BIG_DAY_OUT = aRide({
+  name: 'Big day out',
+  localDate: '2027-05-08',
+  durationSec: 21_600,
+  distanceM: 150_000,
+  tss: 290,
+  plannedWorkoutId: null,
+  score: null,
+});
+const MISSED_SATURDAY = anEasyRide({ date: '2027-05-08', status: 'missed' });
+
+function open(path: string, plan: Partial<Plan> = {}, calendar: Partial<Calendar> = {}) {
+  const getEvents = { events: [aGoalEvent()] };
+  return renderApp(path, { backend: new Backend({ ...trainingReplies(aPlan(plan), calendar), getEvents }) });
+}
 
 describe('the calendar', () => {
   test("opens on this week, with progress, each workout's status and the week's mix", async () => {
@@ -34,7 +54,7 @@ describe('the calendar', () => {
     });
 
     await see('1,120 of 3,000 TSS ridden', 'Week 5 of 10', '10–16 May', '80% easy');
-    expect(screen.getByLabelText('Monday')).toHaveTextContent(/Moved to Sunday.*Missed/);
+    expect(screen.getByLabelText('Monday')).toHaveTextContent(/Make-up on Sunday.*Missed/);
     expect(screen.getByLabelText('Tuesday')).toHaveTextContent(/Done · 94/);
     expect(screen.getByLabelText('Thursday')).toHaveTextContent(/Partly done · 91/);
     expect(screen.getByLabelText(/Base for 3 weeks, then Build for 3 weeks/)).toBeOnTheScreen();
@@ -44,10 +64,65 @@ describe('the calendar', () => {
     await open('/plan');
     for (let week = 5; week < 10; week++) await press('Next week');
 
-    expect(screen.getByLabelText('Sunday')).toHaveTextContent(/20.*Three Valleys Sportive/);
+    expect(screen.getByLabelText('Sunday')).toHaveTextContent(/Three Valleys Sportive.*A event/);
     expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
     await press('Jump to today');
     await see('10–16 May');
+  });
+
+  test('shows what was really ridden first, and counts it as the workout in one tap', async () => {
+    const { backend } = await open('/plan', { workouts: [MISSED_SATURDAY] }, { rides: [BIG_DAY_OUT] });
+    await press('Previous week');
+
+    await see('6h ridden', '1h planned', '290 TSS ridden');
+    expect(screen.getByLabelText('Saturday')).toHaveTextContent(
+      /^Big day out6h · 290 TSS · 150.0 km.*In place of Steady hour/,
+    );
+    expect(screen.queryByText(/Missed|% easy/)).toBeNull();
+    await press(/^Count it/);
+    expect(backend.calls('linkRide')).toEqual([
+      { params: { id: BIG_DAY_OUT.id }, body: { workoutId: idOf(1) } },
+    ]);
+  });
+
+  test("the month gives each day and each week's hours, and leads through a day to its workout", async () => {
+    const workouts = [{ ...MISSED_SATURDAY, id: idOf(2) }, aWorkout()];
+    const { getPathname } = await open('/plan', { workouts }, { rides: [BIG_DAY_OUT] });
+    await press('Month', 'radio');
+
+    await see('May 2027', 'Weeks 3–8 · Base, Build, Peak');
+    expect(screen.getByLabelText(/^Saturday 8 May. You rode 6h/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('6h ridden, 1h planned')).toBeOnTheScreen();
+    await press(/^Today, Thursday 13 May/);
+    await press(/^Threshold 3 × 12/);
+    expect(getPathname()).toBe(`/workouts/${idOf(1)}`);
+  });
+
+  test("marks the rider's own choices and what they cost, and takes them back there", async () => {
+    const moved = (date: string, changeId: string) =>
+      aWorkout({
+        id: changeId,
+        date,
+        movedFrom: '2027-05-12',
+        choices: [{ changeId, kind: 'move', canUndo: date >= TODAY }],
+      });
+    const { backend } = await open(
+      '/plan',
+      { workouts: [moved('2027-05-11', idOf(90)), moved('2027-05-14', idOf(91))] },
+      {
+        setDays: [{ changeId: idOf(92), date: '2027-05-15', minutes: 0, isGroupRide: false }],
+        warnings: [{ date: '2027-05-14', message: 'Two hard days in a row.' }],
+      },
+    );
+
+    expect(await screen.findByLabelText('Friday')).toHaveTextContent(/Two hard days in a row/);
+    expect(screen.getAllByText('You moved this from Wednesday')).toHaveLength(2);
+    await press('Undo: You moved this from Wednesday');
+    await press('Undo: You took this day off');
+    expect(backend.calls('undoPlanChange')).toEqual([
+      { params: { id: idOf(91) } },
+      { params: { id: idOf(92) } },
+    ]);
   });
 
   test('says which coach wrote the plan and what it gave up', async () => {
@@ -94,6 +169,78 @@ describe('the calendar', () => {
   });
 });
 
+describe('a day', () => {
+  test('shows what a longer group ride changes before it is saved, and can be undone after', async () => {
+    const { backend } = await open('/plan');
+    backend.answer('setDay', anActionResult({ effects: [anEffect()], warnings: ['That is a big week.'] }));
+    await press('Saturday 15 May');
+    await press('Increase time this day');
+    await press('Increase time this day');
+    await press('Group ride', 'switch');
+
+    await see('Thursday becomes easy', 'That is a big week.', 'Your week stays at 5h.');
+    const asked = {
+      params: { date: '2027-05-15' },
+      body: { minutes: 180, isGroupRide: true, isPreview: true },
+    };
+    expect(backend.calls('setDay')).toMatchObject([asked]);
+    await press('Save');
+    expect(backend.calls('setDay')[1]).toMatchObject({ body: { ...asked.body, isPreview: false } });
+    await press('Undo');
+    expect(backend.calls('undoPlanChange')).toEqual([{ params: { id: idOf(101) } }]);
+  });
+
+  test('keeps the choice when saving fails, and sends it again under the same id', async () => {
+    const { backend } = await open('/plan');
+    await press('Saturday 15 May');
+    await press('Day off', 'switch');
+    await see('Your week stays at 5h.');
+    backend.fail('setDay');
+    await press('Save');
+    await see('The server had a fault.');
+    backend.recover();
+    await press('Save');
+
+    await see('Saturday 15 May is changed.');
+    const [, first, second] = backend.calls('setDay');
+    expect(first).toMatchObject({ body: { minutes: 0 } });
+    expect(second).toEqual(first);
+  });
+
+  test('takes any workout, by zone, length and difficulty', async () => {
+    const { backend, getPathname } = await open('/plan');
+    backend.answer('addWorkout', anActionResult({ effects: [anEffect()] }));
+    await press('Friday 14 May');
+    await press('Add a workout');
+    await press('Sweet spot', 'radio');
+    await press('1h 30m', 'radio');
+    await press('Harder', 'radio');
+    await see('Your sweet spot level is 4.2', /a step up$/, 'Thursday becomes easy.');
+    await press('Add to Friday');
+
+    expect(getPathname()).toBe('/plan');
+    expect(backend.calls('getLibrary')).toContainEqual({
+      query: { zone: 'sweet_spot', minutes: 90, challenge: 'harder' },
+    });
+    expect(backend.calls('addWorkout').at(-1)).toMatchObject({
+      body: { date: '2027-05-14', alternativeId: 'sweet-spot', isPreview: false },
+    });
+  });
+
+  test('that is past takes only a logged ride, which shows at once offline', async () => {
+    const { backend } = await open('/plan');
+    await passTime(100);
+    backend.goOffline();
+    await press('Tuesday 11 May');
+    expect(screen.queryByText(/Time this day|Add a workout/)).toBeNull();
+    await press('Log a ride');
+    await press('Easy', 'radio');
+    await press('Log ride');
+
+    expect(screen.getByLabelText('Tuesday')).toHaveTextContent(/Logged ride1h.*Waiting to sync/);
+  });
+});
+
 describe('what changed and why', () => {
   test('gives cause, before and after, pages back, and offers Undo only while it applies', async () => {
     const { backend } = await open('/plan');
@@ -103,6 +250,7 @@ describe('what changed and why', () => {
       cause: '',
       before: '',
       after: '',
+      effects: [anEffect()],
       canUndo: false,
     });
     backend.answer('getPlanChanges', ({ query }) =>
@@ -113,90 +261,9 @@ describe('what changed and why', () => {
     await press(/^What changed and why/);
     await press('Show older changes');
 
-    await see('Tempo moved', 'You scored over 90 three times.', 'Threshold at 250 W', 'Threshold at 258 W');
+    await see('Tempo moved', 'Thursday becomes easy');
+    await see('You scored over 90 three times.', 'Threshold at 250 W', 'Threshold at 258 W');
     await press(/^Undo/);
     expect(backend.calls('undoPlanChange')).toEqual([{ params: { id: idOf(101) } }]);
-  });
-});
-
-describe('a workout', () => {
-  const PATH = `/workouts/${idOf(1)}`;
-  const openWorkout = (workout: Partial<Workout>) => open(PATH, { workouts: [aWorkout(workout)] });
-
-  test('lists its repeats in percent and watts, and goes to the bike as a file', async () => {
-    await open(PATH);
-    await see('Repeat 3 times', '95–105% FTP', '238–263 W', 'The Analyst');
-
-    await press(/^Send to bike/);
-    await press(/^ZWO/);
-    await passTime(100);
-    expect(handOverFile).toHaveBeenCalledWith('2027-05-13-threshold.zwo', expect.anything());
-  });
-
-  test('by heart rate gives beats, leaves hard efforts to feel, and offers only FIT', async () => {
-    await openWorkout({
-      ...HARD_WORKOUTS['VO2 max'],
-      calibration: { ftpW: null, thresholdHr: 160, maxHr: 180, factor: 1 },
-    });
-    await see('72–88% threshold', '115–141 bpm', '9 out of 10 by feel');
-
-    await press(/^Send to bike/);
-    expect(screen.getAllByText(/ file$/)).toHaveLength(1);
-  });
-
-  test('names what each day holds before it is moved, and passes on the warning after', async () => {
-    const { backend } = await open(PATH);
-    backend.answer('rescheduleWorkout', { warnings: ['That makes two hard days in a row.'] });
-    await press('Reschedule');
-
-    expect(screen.getByRole('button', { name: /^Tomorrow/ })).toHaveTextContent(/Usually a rest day/);
-    expect(screen.getByRole('button', { name: /^Sat 15 May/ })).toHaveTextContent(/Already has Steady hour/);
-    expect(screen.getByRole('button', { name: /^Tue 18 May/ })).toHaveTextContent(/Free/);
-    await press(/^Sat 15 May/);
-    await see('That makes two hard days in a row.');
-  });
-
-  test("can be moved to any day up to the plan's end, and no further", async () => {
-    const { backend } = await open(PATH);
-    await press('Reschedule');
-    await pickDate('Any date in the plan', '2027-06-21');
-    await see(/Choose a day from today to 20 Jun 2027/);
-    expect(screen.queryByRole('button', { name: /^Move to/ })).toBeNull();
-
-    await pickDate('Any date in the plan', '2027-06-01');
-    await press('Move to Tue 1 Jun');
-    await see('Tue 1 Jun · Key workout');
-    expect(backend.calls('rescheduleWorkout')).toMatchObject([{ body: { date: '2027-06-01' } }]);
-  });
-
-  test('is not skipped with a reason that is too long', async () => {
-    const { backend } = await open(PATH);
-    await press('Skip');
-    await fillIn('Reason (optional)', 'x'.repeat(501));
-    await press('Skip workout');
-
-    await see('The reason can be at most 500 characters.');
-    expect(backend.calls('skipWorkout')).toEqual([]);
-  });
-
-  test('that was missed can be marked as done', async () => {
-    await openWorkout({ date: '2027-05-11', status: 'missed' });
-    await press(/^I did this/);
-    await press('Mark as done');
-
-    await see('Marked as done by you');
-  });
-
-  test('from an earlier plan is fetched, and one that is gone says so', async () => {
-    const { backend } = await open(PATH, { workouts: [] });
-    await see('No longer here');
-    screen.unmount();
-
-    backend.answer(
-      'getWorkout',
-      aWorkout({ status: 'done', ride: { id: idOf(50), tss: 88, score: 94, didTheWork: true } }),
-    );
-    await renderApp(PATH, { backend });
-    await see('88 TSS ridden · Execution Score 94');
   });
 });

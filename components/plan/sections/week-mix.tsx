@@ -8,17 +8,20 @@ import { Card } from '@/components/ui/card';
 import { Swatch } from '@/components/ui/swatch';
 import { Text } from '@/components/ui/text';
 import type { PlanWeek } from '@/contract/plans';
-import { formatWorkoutSize } from '@/lib/format/workouts';
+import { intensityMix } from '@/domain/plan/intensity';
+import type { Day } from '@/hooks/use-days';
 
 import { weekWords } from '../phase-words';
+import { plannedWorkouts } from '../week-totals';
 
-export function WeekMix({ week }: { week: PlanWeek }): ReactNode {
+export function WeekMix({ week, days }: { week: PlanWeek; days: Day[] }): ReactNode {
   const { name, purpose } = weekWords(week);
-  const plannedSec = week.easySec + week.moderateSec + week.hardSec;
+  const { easySec, moderateSec, hardSec } = intensityMix(plannedWorkouts(days).flatMap(({ steps }) => steps));
+  const plannedSec = easySec + moderateSec + hardSec;
   if (plannedSec === 0) return null;
 
-  const hardPct = Math.round((100 * week.hardSec) / plannedSec);
-  const moderatePct = Math.round((100 * week.moderateSec) / plannedSec);
+  const hardPct = Math.round((100 * hardSec) / plannedSec);
+  const moderatePct = Math.round((100 * moderateSec) / plannedSec);
   const efforts = [
     { effort: 'easy', zone: 2, pct: 100 - moderatePct - hardPct },
     { effort: 'moderate', zone: 3, pct: moderatePct },
@@ -33,7 +36,7 @@ export function WeekMix({ week }: { week: PlanWeek }): ReactNode {
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <Text variant="rowTitle">{`${name} week`}</Text>
             <Text variant="chip" tone="muted">
-              {formatWorkoutSize({ plannedSec, plannedTss: week.plannedTss })}
+              as planned
             </Text>
           </View>
           <Text variant="secondary">{purpose}</Text>

@@ -1,15 +1,14 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { G, Rect, type RectProps } from 'react-native-svg';
 
 import { ChartFrame } from '@/components/charts/chart-frame';
 import { ChartText, chartTextWidth } from '@/components/charts/chart-text';
 import type { PlanWeek } from '@/contract/plans';
-import { clamp } from '@/domain/numbers';
 import { useColors } from '@/hooks/use-colors';
 import { formatCount } from '@/lib/format/numbers';
 
 import { phaseSpans } from '../phase-spans';
-import type { ShownWeek } from '../use-shown-week';
 import { layOutWeeks, type WeekBar } from '../week-bars';
 
 const TALLEST_BAR = 40;
@@ -93,8 +92,17 @@ function Phases({ weeks, bars, width }: { weeks: PlanWeek[]; bars: WeekBar[]; wi
   ));
 }
 
+interface WeeklyLoadChartProps {
+  weeks: PlanWeek[];
+  /** Of the week on show, or -1. */
+  index: number;
+  /** Of the week that holds today, or -1. */
+  todayIndex: number;
+  show: (index: number) => void;
+}
+
 /** Each week's planned load, filled as far as it was ridden. Tapping a bar shows that week. */
-export function WeeklyLoadChart({ weeks, index, todayIndex, show }: ShownWeek): ReactNode {
+export function WeeklyLoadChart({ weeks, index, todayIndex, show }: WeeklyLoadChartProps): ReactNode {
   const showWeekAt = (share: number): void =>
     show(clamp(Math.floor(share * weeks.length), 0, weeks.length - 1));
   return (

@@ -6,11 +6,17 @@ import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { CurrentFitness } from '@/contract/fitness';
 
-export function FitnessCard({ fitness }: { fitness: CurrentFitness }): ReactNode {
+export function FitnessCard({
+  fitness,
+  hasReading,
+}: {
+  fitness: CurrentFitness;
+  hasReading: boolean;
+}): ReactNode {
   return (
     <Card className="gap-1">
       <FitnessTrio load={fitness} />
-      <Text variant="secondary">{fitness.reading}</Text>
+      {hasReading && <Text variant="secondary">{fitness.reading}</Text>}
       {fitness.isCalibrating && fitness.ctl > 0 && (
         <StatusMark icon="hourglass-outline" tone="muted" label="Still calibrating" />
       )}

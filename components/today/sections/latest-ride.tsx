@@ -11,18 +11,20 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import type { RideSummary } from '@/contract/rides';
 import type { LocalDate } from '@/domain/calendar';
+import { useServerFeatures } from '@/hooks/use-server-features';
 import { formatDay } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/facts';
-import { formatTss } from '@/lib/format/numbers';
+import { formatRideSize } from '@/lib/format/workouts';
 
 export function LatestRide({ ride, date }: { ride: RideSummary | null; date: LocalDate }): ReactNode {
+  const { hasSources } = useServerFeatures();
   if (!ride) {
     return (
       <RowGroup>
         <ListRow
           icon="bicycle-outline"
           title="No rides yet"
-          subtitle="Link a ride source or add a file, and each workout gets a score."
+          subtitle={`${hasSources ? 'Link a ride source or add a file' : 'Add a ride file'}, and each workout gets a score.`}
           onPress={openConnect}
         />
       </RowGroup>
@@ -37,7 +39,7 @@ export function LatestRide({ ride, date }: { ride: RideSummary | null; date: Loc
           {ride.name}
         </Text>
         <Text variant="caption" tone="soft">
-          {joinFacts(formatTss(ride.tss), ride.score?.summary)}
+          {joinFacts(formatRideSize(ride), ride.score?.summary)}
         </Text>
       </View>
       <Chevron />

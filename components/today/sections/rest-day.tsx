@@ -1,35 +1,42 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { IntervalChart } from '@/components/charts/interval-chart';
+import { DayChoice } from '@/components/training/choices';
+import { DaySheet } from '@/components/training/day/day-sheet';
 import { openWorkout } from '@/components/training/links';
 import { Card } from '@/components/ui/card';
-import { IconDisc } from '@/components/ui/icon-disc';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import type { LocalDate } from '@/domain/calendar';
-import type { ShownWorkout } from '@/lib/offline/workout-action';
 
+import type { Agenda } from '../agenda';
 import { ComingHeading } from './coming-workout';
 
-export function RestDay({ next, date }: { next: ShownWorkout | undefined; date: LocalDate }): ReactNode {
+export function RestDay({ agenda: { date, next, rides, setDay } }: { agenda: Agenda }): ReactNode {
+  const [isChanging, setIsChanging] = useState(false);
+  const hasRidden = rides.length > 0;
   return (
-    <Card className="gap-4">
+    <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text role="heading" aria-level={2} variant="title">
-            Rest day
+            {hasRidden ? 'You rode today' : 'Rest day'}
           </Text>
-          <Text variant="secondary">This is when the training sinks in.</Text>
+          <Text variant="secondary">
+            {hasRidden ? 'Nothing was planned, and it still counts.' : 'This is when the training sinks in.'}
+          </Text>
         </View>
-        <IconDisc name="moon-outline" />
+        <IconButton icon="add" label="Add to this day" onPress={() => setIsChanging(true)} />
       </View>
+      {setDay && <DayChoice setDay={setDay} />}
       {next && (
         <Touchable className="gap-1 border-t border-line pt-4" onPress={() => openWorkout(next.id)}>
           <ComingHeading lead="Next" workout={next} date={date} />
           <IntervalChart workout={next} />
         </Touchable>
       )}
+      {isChanging && <DaySheet date={date} onClose={() => setIsChanging(false)} />}
     </Card>
   );
 }

@@ -3,62 +3,72 @@ import { View } from 'react-native';
 
 import { IntervalChart } from '@/components/charts/interval-chart';
 import { ActionRow, type WorkoutActionProps } from '@/components/training/actions/action-row';
-import { BeforeRiding } from '@/components/training/actions/before-riding';
+import { WorkoutChoices } from '@/components/training/choices';
+import { CountRideButton } from '@/components/training/count-ride';
+import { LevelChip } from '@/components/training/level-chip';
 import { openRide, openWorkout } from '@/components/training/links';
 import { StartButton } from '@/components/training/player/start-button';
 import { PENDING_LOOK, statusLook } from '@/components/training/workout-status';
 import { WorkoutTitle } from '@/components/training/workout-title';
 import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { Chevron } from '@/components/ui/icon';
-import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import type { RideSummary } from '@/contract/rides';
+import { formatDuration } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
-import { formatMove, formatWorkoutRole, formatWorkoutSize } from '@/lib/format/workouts';
+import { formatMainTarget } from '@/lib/format/targets';
+import { formatMakeUp, formatWorkoutSize } from '@/lib/format/workouts';
 
-import { ZoneChips } from './zone-chips';
+interface WorkoutCardProps extends WorkoutActionProps {
+  /** It is the one to ride next, and so has the screen's solid button. */
+  isDue: boolean;
+  /** A ride today that completed no workout. */
+  unplanned: RideSummary | undefined;
+}
 
-export function WorkoutCard({ workout, onOpen }: WorkoutActionProps): ReactNode {
+export function WorkoutCard({ workout, isDue, unplanned, onOpen }: WorkoutCardProps): ReactNode {
   const { status, isPending, ride } = workout;
-  const isSkipped = status === 'skipped';
+  const isPlanned = status === 'planned';
+  const makeUp = formatMakeUp(workout);
   return (
     <View
-      className={`gap-3 rounded-card border bg-card p-4 ${isPending ? 'border-dashed border-caution' : 'border-line'}`}
+      className={`gap-2 rounded-card border bg-card px-4 pb-2 pt-4 ${isPending ? 'border-dashed border-caution' : 'border-line'}`}
     >
-      <Touchable onPress={() => openWorkout(workout.id)}>
+      <Touchable className="pb-1.5" onPress={() => openWorkout(workout.id)}>
         <View className="flex-row items-center gap-2">
           <WorkoutTitle workout={workout} size="title" />
           <Chevron />
         </View>
-        <Text variant="secondary">
-          {joinFacts(formatWorkoutSize(workout), formatMove(workout) ?? formatWorkoutRole(workout))}
-        </Text>
-        {!isSkipped && <IntervalChart workout={workout} />}
-      </Touchable>
-      {(status !== 'planned' || isPending) && (
-        <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-          {status !== 'planned' && <StatusMark {...statusLook(workout)} />}
-          {isPending && <StatusMark {...PENDING_LOOK} />}
+        <Text variant="secondary">{joinFacts(formatWorkoutSize(workout), formatMainTarget(workout))}</Text>
+        <View className="mt-2 flex-row flex-wrap gap-1.5">
+          {isPlanned ? <LevelChip workout={workout} /> : <Chip {...statusLook(workout)} />}
+          {makeUp && <Chip icon="shuffle-outline" label={makeUp} />}
+          {isPending && <Chip {...PENDING_LOOK} />}
         </View>
-      )}
-      {status === 'planned' && (
-        <>
-          <ZoneChips workout={workout} />
-          <StartButton workout={workout} />
-          <View className="gap-1">
-            <ActionRow workout={workout} onOpen={onOpen} />
-            <BeforeRiding workout={workout} onOpen={onOpen} />
-          </View>
-        </>
-      )}
+        {isPlanned && <IntervalChart withAxis workout={workout} />}
+      </Touchable>
+      {isDue && <StartButton workout={workout} />}
+      {isPlanned && <ActionRow workout={workout} onOpen={onOpen} />}
       {ride && (
         <Button
           variant="quiet"
+          className="mb-2"
           icon="bicycle-outline"
           label="See the ride"
           onPress={() => openRide(ride.id)}
         />
       )}
+      {isPlanned && unplanned && (
+        <View className="flex-row items-center gap-3 border-t border-line pt-1">
+          <Text variant="caption" tone="soft" className="flex-1">
+            {`You rode ${formatDuration(unplanned.durationSec)} today. Was that this workout?`}
+          </Text>
+          <CountRideButton ride={unplanned} workout={workout} />
+        </View>
+      )}
+      <WorkoutChoices workout={workout} className="border-t border-line pt-1" />
     </View>
   );
 }

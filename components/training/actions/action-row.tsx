@@ -11,6 +11,7 @@ const ACTIONS = [
   { sheet: 'skip', label: 'Skip', icon: 'play-skip-forward-outline' },
   { sheet: 'swap', label: 'Swap', icon: 'swap-horizontal-outline' },
   { sheet: 'reschedule', label: 'Reschedule', icon: 'calendar-clear-outline' },
+  { sheet: 'more', label: 'More', icon: 'ellipsis-horizontal' },
 ] as const;
 
 export interface WorkoutActionProps {
@@ -19,14 +20,14 @@ export interface WorkoutActionProps {
 }
 
 export function ActionRow({ workout, onOpen }: WorkoutActionProps): ReactNode {
-  // Without their icons the three still fit on one line.
+  // Without their icons the four still fit on one line.
   const hasIcons = !useIsNarrow();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-x-2">
       {ACTIONS.map(({ sheet, label, icon }) => (
         <Button
           key={sheet}
-          variant="quiet"
+          variant="plain"
           className="grow"
           label={label}
           icon={hasIcons ? icon : undefined}

@@ -23,24 +23,24 @@ interface MoveProps {
   onMove: (date: LocalDate) => void;
 }
 
-function dateProblem(date: LocalDate | null, { plan, today }: Move): string | undefined {
-  if (!date || (date >= today && date <= plan.end)) return undefined;
-  return `Choose a day from today to ${formatDate(plan.end, 'withYear')}, when the plan ends.`;
+function dateProblem(date: LocalDate | null, { planEnd, today }: Move): string | undefined {
+  if (!date || (date >= today && date <= planEnd)) return undefined;
+  return `Choose a day from today to ${formatDate(planEnd, 'withYear')}, when the plan ends.`;
 }
 
 function NearbyDay({ move, date, onMove }: MoveProps & { date: LocalDate }): ReactNode {
-  const { note, fit } = destinationOn(date, move);
-  const { icon, tone } = FIT_LOOKS[fit];
+  const destination = destinationOn(date, move);
+  const look = destination && FIT_LOOKS[destination.fit];
   const marks = (
     <>
-      <Icon name={icon} size={18} tone={tone} />
+      {look && <Icon name={look.icon} size={18} tone={look.tone} />}
       <Chevron />
     </>
   );
   return (
     <ListRow
       title={formatDay(date, move.today)}
-      subtitle={note}
+      subtitle={destination?.note}
       trailing={marks}
       onPress={() => onMove(date)}
     />
@@ -50,10 +50,10 @@ function NearbyDay({ move, date, onMove }: MoveProps & { date: LocalDate }): Rea
 /** What the day in the date field holds, and the button that moves the workout there. */
 export function PickedDay({ move, date, onMove }: MoveProps & { date: LocalDate }): ReactNode {
   if (date === move.workout.date || dateProblem(date, move)) return null;
-  const { note, fit } = destinationOn(date, move);
+  const destination = destinationOn(date, move);
   return (
     <>
-      <StatusMark label={note} {...FIT_LOOKS[fit]} />
+      {destination && <StatusMark label={destination.note} {...FIT_LOOKS[destination.fit]} />}
       <Button label={`Move to ${formatDate(date, 'shortWithWeekday')}`} onPress={() => onMove(date)} />
     </>
   );
@@ -66,7 +66,7 @@ interface DayPickerProps extends MoveProps {
 
 /** A nearby day takes one tap. Using the date field puts those away, which leaves room for its calendar. */
 export function DayPicker({ move, picked, onPick, onMove }: DayPickerProps): ReactNode {
-  const nearby = nearbyDates(move);
+  const nearby = nearbyDates(move.workout, move.today).filter((date) => date <= move.planEnd);
   if (nearby.length === 0) {
     return (
       <EmptyState
@@ -91,7 +91,7 @@ export function DayPicker({ move, picked, onPick, onMove }: DayPickerProps): Rea
         value={picked}
         onChange={onPick}
         min={move.today}
-        max={move.plan.end}
+        max={move.planEnd}
         hint={picked === move.workout.date ? 'The workout is on this day now.' : undefined}
         error={dateProblem(picked, move)}
       />

@@ -1,19 +1,19 @@
-import type { Plan } from '@/contract/plans';
 import type { Workout } from '@/contract/workouts';
-import { trainingDayOn } from '@/domain/adaptation/plan-workouts';
-import { isLost } from '@/domain/adaptation/statuses';
-import { datesThrough, type LocalDate, plusDays } from '@/domain/calendar';
-import { isHard, isHardDay } from '@/domain/plan/intensity';
-import type { DayAvailability } from '@/domain/rider';
+import { datesThrough, latestOf, type LocalDate, mondayOf, plusDays } from '@/domain/calendar';
+import { calendarWarnings, type Violation } from '@/domain/plan/safety';
+import { warningText } from '@/domain/plan/warnings';
+import { isLost } from '@/domain/plan/workout';
+import type { Level } from '@/domain/rider';
+import type { Day } from '@/hooks/use-days';
 import { formatDuration } from '@/lib/format/durations';
-
-import { planDay } from '../plan-day';
 
 export interface Move {
   workout: Workout;
-  plan: Plan;
-  availability: DayAvailability[];
+  /** Whole weeks around the days on offer. */
+  days: Day[];
+  level: Level;
   today: LocalDate;
+  planEnd: LocalDate;
 }
 
 interface Destination {
@@ -25,30 +25,47 @@ interface Destination {
 const DAYS_EITHER_SIDE = 3;
 
 /** The week around the workout, or the coming week where that has begun. */
-export function nearbyDates({ workout, plan, today }: Move): LocalDate[] {
-  const earliest = plusDays(workout.date, -DAYS_EITHER_SIDE);
-  const first = earliest > today ? earliest : today;
-  return datesThrough(first, plusDays(first, 2 * DAYS_EITHER_SIDE)).filter(
-    (date) => date !== workout.date && date <= plan.end,
+export function nearbyDates(workout: Workout, today: LocalDate): LocalDate[] {
+  const first = latestOf(plusDays(workout.date, -DAYS_EITHER_SIDE), today);
+  return datesThrough(first, plusDays(first, 2 * DAYS_EITHER_SIDE)).filter((date) => date !== workout.date);
+}
+
+/** The whole weeks that hold these dates and their neighbours, which the safety rules read. */
+export function weeksAround(dates: LocalDate[]): [from: LocalDate, to: LocalDate] {
+  return [mondayOf(plusDays(dates[0], -1)), plusDays(mondayOf(plusDays(dates[dates.length - 1], 1)), 6)];
+}
+
+function violationsWith({ workout, days, level }: Move, date: LocalDate | null): Violation[] {
+  return calendarWarnings(
+    days.map((day) => ({
+      date: day.date,
+      minutes: day.minutes,
+      timeOff: day.timeOff?.kind ?? null,
+      hasEvent: day.event !== undefined,
+      workouts: [
+        ...day.workouts.filter((other) => other.id !== workout.id && !isLost(other)),
+        ...(day.date === date ? [workout] : []),
+      ],
+    })),
+    level,
   );
 }
 
 /** Any day of the plan is allowed, so the worst that a destination carries is a warning. */
-export function destinationOn(date: LocalDate, { workout, plan, availability }: Move): Destination {
-  const othersOn = (day: LocalDate): Workout[] =>
-    planDay(plan, day).workouts.filter((other) => other.id !== workout.id && !isLost(other));
+export function destinationOn(date: LocalDate, move: Move): Destination | null {
+  const day = move.days.find((each) => each.date === date);
+  if (!day) return null;
   const warn = (note: string): Destination => ({ note, fit: 'warned' });
-  const { eventName, timeOff } = planDay(plan, date);
-  const occupants = othersOn(date).map(({ title }) => title);
-  const freeSec = 60 * (trainingDayOn(availability, date)?.minutes ?? 0);
-
-  if (eventName) return warn(`The day of ${eventName}`);
+  const occupants = day.workouts.filter((other) => !isLost(other)).map(({ title }) => title);
+  if (day.event) return warn(`The day of ${day.event.name}`);
   if (occupants.length > 0) return warn(`Already has ${occupants.join(' and ')}`);
-  if (timeOff) return warn(`You're ${timeOff.kind} that day`);
-  if (isHard(workout) && [-1, 1].some((days) => isHardDay(othersOn(plusDays(date, days))))) {
-    return warn(freeSec === 0 ? 'A rest day, next to a hard day' : 'Next to another hard day');
-  }
-  if (freeSec === 0) return { note: 'Usually a rest day', fit: 'rest' };
-  if (freeSec < workout.plannedSec) return warn(`You have only ${formatDuration(freeSec)} that day`);
-  return { note: `Free, with ${formatDuration(freeSec)} to ride`, fit: 'free' };
+  if (day.timeOff) return warn(`You're ${day.timeOff.kind} that day`);
+
+  const already = violationsWith(move, null);
+  const broken = violationsWith(move, date).find(
+    ({ rule, from }) => !already.some((old) => old.rule === rule && old.from === from),
+  );
+  if (broken) return warn(warningText(broken));
+  if (day.minutes === 0) return { note: day.setDay ? 'Your day off' : 'Usually a rest day', fit: 'rest' };
+  return { note: `Free, with ${formatDuration(day.minutes * 60)} to ride`, fit: 'free' };
 }

@@ -8,12 +8,12 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { skipReasonField } from '@/contract/workouts';
+import { skipReasonField, TIRED_REASON } from '@/contract/workouts';
 import { skip } from '@/lib/offline/workout-action';
 
 import type { ActionSheetProps } from './action-sheet-props';
 
-const COMMON_REASONS = ['Too tired', 'No time', 'Weather'];
+const COMMON_REASONS = [TIRED_REASON, 'No time', 'Weather'];
 const skipSchema = z.object({ reason: skipReasonField });
 
 export function SkipSheet({ workout, onAction, onClose }: ActionSheetProps): ReactNode {
@@ -32,7 +32,7 @@ export function SkipSheet({ workout, onAction, onClose }: ActionSheetProps): Rea
     >
       <Text variant="secondary">
         {workout.isKey
-          ? 'Your progress is kept. A key workout is made up once, if the next week has a free day that is safe for it.'
+          ? 'Your progress is kept. A key workout moves to a day in the next week, if one is safe for it.'
           : 'Your progress is kept, and the rest of the plan carries on.'}
       </Text>
       <TextField

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IntervalThumbnail } from '@/components/charts/interval-thumbnail';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -15,16 +16,17 @@ import { formatSigned } from '@/lib/format/numbers';
 import { formatWorkoutSize } from '@/lib/format/workouts';
 import { swap } from '@/lib/offline/workout-action';
 
+import { openLibrary } from '../links';
 import type { ActionSheetProps } from './action-sheet-props';
 
-function Outline({ session }: { session: Alternative }): ReactNode {
+function Outline({ workout }: { workout: Alternative }): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text variant="rowTitle">{session.title}</Text>
-        <Text variant="caption">{formatWorkoutSize(session)}</Text>
+        <Text variant="rowTitle">{workout.title}</Text>
+        <Text variant="caption">{formatWorkoutSize(workout)}</Text>
       </View>
-      <IntervalThumbnail workout={session} />
+      <IntervalThumbnail workout={workout} />
     </View>
   );
 }
@@ -43,10 +45,25 @@ function Differences({ original, alternative }: { original: Workout; alternative
 export function SwapSheet({ workout, onAction, onClose }: ActionSheetProps): ReactNode {
   const query = useAlternatives(workout);
   return (
-    <Sheet title="Swap this workout" subtitle="For another of similar load" onClose={onClose}>
+    <Sheet
+      title="Swap this workout"
+      subtitle="For another of similar load"
+      onClose={onClose}
+      footer={
+        <Button
+          variant="quiet"
+          icon="options-outline"
+          label="Choose any workout"
+          onPress={() => {
+            onClose();
+            openLibrary(workout.date, workout.id);
+          }}
+        />
+      }
+    >
       <SectionLabel>Planned now</SectionLabel>
       <Card outlined>
-        <Outline session={workout} />
+        <Outline workout={workout} />
       </Card>
       <SectionLabel icon="swap-horizontal-outline" className="mt-1">
         Swap for
@@ -58,7 +75,7 @@ export function SwapSheet({ workout, onAction, onClose }: ActionSheetProps): Rea
               icon="swap-horizontal-outline"
               tone="ink"
               title="Nothing close enough"
-              message="No other workout of similar load fits this day. You can still move it or skip it."
+              message="No other workout of similar load fits this day. You can still choose any workout, move it or skip it."
             />
           ) : (
             alternatives.map((alternative, rank) => (
@@ -67,7 +84,7 @@ export function SwapSheet({ workout, onAction, onClose }: ActionSheetProps): Rea
                 className="gap-2"
                 onPress={() => onAction(swap(workout, alternative))}
               >
-                <Outline session={alternative} />
+                <Outline workout={alternative} />
                 <View className="flex-row flex-wrap gap-1.5">
                   {rank === 0 && <Chip tone="accent" label="Recommended" />}
                   <Differences original={workout} alternative={alternative} />

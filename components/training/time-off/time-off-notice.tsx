@@ -13,7 +13,8 @@ import { TIME_OFF_WORDS } from './time-off-words';
 
 interface TimeOffNoticeProps {
   timeOff: TimeOffEntry;
-  planEnd: LocalDate;
+  /** Without it, no days can be added. That takes a sheet, which can't open over another. */
+  planEnd?: LocalDate;
 }
 
 /** Time off that is running or still ahead, and the ways to end or lengthen it. */
@@ -36,9 +37,9 @@ export function TimeOffNotice({ timeOff: { id, kind, from, to }, planEnd }: Time
         icon={icon}
         title={`${name} ${span}`}
         message={meanwhile}
-        actions={to < planEnd ? [end, lengthen] : [end]}
+        actions={planEnd && to < planEnd ? [end, lengthen] : [end]}
       />
-      {isAdding && (
+      {isAdding && planEnd && (
         <TimeOffSheet
           kind={kind}
           firstDay={plusDays(to, 1)}

@@ -25,13 +25,14 @@ const BACKDATED_DAYS = 14;
 
 interface TimeOffSheetProps {
   kind: TimeOffKind;
-  /** Today, unless days are being added to time off that is booked. */
+  /** Today, unless given. */
   firstDay?: LocalDate;
+  lastDay?: LocalDate;
   planEnd: LocalDate;
   onClose: () => void;
 }
 
-export function TimeOffSheet({ kind, firstDay, planEnd, onClose }: TimeOffSheetProps): ReactNode {
+export function TimeOffSheet({ kind, firstDay, lastDay, planEnd, onClose }: TimeOffSheetProps): ReactNode {
   const today = useCurrentDate();
   const isOnline = useIsOnline();
   const adding = useApiMutation('addTimeOff');
@@ -39,13 +40,18 @@ export function TimeOffSheet({ kind, firstDay, planEnd, onClose }: TimeOffSheetP
     earliestOf(plusDays(start, SUGGESTED_DAYS[kind] - 1), planEnd);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(newTimeOffSchema),
-    defaultValues: { kind, from: firstDay ?? today, to: suggestEnd(firstDay ?? today) },
+    defaultValues: { kind, from: firstDay ?? today, to: lastDay ?? suggestEnd(firstDay ?? today) },
   });
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const days = daysBetween(from, to) + 1;
   const dateFields = [
     { name: 'from', label: 'First day', min: plusDays(today, -BACKDATED_DAYS) },
-    { name: 'to', label: 'Last day', min: from, hint: 'A guess is fine. You can end it early.' },
+    {
+      name: 'to',
+      label: 'Last day',
+      min: from,
+      hint: lastDay ? undefined : 'A guess is fine. You can end it early.',
+    },
   ] as const;
 
   const save = handleSubmit((body) =>
@@ -62,7 +68,7 @@ export function TimeOffSheet({ kind, firstDay, planEnd, onClose }: TimeOffSheetP
 
   return (
     <Sheet
-      title={TIME_OFF_WORDS[kind].declaration}
+      title={TIME_OFF_WORDS[kind][to < today ? 'report' : 'declaration']}
       onClose={onClose}
       footer={
         <>

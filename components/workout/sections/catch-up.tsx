@@ -13,9 +13,9 @@ export function CatchUp({ workout, onOpen }: WorkoutActionProps): ReactNode {
         className="grow"
         icon="checkmark-circle-outline"
         label="I did this"
-        onPress={() => onOpen({ sheet: 'complete', workout })}
+        onPress={() => onOpen({ sheet: 'log', workout })}
       />
-      {workout.status === 'missed' && !workout.madeUpOn && (
+      {workout.status !== 'skipped' && !workout.madeUpOn && (
         <Button
           variant="quiet"
           className="grow"

@@ -1,50 +1,42 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { openChanges, openRide } from '@/components/training/links';
+import { WorkoutChoices } from '@/components/training/choices';
+import { CountRideButton, longestUnplanned } from '@/components/training/count-ride';
+import { Warnings } from '@/components/training/effects';
+import { openRide } from '@/components/training/links';
 import { PENDING_LOOK } from '@/components/training/workout-status';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { StatusMark } from '@/components/ui/status-mark';
-import { Text } from '@/components/ui/text';
-import type { LocalDate } from '@/domain/calendar';
-import { formatDate } from '@/lib/format/dates';
+import type { Day } from '@/hooks/use-days';
 import { joinFacts } from '@/lib/format/facts';
 import { formatWhole } from '@/lib/format/numbers';
+import { formatMakeUp, formatRideSize } from '@/lib/format/workouts';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
-function historyOf({ status, ride, movedFrom, madeUpOn, skipReason }: ShownWorkout): string {
-  return joinFacts(
-    movedFrom && `Moved here from ${formatDate(movedFrom, 'shortWithWeekday')}`,
-    status === 'done' && !ride && 'Marked as done by you',
-    status === 'skipped' && skipReason && `Your reason: ${skipReason}`,
-    madeUpOn && `Make-up on ${formatDate(madeUpOn, 'shortWithWeekday')}`,
-  );
-}
-
 /** What has become of the workout, where there is more to say than its status. */
-export function Outcome({ workout, today }: { workout: ShownWorkout; today: LocalDate }): ReactNode {
-  const { ride, isPending } = workout;
-  const history = historyOf(workout);
+export function Outcome({ workout, day }: { workout: ShownWorkout; day: Day | undefined }): ReactNode {
+  const { ride, status, isPending, choices } = workout;
+  const makeUp = formatMakeUp(workout);
+  const warnings = status === 'planned' && day ? day.warnings : [];
+  const hasMarks = isPending || makeUp !== null || warnings.length > 0;
+  const unplanned = status !== 'done' && day && !day.event && longestUnplanned(day.rides);
   return (
     <>
-      {(isPending || history !== '') && (
+      {(hasMarks || choices.length > 0) && (
         <View
-          className={`gap-1 rounded-row border px-4 py-2.5 ${isPending ? 'border-dashed border-caution' : 'border-line'}`}
+          className={`rounded-row border px-4 ${isPending ? 'border-dashed border-caution' : 'border-line'}`}
         >
-          {isPending && <StatusMark {...PENDING_LOOK} />}
-          {history !== '' && <Text variant="secondary">{history}</Text>}
+          {hasMarks && (
+            <View className="gap-1 py-2.5">
+              {isPending && <StatusMark {...PENDING_LOOK} />}
+              {makeUp && <StatusMark icon="shuffle-outline" tone="soft" label={makeUp} />}
+              <Warnings warnings={warnings} />
+            </View>
+          )}
+          <WorkoutChoices workout={workout} />
         </View>
-      )}
-      {workout.status === 'skipped' && workout.date >= today && !isPending && (
-        <RowGroup>
-          <ListRow
-            icon="arrow-undo-outline"
-            title="Changed your mind?"
-            subtitle="A skip can be taken back in the list of changes"
-            onPress={openChanges}
-          />
-        </RowGroup>
       )}
       {ride && (
         <RowGroup>
@@ -56,6 +48,16 @@ export function Outcome({ workout, today }: { workout: ShownWorkout; today: Loca
               ride.score !== null && `Execution Score ${ride.score}`,
             )}
             onPress={() => openRide(ride.id)}
+          />
+        </RowGroup>
+      )}
+      {unplanned && (
+        <RowGroup>
+          <ListRow
+            icon="bicycle-outline"
+            title={unplanned.name}
+            subtitle={joinFacts('Ridden that day', formatRideSize(unplanned))}
+            trailing={<CountRideButton ride={unplanned} workout={workout} />}
           />
         </RowGroup>
       )}

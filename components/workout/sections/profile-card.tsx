@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IntervalChart } from '@/components/charts/interval-chart';
-import type { WorkoutActionProps } from '@/components/training/actions/action-row';
-import { BeforeRiding } from '@/components/training/actions/before-riding';
 import { GlossaryButton } from '@/components/training/glossary-button';
+import { LevelChip } from '@/components/training/level-chip';
 import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
+import type { Workout } from '@/contract/workouts';
 import { trainingStress } from '@/domain/load/tss';
 import { formatDuration } from '@/lib/format/durations';
 
-export function ProfileCard({ workout, onOpen }: WorkoutActionProps): ReactNode {
+export function ProfileCard({ workout }: { workout: Workout }): ReactNode {
   // TSS grows with the square of intensity.
   const intensity = Math.sqrt(workout.plannedTss / trainingStress(workout.plannedSec, 1));
   return (
-    <Card className="gap-1">
+    <Card className="gap-2">
       <View className="flex-row items-start">
         <View className="flex-1 flex-row flex-wrap gap-2">
           <Stat className="min-w-[30%] grow" value={formatDuration(workout.plannedSec)} label="Duration" />
@@ -23,12 +23,8 @@ export function ProfileCard({ workout, onOpen }: WorkoutActionProps): ReactNode 
         </View>
         <GlossaryButton terms={['TSS', 'IF', 'FTP', 'Z1–Z7', 'Key']} />
       </View>
+      <LevelChip workout={workout} />
       <IntervalChart withAxis workout={workout} />
-      {workout.status === 'planned' && (
-        <View className="mt-2 border-t border-line pt-1">
-          <BeforeRiding workout={workout} onOpen={onOpen} />
-        </View>
-      )}
     </Card>
   );
 }

@@ -6,38 +6,87 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import type { Workout } from '@/contract/workouts';
-import { groupStepsForReading, type LabelledStep } from '@/domain/plan/step-groups';
-import type { Calibration } from '@/domain/plan/workout';
+import { type LabelledPart, type LabelledStep, labelStructure } from '@/domain/plan/step-groups';
 import { useColors } from '@/hooks/use-colors';
 import { formatEffort } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
-import { formatRelativeTarget, formatTarget } from '@/lib/format/targets';
+import { formatFreePace, formatRelativeTarget, formatTarget } from '@/lib/format/targets';
 
-function StepRow({
-  label,
-  zone,
-  feel,
-  interval,
-  calibration,
-}: LabelledStep & { calibration: Calibration }): ReactNode {
-  const guide = interval.basis === 'hr' && feel ? 'Ignore heart rate' : formatTarget(interval, calibration);
+/** What to ride to, and the same in watts or beats where those are any guide. */
+function targetLines(workout: Workout, labelled: LabelledStep): [string, string | null] {
+  const { calibration } = workout;
+  const figures = formatTarget(labelled.interval, calibration);
+  const freePace = formatFreePace(workout, labelled);
+  if (!freePace) return [formatRelativeTarget(labelled.interval), figures];
+  if (calibration.isByFeel) return [freePace, null];
+  return [freePace, labelled.feel ? 'Ignore heart rate' : `As a guide, ${figures}`];
+}
+
+function StepRow({ workout, labelled }: { workout: Workout; labelled: LabelledStep }): ReactNode {
+  const { label, zone, step } = labelled;
+  const [target, guide] = targetLines(workout, labelled);
   return (
     <View accessible className="flex-row gap-3">
       <View className="my-0.5 w-1 rounded-bar" style={{ backgroundColor: useColors()[zoneColor(zone)] }} />
-      <View className="shrink grow">
-        <Text variant="secondary" weight="bold" tone="ink">
-          {label}
-        </Text>
-        <Text variant="caption">{joinFacts(formatEffort(interval.sec), `Z${zone}`)}</Text>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row gap-3">
+          <View className="shrink grow">
+            <Text variant="secondary" weight="bold" tone="ink">
+              {label}
+            </Text>
+            <Text variant="caption">
+              {joinFacts(
+                formatEffort(step.sec),
+                `Z${zone}`,
+                step.cadence && `${step.cadence.low}–${step.cadence.high} rpm`,
+              )}
+            </Text>
+          </View>
+          <View className="shrink">
+            <Text tabular variant="secondary" weight="bold" tone="ink" className="text-right">
+              {target}
+            </Text>
+            {guide && (
+              <Text tabular variant="caption" className="text-right">
+                {guide}
+              </Text>
+            )}
+          </View>
+        </View>
+        {step.cue && (
+          <Text variant="caption" tone="soft">
+            {step.cue}
+          </Text>
+        )}
       </View>
-      <View className="shrink">
-        <Text tabular variant="secondary" weight="bold" tone="ink" className="text-right">
-          {feel ?? formatRelativeTarget(interval)}
-        </Text>
-        <Text tabular variant="caption" className="text-right">
-          {guide}
-        </Text>
-      </View>
+    </View>
+  );
+}
+
+function PartRows({
+  workout,
+  part,
+  isNested,
+}: {
+  workout: Workout;
+  part: LabelledPart;
+  isNested?: boolean;
+}): ReactNode {
+  if (!('times' in part)) return <StepRow workout={workout} labelled={part} />;
+  const { times, parts, rest } = part;
+  const isSets = parts.some((inner) => 'times' in inner);
+  return (
+    <View className={`gap-2.5 ${isNested ? 'border-l border-line pl-3' : ''}`}>
+      <SectionLabel icon="repeat-outline">{isSets ? `${times} sets` : `Repeat ${times} times`}</SectionLabel>
+      {parts.map((inner) => (
+        <PartRows key={inner.index} isNested workout={workout} part={inner} />
+      ))}
+      {rest && (
+        <StepRow
+          workout={workout}
+          labelled={{ ...rest, label: `${rest.label} between${isSets ? ' sets' : ''}` }}
+        />
+      )}
     </View>
   );
 }
@@ -45,12 +94,9 @@ function StepRow({
 export function StepList({ workout }: { workout: Workout }): ReactNode {
   return (
     <RowGroup>
-      {groupStepsForReading(workout).map(({ times, steps, between }) => (
-        <View key={steps[0].index} className="gap-2.5 py-3">
-          {times > 1 && <SectionLabel icon="repeat-outline">{`Repeat ${times} times`}</SectionLabel>}
-          {steps.concat(between ?? []).map((step) => (
-            <StepRow key={step.index} {...step} calibration={workout.calibration} />
-          ))}
+      {labelStructure(workout).map((part) => (
+        <View key={part.index} className="py-3">
+          <PartRows workout={workout} part={part} />
         </View>
       ))}
     </RowGroup>

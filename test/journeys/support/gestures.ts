@@ -36,7 +36,7 @@ export function gesturesOn(page: Page) {
     see,
     submitLogin,
     seeScreen: (title: Name) => expect(find('heading', title)).toBeVisible(),
-    workoutOn: (weekday: string) => find('group', weekday).getByRole('button'),
+    workoutOn: (weekday: string) => find('group', weekday).getByRole('button').first(),
 
     async signIn(login: Login) {
       await page.goto('/');

@@ -1,0 +1,83 @@
+import { type FetchStatus, useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { range, sortBy, uniq, uniqBy } from 'es-toolkit';
+
+import type { Calendar } from '@/contract/plans';
+import { daysBetween, type LocalDate, plusDays } from '@/domain/calendar';
+import { apiQuery } from '@/lib/backend/api-query';
+import { useQueuedActions } from '@/lib/offline/action-queue';
+import { type ShownWorkout, withQueuedActions } from '@/lib/offline/workout-action';
+
+import { useAccount } from './use-account';
+import { useWhileOnShow } from './use-api';
+import { PLAN_FRESH_MS } from './use-season';
+
+const FORTNIGHT_DAYS = 14;
+const A_MONDAY = '2001-01-01';
+
+export interface ShownCalendar extends Calendar {
+  workouts: ShownWorkout[];
+}
+
+export interface JoinedQuery<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  fetchStatus: FetchStatus;
+  refetch: () => unknown;
+}
+
+type FortnightQuery = ReturnType<typeof apiQuery<'getCalendar'>> & { staleTime: number };
+
+/** The calendar is read in fixed fortnights, so that what one screen has saved serves any other, on any later day. */
+export function fortnightsOver(from: LocalDate, to: LocalDate): LocalDate[] {
+  const [first, last] = [from, to].map((date) => Math.floor(daysBetween(A_MONDAY, date) / FORTNIGHT_DAYS));
+  return range(first, last + 1).map((serial) => plusDays(A_MONDAY, serial * FORTNIGHT_DAYS));
+}
+
+export function fortnightQuery(from: LocalDate): FortnightQuery {
+  const to = plusDays(from, FORTNIGHT_DAYS - 1);
+  return { ...apiQuery('getCalendar', { query: { from, to } }), staleTime: PLAN_FRESH_MS };
+}
+
+/** Several queries as one, which is as far along as the slowest. */
+export function joinQueries<Data>(parts: JoinedQuery<unknown>[], data: Data | undefined): JoinedQuery<Data> {
+  const slowest = parts.find((part) => !part.data) ?? parts.find((part) => part.error) ?? parts[0];
+  return {
+    data,
+    error: slowest.error,
+    fetchStatus: slowest.fetchStatus,
+    refetch: () => Promise.all(parts.map((part) => part.refetch())),
+  };
+}
+
+function joinFortnights(results: UseQueryResult<Calendar>[]): JoinedQuery<Calendar> {
+  const newestFirst = sortBy(results, [(result) => -result.dataUpdatedAt]).flatMap(({ data }) => data ?? []);
+  if (newestFirst.length < results.length) return joinQueries<Calendar>(results, undefined);
+  const workouts = newestFirst.flatMap((fortnight) => fortnight.workouts);
+  return joinQueries(results, {
+    // A workout that has just moved can still be in the older reply.
+    workouts: uniqBy(workouts, ({ id }) => id),
+    rides: newestFirst.flatMap(({ rides }) => rides),
+    setDays: newestFirst.flatMap(({ setDays }) => setDays),
+    warnings: newestFirst.flatMap(({ warnings }) => warnings),
+  });
+}
+
+/** These days at least, with the rider's unsent actions already applied. */
+export function useCalendar(from: LocalDate, to: LocalDate): JoinedQuery<ShownCalendar> {
+  const queue = useQueuedActions(useAccount().id);
+  const enabled = useWhileOnShow();
+  const movedOutOf = queue.flatMap(({ movedFrom }) =>
+    movedFrom ? fortnightsOver(movedFrom, movedFrom) : [],
+  );
+  const { data, ...state } = useQueries({
+    queries: uniq([...fortnightsOver(from, to), ...movedOutOf]).map((monday) => ({
+      ...fortnightQuery(monday),
+      enabled,
+    })),
+    combine: joinFortnights,
+  });
+  return {
+    ...state,
+    data: data && { ...data, workouts: data.workouts.map((workout) => withQueuedActions(workout, queue)) },
+  };
+}
