@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { NoPlan } from '@/components/training/no-plan';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
@@ -8,7 +9,7 @@ import { Wordmark } from '@/components/ui/wordmark';
 import { JOB_POLL_MS } from '@/constants/timeouts';
 import type { PersonaId } from '@/domain/rider';
 import { useScreenQuery } from '@/hooks/use-api';
-import { usePlanRetry } from '@/hooks/use-plan-retry';
+import { describeWait, usePlanRequest } from '@/hooks/use-plan-request';
 import { useServerFeatures } from '@/hooks/use-server-features';
 import { apiQuery } from '@/lib/backend/api-query';
 
@@ -24,7 +25,6 @@ function connectRides(): void {
 
 export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
   const { hasSources } = useServerFeatures();
-  const rebuild = usePlanRetry();
   const {
     data: plan,
     error,
@@ -34,6 +34,7 @@ export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
     ...apiQuery('getPlan'),
     refetchInterval: ({ state }) => state.data?.status === 'generating' && !state.error && JOB_POLL_MS,
   });
+  const { builtIn } = usePlanRequest(plan);
 
   if (plan?.status === 'active') {
     const footer = (
@@ -49,22 +50,25 @@ export function FirstPlan({ personaId }: { personaId: PersonaId }): ReactNode {
     );
   }
 
-  const retry = error ? { onPress: refetch, busy: isFetching } : rebuild;
+  const isBuilding = !error && plan?.status !== 'failed';
+  const footer = (
+    <>
+      {isBuilding && builtIn && <Button variant="quiet" {...builtIn} />}
+      <Button variant="plain" label="Look around meanwhile" onPress={openToday} />
+    </>
+  );
   return (
-    <Screen
-      header={<Wordmark />}
-      footer={<Button variant="plain" label="Look around meanwhile" onPress={openToday} />}
-    >
-      {error || plan?.status === 'failed' ? (
+    <Screen header={<Wordmark />} footer={footer}>
+      {isBuilding && <BuildingPlan personaId={personaId} wait={plan && describeWait(plan)} />}
+      {!error && plan?.status === 'failed' && <NoPlan plan={plan} />}
+      {error && (
         <EmptyState
           icon="alert-circle-outline"
           tone="bad"
-          title={error ? "We couldn't load your plan" : "We couldn't build your plan"}
-          message={[error?.message ?? plan?.failure, 'Your answers are saved.'].join(' ')}
-          action={{ label: 'Retry', ...retry }}
+          title="We couldn't load your plan"
+          message={`${error.message} Your answers are saved.`}
+          action={{ label: 'Retry', onPress: refetch, busy: isFetching }}
         />
-      ) : (
-        <BuildingPlan personaId={personaId} />
       )}
     </Screen>
   );

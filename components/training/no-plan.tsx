@@ -3,22 +3,37 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Spinner } from '@/components/ui/spinner';
-import type { Plan } from '@/contract/plans';
-import { usePlanRetry } from '@/hooks/use-plan-retry';
+import type { Today } from '@/contract/today';
+import { describeWait, usePlanRequest } from '@/hooks/use-plan-request';
 
 import { openCoaching } from './links';
 
 /** In place of the plan, while the first one is being built or after it has failed. */
-export function NoPlan({ status, failure }: Pick<Plan, 'status' | 'failure'>): ReactNode {
-  const retry = usePlanRetry();
-  if (status === 'generating') {
+export function NoPlan({ plan }: { plan: Today['plan'] }): ReactNode {
+  const { retry, builtIn } = usePlanRequest(plan);
+  if (plan.status === 'generating') {
     return (
       <EmptyState
         icon="construct-outline"
         title="Building your plan"
-        message="It will appear here as soon as it's ready."
+        message={describeWait(plan) ?? "It will appear here as soon as it's ready."}
       >
         <Spinner tone="muted" />
+        {builtIn && <Button variant="quiet" className="mt-2" {...builtIn} />}
+      </EmptyState>
+    );
+  }
+  if (plan.status === 'failed') {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="bad"
+        title="We couldn't build your plan"
+        message={`${plan.failure} Your answers are saved.`}
+        action={builtIn ?? retry}
+      >
+        {builtIn && <Button variant="plain" {...retry} />}
+        <Button variant="plain" label="Create a plan" onPress={openCoaching} />
       </EmptyState>
     );
   }
@@ -26,10 +41,8 @@ export function NoPlan({ status, failure }: Pick<Plan, 'status' | 'failure'>): R
     <EmptyState
       icon="calendar-clear-outline"
       title="No plan yet"
-      message={failure ?? 'Choose a goal and a coach to get one.'}
+      message="Choose a goal and a coach to get one."
       action={{ label: 'Create a plan', onPress: openCoaching }}
-    >
-      {status === 'failed' && <Button variant="plain" label="Retry with the same answers" {...retry} />}
-    </EmptyState>
+    />
   );
 }

@@ -17,7 +17,6 @@ const NEEDED: unknown[] = [
   'getCalendar',
   'getUpcomingAlternatives',
   'getEvents',
-  'getPlan',
   'remembered',
 ];
 

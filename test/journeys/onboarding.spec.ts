@@ -35,7 +35,7 @@ test('check 1: a new rider with a sportive 10 weeks ahead gets a plan that ends 
   await app.see('Lakes Sportive · 19 July');
   await expect(app.workoutOn('Tuesday')).toContainText('Planned');
   for (let week = 0; week < 10; week++) await app.press('Next week');
-  await expect(app.find('heading', 'Monday 19 July')).toBeVisible();
+  await expect(app.find('button', /^Monday 19 July/)).toBeVisible();
   await expect(app.find('group', 'Monday')).toContainText(/Lakes Sportive.*Event day/);
   await expect(app.find('group', 'Tuesday')).toBeHidden();
   await expect(app.find('button', 'Next week')).toBeDisabled();

@@ -214,3 +214,14 @@ test('neither a lost connection nor a failed plan costs the rider their answers'
   await see('Your plan is ready');
   expect(backend.calls('changeCoaching')).toEqual([{ body: {} }]);
 });
+
+test('a rider who waits for a language model is told so, and can have the built-in coach instead', async () => {
+  const getPlan = aPlan({ status: 'generating', isInForce: false, coach: 'model' });
+  const { backend } = await renderApp('/onboarding', { backend: new Backend({ getPlan }) });
+  await see(/A language model has been writing it since/);
+
+  backend.answer('getPlan', aPlan());
+  await press('Use the built-in coach');
+  await see('Your plan is ready');
+  expect(backend.calls('changeCoaching')).toEqual([{ body: { coach: 'built_in' } }]);
+});

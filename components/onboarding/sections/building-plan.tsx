@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { PERSONAS } from '@/domain/plan/personas';
 import type { PersonaId } from '@/domain/rider';
 
-export function BuildingPlan({ personaId }: { personaId: PersonaId }): ReactNode {
+export function BuildingPlan({ personaId, wait }: { personaId: PersonaId; wait?: string | null }): ReactNode {
   return (
     <View className="grow justify-center gap-8">
       <View className="items-center gap-1">
@@ -19,7 +19,7 @@ export function BuildingPlan({ personaId }: { personaId: PersonaId }): ReactNode
           Building your plan
         </Text>
         <Text tone="soft" className="text-center">
-          {PERSONAS[personaId].name} is on it.
+          {wait ?? `${PERSONAS[personaId].name} is on it.`}
         </Text>
       </View>
       <RowGroup>

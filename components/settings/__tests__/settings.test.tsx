@@ -118,12 +118,16 @@ describe('Goal & coach', () => {
     });
   });
 
-  test('a rebuild that failed can be retried from above the tabs', async () => {
+  test('a rebuild that failed can be retried or put away from above the tabs', async () => {
     const backend = new Backend({ getToday: aToday({ plan: aPlanHead({ status: 'failed' }) }) });
     await renderApp('/plan', { backend });
     await see("The new plan couldn't be built");
     await press('Retry');
     expect(backend.calls('changeCoaching')).toEqual([{ body: {} }]);
+
+    backend.answer('dropPlanRequest', () => backend.answer('getToday', aToday()));
+    await press('Keep my plan');
+    await waitFor(() => expect(screen.queryByText("The new plan couldn't be built")).toBeNull());
   });
 });
 

@@ -113,7 +113,7 @@ describe('a 401', () => {
     backend.answer('logIn', aSession({ riderId: idOf(99) }));
     backend.answer('getAccount', anAccount({ id: idOf(99) }));
     backend.delay('getToday', 10_000);
-    backend.delay('getPlan', 10_000);
+    backend.delay('getCalendar', 10_000);
     await press('Sign in');
     await screen.findByRole('tab', { name: 'Today' });
     expect(screen.queryByText(aWorkout().title)).toBeNull();

@@ -6,7 +6,7 @@ import { range, sum } from 'es-toolkit';
 import { beginSession } from '@/lib/session/session';
 import { anAccount, aSession, RIDER_ID } from '@/test/builders/account';
 import { aRide } from '@/test/builders/ride';
-import { aPlan } from '@/test/builders/training';
+import { aSeason } from '@/test/builders/training';
 
 import { createPersister } from '../persister';
 
@@ -46,15 +46,15 @@ test('a long list is stored as its first pages, with their cursors', async () =>
 
 test('opening many rides drops the oldest of them, and never the plan', async () => {
   const kept = await keptAfter((client) => {
-    client.setQueryData(['getPlan'], aPlan(), { updatedAt: 1 });
+    client.setQueryData(['getSeason'], aSeason(), { updatedAt: 1 });
     for (const id of range(40)) client.setQueryData(['getRide', id], aRide(), { updatedAt: 1000 - id });
   });
-  expect(keysIn(kept)).toEqual(['getPlan', ...range(30).map((id) => `getRide ${id}`)]);
+  expect(keysIn(kept)).toEqual(['getSeason', ...range(30).map((id) => `getRide ${id}`)]);
 });
 
-test("a year's plan and long rides stay within what Android can store and read back", async () => {
+test('a long plan and long rides stay within what Android can store and read back', async () => {
   const kept = await keptAfter((client) => {
-    client.setQueryData(['getPlan'], aPlan({ failure: 'x'.repeat(1e6) }), {
+    client.setQueryData(['getSeason'], aSeason({ failure: 'x'.repeat(1e6) }), {
       updatedAt: 1,
     });
     client.setQueryData(['getRide', 'huge'], aRide({ name: 'x'.repeat(2e6) }));
@@ -62,14 +62,14 @@ test("a year's plan and long rides stay within what Android can store and read b
   });
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(sum(stored.map(([, json]) => json?.length ?? 0))).toBeLessThanOrEqual(2e6);
-  expect(keysIn(kept)).toEqual(['getPlan', ...range(4).map((id) => `getRide ${id}`)]);
+  expect(keysIn(kept)).toEqual(['getSeason', ...range(4).map((id) => `getRide ${id}`)]);
 });
 
 test('only a reply that has changed is written again, after a restart too', async () => {
-  await keptAfter((client) => client.setQueryData(['getPlan'], aPlan()));
+  await keptAfter((client) => client.setQueryData(['getSeason'], aSeason()));
   const { client, save } = await launch();
   jest.mocked(AsyncStorage.setItem).mockClear();
-  client.setQueryData(['getPlan'], aPlan());
+  client.setQueryData(['getSeason'], aSeason());
   client.setQueryData(['getAccount'], anAccount());
   await save();
   expect(jest.mocked(AsyncStorage.setItem).mock.calls.map(([key]) => key)).toEqual([
@@ -80,7 +80,7 @@ test('only a reply that has changed is written again, after a restart too', asyn
 test('a damaged value and a reply of another shape are cleared away, and cost nothing else', async () => {
   await keptAfter((client) => {
     client.setQueryData(['getAccount'], anAccount());
-    client.setQueryData(['getPlan'], { ...aPlan(), workouts: 'of another version' });
+    client.setQueryData(['getSeason'], { ...aSeason(), weeks: 'of another version' });
   });
   await AsyncStorage.setItem(`cache:${RIDER_ID}:["getToday"]`, '{"queryKey": ["getTo');
   expect(keysIn(await keptAfter(() => {}))).toEqual(['getAccount']);
