@@ -1,5 +1,5 @@
 // Whether the training ridden and planned is enough for an event, and which days would make it so.
-import { maxBy, sortBy, sumBy } from 'es-toolkit';
+import { maxBy, sortBy } from 'es-toolkit';
 
 import {
   datesThrough,
@@ -11,7 +11,8 @@ import {
   plusDays,
   weekdayOf,
 } from '../calendar';
-import { afterRest, type Fitness, loadAfter, NO_FITNESS } from '../load/fitness';
+import { type Fitness, loadAfter } from '../load/fitness';
+import type { Outlook } from '../planner/state';
 import type { DayAvailability, SeasonEvent, TimeOff } from '../rider';
 import type { Expectation } from './expectation';
 import { LONGEST_RIDE_DAYS_OUT, neededCtl, neededRideSec } from './readiness';
@@ -30,7 +31,6 @@ type BookedEvent = Pick<SeasonEvent, 'date' | 'priority' | 'tss'>;
 export interface Outing {
   date: LocalDate;
   sec: number;
-  tss: number;
 }
 
 export interface LongerDay {
@@ -41,8 +41,7 @@ export interface LongerDay {
 export interface Training {
   today: LocalDate;
   planEnd: LocalDate;
-  /** The fitness that the plan started from, on the morning of `date`. */
-  assumed: Fitness & { date: LocalDate };
+  projection: Outlook['projection'];
   /** Rides so far, then the workouts and events to come. */
   outings: Outing[];
   events: BookedEvent[];
@@ -62,16 +61,9 @@ export interface Preparation {
   longerDays: LongerDay[];
 }
 
-/** Fitness is linear in load, so each outing's share of it can be added up apart. */
-function morningCtl({ assumed, outings }: Training, morning: LocalDate): number {
-  const counted = outings.filter(({ date }) => date >= assumed.date && date < morning);
-  return (
-    afterRest(assumed, Math.max(0, daysBetween(assumed.date, morning))).ctl +
-    sumBy(
-      counted,
-      ({ date, tss }) => afterRest(loadAfter(NO_FITNESS, date, tss), daysBetween(date, morning) - 1).ctl,
-    )
-  );
+function morningCtl({ projection }: Training, morning: LocalDate): number {
+  const loads = projection.tss.slice(0, daysBetween(projection.date, morning));
+  return loads.reduce<Fitness>((before, tss) => loadAfter(before, morning, tss), projection).ctl;
 }
 
 function minutesOn({ availability, setDays }: Training, date: LocalDate): number {

@@ -1,6 +1,7 @@
 import type { eventRoutes } from '@/contract/events';
 
 import type { Handlers } from '../http/handler';
+import { catchUp } from '../plans/midnight';
 import { changeRider } from '../riders/rider-scope';
 import { receiveCourse } from './course-file';
 import { readDebrief } from './debrief';
@@ -8,7 +9,10 @@ import { addEvent, changeEvent, removeEvent } from './edit-events';
 import { readEvents } from './read-events';
 
 export const eventHandlers: Handlers<typeof eventRoutes> = {
-  getEvents: async ({ ctx, rider }) => ({ events: await readEvents(ctx.db, rider.id, rider.today) }),
+  async getEvents({ ctx, rider }) {
+    await catchUp(ctx, rider);
+    return { events: await readEvents(ctx.db, rider.id, rider.today) };
+  },
   addEvent: ({ ctx, rider, body }) =>
     changeRider(ctx, rider.id, async (scope) => ({ id: await addEvent(scope, body) })),
   changeEvent: ({ ctx, rider, params, body }) =>

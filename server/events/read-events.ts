@@ -83,7 +83,7 @@ export async function readEvents(db: Database, riderId: string, today: LocalDate
   ]);
   const toCome = forecasts
     .filter(({ date, ride }) => date >= today && !ride)
-    .map(({ date, tss, expected }) => ({ date, tss, sec: expected?.movingSec ?? 0 }));
+    .map(({ date, expected }) => ({ date, sec: expected?.movingSec ?? 0 }));
   const season = training && { ...training, events: forecasts, outings: [...training.outings, ...toCome] };
 
   return forecasts.map((event) => {

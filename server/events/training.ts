@@ -1,13 +1,15 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { LONG_RIDE_KEEPS_DAYS, type Training } from '@/domain/events/preparation';
+import { RANGES } from '@/domain/rider';
 
 import type { Database } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
-import { plans, timeOff, workouts } from '../db/schema/plans';
+import { adaptations, plans, timeOff, workouts } from '../db/schema/plans';
 import { rides } from '../db/schema/rides';
 import { selectOnce, subquery } from '../db/subquery';
+import { setDaysBetween } from '../plans/changes';
 import { readAvailability } from '../riders/availability';
 
 /** What the verdict on an event weighs. Null until a first plan is in force. */
@@ -16,29 +18,26 @@ export async function readTraining(
   riderId: string,
   today: LocalDate,
 ): Promise<Omit<Training, 'events'> | null> {
-  const isInForce = and(eq(plans.userId, riderId), eq(plans.status, 'active'));
-  const assumedOn = subquery
-    .select({ date: sql`(${plans.assumed} ->> 'date')::date` })
-    .from(plans)
-    .where(isInForce);
-  const ridesSince = sql`least(${assumedOn}, ${plusDays(today, -LONG_RIDE_KEEPS_DAYS)})`;
   const [{ plan, ridden, planned, ...facts }, availability] = await Promise.all([
     selectOnce(db, {
       plan: jsonRow(
         subquery
-          .select({ end: plans.end, assumed: plans.assumed, outline: plans.outline })
+          .select({ end: plans.end, outline: plans.outline, outlook: adaptations.outlook })
           .from(plans)
-          .where(isInForce),
+          .innerJoin(adaptations, eq(adaptations.userId, plans.userId))
+          .where(and(eq(plans.userId, riderId), eq(plans.status, 'active'))),
       ),
       ridden: jsonRows(
         subquery
-          .select({ date: rides.localDate, sec: rides.durationSec, tss: rides.tss })
+          .select({ date: rides.localDate, sec: rides.durationSec })
           .from(rides)
-          .where(and(eq(rides.userId, riderId), gte(rides.localDate, ridesSince))),
+          .where(
+            and(eq(rides.userId, riderId), gte(rides.localDate, plusDays(today, -LONG_RIDE_KEEPS_DAYS))),
+          ),
       ),
       planned: jsonRows(
         subquery
-          .select({ date: workouts.date, sec: workouts.plannedSec, tss: workouts.plannedTss })
+          .select({ date: workouts.date, sec: workouts.plannedSec })
           .from(workouts)
           .where(
             and(eq(workouts.userId, riderId), gte(workouts.date, today), eq(workouts.status, 'planned')),
@@ -50,19 +49,18 @@ export async function readTraining(
           .from(timeOff)
           .where(and(eq(timeOff.userId, riderId), gte(timeOff.to, today))),
       ),
+      setDays: setDaysBetween(riderId, today, plusDays(today, RANGES.eventDaysAhead.max)),
     }),
     readAvailability(db, riderId),
   ]);
-  return (
-    plan && {
-      ...facts,
-      today,
-      availability,
-      setDays: [],
-      planEnd: plan.end,
-      assumed: plan.assumed,
-      outings: [...ridden, ...planned],
-      recoveryMondays: plan.outline.filter(({ isRecovery }) => isRecovery).map(({ monday }) => monday),
-    }
-  );
+  if (!plan?.outlook) return null;
+  return {
+    ...facts,
+    today,
+    availability,
+    planEnd: plan.end,
+    projection: plan.outlook.projection,
+    outings: [...ridden, ...planned],
+    recoveryMondays: plan.outline.filter(({ isRecovery }) => isRecovery).map(({ monday }) => monday),
+  };
 }

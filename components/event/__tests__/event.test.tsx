@@ -16,10 +16,12 @@ function open(path, events, profile = {}, replies = {}) {
   return renderApp(path, { backend: new Backend({ ...account, getEvents: { events }, ...replies }) });
 }
 
-it('shows the time, the verdict, each climb and the fuel', async () => {
-  await open(`/events/${FONDO.id}`, [FONDO]);
+it('shows the time, the verdict, each climb and the fuel, and adds the longer day', async () => {
+  const { backend } = await open(`/events/${FONDO.id}`, [FONDO]);
   await see('8h 14m', '7h – 9h 30m', 'Expect a hard finish', /longest ride before it is 4h.*one of 5h/);
   await see('12 km at 6.5%', '164 W', '60–80 g', /Ask a clinician/);
+  await press('Add one 5h day');
+  expect(backend.calls('setDay')).toMatchObject([{ params: { date: '2027-06-05' }, body: { minutes: 300 } }]);
 });
 
 it('paces by feel for a rider with no sensors, in their own units', async () => {

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import type { RiderEvent } from '@/contract/events';
 
 import { explainVerdict } from '../verdict-words';
+import { LongerDays } from './longer-days';
 
 const VERDICTS = {
   ready: { title: 'This plan prepares you', icon: 'checkmark-circle', tone: 'good' },
@@ -30,6 +31,7 @@ export function VerdictCard({
         </Text>
       </View>
       <Text variant="secondary">{explainVerdict(readiness, preparation, expected)}</Text>
+      {preparation.longerDays.length > 0 && <LongerDays days={preparation.longerDays} />}
     </Card>
   );
 }
