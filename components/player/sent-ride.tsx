@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FeelPicker } from '@/components/training/feel-picker';
+import { FeelCard } from '@/components/training/feel-card';
 import { openRide } from '@/components/training/links';
 import { ScoreCard } from '@/components/training/score-card';
 import { Card } from '@/components/ui/card';
@@ -12,7 +12,6 @@ import { QueryView } from '@/components/ui/query-view';
 import { Stat } from '@/components/ui/stat';
 import type { Ride } from '@/contract/rides';
 import { useAccount } from '@/hooks/use-account';
-import { useQueueAction } from '@/hooks/use-actions';
 import { useRide } from '@/hooks/use-rides';
 import { hasCode } from '@/lib/backend/api-error';
 import { formatDuration } from '@/lib/format/durations';
@@ -37,7 +36,6 @@ function Figures({ ride: { id, durationSec, tss, tssBasis, avgPower, avgHr } }: 
 
 export function SentRide({ id }: { id: string }): ReactNode {
   const query = useRide(id);
-  const queueAction = useQueueAction();
   if (useAccount().subscription?.state === 'expired' || hasCode(query.error, 'subscription_required')) {
     const message = 'Your access has ended. The ride will be in your account when you are back.';
     return <Notice icon="checkmark-circle" tone="good" title="Your ride is saved" message={message} />;
@@ -47,19 +45,7 @@ export function SentRide({ id }: { id: string }): ReactNode {
       {(ride) => (
         <>
           {ride.score && <ScoreCard score={ride.score} />}
-          <Card className="gap-3">
-            <CardTitle title="How did it feel?" />
-            <FeelPicker
-              value={ride.feel}
-              onChange={(feel) =>
-                queueAction({
-                  route: 'rateRide',
-                  input: { params: { id }, body: { feel } },
-                  refusal: "Your rating wasn't saved.",
-                })
-              }
-            />
-          </Card>
+          <FeelCard ride={ride} />
           <Figures ride={ride} />
         </>
       )}
