@@ -1,8 +1,9 @@
 import type { Workout } from '@/contract/workouts';
+import { outOfTen } from '@/domain/plan/feel';
 import { labelSteps } from '@/domain/plan/step-groups';
 import type { Step, TargetBasis } from '@/domain/plan/workout';
 import type { Zone } from '@/domain/plan/zones';
-import { describeFreeStep, outOfTen, pacingOf } from '@/domain/player/pacing';
+import { describeFreeStep, pacingOf } from '@/domain/player/pacing';
 import { type Band, bandOf, trimmedInterval } from '@/domain/player/step-target';
 import { formatTarget } from '@/lib/format/targets';
 
@@ -32,7 +33,7 @@ export function shownStep(
   const { family, steps, calibration } = workout;
   const { step, label, zone } = labelSteps(workout)[index];
   const interval = trimmedInterval(workout, index, intensityPct, basis);
-  const pacing = pacingOf(family, step, basis);
+  const pacing = pacingOf(family, step, basis === 'hr' ? { ...calibration, ftpW: null } : calibration);
   const isNumbered = step.role === 'effort' && effortCount(steps) > 1;
   const place = `${effortCount(steps.slice(0, index + 1))} of ${effortCount(steps)}`;
   return {

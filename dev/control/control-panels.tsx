@@ -119,7 +119,7 @@ function AppSwitches({ appUrl }: { appUrl: string }): ReactNode {
 }
 
 export function ControlPanels({ dev, emails, email, provider, message }: Props): ReactNode {
-  const { clock, settings, coach } = dev.ctx;
+  const { clock, settings, model } = dev.ctx;
   const mails = dev.mail.mails.map(({ to, subject, text }) => ({
     title: `${subject} (to ${to})`,
     body: text,
@@ -160,7 +160,7 @@ export function ControlPanels({ dev, emails, email, provider, message }: Props):
       />
       <Buttons
         title="The stand-in model answers"
-        hint={coach.kind === 'model' ? undefined : 'Not in use: the built-in coach writes the plans.'}
+        hint={model ? undefined : 'Not in use: the built-in coach writes the plans.'}
         queries={MODEL_BUTTONS}
       />
       <AppSwitches appUrl={settings.WEB_ORIGINS[0]} />

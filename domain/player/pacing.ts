@@ -1,6 +1,5 @@
-import { feelOf } from '../plan/feel';
-import { effortOf } from '../plan/intensity';
-import type { Step, TargetBasis, WorkoutFamily } from '../plan/workout';
+import { feelOf, outOfTen } from '../plan/feel';
+import type { Calibration, Step, WorkoutFamily } from '../plan/workout';
 
 /**
  * Who sets a step's pace. Only a `target` is for a device to hold: held, a test could only return the FTP that
@@ -8,17 +7,11 @@ import type { Step, TargetBasis, WorkoutFamily } from '../plan/workout';
  */
 export type Pacing = 'target' | 'sprint' | 'test' | 'feel' | 'group';
 
-export function pacingOf(family: WorkoutFamily, step: Step, basis: TargetBasis): Pacing {
+export function pacingOf(family: WorkoutFamily, step: Step, calibration: Calibration): Pacing {
   if (family === 'group_ride') return 'group';
   if (family === 'test' && step.role === 'effort') return 'test';
   if (step.allOutSec) return 'sprint';
-  return feelOf(step, basis) ? 'feel' : 'target';
-}
-
-const OUT_OF_TEN = { easy: 3, tempo: 5, sweet_spot: 6, threshold: 8, vo2: 9, anaerobic: 9, sprint: 10 };
-
-export function outOfTen(step: Step): number {
-  return OUT_OF_TEN[effortOf(step)];
+  return feelOf(step, calibration) ? 'feel' : 'target';
 }
 
 /** What the rider is told in place of a target. */

@@ -45,7 +45,7 @@ export function trimmedInterval(
 /** The watts for a trainer to hold, or null where it should let go. */
 export function heldWatts(workout: PlayedWorkout, index: number, intensityPct: number): number | null {
   const { family, steps, calibration } = workout;
-  if (calibration.ftpW === null || pacingOf(family, steps[index], 'power') !== 'target') return null;
+  if (calibration.ftpW === null || pacingOf(family, steps[index], calibration) !== 'target') return null;
   return absoluteTarget(
     intervalMidpoint(trimmedInterval(workout, index, intensityPct, 'power')),
     calibration.ftpW,

@@ -1,16 +1,21 @@
 import { compact } from 'es-toolkit';
 
+import type { LocalDate } from '@/domain/calendar';
+import { outOfTen } from '@/domain/plan/feel';
 import { labelSteps } from '@/domain/plan/step-groups';
-import type { DatedWorkout, Part, Step, TargetBasis } from '@/domain/plan/workout';
+import type { PrescribedWorkout, Step, TargetBasis } from '@/domain/plan/workout';
 import { type Block, deviceBlocks } from '@/domain/player/device-blocks';
-import { describeFreeStep, outOfTen, pacingOf } from '@/domain/player/pacing';
+import { describeFreeStep, pacingOf } from '@/domain/player/pacing';
 import { type Band, bandOf } from '@/domain/player/step-target';
 
 /** Its intervals hold the targets as the rider sees them, so no format applies the factor again. */
-export type ExportedWorkout = Pick<
-  DatedWorkout,
-  'title' | 'note' | 'date' | 'family' | 'steps' | 'intervals' | 'calibration'
-> & { structure?: Part[] };
+export interface ExportedWorkout extends Pick<
+  PrescribedWorkout,
+  'title' | 'family' | 'structure' | 'steps' | 'intervals' | 'calibration'
+> {
+  date: LocalDate;
+  note: string;
+}
 
 export interface ExportedStep extends Pick<Step, 'role' | 'sec'> {
   label: string;
@@ -24,7 +29,7 @@ export interface ExportedStep extends Pick<Step, 'role' | 'sec'> {
 export function exportedSteps(workout: ExportedWorkout): ExportedStep[] {
   return labelSteps(workout).map(({ step, label, interval }) => {
     const { role, sec, cadence, cue } = step;
-    const pacing = pacingOf(workout.family, step, interval.basis);
+    const pacing = pacingOf(workout.family, step, workout.calibration);
     const advice = [
       pacing !== 'target' && `${describeFreeStep(pacing, step)}.`,
       cadence && `${cadence.low}-${cadence.high} rpm.`,
@@ -44,7 +49,7 @@ export function exportedSteps(workout: ExportedWorkout): ExportedStep[] {
 
 export function exportedBlocks(workout: ExportedWorkout): Block<ExportedStep>[] {
   const all = exportedSteps(workout);
-  return deviceBlocks(workout.structure ?? workout.steps).map(({ times, steps }) => ({
+  return deviceBlocks(workout.structure).map(({ times, steps }) => ({
     times,
     steps: steps.map((index) => all[index]),
   }));
