@@ -1,10 +1,13 @@
+import { isEqual } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import type { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { ChoiceCard } from '@/components/ui/choice-card';
 import { ConnectionNote } from '@/components/ui/connection-note';
 import { Sheet } from '@/components/ui/sheet';
+import type { linkSchema } from '@/contract/match';
 import type { Ride } from '@/contract/rides';
 import { useApiMutation } from '@/hooks/use-api';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -13,11 +16,36 @@ import { formatDuration } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
 import { showToast } from '@/lib/toast';
 
-const NO_WORKOUT = {
-  id: null,
+interface Choice {
+  title: string;
+  subtitle: string;
+  action: string;
+  outcome: string;
+  body: z.input<typeof linkSchema>;
+}
+
+const NO_WORKOUT: Choice = {
   title: 'No workout',
   subtitle: 'The ride keeps its load, and loses its score',
+  action: 'Unlink ride',
+  outcome: 'Unlinked from its workout.',
+  body: { workoutId: null },
 };
+
+function choicesFor({ id, title, date, plannedSec, isTaken }: Ride['linkableWorkouts'][number]): Choice[] {
+  const link = { title, action: 'Link ride', outcome: `Linked to ${title}.`, body: { workoutId: id } };
+  if (!isTaken) return [{ ...link, subtitle: joinFacts(formatDate(date, 'shortWithWeekday'), formatDuration(plannedSec)) }];
+  return [
+    {
+      title: `Part of ${title}`,
+      subtitle: 'Scored as one with the ride that has it now',
+      action: 'Join rides',
+      outcome: `Joined to ${title}.`,
+      body: { workoutId: id, isJoined: true },
+    },
+    { ...link, subtitle: 'In place of the ride that has it now' },
+  ];
+}
 
 export function LinkSheet({
   ride: { id, workout, linkableWorkouts },
@@ -26,10 +54,7 @@ export function LinkSheet({
   ride: Ride;
   onClose: () => void;
 }): ReactNode {
-  const workouts = linkableWorkouts.map(({ date, plannedSec, ...named }) => ({
-    ...named,
-    subtitle: joinFacts(formatDate(date, 'shortWithWeekday'), formatDuration(plannedSec)),
-  }));
+  const workouts = linkableWorkouts.flatMap(choicesFor);
   const choices = workout ? [NO_WORKOUT, ...workouts] : workouts;
   const [chosen, setChosen] = useState(choices[0]);
   const linking = useApiMutation('linkRide');
@@ -37,17 +62,17 @@ export function LinkSheet({
 
   function onSuccess(): void {
     onClose();
-    showToast(chosen.id ? `Linked to ${chosen.title}.` : 'Unlinked from its workout.');
+    showToast(chosen.outcome);
   }
 
   const footer = (
     <>
       <ConnectionNote error={linking.error} />
       <Button
-        label={chosen.id ? 'Link ride' : 'Unlink ride'}
+        label={chosen.action}
         busy={linking.isPending}
         disabled={!isOnline}
-        onPress={() => linking.mutate({ params: { id }, body: { workoutId: chosen.id } }, { onSuccess })}
+        onPress={() => linking.mutate({ params: { id }, body: chosen.body }, { onSuccess })}
       />
     </>
   );
@@ -60,12 +85,12 @@ export function LinkSheet({
       onClose={onClose}
     >
       <View role="radiogroup" aria-label="Workout" className="gap-2">
-        {choices.map((choice) => (
+        {choices.map((choice, index) => (
           <ChoiceCard
-            key={choice.id}
+            key={index}
             title={choice.title}
             subtitle={choice.subtitle}
-            chosen={choice.id === chosen.id}
+            chosen={isEqual(choice.body, chosen.body)}
             onPress={() => setChosen(choice)}
           />
         ))}

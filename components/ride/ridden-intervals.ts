@@ -1,23 +1,39 @@
 import type { Ride } from '@/contract/rides';
+import { feelOf } from '@/domain/plan/feel';
 import { stepLabel } from '@/domain/plan/step-groups';
-import { isWork, stepMidpoint } from '@/domain/plan/targets';
+import { stepMidpoint } from '@/domain/plan/targets';
 import { type Zone, zoneOf } from '@/domain/plan/zones';
-import type { IntervalResult } from '@/domain/score/execution-score';
+import { effortNumbers } from '@/domain/score/efforts';
+import { type IntervalResult, STEADY_FROM_PCT } from '@/domain/score/execution-score';
 
 export interface RiddenInterval extends IntervalResult {
   label: string;
   zone: Zone;
   isEffort: boolean;
+  /** Heart rate only had to show that it was ridden. */
+  isByFeel: boolean;
+  outcome: 'in' | 'uneven' | 'under' | 'over' | 'unridden' | 'unrecorded';
 }
 
-/** Efforts are numbered, as the coach's advice counts them. */
-export function riddenIntervals({ score, workout }: Ride): RiddenInterval[] {
+/** Efforts are numbered, as the coach's advice counts them. The later steps of one go by their own names. */
+export function riddenIntervals({ score, workout }: Ride, durationSec: number): RiddenInterval[] {
   if (!score || !workout) return [];
-  let efforts = 0;
+  const efforts = effortNumbers(workout.steps);
   return score.intervals.map((result, index) => {
-    const step = workout.steps[index];
-    const isEffort = isWork(step);
-    const label = isEffort && score.effortsPlanned > 1 ? `Effort ${++efforts}` : stepLabel(workout, index);
-    return { ...result, label, zone: zoneOf(stepMidpoint(step)), isEffort };
+    const [step, effort] = [workout.steps[index], efforts[index]];
+    const isNumbered = effort !== null && effort !== efforts[index - 1] && efforts.includes(2);
+    return {
+      ...result,
+      label: isNumbered ? `Effort ${effort}` : stepLabel(workout, index),
+      zone: zoneOf(stepMidpoint(step)),
+      isEffort: effort !== null,
+      isByFeel: feelOf(step, score.basis) !== null,
+      outcome: outcomeOf(result, durationSec),
+    };
   });
+}
+
+function outcomeOf({ verdict, inBandPct, startSec, sec }: IntervalResult, durationSec: number): RiddenInterval['outcome'] {
+  if (verdict === 'unridden') return sec > 0 && startSec + sec <= durationSec ? 'unrecorded' : verdict;
+  return verdict === 'in' && inBandPct < STEADY_FROM_PCT ? 'uneven' : verdict;
 }

@@ -25,34 +25,14 @@ function SubScore({ label, points }: { label: string; points: number }): ReactNo
   );
 }
 
-function WorkDone({
-  score: { effortsPlanned, effortsCompleted, didTheWork },
-}: {
-  score: ExecutionScore;
-}): ReactNode {
-  if (didTheWork && effortsPlanned === 0) return null;
-  const efforts = `${effortsCompleted} of ${formatCount(effortsPlanned, 'effort')} completed`;
-  return (
-    <View className="gap-1 border-t border-line pt-3">
-      {didTheWork ? (
-        <StatusMark
-          icon="checkmark-circle"
-          tone={effortsCompleted === effortsPlanned ? 'good' : 'soft'}
-          label={efforts}
-        />
-      ) : (
-        <>
-          <StatusMark
-            icon="alert-circle"
-            tone="caution"
-            label={effortsCompleted < effortsPlanned ? efforts : 'Work left undone'}
-          />
-          <Text variant="caption" tone="soft">
-            The main work was not finished, so the workout counts as partly done.
-          </Text>
-        </>
-      )}
-    </View>
+export function EffortTally({ score }: { score: ExecutionScore }): ReactNode {
+  const { effortsPlanned, effortsCompleted, didTheWork } = score;
+  const label = `${effortsCompleted} of ${formatCount(effortsPlanned, 'effort')} completed`;
+  const isWhole = effortsCompleted === effortsPlanned;
+  return didTheWork ? (
+    <StatusMark icon="checkmark-circle" tone={isWhole ? 'good' : 'soft'} label={label} />
+  ) : (
+    <StatusMark icon="alert-circle" tone="caution" label={isWhole ? 'Work left undone' : label} />
   );
 }
 
@@ -68,7 +48,14 @@ export function ScoreCard({ score }: { score: ExecutionScore }): ReactNode {
           <SubScore label="Zones" points={score.zones} />
         </View>
       </View>
-      <WorkDone score={score} />
+      {!score.didTheWork && (
+        <View className="gap-1 border-t border-line pt-3">
+          <EffortTally score={score} />
+          <Text variant="caption" tone="soft">
+            The main work was not finished, so the workout counts as partly done.
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

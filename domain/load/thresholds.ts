@@ -1,4 +1,6 @@
-import { latestOf, type LocalDate } from '../calendar';
+import { uniq } from 'es-toolkit';
+
+import { latestOf, type LocalDate, plusDays } from '../calendar';
 import type { LoadThresholds } from './tss';
 
 export const THRESHOLD_KINDS = ['ftp', 'threshold_hr'] as const;
@@ -23,4 +25,25 @@ function valueOn(entries: readonly DatedThreshold[], kind: ThresholdKind, date: 
  */
 export function thresholdsOn(entries: readonly DatedThreshold[], date: LocalDate): LoadThresholds {
   return { ftpW: valueOn(entries, 'ftp', date), thresholdHr: valueOn(entries, 'threshold_hr', date) };
+}
+
+/** Both ends included. A null end is open. */
+export interface Period {
+  from: LocalDate | null;
+  to: LocalDate | null;
+}
+
+/** The periods to which two lists of entries give different values, oldest first. */
+export function periodsChanged(
+  before: readonly DatedThreshold[],
+  after: readonly DatedThreshold[],
+  kind: ThresholdKind,
+): Period[] {
+  const dates = uniq([...before, ...after].map(({ effectiveDate }) => effectiveDate)).sort();
+  const isChanged = dates.map((date) => valueOn(before, kind, date) !== valueOn(after, kind, date));
+  return dates.flatMap((date, index) => {
+    if (!isChanged[index] || isChanged[index - 1]) return [];
+    const next = isChanged.indexOf(false, index);
+    return { from: index === 0 ? null : date, to: next < 0 ? null : plusDays(dates[next], -1) };
+  });
 }

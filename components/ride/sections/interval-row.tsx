@@ -19,10 +19,13 @@ const STACKED_WIDTHS = {
   'In band': 'min-w-[32%]',
 };
 
-const VERDICT_LOOKS = {
+const LOOKS = {
   in: { icon: 'checkmark', tone: 'good', words: 'on target' },
+  uneven: { icon: 'swap-vertical', tone: 'muted', words: 'right only on average' },
   under: { icon: 'arrow-down-circle', tone: 'caution', words: 'under target' },
   over: { icon: 'arrow-up-circle', tone: 'caution', words: 'over target' },
+  unridden: { icon: null, tone: 'caution', words: 'Not ridden' },
+  unrecorded: { icon: null, tone: 'caution', words: 'No data' },
 } as const;
 
 function useWidths(): typeof WIDTHS {
@@ -34,15 +37,16 @@ export function IntervalHead(): ReactNode {
 }
 
 export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit: string }): ReactNode {
-  const { label, zone, isEffort, sec, targetLow, targetHigh, ridden, inBandPct, verdict } = interval;
+  const { label, zone, isEffort, isByFeel, sec, targetLow, targetHigh, ridden, inBandPct } = interval;
   const widths = useWidths();
-  const look = verdict === 'unridden' ? null : VERDICT_LOOKS[verdict];
+  const { icon, tone, words } = LOOKS[interval.outcome];
   const plan = isEffort ? ({ weight: 'bold', tone: 'ink' } as const) : {};
-  const result = verdict === 'in' ? plan : ({ ...plan, tone: 'caution' } as const);
-  const outcome = look ? `Rode ${ridden} ${unit}, ${look.words}, ${inBandPct}% in band` : 'No data';
+  const result = tone === 'caution' ? { ...plan, tone } : plan;
+  const target = isByFeel ? 'by feel' : `at ${targetLow} to ${targetHigh} ${unit}`;
+  const outcome = icon ? `Rode ${formatEffort(sec)} at ${ridden} ${unit}, ${words}, ${inBandPct}% in band` : words;
 
   return (
-    <TableRow spoken={`${label}, ${formatEffort(sec)} at ${targetLow} to ${targetHigh} ${unit}. ${outcome}.`}>
+    <TableRow spoken={`${label}, ${target}. ${outcome}.`}>
       <View className={`flex-row items-center gap-1.5 ${widths.Interval}`}>
         <View className="hidden min-[360px]:flex">
           <Swatch color={zoneColor(zone)} />
@@ -51,13 +55,13 @@ export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit
           {label}
         </Text>
       </View>
-      <Cell className={widths.Target} {...plan}>{`${targetLow}–${targetHigh}`}</Cell>
+      <Cell className={widths.Target} {...plan}>{isByFeel ? 'By feel' : `${targetLow}–${targetHigh}`}</Cell>
       <Cell className={widths.Ridden} {...result}>
         {ridden ?? '–'}
       </Cell>
       <View className={`flex-row items-center justify-end gap-0.5 ${widths['In band']}`}>
-        <Cell {...result}>{look ? `${inBandPct}%` : 'No data'}</Cell>
-        {look && <Icon name={look.icon} size={15} tone={look.tone} />}
+        <Cell {...result}>{icon ? `${inBandPct}%` : words}</Cell>
+        {icon && <Icon name={icon} size={15} tone={tone} />}
       </View>
     </TableRow>
   );

@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LegendKey } from '@/components/charts/legend-key';
+import { EffortTally } from '@/components/training/score-card';
 import { Card } from '@/components/ui/card';
 import { Deferred } from '@/components/ui/deferred';
 import { FoldedRows, Table } from '@/components/ui/table';
@@ -13,18 +14,19 @@ import { SENSORS } from '../sensors';
 import { IntervalHead, IntervalRow } from './interval-row';
 import { TraceChart } from './trace-chart';
 
-const LEGEND = (
-  <View className="flex-row gap-2.5">
-    <LegendKey label="Target" mark="h-2.5 border border-edge bg-edge/25" />
-    <LegendKey label="Ridden" mark="h-0.5 bg-ink" />
-  </View>
-);
-
 export function PlanAndRide({ ride, basis }: { ride: Ride; basis: TargetBasis }): ReactNode {
-  const intervals = riddenIntervals(ride);
+  const { score, joined } = ride;
+  const { chart } = joined ?? ride;
+  const durationSec = sumBy(joined?.rides ?? [ride], (part) => part.durationSec);
+  const intervals = riddenIntervals(ride, durationSec);
   return (
     <Card className="gap-3">
-      <TraceChart ride={ride} sensor={basis} bands={intervals} legend={LEGEND} />
+      <TraceChart title="Plan and ride" trace={{ chart, durationSec, plan: { basis, intervals } }} />
+      {score?.didTheWork && score.effortsPlanned > 0 && (
+        <View className="border-t border-line pt-3">
+          <EffortTally score={score} />
+        </View>
+      )}
       <Deferred>
         <Table>
           <IntervalHead />

@@ -2,19 +2,15 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import type { Ride } from '@/contract/rides';
-import { TARGET_BASES } from '@/domain/plan/workout';
 
 import { TraceChart } from './trace-chart';
 
-/** Power and heart rate, less the one that is already drawn over the plan. */
+/** A scored ride has its sensors drawn over the plan instead. */
 export function SensorsCard({ ride }: { ride: Ride }): ReactNode {
-  const sensors = TARGET_BASES.filter((sensor) => ride.chart[sensor] && sensor !== ride.score?.basis);
-  if (sensors.length === 0) return null;
+  if (ride.score || !(ride.chart.power ?? ride.chart.hr)) return null;
   return (
-    <Card className="gap-4">
-      {sensors.map((sensor) => (
-        <TraceChart key={sensor} ride={ride} sensor={sensor} />
-      ))}
+    <Card>
+      <TraceChart title="The ride" trace={ride} />
     </Card>
   );
 }

@@ -1,66 +1,51 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { LabelRow } from '@/components/charts/label-row';
+import { LegendKey } from '@/components/charts/legend-key';
 import { Marker } from '@/components/charts/marker';
 import { ScrubChart } from '@/components/charts/scrub-chart';
 import { CardTitle } from '@/components/ui/card-title';
-import type { Ride } from '@/contract/rides';
-import type { TargetBasis } from '@/domain/plan/workout';
 import { formatDuration } from '@/lib/format/durations';
 
-import type { RiddenInterval } from '../ridden-intervals';
 import { SENSORS } from '../sensors';
-import { layOutTrace, type Trace, TRACE_FRAME } from '../trace-layout';
+import { heightOf, type Panel, panelsOf, timeScale, type Trace, TRACE_TOP } from '../trace-layout';
 import { TracePlot } from './trace-plot';
 
-function describeTrace({ values, durationSec, bands }: Trace, sensor: TargetBasis): string {
+const LEGEND = {
+  power: { label: 'Watts', mark: 'h-0.5 bg-ink' },
+  hr: { label: 'Heart rate', mark: 'h-0.5 bg-z6' },
+};
+
+function describePanel({ sensor, values, bands }: Panel, durationSec: number): string {
   const { name, unit } = SENSORS[sensor];
   const readings = values.filter((value) => value !== null);
   const range = `${name} over ${formatDuration(durationSec)}, between ${Math.min(...readings)} and ${Math.max(...readings)} ${unit}.`;
-  if (!bands) return range;
-  return `${range} ${bands.filter(({ verdict }) => verdict === 'in').length} of ${bands.length} intervals were on target.`;
+  if (bands.length === 0) return range;
+  return `${range} ${bands.filter(({ outcome }) => outcome === 'in').length} of ${bands.length} intervals were on target.`;
 }
 
-interface TraceChartProps {
-  ride: Ride;
-  sensor: TargetBasis;
-  bands?: RiddenInterval[];
-  legend?: ReactNode;
-}
-
-export function TraceChart({
-  ride: { chart, durationSec },
-  sensor,
-  bands,
-  legend,
-}: TraceChartProps): ReactNode {
+/** For a ride with at least one sensor. */
+export function TraceChart({ title, trace }: { title: string; trace: Trace }): ReactNode {
   const [chosen, setChosen] = useState<number | null>(null);
-  const { name, unit } = SENSORS[sensor];
-  const { stepSec, [sensor]: values } = chart;
-  if (!values) return null;
-
-  const trace: Trace = {
-    values,
-    stepSec,
-    durationSec,
-    bands,
-    tone: sensor === 'hr' && !bands ? 'z6' : 'ink',
-  };
+  const panels = useMemo(() => panelsOf(trace), [trace]);
+  const { stepSec } = trace.chart;
   const step = chosen ?? 0;
-  const value = values[step] ?? null;
-  const reading = `${value === null ? 'No data' : `${value} ${unit}`} at ${formatDuration(step * stepSec)}`;
+  const readings = panels.map((panel) => ({ ...panel, value: panel.values[step] ?? null }));
+  const figures = readings.flatMap(({ sensor, value }) => (value === null ? [] : `${value} ${SENSORS[sensor].unit}`));
+  const reading = `${figures.join(', ') || 'No data'} at ${formatDuration(step * stepSec)}`;
 
   function draw(width: number): ReactNode {
-    const { toX, toY } = layOutTrace(trace, width);
-    const x = toX(step * stepSec);
+    const x = timeScale(trace, width)((step + 0.5) * stepSec);
     return (
       <>
-        <TracePlot {...trace} width={width} />
+        <TracePlot trace={trace} width={width} />
         {chosen !== null && (
           <>
-            <Marker {...TRACE_FRAME} x={x} y={value === null ? null : toY(value)} tone={trace.tone} />
-            <LabelRow labels={[{ text: reading, x, tone: 'ink' }]} y={TRACE_FRAME.top - 5} width={width} />
+            {readings.map(({ sensor, value, toY, bottom, tone }) => (
+              <Marker key={sensor} x={x} y={value === null ? null : toY(value)} top={toY.range()[1]} bottom={bottom} tone={tone} />
+            ))}
+            <LabelRow labels={[{ text: reading, x, tone: 'ink' }]} y={TRACE_TOP - 5} width={width} />
           </>
         )}
       </>
@@ -69,16 +54,20 @@ export function TraceChart({
 
   return (
     <View>
-      <CardTitle title={bands ? 'Plan and ride' : name} unit={unit}>
-        {legend}
+      <CardTitle title={title}>
+        <View className="flex-row gap-2.5">
+          {panels.map(({ sensor }) => (
+            <LegendKey key={sensor} {...LEGEND[sensor]} />
+          ))}
+        </View>
       </CardTitle>
       <ScrubChart
-        summary={describeTrace(trace, sensor)}
+        summary={panels.map((panel) => describePanel(panel, trace.durationSec)).join(' ')}
         reading={reading}
-        height={TRACE_FRAME.height}
-        count={values.length}
+        height={heightOf(panels)}
+        count={panels[0].values.length}
         index={step}
-        indexAt={(x, width) => layOutTrace(trace, width).toX.invert(x) / stepSec}
+        indexAt={(x, width) => timeScale(trace, width).invert(x) / stepSec - 0.5}
         onChoose={setChosen}
       >
         {draw}

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import type { ThresholdEntry } from '@/contract/fitness';
 import { useApiMutation } from '@/hooks/use-api';
 
+import { useThresholdEffect } from './threshold-effect';
 import { THRESHOLD_WORDS } from './threshold-words';
 
 interface ThresholdDeletionProps {
@@ -21,6 +22,7 @@ export function ThresholdDeletion({
   onCancel,
 }: ThresholdDeletionProps): ReactNode {
   const deleting = useApiMutation('deleteThreshold');
+  const effect = useThresholdEffect(kind, id);
   return (
     <>
       <Text
@@ -28,7 +30,7 @@ export function ThresholdDeletion({
         variant="rowTitle"
       >{`Delete the ${value} ${THRESHOLD_WORDS[kind].unit} entry?`}</Text>
       <Text variant="secondary" className="pb-1">
-        The rides that used it are worked out again without it.
+        {effect}
       </Text>
       <ConnectionNote error={deleting.error} />
       <Button

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/button';
 import { ConnectionNote } from '@/components/ui/connection-note';
@@ -14,6 +14,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { showToast } from '@/lib/toast';
 
 import { ThresholdDeletion } from './threshold-deletion';
+import { useThresholdEffect } from './threshold-effect';
 import { THRESHOLD_WORDS } from './threshold-words';
 
 export interface ThresholdEdit {
@@ -37,6 +38,13 @@ export function ThresholdSheet({ kind, entry, onClose }: ThresholdEdit & { onClo
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { kind, value: entry?.value ?? '', effectiveDate: entry?.effectiveDate ?? today },
+  });
+  const draft = useWatch({ control });
+  const effect = useThresholdEffect(kind, entry?.id, {
+    kind,
+    // Until a value is typed, any new one is assumed.
+    value: newThresholdSchema.safeParse({ kind, value: draft.value }).data?.value ?? NaN,
+    effectiveDate: draft.effectiveDate || today,
   });
 
   const save = handleSubmit((body) => {
@@ -87,7 +95,7 @@ export function ThresholdSheet({ kind, entry, onClose }: ThresholdEdit & { onClo
         render={({ field, fieldState }) => (
           <DateField
             label="Applies from"
-            hint="Rides from this day on are worked out again."
+            hint={effect}
             max={today}
             value={field.value ?? today}
             onChange={field.onChange}
