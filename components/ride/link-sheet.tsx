@@ -34,7 +34,10 @@ const NO_WORKOUT: Choice = {
 
 function choicesFor({ id, title, date, plannedSec, isTaken }: Ride['linkableWorkouts'][number]): Choice[] {
   const link = { title, action: 'Link ride', outcome: `Linked to ${title}.`, body: { workoutId: id } };
-  if (!isTaken) return [{ ...link, subtitle: joinFacts(formatDate(date, 'shortWithWeekday'), formatDuration(plannedSec)) }];
+  if (!isTaken)
+    return [
+      { ...link, subtitle: joinFacts(formatDate(date, 'shortWithWeekday'), formatDuration(plannedSec)) },
+    ];
   return [
     {
       title: `Part of ${title}`,

@@ -33,7 +33,10 @@ export function riddenIntervals({ score, workout }: Ride, durationSec: number): 
   });
 }
 
-function outcomeOf({ verdict, inBandPct, startSec, sec }: IntervalResult, durationSec: number): RiddenInterval['outcome'] {
+function outcomeOf(
+  { verdict, inBandPct, startSec, sec }: IntervalResult,
+  durationSec: number,
+): RiddenInterval['outcome'] {
   if (verdict === 'unridden') return sec > 0 && startSec + sec <= durationSec ? 'unrecorded' : verdict;
   return verdict === 'in' && inBandPct < STEADY_FROM_PCT ? 'uneven' : verdict;
 }

@@ -1,5 +1,5 @@
 import { absoluteTarget, intervalMidpoint, isWork, shownInterval } from '@/domain/plan/targets';
-import type { PrescribedWorkout } from '@/domain/plan/workout';
+import type { PrescribedWorkout, Step } from '@/domain/plan/workout';
 import type { Recording } from '@/domain/ride/recording';
 
 import { type Outing, record, ride, USUAL_THRESHOLD_HR } from './outing';
@@ -12,12 +12,14 @@ type RiddenWorkout = Pick<PrescribedWorkout, 'steps' | 'calibration'>;
 /** Shares of the way through the workout, and of the target power lost by then. */
 const FADING = { from: 0.5, lostByEnd: 0.14, givesUpAt: 1 };
 const BADLY = { from: 0.1, lostByEnd: 0.7, givesUpAt: 0.55 };
+/** Of FTP. */
+const SOFT_PEDALLING = 0.6;
 
 /** Every style but 'exact' is limited by the rider's true FTP. */
 export function rideWorkout(workout: RiddenWorkout, style: RideStyle, given: Outing): Recording {
   const thresholdHr = given.thresholdHr ?? workout.calibration.thresholdHr ?? USUAL_THRESHOLD_HR;
   const outing = { ...given, thresholdHr };
-  const legs = legsOf(workout, outing.ftpW);
+  const legs = legsOf(workout, outing.ftpW).flatMap((leg, index) => sprinted(leg, workout.steps[index], outing.ftpW));
   switch (style) {
     case 'exact':
       return rideExactly(workout, outing);
@@ -46,6 +48,12 @@ function legsOf({ steps, calibration }: RiddenWorkout, ftpW: number): Leg[] {
     watts: absoluteTarget(intervalMidpoint(shownInterval(step, calibration, 'power')), ftpW),
     isEffort: isWork(step),
   }));
+}
+
+/** A short sprint does its step's work at once, and the rest is soft-pedalled. */
+function sprinted(leg: Leg, { sec, allOutSec = sec }: Step, ftpW: number): Leg[] {
+  const after = { ...leg, sec: sec - allOutSec, watts: SOFT_PEDALLING * ftpW };
+  return [{ ...leg, sec: allOutSec, watts: (leg.watts * sec - after.watts * after.sec) / allOutSec }, after];
 }
 
 function tiring(legs: Leg[], { from, lostByEnd, givesUpAt }: typeof FADING): Leg[] {

@@ -7,8 +7,9 @@ import { type Placement, placeSlot, type Slot } from './slot-placement';
 
 const FIXED_EASY_UP_TO_SEC = 60;
 const MAX_STRETCH_SEC = 600;
+const CLEARLY_UNDER = 0.85;
 /** In % of FTP: the cost of a second stretched or shrunk, riding before or after the workout, and brisk easy riding. */
-const PCT = { stretch: 2, spin: 50, cruise: 70 };
+const PCT = { stretch: 2, spin: 50, cruise: 75 };
 
 /** Where an interval was found, in riding seconds. */
 export interface Span {
@@ -44,7 +45,7 @@ export function align(bands: Band[], values: Float64Array, gauge: Gauge): Span[]
       spareSec: band.sec - band.judgedSec,
       stretchCost,
       // Dropping a warm-up's burst costs as much as not riding it, or the burst would be taken for an effort.
-      shrinkCost: stretchCost + (wanted.least > 0 ? band.midpoint - wanted.least : 0),
+      shrinkCost: stretchCost + (band.isHard ? band.midpoint - wanted.least : 0),
     };
   });
   const spin = readingAt(PCT.spin, gauge);
@@ -58,7 +59,7 @@ export function align(bands: Band[], values: Float64Array, gauge: Gauge): Span[]
       stretchCost,
       shrinkCost: 0,
     },
-    misfit: misfitTo({ midpoint: spin, least: 0, most: Infinity, unridden: spin }),
+    misfit: misfitTo({ midpoint: spin, least: spin, most: Infinity, unridden: spin }),
   };
   const [before, after] = [slots[0], slots[slots.length - 1]].map(({ maxSec }) =>
     maxSec === Infinity ? [] : [spareRiding],
@@ -79,11 +80,11 @@ export function asPlanned(bands: Band[], riddenSec: number): Span[] {
 }
 
 function lengthsFor(
-  { role, effort, sec, powerPct }: Band,
+  { role, isHard, sec }: Band,
   isOuter: boolean,
 ): Pick<Slot, 'minSec' | 'maxSec'> {
   const mayVanish = role === 'warm_up' || role === 'cool_down';
-  const keepsLength = mayVanish ? powerPct > PCT.cruise : effort !== null || sec <= FIXED_EASY_UP_TO_SEC;
+  const keepsLength = isHard || (!mayVanish && sec <= FIXED_EASY_UP_TO_SEC);
   if (keepsLength) return { minSec: mayVanish ? 0 : sec, maxSec: sec };
   const stretchSec = role === 'steady' ? Math.max(MAX_STRETCH_SEC, Math.floor(sec / 2)) : MAX_STRETCH_SEC;
   return { minSec: mayVanish ? 0 : Math.ceil(sec / 2), maxSec: isOuter ? Infinity : sec + stretchSec };
@@ -92,16 +93,19 @@ function lengthsFor(
 /**
  * To a hard step, all easy riding and no riding look alike, and the easy steps around efforts cost nothing once the
  * ride is over. Otherwise it would be cheaper to find the efforts that a rider dropped in the warm-up that they rode.
+ * To an easy step coasting looks like spinning, or an effort would be moved to cover a descent. No riding is too easy
+ * for a warm-up.
  */
 function wantedFor(
-  { midpoint, powerPct, effort, isOpenAbove }: Band,
+  { role, midpoint, powerPct, isHard, isOpenAbove }: Band,
   gauge: Gauge,
   hasEfforts: boolean,
 ): Wanted {
-  if (!effort && powerPct <= PCT.cruise) {
-    return { midpoint, least: 0, most: Infinity, unridden: hasEfforts ? midpoint : 0 };
+  if (!isHard) {
+    const least = readingAt(role === 'warm_up' && hasEfforts ? powerPct : Math.min(PCT.spin, powerPct), gauge);
+    return { midpoint, least, most: Infinity, unridden: hasEfforts ? midpoint : 0 };
   }
-  const least = readingAt(Math.min(PCT.cruise, 0.85 * powerPct), gauge);
+  const least = readingAt(Math.min(PCT.cruise, CLEARLY_UNDER * powerPct), gauge);
   return { midpoint, least, most: isOpenAbove ? midpoint : Infinity, unridden: least };
 }
 

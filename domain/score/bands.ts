@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { feelOf, HEART_RATE_SETTLES_SEC } from '../plan/feel';
-import { absoluteTarget, heartRatePct, intervalMidpoint, shownInterval, TARGET_PCT } from '../plan/targets';
+import { absoluteTarget, heartRatePct, intervalMidpoint, isWork, shownInterval, TARGET_PCT } from '../plan/targets';
 import type { Calibration, Step, StepRole, TargetBasis, WorkoutFamily } from '../plan/workout';
 import { effortNumbers } from './efforts';
 
@@ -9,7 +9,7 @@ import { effortNumbers } from './efforts';
 const ROUNDING = 1;
 const HR_SETTLING_SEC = 90;
 /** The % of FTP whose heart rate an effort ridden by feel must pass: at once, and when it has had time to rise. */
-const SURGE_PCT = { early: 75, settled: 95 };
+const SURGE_PCT = { early: 75, settled: 90 };
 
 export interface ScoredWorkout {
   family: WorkoutFamily;
@@ -28,6 +28,8 @@ export interface Band {
   role: StepRole;
   /** The number of the effort that it is part of. */
   effort: number | null;
+  /** An effort's step, or a burst in the warm-up. */
+  isHard: boolean;
   sec: number;
   /** Less than `sec` for a sprint that is over before its step is. */
   judgedSec: number;
@@ -70,6 +72,7 @@ export function bandsOf({ family, steps, calibration }: ScoredWorkout, gauge: Ga
     return {
       role: step.role,
       effort: efforts[index],
+      isHard: isWork(step),
       sec: step.sec,
       judgedSec: basis === 'power' ? (step.allOutSec ?? step.sec) : step.sec,
       low: absoluteTarget(shown[index].targetLowPct, threshold),

@@ -1,5 +1,6 @@
 import { clamp, maxBy, range } from 'es-toolkit';
 
+import { HEART_RATE_SETTLES_SEC } from '../plan/feel';
 import type { Span } from './alignment';
 import { type Band, type Gauge, relativeError, settlingSec, sideOf } from './bands';
 import type { IntervalResult } from './execution-score';
@@ -35,7 +36,6 @@ export function judgeInterval(band: Band, span: Span, trace: Trace, gauge: Gauge
   if (ridden === null) return { ...found, verdict: 'unridden', error: 1, inBandShare: 0, delivered: 0 };
 
   const riddenShare = (to - from) / (end - from);
-  const side = sideOf(band, ridden);
   const isShownBySurge = ridden < band.midpoint && hasSurge(band, span, trace, gauge);
   const { error, inBandShare } = isShownBySurge
     ? { error: 0, inBandShare: 1 }
@@ -43,7 +43,7 @@ export function judgeInterval(band: Band, span: Span, trace: Trace, gauge: Gauge
   const strength = isShownBySurge ? 1 : (ridden - band.idle) / (band.midpoint - band.idle);
   return {
     ...found,
-    verdict: isShownBySurge ? 'in' : side,
+    verdict: isShownBySurge ? 'in' : sideOf(band, ridden),
     error: riddenShare * error + (1 - riddenShare),
     inBandShare: (inBandShare * riddenShare * span.sec) / Math.max(span.sec, band.sec),
     // One huge sprint doesn't make up for another that was left out.
@@ -85,6 +85,9 @@ function smoothedFit(
 
 function hasSurge({ surgeHr }: Band, { startSec, sec }: Span, trace: Trace, { threshold }: Gauge): boolean {
   if (surgeHr === null) return false;
+  if (sec >= HEART_RATE_SETTLES_SEC) {
+    return Number(trace.meanOf(startSec + settlingSec('hr', sec), startSec + sec)) > surgeHr;
+  }
   const before = trace.meanOf(Math.max(0, startSec - SURGE.withinSec), startSec);
   const risen = before !== null && sec <= SURGE.riseUpToSec ? before + SURGE.rise * threshold : Infinity;
   const during = trace.values.subarray(startSec, startSec + sec + SURGE.withinSec);

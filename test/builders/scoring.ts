@@ -2,6 +2,7 @@ import { type Step, type StepRole, stepsOf, type WorkoutFamily } from '@/domain/
 import { cleanRide } from '@/domain/ride/clean-ride';
 import type { Recording } from '@/domain/ride/recording';
 import { isRefusal } from '@/domain/ride/refusal';
+import { NO_HR } from '@/domain/ride/samples';
 import type { ScoredWorkout } from '@/domain/score/bands';
 import { type ScoreInput, scoreRide } from '@/domain/score/score-ride';
 
@@ -9,7 +10,7 @@ export const THRESHOLDS = { ftpW: 200, thresholdHr: 160, maxHr: 180 };
 
 type Ridden = Pick<ScoreInput, 'samples' | 'durationSec'>;
 /** Seconds at so many watts. */
-export type Block = [sec: number, watts: number];
+export type Block = [sec: number, watts: number, bpm?: number];
 
 export function step(sec: number, lowPct: number, highPct: number, role?: StepRole): Step {
   return { role: role ?? (lowPct + highPct > 150 ? 'effort' : 'steady'), sec, lowPct, highPct };
@@ -50,7 +51,8 @@ export function blocksOf({ steps }: ScoredWorkout): Block[] {
 
 export function riddenAs(blocks: Block[]): Ridden {
   const power = Int16Array.from(blocks.flatMap(([sec, watts]) => Array<number>(sec).fill(watts)));
-  return { samples: { power, hr: null }, durationSec: power.length };
+  const hr = Uint8Array.from(blocks.flatMap(([sec, , bpm = NO_HR]) => Array<number>(sec).fill(bpm)));
+  return { samples: { power, hr: hr.some(Boolean) ? hr : null }, durationSec: power.length };
 }
 
 export function cleaned(recording: Recording) {

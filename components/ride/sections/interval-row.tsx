@@ -43,7 +43,9 @@ export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit
   const plan = isEffort ? ({ weight: 'bold', tone: 'ink' } as const) : {};
   const result = tone === 'caution' ? { ...plan, tone } : plan;
   const target = isByFeel ? 'by feel' : `at ${targetLow} to ${targetHigh} ${unit}`;
-  const outcome = icon ? `Rode ${formatEffort(sec)} at ${ridden} ${unit}, ${words}, ${inBandPct}% in band` : words;
+  const outcome = icon
+    ? `Rode ${formatEffort(sec)} at ${ridden} ${unit}, ${words}, ${inBandPct}% in band`
+    : words;
 
   return (
     <TableRow spoken={`${label}, ${target}. ${outcome}.`}>
@@ -55,7 +57,9 @@ export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit
           {label}
         </Text>
       </View>
-      <Cell className={widths.Target} {...plan}>{isByFeel ? 'By feel' : `${targetLow}–${targetHigh}`}</Cell>
+      <Cell className={widths.Target} {...plan}>
+        {isByFeel ? 'By feel' : `${targetLow}–${targetHigh}`}
+      </Cell>
       <Cell className={widths.Ridden} {...result}>
         {ridden ?? '–'}
       </Cell>

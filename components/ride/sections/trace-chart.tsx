@@ -32,7 +32,9 @@ export function TraceChart({ title, trace }: { title: string; trace: Trace }): R
   const { stepSec } = trace.chart;
   const step = chosen ?? 0;
   const readings = panels.map((panel) => ({ ...panel, value: panel.values[step] ?? null }));
-  const figures = readings.flatMap(({ sensor, value }) => (value === null ? [] : `${value} ${SENSORS[sensor].unit}`));
+  const figures = readings.flatMap(({ sensor, value }) =>
+    value === null ? [] : `${value} ${SENSORS[sensor].unit}`,
+  );
   const reading = `${figures.join(', ') || 'No data'} at ${formatDuration(step * stepSec)}`;
 
   function draw(width: number): ReactNode {
@@ -43,7 +45,14 @@ export function TraceChart({ title, trace }: { title: string; trace: Trace }): R
         {chosen !== null && (
           <>
             {readings.map(({ sensor, value, toY, bottom, tone }) => (
-              <Marker key={sensor} x={x} y={value === null ? null : toY(value)} top={toY.range()[1]} bottom={bottom} tone={tone} />
+              <Marker
+                key={sensor}
+                x={x}
+                y={value === null ? null : toY(value)}
+                top={toY.range()[1]}
+                bottom={bottom}
+                tone={tone}
+              />
             ))}
             <LabelRow labels={[{ text: reading, x, tone: 'ink' }]} y={TRACE_TOP - 5} width={width} />
           </>

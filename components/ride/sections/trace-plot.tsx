@@ -10,7 +10,13 @@ import { useColors } from '@/hooks/use-colors';
 import { heightOf, type Panel, panelsOf, timeScale, type Trace } from '../trace-layout';
 
 /** Everything that stays still during a drag. */
-export const TracePlot = memo(function TracePlot({ trace, width }: { trace: Trace; width: number }): ReactNode {
+export const TracePlot = memo(function TracePlot({
+  trace,
+  width,
+}: {
+  trace: Trace;
+  width: number;
+}): ReactNode {
   const colors = useColors();
   const panels = panelsOf(trace);
   const toX = timeScale(trace, width);
@@ -28,7 +34,13 @@ export const TracePlot = memo(function TracePlot({ trace, width }: { trace: Trac
         {bands.map(({ startSec, sec, targetLow, targetHigh, zone }, index) => {
           const room = toX(startSec + sec) - toX(startSec);
           const y = toY(targetHigh);
-          const bar = { x: toX(startSec), y, width: room - Math.min(1, room / 4), rx: 2, fill: zoneFill(zone) };
+          const bar = {
+            x: toX(startSec),
+            y,
+            width: room - Math.min(1, room / 4),
+            rx: 2,
+            fill: zoneFill(zone),
+          };
           return (
             <Fragment key={index}>
               <Rect {...bar} height={bottom - y} fillOpacity={0.3} />

@@ -32,41 +32,53 @@ describe('a threshold entry', () => {
     expect(await ftpOf(rider)).toBe(275);
   });
 
-  test('made twice on the day of onboarding is added once, and leaves imported history to the first', async () => {
+  test('made twice on the day of onboarding is added once, and imported history follows it', async () => {
     const rider = await powerRider();
     await rider.deliver(hourAt('2027-02-01T09:00Z', 250));
     await Promise.all([1, 2].map(() => rider.call('addThreshold', { body: { kind: 'ftp', value: 275 } })));
     expect(await entriesOf(rider)).toMatchObject([{ value: 275 }, { value: 250 }]);
-    expect(await tssOf(rider)).toEqual([100]);
+    expect(await tssOf(rider)).toEqual([83]);
+    expect((await rider.call('getFitness')).days.find(({ tss }) => tss > 0)?.ctl).toBeCloseTo(82.6 / 42, 2);
   });
 
-  test('recomputes the TSS and score of its rides when it is corrected or deleted', async () => {
+  test('recomputes the TSS of its rides when it is added, corrected or deleted, and never their score', async () => {
     const rider = await powerRider();
     await rider.plan('2027-03-01');
-    await rider.call('addThreshold', { body: { kind: 'ftp', value: 500 } });
-    await rider.deliver(hourAt('2027-03-01T06:00Z', 140));
+    const { id: rideId, score } = await rider.ride(hourAt('2027-03-01T06:00Z', 175));
+    await rider.call('addThreshold', { body: { kind: 'ftp', value: 280 } });
     const [{ id }] = await entriesOf(rider);
+    expect(await tssOf(rider)).toEqual([39]);
 
     await rider.call('correctThreshold', { params: { id }, body: { kind: 'ftp', value: 200 } });
-    expect(await rider.listRides()).toMatchObject([{ tss: expect.closeTo(49), score: { total: 100 } }]);
+    await rider.call('editRide', { params: { id: rideId }, body: { name: 'Worked out again' } });
+    expect(await rider.readRide(rideId)).toMatchObject({ tss: expect.closeTo(76.6, 1), score: { ...score, total: 100 } });
     await rider.call('deleteThreshold', { params: { id } });
-    expect([await tssOf(rider), await ftpOf(rider)]).toEqual([[31], 250]);
+    expect([await tssOf(rider), await ftpOf(rider)]).toEqual([[49], 250]);
   });
 
-  test('rescores the last four weeks of its rides at once, and earlier ones in the background', async () => {
+  test('reaches a workout that comes back when its ride is deleted, as shown and as scored', async () => {
+    const rider = await powerRider();
+    const id = await rider.plan('2027-03-01');
+    const first = await rider.ride(hourAt('2027-03-01T04:00Z', 175));
+    await rider.call('addThreshold', { body: { kind: 'ftp', value: 300 } });
+    await rider.call('deleteRide', { params: { id: first.id } });
+
+    expect(await rider.call('getWorkout', { params: { id } })).toMatchObject({ calibration: { ftpW: 300 } });
+    expect((await rider.ride(hourAt('2027-03-01T06:00Z', 210))).score?.total).toBe(100);
+  });
+
+  test('scores the rides that lacked it: the last four weeks at once, and earlier ones in the background', async () => {
     const rider = await powerRider();
     for (const date of ['2026-11-01', '2027-02-01', '2027-02-02', '2027-03-01']) {
       await rider.plan(date);
-      await rider.deliver(hourAt(`${date}T06:00Z`, 140));
+      await rider.deliver(rideAt(`${date}T06:00Z`, [{ sec: 3600, hr: 136 }]));
     }
-    const [{ id }] = await entriesOf(rider);
-    const perfect = async () => (await rider.listRides()).map(({ score }) => score?.total === 100);
+    const totals = async () => (await rider.listRides()).map(({ score }) => score?.total);
 
-    await rider.call('correctThreshold', { params: { id }, body: { kind: 'ftp', value: 200 } });
-    expect(await tssOf(rider)).toEqual([49, 49, 49, 49]);
-    expect(await perfect()).toEqual([true, true, false, false]);
+    await rider.call('addThreshold', { body: { kind: 'threshold_hr', value: 160 } });
+    expect(await totals()).toEqual([100, 100, undefined, undefined]);
     await server.drain();
-    expect(await perfect()).toEqual([true, true, true, true]);
+    expect(await totals()).toEqual([100, 100, 100, 100]);
   });
 
   test('gives load to earlier rides that had none when it is the first of its kind', async () => {
