@@ -19,7 +19,9 @@ const SOFT_PEDALLING = 0.6;
 export function rideWorkout(workout: RiddenWorkout, style: RideStyle, given: Outing): Recording {
   const thresholdHr = given.thresholdHr ?? workout.calibration.thresholdHr ?? USUAL_THRESHOLD_HR;
   const outing = { ...given, thresholdHr };
-  const legs = legsOf(workout, outing.ftpW).flatMap((leg, index) => sprinted(leg, workout.steps[index], outing.ftpW));
+  const legs = legsOf(workout, outing.ftpW).flatMap((leg, index) =>
+    sprinted(leg, workout.steps[index], outing.ftpW),
+  );
   switch (style) {
     case 'exact':
       return rideExactly(workout, outing);

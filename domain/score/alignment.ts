@@ -79,10 +79,7 @@ export function asPlanned(bands: Band[], riddenSec: number): Span[] {
   });
 }
 
-function lengthsFor(
-  { role, isHard, sec }: Band,
-  isOuter: boolean,
-): Pick<Slot, 'minSec' | 'maxSec'> {
+function lengthsFor({ role, isHard, sec }: Band, isOuter: boolean): Pick<Slot, 'minSec' | 'maxSec'> {
   const mayVanish = role === 'warm_up' || role === 'cool_down';
   const keepsLength = isHard || (!mayVanish && sec <= FIXED_EASY_UP_TO_SEC);
   if (keepsLength) return { minSec: mayVanish ? 0 : sec, maxSec: sec };
@@ -102,7 +99,10 @@ function wantedFor(
   hasEfforts: boolean,
 ): Wanted {
   if (!isHard) {
-    const least = readingAt(role === 'warm_up' && hasEfforts ? powerPct : Math.min(PCT.spin, powerPct), gauge);
+    const least = readingAt(
+      role === 'warm_up' && hasEfforts ? powerPct : Math.min(PCT.spin, powerPct),
+      gauge,
+    );
     return { midpoint, least, most: Infinity, unridden: hasEfforts ? midpoint : 0 };
   }
   const least = readingAt(Math.min(PCT.cruise, CLEARLY_UNDER * powerPct), gauge);

@@ -1,7 +1,14 @@
 import { sumBy } from 'es-toolkit';
 
 import { feelOf, HEART_RATE_SETTLES_SEC } from '../plan/feel';
-import { absoluteTarget, heartRatePct, intervalMidpoint, isWork, shownInterval, TARGET_PCT } from '../plan/targets';
+import {
+  absoluteTarget,
+  heartRatePct,
+  intervalMidpoint,
+  isWork,
+  shownInterval,
+  TARGET_PCT,
+} from '../plan/targets';
 import type { Calibration, Step, StepRole, TargetBasis, WorkoutFamily } from '../plan/workout';
 import { effortNumbers } from './efforts';
 

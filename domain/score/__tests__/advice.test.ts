@@ -22,7 +22,12 @@ import type { ScoredWorkout } from '../bands';
 
 const sweetSpot = repeats('sweet_spot', 3, step(900, 85, 95), 300);
 const endurance = workoutOf('endurance', [step(3600, 60, 80)]);
-const longRide = workoutOf('long_ride', [step(3600, 55, 75), step(3600, 55, 75), step(1200, 80, 90), step(600, 40, 60)]);
+const longRide = workoutOf('long_ride', [
+  step(3600, 55, 75),
+  step(3600, 55, 75),
+  step(1200, 80, 90),
+  step(600, 40, 60),
+]);
 const test = repeats('test', 1, step(1200, 100, 110), 300);
 
 function withEfforts(workout: ScoredWorkout, watts: number[], bpm?: number): Block[] {
@@ -49,9 +54,24 @@ const blownUp = [195, 160, 100].map((watts): Block => [3000, watts]);
 describe('advice', () => {
   it.each<[string, ScoredWorkout, Block[], string]>([
     ['every effort completed', sweetSpot, blocksOf(sweetSpot), 'You banked 45 min of work at 180 W.'],
-    ['completed 2 of 3 efforts', sweetSpot, withEfforts(sweetSpot, [180, 130]), 'effort 2 averaged 130 W for a target of 170–190 W.'],
-    ['completed 1 of 3 efforts', sweetSpot, blocksOf(sweetSpot).slice(0, 3), 'lasted 35 min against 80 min planned'],
-    ['started too hard', sweetSpot, withEfforts(sweetSpot, [220, 180, 140]), 'averaged 220 W for a target of 170–190 W, and the last managed only 140 W'],
+    [
+      'completed 2 of 3 efforts',
+      sweetSpot,
+      withEfforts(sweetSpot, [180, 130]),
+      'effort 2 averaged 130 W for a target of 170–190 W.',
+    ],
+    [
+      'completed 1 of 3 efforts',
+      sweetSpot,
+      blocksOf(sweetSpot).slice(0, 3),
+      'lasted 35 min against 80 min planned',
+    ],
+    [
+      'started too hard',
+      sweetSpot,
+      withEfforts(sweetSpot, [220, 180, 140]),
+      'averaged 220 W for a target of 170–190 W, and the last managed only 140 W',
+    ],
     ['started too hard', longRide, blownUp, 'The first 50 min averaged 195 W'],
     ['faded in the last effort', sweetSpot, withEfforts(sweetSpot, [186, 180, 165]), 'averaged 165 W'],
     ['under target', sweetSpot, withEfforts(sweetSpot, [166, 164, 165]), 'Your efforts averaged 165 W'],
@@ -66,7 +86,8 @@ describe('advice', () => {
     ['tested at 162 W', test, withEfforts(test, [170]), 'an FTP of 162 W, 38 W below'],
   ])('says "%s" with the measured facts, in three voices', (summary, workout, blocks, fact) => {
     const scores = PERSONA_IDS.map((personaId) => scored(workout, riddenAs(blocks), { personaId }));
-    for (const score of scores) expect(score).toMatchObject({ summary, feedback: expect.stringContaining(fact) });
+    for (const score of scores)
+      expect(score).toMatchObject({ summary, feedback: expect.stringContaining(fact) });
     expect(new Set(scores.map(({ feedback }) => feedback)).size).toBe(3);
   });
 
@@ -79,7 +100,15 @@ describe('advice', () => {
   });
 
   it('reads a threshold heart rate from a test by heart rate', () => {
-    const { testResult } = scored(test, riddenAs([[900, 0, 125], [1200, 0, 166], [600, 0, 120]]), { basis: 'hr' });
+    const { testResult } = scored(
+      test,
+      riddenAs([
+        [900, 0, 125],
+        [1200, 0, 166],
+        [600, 0, 120],
+      ]),
+      { basis: 'hr' },
+    );
     expect(testResult).toEqual({ kind: 'threshold_hr', value: 166 });
   });
 
@@ -106,7 +135,10 @@ describe('advice', () => {
 });
 
 describe('advice that remembers', () => {
-  const at = (bpm?: number, watts: number[] = []): [ScoredWorkout, Block[]] => [sweetSpot, withEfforts(sweetSpot, watts, bpm)];
+  const at = (bpm?: number, watts: number[] = []): [ScoredWorkout, Block[]] => [
+    sweetSpot,
+    withEfforts(sweetSpot, watts, bpm),
+  ];
   const shorter = repeats('sweet_spot', 3, step(720, 85, 95), 300);
 
   it.each<[string, [ScoredWorkout, Block[]][]]>([

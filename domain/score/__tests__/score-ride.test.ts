@@ -141,7 +141,9 @@ describe('scoreRide', () => {
     const input = scoreInput(threshold, riddenAs(blocksOf(threshold)));
     expect(scoreRide({ ...input, basis: 'hr' })).toBeNull();
     const calibration = { ...threshold.calibration, ftpW: null };
-    expect(scoreRide({ ...input, workout: { ...threshold, calibration }, thresholds: calibration })).toBeNull();
+    expect(
+      scoreRide({ ...input, workout: { ...threshold, calibration }, thresholds: calibration }),
+    ).toBeNull();
   });
 });
 
@@ -175,15 +177,30 @@ describe('the efforts of a ride', () => {
   });
 
   it('stay where they were ridden when they are weak, and none is invented after the rider stops', () => {
-    const score = scored(fourBySix, cleaned(rideWorkout({ ...fourBySix, steps: [...fourBySix.steps, step(780, 40, 60)] }, 'badly', outing(1))));
-    effortStarts(score).forEach((startSec, index) => expect(Math.abs(startSec - 900 - 540 * index)).toBeLessThan(15));
-    expect([1, 3, 5, 7].map((index) => score.intervals[index].verdict)).toEqual(['under', 'under', 'under', 'unridden']);
+    const score = scored(
+      fourBySix,
+      cleaned(
+        rideWorkout({ ...fourBySix, steps: [...fourBySix.steps, step(780, 40, 60)] }, 'badly', outing(1)),
+      ),
+    );
+    effortStarts(score).forEach((startSec, index) =>
+      expect(Math.abs(startSec - 900 - 540 * index)).toBeLessThan(15),
+    );
+    expect([1, 3, 5, 7].map((index) => score.intervals[index].verdict)).toEqual([
+      'under',
+      'under',
+      'under',
+      'unridden',
+    ]);
     expect(score.feedback).toMatch(/^The first 3 efforts averaged .* and then you stopped/);
   });
 
   it("don't include a warm-up's bursts, even when the rider drops the last real one", () => {
     const bursts = [step(600, 50, 70), step(60, 110, 120), step(180, 45, 65)];
-    const steps = [...bursts.map((each) => ({ ...each, role: 'warm_up' as const })), ...set(4, step(60, 120, 130), 180)];
+    const steps = [
+      ...bursts.map((each) => ({ ...each, role: 'warm_up' as const })),
+      ...set(4, step(60, 120, 130), 180),
+    ];
     const workout = workoutOf('anaerobic', steps);
     const score = scored(workout, riddenAs(blocksOf(workout).slice(0, -2)));
     expect(score).toMatchObject({ effortsPlanned: 4, effortsCompleted: 3 });
@@ -191,7 +208,10 @@ describe('the efforts of a ride', () => {
 
   it('count a climb and the surge over its top as one', () => {
     const climbs = repeats('climbing', 4, [step(300, 90, 100), step(60, 105, 115)], 180);
-    expect(scored(climbs, riddenAs(blocksOf(climbs)))).toMatchObject({ effortsPlanned: 4, effortsCompleted: 4 });
+    expect(scored(climbs, riddenAs(blocksOf(climbs)))).toMatchObject({
+      effortsPlanned: 4,
+      effortsCompleted: 4,
+    });
   });
 
   it('are not moved to cover a descent', () => {
@@ -202,21 +222,39 @@ describe('the efforts of a ride', () => {
 
   it('need only the all-out seconds of a sprint, and one huge sprint makes up for no other', () => {
     const jumps = repeats('sprints', 4, { ...step(30, 160, 200), allOutSec: 10 }, 240);
-    const blocks = blocksOf(jumps).flatMap((block): Block[] => (block[0] === 30 ? [[10, 900], [20, 0]] : [block]));
-    expect(scored(jumps, riddenAs(blocks))).toMatchObject({ total: 100, effortsCompleted: 4, workDelivered: 1 });
+    const blocks = blocksOf(jumps).flatMap((block): Block[] =>
+      block[0] === 30
+        ? [
+            [10, 900],
+            [20, 0],
+          ]
+        : [block],
+    );
+    expect(scored(jumps, riddenAs(blocks))).toMatchObject({
+      total: 100,
+      effortsCompleted: 4,
+      workDelivered: 1,
+    });
     expect(scored(jumps, riddenAs(blocks.with(1, [10, 100]))).workDelivered).toBeLessThan(0.9);
   });
 });
 
 describe('scoreRide, by heart rate', () => {
   const calibration = { ...THRESHOLDS, ftpW: null, factor: 1 };
-  const steps = [step(600, 50, 70, 'warm_up'), step(1500, 55, 75), step(1200, 60, 80), step(300, 40, 60, 'cool_down')];
+  const steps = [
+    step(600, 50, 70, 'warm_up'),
+    step(1500, 55, 75),
+    step(1200, 60, 80),
+    step(300, 40, 60, 'cool_down'),
+  ];
   const endurance = { ...workoutOf('endurance', steps), calibration };
   const hourAt = (watts: number, bpm: number) => riddenAs([[3600, watts, bpm]]);
 
   it('gives every zone point to a ride that never left its bands', () => {
     const { zones, intervals } = scored(endurance, hourAt(0, 130), { basis: 'hr' });
-    expect(intervals.map(({ targetLow, targetHigh }) => `${targetLow}–${targetHigh}`).join()).toBe('115–141,120–144,123–149,107–133');
+    expect(intervals.map(({ targetLow, targetHigh }) => `${targetLow}–${targetHigh}`).join()).toBe(
+      '115–141,120–144,123–149,107–133',
+    );
     expect(zones).toBe(100);
   });
 
@@ -224,7 +262,9 @@ describe('scoreRide, by heart rate', () => {
     [60, 104],
     [190, 156],
   ])('scores a ride far out of band at %i W and %i bpm much as by power, and under 60', (watts, bpm) => {
-    const [byPower, byHr] = TARGET_BASES.map((basis) => scored(endurance, hourAt(watts, bpm), { basis }).total);
+    const [byPower, byHr] = TARGET_BASES.map(
+      (basis) => scored(endurance, hourAt(watts, bpm), { basis }).total,
+    );
     expect(Math.abs(byHr - byPower)).toBeLessThanOrEqual(3);
     expect(byHr).toBeLessThan(60);
   });

@@ -43,7 +43,11 @@ test('a workout saved as two files is scored as one, and the rider can part and 
   const workoutId = await rider.plan(TODAY);
   const second = await rider.ride(rideAt('2027-03-01T06:36:30Z', [{ sec: 1500, power: 175 }]));
   const first = await rider.ride(rideAt(MORNING, [{ sec: 2100, power: 175 }]));
-  const asOne = { plannedWorkoutId: workoutId, score: { total: 100 }, joined: { rides: [{ id: first.id }, { id: second.id }] } };
+  const asOne = {
+    plannedWorkoutId: workoutId,
+    score: { total: 100 },
+    joined: { rides: [{ id: first.id }, { id: second.id }] },
+  };
   expect([first, await rider.readRide(second.id)]).toMatchObject([asOne, asOne]);
   expect(await rider.call('getPlan')).toMatchObject({ completedTss: 49 });
 

@@ -51,7 +51,10 @@ describe('a threshold entry', () => {
 
     await rider.call('correctThreshold', { params: { id }, body: { kind: 'ftp', value: 200 } });
     await rider.call('editRide', { params: { id: rideId }, body: { name: 'Worked out again' } });
-    expect(await rider.readRide(rideId)).toMatchObject({ tss: expect.closeTo(76.6, 1), score: { ...score, total: 100 } });
+    expect(await rider.readRide(rideId)).toMatchObject({
+      tss: expect.closeTo(76.6, 1),
+      score: { ...score, total: 100 },
+    });
     await rider.call('deleteThreshold', { params: { id } });
     expect([await tssOf(rider), await ftpOf(rider)]).toEqual([[49], 250]);
   });
