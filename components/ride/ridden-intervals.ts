@@ -1,9 +1,8 @@
 import type { Ride } from '@/contract/rides';
-import { feelOf } from '@/domain/plan/feel';
 import { stepLabel } from '@/domain/plan/step-groups';
 import { stepMidpoint } from '@/domain/plan/targets';
 import { type Zone, zoneOf } from '@/domain/plan/zones';
-import { effortNumbers } from '@/domain/score/efforts';
+import { effortNumbers, outrunsSensor } from '@/domain/score/efforts';
 import { type IntervalResult, STEADY_FROM_PCT } from '@/domain/score/execution-score';
 
 export interface RiddenInterval extends IntervalResult {
@@ -27,7 +26,7 @@ export function riddenIntervals({ score, workout }: Ride, durationSec: number): 
       label: isNumbered ? `Effort ${effort}` : stepLabel(workout, index),
       zone: zoneOf(stepMidpoint(step)),
       isEffort: effort !== null,
-      isByFeel: feelOf(step, score.basis) !== null,
+      isByFeel: outrunsSensor(step, score.basis),
       outcome: outcomeOf(result, durationSec),
     };
   });

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import { feelOf, HEART_RATE_SETTLES_SEC } from '../plan/feel';
+import { HEART_RATE_SETTLES_SEC } from '../plan/feel';
 import {
   absoluteTarget,
   heartRatePct,
@@ -10,7 +10,7 @@ import {
   TARGET_PCT,
 } from '../plan/targets';
 import type { Calibration, Step, StepRole, TargetBasis, WorkoutFamily } from '../plan/workout';
-import { effortNumbers } from './efforts';
+import { effortNumbers, outrunsSensor } from './efforts';
 
 /** Targets and readings are both rounded to whole watts or beats, so being this close is being exact. */
 const ROUNDING = 1;
@@ -73,7 +73,7 @@ export function bandsOf({ family, steps, calibration }: ScoredWorkout, gauge: Ga
 
   return steps.map((step, index) => {
     const byPower = shownInterval(step, calibration, 'power');
-    const isByFeel = feelOf(step, basis) !== null;
+    const isByFeel = outrunsSensor(step, basis);
     const isStillFalling = basis === 'hr' && !isByFeel && step.sec < HEART_RATE_SETTLES_SEC;
     const isAllOut = step.allOutSec !== undefined || (family === 'test' && efforts[index] !== null);
     return {

@@ -6,11 +6,9 @@ import type { newThresholdSchema, ThresholdEntry } from '@/contract/fitness';
 import type { LocalDate } from '@/domain/calendar';
 import { thresholdsOn } from '@/domain/load/thresholds';
 
-import { rides } from '../db/schema/rides';
 import { thresholdEntries } from '../db/schema/training';
 import { ApiError, found } from '../http/api-error';
 import { type RiderScope, updateProfile } from '../riders/rider-scope';
-import { readDetectedFtp } from './detected-ftp';
 import { readEntries } from './entries';
 import { recalculateTss } from './recalculate-tss';
 
@@ -54,18 +52,6 @@ export async function deleteEntry(scope: RiderScope, id: string): Promise<void> 
   const entry = await readEntry(scope, id);
   await scope.tx.delete(thresholdEntries).where(eq(thresholdEntries.id, entry.id));
   await followEntries(scope);
-}
-
-export async function answerDetectedFtp(
-  scope: RiderScope,
-  { watts, accept }: { watts: number; accept: boolean },
-): Promise<void> {
-  const detected = await readDetectedFtp(scope.tx, scope.riderId, scope.today);
-  if (detected?.watts !== watts)
-    throw new ApiError('no_longer_applies', 'Your rides no longer suggest that FTP.');
-
-  if (accept) await addEntry(scope, { kind: 'ftp', value: watts }, 'detected');
-  else await scope.tx.update(rides).set({ isFtpDeclined: true }).where(eq(rides.id, detected.rideId));
 }
 
 async function readEntry({ tx, riderId }: RiderScope, id: string): Promise<ThresholdEntry> {
