@@ -31,7 +31,14 @@ export function ReviewScreen(): ReactNode {
     <PushedScreen
       title="Your week in review"
       subtitle={monday && formatDateRange(monday, plusDays(monday, 6))}
-      footer={monday && <Button label="See this week" onPress={() => router.dismissTo('/plan')} />}
+      footer={
+        monday && (
+          <Button
+            label="See this week"
+            onPress={() => router.dismissTo({ pathname: '/plan', params: { date: plusDays(monday, 7) } })}
+          />
+        )
+      }
     >
       <QueryView query={query} skeleton={[90, 190, 340]}>
         {(review) => (
