@@ -147,7 +147,7 @@ describe('Power curve', () => {
 
 describe('Records', () => {
   function celebrate(celebrations: Celebration[], { isMotionReduced = false } = {}) {
-    act(() => useReducedMotion.setState(isMotionReduced));
+    jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
     return renderApp('/progress?tab=records', {
       backend: new Backend({ getRecords: { records: [aRecord()], celebrations } }),
     });
