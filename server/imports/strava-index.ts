@@ -12,7 +12,10 @@ import { ifDamaged } from './file-content';
 
 export const STRAVA_INDEX = /(^|\/)activities\.csv$/i;
 const ACTIVITY_PATH = /(?:^|\/)activities[/\\]([^/\\,;\t"]+)$/i;
-const USUAL_COLUMNS = { 'activity name': 2, 'activity type': 3 };
+/** Titles are in the rider's language. In one that these miss, the columns are where Strava puts them. */
+const NAME_TITLE = /\bname\b|\bnom|naam|\bnama\b|название|名/;
+const SPORT_TITLE = /type|ätsart|sportart|tipo|jenis|тип|タイプ|类型|類型/;
+const USUAL_COLUMNS = { name: 2, sport: 3 };
 /** Strava writes commas. A spreadsheet saves the file again with whichever its locale uses. */
 const DELIMITERS = [',', ';', '\t'];
 const MAX_ROW_CHARS = 2 ** 18;
@@ -23,11 +26,19 @@ const UNREADABLE: Refusal = {
     'Add the ZIP as Strava sent it, or save that file as CSV UTF-8.',
 };
 
-/** Headers are in the rider's language, but the first few columns keep their places. */
-function listingIn(row: string[], header: string[]): Listing {
-  const cell = (title: keyof typeof USUAL_COLUMNS): string | null =>
-    cleanLabel(row.at(header.includes(title) ? header.indexOf(title) : USUAL_COLUMNS[title]) ?? null);
-  return { name: cell('activity name'), sport: cell('activity type') ?? '' };
+type Columns = typeof USUAL_COLUMNS;
+
+function columnsTitled(titles: string[]): Columns | undefined {
+  const [name, sport] = [NAME_TITLE, SPORT_TITLE].map((title) =>
+    titles.findIndex((text) => title.test(text)),
+  );
+  return sport < 0 ? undefined : { name, sport };
+}
+
+function listingIn(row: string[], { name, sport }: Columns): Listing {
+  const cell = (column: number): string | null =>
+    ACTIVITY_PATH.test(row[column]) ? null : cleanLabel(row[column] ?? null);
+  return { name: cell(name), sport: cell(sport) ?? '' };
 }
 
 /** A file is still the listed one when the rider has unpacked it. */
@@ -52,16 +63,17 @@ function readListings(
   });
   return pipeline(csv, parser, async (rows: AsyncIterable<string[]>) => {
     const listings = new Map<string, Listing>();
-    let header: string[] = [];
+    let columns: Columns | undefined;
     for await (const row of rows) {
       const cells = row.map((text) => text.trim().toLowerCase());
       const fileName = cells
         .map((text) => keyOf(ACTIVITY_PATH.exec(text)?.[1] ?? ''))
         .findLast((name) => fileNames.has(name));
-      if (!fileName) header = cells.includes('activity type') ? cells : header;
+      if (!fileName && listings.size === 0) columns ??= columnsTitled(cells);
       // The legs of a triathlon can share one file, and it is the bike leg that counts.
-      else if (!isNamedRide(sportNamed(listings.get(fileName)?.sport ?? '')))
-        listings.set(fileName, listingIn(row, header));
+      if (fileName && !isNamedRide(sportNamed(listings.get(fileName)?.sport ?? ''))) {
+        listings.set(fileName, listingIn(row, columns ?? USUAL_COLUMNS));
+      }
     }
     return listings;
   });

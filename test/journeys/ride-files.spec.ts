@@ -33,7 +33,7 @@ test('a ride file is added with its TSS, and counts once when added again', asyn
   await app.see('1 ride added', '1 ride in all');
 
   await app.addFiles({ 'sunday.tcx': tcxFile(sundayHour.points) });
-  await app.see('No new rides', '1 already there', '1 ride in all');
+  await app.see('1 ride added from 2 uploads', '1 already there', '1 ride in all');
 
   await app.press(/^Sun 9 /);
   await app.see('64 TSS', 'From power');

@@ -51,7 +51,34 @@ it('takes the missing threshold for a ride that has no TSS', async () => {
 it('excludes either sensor', async () => {
   const { backend } = await openRide(aRide());
   await press(/Exclude power/, 'switch');
+  await press(/Exclude heart rate/, 'switch');
+  expect(backend.calls('excludeRideHr')).toEqual([{ params, body: { isExcluded: true } }]);
   expect(backend.calls('excludeRidePower')).toEqual([{ params, body: { isExcluded: true } }]);
+});
+
+it('says that a load is an estimate, and where and at what cadence the ride was', async () => {
+  const working = { threshold: 1, intensity: 0.72, sec: 3600 };
+  await openRide(
+    aRide({ np: null, avgHr: null, feel: 2, tss: 51.84, tssBasis: 'feel', working, isIndoor: true }),
+  );
+  await see('Estimated', /about 52 TSS/, /felt moderate counts as an intensity of 0.72/, 'Indoors', '88 rpm');
+});
+
+it('keeps a note through a slip of the finger and a failed save, and sends only what changed', async () => {
+  const { backend } = await openRide(aRide());
+  await press('Add a note');
+  await fillIn('Note', 'Headwind home');
+  await press('Close');
+  await press('Keep editing');
+  backend.fail('editRide');
+  await press('Save');
+  await see('The server had a fault.');
+
+  backend.recover();
+  backend.answer('getRide', aRide({ note: 'Headwind home' }));
+  await press('Save');
+  await see('Your note', 'Headwind home');
+  expect(backend.calls('editRide').at(-1)).toEqual({ params, body: { note: 'Headwind home' } });
 });
 
 it('stays on a ride whose deletion failed, and drops it from the list at once when it succeeds', async () => {

@@ -3,9 +3,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { ImportedFile } from '@/contract/imports';
 import { Backend } from '@/test/app/backend';
-import { press, see } from '@/test/app/gestures';
+import { fillIn, press, see } from '@/test/app/gestures';
 import { aPickedFile } from '@/test/app/phone-files';
 import { passTime, renderApp, restartApp } from '@/test/app/render-app';
+import { TODAY } from '@/test/builders/account';
 import { aConnection } from '@/test/builders/connection';
 import { aRide, RIDE_ID } from '@/test/builders/ride';
 import { aScoredRide } from '@/test/builders/scored-ride';
@@ -64,6 +65,24 @@ describe('the list', () => {
   });
 });
 
+it('logs a ride by hand offline, once it knows how it felt, and sends it when back online', async () => {
+  const { backend } = await renderApp('/rides');
+  await press('Log a ride by hand');
+  backend.goOffline();
+  await fillIn('Riding time', '90');
+  await press('Log ride');
+  await see('Choose how it felt.');
+  await press('Easy', 'radio');
+  await see('That counts as about 54 TSS.');
+  await press('Log ride');
+  await see('1h 30m · Easy', 'Waiting to sync');
+
+  backend.recover();
+  await passTime(15_000);
+  expect(backend.calls('logRide').at(-1)).toMatchObject({ body: { date: TODAY, minutes: 90, feel: 1 } });
+  expect(screen.queryByText('Waiting to sync')).toBeNull();
+});
+
 describe('adding files', () => {
   it('goes from upload to result across a restart, refreshes the list and opens the ride', async () => {
     const backend = new Backend({
@@ -87,6 +106,25 @@ describe('adding files', () => {
     expect(backend.calls('getRideImport')).toHaveLength(polls);
     await press(/evening.fit/);
     expect(getPathname()).toBe(`/rides/${RIDE_ID}`);
+  });
+
+  it("keeps the first upload's refusals beside the second's result, and notes a ride deleted since", async () => {
+    const results = { [idOf(601)]: [REFUSED], [idOf(602)]: [ADDED] };
+    const backend = new Backend({
+      getRideImport: ({ params }) => ({ status: 'done', progress: 1, files: results[params.id] }),
+    });
+    await renderApp('/rides', { backend });
+    await addFile();
+    await see('1 refused');
+    backend.answer('importRides', { id: idOf(602) });
+    await addFile();
+    await see('1 ride added from 2 uploads', 'Refused: This is a swim.');
+
+    results[idOf(602)] = [{ ...ADDED, rideId: undefined, isDeleted: true }];
+    await press(/evening.fit/);
+    await press('Delete ride');
+    await press('Delete');
+    await see('Ride deleted', '1 refused · 1 since deleted');
   });
 
   it('lists a long result by outcome, refusals first', async () => {

@@ -27,6 +27,7 @@ test.each([
   ['with tabs, as UTF-16', Buffer.from(`\uFEFF${saved('\t')}`, 'utf16le')],
   ['with mixed line ends', `${saved(',').replace('\r\n', '\r')}\n`],
   ['under a separator hint and an empty row', `sep=;\n;;;\n${saved(';')}`],
+  ['with its columns in another order', ROWS.map((row) => row.toReversed()).join('\n')],
   ['with a space after each comma', saved(', ')],
 ])("reads an export's index %s", async (_, csv) => {
   expect(await read(csv)).toEqual([
