@@ -26,6 +26,7 @@ export function RootStack({ account }: { account: Account | null }): ReactNode {
           <Stack.Screen name="rides/[id]" />
           <Stack.Screen name="imported-files" />
           <Stack.Screen name="changes" />
+          <Stack.Screen name="library" />
           <Stack.Screen name="review" />
           <Stack.Screen name="events/[id]" />
           <Stack.Screen name="events/edit" />
