@@ -14,9 +14,9 @@ export const LIMITS = {
   archiveUnpackedBytes: 20 * GB,
   archiveEntries: 200_000,
   archiveNesting: 2,
-  /** Times its own size that an upload may take up once the archives inside it are unpacked. Garmin's export takes 2. */
+  /** Times its own size that an upload may take up once the archives inside it are unpacked. */
   uploadGrowth: 50,
-  /** These four are for one rider. Ten years of daily rides from three sources are 11,000 recordings and 150 MB. */
+  /** These four are for one rider. Ten years of daily rides from three sources are 11,000 recordings. */
   waitingUploads: 500,
   waitingBytes: 5 * GB,
   storedRecordings: 50_000,

@@ -1,5 +1,7 @@
 // Keeps each rider to a share of an API process. It is counted in memory, so a refusal costs the database nothing.
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { Route } from '@/contract/route';
 import { routes } from '@/contract/routes';
@@ -12,6 +14,8 @@ import type { Settings } from '../settings';
 const COST = { read: 1, change: 5, export: 100 };
 /** Of each sort, so that a slow upload or a change that waits doesn't hold up the rider's reads. */
 const REQUESTS_AT_ONCE = 2;
+/** A replan holds up the whole process for a moment, so a minute's changes are spread over spells of this length. */
+const SPELL_SEC = 3;
 
 export interface RiderShare {
   /** Refuses a rider who has spent this minute's requests. */
@@ -32,9 +36,21 @@ function sortOf({ method, body }: Route): string {
 
 export function createRiderShare({ RIDER_REQUESTS_PER_MINUTE }: Settings): RiderShare {
   const limiter = new RateLimiterMemory({ points: RIDER_REQUESTS_PER_MINUTE, duration: 60 });
+  const pacer = new RateLimiterMemory({ points: (RIDER_REQUESTS_PER_MINUTE * SPELL_SEC) / 60, duration: SPELL_SEC });
   const inTurn = takeTurns(REQUESTS_AT_ONCE);
+
+  function pace(riderId: string): Promise<unknown> {
+    return pacer
+      .consume(riderId, COST.change)
+      .catch(({ msBeforeNext }: RateLimiterRes) => sleep(msBeforeNext).then(() => pace(riderId)));
+  }
+
   return {
     count: (riderId, route) => limiter.consume(riderId, costOf(route)).catch(refuseAsTooMany),
-    inTurn: (caller, route, work) => inTurn(`${sortOf(route)}:${caller}`, work),
+    inTurn(caller, route, work) {
+      const sort = sortOf(route);
+      const isPaced = sort === 'change' && route.access !== 'public';
+      return inTurn(`${sort}:${caller}`, isPaced ? () => pace(caller).then(work) : work);
+    },
   };
 }
