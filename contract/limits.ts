@@ -10,6 +10,8 @@ export const LIMITS = {
   turnWaitSec: 10,
   webhookBodyBytes: 10 * MB,
   rideFileBytes: 100 * MB,
+  /** A download from a source is held whole in memory. */
+  sourceReplyBytes: 32 * MB,
   archiveBytes: 2 * GB,
   archiveUnpackedBytes: 20 * GB,
   archiveEntries: 200_000,

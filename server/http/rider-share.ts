@@ -36,7 +36,10 @@ function sortOf({ method, body }: Route): string {
 
 export function createRiderShare({ RIDER_REQUESTS_PER_MINUTE }: Settings): RiderShare {
   const limiter = new RateLimiterMemory({ points: RIDER_REQUESTS_PER_MINUTE, duration: 60 });
-  const pacer = new RateLimiterMemory({ points: (RIDER_REQUESTS_PER_MINUTE * SPELL_SEC) / 60, duration: SPELL_SEC });
+  const pacer = new RateLimiterMemory({
+    points: (RIDER_REQUESTS_PER_MINUTE * SPELL_SEC) / 60,
+    duration: SPELL_SEC,
+  });
   const inTurn = takeTurns(REQUESTS_AT_ONCE);
 
   function pace(riderId: string): Promise<unknown> {

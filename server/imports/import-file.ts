@@ -8,15 +8,14 @@ import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 import type { ServerContext } from '../context';
 import { isDatabaseOutage } from '../db/connection-fault';
 import { importedFiles, type PendingFile, pendingFiles, rideImports } from '../db/schema/imports';
-import { readRideFile } from '../ride-files/read-ride-file';
 import { largerThan, REFUSALS } from '../ride-files/refusals';
 import { type RiderScope, withRider } from '../riders/rider-scope';
 import { RiderBusy } from '../riders/turns';
-import { arrivalsFromFile } from '../rides/arrival';
+import { readArrivals } from '../rides/arrival';
 import { storeRide } from '../rides/store-ride';
 import { openArchive } from './archive';
 import { dropReadChunks, type RangeReader } from './chunks';
-import { ifDamaged, wholeContent } from './file-content';
+import { contentOf, ifDamaged } from './file-content';
 import { isNamedAsRide } from './file-names';
 import { addPendingFiles, holdFiles, isAmong, releaseFiles, SMALL_FILE_BYTES } from './pending-files';
 import { IMPORT_REFUSALS } from './refusals';
@@ -66,13 +65,11 @@ async function readRides(read: RangeReader, file: PendingFile): Promise<Save> {
   const maxBytes = file.isHeld ? SMALL_FILE_BYTES : LIMITS.rideFileBytes;
   const tooLarge = file.isHeld ? IMPORT_REFUSALS.fault : REFUSALS.tooLarge;
   if (file.unpackedBytes > maxBytes) return refuse(file, tooLarge);
-  const bytes = await wholeContent(read, file).catch(ifDamaged(REFUSALS.damaged));
-  if (isRefusal(bytes)) return refuse(file, bytes);
-  const recordings = await readRideFile(bytes, file.listing, maxBytes);
-  if (isRefusal(recordings))
-    return refuse(file, isEqual(recordings, largerThan(maxBytes)) ? tooLarge : recordings);
+  const arrivals = await readArrivals(contentOf(read, file), file.listing, maxBytes).catch(
+    ifDamaged(REFUSALS.damaged),
+  );
+  if (isRefusal(arrivals)) return refuse(file, isEqual(arrivals, largerThan(maxBytes)) ? tooLarge : arrivals);
 
-  const arrivals = arrivalsFromFile(bytes, recordings);
   return async (scope) => {
     const outcomes: ImportedFile[] = [];
     for (const [index, arriving] of arrivals.entries()) {

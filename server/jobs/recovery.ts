@@ -16,7 +16,8 @@ import { job, PRIORITY } from './job';
 export const HEARTBEAT_MS = 3000;
 /** Most faults are brief, so a job's first minutes cost it few of its tries. */
 const YOUNG_SEC = 300;
-const QUICK_TRIES = 2;
+/** The queue's own waits are 3 s, 7 s and then 20 s. A job that allows only one more try than this still gets to its last. */
+const QUICK_TRIES = 3;
 const QUICK_WAIT_MS = 8000;
 
 const { poolId, beatAt } = workerHeartbeats;
@@ -60,7 +61,7 @@ export async function retrySoon(
   waitMs = QUICK_WAIT_MS,
 ): Promise<void> {
   const isYoung = differenceInSeconds(new Date(), created_at) < YOUNG_SEC;
-  if (!isYoung || attempts <= QUICK_TRIES || attempts >= max_attempts) return;
+  if (!isYoung || attempts < QUICK_TRIES || attempts >= max_attempts) return;
   const makeDue = sql`
     select from graphile_worker.reschedule_jobs(array[${id}::bigint], run_at => now(), attempts => ${QUICK_TRIES})`;
   await sleep(waitMs, null, { ref: false });

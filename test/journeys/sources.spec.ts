@@ -42,7 +42,7 @@ for (const { provider, name, history } of SOURCES) {
   });
 }
 
-test('check 12: when access is revoked Today shows "Reconnect", which mends the link', async ({
+test('when access is revoked Today shows "Reconnect", which mends the link', async ({
   app,
   rider,
 }) => {
@@ -55,7 +55,9 @@ test('check 12: when access is revoked Today shows "Reconnect", which mends the 
   await app.press('Reconnect Garmin');
   await app.press('Allow');
 
-  await app.see('Linked');
+  await app.see('Linked', 'Missing from Garmin', /^Any rides on 10 /, 'Add the files');
+  await app.press('Dismiss what is missing from Garmin');
+  await expect(app.find('button', 'Add the files')).toBeHidden();
   await app.press('Done');
   await app.see('Skip');
   await expect(app.find('button', 'Reconnect')).toBeHidden();

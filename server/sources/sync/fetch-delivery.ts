@@ -11,7 +11,7 @@ import type { RiderScope } from '@/server/riders/rider-scope';
 
 import { type Link, updateConnection } from '../links/link';
 import type { AwaitedRide } from '../ride-source';
-import { ELSEWHERE, NOT_A_RIDE } from '../wire/ride-download';
+import { ELSEWHERE, NOT_A_RIDE, TOO_LARGE } from '../wire/ride-download';
 import { PermissionMissing, RideLost, RideNotReady } from '../wire/source-errors';
 import { deliveryOf, isNotStored } from './deliveries';
 import { removeLegs, storeLegs } from './legs';
@@ -29,7 +29,7 @@ const MISSED: Refusal[] = [
   REFUSALS.empty,
   REFUSALS.damaged,
   REFUSALS.unknownFormat,
-  REFUSALS.tooLarge,
+  TOO_LARGE,
 ];
 
 type Fetched = Recording[] | Refusal;
@@ -89,8 +89,7 @@ export async function storeDelivery(
 
   // The rider may have marked a stored ride as another sport.
   if (fetched === NOT_A_RIDE) await removeLegs(scope, link, externalId);
-  if (isRefusal(fetched) && MISSED.some(({ refusal }) => refusal === fetched.refusal))
-    return noteMissedRide(scope, link.connection, delivery);
+  if (isRefusal(fetched) && MISSED.includes(fetched)) return noteMissedRide(scope, link.connection, delivery);
   if (delivery.failures > 0) await forgetMissedRide(scope, link.connection, externalId);
   await updateConnection(scope.tx, link.connection, { lastSyncAt: scope.now });
 }

@@ -1,9 +1,10 @@
 import { MaxBufferError } from 'get-stream';
 
+import { LIMITS } from '@/contract/limits';
 import type { Recording } from '@/domain/ride/recording';
 import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 import { readRideFile } from '@/server/ride-files/read-ride-file';
-import { REFUSALS } from '@/server/ride-files/refusals';
+import { largerThan } from '@/server/ride-files/refusals';
 
 import { expectSuccess, type SourceApi } from './source-http';
 
@@ -11,6 +12,7 @@ const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export const NO_SAMPLES: Refusal = { refusal: 'It was entered by hand, or has no recorded samples.' };
 export const NOT_A_RIDE: Refusal = { refusal: "It isn't a ride." };
+export const TOO_LARGE = largerThan(LIMITS.sourceReplyBytes);
 export const ELSEWHERE: Refusal = {
   refusal: "Its file is at an address that this server doesn't download from.",
 };
@@ -25,7 +27,7 @@ export async function downloadRideFile(
   try {
     return expectSuccess(await api({ url, timeoutMs: DOWNLOAD_TIMEOUT_MS })).body;
   } catch (error) {
-    if (error instanceof Error && error.cause instanceof MaxBufferError) return REFUSALS.tooLarge;
+    if (error instanceof Error && error.cause instanceof MaxBufferError) return TOO_LARGE;
     throw error;
   }
 }

@@ -44,7 +44,7 @@ export async function send(request: SourceRequest): Promise<SourceReply> {
       redirect: 'manual',
       signal: AbortSignal.timeout(timeoutMs),
     });
-    const bytes = body && (await getStreamAsBuffer(body, { maxBuffer: LIMITS.rideFileBytes }));
+    const bytes = body && (await getStreamAsBuffer(body, { maxBuffer: LIMITS.sourceReplyBytes }));
     return { status, headers, body: bytes ?? Buffer.alloc(0), host };
   } catch (cause) {
     throw new ServiceFault(`${host} gave no whole reply.`, { cause });
