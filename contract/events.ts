@@ -112,7 +112,9 @@ const eventSchema = eventSummarySchema.extend({
       ctl: z.number().describe("Projected for the event's morning."),
       neededCtl: z.number(),
       isAfterPlan: z.boolean().describe("It falls after the plan's end, and is judged from there."),
-      longerDays: z.array(z.object({ date: dateField, minutes: z.int() })).describe('For PUT /days/:date.'),
+      longerDays: z
+        .array(z.object({ date: dateField, minutes: z.int(), replacesGroupRide: z.boolean() }))
+        .describe('For PUT /days/:date.'),
     })
     .nullable()
     .describe('Null for an unknown size, and once past.'),

@@ -9,7 +9,11 @@ function remedy(
 ): string | null {
   if (isAfterPlan) return 'Your plan ends before it, so the next one decides the rest.';
   if (ctl < neededCtl) return 'It takes more hours each week, more weeks, or a shorter route.';
-  if (longestRideSec >= neededRideSec || longerDays.length > 0) return null;
+  if (longestRideSec >= neededRideSec) return null;
+  if (longerDays.length > 0)
+    return longerDays.some(({ minutes }) => minutes * 60 >= neededRideSec)
+      ? null
+      : 'You can get part of the way there.';
   return readiness === 'unprepared'
     ? "A longer ride can't be built safely in the time left, so think about a shorter route."
     : "A longer ride can't be built safely in the time left. Start gently, and eat from the first hour.";

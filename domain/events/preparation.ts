@@ -1,5 +1,5 @@
 // Whether the training ridden and planned is enough for an event, and which days would make it so.
-import { maxBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import {
   datesThrough,
@@ -21,8 +21,8 @@ import { recoveryDays } from './recovery';
 /** A long ride that is older than this on the day no longer counts. */
 export const LONG_RIDE_KEEPS_DAYS = 56;
 const OFFER_STEP_MIN = 15;
-/** A ride this much longer than the longest so far wants another on the way to it. */
-const BIG_STEP = 1.35;
+/** Multiples of the longest ride so far. Beyond an easy step, a ride wants another on the way to it. */
+const STEP = { easy: 1.35, most: 1.5 };
 const CLEAR_DAYS_BEFORE_EVENT = { A: 14, B: 4, C: 2 };
 const BEST_DAYS_OUT = 21;
 
@@ -36,6 +36,7 @@ export interface Outing {
 export interface LongerDay {
   date: LocalDate;
   minutes: number;
+  replacesGroupRide: boolean;
 }
 
 export interface Training {
@@ -47,7 +48,7 @@ export interface Training {
   events: BookedEvent[];
   availability: DayAvailability[];
   /** Dates that the rider has given minutes of their own. */
-  setDays: LongerDay[];
+  setDays: { date: LocalDate; minutes: number; isGroupRide: boolean }[];
   timeOff: TimeOff[];
   recoveryMondays: LocalDate[];
 }
@@ -66,11 +67,19 @@ function morningCtl({ projection }: Training, morning: LocalDate): number {
   return loads.reduce<Fitness>((before, tss) => loadAfter(before, morning, tss), projection).ctl;
 }
 
-function minutesOn({ availability, setDays }: Training, date: LocalDate): number {
-  const day =
-    setDays.find((set) => set.date === date) ??
-    availability.find(({ weekday }) => weekday === weekdayOf(date));
-  return day?.minutes ?? 0;
+function longestBefore({ outings }: Training, morning: LocalDate): number {
+  const since = plusDays(morning, -LONG_RIDE_KEEPS_DAYS);
+  return Math.max(0, ...outings.filter(({ date }) => date >= since && date < morning).map(({ sec }) => sec));
+}
+
+function dayOn(
+  { setDays, availability }: Training,
+  date: LocalDate,
+): Omit<DayAvailability, 'weekday'> | undefined {
+  return (
+    setDays.find((day) => day.date === date) ??
+    availability.find(({ weekday }) => weekday === weekdayOf(date))
+  );
 }
 
 function canHoldLongRide(training: Training, date: LocalDate): boolean {
@@ -79,46 +88,65 @@ function canHoldLongRide(training: Training, date: LocalDate): boolean {
     daysBetween(event.date, date) <= recoveryDays(event);
   return (
     !training.recoveryMondays.includes(mondayOf(date)) &&
-    !training.availability.some(({ weekday, isGroupRide }) => isGroupRide && weekday === weekdayOf(date)) &&
     !training.timeOff.some(({ from, to }) => from <= date && date <= to) &&
     !training.events.some(isNear)
   );
 }
 
-/** None where a day is long enough already, since then it is not time that holds the ride back. */
-function longerDaysFor(
-  eventDate: LocalDate,
-  longestSec: number,
-  neededSec: number,
-  training: Training,
-): LongerDay[] {
+/** The best date for the longest ride, and then the best one a week or more from it. */
+function bestDates(eventDate: LocalDate, training: Training): LocalDate[] {
   const open = datesThrough(
     latestOf(plusDays(eventDate, -LONGEST_RIDE_DAYS_OUT.max), plusDays(training.today, 1)),
     earliestOf(plusDays(eventDate, -LONGEST_RIDE_DAYS_OUT.min), training.planEnd),
-  ).filter((date) => minutesOn(training, date) > 0 && canHoldLongRide(training, date));
-  const [best, ...others] = sortBy(
-    open.map((date) => ({ date, minutes: minutesOn(training, date) })),
-    [({ minutes }) => -minutes, ({ date }) => Math.abs(daysBetween(date, eventDate) - BEST_DAYS_OUT)],
-  );
-  if (!best || best.minutes * 60 >= neededSec) return [];
+  )
+    .map((date) => ({
+      date,
+      minutes: dayOn(training, date)?.minutes ?? 0,
+      daysOut: daysBetween(date, eventDate),
+    }))
+    .filter(({ date, minutes }) => minutes > 0 && canHoldLongRide(training, date));
+  const ranked = sortBy(open, [
+    ({ minutes }) => -minutes,
+    ({ daysOut }) => Math.abs(daysOut - BEST_DAYS_OUT),
+  ]);
+  return ranked
+    .filter((day, rank) => rank === 0 || Math.abs(day.daysOut - ranked[0].daysOut) >= 7)
+    .slice(0, 2)
+    .map(({ date }) => date);
+}
 
-  const offer = (date: LocalDate, sec: number): LongerDay => ({
-    date,
-    minutes: Math.ceil(sec / 60 / OFFER_STEP_MIN) * OFFER_STEP_MIN,
-  });
-  const second = others.find(({ date }) => Math.abs(daysBetween(date, best.date)) >= 7);
-  const stepSec = (Math.max(longestSec, best.minutes * 60) + neededSec) / 2;
-  return second && neededSec > BIG_STEP * best.minutes * 60
-    ? [offer(earliestOf(best.date, second.date), stepSec), offer(latestOf(best.date, second.date), neededSec)]
-    : [offer(best.date, neededSec)];
+/** Each is a safe step from the longest ride before it, so together they may still fall short of the need. */
+function longerDaysFor(eventDate: LocalDate, neededSec: number, training: Training): LongerDay[] {
+  const [best, second] = bestDates(eventDate, training);
+  if (!best) return [];
+  const takesTwo = second && neededSec > STEP.easy * longestBefore(training, best);
+  const dates = takesTwo ? [best, second].sort() : [best];
+
+  const days: LongerDay[] = [];
+  for (const date of dates) {
+    const fromSec = Math.max(longestBefore(training, date), 60 * (days.at(-1)?.minutes ?? 0));
+    const sec = Math.min(
+      STEP.most * fromSec,
+      date === dates.at(-1) ? neededSec : Math.sqrt(fromSec * neededSec),
+    );
+    days.push({
+      date,
+      minutes: Math.ceil(sec / 60 / OFFER_STEP_MIN) * OFFER_STEP_MIN,
+      replacesGroupRide: dayOn(training, date)?.isGroupRide ?? false,
+    });
+  }
+  // A day that the rider has given already, and that safety has cut back, is not asked for again.
+  const isNew = ({ date, minutes }: LongerDay): boolean =>
+    !training.setDays.some((day) => day.date === date && day.minutes >= minutes) &&
+    !training.outings.some((outing) => outing.date === date && outing.sec >= minutes * 60);
+  const last = days[days.length - 1];
+  return isNew(last) && last.minutes * 60 > longestBefore(training, eventDate) ? days.filter(isNew) : [];
 }
 
 export function preparationFor(eventDate: LocalDate, expected: Expectation, training: Training): Preparation {
   const isAfterPlan = eventDate > training.planEnd;
   const morning = isAfterPlan ? latestOf(plusDays(training.planEnd, 1), training.today) : eventDate;
-  const since = plusDays(morning, -LONG_RIDE_KEEPS_DAYS);
-  const recent = training.outings.filter(({ date }) => date >= since && date < morning);
-  const longestRideSec = maxBy(recent, ({ sec }) => sec)?.sec ?? 0;
+  const longestRideSec = longestBefore(training, morning);
   const neededSec = Math.ceil(neededRideSec(expected.movingSec));
   return {
     longestRideSec,
@@ -126,7 +154,6 @@ export function preparationFor(eventDate: LocalDate, expected: Expectation, trai
     ctl: morningCtl(training, morning),
     neededCtl: neededCtl(expected.tss),
     isAfterPlan,
-    longerDays:
-      longestRideSec < neededSec ? longerDaysFor(eventDate, longestRideSec, neededSec, training) : [],
+    longerDays: longestRideSec < neededSec ? longerDaysFor(eventDate, neededSec, training) : [],
   };
 }

@@ -47,7 +47,7 @@ export function aFondo(changes: Partial<RiderEvent> = {}): RiderEvent {
       ctl: 53,
       neededCtl: 35.4,
       isAfterPlan: false,
-      longerDays: [{ date: '2027-06-05', minutes: 300 }],
+      longerDays: [{ date: '2027-06-05', minutes: 300, replacesGroupRide: false }],
     },
     profileM: [600, 650, 1430, 600, 1790, 700],
     courseM: 170_000,

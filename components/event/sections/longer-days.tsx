@@ -22,18 +22,25 @@ export function LongerDays({ days }: { days: LongerDay[] }): ReactNode {
   function accept(): void {
     for (const { date, minutes } of days) {
       const refusal = `${formatDate(date, 'longWithWeekday')} wasn't made longer.`;
-      queueAction({ route: 'setDay', input: { params: { date }, body: { minutes } }, refusal });
+      queueAction({
+        route: 'setDay',
+        input: { params: { date }, body: { minutes, isGroupRide: false } },
+        refusal,
+      });
     }
   }
 
   return (
     <View className="gap-2 pt-1">
       <View>
-        {days.map(({ date, minutes }) => (
+        {days.map(({ date, minutes, replacesGroupRide }) => (
           <TableRow key={date}>
-            <Text variant="secondary" tone="ink" className="shrink grow">
-              {formatDate(date, 'longWithWeekday')}
-            </Text>
+            <View className="shrink grow">
+              <Text variant="secondary" tone="ink">
+                {formatDate(date, 'longWithWeekday')}
+              </Text>
+              {replacesGroupRide && <Text variant="caption">In place of your group ride</Text>}
+            </View>
             <Cell weight="bold" tone="ink">
               {formatDuration(minutes * 60)}
             </Cell>

@@ -71,13 +71,27 @@ describe('longer days', () => {
   const datesOf = ({ longerDays }) => longerDays.map(({ date }) => date);
 
   test('a small gap takes one day, on the longest weekday three weeks out', () => {
-    expect(prepare(240).longerDays).toEqual([{ date: '2027-06-05', minutes: 300 }]);
+    expect(prepare(240).longerDays).toMatchObject([{ date: '2027-06-05', minutes: 300 }]);
   });
 
   test('a big gap takes two steps', () => {
-    expect(prepare(180).longerDays).toEqual([
+    expect(prepare(180).longerDays).toMatchObject([
       { date: '2027-06-05', minutes: 240 },
       { date: '2027-06-12', minutes: 300 },
+    ]);
+  });
+
+  test('no step is more than half as long again, even if that falls short', () => {
+    expect(prepare(120).longerDays.map(({ minutes }) => minutes)).toEqual([180, 270]);
+  });
+
+  test('one that takes the place of a group ride says so', () => {
+    const availability = [
+      { weekday: 2, minutes: 60, isGroupRide: false },
+      { weekday: 6, minutes: 240, isGroupRide: true },
+    ];
+    expect(prepare(240, { availability }).longerDays).toEqual([
+      { date: '2027-06-05', minutes: 300, replacesGroupRide: true },
     ]);
   });
 
@@ -91,7 +105,7 @@ describe('longer days', () => {
     expect(datesOf(prepare(240, changes))).toEqual(['2027-06-12']);
   });
 
-  test('none is offered in the last fortnight, or where a day has the time already', () => {
+  test('none is offered in the last fortnight, or once the day has been given', () => {
     expect(datesOf(prepare(240, { today: '2027-06-14' }))).toEqual([]);
     expect(datesOf(prepare(240, { setDays: [{ date: '2027-06-05', minutes: 300 }] }))).toEqual([]);
   });
