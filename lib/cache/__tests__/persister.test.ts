@@ -3,12 +3,15 @@ import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { range, sum } from 'es-toolkit';
 
+import { routes } from '@/contract/routes';
 import { beginSession } from '@/lib/session/session';
 import { anAccount, aSession, RIDER_ID } from '@/test/builders/account';
 import { aRide } from '@/test/builders/ride';
-import { aSeason } from '@/test/builders/training';
+import { aPlan } from '@/test/builders/training';
 
 import { createPersister } from '../persister';
+
+const aSeason = (changes = {}) => routes.getSeason.reply.parse(aPlan(changes));
 
 /** A launch: it restores what the device holds. */
 async function launch() {
