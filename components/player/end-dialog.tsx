@@ -4,9 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { type Progress, secToGo } from '@/domain/player/progress';
 import { formatClock } from '@/lib/format/durations';
-
-/** Less is a false start, which shouldn't use up the day's workout. */
-export const SHORTEST_RIDE_SEC = 60;
+import { isWorthSaving } from '@/lib/player/kept-rides';
 
 interface DiscardDialogProps {
   progress: Progress;
@@ -39,7 +37,7 @@ export function EndDialog({ title, progress, onSave, onDiscard, ...leaving }: En
   const ridden = formatClock(progress.riddenSec);
   const toGo = secToGo(progress);
 
-  if (progress.riddenSec < SHORTEST_RIDE_SEC) {
+  if (!isWorthSaving(progress)) {
     const message = "A ride of under a minute isn't saved. The workout stays in your plan.";
     return (
       <Dialog
@@ -65,7 +63,7 @@ export function EndDialog({ title, progress, onSave, onDiscard, ...leaving }: En
       {...leaving}
     >
       <Button
-        variant="quiet"
+        variant="plain"
         icon="trash-outline"
         label="Discard the ride"
         onPress={() => setIsDiscarding(true)}

@@ -1,6 +1,6 @@
 import { type ReactNode, use, useEffect, useState } from 'react';
 
-import { type KeptRide, THIS_TAB, useKeptRideStore } from '@/lib/player/kept-rides';
+import { type KeptRide, keptRide, THIS_TAB, useKeptRideStore } from '@/lib/player/kept-rides';
 import { closePlayer } from '@/lib/player/open-player';
 import { deviceClock } from '@/lib/player/ride-clock';
 import { createRideRunner, type RideRunner } from '@/lib/player/ride-runner';
@@ -29,7 +29,9 @@ interface PlayerProps {
   onCover: (isCovering: boolean) => void;
 }
 
-export function Player({ ride, onCover }: PlayerProps): ReactNode {
+export function Player({ ride: opened, onCover }: PlayerProps): ReactNode {
+  // After a crash the player mounts again, and must carry on from what was stored since it opened.
+  const [ride] = useState(() => keptRide(opened.id) ?? opened);
   const { bluetooth = null, rideClock = deviceClock } = use(ServicesContext);
   const [sensors] = useState(() => createSensors(bluetooth, rideClock.now));
   const [runner, setRunner] = useState<RideRunner>();

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import { type ReactNode, useCallback, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,12 +6,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { trainerWatts } from '@/domain/player/live-ride';
-import type { KeptRide } from '@/lib/player/kept-rides';
+import { pacingOf } from '@/domain/player/pacing';
+import { isWorthSaving, type KeptRide } from '@/lib/player/kept-rides';
 import { closePlayer, openFinish } from '@/lib/player/open-player';
 import type { RideRunner } from '@/lib/player/ride-runner';
 import type { Sensors } from '@/lib/sensors/sensors';
 
-import { EndDialog, SHORTEST_RIDE_SEC } from './end-dialog';
+import { EndDialog } from './end-dialog';
 import { MainFigure } from './sections/main-figure';
 import { ReadingTiles } from './sections/reading-tiles';
 import { RideChart } from './sections/ride-chart';
@@ -23,9 +23,27 @@ import { StepHeading } from './sections/step-heading';
 import { useHandlebar } from './use-handlebar';
 import { useRidingScreen } from './use-riding-screen';
 
-/** Shares of the window's height. */
-const UPRIGHT = { figure: 0.165, chart: 0.1 };
-const SIDEWAYS = { figure: 0.3, chart: 0.16 };
+/** In points: the height of all that shares a column with the main figure, with the chart, or with both. */
+const BESIDE = { figure: 250, chart: 310, both: 520 };
+const LEAST = { figure: 64, chart: 32 };
+
+/** The main figure and the chart take the room that the rest leaves. */
+function sizesIn(width: number, height: number): { figure: number; chart: number } {
+  const { figure, chart } =
+    width > height
+      ? {
+          figure: Math.min(0.85 * (height - BESIDE.figure), 0.18 * width),
+          chart: 0.9 * (height - BESIDE.chart),
+        }
+      : {
+          figure: Math.min(0.52 * (height - BESIDE.both), 0.36 * width),
+          chart: 0.34 * (height - BESIDE.both),
+        };
+  return {
+    figure: Math.max(LEAST.figure, Math.round(figure)),
+    chart: Math.max(LEAST.chart, Math.round(chart)),
+  };
+}
 
 interface RidingScreenProps {
   ride: KeptRide;
@@ -38,7 +56,7 @@ function Column({ children }: { children: ReactNode }): ReactNode {
     <ScrollView
       tabIndex={0}
       className="flex-1"
-      contentContainerClassName="grow justify-between gap-2"
+      contentContainerClassName="grow justify-around"
       alwaysBounceVertical={false}
     >
       {children}
@@ -57,11 +75,10 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isSideways = width > height;
-  const shares = isSideways ? SIDEWAYS : UPRIGHT;
-  const columnWidth = isSideways ? width / 2 : width;
+  const sizes = sizesIn(width - insets.left - insets.right, height - insets.top - insets.bottom);
 
   const finish = useCallback(() => {
-    if (runner.state.getState().progress.riddenSec < SHORTEST_RIDE_SEC) setOverlay('end');
+    if (!isWorthSaving(runner.state.getState().progress)) setOverlay('end');
     else void runner.finish().then(() => openFinish(ride));
   }, [ride, runner]);
 
@@ -78,7 +95,7 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
   const steering = (
     <>
       <StepHeading view={view} />
-      <MainFigure view={view} size={clamp(shares.figure * height, 72, 0.36 * columnWidth)} />
+      <MainFigure view={view} size={sizes.figure} />
       <View aria-live="polite" className="min-h-11 justify-center">
         {remark && (
           <Text weight="bold" tone={remark.tone} className="text-center">
@@ -91,13 +108,16 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
   const record = (
     <>
       <ReadingTiles view={view} />
-      <RideChart workout={workout} view={view} height={Math.round(shares.chart * height)} />
+      <RideChart workout={workout} view={view} height={sizes.chart} />
     </>
+  );
+  const hasTargets = workout.steps.some(
+    (step) => pacingOf(workout.family, step, workout.calibration) === 'target',
   );
   const controls = (
     <RideControls
       runner={runner}
-      intensityPct={progress.intensityPct}
+      intensityPct={hasTargets ? progress.intensityPct : null}
       isRiding={status === 'riding'}
       isPastEnd={view.isPastEnd}
       onFinish={finish}
@@ -125,7 +145,7 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
           </View>
         </View>
       ) : (
-        <View className="flex-1 gap-4 px-5 py-3">
+        <View className="flex-1 gap-2 px-5 py-3">
           {topBar}
           <Column>
             {steering}

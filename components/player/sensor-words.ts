@@ -55,7 +55,7 @@ export function adviceFor(problem: BluetoothProblem, kind: SensorKind): string {
       return 'This needs pairing again.';
     case 'not_found': {
       const location = Platform.OS === 'android' ? ' Before Android 12, Location must be on too.' : '';
-      return `${IS_BROWSER ? 'Not in the list?' : 'None found.'} ${SENSOR_WORDS[kind].waking} Close any other app that uses it, then pair again.${location}`;
+      return `${IS_BROWSER ? 'Nothing was paired.' : 'None found.'} ${SENSOR_WORDS[kind].waking} Close any other app that uses it, then pair again.${location}`;
     }
   }
 }

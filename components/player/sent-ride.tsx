@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CelebrationBanner } from '@/components/training/celebrations/celebration-banner';
 import { FeelCard } from '@/components/training/feel-card';
 import { openRide } from '@/components/training/links';
+import { OfferRow } from '@/components/training/offers/ability-offer';
 import { ScoreCard } from '@/components/training/score-card';
 import { Card } from '@/components/ui/card';
 import { CardTitle } from '@/components/ui/card-title';
@@ -13,6 +15,7 @@ import { Stat } from '@/components/ui/stat';
 import type { Ride } from '@/contract/rides';
 import { useAccount } from '@/hooks/use-account';
 import { useRide } from '@/hooks/use-rides';
+import { useToday } from '@/hooks/use-today';
 import { hasCode } from '@/lib/backend/api-error';
 import { formatDuration } from '@/lib/format/durations';
 
@@ -36,6 +39,7 @@ function Figures({ ride: { id, durationSec, tss, tssBasis, avgPower, avgHr } }: 
 
 export function SentRide({ id }: { id: string }): ReactNode {
   const query = useRide(id);
+  const offer = useToday().data?.abilityOffer;
   if (useAccount().subscription?.state === 'expired' || hasCode(query.error, 'subscription_required')) {
     const message = 'Your access has ended. The ride will be in your account when you are back.';
     return <Notice icon="checkmark-circle" tone="good" title="Your ride is saved" message={message} />;
@@ -46,6 +50,8 @@ export function SentRide({ id }: { id: string }): ReactNode {
         <>
           {ride.score && <ScoreCard score={ride.score} />}
           <FeelCard ride={ride} />
+          {ride.score?.testResult && offer && <OfferRow offer={offer} />}
+          {ride.celebration && <CelebrationBanner celebration={ride.celebration} />}
           <Figures ride={ride} />
         </>
       )}

@@ -4,16 +4,13 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { formatClock, formatDuration } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
-import { forgetRide, type KeptRide } from '@/lib/player/kept-rides';
-import { closePlayer, finishAsRidden } from '@/lib/player/open-player';
+import { forgetRide, isResumable, keepRide, type KeptRide } from '@/lib/player/kept-rides';
+import { closePlayer, openFinish } from '@/lib/player/open-player';
 import type { Sensors } from '@/lib/sensors/sensors';
 
 import { EndDialog } from './end-dialog';
 import { SensorCards } from './sections/sensor-cards';
 import { useHasPairedSensor } from './use-sensors';
-
-/** Any later, the rest would be another ride, and on the wrong day. */
-const RESUMABLE_SEC = 6 * 3600;
 
 interface StartSheetProps {
   ride: KeptRide;
@@ -23,15 +20,20 @@ interface StartSheetProps {
 
 /** Before a ride, and before taking up one that was cut short. */
 export function StartSheet({ ride, sensors, onStart }: StartSheetProps): ReactNode {
-  const { workout, riddenSec, endTime } = ride;
+  const { workout, riddenSec } = ride;
   const isBegun = riddenSec > 0;
   const hasPaired = useHasPairedSensor(sensors);
-  const [isTooOld] = useState(() => isBegun && Date.now() / 1000 - endTime > RESUMABLE_SEC);
+  const [isTooOld] = useState(() => isBegun && !isResumable(ride));
   const [isEnding, setIsEnding] = useState(isTooOld);
 
   function startWithoutSensors(): void {
     void sensors.close();
     onStart();
+  }
+
+  function saveAsRidden(): void {
+    void keepRide({ ...ride, isFinished: true });
+    openFinish(ride);
   }
 
   if (isEnding) {
@@ -40,7 +42,7 @@ export function StartSheet({ ride, sensors, onStart }: StartSheetProps): ReactNo
         title={`Save ${workout.title}?`}
         progress={ride}
         cancelLabel="Not now"
-        onSave={() => finishAsRidden(ride)}
+        onSave={saveAsRidden}
         onDiscard={() => void forgetRide(ride.id).finally(closePlayer)}
         onClose={isTooOld ? closePlayer : () => setIsEnding(false)}
       />

@@ -1,9 +1,10 @@
 import type { Workout } from '@/contract/workouts';
 import { outOfTen } from '@/domain/plan/feel';
-import { labelSteps } from '@/domain/plan/step-groups';
+import { stepLabel } from '@/domain/plan/step-groups';
+import { stepMidpoint } from '@/domain/plan/targets';
 import type { Step, TargetBasis } from '@/domain/plan/workout';
-import type { Zone } from '@/domain/plan/zones';
-import { describeFreeStep, pacingOf } from '@/domain/player/pacing';
+import { type Zone, zoneOf } from '@/domain/plan/zones';
+import { describeFreeStep, type Pacing, pacingOf } from '@/domain/player/pacing';
 import { type Band, bandOf, trimmedInterval } from '@/domain/player/step-target';
 import { formatTarget } from '@/lib/format/targets';
 
@@ -12,6 +13,7 @@ export interface ShownStep extends Pick<Step, 'cue' | 'cadence' | 'allOutSec'> {
   /** The label, with its place among the efforts. */
   title: string;
   zone: Zone;
+  pacing: Pacing;
   outOfTen: number;
   /** Null where the rider sets the pace. */
   band: Band | null;
@@ -31,7 +33,8 @@ export function shownStep(
   basis: TargetBasis,
 ): ShownStep {
   const { family, steps, calibration } = workout;
-  const { step, label, zone } = labelSteps(workout)[index];
+  const step = steps[index];
+  const label = stepLabel(workout, index);
   const interval = trimmedInterval(workout, index, intensityPct, basis);
   const pacing = pacingOf(family, step, basis === 'hr' ? { ...calibration, ftpW: null } : calibration);
   const isNumbered = step.role === 'effort' && effortCount(steps) > 1;
@@ -40,7 +43,8 @@ export function shownStep(
     ...step,
     label,
     title: isNumbered ? `${step.label ? `${step.label} ·` : 'Effort'} ${place}` : label,
-    zone,
+    zone: zoneOf(stepMidpoint(step)),
+    pacing,
     outOfTen: outOfTen(step),
     ...(pacing === 'target'
       ? { band: bandOf(interval, calibration), target: formatTarget(interval, calibration) }

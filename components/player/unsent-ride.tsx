@@ -46,7 +46,7 @@ export function UnsentRide({ ride }: { ride: KeptRide }): ReactNode {
         icon="cloud-upload-outline"
         tone="caution"
         title={ride.isStored ? 'Your ride is safe on this device' : 'Waiting for a connection'}
-        message={ride.isStored ? 'It will be sent as soon as there is a connection.' : STORAGE_FULL}
+        message={ride.isStored ? 'It will be sent as soon as the app is back online.' : STORAGE_FULL}
       />
       <Card className="gap-3">
         <CardTitle title="How did it feel?" />

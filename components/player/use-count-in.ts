@@ -22,8 +22,8 @@ function beginsEffort(steps: Step[], index: number): boolean {
   return step !== undefined && isWork(step) && stepMidpoint(step) > stepMidpoint(before);
 }
 
-/** Three pips and a high tone lead into an effort. Any other change of step gets one low tone. */
-export function useCountIn(steps: Step[], { index, leftSec }: Place): void {
+/** Three pips and a high tone lead into an effort. Any other change of step, and a sprint's end, gets one low tone. */
+export function useCountIn(steps: Step[], { index, intoSec, leftSec }: Place): void {
   const count = useAudioPlayer(require('@/assets/sounds/count.wav'));
   const go = useAudioPlayer(require('@/assets/sounds/go.wav'));
   const ease = useAudioPlayer(require('@/assets/sounds/ease.wav'));
@@ -36,7 +36,8 @@ export function useCountIn(steps: Step[], { index, leftSec }: Place): void {
 
   const sound = useEffectEvent((isNewStep: boolean) => {
     if (isNewStep && beginsEffort(steps, index)) signal(go, ImpactFeedbackStyle.Heavy);
-    else if (isNewStep || leftSec === 0) signal(ease, ImpactFeedbackStyle.Medium);
+    else if (isNewStep || leftSec === 0 || intoSec === steps[index].allOutSec)
+      signal(ease, ImpactFeedbackStyle.Medium);
     else if (leftSec <= COUNT_FROM_SEC && beginsEffort(steps, index + 1))
       signal(count, ImpactFeedbackStyle.Light);
   });

@@ -17,6 +17,7 @@ import { useCountIn } from './use-count-in';
 import { useLiveSample } from './use-sensors';
 
 const CUE_SEC = 20;
+const AFTER_A_SPRINT = { target: 'Ease off and spin', outOfTen: 2, cue: undefined, cadence: undefined };
 
 export interface Remark {
   words: string;
@@ -68,7 +69,8 @@ export function useRidingScreen({ id, workout }: KeptRide, runner: RideRunner, s
   const basis = guidingBasis(workout.calibration, heard);
   const place = placeOf(progress);
   const stepAt = (index: number): ShownStep => shownStep(workout, index, progress.intensityPct, basis);
-  const step = stepAt(place.index);
+  const hasSprinted = place.intoSec >= (workout.steps[place.index].allOutSec ?? Infinity);
+  const step = { ...stepAt(place.index), ...(hasSprinted && AFTER_A_SPRINT) };
   const next = place.index + 1 < workout.steps.length ? stepAt(place.index + 1) : undefined;
   const view = {
     ...state,

@@ -11,6 +11,11 @@ const RIDE_KEY = /^ride:[\w-]+$/;
 /** Tells this browser tab from another. */
 export const THIS_TAB = Math.random();
 
+/** Less is a false start, which shouldn't use up the day's workout. */
+const SHORTEST_RIDE_SEC = 60;
+/** Any later, the rest would be another ride. */
+const RESUMABLE_SEC = 6 * 3600;
+
 export const STORAGE_FULL = "This device's storage is full. Keep the app open until the ride is sent.";
 
 /** A ride from the player, which the device keeps until the server has it. Its samples are stored beside it. */
@@ -41,6 +46,14 @@ export function rideKey(id: string): string {
 
 export function keptRide(id: string): KeptRide | undefined {
   return useKeptRideStore.getState().rides.find((ride) => ride.id === id);
+}
+
+export function isWorthSaving({ riddenSec }: Progress): boolean {
+  return riddenSec >= SHORTEST_RIDE_SEC;
+}
+
+export function isResumable({ isFinished, endTime }: KeptRide): boolean {
+  return !isFinished && Date.now() / 1000 - endTime <= RESUMABLE_SEC;
 }
 
 export function newRide(riderId: string, workout: Workout): KeptRide {

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { useSession } from '@/lib/session/session';
 import { showToast } from '@/lib/toast';
 
-import { keepRide, type KeptRide } from './kept-rides';
+import type { KeptRide } from './kept-rides';
 
 /** The ride that the player is open on. It stands outside the router, so no change of screen or session closes it. */
 export const useOpenRide = create<KeptRide | null>(() => null);
@@ -21,10 +21,4 @@ export function openFinish({ id, riderId }: KeptRide): void {
   if (useSession.getState().riderId === riderId) router.navigate({ pathname: '/finish', params: { id } });
   else showToast('Your ride is safe on this device. Sign in to send it.');
   closePlayer();
-}
-
-/** Ends an interrupted ride where it stopped. */
-export function finishAsRidden(ride: KeptRide): void {
-  void keepRide({ ...ride, isFinished: true });
-  openFinish(ride);
 }

@@ -10,7 +10,7 @@ import {
   rideSecond,
   trainerWatts,
 } from '@/domain/player/live-ride';
-import type { Progress } from '@/domain/player/progress';
+import { type Progress, secToGo } from '@/domain/player/progress';
 import type { Sensors } from '@/lib/sensors/sensors';
 
 import { forgetRide, keepRide, type KeptRide } from './kept-rides';
@@ -47,6 +47,7 @@ export async function createRideRunner(
   /** When the second now being ridden ends, and the Unix second that it will be recorded as. */
   let next = { dueMs: 0, time: 0 };
   let stopTicking: (() => void) | undefined;
+  let isOver = false;
   let saving = Promise.resolve();
 
   const state = createStore(() => live);
@@ -67,6 +68,7 @@ export async function createRideRunner(
   }
 
   function change(changed: LiveRide): void {
+    if (isOver) return;
     become(changed);
     state.setState(live);
     if (live.progress.riddenSec > 0) void save();
@@ -87,9 +89,10 @@ export async function createRideRunner(
     next.dueMs = Math.min(next.dueMs, now + SECOND_MS);
     if (live.status !== 'riding' || now < next.dueMs) return;
 
-    // A timer runs on in a pocket, but a recording that slept has nothing to show for the time.
+    // A timer runs on in a pocket, as far as the workout's end, but a recording that slept has nothing to show for the time.
     const wasRecording = live.recent.some(({ power, hr }) => power !== null || hr !== null);
-    if (wasRecording && now - next.dueMs > ASLEEP_MS) return change({ ...live, status: 'paused' });
+    const mayRunOn = !wasRecording && secToGo(live.progress) > 0;
+    if (!mayRunOn && now - next.dueMs > ASLEEP_MS) return change({ ...live, status: 'paused' });
 
     let ridden = live;
     const isOnTrainer = sensors.hasTrainer();
@@ -130,10 +133,12 @@ export async function createRideRunner(
     finish() {
       catchUp();
       stop();
+      isOver = true;
       return save(true);
     },
     async discard() {
       stop();
+      isOver = true;
       await saving;
       await forgetRide(started.id);
     },

@@ -30,10 +30,11 @@ async function send(kept: KeptRide, refresh: () => Promise<void>): Promise<void>
 
   const query = { workoutId: workout.id, name: workout.title, feel: feel ?? undefined };
   const reply = await uploadFiles('saveRide', { query }, [forUpload(file)]);
-  await refresh();
   // A rating given meanwhile goes with the next try.
   if ((keptRide(id) ?? kept).feel !== feel) return;
   useSentRides.setState({ [id]: { kept, rideId: reply.id, file } });
+  // Until the screens have heard of it, they would offer the workout again.
+  await refresh();
   await forgetRide(id);
 }
 

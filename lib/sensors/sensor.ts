@@ -40,11 +40,11 @@ function problemOf(error: unknown): BluetoothProblem | null {
   return error instanceof BluetoothError ? error.problem : null;
 }
 
-/** `setUp` runs for each new connection. */
+/** `setUp` runs for each new connection, whose end aborts its signal. */
 export function createSensor(
   kind: SensorKind,
   bluetooth: Bluetooth,
-  setUp: (connection: Connection) => Promise<void>,
+  setUp: (connection: Connection, signal: AbortSignal) => Promise<void>,
 ): Sensor {
   const { service } = PROFILES[kind];
   const storageKey = `sensor:${kind}`;
@@ -68,7 +68,7 @@ export function createSensor(
     try {
       await delay(afterMs, { signal });
       const connection = await bluetooth.connect(device.id, service, signal);
-      await Promise.race([setUp(connection), connection.dropped]);
+      await Promise.race([setUp(connection, signal), connection.dropped]);
       if (signal.aborted) return;
       state.setState({ status: 'connected', problem: null });
       await connection.dropped;

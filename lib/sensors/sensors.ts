@@ -49,7 +49,7 @@ export function createSensors(bluetooth: Bluetooth | null, now: () => number): S
     return erg.getState().isOn ? control?.(resistance) : undefined;
   }
 
-  async function setUp(kind: SensorKind, connection: Connection): Promise<void> {
+  async function setUp(kind: SensorKind, connection: Connection, signal: AbortSignal): Promise<void> {
     const read = PROFILES[kind].newReader();
     await connection.subscribe(PROFILES[kind].readings, (packet) => {
       listeners.forEach((listener) => listener());
@@ -58,16 +58,17 @@ export function createSensors(bluetooth: Bluetooth | null, now: () => number): S
     if (kind !== 'trainer') return;
 
     const ownControl = await controlTrainer(connection, (isObeyed) => {
-      if (control === ownControl) erg.setState({ isRefused: !isObeyed });
+      if (!signal.aborted) erg.setState({ isRefused: !isObeyed });
     });
+    if (signal.aborted) return;
     control = ownControl;
-    void connection.dropped.then(() => control === ownControl && (control = undefined));
+    signal.addEventListener('abort', () => (control = undefined));
     erg.setState({ isRefused: false });
     void hold(wanted);
   }
 
   const all = bluetooth
-    ? SENSOR_KINDS.map((kind) => createSensor(kind, bluetooth, (connection) => setUp(kind, connection)))
+    ? SENSOR_KINDS.map((kind) => createSensor(kind, bluetooth, (...link) => setUp(kind, ...link)))
     : [];
 
   return {
@@ -76,8 +77,7 @@ export function createSensors(bluetooth: Bluetooth | null, now: () => number): S
     hold,
     sampleAt: readings.sampleAt,
     sampleNow: (only) => readings.sampleAt(now(), only),
-    hasTrainer: () =>
-      all.some(({ kind, state }) => kind === 'trainer' && state.getState().status === 'connected'),
+    hasTrainer: () => control !== undefined,
 
     async open() {
       erg.setState({ isOn: (await AsyncStorage.getItem(ERG_KEY)) !== 'false' });

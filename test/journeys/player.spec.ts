@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 import { addMinutes } from 'date-fns';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { workouts } from '@/server/db/schema/plans';
+import { apiCaller, type Send } from '@/bench/api-caller';
 import { rides } from '@/server/db/schema/rides';
 
 import { chromiumPath } from './support/browser';
@@ -20,12 +20,14 @@ test.describe.configure({ mode: 'default' });
 const TAKE_CONTROL = ['00', '07'];
 const LET_GO = '11000000002833';
 
-async function todaysWorkout({ db }: DevSite, rider: Rider) {
-  const [workout] = await db
-    .select()
-    .from(workouts)
-    .where(and(eq(workouts.userId, rider.id), eq(workouts.date, '2027-05-10')));
-  return workout;
+/** Swaps today's workout for an hour from the library. */
+async function planToday({ url }: DevSite, { email, password }: Rider, alternativeId: string) {
+  const send: Send = (path, request) => fetch(url + path, request);
+  const { token } = await apiCaller(send)('logIn', { body: { email, password } });
+  const call = apiCaller(send, token);
+  const [{ id }] = (await call('getToday')).workouts;
+  await call('swapWorkout', { params: { id }, body: { actionId: id, alternativeId } });
+  return call('getWorkout', { params: { id } });
 }
 
 const ridesOf = ({ db }: DevSite, rider: Rider) => db.select().from(rides).where(eq(rides.userId, rider.id));
@@ -45,7 +47,7 @@ test('Web Bluetooth drives a trainer through each step and a disconnection, and 
   site,
 }) => {
   const trainer = await emulateTrainer(browser, page);
-  const workout = await todaysWorkout(site, rider);
+  const workout = await planToday(site, rider, 'sprints:60:0:2:30:180');
   const [first, ...later] = workout.intervals.map(({ targetLowPct, targetHighPct }, index) => {
     const watts = Math.round((250 * (targetLowPct + targetHighPct)) / 200);
     return workout.steps[index].allOutSec
@@ -92,7 +94,7 @@ test('an hour on the simulated trainer, killed halfway and offline, resumes, arr
   rider,
   site,
 }) => {
-  const workout = await todaysWorkout(site, rider);
+  const workout = await planToday(site, rider, 'over_unders:60:0:3:540:95');
   expect(workout.plannedSec).toBe(3600);
   await app.signIn(rider);
   await page.goto('/?speed=250');

@@ -207,7 +207,7 @@ it('takes a trainer that joins mid-ride, says when it refuses control, and pause
 it('shows beats to a rider with only a strap', async () => {
   await openSensors(simulated());
   await pair('heart-rate strap', 'Simulated strap');
-  await press('Start');
+  await press(/^Start$/);
   await see('bpm', 'Target 115–141 bpm');
 });
 

@@ -45,6 +45,8 @@ export function MainFigure({ view, size }: { view: RidingView; size: number }): 
   const { step, basis, heard, sample } = view;
   const isMeasured = heard[basis];
   const [value, unit] = isMeasured ? [sample[basis], UNITS[basis]] : [step.outOfTen, 'out of 10'];
+  const fontSize = (size * 3) / Math.max(3, String(value ?? '').length);
+  const freeWords = step.pacing === 'feel' && !isMeasured ? 'By feel' : step.target;
   const band = isMeasured ? step.band : null;
   return (
     <View>
@@ -54,7 +56,7 @@ export function MainFigure({ view, size }: { view: RidingView; size: number }): 
           tabular
           weight="bold"
           allowFontScaling={false}
-          style={{ fontSize: size, lineHeight: 1.1 * size, letterSpacing: -size / 32 }}
+          style={{ fontSize, lineHeight: 1.1 * size, letterSpacing: -size / 32 }}
         >
           {value ?? '–'}
         </Text>
@@ -72,7 +74,7 @@ export function MainFigure({ view, size }: { view: RidingView; size: number }): 
           </Text>
         )}
         <Text variant="stat" className="flex-1 text-center">
-          {step.band ? `Target ${step.target}` : step.target}
+          {step.band ? `Target ${step.target}` : freeWords}
         </Text>
         {band && (
           <Text aria-hidden variant="axis">

@@ -11,7 +11,8 @@ const TRIM_PCT = 2;
 
 interface RideControlsProps {
   runner: RideRunner;
-  intensityPct: number;
+  /** Null where the workout has no targets to trim. */
+  intensityPct: number | null;
   isRiding: boolean;
   isPastEnd: boolean;
   onFinish: () => void;
@@ -31,21 +32,23 @@ export const RideControls = memo(function RideControls({
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap items-center justify-center gap-2">
-        <View className="flex-row items-center gap-1">
-          <IconButton
-            icon="remove"
-            label="Easier"
-            disabled={intensityPct <= INTENSITY_PCT.min}
-            onPress={() => trim(-TRIM_PCT)}
-          />
-          <Stat className="min-w-[60px] items-center" value={`${intensityPct}%`} label="Intensity" />
-          <IconButton
-            icon="add"
-            label="Harder"
-            disabled={intensityPct >= INTENSITY_PCT.max}
-            onPress={() => trim(TRIM_PCT)}
-          />
-        </View>
+        {intensityPct !== null && (
+          <View className="flex-row items-center gap-1">
+            <IconButton
+              icon="remove"
+              label="Easier"
+              disabled={intensityPct <= INTENSITY_PCT.min}
+              onPress={() => trim(-TRIM_PCT)}
+            />
+            <Stat className="min-w-[60px] items-center" value={`${intensityPct}%`} label="Intensity" />
+            <IconButton
+              icon="add"
+              label="Harder"
+              disabled={intensityPct >= INTENSITY_PCT.max}
+              onPress={() => trim(TRIM_PCT)}
+            />
+          </View>
+        )}
         <View className="grow flex-row gap-2">
           {isPastEnd ? (
             <Button variant="quiet" className="grow" {...pausing} />

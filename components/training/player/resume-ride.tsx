@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { useKeptRides } from '@/hooks/use-kept-rides';
 import { formatClock } from '@/lib/format/durations';
-import { type KeptRide, STORAGE_FULL } from '@/lib/player/kept-rides';
-import { finishAsRidden, openFinish, openPlayer } from '@/lib/player/open-player';
+import { isResumable, type KeptRide, STORAGE_FULL } from '@/lib/player/kept-rides';
+import { openFinish, openPlayer } from '@/lib/player/open-player';
 
 function KeptRideNotice({ ride }: { ride: KeptRide }): ReactNode {
   const { workout, riddenSec, isFinished, refusal } = ride;
@@ -15,8 +15,10 @@ function KeptRideNotice({ ride }: { ride: KeptRide }): ReactNode {
         title="A ride is unfinished"
         message={`You were ${formatClock(riddenSec)} into ${workout.title}.`}
         actions={[
-          { label: 'Resume the ride', onPress: () => openPlayer(ride) },
-          { label: 'Save it as it is', onPress: () => finishAsRidden(ride) },
+          {
+            label: isResumable(ride) ? 'Resume or save it' : 'Save or discard it',
+            onPress: () => openPlayer(ride),
+          },
         ]}
       />
     );

@@ -71,6 +71,22 @@ describe.each(['garmin', 'wahoo'] as const)("%s's calendar", (provider) => {
     await expectWeekSent(rider);
   });
 
+  it('holds sprints as a repeat, with no watts for a trainer to hold', async () => {
+    const rider = await sendingRider();
+    const [{ id }] = await weekAhead(rider);
+    await rider.call('swapWorkout', {
+      params: { id },
+      body: { actionId: id, alternativeId: 'sprints:60:0:5:30:180' },
+    });
+    await server.drain();
+    const openRepeat = {
+      garmin: /"repeatValue":4,"steps":\[\{[^}]*All out[^}]*"targetType":"OPEN"\}/,
+      wahoo:
+        /"repeat","exit_trigger_value":3,"intervals":\[\{[^}]*"targets":\[\{"type":"rpe","low":10,"high":10\}\]/,
+    };
+    expect(JSON.stringify([...rider.athlete.library.values()])).toMatch(openRepeat[provider]);
+  });
+
   it('costs no call when the week is unchanged', async () => {
     const rider = await sendingRider();
     server.sources[provider].requests.length = 0;

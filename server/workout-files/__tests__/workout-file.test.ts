@@ -5,7 +5,9 @@ import { describe, expect, it } from 'vitest';
 
 import { formatRefusal, WORKOUT_FILE_FORMATS } from '@/contract/workout-files';
 import { shownInterval } from '@/domain/plan/targets';
-import { type Calibration, type Part, stepsOf } from '@/domain/plan/workout';
+import { type Calibration, type Part, stepsOf, WORKOUT_FAMILIES } from '@/domain/plan/workout';
+import { build } from '@/domain/workouts/build';
+import { INTERVAL_FAMILIES, isIntervalFamily, variantsOf } from '@/domain/workouts/interval-families';
 import { SPRINT, stepAt } from '@/test/builders/player';
 
 import type { ExportedWorkout } from '../exported-workout';
@@ -206,6 +208,25 @@ describe.each([
 });
 
 describe('workoutFile', () => {
+  it.each(WORKOUT_FAMILIES.filter(isIntervalFamily))(
+    'fits the longest %s workouts into a FIT file',
+    (family) => {
+      const { repeats, effortSecs, restSec, pcts } = INTERVAL_FAMILIES[family];
+      for (const effortSec of effortSecs) {
+        for (let variant = 0; variant < variantsOf(family); variant++) {
+          const set = {
+            repeats: repeats[1],
+            effortSec,
+            restSec: restSec(effortSec),
+            pct: pcts(effortSec)[0],
+          };
+          const { title, structure } = build({ family, minutes: 360, variant, set });
+          expect(formatRefusal(exported(title, {}, structure), 'fit')).toBeNull();
+        }
+      }
+    },
+  );
+
   it.each(WORKOUT_FILE_FORMATS)('names a %s file after the date and title', (format) => {
     expect(workoutFile(exported(AWKWARD), format).name).toBe(`2027-03-02-cote-uber-3x15.${format}`);
   });

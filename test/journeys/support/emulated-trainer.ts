@@ -34,6 +34,25 @@ export async function emulateTrainer(browser: Browser, page: Page) {
   /** What the page wrote to the control point, in hex. */
   const commands: string[] = [];
 
+  async function addService() {
+    const { serviceId } = await radio.send('BluetoothEmulation.addService', {
+      address: ADDRESS,
+      serviceUuid: uuidOf(FITNESS_MACHINE),
+    });
+    for (const [number, properties] of CHARACTERISTICS) {
+      const { characteristicId } = await radio.send('BluetoothEmulation.addCharacteristic', {
+        serviceId,
+        characteristicUuid: uuidOf(number),
+        properties,
+      });
+      await radio.send('BluetoothEmulation.addDescriptor', {
+        characteristicId,
+        descriptorUuid: uuidOf(CLIENT_CONFIGURATION),
+      });
+      numbers.set(characteristicId, number);
+    }
+  }
+
   async function notify(characteristic: number, hex: string) {
     values.set(characteristic, hex);
     await page.evaluate(
@@ -45,9 +64,10 @@ export async function emulateTrainer(browser: Browser, page: Page) {
     );
   }
 
-  radio.on('BluetoothEmulation.gattOperationReceived', (operation) =>
-    radio.send('BluetoothEmulation.simulateGATTOperationResponse', { ...operation, code: 0 }),
-  );
+  radio.on('BluetoothEmulation.gattOperationReceived', async (operation) => {
+    await serving;
+    await radio.send('BluetoothEmulation.simulateGATTOperationResponse', { ...operation, code: 0 });
+  });
   radio.on('BluetoothEmulation.descriptorOperationReceived', ({ descriptorId, type }) =>
     radio.send('BluetoothEmulation.simulateDescriptorOperationResponse', { descriptorId, type, code: 0 }),
   );
@@ -82,28 +102,18 @@ export async function emulateTrainer(browser: Browser, page: Page) {
     manufacturerData: [],
     knownServiceUuids: [uuidOf(FITNESS_MACHINE)],
   });
-  const { serviceId } = await radio.send('BluetoothEmulation.addService', {
-    address: ADDRESS,
-    serviceUuid: uuidOf(FITNESS_MACHINE),
-  });
-  for (const [number, properties] of CHARACTERISTICS) {
-    const { characteristicId } = await radio.send('BluetoothEmulation.addCharacteristic', {
-      serviceId,
-      characteristicUuid: uuidOf(number),
-      properties,
-    });
-    await radio.send('BluetoothEmulation.addDescriptor', {
-      characteristicId,
-      descriptorUuid: uuidOf(CLIENT_CONFIGURATION),
-    });
-    numbers.set(characteristicId, number);
-  }
+  let serving = addService();
+  await serving;
   await page.addInitScript(noteChosenDevice);
 
   return {
     commands,
     /** An Indoor Bike Data packet, in hex. */
     send: (packet: string) => notify(BIKE_DATA, packet),
-    disconnect: () => radio.send('BluetoothEmulation.simulateGATTDisconnection', { address: ADDRESS }),
+    /** The emulation forgets a device's services when it disconnects. */
+    disconnect: () =>
+      (serving = radio
+        .send('BluetoothEmulation.simulateGATTDisconnection', { address: ADDRESS })
+        .then(addService)),
   };
 }
