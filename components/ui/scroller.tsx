@@ -35,7 +35,8 @@ export function Scroller({ onScroll, children, ...props }: ScrollViewProps): Rea
         scroller.current?.getNativeScrollRef()?.measureInWindow((_x, frameTop, _width, frameHeight) =>
           view.measureInWindow((_left, top, _breadth, height) => {
             const above = Math.min(0, top - MARGIN.above - frameTop);
-            const below = Math.max(0, top + height + MARGIN.below - frameTop - frameHeight);
+            // Of a view taller than the frame, the top matters most.
+            const below = Math.max(0, top - frameTop + Math.min(0, height + MARGIN.below - frameHeight));
             if (above || below)
               scroller.current?.scrollTo({ y: offset.current + (below || above), animated: !isStill });
           }),

@@ -42,6 +42,7 @@ export function EstimateSheet({ profile, lastAge, onUse, onClose }: EstimateShee
 
   return (
     <Sheet
+      isTall
       title="Do you have a power meter?"
       subtitle="Either way, we'll find a place to start."
       onClose={onClose}
