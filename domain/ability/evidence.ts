@@ -27,6 +27,8 @@ export interface WorkoutEvidence {
   date: LocalDate;
   zone: TrainingZone;
   difficulty: number;
+  /** As planned. */
+  effortSec: number;
   isKey: boolean;
   /** Made easier on purpose. */
   isEased: boolean;

@@ -6,7 +6,7 @@ import { INTERVAL_ZONES, repeatsDifficulty } from '../plan/difficulty';
 import type { Calibration, TrainingZone } from '../plan/workout';
 import { CURVE_DURATIONS_SEC } from '../ride/best-power';
 import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
-import { firstDifficulty } from './first-difficulty';
+import { firstDifficulty } from '../plan/level-limits';
 import { outcomeOf, ownRides, setsTheNext, stepAfter } from './outcome';
 
 const HARDEST_OF_DAYS = 42;

@@ -4,9 +4,9 @@ import { maxBy } from 'es-toolkit';
 import { daysBetween, type LocalDate } from '../calendar';
 import type { ThresholdKind } from '../load/thresholds';
 import { DETECTION_DAYS, impliedFtp } from '../records/detected-ftp';
-import { LEVELS, RANGES } from '../rider';
+import { type Level, LEVELS, RANGES } from '../rider';
 import type { Evidence, WorkoutEvidence } from './evidence';
-import { mostDifficulty } from './first-difficulty';
+import { LEVEL_LIMITS } from '../plan/level-limits';
 import type { FtpEstimate } from './ftp-estimate';
 import {
   type AbilityOffer,
@@ -23,7 +23,7 @@ import { estimatedThresholdHr } from './threshold-hr';
 const RECENT_DAYS = 28;
 /** How long a refusal holds, and a fall in the estimate can be named as a cause. */
 const REMEMBERED_DAYS = 56;
-/** Workouts at a level's cap vary in shape, down to this share of the hardest. */
+/** Workouts at a level's cap vary in shape, down to this share of its minutes. */
 const AT_CAP_SHARE = 0.85;
 const MOST_BEATS_LOWERED = 7;
 
@@ -122,14 +122,16 @@ function heartRateToOffer({ rides, calibration: { thresholdHr } }: Evidence): nu
   return estimated && Math.max(estimated, thresholdHr - MOST_BEATS_LOWERED);
 }
 
+function isAtCap({ zone, difficulty, effortSec }: WorkoutEvidence, level: Level): boolean {
+  const [, most] = LEVEL_LIMITS[level].doses[zone];
+  return (zone === 'sprint' ? difficulty : effortSec / 60) >= AT_CAP_SHARE * most;
+}
+
 function levelOffer(evidence: Evidence): LevelOffer | null {
   const current = evidence.level;
   const value = LEVELS.at(LEVELS.indexOf(current) + 1);
   const recent = recentIntervalWorkouts(evidence).filter(setsTheNext);
-  const atCap = recent.filter(
-    (workout) =>
-      stepAfter(workout) > 1 && workout.difficulty >= AT_CAP_SHARE * mostDifficulty(current, workout.zone),
-  );
+  const atCap = recent.filter((workout) => stepAfter(workout) > 1 && isAtCap(workout, current));
   const hasFailed = recent.some((workout) => outcomeOf(workout) === 'failed');
   return value && atCap.length >= 2 && !hasFailed ? { kind: 'level', value, current } : null;
 }

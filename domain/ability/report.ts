@@ -6,7 +6,7 @@ import { absoluteTarget } from '../plan/targets';
 import { TRAINING_ZONES, type TrainingZone } from '../plan/workout';
 import type { Ability } from './ability';
 import { type Evidence, EVIDENCE_DAYS } from './evidence';
-import { firstDifficulty } from './first-difficulty';
+import { firstDifficulty } from '../plan/level-limits';
 import type { FtpEstimate } from './ftp-estimate';
 import { zoneAbility } from './levels';
 import { estimatedThresholdHr } from './threshold-hr';

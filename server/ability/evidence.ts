@@ -6,8 +6,6 @@ import { EVIDENCE_DAYS, type RideEvidence, type WorkoutEvidence } from '@/domain
 import type { OfferEvidence } from '@/domain/ability/open-offer';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { thresholdsOn } from '@/domain/load/thresholds';
-import { difficultyOf } from '@/domain/plan/difficulty';
-import type { TrainingZone, WorkoutFamily } from '@/domain/plan/workout';
 
 import { oncePerConnection, type Queryable } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
@@ -20,18 +18,6 @@ import { subquery } from '../db/subquery';
 import { signedOut } from '../http/api-error';
 
 const [riderId, since, ridesSince, until] = ['riderId', 'since', 'ridesSince', 'until'].map(sql.placeholder);
-
-const ZONE_OF: Partial<Record<WorkoutFamily, TrainingZone>> = {
-  tempo: 'sweet_spot',
-  sweet_spot: 'sweet_spot',
-  threshold: 'threshold',
-  over_unders: 'threshold',
-  climbing: 'threshold',
-  vo2_long: 'vo2_max',
-  vo2_short: 'vo2_max',
-  anaerobic: 'anaerobic',
-  sprints: 'sprint',
-};
 
 const rideEvidence = subquery
   .select({
@@ -55,7 +41,8 @@ const riddenSec = subquery
 
 const workoutEvidence = subquery
   .select({
-    ...pick(getTableColumns(workouts), ['id', 'isKey', 'calibration', 'family', 'steps', 'plannedTss']),
+    ...pick(getTableColumns(workouts), ['id', 'isKey', 'calibration', 'zone', 'difficulty', 'isEased']),
+    effortSec: sql<number>`coalesce((${workouts.recipe} #>> '{set,repeats}')::int * (${workouts.recipe} #>> '{set,effortSec}')::float, 0)`,
     date: sql<LocalDate>`coalesce(${rides.localDate}, ${workouts.date})`.as('done_on'),
     timeShare: sql<number>`coalesce(${riddenSec}::float / ${workouts.plannedSec}, 1)`,
     score: sql<WorkoutEvidence['score']>`${rides.score} - '{feedback,summary}'::text[]`,
@@ -162,16 +149,11 @@ export async function readEvidence(
     maxHr,
     factor: stored?.factor ?? 1,
   };
-  const done = facts.workouts.map((workout) => {
-    const zone = ZONE_OF[workout.family] ?? 'endurance';
-    return { ...workout, zone, difficulty: difficultyOf({ ...workout, zone }), isEased: false };
-  });
   return {
     evidence: {
       ...facts,
       today,
       calibration,
-      workouts: done,
       rides: facts.rides.filter((ride) => ride.date >= oldest),
     },
     replayRides: facts.rides,

@@ -1,5 +1,5 @@
-import { and, eq, getTableColumns, gte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { asyncNoop, pick } from 'es-toolkit';
+import { and, eq, getTableColumns, gte, not, notInArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { asyncNoop, omit, pick } from 'es-toolkit';
 
 import type { ReplyOf } from '@/contract/routes';
 import { levelOn } from '@/domain/ability/report';
@@ -56,17 +56,23 @@ export async function readRideEffect(
   const effect = { ...found, feel: ride.feel, zone: workout?.zone ?? null };
   if (!workout || effect.role !== 'sets_next') return { ...effect, next: null };
   const [next] = await db
-    .select(pick(getTableColumns(workouts), ['id', 'date', 'title']))
+    .select(pick(getTableColumns(workouts), ['id', 'date', 'title', 'difficulty']))
     .from(workouts)
     .where(
       and(
         eq(workouts.userId, ride.userId),
         gte(workouts.date, today),
         eq(workouts.status, 'planned'),
+        eq(workouts.zone, workout.zone),
         workouts.isKey,
+        not(workouts.isEased),
+        notInArray(workouts.family, ['test', 'group_ride']),
       ),
     )
     .orderBy(workouts.date)
     .limit(1);
-  return { ...effect, next: next ? { ...next, step: 1 } : null };
+  return {
+    ...effect,
+    next: next ? { ...omit(next, ['difficulty']), step: next.difficulty / workout.difficulty } : null,
+  };
 }

@@ -4,7 +4,6 @@ import { uniq } from 'es-toolkit';
 import { type LocalDate, mondayOf, plusDays } from '@/domain/calendar';
 import { isWeekCompleted, NEWS_DAYS } from '@/domain/records/celebrations';
 
-import { rebuildAbility } from '../ability/rebuild-ability';
 import { workouts } from '../db/schema/plans';
 import { celebrations } from '../db/schema/records';
 import { rides } from '../db/schema/rides';
@@ -12,7 +11,6 @@ import type { RiderScope } from '../riders/rider-scope';
 
 /** Looks again at the recent weeks in which the rides or workouts of `changedDates` lie. */
 export async function celebrateWeeks(scope: RiderScope, changedDates: LocalDate[]): Promise<void> {
-  await rebuildAbility(scope, 1, changedDates);
   const oldest = plusDays(scope.today, -NEWS_DAYS);
   const recent = changedDates.filter((date) => date > oldest && date <= scope.today);
   for (const monday of uniq(recent.map(mondayOf))) await celebrateWeek(scope, monday, changedDates);

@@ -1,7 +1,6 @@
 import type { SQLWrapper } from 'drizzle-orm';
 
 import type { Today } from '@/contract/today';
-import type { AbilityOffer } from '@/domain/ability/offer';
 import type { LocalDate } from '@/domain/calendar';
 
 import { storedAbility } from '../ability/read-ability';
@@ -11,9 +10,8 @@ import { currentFitness, type FormFacts, formFacts } from '../fitness/loads';
 import { type CelebrationRow, celebrationsFrom, openCelebrations } from '../records/read-records';
 import { latestRide } from '../rides/ride-list';
 
-export interface TrainingPart extends FormFacts, Pick<Today, 'latestRide' | 'detectedFtp'> {
-  abilityOffer: AbilityOffer | null;
-  reviewWeek: LocalDate | null;
+export interface TrainingPart
+  extends FormFacts, Pick<Today, 'latestRide' | 'detectedFtp' | 'abilityOffer' | 'reviewWeek'> {
   celebrations: CelebrationRow[];
 }
 
@@ -31,11 +29,13 @@ export function trainingPart(riderId: SQLWrapper, today: SQLWrapper): Subqueries
 export function finishTrainingPart(
   part: TrainingPart,
   today: LocalDate,
-): Pick<Today, 'fitness' | 'latestRide' | 'detectedFtp' | 'celebrations'> {
+): Pick<Today, 'fitness' | 'latestRide' | 'detectedFtp' | 'abilityOffer' | 'reviewWeek' | 'celebrations'> {
   return {
     fitness: currentFitness(part, today),
     latestRide: part.latestRide,
     detectedFtp: part.detectedFtp,
+    abilityOffer: part.abilityOffer,
+    reviewWeek: part.reviewWeek,
     celebrations: celebrationsFrom(part.celebrations),
   };
 }

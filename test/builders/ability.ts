@@ -42,6 +42,7 @@ export function aDoneWorkout(
     date,
     zone: 'sweet_spot',
     difficulty: 20,
+    effortSec: 2400,
     isKey: true,
     isEased: false,
     calibration: { ...CALIBRATION, ...calibration },

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import type { Celebration } from '@/contract/records';

@@ -133,11 +133,11 @@ describe('offers', () => {
   test("the next level is offered after two workouts at the cap that weren't very hard", () => {
     const offerAfter = (changes) =>
       modelOn(9, [], { workouts: [0, 7].map((days) => aDoneWorkout(day(days), changes)) }).offer;
-    expect(offerAfter({ difficulty: 40 })).toEqual({
+    expect(offerAfter({ effortSec: 3600 })).toEqual({
       kind: 'level',
       value: 'advanced',
       current: 'intermediate',
     });
-    expect([offerAfter({ difficulty: 40, feel: 4 }), offerAfter({ difficulty: 20 })]).toEqual([null, null]);
+    expect([offerAfter({ effortSec: 3600, feel: 4 }), offerAfter({ effortSec: 2400 })]).toEqual([null, null]);
   });
 });
