@@ -1,4 +1,18 @@
-import { and, between, eq, getTableColumns, gte, isNull, max, min, notInArray, sql, sum } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  gte,
+  isNotNull,
+  isNull,
+  max,
+  min,
+  notInArray,
+  or,
+  sql,
+  sum,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 
@@ -54,7 +68,7 @@ const workoutEvidence = subquery
     and(
       eq(workouts.userId, riderId),
       between(workouts.date, since, until),
-      eq(workouts.status, 'done'),
+      or(isNotNull(rides.id), workouts.isDoneByHand),
       notInArray(workouts.family, ['test', 'group_ride']),
     ),
   )
