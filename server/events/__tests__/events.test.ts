@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { sql } from 'drizzle-orm';
@@ -225,4 +226,26 @@ test('the ride on the day is the event: it takes the name, is debriefed, and lea
   await rider.coach({ goal });
   expect(await rider.list()).toMatchObject([{ ...FONDO, expected, ride: { id: ride.id } }]);
   expect(await rider.season(goal)).toMatchObject([FONDO]);
+});
+
+test('the longer days that the verdict offers make the rider ready', async () => {
+  const rider = await server.onboard({
+    goal: { ...GOAL, eventDate: '2027-06-20', distanceM: 120_000, climbM: 1500 },
+  });
+  const readEvent = async () => (await rider.call('getEvents')).events[0];
+  const { readiness, preparation } = await readEvent();
+  for (const { date, minutes } of preparation.longerDays)
+    await rider.call('setDay', { params: { date }, body: { actionId: randomUUID(), minutes } });
+  expect([readiness, (await readEvent()).readiness]).toEqual(['hard_finish', 'ready']);
+});
+
+test('adding an event is named in the changes, and removing it restores the plan', async () => {
+  const rider = await server.onboard();
+  const { workouts } = await rider.call('getPlan');
+  const params = await rider.call('addEvent', { body: { ...CRITERIUM, priority: 'B' } });
+  expect((await rider.call('getPlan')).workouts.map(({ date }) => date)).not.toContain(CRITERIUM.date);
+  expect(JSON.stringify((await rider.call('getPlanChanges')).changes[0])).toContain(CRITERIUM.name);
+
+  await rider.call('removeEvent', { params });
+  expect((await rider.call('getPlan')).workouts).toEqual(workouts);
 });
