@@ -1,5 +1,5 @@
 // Corrects the formula by the rider's own rides, which know their position, roads and habits.
-import { median, sortBy } from 'es-toolkit';
+import { median } from 'es-toolkit';
 
 import { daysBetween, type LocalDate } from '../calendar';
 import { courseSec, type Terrain } from './physics';
@@ -41,7 +41,8 @@ function medianOfNearest<Ride extends OutdoorRide>(
   distanceM: number,
   measure: (ride: Ride) => number,
 ): number | null {
-  const nearest = sortBy(rides, [(ride) => Math.abs(ride.distanceM - distanceM)]).slice(0, RIDES_USED.max);
+  const gapM = (ride: Ride): number => Math.abs(ride.distanceM - distanceM);
+  const nearest = [...rides].sort((a, b) => gapM(a) - gapM(b)).slice(0, RIDES_USED.max);
   return nearest.length < RIDES_USED.min ? null : median(nearest.map(measure));
 }
 

@@ -1,5 +1,5 @@
 import { and, eq, gte, isNotNull } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { memoize, omit } from 'es-toolkit';
 
 import type { RiderEvent } from '@/contract/events';
 import { earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
@@ -54,15 +54,12 @@ export async function readForecasts(
     readEntries(db, riderId),
   ]);
   const profile = found(stored.profile, 'account');
+  const ridesBefore = memoize((date: LocalDate) => calibrationRides(stored.rides, date));
 
   return stored.events.map((event) => {
     const rider =
       event.date < today ? { ...profile, ...thresholdsOn(entries, plusDays(event.date, -1)) } : profile;
-    const expected = expectationOf(
-      event,
-      rider,
-      calibrationRides(stored.rides, earliestOf(event.date, today)),
-    );
+    const expected = expectationOf(event, rider, ridesBefore(earliestOf(event.date, today)));
     const altitudesM = stored.courses.find(({ id }) => id === event.id)?.altitudesM ?? null;
     return {
       ...omit(event, ['climbs']),
