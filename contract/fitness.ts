@@ -47,6 +47,13 @@ const fitnessSchema = z.object({
   current: currentFitnessSchema,
   days: dailyLoads.describe('Every day of the range, oldest first, up to today. Zero before the first ride.'),
   forecast: dailyLoads.describe("From tomorrow to the plan's end, if the plan is ridden."),
+  forecastFromCtl: z
+    .number()
+    .nullable()
+    .default(null)
+    .describe(
+      "The fitness that the planner and the forecast start from, where a short history makes today's differ.",
+    ),
   event: z.object({ name: z.string(), date: dateField }).nullable(),
   detectedFtp: detectedFtpSchema.nullable(),
 });

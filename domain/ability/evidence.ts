@@ -1,6 +1,6 @@
 import type { LocalDate } from '../calendar';
 import type { DatedThreshold, ThresholdKind } from '../load/thresholds';
-import type { Calibration, TrainingZone } from '../plan/workout';
+import type { Calibration, TrainingZone, WorkoutFamily } from '../plan/workout';
 import type { Level, TimeOff } from '../rider';
 import type { ExecutionScore } from '../score/execution-score';
 
@@ -21,7 +21,9 @@ export interface RideEvidence {
   testResult: { kind: ThresholdKind; value: number } | null;
 }
 
-/** A workout that is done. Tests and group rides have no difficulty, and are left out. */
+export const WITHOUT_DIFFICULTY: WorkoutFamily[] = ['test', 'group_ride'];
+
+/** A workout that is done, and has a difficulty. */
 export interface WorkoutEvidence {
   id: string;
   date: LocalDate;

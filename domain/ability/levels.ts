@@ -1,12 +1,12 @@
 // A zone's level is replayed from the evidence each time, so a late, rated or deleted ride comes out right.
 import { clamp, mapValues, sortBy } from 'es-toolkit';
 
-import { daysBetween, latestOf, type LocalDate, plusDays } from '../calendar';
+import { daysBetween, type LocalDate } from '../calendar';
 import { INTERVAL_ZONES, repeatsDifficulty } from '../plan/difficulty';
+import { firstDifficulty } from '../plan/level-limits';
 import type { Calibration, TrainingZone } from '../plan/workout';
 import { CURVE_DURATIONS_SEC } from '../ride/best-power';
 import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
-import { firstDifficulty } from '../plan/level-limits';
 import { outcomeOf, ownRides, setsTheNext, stepAfter } from './outcome';
 
 const HARDEST_OF_DAYS = 42;
@@ -56,19 +56,6 @@ function rideDifficulty(ride: RideEvidence, zone: TrainingZone, { ftpW }: Calibr
   return ONE_EFFORT[zone][ride.bestWatts.findLastIndex((best) => best >= watts)] ?? 0;
 }
 
-/** The first day of each illness that is long enough to cost. Spells that touch are one illness. */
-function costlyIllnesses({ illnesses }: Evidence): LocalDate[] {
-  const joined: Evidence['illnesses'] = [];
-  for (const { from, to } of illnesses) {
-    const last = joined.at(-1);
-    if (last && from <= plusDays(last.to, 1)) last.to = latestOf(last.to, to);
-    else joined.push({ from, to });
-  }
-  return joined
-    .filter(({ from, to }) => daysBetween(from, to) + 1 >= ILLNESS.fromDays)
-    .map(({ from }) => from);
-}
-
 export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility | undefined {
   const { today, calibration } = evidence;
   const first = firstDifficulty(evidence.level, zone);
@@ -115,10 +102,12 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
   }
 
   const events = [
-    ...costlyIllnesses(evidence).map((date) => ({
-      date,
-      apply: (standing?: Standing) => standing && reduced(standing, ILLNESS.kept),
-    })),
+    ...evidence.illnesses
+      .filter(({ from, to }) => daysBetween(from, to) + 1 >= ILLNESS.fromDays)
+      .map(({ from }) => ({
+        date: from,
+        apply: (standing?: Standing) => standing && reduced(standing, ILLNESS.kept),
+      })),
     ...ownRides(evidence).map((ride) => ({
       date: ride.date,
       apply: (standing?: Standing) => afterRide(ride, standing),

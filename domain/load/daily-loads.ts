@@ -1,8 +1,6 @@
 // Only days with a ride are worked out and kept. Any other day follows from the ridden day before it.
-import { groupBy, sumBy } from 'es-toolkit';
-
-import { datesThrough, daysBetween, type LocalDate } from '../calendar';
-import { afterRest, type DailyLoad, loadAfter, loadSeries, NO_FITNESS } from './fitness';
+import { datesThrough, daysBetween, type LocalDate, plusDays } from '../calendar';
+import { afterRest, type DailyLoad, type Fitness, loadAfter, loadSeries, NO_FITNESS } from './fitness';
 
 type DatedTss = Pick<DailyLoad, 'date' | 'tss'>;
 
@@ -26,17 +24,14 @@ export function everyDayOf(ridden: readonly DailyLoad[], from: LocalDate, to: Lo
   });
 }
 
-/**
- * From tomorrow to `end`, where `days` ends with yesterday and today. It sets out from yesterday, so that a workout
- * still to be ridden today counts here and never in today's own values. `efforts` are both ridden and planned.
- */
+/** The days after `today`, from the morning's fitness on `date` and each day's load from then on. */
 export function forecastOf(
-  days: readonly DailyLoad[],
-  efforts: readonly DatedTss[],
-  end: LocalDate,
+  projection: Fitness & { date: LocalDate; tss: number[] },
+  today: LocalDate,
 ): DailyLoad[] {
-  const [yesterday, today] = days.slice(-2);
-  const byDate = groupBy(efforts, ({ date }) => date);
-  const tssOn = (date: LocalDate): number => sumBy(byDate[date] ?? [], ({ tss }) => tss);
-  return loadSeries(yesterday, datesThrough(today.date, end), tssOn).slice(1);
+  const { date: first, tss } = projection;
+  const dates = datesThrough(first, plusDays(first, tss.length - 1));
+  return loadSeries(projection, dates, (date) => tss[daysBetween(first, date)]).filter(
+    ({ date }) => date > today,
+  );
 }

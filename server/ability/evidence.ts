@@ -8,6 +8,7 @@ import {
   isNull,
   max,
   min,
+  ne,
   notInArray,
   or,
   sql,
@@ -16,7 +17,12 @@ import {
 import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 
-import { EVIDENCE_DAYS, type RideEvidence, type WorkoutEvidence } from '@/domain/ability/evidence';
+import {
+  EVIDENCE_DAYS,
+  type RideEvidence,
+  WITHOUT_DIFFICULTY,
+  type WorkoutEvidence,
+} from '@/domain/ability/evidence';
 import type { OfferEvidence } from '@/domain/ability/open-offer';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { thresholdsOn } from '@/domain/load/thresholds';
@@ -40,7 +46,7 @@ const rideEvidence = subquery
     workoutId: sql<string | null>`${subquery
       .select({ id: workouts.id })
       .from(workouts)
-      .where(and(eq(workouts.id, rides.plannedWorkoutId), notInArray(workouts.family, ['group_ride'])))}`,
+      .where(and(eq(workouts.id, rides.plannedWorkoutId), ne(workouts.family, 'group_ride')))}`,
     testResult: sql<RideEvidence['testResult']>`${rides.score} -> 'testResult'`,
   })
   .from(rides)
@@ -69,7 +75,7 @@ const workoutEvidence = subquery
       eq(workouts.userId, riderId),
       between(workouts.date, since, until),
       or(isNotNull(rides.id), workouts.isDoneByHand),
-      notInArray(workouts.family, ['test', 'group_ride']),
+      notInArray(workouts.family, WITHOUT_DIFFICULTY),
     ),
   )
   .orderBy(sql`done_on`, rides.startAt);

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, gte, not, notInArray, type SQL, sql, type SQL
 import { asyncNoop, omit, pick } from 'es-toolkit';
 
 import type { ReplyOf } from '@/contract/routes';
+import { WITHOUT_DIFFICULTY } from '@/domain/ability/evidence';
 import { levelOn } from '@/domain/ability/report';
 import { rideEffect } from '@/domain/ability/ride-effect';
 import type { LocalDate } from '@/domain/calendar';
@@ -66,7 +67,7 @@ export async function readRideEffect(
         eq(workouts.zone, workout.zone),
         workouts.isKey,
         not(workouts.isEased),
-        notInArray(workouts.family, ['test', 'group_ride']),
+        notInArray(workouts.family, WITHOUT_DIFFICULTY),
       ),
     )
     .orderBy(workouts.date)

@@ -1,11 +1,14 @@
-import { isEqual, pick, xorWith } from 'es-toolkit';
+import { differenceBy, isEqual, sortBy, unionBy, xorWith } from 'es-toolkit';
 
 import { type Ability, abilityOf } from '@/domain/ability/ability';
-import { EVIDENCE_DAYS } from '@/domain/ability/evidence';
+import { EVIDENCE_DAYS, WITHOUT_DIFFICULTY } from '@/domain/ability/evidence';
 import { estimateOn, type FtpEstimate, weeklyEstimates } from '@/domain/ability/ftp-estimate';
-import { detectedFtp, openOffer } from '@/domain/ability/open-offer';
+import { detectedFtp, type OfferEvidence, openOffer } from '@/domain/ability/open-offer';
 import { abilityReport } from '@/domain/ability/report';
 import { earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
+import { calibrationOn } from '@/domain/planner/factor';
+import type { PlanState } from '@/domain/planner/state';
+import { timeOffOf } from '@/domain/planner/time-off';
 
 import { abilities } from '../db/schema/ability';
 import type { RiderScope } from '../riders/rider-scope';
@@ -33,24 +36,45 @@ async function replayEstimates(
   );
 }
 
+/** The plan is saved only after the model has shaped it, so its newest facts are laid over those that were read. */
+function withPlanFacts(evidence: OfferEvidence, plan: PlanState): OfferEvidence {
+  const notDone = plan.workouts.filter(({ status }) => status !== 'done');
+  const byHand = plan.workouts
+    .filter(({ isDoneByHand, family }) => isDoneByHand && !WITHOUT_DIFFICULTY.includes(family))
+    .map((workout) => ({ ...workout, effortSec: 0, timeShare: 1, score: null, feel: null }));
+  const done = unionBy(
+    differenceBy(evidence.workouts, notDone, ({ id }) => id),
+    byHand,
+    ({ id }) => id,
+  );
+  return {
+    ...evidence,
+    calibration: calibrationOn(plan, plusDays(plan.today, 1)),
+    illnesses: timeOffOf(plan.changes).filter(({ kind }) => kind === 'ill'),
+    workouts: sortBy(done, ['date']),
+  };
+}
+
 /** `rideDates` are the days whose rides have changed, oldest first. */
 export async function rebuildAbility(
   scope: RiderScope,
-  factor: number,
+  plan: PlanState | number,
   rideDates: LocalDate[],
 ): Promise<Ability> {
-  const { tx, riderId, profile, today } = scope;
+  const { tx, riderId, today } = scope;
   const changedOn = earliestOf(plusDays(today, -1), ...rideDates.slice(0, 1), ...scope.workoutDates);
   const read = await readEvidence(tx, riderId, today, changedOn);
-  const calibration = { ...pick(profile, ['ftpW', 'thresholdHr', 'maxHr']), factor };
-  const evidence = { ...read.evidence, calibration };
+  const evidence =
+    typeof plan === 'number'
+      ? { ...read.evidence, calibration: { ...read.evidence.calibration, factor: plan } }
+      : withPlanFacts(read.evidence, plan);
 
   const ability = abilityOf(evidence);
   const weekly = await replayEstimates(scope, read, changedOn);
   const estimate = estimateOn(today, weekly, evidence);
   const row: StoredAbility = {
     date: today,
-    factor,
+    factor: evidence.calibration.factor,
     thresholdEntries: evidence.thresholdEntries,
     weeklyEstimates: weekly,
     report: abilityReport(ability, estimate ? [...weekly, estimate] : weekly, evidence),

@@ -17,6 +17,7 @@ import { type Review, reviewOf } from '@/domain/ability/review/review';
 import type { Week, WeekRide } from '@/domain/ability/review/week';
 import { levelGains } from '@/domain/ability/ride-effect';
 import { type LocalDate, mondayOf, plusDays } from '@/domain/calendar';
+import { plannedOnce } from '@/domain/planner/progress';
 
 import { oncePerConnection, type Queryable } from '../db/database';
 import { jsonRows } from '../db/json-select';
@@ -87,7 +88,7 @@ const fortnightStatement = oncePerConnection((db) => {
               'status',
               'plannedSec',
               'plannedTss',
-              'makeUpFor',
+              'madeUpOn',
             ]),
           )
           .from(workouts)
@@ -136,12 +137,11 @@ export async function readReview(db: Queryable, riderId: string, today: LocalDat
   function weekFrom(monday: LocalDate): Week {
     const sunday = plusDays(monday, 6);
     const isInWeek = ({ date }: { date: LocalDate }): boolean => date >= monday && date <= sunday;
-    const all = fortnight.workouts.filter(isInWeek);
     return {
       monday,
       isRecovery: fortnight.outline?.some((week) => week.monday === monday && week.isRecovery) ?? false,
       rides: fortnight.rides.filter(isInWeek),
-      workouts: all.filter(({ id }) => !all.some(({ makeUpFor }) => makeUpFor === id)),
+      workouts: plannedOnce(fortnight.workouts).filter(isInWeek),
       timeOff: fortnight.timeOff.filter((off) => off.from <= sunday && off.to >= monday),
       events: fortnight.events.filter(isInWeek),
     };

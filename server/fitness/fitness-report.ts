@@ -1,19 +1,46 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { FitnessRange, FitnessReport } from '@/contract/fitness';
 import type { SubscriptionOffer } from '@/contract/subscription';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { everyDayOf, forecastOf } from '@/domain/load/daily-loads';
+import type { Outlook } from '@/domain/planner/state';
 
 import { storedAbility } from '../ability/read-ability';
-import type { Database } from '../db/database';
-import { jsonRow, jsonRows } from '../db/json-select';
-import { goals, plans, workouts } from '../db/schema/plans';
-import { selectOnce, subquery } from '../db/subquery';
+import { type Database, oncePerConnection } from '../db/database';
+import { jsonRow } from '../db/json-select';
+import { adaptations, goals, plans } from '../db/schema/plans';
+import { ONE_ROW, subquery } from '../db/subquery';
 import { formDay } from './form-day';
 import { currentFitness, loadHistory } from './loads';
 
 const RANGE_DAYS: Record<FitnessRange, number> = { '6w': 42, '3m': 91, '1y': 365 };
+
+/** A smaller gap between the planner's fitness and the chart's doesn't show. */
+const VISIBLE_CTL_GAP = 2;
+
+const reportStatement = oncePerConnection((db) => {
+  const [riderId, from, today] = ['riderId', 'from', 'today'].map(sql.placeholder);
+  return db
+    .select({
+      ...loadHistory(riderId, from, today),
+      formDay: formDay(riderId, today),
+      detectedFtp: storedAbility(riderId, 'detectedFtp'),
+      plan: jsonRow(
+        subquery
+          .select({
+            goal: goals.goal,
+            projection: sql<Outlook['projection'] | null>`${adaptations.outlook} -> 'projection'`,
+          })
+          .from(plans)
+          .innerJoin(goals, eq(goals.id, plans.goalId))
+          .innerJoin(adaptations, eq(adaptations.userId, plans.userId))
+          .where(and(eq(plans.userId, riderId), eq(plans.status, 'active'))),
+      ),
+    })
+    .from(ONE_ROW)
+    .prepare('fitness_report');
+});
 
 export async function readFitnessReport(
   db: Database,
@@ -22,35 +49,24 @@ export async function readFitnessReport(
   today: LocalDate,
 ): Promise<FitnessReport> {
   const from = plusDays(today, 1 - RANGE_DAYS[range]);
-  const { plan, planned, detected, ...history } = await selectOnce(db, {
-    // A ride just finished east of the rider's own time zone can be dated tomorrow.
-    ...loadHistory(riderId, from, plusDays(today, 1)),
-    formDay: formDay(riderId, today),
-    detected: storedAbility(riderId, 'detectedFtp'),
-    plan: jsonRow(
-      subquery
-        .select({ end: plans.end, goal: goals.goal })
-        .from(plans)
-        .innerJoin(goals, eq(goals.id, plans.goalId))
-        .where(and(eq(plans.userId, riderId), eq(plans.status, 'active'))),
-    ),
-    planned: jsonRows(
-      subquery
-        .select({ date: workouts.date, tss: workouts.plannedTss })
-        .from(workouts)
-        .where(and(eq(workouts.userId, riderId), gte(workouts.date, today), eq(workouts.status, 'planned'))),
-    ),
-  });
-  const days = everyDayOf(history.riddenDays, from, today);
+  const [{ plan, detectedFtp, ...facts }] = await reportStatement(db).execute({ riderId, from, today });
+  const { goal, projection } = plan ?? {};
+  const days = everyDayOf(facts.riddenDays, from, today);
+  const forecast = projection ? forecastOf(projection, today) : [];
+  const isApart =
+    projection &&
+    forecast.length > 0 &&
+    Math.abs(projection.ctl - days[days.length - 2].ctl) >= VISIBLE_CTL_GAP;
   return {
-    current: currentFitness(history, today),
+    current: currentFitness(facts, today),
     days,
-    forecast: plan ? forecastOf(days, [...history.riddenDays, ...planned], plan.end) : [],
+    forecast,
+    forecastFromCtl: isApart ? projection.ctl : null,
     event:
-      plan?.goal.kind === 'event' && plan.end >= today
-        ? { name: plan.goal.eventName, date: plan.goal.eventDate }
+      goal?.kind === 'event' && goal.eventDate >= today
+        ? { name: goal.eventName, date: goal.eventDate }
         : null,
-    detectedFtp: detected,
+    detectedFtp,
   };
 }
 
@@ -64,5 +80,6 @@ export async function readOutlook(
   const [days, forecast] = [report.days, report.forecast].map((loads) =>
     loads.map(({ date, ctl }) => ({ date, ctl })),
   );
-  return [...days, ...forecast].some(({ ctl }) => ctl > 0) ? { days, forecast } : null;
+  const hasAny = days.some(({ ctl }) => ctl > 0) || report.forecast.some(({ tss }) => tss > 0);
+  return hasAny ? { days, forecast } : null;
 }

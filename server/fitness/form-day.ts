@@ -1,16 +1,16 @@
-import { and, between, eq, exists, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, exists, gte, inArray, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-import type { LocalDate } from '@/domain/calendar';
 import type { FormDay } from '@/domain/load/form';
 
 import { events } from '../db/schema/events';
-import { timeOff, workouts } from '../db/schema/plans';
+import { adaptations, planChanges, timeOff, workouts } from '../db/schema/plans';
 import { subquery } from '../db/subquery';
 
 const RECOVERING_DAYS = 7;
 
-export function formDay(riderId: string | SQLWrapper, today: LocalDate | SQLWrapper): SQL<FormDay> {
-  const has = (table: typeof events | typeof timeOff | typeof workouts, ...conditions: SQLWrapper[]): SQL =>
+export function formDay(riderId: SQLWrapper, today: SQLWrapper): SQL<FormDay> {
+  const has = (table: PgTable & { userId: PgColumn }, ...conditions: SQLWrapper[]): SQL =>
     exists(
       subquery
         .select({ id: table.userId })
@@ -30,9 +30,22 @@ export function formDay(riderId: string | SQLWrapper, today: LocalDate | SQLWrap
     eq(workouts.status, 'planned'),
     workouts.isKey,
   );
+  const hasTiredLegs = or(
+    has(
+      adaptations,
+      inArray(sql`${adaptations.memory} -> 'legs' ->> ${today}::date::text`, ['tired', 'sore']),
+    ),
+    has(
+      planChanges,
+      gte(planChanges.lastDay, today),
+      eq(planChanges.madeOn, today),
+      not(planChanges.isUndone),
+      sql`${planChanges.cause} @> '{"kind": "skip", "isTired": true}'`,
+    ),
+  );
   return sql`json_build_object(
     'health', case when ${wasIllWithin(0)} then 'ill' when ${wasIllWithin(RECOVERING_DAYS)} then 'recovering' else 'well' end,
-    'hasTiredLegs', false,
+    'hasTiredLegs', ${hasTiredLegs},
     'ahead', case when ${hasEvent} then 'event' when ${hasKeyWorkout} then 'key' else 'other' end
   )`;
 }

@@ -38,6 +38,7 @@ export function aFitnessReport(changes: Partial<FitnessReport> = {}): FitnessRep
     current: aToday().fitness,
     days: Array.from({ length: 42 }, (_, index) => dayAt(index - 41)),
     forecast: Array.from({ length: 10 }, (_, index) => dayAt(index + 1)),
+    forecastFromCtl: null,
     event: { name: 'Three Valleys Sportive', date: plusDays(TODAY, 10) },
     detectedFtp: null,
     ...changes,

@@ -33,8 +33,8 @@ describe('the FTP estimate', () => {
     expect(newcomer.levels.map(({ isAssumed }) => isAssumed)).toEqual(Array(6).fill(true));
 
     const rider = await riderWithHistory();
-    const offer = { kind: 'ftp', value: 261 } as const;
-    expect(await rider.call('getAbility')).toMatchObject({ estimatedFtpW: 261, offer });
+    const offer = { kind: 'ftp', value: 262 } as const;
+    expect(await rider.call('getAbility')).toMatchObject({ estimatedFtpW: 262, offer });
     expect((await rider.call('getToday')).abilityOffer).toMatchObject(offer);
     expect(
       (await rider.send('answerAbilityOffer', { body: { ...offer, value: 300, accept: true } })).statusCode,
@@ -42,7 +42,7 @@ describe('the FTP estimate', () => {
     expect((await rider.call('getAccount')).profile?.ftpW).toBe(250);
 
     await rider.call('answerAbilityOffer', { body: { ...offer, accept: true } });
-    expect((await rider.call('getAccount')).profile?.ftpW).toBe(261);
+    expect((await rider.call('getAccount')).profile?.ftpW).toBe(262);
     expect((await rider.call('getToday')).abilityOffer).toBeNull();
   });
 

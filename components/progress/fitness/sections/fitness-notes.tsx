@@ -43,7 +43,7 @@ interface FitnessNotesProps {
 }
 
 export function FitnessNotes({
-  report: { current, forecast, event },
+  report: { current, forecast, forecastFromCtl, event },
   isAwayFromToday,
 }: FitnessNotesProps): ReactNode {
   const eventDay = forecast.find(({ date }) => date === event?.date);
@@ -58,6 +58,9 @@ export function FitnessNotes({
         <Note icon="flag" tone="accent">
           Ride the plan and you reach {eventDay ? 'event day' : formatDate(end.date, 'long')} with{' '}
           <Strong>fitness {formatWhole(end.ctl)}</Strong> and <Strong>form {formatSigned(end.tsb)}</Strong>.
+          {forecastFromCtl
+            ? ` That starts from ${formatWhole(forecastFromCtl)}, your coach's estimate of your real fitness.`
+            : null}
         </Note>
       )}
       {current.isCalibrating && current.ctl > 0 && (

@@ -33,7 +33,8 @@ export const FitnessPlot = memo(function FitnessPlot({
   const layout = layOutFitness(days, width);
   const { toX, toLoadY, toFormY, right } = layout;
   const past = days.filter(({ offset }) => offset <= 0);
-  const ahead = days.filter(({ offset }) => offset >= 0);
+  // Not joined to today, since the forecast may start from an estimate.
+  const ahead = days.filter(({ offset }) => offset > 0);
   const fitness = area<ChartDay>(
     ({ offset }) => toX(offset),
     loadBottom,
@@ -62,7 +63,7 @@ export const FitnessPlot = memo(function FitnessPlot({
       </G>
       <Path d={formBars(past, layout)} fill={colors.tsb} />
       <Path
-        d={formBars(ahead.slice(1), layout)}
+        d={formBars(ahead, layout)}
         fill="none"
         stroke={colors.tsb}
         strokeWidth={Math.min(0.7, (toX(1) - toX(0)) / 5)}
