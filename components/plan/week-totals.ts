@@ -1,18 +1,16 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Workout } from '@/contract/workouts';
+import { plannedOnce } from '@/domain/planner/progress';
 import type { Day } from '@/hooks/use-days';
 
-export interface Load {
+interface Load {
   sec: number;
   tss: number;
 }
 
-/** A skipped workout is no longer asked for, and one that is made up is asked for on its new day. */
 export function plannedWorkouts(days: Day[]): Workout[] {
-  return days
-    .flatMap(({ workouts }) => workouts)
-    .filter(({ status, madeUpOn }) => status !== 'skipped' && !madeUpOn);
+  return plannedOnce(days.flatMap(({ workouts }) => workouts));
 }
 
 export function totalsOf(days: Day[]): { planned: Load; ridden: Load } {

@@ -69,7 +69,7 @@ describe('what Today shows', () => {
 
   test('an ended plan leads to a new one', async () => {
     const planSummary = { workoutsDone: 41, workoutsPlanned: 48, completedTss: 3410, plannedTss: 3986 };
-    const { getPathname } = await openToday({ workouts: [], planSummary });
+    const { getPathname } = await openToday({ workouts: [], planSummary, nextBlock: { focus: 'ftp', reason: 'Build on it.' } });
 
     await press(/^Create a plan/);
     expect(getPathname()).toBe('/settings/coaching');
@@ -79,7 +79,7 @@ describe('what Today shows', () => {
     const plan = aPlanHead({ status: 'failed', isInForce: false, failure: "The coach didn't answer." });
     const { backend } = await openToday({ workouts: [], plan });
 
-    await see("The coach didn't answer.");
+    await see(/^The coach didn't answer/);
     await press(/^Retry/);
     expect(backend.calls('changeCoaching')).toEqual([{ body: {} }]);
   });

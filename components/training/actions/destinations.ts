@@ -1,3 +1,5 @@
+import { differenceBy } from 'es-toolkit';
+
 import type { Workout } from '@/contract/workouts';
 import { datesThrough, latestOf, type LocalDate, mondayOf, plusDays } from '@/domain/calendar';
 import { calendarWarnings, type Violation } from '@/domain/plan/safety';
@@ -61,11 +63,10 @@ export function destinationOn(date: LocalDate, move: Move): Destination | null {
   if (occupants.length > 0) return warn(`Already has ${occupants.join(' and ')}`);
   if (day.timeOff) return warn(`You're ${day.timeOff.kind} that day`);
 
-  const already = violationsWith(move, null);
-  const broken = violationsWith(move, date).find(
-    ({ rule, from }) => !already.some((old) => old.rule === rule && old.from === from),
-  );
+  const isRestDay = day.minutes === 0;
+  const broken = differenceBy(violationsWith(move, date), violationsWith(move, null), ({ rule, from }) => rule + from)
+    .find(({ rule }) => !(isRestDay && rule === 'day_minutes'));
   if (broken) return warn(warningText(broken));
-  if (day.minutes === 0) return { note: day.setDay ? 'Your day off' : 'Usually a rest day', fit: 'rest' };
+  if (isRestDay) return { note: day.setDay ? 'Your day off' : 'Usually a rest day', fit: 'rest' };
   return { note: `Free, with ${formatDuration(day.minutes * 60)} to ride`, fit: 'free' };
 }

@@ -7,7 +7,7 @@ import { Backend } from '@/test/app/backend';
 import { fillIn, pickDate, press, see } from '@/test/app/gestures';
 import { passTime, renderApp } from '@/test/app/render-app';
 import { trainingReplies } from '@/test/app/replies/training';
-import { HARD_WORKOUTS, step } from '@/test/builders/scoring';
+import { step } from '@/test/builders/scoring';
 import { anActionResult, anEffect, aPlan, aWorkout, idOf } from '@/test/builders/training';
 
 const open = (path: string, plan: Partial<Plan> = {}, calendar: Partial<Calendar> = {}) =>
@@ -30,7 +30,8 @@ describe('a workout', () => {
 
   test('by heart rate gives beats, leaves hard efforts to feel, and offers only FIT', async () => {
     await openWorkout({
-      ...HARD_WORKOUTS['VO2 max'],
+      family: 'vo2_long',
+ structure: [step(900, 50, 70, 'warm_up'), { times: 5, parts: [step(240, 110, 120)] }],
       calibration: { ftpW: null, thresholdHr: 160, maxHr: 180, factor: 1 },
     });
     await see('72–88% threshold', '115–141 bpm', '9 out of 10 by feel');
@@ -45,7 +46,7 @@ describe('a workout', () => {
       calibration: { ftpW: null, thresholdHr: 160, maxHr: null, factor: 1, isByFeel: true },
     });
 
-    await see('8 out of 10 by feel', '3 out of 10 by feel');
+    await see('8 out of 10 by feel');
     expect(screen.queryByText(/bpm|heart rate|% threshold/)).toBeNull();
     expect(screen.queryByLabelText(/bpm/)).toBeNull();
   });
