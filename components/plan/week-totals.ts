@@ -9,8 +9,9 @@ interface Load {
   tss: number;
 }
 
+/** A skipped workout is no longer asked for. */
 export function plannedWorkouts(days: Day[]): Workout[] {
-  return plannedOnce(days.flatMap(({ workouts }) => workouts));
+  return plannedOnce(days.flatMap(({ workouts }) => workouts)).filter(({ status }) => status !== 'skipped');
 }
 
 export function totalsOf(days: Day[]): { planned: Load; ridden: Load } {

@@ -47,7 +47,9 @@ export function Warnings({ warnings }: { warnings: string[] }): ReactNode {
 
 function weekWords({ beforeSec, afterSec }: ActionResult['week']): string {
   const [before, after] = [beforeSec, afterSec].map(formatDuration);
-  return before === after ? `Your week stays at ${after}.` : `Your week goes from ${before} to ${after}.`;
+  return before === after
+    ? `Workouts that week stay at ${after}.`
+    : `Workouts that week go from ${before} to ${after}.`;
 }
 
 export function PreviewCard({ preview: { result, isWorking } }: { preview: Preview }): ReactNode {

@@ -65,3 +65,23 @@ test('check 8: the pending skip outlasts a restart while the backend is out of r
   await restoreBackend();
   await expectSynced(app, site, rider);
 });
+
+test("a move made offline on Monday still counts on Thursday, and Wednesday's ride scores against it", async ({
+  app,
+  rider,
+  goToDay,
+}) => {
+  await app.press('Plan', 'tab');
+  await app.workoutOn('Tuesday').tap();
+  await app.press('Reschedule');
+  await app.see('Usually a rest day');
+  const restoreBackend = await app.loseBackend();
+  await app.press(/^Wed 12 May/);
+  await app.press('Back');
+  await goToDay(2);
+  await rider.atSource('steady', { watts: 165 });
+  await goToDay(3);
+
+  await restoreBackend();
+  await expect(app.find('group', 'Wednesday')).toContainText(/Done · \d+.*You moved this from Tuesday/i);
+});

@@ -178,7 +178,7 @@ describe('a day', () => {
     await press('Increase time this day');
     await press('Group ride', 'switch');
 
-    await see('Thursday becomes easy', 'That is a big week.', 'Your week stays at 5h.');
+    await see('Thursday becomes easy', 'That is a big week.', 'Workouts that week stay at 5h.');
     const asked = {
       params: { date: '2027-05-15' },
       body: { minutes: 180, isGroupRide: true, isPreview: true },
@@ -194,7 +194,7 @@ describe('a day', () => {
     const { backend } = await open('/plan');
     await press('Saturday 15 May');
     await press('Day off', 'switch');
-    await see('Your week stays at 5h.');
+    await see('Workouts that week stay at 5h.');
     backend.fail('setDay');
     await press('Save');
     await see('The server had a fault.');

@@ -69,7 +69,11 @@ describe('what Today shows', () => {
 
   test('an ended plan leads to a new one', async () => {
     const planSummary = { workoutsDone: 41, workoutsPlanned: 48, completedTss: 3410, plannedTss: 3986 };
-    const { getPathname } = await openToday({ workouts: [], planSummary, nextBlock: { focus: 'ftp', reason: 'Build on it.' } });
+    const { getPathname } = await openToday({
+      workouts: [],
+      planSummary,
+      nextBlock: { focus: 'ftp', reason: 'Build on it.' },
+    });
 
     await press(/^Create a plan/);
     expect(getPathname()).toBe('/settings/coaching');
@@ -311,7 +315,7 @@ describe('offline', () => {
     await see('This needs a connection.');
 
     backend.recover();
-    await see('Your week stays at 5h.');
+    await see('Workouts that week stay at 5h.');
     await press('Save');
     await see('Refitted to 45m.');
   });

@@ -64,8 +64,11 @@ export function destinationOn(date: LocalDate, move: Move): Destination | null {
   if (day.timeOff) return warn(`You're ${day.timeOff.kind} that day`);
 
   const isRestDay = day.minutes === 0;
-  const broken = differenceBy(violationsWith(move, date), violationsWith(move, null), ({ rule, from }) => rule + from)
-    .find(({ rule }) => !(isRestDay && rule === 'day_minutes'));
+  const broken = differenceBy(
+    violationsWith(move, date),
+    violationsWith(move, null),
+    ({ rule, from }) => rule + from,
+  ).find(({ rule }) => !(isRestDay && rule === 'day_minutes'));
   if (broken) return warn(warningText(broken));
   if (isRestDay) return { note: day.setDay ? 'Your day off' : 'Usually a rest day', fit: 'rest' };
   return { note: `Free, with ${formatDuration(day.minutes * 60)} to ride`, fit: 'free' };

@@ -31,7 +31,7 @@ describe('a workout', () => {
   test('by heart rate gives beats, leaves hard efforts to feel, and offers only FIT', async () => {
     await openWorkout({
       family: 'vo2_long',
- structure: [step(900, 50, 70, 'warm_up'), { times: 5, parts: [step(240, 110, 120)] }],
+      structure: [step(900, 50, 70, 'warm_up'), { times: 5, parts: [step(240, 110, 120)] }],
       calibration: { ftpW: null, thresholdHr: 160, maxHr: 180, factor: 1 },
     });
     await see('72–88% threshold', '115–141 bpm', '9 out of 10 by feel');
@@ -75,7 +75,7 @@ describe('a workout', () => {
     await press('More');
     await press('Make it shorter or longer');
     await press('2h', 'radio');
-    await see('Thursday 1h 15m → 2h', 'Your week goes from 5h to 5h 45m.');
+    await see('Thursday 1h 15m → 2h', 'Workouts that week go from 5h to 5h 45m.');
     await press('Save');
 
     await see('Refitted to 2h.');
