@@ -29,11 +29,11 @@ export function NoPlan({ plan }: { plan: Today['plan'] }): ReactNode {
         icon="alert-circle-outline"
         tone="bad"
         title="We couldn't build your plan"
-        message={`${plan.failure} Your answers are saved.`}
+        message={plan.failure ?? undefined}
         action={builtIn ?? retry}
       >
         {builtIn && <Button variant="plain" {...retry} />}
-        <Button variant="plain" label="Create a plan" onPress={openCoaching} />
+        <Button variant="plain" label="Change goal or coach" onPress={openCoaching} />
       </EmptyState>
     );
   }
