@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { AdviceCard } from '@/components/training/advice-card';
 import { CelebrationBanner } from '@/components/training/celebrations/celebration-banner';
 import { openEvent } from '@/components/training/events/event-links';
 import { FeelCard } from '@/components/training/feel-card';
@@ -17,7 +18,6 @@ import { showFailure, showToast } from '@/lib/toast';
 
 import { DeleteRideDialog } from './delete-ride-dialog';
 import { LinkSheet } from './link-sheet';
-import { AdviceCard } from './sections/advice-card';
 import { Badges } from './sections/badges';
 import { BestPowerCard } from './sections/best-power-card';
 import { JoinedRides } from './sections/joined-rides';

@@ -20,14 +20,6 @@ export async function* contentOf(read: RangeReader, file: FoundFile): AsyncGener
   }
 }
 
-/** Gathered straight into one buffer, because joining pieces takes twice the memory. */
-export async function wholeContent(read: RangeReader, file: FoundFile): Promise<Buffer> {
-  const whole = Buffer.allocUnsafe(file.unpackedBytes);
-  let size = 0;
-  for await (const piece of contentOf(read, file)) size += piece.copy(whole, size);
-  return whole.subarray(0, size);
-}
-
 /** For `catch`: blames the bytes for any failure but the database's, which is worth another try. */
 export function ifDamaged<Result>(result: Result): (error: unknown) => Result {
   return (error) => {

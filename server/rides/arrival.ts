@@ -53,15 +53,6 @@ export async function readArrivals(
   }));
 }
 
-export function arrivalsFromFile(bytes: Buffer, recordings: Recording[]): ArrivingRide[] {
-  const hash = createHash('sha256').update(bytes).digest('base64url');
-  return recordings.map((recording, index) => ({
-    provider: 'file',
-    externalId: `${hash}:${index}`,
-    recording,
-  }));
-}
-
 /** Where the rider's phone was at that moment, as far as it has told us. */
 function timeZoneAt({ timeZone, pastTimeZones }: RiderScope['profile'], instant: Date): string {
   return pastTimeZones.find(({ until }) => instant < new Date(until))?.timeZone ?? timeZone;

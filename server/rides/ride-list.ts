@@ -78,20 +78,12 @@ export function ridesBetween(
   );
 }
 
-/** The latest scored ride, or else the latest ride. */
 export function latestRide(riderId: SQLWrapper): SQL<RideSummary | null> {
-  const [scored, any] = [isNotNull(rides.score), undefined].map((condition) =>
-    subquery
-      .select({ id })
-      .from(rides)
-      .where(and(eq(rides.userId, riderId), condition))
-      .orderBy(...NEWEST_FIRST)
-      .limit(1),
-  );
-  return jsonRow(
-    subquery
-      .select(summaryFields)
-      .from(rides)
-      .where(eq(id, sql`coalesce(${scored}, ${any})`)),
-  );
+  const newest = subquery
+    .select({ id })
+    .from(rides)
+    .where(eq(rides.userId, riderId))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1);
+  return jsonRow(subquery.select(summaryFields).from(rides).where(eq(id, newest)));
 }
