@@ -16,6 +16,8 @@ export const LIMITS = {
   archiveUnpackedBytes: 20 * GB,
   archiveEntries: 200_000,
   archiveNesting: 2,
+  /** Lines in one upload's result. Photos and monitoring files in an archive get none. */
+  uploadActivities: 20_000,
   /** Times its own size that an upload may take up once the archives inside it are unpacked. */
   uploadGrowth: 50,
   /** These four are for one rider. Ten years of daily rides from three sources are 11,000 recordings. */

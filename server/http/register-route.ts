@@ -59,6 +59,10 @@ export function registerRoutes(
         request.caller = await admitCaller(ctx, request.headers.authorization, route.access);
         await share.count(request.caller.id, route);
       },
+      onSend: ({ caller }, _reply, body, done) => {
+        if (caller && typeof body === 'string') share.countReply(caller.id, body);
+        done();
+      },
       handler: async (request, reply) => {
         const { params, query, body, headers, caller: rider } = request;
         reply.header('cache-control', 'no-store');

@@ -12,6 +12,7 @@ import type { Settings } from '../settings';
 
 /** In reads. Most changes replan, and an export reads everything. */
 const COST = { read: 1, change: 5, export: 100 };
+const REPLY_CHARS_PER_READ = 100_000;
 /** Of each sort, so that a slow upload or a change that waits doesn't hold up the rider's reads. */
 const REQUESTS_AT_ONCE = 2;
 /** A replan holds up the whole process for a moment, so a minute's changes are spread over spells of this length. */
@@ -20,6 +21,8 @@ const SPELL_SEC = 3;
 export interface RiderShare {
   /** Refuses a rider who has spent this minute's requests. */
   count(riderId: string, route: Route): Promise<unknown>;
+  /** A large reply counts as several reads. */
+  countReply(riderId: string, body: string): void;
   /** `caller` is a rider's id, or a stranger's address. */
   inTurn<Result>(caller: string, route: Route, work: () => Promise<Result>): Promise<Result>;
 }
@@ -50,6 +53,9 @@ export function createRiderShare({ RIDER_REQUESTS_PER_MINUTE }: Settings): Rider
 
   return {
     count: (riderId, route) => limiter.consume(riderId, costOf(route)).catch(refuseAsTooMany),
+    countReply(riderId, { length }) {
+      if (length > REPLY_CHARS_PER_READ) void limiter.penalty(riderId, Math.floor(length / REPLY_CHARS_PER_READ));
+    },
     inTurn(caller, route, work) {
       const sort = sortOf(route);
       const isPaced = sort === 'change' && route.access !== 'public';

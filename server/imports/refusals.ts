@@ -7,7 +7,10 @@ export const IMPORT_REFUSALS = {
   tooLarge: { refusal: `An archive, or one upload of files, can be at most ${LIMITS.archiveBytes / GB} GB.` },
   unpacksTooLarge: { refusal: `An archive can unpack to at most ${LIMITS.archiveUnpackedBytes / GB} GB.` },
   tooManyEntries: {
-    refusal: `An archive, or one upload, can hold at most ${LIMITS.archiveEntries.toLocaleString('en')} files.`,
+    refusal: `An archive can hold at most ${LIMITS.archiveEntries.toLocaleString('en')} files.`,
+  },
+  tooManyActivities: {
+    refusal: `One upload can hold at most ${LIMITS.uploadActivities.toLocaleString('en')} activities. Add them in parts.`,
   },
   tooDeep: { refusal: `Archives can be nested at most ${LIMITS.archiveNesting} levels deep.` },
   growsTooLarge: {

@@ -8,7 +8,7 @@ import { chunkReader, dropReadChunks } from './chunks';
 import { importFiles, type Slice } from './import-file';
 import { IMPORT_RIDES, type ImportRef } from './import-job';
 import { nextFiles } from './pending-files';
-import { isAccountFull } from './quota';
+import { dropOldestResults, isAccountFull, isResultFull, refuseTheRest } from './quota';
 
 /** After this long the job goes to the back of the queue, behind other riders' new rides. */
 const SLICE_MS = 400;
@@ -23,12 +23,16 @@ export async function runImportSlice(ctx: ServerContext, ref: ImportRef): Promis
     isOver: () => performance.now() > endsAt,
   };
   let files = await nextFiles(ctx.db, importId);
-  while (files.length > 0) {
+  const hasRoom = !(await isResultFull(ctx.db, importId));
+  while (hasRoom && files.length > 0) {
     await importFiles(slice, files);
     files = await nextFiles(ctx.db, importId);
     if (files.length > 0 && slice.isOver()) return enqueue(ctx.db, IMPORT_RIDES, ref);
   }
-  await changeRider(ctx, riderId, async ({ tx }) => {
+  await changeRider(ctx, riderId, async (scope) => {
+    const { tx } = scope;
+    if (!hasRoom) await refuseTheRest(scope, importId);
+    await dropOldestResults(scope);
     await dropReadChunks(tx, importId);
     await tx.update(rideImports).set({ status: 'done' }).where(eq(rideImports.id, importId));
   });

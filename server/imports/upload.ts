@@ -55,7 +55,7 @@ async function receiveFiles(request: FastifyRequest, writer: ChunkWriter): Promi
   const files: FoundFile[] = [];
   let roomBytes = LIMITS.archiveBytes;
   for await (const part of request.files({ limits: { fileSize: Infinity, parts: Infinity, fields: 10 } })) {
-    if (files.length === LIMITS.archiveEntries) return IMPORT_REFUSALS.tooManyEntries;
+    if (files.length === LIMITS.uploadActivities) return IMPORT_REFUSALS.tooManyActivities;
     const file = await receiveFile(part, writer, roomBytes);
     if (isRefusal(file)) return file;
     files.push(file);

@@ -18,7 +18,7 @@ export function stravaError(message: string, resource: string, field: string, co
 
 function activityOf(ride: StandInRide): object {
   const { id, outing, utcOffsetSec, sport = 'ride', isManual = false, hasEstimatedPower = false } = ride;
-  const { distanceM, elevationM, device } = recordingOf(ride);
+  const { distanceM, elevationM, device, isIndoor = false } = recordingOf(ride);
   return {
     id: BigInt(id),
     name: outing.name ?? 'Ride',
@@ -31,6 +31,7 @@ function activityOf(ride: StandInRide): object {
     device_name: device,
     device_watts: !hasEstimatedPower,
     manual: isManual,
+    trainer: isIndoor,
   };
 }
 
@@ -42,6 +43,8 @@ function streamsOf(ride: StandInRide): object {
     time: points.map(({ time }) => time - getUnixTime(ride.outing.start)),
     watts: points.map(({ power }, index) => (dropsOut(index) ? null : power)),
     heartrate: points.map(({ hr }) => hr),
+    cadence: points.map(({ cadence }) => cadence ?? null),
+    moving: points.map(({ isStill }) => !isStill),
   };
   const recorded = Object.entries(series).filter(([, data]) => data.some((value) => value !== null));
   return Object.fromEntries(

@@ -66,3 +66,14 @@ it.each([{ storedRecordings: 1 }, { storedBytes: 10 }])(
     await expect(upload(rider, FILES)).rejects.toMatchObject({ status: 413 });
   },
 );
+
+it('stops reading an upload whose result is full, and says so', async () => {
+  const rider = await server.onboard();
+  const params = await upload(rider, FILES);
+  Object.assign(LIMITS, { uploadActivities: 0 });
+  await server.drain();
+  expect(await rider.call('getRideImport', { params })).toMatchObject({
+    status: 'done',
+    files: [refused('The remaining files', 'Add them in parts')],
+  });
+});

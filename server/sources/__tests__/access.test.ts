@@ -92,3 +92,12 @@ it('ignores a deregistration while the tokens still work', async () => {
 
   expect(await rider.reconnect()).toEqual([]);
 });
+
+it("changes Today's tag when a link breaks", async () => {
+  const rider = await server.linked('strava');
+  const { etag } = (await rider.send('getToday')).headers;
+  await server.sources.strava.revoke(rider.athleteId);
+  await server.drain();
+
+  expect((await rider.send('getToday')).headers.etag).not.toBe(etag);
+});

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, not, sql } from 'drizzle-orm';
 
 import { deliveries } from '@/server/db/schema/sources';
 import { changeRider, type RiderScope, withRider } from '@/server/riders/rider-scope';
@@ -7,7 +7,7 @@ import { renameCopy } from '@/server/rides/edits';
 import type { RidePayload } from '../job-kinds';
 import type { Link } from '../links/link';
 import { TryLater } from '../wire/source-errors';
-import { deliveryOf, isPending, newDelivery, noteDeliveries } from './deliveries';
+import { deliveriesOf, deliveryOf, isPending, newDelivery, noteDeliveries } from './deliveries';
 import { fetchDelivery, RETRY_WAITS_SEC, storeDelivery } from './fetch-delivery';
 import { removeLegs } from './legs';
 import { forgetMissedRide } from './missed-rides';
@@ -22,7 +22,12 @@ export async function fetchRide(link: Link, { riderId, externalId }: RidePayload
 
   const fetched = await fetchDelivery(link, delivery);
   if (!fetched) throw new TryLater(RETRY_WAITS_SEC[delivery.failures]);
-  await changeRider(ctx, riderId, (scope) => storeDelivery(scope, link, externalId, fetched));
+  await withRider(ctx, riderId, async (scope) => {
+    await storeDelivery(scope, link, externalId, fetched);
+    // Of rides that have queued up, only the last recomputes, so a backlog clears faster than it built up.
+    const isQueued = deliveriesOf(connection, isPending, not(deliveries.isHistory), eq(deliveries.failures, 0));
+    if ((await scope.tx.$count(deliveries, isQueued)) === 0) await ctx.recompute(scope);
+  });
 }
 
 export async function renameRide(

@@ -4,9 +4,8 @@ import { fastify } from 'fastify';
 import { beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { LIMITS } from '@/contract/limits';
-import { REFUSALS } from '@/server/ride-files/refusals';
 
-import { downloadRideFile } from '../ride-download';
+import { downloadRideFile, TOO_LARGE } from '../ride-download';
 import { send } from '../source-http';
 
 const MEGABYTE = Buffer.alloc(2 ** 20);
@@ -19,7 +18,7 @@ beforeAll(async () => {
   host.get('/ride', async () => 'ride');
   host.get('/moved', (_request, reply) => reply.redirect('/ride'));
   host.get('/huge', async () =>
-    Readable.from(Array(LIMITS.rideFileBytes / MEGABYTE.length + 1).fill(MEGABYTE)),
+    Readable.from(Array(LIMITS.sourceReplyBytes / MEGABYTE.length + 1).fill(MEGABYTE)),
   );
   origin = await host.listen({ host: '127.0.0.1', port: 0 });
   return () => host.close();
@@ -43,5 +42,5 @@ it('follows no redirect', async () => {
 });
 
 it('refuses a file past the size limit', async () => {
-  expect(await downloadRideFile(send, `${origin}/huge`, [origin])).toBe(REFUSALS.tooLarge);
+  expect(await downloadRideFile(send, `${origin}/huge`, [origin])).toBe(TOO_LARGE);
 });
