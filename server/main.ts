@@ -42,6 +42,8 @@ runUntilStopped(async () => {
   const ctx = await openContext(readSettings(environment), configuredServices(environment));
   await ctx.db.insert(releases).values({ version }).onConflictDoNothing();
   const stop = await start(ctx);
+  // graphile-worker can release a connection twice in an outage, and that must not end the process.
+  process.on('unhandledRejection', (err) => ctx.log.error({ err }, 'A failure went unhandled'));
   // For a supervisor that waits to hear it, as PM2 can.
   process.send?.('ready');
   return () => stop().then(() => closeContext(ctx));

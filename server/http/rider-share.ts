@@ -54,7 +54,8 @@ export function createRiderShare({ RIDER_REQUESTS_PER_MINUTE }: Settings): Rider
   return {
     count: (riderId, route) => limiter.consume(riderId, costOf(route)).catch(refuseAsTooMany),
     countReply(riderId, { length }) {
-      if (length > REPLY_CHARS_PER_READ) void limiter.penalty(riderId, Math.floor(length / REPLY_CHARS_PER_READ));
+      if (length > REPLY_CHARS_PER_READ)
+        void limiter.penalty(riderId, Math.floor(length / REPLY_CHARS_PER_READ));
     },
     inTurn(caller, route, work) {
       const sort = sortOf(route);

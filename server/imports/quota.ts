@@ -6,9 +6,9 @@ import type { Queryable } from '../db/database';
 import { importedFiles, pendingFiles, rideImports } from '../db/schema/imports';
 import { rideCopies } from '../db/schema/rides';
 import { ApiError } from '../http/api-error';
+import type { RiderScope } from '../riders/rider-scope';
 import { IMPORT_REFUSALS } from './refusals';
 import { addOutcomes, refusedFile } from './results';
-import type { RiderScope } from '../riders/rider-scope';
 
 /** A rider's older results are dropped past this many lines, even within their week. */
 const KEPT_RESULT_LINES = 5 * LIMITS.uploadActivities;
@@ -45,7 +45,10 @@ export async function isResultFull(db: Queryable, importId: string): Promise<boo
 
 export async function refuseTheRest(scope: RiderScope, importId: string): Promise<void> {
   const { rowCount } = await scope.tx.delete(pendingFiles).where(eq(pendingFiles.importId, importId));
-  if (rowCount) await addOutcomes(scope, importId, [refusedFile('The remaining files', IMPORT_REFUSALS.tooManyActivities)]);
+  if (rowCount)
+    await addOutcomes(scope, importId, [
+      refusedFile('The remaining files', IMPORT_REFUSALS.tooManyActivities),
+    ]);
 }
 
 export async function dropOldestResults({ tx, riderId }: RiderScope): Promise<void> {

@@ -36,7 +36,7 @@ export function countLiveWorkers(db: Database): Promise<number> {
 }
 
 /** Gives a dead pool's jobs to the others. It is forgotten last, so that a fault halfway leaves none locked. */
-async function freeJobsOf(db: Database, id: string): Promise<void> {
+export async function freeJobsOf(db: Database, id: string): Promise<void> {
   const { rows: young } = await db.execute<{ id: string; attempts: number }>(sql`
     select id, attempts from graphile_worker.jobs
     where locked_by = ${id} and created_at > now() - make_interval(secs => ${YOUNG_SEC})`);

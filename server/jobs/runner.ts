@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import type { Job } from './job';
 import { type JobPool, startPool } from './pool';
-import { beat, freeAbandonedJobs, HEARTBEAT_MS } from './recovery';
+import { beat, freeAbandonedJobs, freeJobsOf, HEARTBEAT_MS } from './recovery';
 
 export interface JobRunner {
   /** Resolves once the jobs in hand are finished. */
@@ -21,14 +21,16 @@ export function runJobs(ctx: ServerContext, jobs: Job[]): JobRunner {
   const stopper = new AbortController();
   const stopAsked = once(stopper.signal, 'abort');
   let soundPool: JobPool | null = null;
+  const retiredIds = new Set<string>();
 
   async function work(): Promise<void> {
     const retirements: Promise<unknown>[] = [];
     while (!stopper.signal.aborted) {
       try {
-        soundPool = await startPool(ctx, jobs);
-        await Promise.race([soundPool.faltered, stopAsked]);
-        retirements.push(soundPool.retire());
+        const pool = await startPool(ctx, jobs);
+        soundPool = pool;
+        await Promise.race([pool.faltered, stopAsked]);
+        retirements.push(pool.retire().then(() => retiredIds.add(pool.id)));
         if (stopper.signal.aborted) break;
         soundPool = null;
         ctx.log.warn('A worker pool lost touch with the database, and is being replaced');
@@ -40,11 +42,16 @@ export function runJobs(ctx: ServerContext, jobs: Job[]): JobRunner {
     await Promise.all(retirements);
   }
 
+  async function tend({ id }: JobPool): Promise<void> {
+    await beat(ctx.db, id);
+    // These are known to have ended, so their jobs needn't wait for the silence to be noticed.
+    for (const retiredId of retiredIds)
+      await freeJobsOf(ctx.db, retiredId).then(() => retiredIds.delete(retiredId));
+    await freeAbandonedJobs(ctx.db);
+  }
+
   const heartbeat = setInterval(() => {
-    if (!soundPool) return;
-    beat(ctx.db, soundPool.id)
-      .then(() => freeAbandonedJobs(ctx.db))
-      .catch((err) => ctx.log.warn({ err }, 'A heartbeat failed'));
+    if (soundPool) tend(soundPool).catch((err) => ctx.log.warn({ err }, 'A heartbeat failed'));
   }, HEARTBEAT_MS);
   const working = work();
   return {

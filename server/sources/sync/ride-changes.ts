@@ -25,7 +25,12 @@ export async function fetchRide(link: Link, { riderId, externalId }: RidePayload
   await withRider(ctx, riderId, async (scope) => {
     await storeDelivery(scope, link, externalId, fetched);
     // Of rides that have queued up, only the last recomputes, so a backlog clears faster than it built up.
-    const isQueued = deliveriesOf(connection, isPending, not(deliveries.isHistory), eq(deliveries.failures, 0));
+    const isQueued = deliveriesOf(
+      connection,
+      isPending,
+      not(deliveries.isHistory),
+      eq(deliveries.failures, 0),
+    );
     if ((await scope.tx.$count(deliveries, isQueued)) === 0) await ctx.recompute(scope);
   });
 }
