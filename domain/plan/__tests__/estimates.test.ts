@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { weekOf } from '@/test/builders/plan-brief';
+import { week } from '@/test/builders/plan-rider';
 
 import { estimateFitness, estimateFtp, estimateMaxHr, estimateThresholdHr } from '../estimates';
 
@@ -16,12 +16,12 @@ describe('estimates for a new rider', () => {
   });
 
   it('assumes less fitness than the free hours could hold, and more by the heart-rate formula', () => {
-    const sixHours = weekOf(0, 60, 0, 60, 0, 60, 180);
+    const sixHours = week(0, 60, 0, 60, 0, 60, 180);
     expect(estimateFitness('intermediate', sixHours, 'power')).toEqual({ ctl: 30, atl: 30 });
     expect(estimateFitness('intermediate', sixHours, 'hr').ctl).toBe(42);
   });
 
   it('does not take a beginner with endless free time for a fit rider', () => {
-    expect(estimateFitness('beginner', weekOf(...Array(7).fill(480)), 'power').ctl).toBe(24);
+    expect(estimateFitness('beginner', week(...Array(7).fill(480)), 'power').ctl).toBe(24);
   });
 });

@@ -3,12 +3,20 @@ import { describe, expect, it } from 'vitest';
 
 import { trainingStress } from '@/domain/load/tss';
 import { normalizedPower } from '@/domain/ride/normalized-power';
-import { BY_HEART_RATE, BY_POWER, effortSteps, workoutOnDay } from '@/test/builders/plan-brief';
+import { renderNote } from '@/domain/workouts/notes';
+import { easyStep, effortStep, recoveryStep, sprintStep } from '@/domain/workouts/steps';
 
 import { prescribe } from '../prescribe';
-import { easyStep, recoveryStep, sprintStep, workStep } from '../sessions/steps';
 import { labelSteps } from '../step-groups';
 import { absoluteTarget, intervalMidpoint } from '../targets';
+
+const BY_POWER = { ftpW: 250, thresholdHr: 160, maxHr: 180, factor: 1 };
+const BY_HEART_RATE = { ...BY_POWER, ftpW: null };
+
+function workoutOf(structure, calibration = BY_POWER, template = 'Hold {main}.') {
+  const workout = prescribe({ title: 'Steps', family: 'threshold', structure, recipe: { family: 'threshold', minutes: 60 } }, calibration);
+  return { ...workout, note: renderNote([template], workout) };
+}
 
 describe('prescribe', () => {
   it('gives the TSS that riding every shown midpoint earns, second by second', () => {
@@ -16,10 +24,7 @@ describe('prescribe', () => {
     fc.assert(
       fc.property(fc.array(step, { minLength: 1 }), fc.integer({ min: 80, max: 110 }), (steps, factorPct) => {
         const calibration = { ...BY_POWER, factor: factorPct / 100 };
-        const workout = workoutOnDay(
-          0,
-          steps.map(([sec, pct]) => workStep(sec, pct)),
-          {},
+        const workout = workoutOf(steps.map(([sec, pct]) => effortStep(sec, pct)),
           calibration,
         );
         const ridden = workout.intervals.flatMap((interval) =>
@@ -34,7 +39,7 @@ describe('prescribe', () => {
   });
 
   it('gives 81 TSS for an hour at 90% of threshold heart rate', () => {
-    expect(workoutOnDay(0, [workStep(3600, 80)], {}, BY_HEART_RATE).plannedTss).toBe(81);
+    expect(workoutOf([effortStep(3600, 80)], BY_HEART_RATE).plannedTss).toBe(81);
   });
 
   it.each([
@@ -43,19 +48,17 @@ describe('prescribe', () => {
     ['after a 5% cut', { ...BY_POWER, factor: 0.95 }, '30 min at 225–250 W, for 60 TSS.'],
     ['after a switch to heart rate', BY_HEART_RATE, '30 min at 152–168 bpm, for 69 TSS.'],
   ])('keeps the note true %s', (_, calibration, note) => {
-    const workout = workoutOnDay(0, effortSteps(2, 15, 100), {
-      noteTemplate: '{work} at {main}, for {load}.',
-    });
-    expect(prescribe(workout, calibration)).toMatchObject({ note, date: workout.date });
+    const steps = [easyStep('warm_up', 600, 60), effortStep(900, 100), recoveryStep(300), effortStep(900, 100), recoveryStep(300)];
+    expect(workoutOf(steps, calibration, '{work} at {main}, for {load}.').note).toBe(note);
   });
 
-  it('asks for a sprint at full effort, with watts only as a floor', () => {
-    const steps = [easyStep(600, 60), sprintStep(30), recoveryStep(300)];
-    expect(workoutOnDay(0, steps).note).toBe('Hold full effort (never under 400 W).');
+  it('asks for a sprint at full effort', () => {
+    const steps = [easyStep('steady', 600, 60), sprintStep(30), recoveryStep(300)];
+    expect(workoutOf(steps).note).toBe('Hold full effort.');
   });
 
   it('turns 65% and 120% of FTP into 132 bpm and an effort by feel that never shows more than 176', () => {
-    const workout = workoutOnDay(0, [easyStep(600, 65), workStep(240, 120)], {}, BY_HEART_RATE);
+    const workout = workoutOf([easyStep('steady', 600, 65), effortStep(240, 120)], BY_HEART_RATE);
     const [easy, hard] = labelSteps(workout);
 
     expect(absoluteTarget(intervalMidpoint(easy.interval), 160)).toBe(132);
@@ -66,7 +69,7 @@ describe('prescribe', () => {
   });
 
   it('never asks for more than a maximum heart rate that is close to threshold', () => {
-    const [interval] = workoutOnDay(0, [workStep(240, 120)], {}, { ...BY_HEART_RATE, maxHr: 168 }).intervals;
+    const [interval] = workoutOf([effortStep(240, 120)], { ...BY_HEART_RATE, maxHr: 168 }).intervals;
     expect(absoluteTarget(interval.targetHighPct, 160)).toBe(168);
   });
 });

@@ -2,21 +2,22 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { weekdayOf } from '@/domain/calendar';
-import { builtInCoach } from '@/domain/plan/built-in/built-in-coach';
-import { eventOnDay, seasonDay, weekOf } from '@/test/builders/plan-brief';
+import { soundReply } from '@/dev/model/model-replies';
+import { eventOnDay, dayOf, week } from '@/test/builders/plan-rider';
 import { riderWithPlan } from '@/test/server/planning';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 
 import { plans } from '../../db/schema/plans';
 import { failStalledPlans } from '../generate-plan';
 
-const draft = vi.fn(builtInCoach.draft);
+const answerWell = async ([, { content }]) => JSON.parse(soundReply(JSON.parse(content)));
+const draft = vi.fn(answerWell);
 let server: TestServer;
 
 beforeAll(async () => {
   server = await startTestServer({
     environment: { TRIAL_DAYS: '90' },
-    services: { coach: { ...builtInCoach, draft } },
+    services: { model: draft },
   });
 });
 beforeEach(() => {
@@ -26,9 +27,9 @@ beforeEach(() => {
 afterAll(() => server.close());
 
 function whileCoachWrites(work: () => Promise<unknown>) {
-  draft.mockImplementationOnce(async (brief) => {
+  draft.mockImplementationOnce(async (messages) => {
     await work();
-    return builtInCoach.draft(brief, []);
+    return answerWell(messages);
   });
 }
 
@@ -37,11 +38,10 @@ test('onboarding with a sportive 10 weeks ahead gives a plan that ends on the ev
   const { firstPlan: plan, call } = await riderWithPlan(server, { goal });
   expect(plan).toMatchObject({
     status: 'active',
-    start: seasonDay(0),
-    end: seasonDay(70),
+    start: dayOf(0),
+    end: dayOf(70),
     version: 1,
     goal,
-    writtenBy: 'built_in',
     completedTss: 0,
   });
   expect(plan.weeks.at(-1)?.phase).toBe('taper');
@@ -61,7 +61,7 @@ test('a new persona regenerates future workouts, and keeps past ones and progres
   const before = await rider.readPlan();
 
   await rider.call('changeCoaching', { body: { personaId: 'polarized' } });
-  expect(await rider.readPlan()).toEqual({ ...before, status: 'generating' });
+  expect(await rider.readPlan()).toEqual({ ...before, status: 'generating', requestedAt: expect.any(String) });
   await server.drain();
 
   const after = await rider.readPlan();
@@ -72,7 +72,7 @@ test('a new persona regenerates future workouts, and keeps past ones and progres
     start: before.start,
     end: before.end,
   });
-  expect(after.workouts.filter(({ id }) => before.workouts.some((old) => old.id === id))).toEqual(
+  expect(after.workouts.filter(({ personaId }) => personaId === 'data')).toEqual(
     before.workouts.slice(0, 2),
   );
   expect(after.workouts.slice(0, 3).map(({ status }) => status)).toEqual(['missed', 'done', 'planned']);
@@ -87,7 +87,7 @@ test("an event's date is checked only when it is set", async () => {
   });
   await rider.call('changeCoaching', { body: { goal: eventOnDay(30), personaId: 'motivational' } });
   await server.drain();
-  expect(await rider.readPlan()).toMatchObject({ status: 'active', version: 2, end: seasonDay(30) });
+  expect(await rider.readPlan()).toMatchObject({ status: 'active', version: 2, end: dayOf(30) });
 });
 
 test('an ended plan is summed up, and a new one needs a goal that is still ahead', async () => {
@@ -102,7 +102,7 @@ test('an ended plan is summed up, and a new one needs a goal that is still ahead
   await rider.call('changeCoaching', { body: { goal: { kind: 'focus', focus: 'climbing' } } });
   await server.drain();
   const plan = await rider.readPlan();
-  expect(plan).toMatchObject({ start: seasonDay(35), end: seasonDay(35 + 83) });
+  expect(plan).toMatchObject({ start: dayOf(35), end: dayOf(35 + 83) });
   expect(plan.workouts.filter(({ status }) => status !== 'planned')).toEqual([]);
 });
 
@@ -113,13 +113,13 @@ describe('while the coach is writing', () => {
     await rider.call('changeCoaching', { body: { personaId: 'polarized' } });
     await server.drain();
     expect(await rider.readPlan()).toMatchObject({ status: 'active', version: 3, personaId: 'motivational' });
-    expect(await rider.readChanges()).toMatchObject([{ title: 'The Spark is now your coach' }]);
+    expect(await rider.readChanges()).toMatchObject([{ title: 'New coach: The Spark' }]);
   });
 
   test('an edit of the training days is honoured', async () => {
     const rider = await riderWithPlan(server);
     whileCoachWrites(() =>
-      rider.call('changeAvailability', { body: { availability: weekOf(0, 0, 60, 0, 60, 0, 0) } }),
+      rider.call('changeAvailability', { body: { availability: week(0, 0, 60, 0, 60, 0, 0) } }),
     );
     await rider.call('changeCoaching', { body: { personaId: 'polarized' } });
     await server.drain();

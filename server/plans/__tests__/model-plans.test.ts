@@ -22,17 +22,41 @@ afterAll(() => Promise.all([server.close(), model.close()]));
 
 test('the model writes later weeks as they draw near, and the plan says so only where it did', async () => {
   const rider = await riderWithPlan(server);
-  await server.travelTo('2027-03-08T08:00:00Z');
+  await server.travelTo('2027-03-06T08:00:00Z');
   expect(model.requests).toHaveLength(1);
 
   model.setBehaviour('prose');
-  await server.travelTo('2027-03-23T08:00:00Z');
-  expect(await rider.readPlan()).toMatchObject({ status: 'active', writtenBy: 'built_in' });
+  await server.travelTo('2027-03-07T08:00:00Z');
+  const byModel = async () => (await rider.readPlan()).workouts.filter(({ note }) => note.includes('stand-in model'));
+  expect((await byModel()).at(-1).date <= '2027-03-14').toBe(true);
 
   model.setBehaviour('well');
-  await server.travelTo('2027-03-24T08:00:00Z');
+  await server.travelTo('2027-03-08T08:00:00Z');
+  expect((await byModel()).at(-1).date).toBe('2027-03-21');
   expect(await rider.readPlan()).toMatchObject({ status: 'active', writtenBy: 'model', version: 1 });
   expect((await rider.readChanges())[0].title).toBe('Your next weeks are written');
+});
+
+test("the built-in coach fills in where a fact spoils the model's workouts, and undoing it restores them", async () => {
+  const rider = await riderWithPlan(server);
+  await rider.call('addTimeOff', { body: { kind: 'ill', from: '2027-03-01', to: '2027-03-02' } });
+  expect((await rider.readPlan()).workouts[0]).toMatchObject({ zone: 'endurance', note: expect.not.stringContaining('stand-in') });
+  await rider.call('undoPlanChange', { params: (await rider.readChanges())[0] });
+  expect(await rider.readPlan()).toEqual(rider.firstPlan);
+  expect(model.requests).toHaveLength(1);
+});
+
+test('after a failure, the rider can take the built-in coach or keep the plan that they have', async () => {
+  const rider = await riderWithPlan(server);
+  model.setBehaviour('prose');
+  await rider.call('changeCoaching', { body: { personaId: 'polarized' } });
+  await server.drain();
+  await rider.call('dropPlanRequest');
+  expect(await rider.readPlan()).toEqual(rider.firstPlan);
+
+  await rider.call('changeCoaching', { body: { coach: 'built_in' } });
+  await server.drain();
+  expect(await rider.readPlan()).toMatchObject({ status: 'active', writtenBy: 'built_in', personaId: 'data' });
 });
 
 test('one bad answer is retried', async () => {
@@ -51,6 +75,7 @@ test('two bad answers fail the new plan and leave the old one in force, until a 
     ...rider.firstPlan,
     status: 'failed',
     failure: expect.any(String),
+    requestedAt: expect.any(String),
   });
   expect(model.requests).toHaveLength(3);
 

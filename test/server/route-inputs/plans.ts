@@ -8,7 +8,7 @@ export async function planInputs(rider) {
   const { changes } = await rider.call('getPlanChanges');
   return {
     ids: { workouts: workoutId, 'time-off': timeOff.id, 'plan-changes': changes[0].id },
-    params: { kind: 'rebuild' },
+    params: { kind: 'lower_targets', date: '2027-03-03' },
     fields: {
       actionId: randomUUID(),
       reason: 'Rain',
@@ -20,7 +20,7 @@ export async function planInputs(rider) {
       from: '2027-04-07',
       to: '2027-04-08',
       accept: false,
-      format: 'zwo',
+      format: 'zwo', legs: 'ok', zone: 'threshold', challenge: 'right', madeOn: '2027-03-01', isPreview: false, isGroupRide: false,
     },
   };
 }

@@ -1,0 +1,167 @@
+import { describe, expect, test } from 'vitest';
+
+import { isHard } from '@/domain/plan/intensity';
+import { anEvent, aPlanRider, dayOf, type PlanRider } from '@/test/builders/plan-rider';
+
+import { skip } from '../actions';
+import { proposals } from '../offers';
+
+const PERFECT = () => ({ score: 100 });
+const POOR = () => ({ score: 50, workDelivered: 0.8 });
+const factorOf = (rider: PlanRider) => rider.state.outlook.factor;
+const offersOf = (rider: PlanRider) => rider.state.outlook.offers.map(({ kind }) => kind);
+const accept = (rider: PlanRider) => rider.tell([proposals(rider.state)[0].cause]);
+
+function sayLegs(rider: PlanRider, legs) {
+  const { memory, today } = rider.state;
+  rider.tell([], { memory: { ...memory, legs: { ...memory.legs, [today]: legs } } });
+}
+
+describe('the target factor', () => {
+  test('three low scores cut it, and three high ones raise it straight afterwards', () => {
+    const rider = aPlanRider();
+    rider.train(4, POOR);
+    expect(factorOf(rider)).toBe(0.95);
+    rider.train(5, PERFECT);
+    expect(factorOf(rider)).toBe(0.9785);
+  });
+
+  test("undoing a cut gives today's workout its watts back, and the cut stays away", () => {
+    const rider = aPlanRider();
+    rider.train(5, POOR);
+    expect(rider.coming()[0]).toMatchObject({ date: rider.state.today, calibration: { factor: 0.95 } });
+    rider.undo(rider.news().find(({ kind }) => kind === 'targets').id);
+    expect(rider.coming()[0].calibration.factor).toBe(1);
+    expect(rider.news().map(({ kind }) => kind)).not.toContain('targets');
+  });
+
+  test.each([
+    ['missed', (workout) => (isHard(workout) ? null : PERFECT()), /but you missed/],
+    ['faded', (workout) => ({ score: 95, workDelivered: isHard(workout) ? 0.9 : 1 }), /under their targets/],
+    ['felt very hard', () => ({ score: 100, feel: 4 }), /close to your limit/],
+  ])('a raise waits, and says why, while the latest hard workout was %s', (_, how, why) => {
+    const rider = aPlanRider();
+    rider.train(11, how);
+    expect(factorOf(rider)).toBe(1);
+    expect(rider.news().filter(({ kind }) => kind === 'raise_held')).toMatchObject([{ cause: expect.stringMatching(why) }]);
+
+    rider.train(5, PERFECT);
+    expect(factorOf(rider)).toBeGreaterThan(1);
+  });
+
+  test('with no test it stops at two raises, and a test comes sooner', () => {
+    const rider = aPlanRider();
+    const testDate = () => rider.coming().find(({ family }) => family === 'test').date;
+    const usual = testDate();
+    rider.train(14, PERFECT);
+    expect(factorOf(rider)).toBe(1.0609);
+    expect(rider.news()[0].cause).toContain('A test');
+    expect(testDate() <= usual).toBe(true);
+  });
+
+  test('a test caps it at 103% of the result, and accepting the result resets it', () => {
+    const rider = aPlanRider();
+    rider.train(25, ({ family }) => (family === 'test' ? { testedFtpW: 255 } : {}));
+    rider.train(21, PERFECT);
+    expect(factorOf(rider) * 250).toBeLessThanOrEqual(1.03 * 255);
+    expect(factorOf(rider)).toBeGreaterThan(1.04);
+
+    const [before, after] = [rider.state.thresholds, { ...rider.state.thresholds, ftpW: 255 }];
+    rider.tell([{ kind: 'thresholds', before, after, source: 'test' }], { thresholds: after });
+    expect(factorOf(rider)).toBe(1);
+  });
+
+  test('it does not rise in the taper', () => {
+    const rider = aPlanRider({ events: [anEvent(dayOf(34))] });
+    rider.train(27);
+    rider.train(5, PERFECT);
+    expect(factorOf(rider)).toBe(1);
+    expect(rider.news()[0].cause).toContain('tapering');
+  });
+
+  test('three hard workouts that fade bring the offer of a cut', () => {
+    const rider = aPlanRider();
+    rider.train(8, () => ({ workDelivered: 0.9 }));
+    expect(offersOf(rider)).toEqual([]);
+    rider.train(1, () => ({ workDelivered: 0.9 }));
+    expect(offersOf(rider)).toEqual(['lower_targets']);
+    accept(rider);
+    expect([factorOf(rider), offersOf(rider)]).toEqual([0.95, []]);
+  });
+});
+
+describe("the rider's level", () => {
+  test.each([
+    [1, 1.1, Infinity, /plenty left/],
+    [5, 0, 0.9, /at your limit/],
+  ])('a workout that felt %d changes the next in its zone at once, and its note says so', (feel, least, most, note) => {
+    const rider = aPlanRider();
+    const next = () => rider.coming().find(({ zone }) => zone === 'sweet_spot');
+    rider.train(2);
+    const before = next();
+    rider.tell([{ kind: 'rating', feel, rideName: 'Tuesday' }], { rides: [{ ...rider.state.rides[0], feel }] });
+    expect(next().difficulty / before.difficulty).toSatisfy((ratio) => ratio > least && ratio < most);
+    expect(next()).toMatchObject({ id: before.id, note: expect.stringMatching(note) });
+    expect(rider.news()).toMatchObject([{ kind: 'rating' }]);
+  });
+
+  test('the next plan opens where the last one left off', () => {
+    const rider = aPlanRider();
+    const [first] = rider.coming();
+    rider.train(84);
+    rider.recoach({ goal: { kind: 'focus', focus: 'ftp' } });
+    expect(rider.coming()[0].difficulty).toBeGreaterThan(1.5 * first.difficulty);
+  });
+});
+
+describe('legs and silence', () => {
+  test('tired legs are offered a quarter less, which does not lower the next', () => {
+    const rider = aPlanRider({ today: dayOf(1) });
+    const [before] = rider.coming();
+    sayLegs(rider, 'tired');
+    accept(rider);
+    expect(rider.coming()[0].difficulty / before.difficulty).toBeCloseTo(0.75, 1);
+    rider.train(1);
+    expect(rider.coming().find(({ zone }) => zone === before.zone).difficulty).toBeGreaterThan(0.9 * before.difficulty);
+  });
+
+  test('sore legs are offered a spin, and the key workout moves', () => {
+    const rider = aPlanRider({ today: dayOf(1) });
+    const [before] = rider.coming();
+    sayLegs(rider, 'sore');
+    accept(rider);
+    expect(rider.coming()[0].family).toBe('recovery');
+    expect(rider.coming().find(({ makeUpFor }) => makeUpFor)).toMatchObject({ title: before.title, movedFrom: dayOf(1) });
+  });
+
+  test('three tired days, a skip among them, are offered a recovery week', () => {
+    const rider = aPlanRider();
+    for (let day = 0; day < 2; day++) {
+      sayLegs(rider, 'tired');
+      rider.train(1);
+    }
+    rider.tell([skip(rider.coming()[0], rider.state, 'Too tired', true)]);
+    expect(offersOf(rider)).toEqual(['recovery_week']);
+    accept(rider);
+    expect(rider.coming().find(isHard).date > dayOf(8)).toBe(true);
+  });
+
+  test('a silent week brings a check-in, and after twelve the plan is gentle', () => {
+    const rider = aPlanRider({ events: [anEvent(dayOf(200))] });
+    rider.train(21);
+    rider.tell([], { today: dayOf(28) });
+    expect(offersOf(rider)).toEqual(['check_in']);
+
+    rider.tell([], { today: dayOf(105) });
+    expect(rider.coming().find(isHard).date >= dayOf(112)).toBe(true);
+    expect(rider.coming().find(isHard).level).toBeLessThan(4);
+    expect(rider.news()[0].kind).toBe('restart');
+  });
+});
+
+test("hours that can't hold the rider's fitness are named, with what one more would give", () => {
+  const rider = aPlanRider({ fitness: { ctl: 80, atl: 80 } });
+  expect(rider.state.outlook.offers).toMatchObject([
+    { kind: 'more_hours', reason: expect.stringMatching(/^8h a week holds a fitness of about \d+, and yours is 80. One more hour would add about 5/) },
+  ]);
+});

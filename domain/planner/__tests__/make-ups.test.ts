@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { aPlanRider, dayOf, week } from '@/test/builders/plan-rider';
+import { variedRiders } from '@/test/builders/varied-riders';
+
+import { skip } from '../actions';
+
+test('for most riders, a skipped key workout moves, and the rest are told why not', () => {
+  const outcomes = fc.sample(variedRiders, 60).flatMap((setup) => {
+    const rider = aPlanRider(setup);
+    const key = rider.coming().find(({ isKey }) => isKey);
+    if (!key) return [];
+    rider.tell([skip(key, rider.state, null, false)]);
+    const makeUp = rider.coming().find(({ makeUpFor }) => makeUpFor === key.id);
+    expect(rider.news()).toMatchObject([{ cause: expect.stringMatching(makeUp ? /it moves to/ : /picks up where you left off/) }]);
+    return [!!makeUp];
+  });
+  expect(outcomes.filter(Boolean).length / outcomes.length).toBeGreaterThan(0.75);
+});
+
+test("a missed key workout takes an easy ride's place, and survives an edit of the week", () => {
+  const rider = aPlanRider();
+  const [missed] = rider.coming();
+  rider.sleep(2);
+  const makeUp = () => rider.coming().find(({ makeUpFor }) => makeUpFor === missed.id);
+  expect(makeUp()).toMatchObject({ title: missed.title, movedFrom: missed.date, date: dayOf(6) });
+  expect(rider.news()).toMatchObject([{ title: `${missed.title} moved to Sunday`, madeBy: 'coach' }]);
+
+  const [before, after] = [rider.state.availability, week(0, 75, 45, 75, 0, 180, 120)];
+  rider.tell([{ kind: 'availability', before, after }], { availability: after });
+  expect(makeUp().date).toBe(dayOf(6));
+});
+
+test("yesterday's ride, added this morning, withdraws the make-up and its announcement", () => {
+  const [late, punctual] = [aPlanRider(), aPlanRider()];
+  const [workout] = late.coming();
+  late.sleep(2);
+  late.ride(workout);
+  punctual.train(2);
+  expect(late.state.workouts).toEqual(punctual.state.workouts);
+  expect(late.news()).toEqual([]);
+});
+
+test('undoing a make-up gives the easy ride back for good', () => {
+  const rider = aPlanRider();
+  rider.sleep(2);
+  rider.undo(rider.news()[0].id);
+  rider.train(2);
+  expect(rider.plannedOn(dayOf(6))).toMatchObject([{ family: 'endurance', makeUpFor: null }]);
+});
+
+test('a day on which more than the planned load was ridden needs no make-up', () => {
+  const rider = aPlanRider();
+  rider.sleep();
+  rider.rideFreely(dayOf(1), rider.coming()[0].plannedTss + 5);
+  rider.sleep();
+  expect(rider.coming().filter(({ makeUpFor }) => makeUpFor)).toEqual([]);
+  expect(rider.news().map(({ kind }) => kind)).not.toContain('missed');
+});
+
+test('nothing is made up after an illness', () => {
+  const rider = aPlanRider();
+  rider.sleep(2);
+  rider.takeOff('ill', dayOf(2), dayOf(2));
+  expect(rider.coming().filter(({ makeUpFor }) => makeUpFor)).toEqual([]);
+});
