@@ -70,20 +70,19 @@ export type Part = Step | Repeat;
 
 /** A workout's structure, written out in riding order. */
 export function stepsOf(structure: Part[]): Step[] {
-  return structure.flatMap((part) => {
-    if (!('times' in part)) return part;
+  const steps: Step[] = [];
+  for (const part of structure) {
+    if (!('times' in part)) {
+      steps.push(part);
+      continue;
+    }
     const once = stepsOf(part.parts);
-    const again = part.rest ? [part.rest, ...once] : once;
-    return once.concat(...Array<Step[]>(part.times - 1).fill(again));
-  });
-}
-
-/** A step as the rider sees it: adapted, and in % of FTP or of threshold heart rate. */
-export interface Interval {
-  sec: number;
-  targetLowPct: number;
-  targetHighPct: number;
-  basis: TargetBasis;
+    for (let time = 1; time <= part.times; time++) {
+      steps.push(...once);
+      if (part.rest && time < part.times) steps.push(part.rest);
+    }
+  }
+  return steps;
 }
 
 /** What turns base targets into one rider's. A rider with no FTP gets heart-rate targets. */

@@ -8,7 +8,7 @@ import type { Recipe } from '../plan/workout';
 import { RANGES } from '../rider';
 import { isIntervalFamily } from '../workouts/interval-families';
 import type { NotedWorkout } from '../workouts/notes';
-import { leastMinutes, lightened, recoverySpin, resized, withoutEfforts } from '../workouts/refit';
+import { leastMinutes, lightened, recoverySpin, resized, SHORTEST_LONG_RIDE_MINUTES, withoutEfforts } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, project, setSession } from './days';
 import { neededMinutes } from './progression';
@@ -28,7 +28,7 @@ export interface Excess {
   violation?: Violation;
 }
 
-const MINUTES = { worthwhile: 45, shortLongRide: 60, shortest: RANGES.workoutMinutes.min };
+const MINUTES = { worthwhile: 45, shortest: RANGES.workoutMinutes.min };
 const LIGHTER = 0.85;
 
 const isEasy = ({ family }: NotedWorkout): boolean => family === 'endurance' || family === 'recovery';
@@ -50,7 +50,7 @@ const trim = shortenTo(({ family }, day, planning) => {
 });
 const shorten = shortenTo(({ family }, day) => {
   if (day.isOneOff) return Infinity;
-  return family === 'long_ride' ? MINUTES.shortLongRide : RANGES.dayMinutes.min;
+  return family === 'long_ride' ? SHORTEST_LONG_RIDE_MINUTES : RANGES.dayMinutes.min;
 });
 const shortenAny = shortenTo(() => RANGES.dayMinutes.min);
 const cut = shortenTo(() => MINUTES.shortest);

@@ -5,10 +5,11 @@ import { isHardDay } from '../plan/intensity';
 import type { Persona } from '../plan/personas';
 import { isLost, type WorkoutFamily } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
+import { SHORTEST_LONG_RIDE_MINUTES } from '../workouts/refit';
 import type { Day, Planning, Slot } from './days';
 import { TAPER_DAYS } from './outline';
 
-const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 75, shortestLong: 90, shortestKeyLong: 60 };
+const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 75, shortestLong: 90 };
 const KEY_WORKOUTS = 2;
 const DAYS_FOR_A_THIRD_HARD_DAY = 5;
 
@@ -91,7 +92,7 @@ function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefine
     ({ stage, ceiling }) => stage !== 'recovery' && stage !== 'taper' && ceiling !== 'easy',
   );
   const longest = maxBy(suitable.toReversed(), ({ freeMinutes }) => freeMinutes);
-  const least = planning.goal.lateEfforts === 'steady' ? MINUTES.shortestKeyLong : MINUTES.shortestLong;
+  const least = planning.goal.lateEfforts === 'steady' ? SHORTEST_LONG_RIDE_MINUTES : MINUTES.shortestLong;
   // A longer group ride is the week's long ride already, and a much shorter day than the usual one is no long ride.
   const groupMinutes = week
     .flatMap(({ fixed }) => fixed.filter(({ family }) => family === 'group_ride'))

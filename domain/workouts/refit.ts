@@ -1,6 +1,6 @@
 // Ways to change a recipe that keep as much of its purpose as they can.
 import { difficultyOf } from '../plan/difficulty';
-import { FAMILY_ZONES, type Recipe, stepsOf } from '../plan/workout';
+import { FAMILY_ZONES, type IntervalSet, type Recipe, stepsOf } from '../plan/workout';
 import { RANGES } from '../rider';
 import { build, lateEfforts, partsSec, WARM_UP_AND_COOL_DOWN_SEC } from './build';
 import { chooseSet, type IntervalRequest } from './choose-set';
@@ -8,9 +8,19 @@ import { isIntervalFamily, setParts } from './interval-families';
 import { roundMinutes } from './steps';
 
 export const SHORTEST_TEST_MINUTES = 25;
+export const SHORTEST_LONG_RIDE_MINUTES = 60;
 /** A long ride's efforts, and the rests between them, come in this last share of it. */
 export const LATE_SHARE = 0.4;
 const LONGEST_SPIN_MINUTES = 45;
+
+// Fitting a week asks this of the same few sets again and again.
+const setSecs = new WeakMap<IntervalSet, number>();
+
+function setSec({ family, set, variant }: Pick<Recipe, 'family' | 'variant'> & { set: IntervalSet }): number {
+  const sec = setSecs.get(set) ?? partsSec(isIntervalFamily(family) ? setParts(family, set, variant) : lateEfforts(set));
+  setSecs.set(set, sec);
+  return sec;
+}
 
 function setDifficulty(recipe: Recipe): number {
   const steps = stepsOf(build(recipe).structure);
@@ -22,7 +32,7 @@ export function leastMinutes({ family, minutes, set, variant, written }: Recipe)
   if (family === 'test') return Math.min(minutes, 45);
   if (!isIntervalFamily(family)) return RANGES.workoutMinutes.min;
   if (written || !set) return minutes;
-  return Math.ceil((WARM_UP_AND_COOL_DOWN_SEC + partsSec(setParts(family, set, variant))) / 60);
+  return Math.ceil((WARM_UP_AND_COOL_DOWN_SEC + setSec({ family, set, variant })) / 60);
 }
 
 /** Easy riding is added or lost first, and efforts only where they no longer fit. */
@@ -35,9 +45,9 @@ export function resized(recipe: Recipe, minutes: number): Recipe {
     return chooseSet({ family, minutes, difficulty: setDifficulty(recipe) }) ?? easy;
   }
   if (family === 'test' && minutes < SHORTEST_TEST_MINUTES) return easy;
-  if (!set) return { ...plain, minutes };
+  if (!set || minutes < SHORTEST_LONG_RIDE_MINUTES) return { ...plain, minutes };
 
-  if (partsSec(lateEfforts(set)) <= LATE_SHARE * minutes * 60) return { ...recipe, minutes };
+  if (setSec({ family, set }) <= LATE_SHARE * minutes * 60) return { ...recipe, minutes };
   const fewer = set.repeats > 1 ? { ...recipe, set: { ...set, repeats: set.repeats - 1 } } : plain;
   return resized(fewer, minutes);
 }

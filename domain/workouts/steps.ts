@@ -64,8 +64,8 @@ export function coolDown(sec: number = LEAST_COOL_DOWN_SEC): Step {
   return easyStep('cool_down', sec, EASY_PCT.recovery);
 }
 
-/** Riders think of a workout's length in fives of minutes, and of a long one's in quarter hours. */
+/** Riders think of a workout's length in fives of minutes, and past an hour in quarters. */
 export function roundMinutes(minutes: number, round: (value: number) => number = Math.round): number {
-  const unit = minutes > 120 ? 15 : 5;
+  const unit = minutes > 60 ? 15 : 5;
   return unit * round(minutes / unit);
 }
