@@ -40,7 +40,7 @@ export const GOALS: Record<Focus | RaceFormat, GoalTable> = {
   endurance: {
     name: 'Endurance',
     base: [['steady'], ['hills']],
-    build: [['steady'], ['climbing', 'hills']],
+    build: [['steady'], ['climbing', 'hills', 'over_unders', 'hills']],
     lateEfforts: 'steady',
   },
   sprint: {
@@ -50,11 +50,8 @@ export const GOALS: Record<Focus | RaceFormat, GoalTable> = {
   },
   criterium: {
     name: 'Criterium',
-    base: [
-      ['steady', 'vo2_short'],
-      ['vo2_short', 'steady'],
-    ],
-    build: [['anaerobic', 'vo2_short', 'sprints'], ['vo2_short', 'sprints', 'anaerobic'], ['steady']],
+    base: [['staple'], ['threshold']],
+    build: [['anaerobic', 'vo2_short', 'sprints'], ['vo2_short', 'over_unders', 'anaerobic'], ['steady']],
   },
   road: {
     name: 'Road race',

@@ -11,7 +11,7 @@ import type { NotedWorkout } from '../workouts/notes';
 import { leastMinutes, lightened, recoverySpin, resized, SHORTEST_LONG_RIDE_MINUTES, withoutEfforts } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, project, setSession } from './days';
-import { neededMinutes } from './progression';
+import { neededMinutes } from './long-ride';
 
 /** The day with the highest rank goes first. Undefined where the step doesn't apply, and a null recipe is a day off. */
 type Remedy = (
@@ -33,13 +33,18 @@ const LIGHTER = 0.85;
 
 const isEasy = ({ family }: NotedWorkout): boolean => family === 'endurance' || family === 'recovery';
 
-/** Every workout gives up about the same share of its spare time. Those that the rider has yet to see go first. */
+const isLight = ({ stage }: Day): boolean => stage === 'recovery' || stage === 'taper';
+
+/**
+ * Every workout gives up about the same share of its spare time, except that a light week levels the longest first.
+ * Those that the rider has yet to see go before any that they have.
+ */
 function shortenTo(floorOf: (recipe: Recipe, day: Day, planning: Planning) => number): Remedy {
   return ({ recipe }, day, planning) => {
     const floor = Math.max(floorOf(recipe, day, planning), roundMinutes(leastMinutes(recipe), Math.ceil));
     if (recipe.minutes <= floor) return undefined;
     const minutes = Math.max(floor, roundMinutes(recipe.minutes - 1, Math.floor));
-    const spare = (recipe.minutes - floor) / Math.max(1, Math.min(day.minutes, 300) - floor);
+    const spare = (recipe.minutes - floor) / Math.max(1, Math.min(isLight(day) ? 300 : day.minutes, 300) - floor);
     return { recipe: resized(recipe, minutes), rank: spare + (day.drafted ? 0 : 10) };
   };
 }

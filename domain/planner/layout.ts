@@ -65,10 +65,12 @@ function usedPurposes({ fixed }: Planning, week: Day[]): (WorkoutFamily | null)[
     .map(({ purpose }) => purpose);
 }
 
-function menuLeft(planning: Planning, week: Day[], { phase, turn }: Day): Pick<Slot, 'purpose' | 'isKey'>[] {
+type MenuEntry = Pick<Slot, 'purpose' | 'isKey'>;
+
+function menuOf(planning: Planning, { phase, turn }: Day): MenuEntry[] {
   const { goal, persona, state } = planning;
   const lists = phase === 'base' || phase === 'build' ? goal[phase] : (goal.peak ?? goal.build);
-  const menu = lists
+  return lists
     .slice(0, state.availability.length >= DAYS_FOR_A_THIRD_HARD_DAY ? undefined : KEY_WORKOUTS)
     .map((list, place) => {
       const entry = list[turn % list.length];
@@ -76,6 +78,10 @@ function menuLeft(planning: Planning, week: Day[], { phase, turn }: Day): Pick<S
         entry in persona.picks ? persona.picks[entry as keyof Persona['picks']] : (entry as WorkoutFamily);
       return { purpose, isKey: place < KEY_WORKOUTS };
     });
+}
+
+function menuLeft(planning: Planning, week: Day[], day: Day): MenuEntry[] {
+  const menu = menuOf(planning, day);
   for (const used of usedPurposes(planning, week).filter(isOnMenu)) {
     // With no match this drops the last, and least important.
     menu.splice(
@@ -93,19 +99,20 @@ function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefine
   );
   const longest = maxBy(suitable.toReversed(), ({ freeMinutes }) => freeMinutes);
   const least = planning.goal.lateEfforts === 'steady' ? SHORTEST_LONG_RIDE_MINUTES : MINUTES.shortestLong;
-  // A longer group ride is the week's long ride already, and a much shorter day than the usual one is no long ride.
+  // A longer group ride or interval day is the week's long ride already, and a much shorter day than the usual one is no long ride.
+  const pastMinutes = week.filter(({ fixed }) => fixed.some(({ purpose }) => isOnMenu(purpose))).map(({ minutes }) => minutes);
   const groupMinutes = week
     .flatMap(({ fixed }) => fixed.filter(({ family }) => family === 'group_ride'))
     .map(({ recipe }) => recipe.minutes);
   const usualMinutes = planning.state.availability
     .filter(({ isGroupRide }) => !isGroupRide)
     .map(({ minutes }) => Math.min(minutes, MINUTES.shortestLong));
-  return longest && longest.freeMinutes >= Math.max(least, ...groupMinutes, ...usualMinutes)
+  return longest && longest.freeMinutes >= Math.max(least, ...pastMinutes, ...groupMinutes, ...usualMinutes)
     ? longest
     : undefined;
 }
 
-/** As many as fit with a day between them, on roomy days, and away from the long ride. */
+/** As many as fit with a day between them, on roomy days, and away from the long ride. A taper has one. */
 function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day | undefined): Day[] {
   const { state, goal } = planning;
   const isWholeWeek = week.every(({ date, timeOff }) => date >= state.plan.start && !timeOff);
@@ -120,16 +127,22 @@ function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day 
       (day !== longDay || (mayTakeLongDay && !day.isOneOff)) &&
       !hasHardNeighbour(planning, day),
   );
-  const merit = ({ index, freeMinutes }: Day): number => {
-    const daysAfterLong = (index - longIndex + 7) % 7;
-    const penalty = { 0: 500, 1: 60, 6: 20 }[daysAfterLong] ?? 0;
-    return 1000 + Math.min(freeMinutes, MINUTES.roomyHard) - penalty - (index % 7) / 10;
+  const daysAfterLong = ({ index }: Day): number => (index - longIndex + 7) % 7;
+  const merit = (day: Day): number => {
+    const penalty = { 0: 500, 1: 60, 6: 20 }[daysAfterLong(day)] ?? 0;
+    return 1000 + Math.min(day.freeMinutes, MINUTES.roomyHard) - penalty - (day.index % 7) / 10;
   };
   // Sunday and Monday are neighbours too, since next week is likely to be the same.
   const areApart = (days: Day[]): boolean =>
     days.every(({ index }) => days.every((other) => (other.index - index + 7) % 7 !== 1));
+  const hardAlready = week.filter((day) => isMeantHard(planning, day)).length;
+  const leavesLongRide = (days: Day[]): boolean =>
+    hardAlready + days.length <= KEY_WORKOUTS || days.every((day) => daysAfterLong(day) > 1 || Number.isNaN(longIndex));
+  const isInTaper = ({ stage, date }: Day): boolean => stage === 'taper' && date < state.plan.end;
+  const suitsTaper = (days: Day[]): boolean =>
+    !days.some(isInTaper) || [...days, ...planning.days.slice(-21).filter((day) => isMeantHard(planning, day))].filter(isInTaper).length === 1;
   const options = range(most + 1).flatMap((count) => combinations(suitable, count));
-  return maxBy(options.filter(areApart), (days) => sumBy(days, merit)) ?? [];
+  return maxBy(options.filter((days) => areApart(days) && leavesLongRide(days) && suitsTaper(days)), (days) => sumBy(days, merit)) ?? [];
 }
 
 function layOutWeek(planning: Planning, week: Day[]): void {
@@ -144,7 +157,8 @@ function layOutWeek(planning: Planning, week: Day[]): void {
   const hardDays = hardDaysOf(planning, week, menu.length, longDay);
   for (const [place, day] of hardDays.entries()) {
     const isGentle = day.stage === 'basics' || day.stage === 'comeback';
-    const family = isGentle ? persona.picks.gentle : menu[place].purpose;
+    const { purpose } = day.stage === 'taper' ? menuOf(planning, day)[0] : menu[place];
+    const family = isGentle ? persona.picks.gentle : purpose;
     day.slot = { ...menu[place], family, minutes: day.freeMinutes, mayBeHard: true };
   }
 

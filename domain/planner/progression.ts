@@ -1,20 +1,20 @@
 // Fills a slot with the workout that the rider is ready for, taking each one before it as completed.
-import { clamp, mapValues, median, sumBy } from 'es-toolkit';
+import { mapValues, sumBy } from 'es-toolkit';
 
 import type { Ability } from '../ability/ability';
 import { USUAL_STEP } from '../ability/outcome';
 import { daysBetween } from '../calendar';
-import { neededRideSec } from '../events/readiness';
 import { cappedHardSec } from '../plan/intensity';
 import { firstDifficulty } from '../plan/level-limits';
-import { FAMILY_ZONES, type IntervalSet, type Recipe, type TrainingZone } from '../plan/workout';
-import { EASY_VARIANTS, FOOD_FROM_MINUTES, LATE_EFFORTS, TEST_WITH_SPRINTS } from '../workouts/build';
+import { FAMILY_ZONES, type Recipe, type TrainingZone } from '../plan/workout';
+import { EASY_VARIANTS, TEST_WITH_SPRINTS } from '../workouts/build';
 import { chooseSet } from '../workouts/choose-set';
 import { type IntervalFamily, isIntervalFamily } from '../workouts/interval-families';
 import type { NotedWorkout } from '../workouts/notes';
-import { LATE_SHARE, recoverySpin } from '../workouts/refit';
+import { recoverySpin } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, type Slot, type Stage, weekOf } from './days';
+import { lateEfforts, LIGHT_DAY_MINUTES, practisedFuel } from './long-ride';
 import { BASICS_DAYS } from './outline';
 
 export interface Progression {
@@ -35,18 +35,17 @@ const STAGE_SHARES: Record<Stage, number> = {
   basics: 0.4,
   comeback: 0.4,
   recovery: 1,
-  easing: 0.8,
-  taper: 0.4,
+  easing: 0.75,
+  taper: 0.3,
 };
 const MINUTES = { test: 75, openers: 45, anyEasyRide: 120, reachStep: 15 };
 /** Of the long ride, for the week's other rides. */
 const SHORTER_RIDE_SHARE = 0.75;
 const RECENT_DAYS = 28;
-const CARBS_G = { step: 10, first: 40 };
 /** A warm-up's openers count towards the week's hard minutes. */
 const OPENERS_SEC = 90;
-/** Just under what makes a hard day. */
-const LIGHT_DAY_MINUTES = { steady: 14, attacks: 6 };
+/** The longest rides belong to the last ten weeks, but not to an event's last two. */
+const LONGEST_RIDES = { fromDaysOut: 70, untilDaysOut: 14, otherShare: 0.8 };
 
 export function startingProgression(planning: Planning, { zones, bestPct }: Ability): Progression {
   const { state, limits, days, todayIndex } = planning;
@@ -100,24 +99,20 @@ export function askedOf(planning: Planning, day: Day, { next }: Progression): nu
   return next[FAMILY_ZONES[family]] * shareOf(planning, day);
 }
 
-/** The long ride that the goal needs, in minutes. */
-export function neededMinutes({ goal, goalEvent, limits }: Planning): number {
-  if (goal.lateEfforts !== 'steady') return FOOD_FROM_MINUTES;
-  return goalEvent?.movingSec
-    ? roundMinutes(neededRideSec(goalEvent.movingSec) / 60, Math.ceil)
-    : limits.doses.endurance[0];
-}
-
 function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: Progression): number {
   if (day.isOneOff) return slot.minutes;
-  const reach = Math.min(reachMinutes, planning.limits.doses.endurance[1]);
+  const { fromDaysOut, untilDaysOut, otherShare } = LONGEST_RIDES;
+  const daysOut = daysBetween(day.date, planning.state.plan.end);
+  const reach = Math.min(reachMinutes, (daysOut > fromDaysOut ? otherShare : 1) * planning.limits.doses.endurance[1]);
   const week = weekOf(planning, day);
   const longest =
     week.find((other) => other.slot?.purpose === 'long_ride') ??
     week.findLast(({ minutes }) => week.every((other) => other.minutes <= minutes));
   const most =
     day === longest ? reach : Math.min(reach, Math.max(MINUTES.anyEasyRide, SHORTER_RIDE_SHARE * reach));
-  return Math.min(slot.minutes, roundMinutes(most));
+  const minutes = Math.min(slot.minutes, roundMinutes(most));
+  const isTooLate = planning.goalEvent && daysOut < untilDaysOut && minutes > MINUTES.anyEasyRide;
+  return isTooLate ? roundMinutes(otherShare * minutes) : minutes;
 }
 
 /** The week's time at 95% or more that is left for this day, with a first dose kept back for each later one. */
@@ -164,61 +159,6 @@ export function intervalRecipe(
   return chosen ?? { family: 'endurance', minutes };
 }
 
-/** They grow through the plan, and take the length of the course's climbs where it has some. */
-function lateEfforts(
-  planning: Planning,
-  day: Day,
-  slot: Slot,
-  minutes: number,
-): Pick<Recipe, 'set' | 'variant'> | undefined {
-  const { goal, goalEvent, persona, limits } = planning;
-  const isLoading = day.stage === 'loading' || day.stage === 'easing';
-  if (!goal.lateEfforts || !isLoading || day.ceiling !== 'none') return undefined;
-  const isAttacks = goal.lateEfforts === 'attacks';
-  if (isAttacks && day.phase === 'base') return undefined;
-
-  const pct = isAttacks ? 125 : persona.lateEffortPct[slot.mayBeHard ? 'hard' : 'light'];
-  const [dose] = limits.doses[isAttacks ? 'anaerobic' : pct >= 95 ? 'threshold' : 'sweet_spot'];
-  const workMinutes = Math.min(
-    dose * (day.phase === 'base' ? 0.6 : 1),
-    0.7 * LATE_SHARE * minutes,
-    pct >= 88 && !slot.mayBeHard ? LIGHT_DAY_MINUTES[goal.lateEfforts] : Infinity,
-    pct >= 95 ? hardSecLeft(planning, day) / 60 : Infinity,
-  );
-  const climbs = goalEvent?.climbsSec ?? [];
-  const usualMinutes = climbs.length > 0 ? clamp(median(climbs) / 60, 3, 30) : 12;
-  // Going round three shapes keeps one week's long ride from being the last one again.
-  const effortMinutes = isAttacks
-    ? [1, 0.75, 1.25][day.turn % 3]
-    : usualMinutes * [1, 0.75, 1.25][day.turn % 3];
-  const repeats = clamp((isAttacks ? Math.floor : Math.round)(workMinutes / effortMinutes), 1, 8);
-  const effortSec = isAttacks
-    ? effortMinutes * 60
-    : 60 * Math.floor(workMinutes / repeats - (day.turn % 3 === 1 ? 1 : 0));
-  if (workMinutes < 3 || effortSec < 45) return undefined;
-  const restSec = clamp(
-    60 * Math.floor((LATE_SHARE * minutes - (repeats * effortSec) / 60) / repeats),
-    60,
-    300,
-  );
-  const set: IntervalSet = { repeats, effortSec, restSec, pct };
-  return {
-    set,
-    variant: isAttacks ? LATE_EFFORTS.attacks : LATE_EFFORTS[climbs.length > 0 ? 'climbs' : 'steady'],
-  };
-}
-
-/** Long rides build to the event's figure a step at a time, starting high enough to rehearse it twice. */
-function carbsOf({ goalEvent, days }: Planning, day: Day, { carbsG }: Progression): Pick<Recipe, 'carbsG'> {
-  if (!goalEvent || goalEvent.carbsPerHour <= CARBS_G.first) return {};
-  const ridesLeft =
-    carbsG > 0 ? 0 : days.slice(day.index).filter(({ slot }) => slot?.family === 'long_ride').length;
-  const first = Math.max(CARBS_G.first, goalEvent.carbsPerHour - CARBS_G.step * (ridesLeft - 2));
-  return {
-    carbsG: Math.min(goalEvent.carbsPerHour, carbsG > 0 ? carbsG + CARBS_G.step : Math.min(60, first)),
-  };
-}
-
 /** As long as the day and the rider allow. The week is fitted to their fitness afterwards. */
 export function freshRecipe(planning: Planning, day: Day, slot: Slot, progression: Progression): Recipe {
   const { family } = slot;
@@ -238,6 +178,6 @@ export function freshRecipe(planning: Planning, day: Day, slot: Slot, progressio
   const dayNumber = daysBetween(planning.state.memory.firstDay, day.date);
   const variant = Math.abs(family === 'long_ride' ? day.turn : dayNumber) % EASY_VARIANTS;
   if (family !== 'long_ride') return { family, minutes, variant };
-  const fuel = minutes >= FOOD_FROM_MINUTES ? carbsOf(planning, day, progression) : {};
-  return { family, minutes, variant, ...lateEfforts(planning, day, slot, minutes), ...fuel };
+  const efforts = lateEfforts(planning, day, minutes, hardSecLeft(planning, day));
+  return { family, minutes, variant, ...efforts, ...practisedFuel(planning, day, minutes, progression.carbsG) };
 }

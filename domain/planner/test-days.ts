@@ -33,7 +33,7 @@ function canHoldTest(planning: Planning, week: Day[], day: Day): boolean {
   return (stage === 'loading' || stage === 'easing') && slot.mayBeHard;
 }
 
-/** A day that is rested, long enough for the full test, and not the week's long ride. */
+/** A day that is rested, long enough for the full test, clear of races, and not the week's long ride. */
 function merit(planning: Planning, week: Day[], day: Day): number {
   const { index, slot, minutes, stage } = day;
   const isTiring = (other: Day): boolean => isMeantHard(planning, other) || other.minutes >= 150;
@@ -44,6 +44,7 @@ function merit(planning: Planning, week: Day[], day: Day): number {
   return (
     (minutes >= FULL_TEST_MINUTES ? 100 : 0) -
     (isMeantHard(planning, planning.days[index - 2]) ? 200 : 0) -
+    (planning.days.slice(index, index + 4).some(({ hasEvent }) => hasEvent) ? 80 : 0) -
     (isLongest ? 50 : 0) -
     (isTiring(planning.days[index - 1]) ? 20 : 0) +
     (index % 7)

@@ -51,7 +51,7 @@ export function tradeOffsOf(planning: Planning): string[] {
       'You are free every day, but one day a week is kept for rest.',
     usable < weekMinutes && `At your level, a week holds at most ${limits.hoursPerWeek} hours.`,
     first < ENOUGH.time * usable &&
-      `Load has to rise gradually, so the plan doesn't use all of your time: the next full week holds ${minutesText(first)}${growth}.`,
+      `Load has to rise gradually, so not all of your time is used at first: the next full week holds ${minutesText(first)}${growth}.`,
     groupRides >= limits.hardDaysPerWeek &&
       `A group ride is a hard day, and your level allows ${limits.hardDaysPerWeek} a week, so the coach adds no intervals in a week with ${groupRides === 1 ? 'yours' : 'all of yours'}.`,
   ].flatMap((sentence) => sentence || []);

@@ -11,7 +11,7 @@ import { ease, type Excess, LESS_TIME, LESS_WORK, LIGHT_WEEK, spanOf, TAPER } fr
 /** Loading weeks stay this far inside the limits, so that an ordinary ride's extra load changes nothing. */
 const MARGIN = { rampShare: 0.9, tsb: 1.5 };
 /** Of the loading weeks' TSS. */
-const RECOVERY_SHARE = 0.68;
+const RECOVERY_SHARE = 0.65;
 /** Of the biggest week's time. The figures rest on a meta-analysis by Bosquet and others, 2007. */
 const TIME_SHARES = { easing: 0.8, taper: 0.56, leastTaper: 0.46 };
 /** Form on the event's morning. A rider with little fitness has little fatigue to shed. */

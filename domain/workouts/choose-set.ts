@@ -43,6 +43,7 @@ const FACTOR_MARGIN = 1.03;
 const FACTORS = range(80, 116).map((pct) => pct / 100);
 /** Once the hardest set that fits is reached, sets vary down to this share of it. */
 const VARIES_DOWN_TO = 0.88;
+const LONGEST_LONE_SEC = 15 * 60;
 const COST = { eachRecentUse: 0.09, unusualPct: 0.02, loneEffort: 0.06, manyEfforts: 0.02 };
 
 /** Short efforts follow the rider's own curve, a little: ordinary rides seldom show a true best. */
@@ -76,7 +77,7 @@ const candidatesOf = memoize(
     const all: Candidate[] = [];
     for (const effortSec of effortSecs) {
       for (const [place, pct] of pcts(effortSec).entries()) {
-        for (const count of range(repeats[0], repeats[1] + 1)) {
+        for (const count of range(effortSec > LONGEST_LONE_SEC ? 2 : repeats[0], repeats[1] + 1)) {
           const set = { repeats: count, effortSec, restSec: restSec(effortSec), pct: pct + shift };
           for (const variant of range(variantsOf(family)))
             all.push(candidate(family, set, variant, place * COST.unusualPct));
@@ -112,7 +113,7 @@ function costed(request: IntervalRequest): { candidate: Candidate; cost: number 
     const sameUses = uses.filter((other) => other.set?.pct === set.pct);
     return {
       candidate: each,
-      cost: miss + oddness + (COST.eachRecentUse * (uses.length + sameUses.length ** 3)) / 2,
+      cost: (wanted < request.difficulty ? miss / 2 : miss) + oddness + (COST.eachRecentUse * (uses.length + sameUses.length ** 3)) / 2,
     };
   });
 }

@@ -1,6 +1,5 @@
 import { and, between, eq, isNull, ne } from 'drizzle-orm';
 
-import { fileFormatsFor } from '@/contract/workout-files';
 import { type ActionResult, TIRED_REASON, type workoutRoutes } from '@/contract/workouts';
 import { USUAL_STEP } from '@/domain/ability/outcome';
 import { plusDays } from '@/domain/calendar';
@@ -135,11 +134,5 @@ export const workoutHandlers: Handlers<typeof workoutRoutes> = {
     }),
   completeWorkout: (call) => actOn(call, complete),
 
-  async getWorkoutFile({ ctx, rider, params, query: { format } }) {
-    const workout = await readWorkout(ctx.db, rider.id, params.id);
-    if (!fileFormatsFor(workout.intervals).includes(format)) {
-      throw new ApiError('invalid_input', 'Only a FIT file can hold heart-rate targets.');
-    }
-    return workoutFile(workout, format);
-  },
+  getWorkoutFile: async ({ ctx, rider, params, query }) => workoutFile(await readWorkout(ctx.db, rider.id, params.id), query.format),
 };
