@@ -1,4 +1,6 @@
 // A missed or skipped key workout moves to the first day within a week that can safely take it.
+import { sortBy } from 'es-toolkit';
+
 import { daysBetween } from '../calendar';
 import type { OriginalWorkout } from '../plan/changes';
 import { findViolations, illnessBefore } from '../plan/safety';
@@ -92,7 +94,8 @@ export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWo
     );
     const wanted = seen?.recipe ? { ...lost, recipe: seen.recipe } : lost;
     const hasBegun = !!seen && draft.locked.includes(seen);
-    const day = window.find((each) => {
+    // A long ride gives up its day only if no other in the week will do.
+    const day = sortBy(window, [({ slot, date }) => slot?.family === 'long_ride' && date !== seen?.date]).find((each) => {
       if (each.date < (seen?.date ?? '') || !canTake(planning, each, lost)) return false;
       if (!hasBegun || each.date !== state.today) return tryOn(planning, window, each, wanted);
       setSession(planning, each, wanted.recipe);

@@ -165,12 +165,7 @@ function pastIsFixed(before: PlanState, state: PlanState) {
   expect(past(state)).toEqual(expect.arrayContaining(past(before).filter(({ id }) => state.workouts.some((each) => each.id === id) || !before.workouts.find((each) => each.id === id).makeUpFor)));
 }
 
-test('the calendar keeps its promises through any sequence of happenings', () => {
-  const shortPlans = variedRiders.filter((setup) => (setup.events ?? []).every(({ date }) => date < '2027-08-01'));
-  fc.assert(
-    fc.property(shortPlans, fc.array(happening, { minLength: Number(process.env.MIN ?? 25), maxLength: 25, size: 'max' }), (setup, happenings) => {
-      const rider = aPlanRider(setup);
-      for (const each of happenings) {
+function live(rider: PlanRider, each) {
         const before = rider.state;
         const changeId = happen(rider, each);
         const { state } = rider;
@@ -200,8 +195,18 @@ test('the calendar keeps its promises through any sequence of happenings', () =>
           expect(rider.news().map(({ id }) => id)).not.toContain(changeId);
         }
         rider.state = state;
+}
+
+test('the calendar keeps its promises through any sequence of happenings', () => {
+  const shortPlans = variedRiders.filter((setup) => (setup.events ?? []).every(({ date }) => date < '2027-08-01'));
+  fc.assert(
+    fc.property(shortPlans, fc.array(happening, { minLength: 25, maxLength: 25 }), fc.context(), (setup, happenings, context) => {
+      const rider = aPlanRider(setup);
+      for (const each of happenings) {
+        context.log(`${rider.state.today} ${JSON.stringify(each)}`);
+        live(rider, each);
       }
     }),
-    { numRuns: Number(process.env.PROPERTY_RUNS ?? 20) },
+    { numRuns: Number(process.env.PROPERTY_RUNS ?? 20), endOnFailure: true },
   );
 });
