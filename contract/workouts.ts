@@ -97,7 +97,9 @@ export type Alternative = z.infer<typeof alternativeSchema>;
 const alternatives = z.array(alternativeSchema).describe('Up to three, the recommended one first.');
 const alternativeId = riderText('The workout', 200);
 
-const daySummarySchema = z.object({ title: z.string(), sec: z.int(), zone: zoneField }).nullable();
+const daySummarySchema = z
+  .object({ title: z.string(), sec: z.int(), zone: zoneField, isHard: z.boolean() })
+  .nullable();
 export const effectSchema = z.object({
   date: dateField,
   before: daySummarySchema,

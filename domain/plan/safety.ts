@@ -200,9 +200,8 @@ const LOAD_RULES = {
     const load = sumBy(lastDays(days, index, illness.dayBack), ({ tss }) => tss);
     return over(load, AFTER_ILLNESS.lightShare * earlierLoad, illness.dayBack);
   },
-  // Fatigue fades within days, so it is the last four that can do anything about it.
   form: (days, index, { lowestTsb }) =>
-    !days[index].isAroundEvent && under(days[index].ctl - days[index].atl, lowestTsb, 4),
+    !days[index].isAroundEvent && under(days[index].ctl - days[index].atl, lowestTsb, 7),
   ramp(days, index, { ctlRisePerWeek }) {
     const rise = days[index].ctl - days[index - 7].ctl;
     if (rise <= ctlRisePerWeek || days[index].isAroundEvent) return false;

@@ -8,7 +8,14 @@ import type { Recipe } from '../plan/workout';
 import { RANGES } from '../rider';
 import { isIntervalFamily } from '../workouts/interval-families';
 import type { NotedWorkout } from '../workouts/notes';
-import { leastMinutes, lightened, recoverySpin, resized, SHORTEST_LONG_RIDE_MINUTES, withoutEfforts } from '../workouts/refit';
+import {
+  leastMinutes,
+  lightened,
+  recoverySpin,
+  resized,
+  SHORTEST_LONG_RIDE_MINUTES,
+  withoutEfforts,
+} from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, project, setSession } from './days';
 import { neededMinutes } from './long-ride';
@@ -44,7 +51,8 @@ function shortenTo(floorOf: (recipe: Recipe, day: Day, planning: Planning) => nu
     const floor = Math.max(floorOf(recipe, day, planning), roundMinutes(leastMinutes(recipe), Math.ceil));
     if (recipe.minutes <= floor) return undefined;
     const minutes = Math.max(floor, roundMinutes(recipe.minutes - 1, Math.floor));
-    const spare = (recipe.minutes - floor) / Math.max(1, Math.min(isLight(day) ? 300 : day.minutes, 300) - floor);
+    const spare =
+      (recipe.minutes - floor) / Math.max(1, Math.min(isLight(day) ? 300 : day.minutes, 300) - floor);
     return { recipe: resized(recipe, minutes), rank: spare + (day.drafted ? 0 : 10) };
   };
 }
@@ -84,7 +92,10 @@ const shortenBigRide: Remedy = (session, ...rest) =>
   isHard(session) ? undefined : shorten(session, ...rest);
 
 export const LESS_TIME = [trim, shorten];
-export const LESS_WORK = [lighten, makeEasy];
+export const LESS_WORK: Remedy[] = [
+  lighten,
+  (session, ...rest) => (session.family === 'test' ? undefined : makeEasy(session, ...rest)),
+];
 export const LIGHT_WEEK = [trim, shorten, spin, dropEasy];
 export const TAPER = [trim, shorten, dropEasy, lighten, cut];
 const LESS_LOAD = [trim, shorten, shortenAny, spin, dropEasy, lighten, makeEasy, drop];

@@ -1,15 +1,15 @@
 // Gives each free day a purpose. It reads only the rider's facts, never their figures, so riding doesn't reshuffle a week.
-import { chunk, combinations, maxBy, minBy, range, sumBy } from 'es-toolkit';
+import { chunk, combinations, maxBy, minBy, range, sortBy, sumBy } from 'es-toolkit';
 
 import { isHardDay } from '../plan/intensity';
 import type { Persona } from '../plan/personas';
-import { isLost, type WorkoutFamily } from '../plan/workout';
+import { FAMILY_ZONES, isLost, type WorkoutFamily } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
 import { SHORTEST_LONG_RIDE_MINUTES } from '../workouts/refit';
 import type { Day, Planning, Slot } from './days';
 import { TAPER_DAYS } from './outline';
 
-const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 75, shortestLong: 90 };
+const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 60, ampleHard: 120, shortestLong: 90 };
 const KEY_WORKOUTS = 2;
 const DAYS_FOR_A_THIRD_HARD_DAY = 5;
 
@@ -65,6 +65,10 @@ function usedPurposes({ fixed }: Planning, week: Day[]): (WorkoutFamily | null)[
     .map(({ purpose }) => purpose);
 }
 
+function familyOf({ picks }: Persona, entry: string): WorkoutFamily {
+  return entry in picks ? picks[entry as keyof typeof picks] : (entry as WorkoutFamily);
+}
+
 type MenuEntry = Pick<Slot, 'purpose' | 'isKey'>;
 
 function menuOf(planning: Planning, { phase, turn }: Day): MenuEntry[] {
@@ -72,12 +76,10 @@ function menuOf(planning: Planning, { phase, turn }: Day): MenuEntry[] {
   const lists = phase === 'base' || phase === 'build' ? goal[phase] : (goal.peak ?? goal.build);
   return lists
     .slice(0, state.availability.length >= DAYS_FOR_A_THIRD_HARD_DAY ? undefined : KEY_WORKOUTS)
-    .map((list, place) => {
-      const entry = list[turn % list.length];
-      const purpose =
-        entry in persona.picks ? persona.picks[entry as keyof Persona['picks']] : (entry as WorkoutFamily);
-      return { purpose, isKey: place < KEY_WORKOUTS };
-    });
+    .map((list, place) => ({
+      purpose: familyOf(persona, list[turn % list.length]),
+      isKey: place < KEY_WORKOUTS,
+    }));
 }
 
 function menuLeft(planning: Planning, week: Day[], day: Day): MenuEntry[] {
@@ -100,7 +102,9 @@ function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefine
   const longest = maxBy(suitable.toReversed(), ({ freeMinutes }) => freeMinutes);
   const least = planning.goal.lateEfforts === 'steady' ? SHORTEST_LONG_RIDE_MINUTES : MINUTES.shortestLong;
   // A longer group ride or interval day is the week's long ride already, and a much shorter day than the usual one is no long ride.
-  const pastMinutes = week.filter(({ fixed }) => fixed.some(({ purpose }) => isOnMenu(purpose))).map(({ minutes }) => minutes);
+  const pastMinutes = week
+    .filter(({ fixed }) => fixed.some(({ purpose }) => isOnMenu(purpose)))
+    .map(({ minutes }) => minutes);
   const groupMinutes = week
     .flatMap(({ fixed }) => fixed.filter(({ family }) => family === 'group_ride'))
     .map(({ recipe }) => recipe.minutes);
@@ -137,12 +141,20 @@ function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day 
     days.every(({ index }) => days.every((other) => (other.index - index + 7) % 7 !== 1));
   const hardAlready = week.filter((day) => isMeantHard(planning, day)).length;
   const leavesLongRide = (days: Day[]): boolean =>
-    hardAlready + days.length <= KEY_WORKOUTS || days.every((day) => daysAfterLong(day) > 1 || Number.isNaN(longIndex));
+    hardAlready + days.length <= KEY_WORKOUTS ||
+    days.every((day) => daysAfterLong(day) > 1 || Number.isNaN(longIndex));
   const isInTaper = ({ stage, date }: Day): boolean => stage === 'taper' && date < state.plan.end;
   const suitsTaper = (days: Day[]): boolean =>
-    !days.some(isInTaper) || [...days, ...planning.days.slice(-21).filter((day) => isMeantHard(planning, day))].filter(isInTaper).length === 1;
+    !days.some(isInTaper) ||
+    [...days, ...planning.days.slice(-21).filter((day) => isMeantHard(planning, day))].filter(isInTaper)
+      .length === 1;
   const options = range(most + 1).flatMap((count) => combinations(suitable, count));
-  return maxBy(options.filter((days) => areApart(days) && leavesLongRide(days) && suitsTaper(days)), (days) => sumBy(days, merit)) ?? [];
+  return (
+    maxBy(
+      options.filter((days) => areApart(days) && leavesLongRide(days) && suitsTaper(days)),
+      (days) => sumBy(days, merit),
+    ) ?? []
+  );
 }
 
 function layOutWeek(planning: Planning, week: Day[]): void {
@@ -155,11 +167,18 @@ function layOutWeek(planning: Planning, week: Day[]): void {
   const longDay = longDayOf(planning, week, open);
   const menu = menuLeft(planning, week, open[0]);
   const hardDays = hardDaysOf(planning, week, menu.length, longDay);
-  for (const [place, day] of hardDays.entries()) {
+  // Each zone keeps to its day from week to week, and the goal's own has the longest.
+  const zones = goal.build.flat().map((entry) => FAMILY_ZONES[familyOf(persona, entry)]);
+  const chosen = sortBy(menu.slice(0, hardDays.length), [
+    ({ purpose }) => [...zones, FAMILY_ZONES[purpose]].indexOf(FAMILY_ZONES[purpose]),
+  ]);
+  for (const [place, day] of sortBy(hardDays, [
+    ({ freeMinutes }) => -Math.min(freeMinutes, MINUTES.ampleHard),
+  ]).entries()) {
     const isGentle = day.stage === 'basics' || day.stage === 'comeback';
-    const { purpose } = day.stage === 'taper' ? menuOf(planning, day)[0] : menu[place];
+    const { purpose } = day.stage === 'taper' ? menuOf(planning, day)[0] : chosen[place];
     const family = isGentle ? persona.picks.gentle : purpose;
-    day.slot = { ...menu[place], family, minutes: day.freeMinutes, mayBeHard: true };
+    day.slot = { ...chosen[place], family, minutes: day.freeMinutes, mayBeHard: true };
   }
 
   if (!longDay || hardDays.includes(longDay)) return;
@@ -184,7 +203,7 @@ function placeOpeners({ days }: Planning): void {
     const last = days
       .slice(Math.max(0, index - (event.priority === 'A' ? TAPER_DAYS : 3)), index)
       .findLast(({ slot }) => slot);
-    if (last?.slot?.family === 'endurance' && !last.isAroundEvent)
+    if (last?.slot?.family === 'endurance' && !last.isAroundEvent && last.stage !== 'basics')
       last.slot = { ...last.slot, family: 'openers', purpose: 'openers' };
   }
 }

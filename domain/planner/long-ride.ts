@@ -21,25 +21,38 @@ const CARBS_G = { step: 10, first: 40, mostUnpractised: 60 };
 /** The long ride that the goal needs, in minutes. */
 export function neededMinutes({ goal, goalEvent, limits }: Planning): number {
   if (goal.lateEfforts !== 'steady') return FOOD_FROM_MINUTES;
-  return goalEvent?.movingSec ? roundMinutes(neededRideSec(goalEvent.movingSec) / 60, Math.ceil) : limits.doses.endurance[0];
+  return goalEvent?.movingSec
+    ? roundMinutes(neededRideSec(goalEvent.movingSec) / 60, Math.ceil)
+    : limits.doses.endurance[0];
 }
 
 /** They grow through the plan, and take the length of the course's climbs. `hardSec` is what the week has left at 95% or more. */
-export function lateEfforts(planning: Planning, day: Day, minutes: number, hardSec: number): Pick<Recipe, 'set' | 'variant'> {
+export function lateEfforts(
+  planning: Planning,
+  day: Day,
+  minutes: number,
+  hardSec: number,
+): Pick<Recipe, 'set' | 'variant'> {
   const { goal, goalEvent, persona, limits, state } = planning;
   const kind = goal.lateEfforts;
   const isLoading = day.stage === 'loading' || day.stage === 'easing';
-  if (!kind || !isLoading || day.ceiling !== 'none' || (kind === 'attacks' && day.phase === 'base')) return {};
+  if (!kind || !isLoading || day.ceiling !== 'none' || (kind === 'attacks' && day.phase === 'base'))
+    return {};
 
   const climbs = kind === 'steady' ? (goalEvent?.climbsSec ?? []) : [];
   const usualMinutes = climbs.length > 0 ? median(climbs) / 60 : EFFORT_MINUTES.usual;
-  const intervalMinutes = sumBy(weekOf(planning, day), ({ session }) => (session ? workSec(session.steps) : 0)) / 60;
+  const intervalMinutes =
+    sumBy(weekOf(planning, day), ({ session }) => (session ? workSec(session.steps) : 0)) / 60;
   // Tempo suits a light day or a long climb, but never outweighs the week's intervals.
-  const isTempo = (!day.slot?.mayBeHard || usualMinutes > EFFORT_MINUTES.longest) && intervalMinutes > LIGHT_DAY_MINUTES.steady;
+  const isTempo =
+    (!day.slot?.mayBeHard || usualMinutes > EFFORT_MINUTES.longest) &&
+    intervalMinutes > LIGHT_DAY_MINUTES.steady;
   const pct = kind === 'attacks' ? ATTACK_PCT : persona.lateEffortPct[isTempo ? 'light' : 'hard'];
 
-  const [first, most] = limits.doses[kind === 'attacks' ? 'anaerobic' : pct >= 95 ? 'threshold' : 'sweet_spot'];
-  const progress = daysBetween(state.plan.goalStart, day.date) / daysBetween(state.plan.goalStart, state.plan.end);
+  const [first, most] =
+    limits.doses[kind === 'attacks' ? 'anaerobic' : pct >= 95 ? 'threshold' : 'sweet_spot'];
+  const progress =
+    daysBetween(state.plan.goalStart, day.date) / daysBetween(state.plan.goalStart, state.plan.end);
   const workMinutes = Math.min(
     0.6 * first + progress * (most - 0.6 * first),
     0.75 * LATE_SHARE * minutes,
@@ -49,19 +62,34 @@ export function lateEfforts(planning: Planning, day: Day, minutes: number, hardS
   if (workMinutes < 3) return {};
 
   const lengthShare = LENGTH_SHARES[day.turn % LENGTH_SHARES.length];
-  const wanted = kind === 'attacks' ? 1.5 * lengthShare : Math.max(2, lengthShare * Math.min(usualMinutes, EFFORT_MINUTES.longest, workMinutes));
+  const wanted =
+    kind === 'attacks'
+      ? 1.5 * lengthShare
+      : Math.max(2, lengthShare * Math.min(usualMinutes, EFFORT_MINUTES.longest, workMinutes));
   const repeats = clamp(Math.ceil(workMinutes / wanted - 0.2), 1, 8);
   const unitSec = kind === 'attacks' ? 15 : workMinutes / repeats >= 20 ? 300 : 60;
   const effortSec = unitSec * Math.floor((60 * workMinutes) / repeats / unitSec);
   const restSec = clamp(60 * Math.floor((LATE_SHARE * minutes - workMinutes) / repeats), 60, 300);
-  return { set: { repeats, effortSec, restSec, pct }, variant: LATE_EFFORTS[climbs.length > 0 ? 'climbs' : kind] };
+  return {
+    set: { repeats, effortSec, restSec, pct },
+    variant: LATE_EFFORTS[climbs.length > 0 ? 'climbs' : kind],
+  };
 }
 
 /** Long rides build to the event's figure a step at a time from `lastG`, starting high enough to rehearse it twice. */
-export function practisedFuel({ goalEvent, days }: Planning, day: Day, minutes: number, lastG: number): Pick<Recipe, 'carbsG'> {
+export function practisedFuel(
+  { goalEvent, days }: Planning,
+  day: Day,
+  minutes: number,
+  lastG: number,
+): Pick<Recipe, 'carbsG'> {
   if (!goalEvent || goalEvent.carbsPerHour <= CARBS_G.first || minutes < FOOD_FROM_MINUTES) return {};
   if (lastG > 0) return { carbsG: Math.min(goalEvent.carbsPerHour, lastG + CARBS_G.step) };
   const ridesLeft = days.slice(day.index).filter(({ slot }) => slot?.family === 'long_ride').length;
-  const first = clamp(goalEvent.carbsPerHour - CARBS_G.step * (ridesLeft - 2), CARBS_G.first, CARBS_G.mostUnpractised);
+  const first = clamp(
+    goalEvent.carbsPerHour - CARBS_G.step * (ridesLeft - 2),
+    CARBS_G.first,
+    CARBS_G.mostUnpractised,
+  );
   return { carbsG: Math.min(goalEvent.carbsPerHour, first) };
 }

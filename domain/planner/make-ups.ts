@@ -2,7 +2,7 @@
 import { sortBy } from 'es-toolkit';
 
 import { daysBetween } from '../calendar';
-import type { OriginalWorkout } from '../plan/changes';
+import { inForce, type OriginalWorkout } from '../plan/changes';
 import { findViolations, illnessBefore } from '../plan/safety';
 import { FAMILY_ZONES } from '../plan/workout';
 import { leastMinutes, resized } from '../workouts/refit';
@@ -17,10 +17,11 @@ const LEAST_LONG_SHARE = 0.7;
 
 /** The key workouts that call for a make-up, whether or not they have one. */
 export function owedWorkouts({ state, days }: Planning): OriginalWorkout[] {
+  const restartedOn = inForce(state.changes, 'restart').at(-1)?.cause.from ?? '';
   return days.flatMap((day) =>
     day.fixed.flatMap((workout) => {
       const lost = unridden(workout);
-      if (!lost || lost.makeUpFor || day.timeOff) return [];
+      if (!lost || lost.makeUpFor || day.timeOff || day.date < restartedOn) return [];
       const wasMatched = (state.ridden.get(day.date)?.tss ?? 0) >= workout.plannedTss && workout === lost;
       const isDeclined = state.changes.some(
         ({ cause, isUndone }) => isUndone && cause.kind === 'missed' && cause.workoutId === lost.id,
@@ -40,7 +41,7 @@ function canTake({ days }: Planning, day: Day, lost: OriginalWorkout): boolean {
     gap < 1 ||
     gap > MAKE_UP_DAYS ||
     day.ceiling !== 'none' ||
-    day.stage === 'taper'
+    ['taper', 'comeback'].includes(day.stage)
   )
     return false;
   // Nothing is made up after an illness.
@@ -95,9 +96,12 @@ export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWo
     const wanted = seen?.recipe ? { ...lost, recipe: seen.recipe } : lost;
     const hasBegun = !!seen && draft.locked.includes(seen);
     // A long ride gives up its day only if no other in the week will do.
-    const day = sortBy(window, [({ slot, date }) => slot?.family === 'long_ride' && date !== seen?.date]).find((each) => {
+    const day = sortBy(window, [
+      ({ slot, date }) => slot?.family === 'long_ride' && date !== seen?.date,
+    ]).find((each) => {
       if (each.date < (seen?.date ?? '') || !canTake(planning, each, lost)) return false;
-      if (!hasBegun || each.date !== state.today) return tryOn(planning, window, each, wanted);
+      if (!hasBegun || each.date !== state.today)
+        return !each.isLocked && tryOn(planning, window, each, wanted);
       setSession(planning, each, wanted.recipe);
       return true;
     });

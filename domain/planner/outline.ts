@@ -42,8 +42,10 @@ function markDays({ state, days, weekMinutes }: Planning): void {
       daysBetween(from, to) + 1 >= (kind === 'ill' ? AFTER_ILLNESS.lightFromDays : LONG_BREAK_DAYS);
     if (isLong) mark(days, indexOf(to) + 1, 7, { stage: 'comeback' });
   }
-  for (const { cause } of inForce(changes, 'restart', 'recovery_week'))
-    mark(days, indexOf(cause.from), 7, { stage: cause.kind === 'restart' ? 'comeback' : 'recovery' });
+  for (const { cause } of inForce(changes, 'restart'))
+    mark(days, indexOf(cause.from), 7, { stage: 'comeback' });
+  for (const { cause } of inForce(changes, 'recovery_week'))
+    mark(days, indexOf(cause.from), 7, { stage: 'recovery', ceiling: 'not_hard' });
   if (plan.goal.kind === 'focus') mark(days, end - 6, 7, { stage: 'recovery' });
   else {
     if (weekMinutes >= FROM_WEEK_MINUTES.easing)

@@ -20,6 +20,8 @@ import { BASICS_DAYS } from './outline';
 export interface Progression {
   /** The difficulty of the next workout in each zone. */
   next: Record<TrainingZone, number>;
+  /** The hardest workout in each zone that the plan holds before this day. */
+  hardest: Partial<Record<TrainingZone, number>>;
   /** The longest ride that the rider is ready for. */
   reachMinutes: number;
   /** What the last long ride practised, in grams an hour. */
@@ -58,6 +60,7 @@ export function startingProgression(planning: Planning, { zones, bestPct }: Abil
     );
   return {
     next,
+    hardest: {},
     reachMinutes: Math.max(limits.doses.endurance[0], (60 * (zones.endurance?.next ?? 0)) / hourTss),
     carbsG: past.findLast(({ recipe }) => recipe.carbsG)?.recipe.carbsG ?? 0,
     recent: past.filter(({ recipe }) => recipe.set),
@@ -73,12 +76,13 @@ export function after(
   isEased: boolean,
 ): Progression {
   const { zone, difficulty, family, recipe } = workout;
-  const { next, reachMinutes, carbsG, recent } = progression;
+  const { next, hardest, reachMinutes, carbsG, recent } = progression;
   if (family === 'test' || family === 'group_ride') return progression;
   const grown = Math.max(recipe.minutes * USUAL_STEP, recipe.minutes + MINUTES.reachStep);
   return {
     ...progression,
     next: { ...next, [zone]: Math.max(next[zone], isEased ? difficulty : difficulty * USUAL_STEP) },
+    hardest: { ...hardest, [zone]: Math.max(hardest[zone] ?? 0, difficulty) },
     reachMinutes: Math.max(reachMinutes, grown),
     carbsG: recipe.carbsG ?? carbsG,
     recent: recipe.set
@@ -103,7 +107,10 @@ function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: P
   if (day.isOneOff) return slot.minutes;
   const { fromDaysOut, untilDaysOut, otherShare } = LONGEST_RIDES;
   const daysOut = daysBetween(day.date, planning.state.plan.end);
-  const reach = Math.min(reachMinutes, (daysOut > fromDaysOut ? otherShare : 1) * planning.limits.doses.endurance[1]);
+  const reach = Math.min(
+    reachMinutes,
+    (daysOut > fromDaysOut ? otherShare : 1) * planning.limits.doses.endurance[1],
+  );
   const week = weekOf(planning, day);
   const longest =
     week.find((other) => other.slot?.purpose === 'long_ride') ??
@@ -116,9 +123,15 @@ function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: P
 }
 
 /** The week's time at 95% or more that is left for this day, with a first dose kept back for each later one. */
-function hardSecLeft(planning: Planning, day: Day): number {
-  const { limits, persona, weekMinutes } = planning;
+function hardSecLeft(planning: Planning, day: Day, progression: Progression): number {
+  const { limits, persona } = planning;
   const week = weekOf(planning, day);
+  const weekMinutes = sumBy(
+    week,
+    (other) =>
+      sumBy(other.fixed, ({ recipe }) => recipe.minutes) +
+      (other.slot ? minutesOf(planning, other, other.slot, progression) : 0),
+  );
   const weekSec = 60 * Math.min(limits.hardMinutesPerWeek, persona.mostHardShare * weekMinutes);
   const spent = sumBy(week, (other) => (other === day ? 0 : sumBy(other.workouts, cappedHardSec)));
   const later = week.filter(
@@ -148,9 +161,11 @@ export function intervalRecipe(
     family,
     minutes,
     difficulty: askedOf(planning, day, progression) ?? 3,
+    hardestSoFar:
+      day.stage === 'loading' && family !== 'openers' ? progression.hardest[FAMILY_ZONES[family]] : undefined,
     factor: planning.calibration.factor,
     limits: planning.limits,
-    hardSec: hardSecLeft(planning, day),
+    hardSec: hardSecLeft(planning, day, progression),
     bestPct: progression.bestPct,
     recent: progression.recent
       .filter(({ index }) => day.index - index < RECENT_DAYS)
@@ -167,7 +182,7 @@ export function freshRecipe(planning: Planning, day: Day, slot: Slot, progressio
   if (family === 'openers')
     return intervalRecipe(planning, day, progression, {
       family,
-      minutes: Math.min(minutes, MINUTES.openers),
+      minutes: day.ceiling === 'easy' ? Math.min(minutes, MINUTES.openers) : minutes,
     });
   if (isIntervalFamily(family)) return intervalRecipe(planning, day, progression, { family, minutes });
   if (family === 'test') {
@@ -178,6 +193,12 @@ export function freshRecipe(planning: Planning, day: Day, slot: Slot, progressio
   const dayNumber = daysBetween(planning.state.memory.firstDay, day.date);
   const variant = Math.abs(family === 'long_ride' ? day.turn : dayNumber) % EASY_VARIANTS;
   if (family !== 'long_ride') return { family, minutes, variant };
-  const efforts = lateEfforts(planning, day, minutes, hardSecLeft(planning, day));
-  return { family, minutes, variant, ...efforts, ...practisedFuel(planning, day, minutes, progression.carbsG) };
+  const efforts = lateEfforts(planning, day, minutes, hardSecLeft(planning, day, progression));
+  return {
+    family,
+    minutes,
+    variant,
+    ...efforts,
+    ...practisedFuel(planning, day, minutes, progression.carbsG),
+  };
 }

@@ -1,12 +1,14 @@
 // How much a stretch of days should hold. These are the coach's aims: the safety rules are checked afterwards.
 import { chunk, groupBy, mean, sumBy } from 'es-toolkit';
 
+import { daysBetween, plusDays } from '../calendar';
 import { afterRest } from '../load/fitness';
-import { intensityMix } from '../plan/intensity';
+import { cappedHardSec } from '../plan/intensity';
 import { checkLoad } from '../plan/safety';
 import type { PrescribedWorkout } from '../plan/workout';
 import type { Day, Planning, Stage } from './days';
 import { ease, type Excess, LESS_TIME, LESS_WORK, LIGHT_WEEK, spanOf, TAPER } from './ease';
+import { TAPER_DAYS } from './outline';
 
 /** Loading weeks stay this far inside the limits, so that an ordinary ride's extra load changes nothing. */
 const MARGIN = { rampShare: 0.9, tsb: 1.5 };
@@ -68,12 +70,12 @@ function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean
     return [() => tssOf(days) > mostTss && excess(days, LIGHT_WEEK)];
   }
   if (stage === 'easing' || stage === 'taper') {
-    const mostSec = TIME_SHARES[stage] * share * biggestSec(planning, days[0]);
+    const mostSec = TIME_SHARES[stage] * share * biggestSec(planning);
     return [() => secOf(days) > mostSec && excess(days, stage === 'taper' ? TAPER : LESS_TIME)];
   }
   const rise = stage === 'comeback' ? 0 : MARGIN.rampShare * limits.ctlRisePerWeek;
   const mostTss = share * weekTssFor(planning.days[days[0].index - 1].ctl, rise);
-  const hardSec = (): number => sumBy(days.flatMap(planned), ({ steps }) => intensityMix(steps).hardSec);
+  const hardSec = (): number => sumBy(days.flatMap(planned), cappedHardSec);
   return [
     () => isNew && tssOf(days) > mostTss && excess(days, LESS_TIME),
     () =>
@@ -83,8 +85,10 @@ function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean
   ];
 }
 
-function biggestSec(planning: Planning, first: Day): number {
-  return Math.max(...weeksBefore(planning, first).map(secOf)) || planning.weekMinutes * 60;
+function biggestSec(planning: Planning): number {
+  const { days, state, weekMinutes } = planning;
+  const lastFortnight = days[daysBetween(days[0].date, state.plan.end) - 2 * TAPER_DAYS];
+  return Math.max(0, ...weeksBefore(planning, lastFortnight).map(secOf)) || weekMinutes * 60;
 }
 
 /** If the rider would not be fresh for the event, the taper goes deeper, and then the week before it eases. */
@@ -94,7 +98,7 @@ function freshnessAims(planning: Planning, window: Day[]): Aim[] {
   const eve = planning.days[taper[taper.length - 1].index - 1];
   const isTired = (): boolean =>
     eve.ctl - eve.atl < (eve.ctl >= EVENT_TSB.fromCtl ? EVENT_TSB.fit : EVENT_TSB.unfit);
-  const leastSec = TIME_SHARES.leastTaper * weekShare(planning, taper) * biggestSec(planning, taper[0]);
+  const leastSec = TIME_SHARES.leastTaper * weekShare(planning, taper) * biggestSec(planning);
   const before = window.filter((day) => !taper.includes(day));
   return [
     () => isTired() && secOf(taper) > leastSec && excess(taper, LESS_TIME),
@@ -127,7 +131,9 @@ export function fitVolume(planning: Planning, window: Day[]): void {
     }
     if (isNew)
       for (const { from, to, rule } of checkLoad(days, spanOf(window), inside)) {
-        if (rule === 'ramp' || rule === 'form') yield { from, to, remedies: LESS_TIME };
+        if (rule === 'ramp') yield { from, to, remedies: LESS_TIME };
+        // Fatigue fades within days, so the last few can do the most about it.
+        if (rule === 'form') yield { from: plusDays(to, -3), to, remedies: LESS_TIME };
       }
   });
 }

@@ -12,6 +12,8 @@ import { INTERVAL_FAMILIES, type IntervalFamily, setParts, variantsOf } from './
 export interface IntervalRequest {
   family: IntervalFamily;
   difficulty: number;
+  /** The hardest that the rider has done. A set goes beyond it while it can, and never falls far below. */
+  hardestSoFar?: number;
   /** Of the whole workout. */
   minutes: number;
   /** The rider's target factor. */
@@ -42,7 +44,8 @@ interface Candidate {
 const FACTOR_MARGIN = 1.03;
 const FACTORS = range(80, 116).map((pct) => pct / 100);
 /** Once the hardest set that fits is reached, sets vary down to this share of it. */
-const VARIES_DOWN_TO = 0.88;
+const VARIES_DOWN_TO = 0.86;
+const STILL_RISES = 1.02;
 const LONGEST_LONE_SEC = 15 * 60;
 const COST = { eachRecentUse: 0.09, unusualPct: 0.02, loneEffort: 0.06, manyEfforts: 0.02 };
 
@@ -98,11 +101,18 @@ function costed(request: IntervalRequest): { candidate: Candidate; cost: number 
       each.mostFactor >= factor * FACTOR_MARGIN &&
       (!limits || doseShare(each.steps, limits) <= 1),
   );
-  const wanted = Math.min(request.difficulty, Math.max(...fitting.map(({ difficulty }) => difficulty)));
+  const most = Math.max(...fitting.map(({ difficulty }) => difficulty));
+  const wanted = Math.min(request.difficulty, most);
+  const { hardestSoFar = 0 } = request;
+  const least =
+    most > STILL_RISES * hardestSoFar
+      ? 1.01 * hardestSoFar
+      : Math.min(0.95 * most, VARIES_DOWN_TO * hardestSoFar);
   const alike = recent.filter((recipe) => recipe.family === family);
   return fitting.map((each) => {
     const { set, variant, difficulty, oddness } = each;
     const miss = Math.abs(Math.log(difficulty / wanted));
+    if (difficulty < least) return { candidate: each, cost: 2 + miss };
     if (miss > -Math.log(VARIES_DOWN_TO)) return { candidate: each, cost: 1 + miss };
     const uses = alike.filter(
       (other) =>
@@ -113,7 +123,10 @@ function costed(request: IntervalRequest): { candidate: Candidate; cost: number 
     const sameUses = uses.filter((other) => other.set?.pct === set.pct);
     return {
       candidate: each,
-      cost: (wanted < request.difficulty ? miss / 2 : miss) + oddness + (COST.eachRecentUse * (uses.length + sameUses.length ** 3)) / 2,
+      cost:
+        (wanted < request.difficulty ? miss / 2 : miss) +
+        oddness +
+        (COST.eachRecentUse * (uses.length + sameUses.length ** 3)) / 2,
     };
   });
 }

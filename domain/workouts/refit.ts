@@ -17,7 +17,9 @@ const LONGEST_SPIN_MINUTES = 45;
 const setSecs = new WeakMap<IntervalSet, number>();
 
 function setSec({ family, set, variant }: Pick<Recipe, 'family' | 'variant'> & { set: IntervalSet }): number {
-  const sec = setSecs.get(set) ?? partsSec(isIntervalFamily(family) ? setParts(family, set, variant) : lateEfforts(set));
+  const sec =
+    setSecs.get(set) ??
+    partsSec(isIntervalFamily(family) ? setParts(family, set, variant) : lateEfforts(set));
   setSecs.set(set, sec);
   return sec;
 }

@@ -1,5 +1,5 @@
 import { and, between, desc, eq, lt, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 
 import type { PlanChange, SetDay } from '@/contract/plans';
 import type { ReplyOf } from '@/contract/routes';
@@ -72,7 +72,7 @@ export function setDaysBetween(
 export function shownEffects(effects: Effect[], today: LocalDate): ShownEffect[] {
   return effects
     .filter(({ isOutdated }) => !isOutdated)
-    .map((effect) => ({ ...effect, ...effectWords(effect, today) }));
+    .map((effect) => ({ ...omit(effect, ['isOutdated']), ...effectWords(effect, today) }));
 }
 
 export function shownChange(change: ListedChange, today: LocalDate): PlanChange {

@@ -1,5 +1,5 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-import { mapValues } from 'es-toolkit';
+import { mapValues, omit } from 'es-toolkit';
 
 import type { Alternative } from '@/contract/workouts';
 import type { LocalDate } from '@/domain/calendar';
@@ -54,7 +54,7 @@ export async function readLibraryRider(db: Queryable, riderId: string, today: Lo
 
 export function offered(workout: NotedWorkout, { persona }: Browser): Alternative {
   return {
-    ...workout,
+    ...omit(workout, ['recipe', 'difficulty']),
     id: idOf(workout.recipe),
     note: plainNote(workout, persona),
     carbsG: carbsOf(workout),

@@ -134,5 +134,6 @@ export const workoutHandlers: Handlers<typeof workoutRoutes> = {
     }),
   completeWorkout: (call) => actOn(call, complete),
 
-  getWorkoutFile: async ({ ctx, rider, params, query }) => workoutFile(await readWorkout(ctx.db, rider.id, params.id), query.format),
+  getWorkoutFile: async ({ ctx, rider, params, query }) =>
+    workoutFile(await readWorkout(ctx.db, rider.id, params.id), query.format),
 };

@@ -14,7 +14,10 @@ const BY_POWER = { ftpW: 250, thresholdHr: 160, maxHr: 180, factor: 1 };
 const BY_HEART_RATE = { ...BY_POWER, ftpW: null };
 
 function workoutOf(structure, calibration = BY_POWER, template = 'Hold {main}.') {
-  const workout = prescribe({ title: 'Steps', family: 'threshold', structure, recipe: { family: 'threshold', minutes: 60 } }, calibration);
+  const workout = prescribe(
+    { title: 'Steps', family: 'threshold', structure, recipe: { family: 'threshold', minutes: 60 } },
+    calibration,
+  );
   return { ...workout, note: renderNote([template], workout) };
 }
 
@@ -24,7 +27,8 @@ describe('prescribe', () => {
     fc.assert(
       fc.property(fc.array(step, { minLength: 1 }), fc.integer({ min: 80, max: 110 }), (steps, factorPct) => {
         const calibration = { ...BY_POWER, factor: factorPct / 100 };
-        const workout = workoutOf(steps.map(([sec, pct]) => effortStep(sec, pct)),
+        const workout = workoutOf(
+          steps.map(([sec, pct]) => effortStep(sec, pct)),
           calibration,
         );
         const ridden = workout.intervals.flatMap((interval) =>
@@ -48,7 +52,13 @@ describe('prescribe', () => {
     ['after a 5% cut', { ...BY_POWER, factor: 0.95 }, '30 min at 225–250 W, for 60 TSS.'],
     ['after a switch to heart rate', BY_HEART_RATE, '30 min at 152–168 bpm, for 69 TSS.'],
   ])('keeps the note true %s', (_, calibration, note) => {
-    const steps = [easyStep('warm_up', 600, 60), effortStep(900, 100), recoveryStep(300), effortStep(900, 100), recoveryStep(300)];
+    const steps = [
+      easyStep('warm_up', 600, 60),
+      effortStep(900, 100),
+      recoveryStep(300),
+      effortStep(900, 100),
+      recoveryStep(300),
+    ];
     expect(workoutOf(steps, calibration, '{work} at {main}, for {load}.').note).toBe(note);
   });
 

@@ -11,7 +11,16 @@ import { stepsOf } from '../workout';
 
 const CALIBRATION = { ftpW: 250, thresholdHr: null, maxHr: null, factor: 1 };
 const WORKOUTS = {
-  H: [prescribe(build({ family: 'sweet_spot', minutes: 60, set: { repeats: 3, effortSec: 600, restSec: 180, pct: 90 } }), CALIBRATION)],
+  H: [
+    prescribe(
+      build({
+        family: 'sweet_spot',
+        minutes: 60,
+        set: { repeats: 3, effortSec: 600, restSec: 180, pct: 90 },
+      }),
+      CALIBRATION,
+    ),
+  ],
   e: [prescribe(build({ family: 'endurance', minutes: 60 }), CALIBRATION)],
   L: [prescribe(build({ family: 'long_ride', minutes: 180 }), CALIBRATION)],
 };
@@ -50,11 +59,17 @@ test.each([
   ['threshold', 2, 1200, 300, 27.3],
   ['vo2_max', 5, 180, 180, 7.5],
   ['anaerobic', 5, 60, 180, 1.6],
-] as const)('in %s, %d efforts of %d s with %d s of rest have a difficulty of %d', (zone, times, sec, restSec, difficulty) => {
-  expect(Math.abs(repeatsDifficulty(zone, times, sec, restSec) - difficulty)).toBeLessThan(0.1);
-});
+] as const)(
+  'in %s, %d efforts of %d s with %d s of rest have a difficulty of %d',
+  (zone, times, sec, restSec, difficulty) => {
+    expect(Math.abs(repeatsDifficulty(zone, times, sec, restSec) - difficulty)).toBeLessThan(0.1);
+  },
+);
 
 test('threshold levels run from 2 × 5 to 3 × 20', () => {
-  const levels = [[2, 300], [3, 1200]].map(([times, sec]) => levelOf('threshold', repeatsDifficulty('threshold', times, sec, 300)));
+  const levels = [
+    [2, 300],
+    [3, 1200],
+  ].map(([times, sec]) => levelOf('threshold', repeatsDifficulty('threshold', times, sec, 300)));
   expect(levels).toEqual([1, 10]);
 });

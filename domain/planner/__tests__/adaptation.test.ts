@@ -43,7 +43,9 @@ describe('the target factor', () => {
     const rider = aPlanRider();
     rider.train(11, how);
     expect(factorOf(rider)).toBe(1);
-    expect(rider.news().filter(({ kind }) => kind === 'raise_held')).toMatchObject([{ cause: expect.stringMatching(why) }]);
+    expect(rider.news().filter(({ kind }) => kind === 'raise_held')).toMatchObject([
+      { cause: expect.stringMatching(why) },
+    ]);
 
     rider.train(5, PERFECT);
     expect(factorOf(rider)).toBeGreaterThan(1);
@@ -94,16 +96,21 @@ describe("the rider's level", () => {
   test.each([
     [1, 1.1, Infinity, /plenty left/],
     [5, 0, 0.9, /at your limit/],
-  ])('a workout that felt %d changes the next in its zone at once, and its note says so', (feel, least, most, note) => {
-    const rider = aPlanRider();
-    const next = () => rider.coming().find(({ zone }) => zone === 'sweet_spot');
-    rider.train(2);
-    const before = next();
-    rider.tell([{ kind: 'rating', feel, rideName: 'Tuesday' }], { rides: [{ ...rider.state.rides[0], feel }] });
-    expect(next().difficulty / before.difficulty).toSatisfy((ratio) => ratio > least && ratio < most);
-    expect(next()).toMatchObject({ id: before.id, note: expect.stringMatching(note) });
-    expect(rider.news()).toMatchObject([{ kind: 'rating' }]);
-  });
+  ])(
+    'a workout that felt %d changes the next in its zone at once, and its note says so',
+    (feel, least, most, note) => {
+      const rider = aPlanRider();
+      const next = () => rider.coming().find(({ zone }) => zone === 'sweet_spot');
+      rider.train(2);
+      const before = next();
+      rider.tell([{ kind: 'rating', feel, rideName: 'Tuesday' }], {
+        rides: [{ ...rider.state.rides[0], feel }],
+      });
+      expect(next().difficulty / before.difficulty).toSatisfy((ratio) => ratio > least && ratio < most);
+      expect(next()).toMatchObject({ id: before.id, note: expect.stringMatching(note) });
+      expect(rider.news()).toMatchObject([{ kind: 'rating' }]);
+    },
+  );
 
   test('the next plan opens where the last one left off', () => {
     const rider = aPlanRider();
@@ -122,7 +129,9 @@ describe('legs and silence', () => {
     accept(rider);
     expect(rider.coming()[0].difficulty / before.difficulty).toBeCloseTo(0.75, 1);
     rider.train(1);
-    expect(rider.coming().find(({ zone }) => zone === before.zone).difficulty).toBeGreaterThan(0.9 * before.difficulty);
+    expect(rider.coming().find(({ zone }) => zone === before.zone).difficulty).toBeGreaterThan(
+      0.9 * before.difficulty,
+    );
   });
 
   test('sore legs are offered a spin, and the key workout moves', () => {
@@ -131,7 +140,10 @@ describe('legs and silence', () => {
     sayLegs(rider, 'sore');
     accept(rider);
     expect(rider.coming()[0].family).toBe('recovery');
-    expect(rider.coming().find(({ makeUpFor }) => makeUpFor)).toMatchObject({ title: before.title, movedFrom: dayOf(1) });
+    expect(rider.coming().find(({ makeUpFor }) => makeUpFor)).toMatchObject({
+      title: before.title,
+      movedFrom: dayOf(1),
+    });
   });
 
   test('three tired days, a skip among them, are offered a recovery week', () => {
@@ -162,6 +174,11 @@ describe('legs and silence', () => {
 test("hours that can't hold the rider's fitness are named, with what one more would give", () => {
   const rider = aPlanRider({ fitness: { ctl: 80, atl: 80 } });
   expect(rider.state.outlook.offers).toMatchObject([
-    { kind: 'more_hours', reason: expect.stringMatching(/^8h a week holds a fitness of about \d+, and yours is 80. One more hour would add about 5/) },
+    {
+      kind: 'more_hours',
+      reason: expect.stringMatching(
+        /^8h a week holds a fitness of about \d+, and yours is 80. One more hour would add about 5/,
+      ),
+    },
   ]);
 });

@@ -70,14 +70,21 @@ test("a move made offline on Tuesday, and synced on Thursday, takes Wednesday's 
   const missed = rider.state.workouts.find((workout) => workout.id === id);
   rider.tell([move(missed, { ...rider.state, madeOn: dayOf(1) }, dayOf(2))]);
   rider.ride(rider.state.workouts.find((workout) => workout.id === id));
-  expect(rider.state.workouts.filter(({ date }) => date < dayOf(3))).toMatchObject([{ id, date: dayOf(2), status: 'done' }]);
+  expect(rider.state.workouts.filter(({ date }) => date < dayOf(3))).toMatchObject([
+    { id, date: dayOf(2), status: 'done' },
+  ]);
   expect(rider.coming().filter(({ makeUpFor }) => makeUpFor)).toEqual([]);
   expect(rider.news().map(({ kind }) => kind)).not.toContain('missed');
 });
 
 test("a beginner's two group rides both stand, with a warning and no intervals", () => {
   const rider = aPlanRider({ level: 'beginner', availability: week(0, -60, 0, -60, 0, 90, 0) });
-  expect(rider.coming().filter(isHard).map(({ family }) => family)).toEqual(Array(24).fill('group_ride'));
+  expect(
+    rider
+      .coming()
+      .filter(isHard)
+      .map(({ family }) => family),
+  ).toEqual(Array(24).fill('group_ride'));
   expect(rider.state.outlook.warnings.map(warningText)).toContain(
     'The week from Monday 1 March has 2 hard days. At your level, 1 is enough.',
   );
@@ -87,12 +94,22 @@ test('six days ill stand in for a recovery week, and a whole block follows the w
   const rider = aPlanRider();
   rider.train(14);
   rider.takeOff('ill', dayOf(14), dayOf(19));
-  expect(rider.state.plan.outline.slice(2, 7).map(({ isRecovery }) => isRecovery)).toEqual([true, true, false, false, false]);
+  expect(rider.state.plan.outline.slice(2, 7).map(({ isRecovery }) => isRecovery)).toEqual([
+    true,
+    true,
+    false,
+    false,
+    false,
+  ]);
   expect(rider.coming().find(isHard).date > dayOf(25)).toBe(true);
 });
 
 test('a date with more time takes the long ride, and the days around it give way', () => {
-  const rider = aPlanRider({ availability: week(0, 60, 0, 60, 0, 120, 90), events: [anEvent(dayOf(55))], fitness: { ctl: 45, atl: 45 } });
+  const rider = aPlanRider({
+    availability: week(0, 60, 0, 60, 0, 120, 90),
+    events: [anEvent(dayOf(55))],
+    fitness: { ctl: 45, atl: 45 },
+  });
   rider.tell([{ kind: 'day', date: dayOf(34), minutes: 240, isGroupRide: false }]);
   expect(on(rider, 34)).toMatchObject({ family: 'long_ride', plannedSec: 240 * 60 });
 });

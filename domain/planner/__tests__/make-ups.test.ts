@@ -13,7 +13,9 @@ test('for most riders, a skipped key workout moves, and the rest are told why no
     if (!key) return [];
     rider.tell([skip(key, rider.state, null, false)]);
     const makeUp = rider.coming().find(({ makeUpFor }) => makeUpFor === key.id);
-    expect(rider.news()).toMatchObject([{ cause: expect.stringMatching(makeUp ? /it moves to/ : /picks up where you left off/) }]);
+    expect(rider.news()).toMatchObject([
+      { cause: expect.stringMatching(makeUp ? /it moves to/ : /picks up where you left off/) },
+    ]);
     return [!!makeUp];
   });
   expect(outcomes.filter(Boolean).length / outcomes.length).toBeGreaterThan(0.75);
@@ -39,7 +41,9 @@ test("yesterday's ride, added this morning, withdraws the make-up and its announ
   late.ride(workout);
   punctual.train(2);
   expect(late.state.workouts).toEqual(punctual.state.workouts);
-  expect(late.news()).toEqual([]);
+  expect(late.news()).toMatchObject([
+    { kind: 'rides', effects: [{ date: dayOf(6), after: { isHard: false } }] },
+  ]);
 });
 
 test('undoing a make-up gives the easy ride back for good', () => {

@@ -18,7 +18,11 @@ import { resized } from '../refit';
 const calibration = { ftpW: 250, thresholdHr: 160, maxHr: 180, factor: 1 };
 
 function riderAt(level) {
-  return { level, calibration, next: mapValues(LEVEL_LIMITS[level].doses, (_, zone) => firstDifficulty(level, zone)) };
+  return {
+    level,
+    calibration,
+    next: mapValues(LEVEL_LIMITS[level].doses, (_, zone) => firstDifficulty(level, zone)),
+  };
 }
 
 function brokenBy(workout, level) {
@@ -30,30 +34,47 @@ const minutes = fc.integer({ min: 20, max: 480 });
 
 test('every workout on offer is as long as asked, sound, and found again by its id', () => {
   fc.assert(
-    fc.property(fc.constantFrom(...TRAINING_ZONES), minutes, fc.constantFrom(...LEVELS), (zone, length, level) => {
-      for (const workout of libraryWorkouts({ zone, minutes: length, challenge: 'right' }, riderAt(level))) {
-        expect(workout).toMatchObject({ zone, plannedSec: length * 60 });
-        expect(brokenBy(workout, level)).toEqual([]);
-        expect(build(recipeOf(idOf(workout.recipe))).structure).toEqual(workout.structure);
-      }
-    }),
+    fc.property(
+      fc.constantFrom(...TRAINING_ZONES),
+      minutes,
+      fc.constantFrom(...LEVELS),
+      (zone, length, level) => {
+        for (const workout of libraryWorkouts(
+          { zone, minutes: length, challenge: 'right' },
+          riderAt(level),
+        )) {
+          expect(workout).toMatchObject({ zone, plannedSec: length * 60 });
+          expect(brokenBy(workout, level)).toEqual([]);
+          expect(build(recipeOf(idOf(workout.recipe))).structure).toEqual(workout.structure);
+        }
+      },
+    ),
   );
 });
 
 test('easier and harder are just that', () => {
   const [easier, right, harder] = (['easier', 'right', 'harder'] as const).map(
-    (challenge) => libraryWorkouts({ zone: 'threshold', minutes: 75, challenge }, riderAt('intermediate'))[0].level,
+    (challenge) =>
+      libraryWorkouts({ zone: 'threshold', minutes: 75, challenge }, riderAt('intermediate'))[0].level,
   );
   expect(easier).toBeLessThan(right);
   expect(harder).toBeGreaterThan(right);
 });
 
-test.each(['', 'threshold', 'threshold:60:0:9:1200:100', 'threshold:30:0:3:1200:98', 'threshold:60:0:2:600:150', 'endurance:9999:0', 'constructor:60:0'])(
-  'the id "%s" names no workout',
-  (id) => expect(recipeOf(id)).toBeUndefined(),
-);
+test.each([
+  '',
+  'threshold',
+  'threshold:60:0:9:1200:100',
+  'threshold:30:0:3:1200:98',
+  'threshold:60:0:2:600:150',
+  'endurance:9999:0',
+  'constructor:60:0',
+])('the id "%s" names no workout', (id) => expect(recipeOf(id)).toBeUndefined());
 
-const planned = aPlanRider({ level: 'advanced', events: [anEvent(dayOf(69), { climbsSec: [900] })] }).coming();
+const planned = aPlanRider({
+  level: 'advanced',
+  events: [anEvent(dayOf(69), { climbsSec: [900] })],
+}).coming();
 
 test("any of the coach's workouts can be refitted to any length", () => {
   fc.assert(
@@ -82,7 +103,8 @@ test('a swap offers different workouts within 15% of the load, that fit the day'
 test('every note of every persona has all its figures filled in', () => {
   for (const { notes } of Object.values(PERSONAS)) {
     for (const workout of planned) {
-      for (const note of notes[topicOf(workout)]) expect(renderNote([note], workout)).not.toMatch(/[{}]|NaN|undefined/);
+      for (const note of notes[topicOf(workout)])
+        expect(renderNote([note], workout)).not.toMatch(/[{}]|NaN|undefined/);
     }
   }
 });

@@ -30,7 +30,9 @@ describe('the language-model coach', () => {
 
     expect(standIn.requests).toHaveLength(1);
     expect(modelWroteThrough).toBe(dayOf(13));
-    expect(modelDraft).toEqual(Array(10).fill(expect.objectContaining({ note: expect.stringContaining('stand-in model') })));
+    expect(modelDraft).toEqual(
+      Array(10).fill(expect.objectContaining({ note: expect.stringContaining('stand-in model') })),
+    );
   });
 
   it('succeeds on the second try, with the reasons, when it answers badly once', async () => {
@@ -38,7 +40,9 @@ describe('the language-model coach', () => {
 
     expect(objectionsIn(0)).toEqual([]);
     expect(objectionsIn(1)).toContainEqual(expect.stringContaining('hard days in a row'));
-    expect(standIn.requests[1].messages.map(({ content }) => content).join('').length).toBeLessThanOrEqual(MOST_PROMPT_CHARS);
+    expect(standIn.requests[1].messages.map(({ content }) => content).join('').length).toBeLessThanOrEqual(
+      MOST_PROMPT_CHARS,
+    );
   });
 
   it.each([
@@ -57,10 +61,20 @@ describe('the language-model coach', () => {
 
   it('asks for schema-constrained JSON, and tells the model nothing that identifies or measures the rider', async () => {
     const thresholds = { ftpW: 317, thresholdHr: 173, maxHr: 197 };
-    await write('well', aPlanRider({ events: [anEvent(dayOf(83), { name: 'Three Valleys' })], thresholds, fitness: { ctl: 37.25, atl: 41.75 } }));
+    await write(
+      'well',
+      aPlanRider({
+        events: [anEvent(dayOf(83), { name: 'Three Valleys' })],
+        thresholds,
+        fitness: { ctl: 37.25, atl: 41.75 },
+      }),
+    );
 
     const [request] = standIn.requests;
-    expect(request).toMatchObject({ model: 'local', response_format: { type: 'json_schema', json_schema: { strict: true } } });
+    expect(request).toMatchObject({
+      model: 'local',
+      response_format: { type: 'json_schema', json_schema: { strict: true } },
+    });
     expect(JSON.stringify(request)).not.toMatch(/Three Valleys|317|173|197|37\.25|41\.75/);
   });
 

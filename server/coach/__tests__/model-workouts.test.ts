@@ -22,7 +22,9 @@ function objection(text: string) {
 
 describe("reading a model's answer", () => {
   it('keeps its set and its note', () => {
-    expect(read(SOUND)).toMatchObject([{ recipe: { family: 'threshold', minutes: 60, set: SET }, note: NOTE }]);
+    expect(read(SOUND)).toMatchObject([
+      { recipe: { family: 'threshold', minutes: 60, set: SET }, note: NOTE },
+    ]);
   });
 
   it.each<[string, Partial<ModelWorkout>, string]>([

@@ -111,7 +111,7 @@ UPDATE workout_actions SET result = jsonb_build_object('changeId', NULL, 'warnin
   'week', '{"beforeSec": 0, "afterSec": 0}'::jsonb);--> statement-breakpoint
 
 CREATE TEMPORARY TABLE reversible ON COMMIT DROP AS
-  SELECT id, user_id, made_by, reversal FROM plan_changes WHERE reversal IS NOT NULL AND NOT is_undone;--> statement-breakpoint
+  SELECT id, user_id, reversal FROM plan_changes WHERE reversal IS NOT NULL AND NOT is_undone;--> statement-breakpoint
 UPDATE plan_changes SET cause = '{"kind": "worded"}', last_day = made_on, undo_until = NULL,
   words = jsonb_build_object('madeBy', made_by, 'title', title, 'cause', worded_cause, 'before', before, 'after', after);--> statement-breakpoint
 DROP INDEX "plan_changes_open_index";--> statement-breakpoint
@@ -157,9 +157,10 @@ FROM workouts, LATERAL (VALUES
 WHERE original IS NOT NULL AND holds;--> statement-breakpoint
 
 UPDATE plan_changes SET cause = jsonb_build_object('kind', 'missed', 'workoutId', lost.id, 'title', lost.title, 'date', lost.date)
-FROM reversible, workouts AS lost
-WHERE reversible.id = plan_changes.id AND made_by = 'coach' AND lost.status = 'missed'
-  AND lost.id = (reversal #>> '{after,0,makeUpFor}')::uuid;--> statement-breakpoint
+FROM workouts AS lost JOIN riders USING (user_id)
+WHERE lost.user_id = plan_changes.user_id AND lost.status = 'missed' AND lost.is_key AND lost.date >= since - 7
+  AND words ->> 'madeBy' = 'coach' AND made_on > lost.date
+  AND starts_with(words ->> 'before', to_char(lost.date, 'Dy FMDD Mon') || ': ' || lost.title);--> statement-breakpoint
 UPDATE plan_changes SET last_day = NULL, cause = jsonb_build_object('kind', 'targets', 'scores', '[]'::jsonb,
   'ratio', (memory ->> 'factor')::float8 / (reversal ->> 'before')::float8,
   'before', jsonb_build_object('ftpW', NULL, 'thresholdHr', NULL, 'maxHr', NULL, 'factor', reversal -> 'before'))

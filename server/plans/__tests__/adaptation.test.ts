@@ -44,7 +44,7 @@ test("Tuesday's ride, uploaded on Friday, turns missed into done and withdraws t
   await rider.uploadRides([thursday]);
   await server.travelTo('2027-03-05T18:00:00Z');
   expect(await rider.readWorkout(tuesday)).toMatchObject({ status: 'missed', madeUpOn: saturday.date });
-  expect((await rider.readPlan()).plannedTss).toBe(rider.firstPlan.plannedTss - saturday.plannedTss);
+  expect((await rider.readPlan()).weeks[0].plannedTss).toBe(tuesday.plannedTss + thursday.plannedTss);
 
   await rider.uploadRides([tuesday]);
   const { workouts, completedTss } = await rider.readPlan();
@@ -138,11 +138,13 @@ test('legs can be answered twice, and the second answer takes back what the firs
   const rider = await riderWithPlan(server);
   await server.travelTo('2027-03-02T07:00:00Z');
   const before = await rider.call('getToday');
-  const say = (legs) => rider.call('answerLegs', { params: { date: dayOf(1) }, body: { actionId: randomUUID(), legs } });
+  const say = (legs) =>
+    rider.call('answerLegs', { params: { date: dayOf(1) }, body: { actionId: randomUUID(), legs } });
 
   await say('sore');
   expect(await rider.call('getToday')).toMatchObject({ legs: 'sore', offers: [{ kind: 'easy_day' }] });
-  for (let sent = 0; sent < 2; sent++) await rider.call('answerOffer', { params: { kind: 'easy_day' }, body: { accept: true } });
+  for (let sent = 0; sent < 2; sent++)
+    await rider.call('answerOffer', { params: { kind: 'easy_day' }, body: { accept: true } });
   expect(await rider.call('getToday')).toMatchObject({ offers: [], workouts: [{ title: 'Recovery spin' }] });
 
   await say('ok');
@@ -152,7 +154,10 @@ test('legs can be answered twice, and the second answer takes back what the firs
 test('midnight passes a long-expired rider by, and their plan catches up when they are back', async () => {
   const rider = await riderWithPlan(server);
   await server.travelTo('2027-04-26T07:00:00Z');
-  const statuses = await server.ctx.db.selectDistinct({ status: workouts.status }).from(workouts).where(eq(workouts.userId, rider.id));
+  const statuses = await server.ctx.db
+    .selectDistinct({ status: workouts.status })
+    .from(workouts)
+    .where(eq(workouts.userId, rider.id));
   expect(statuses).toEqual([{ status: 'planned' }]);
 
   await extendAccess(server.ctx, rider.email, 30);

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { weekdayOf } from '@/domain/calendar';
 import { soundReply } from '@/dev/model/model-replies';
-import { eventOnDay, dayOf, week } from '@/test/builders/plan-rider';
+import { weekdayOf } from '@/domain/calendar';
+import { dayOf, eventOnDay, week } from '@/test/builders/plan-rider';
 import { riderWithPlan } from '@/test/server/planning';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 
@@ -61,7 +61,11 @@ test('a new persona regenerates future workouts, and keeps past ones and progres
   const before = await rider.readPlan();
 
   await rider.call('changeCoaching', { body: { personaId: 'polarized' } });
-  expect(await rider.readPlan()).toEqual({ ...before, status: 'generating', requestedAt: expect.any(String) });
+  expect(await rider.readPlan()).toEqual({
+    ...before,
+    status: 'generating',
+    requestedAt: expect.any(String),
+  });
   await server.drain();
 
   const after = await rider.readPlan();
@@ -72,9 +76,7 @@ test('a new persona regenerates future workouts, and keeps past ones and progres
     start: before.start,
     end: before.end,
   });
-  expect(after.workouts.filter(({ personaId }) => personaId === 'data')).toEqual(
-    before.workouts.slice(0, 2),
-  );
+  expect(after.workouts.filter(({ personaId }) => personaId === 'data')).toEqual(before.workouts.slice(0, 2));
   expect(after.workouts.slice(0, 3).map(({ status }) => status)).toEqual(['missed', 'done', 'planned']);
   expect(after.completedTss).toBe(Math.round(before.workouts[1].ride?.tss ?? NaN));
 });

@@ -27,7 +27,8 @@ test('the model writes later weeks as they draw near, and the plan says so only 
 
   model.setBehaviour('prose');
   await server.travelTo('2027-03-07T08:00:00Z');
-  const byModel = async () => (await rider.readPlan()).workouts.filter(({ note }) => note.includes('stand-in model'));
+  const byModel = async () =>
+    (await rider.readPlan()).workouts.filter(({ note }) => note.includes('stand-in model'));
   expect((await byModel()).at(-1).date <= '2027-03-14').toBe(true);
 
   model.setBehaviour('well');
@@ -40,7 +41,10 @@ test('the model writes later weeks as they draw near, and the plan says so only 
 test("the built-in coach fills in where a fact spoils the model's workouts, and undoing it restores them", async () => {
   const rider = await riderWithPlan(server);
   await rider.call('addTimeOff', { body: { kind: 'ill', from: '2027-03-01', to: '2027-03-02' } });
-  expect((await rider.readPlan()).workouts[0]).toMatchObject({ zone: 'endurance', note: expect.not.stringContaining('stand-in') });
+  expect((await rider.readPlan()).workouts[0]).toMatchObject({
+    zone: 'endurance',
+    note: expect.not.stringContaining('stand-in'),
+  });
   await rider.call('undoPlanChange', { params: (await rider.readChanges())[0] });
   expect(await rider.readPlan()).toEqual(rider.firstPlan);
   expect(model.requests).toHaveLength(1);
@@ -56,7 +60,11 @@ test('after a failure, the rider can take the built-in coach or keep the plan th
 
   await rider.call('changeCoaching', { body: { coach: 'built_in' } });
   await server.drain();
-  expect(await rider.readPlan()).toMatchObject({ status: 'active', writtenBy: 'built_in', personaId: 'data' });
+  expect(await rider.readPlan()).toMatchObject({
+    status: 'active',
+    writtenBy: 'built_in',
+    personaId: 'data',
+  });
 });
 
 test('one bad answer is retried', async () => {

@@ -14,7 +14,18 @@ import { createScratchDatabase } from '@/test/server/scratch-database';
 import { startTestServer } from '@/test/server/test-server';
 
 const { dump, replies: old } = JSON.parse(gunzipSync(readFileSync('test/releases/1.json.gz')).toString());
-const SEEN = ['id', 'date', 'title', 'intervals', 'plannedTss', 'plannedSec', 'status', 'skipReason', 'movedFrom', 'ride'];
+const SEEN = [
+  'id',
+  'date',
+  'title',
+  'intervals',
+  'plannedTss',
+  'plannedSec',
+  'status',
+  'skipReason',
+  'movedFrom',
+  'ride',
+];
 
 let database, server, call;
 
@@ -29,21 +40,29 @@ beforeAll(async () => {
 });
 afterAll(() => server.close().then(database.drop));
 
-const workoutsOn = async (date) => (await call('getPlan')).workouts.filter((workout) => workout.date === date);
+const workoutsOn = async (date) =>
+  (await call('getPlan')).workouts.filter((workout) => workout.date === date);
 
 test('past workouts, the coming fortnight and the choices in it are as the rider saw them', async () => {
   const plan = await call('getPlan');
-  const near = ({ workouts }) => workouts.filter(({ date }) => date <= '2027-03-24').map((workout) => pick(workout, SEEN));
+  const near = ({ workouts }) =>
+    workouts.filter(({ date }) => date <= '2027-03-24').map((workout) => pick(workout, SEEN));
   expect(near(plan)).toEqual(near(old.plan));
-  expect(plan).toMatchObject(pick(old.plan, ['status', 'start', 'end', 'version', 'goal', 'completedTss', 'timeOff']));
-  expect(plan.workouts.slice(0, 4)).toMatchObject(old.plan.workouts.slice(0, 4).map(({ note }) => ({ note, personaId: 'polarized' })));
+  expect(plan).toMatchObject(
+    pick(old.plan, ['status', 'start', 'end', 'version', 'goal', 'completedTss', 'timeOff']),
+  );
+  expect(plan.workouts.slice(0, 4)).toMatchObject(
+    old.plan.workouts.slice(0, 4).map(({ note }) => ({ note, personaId: 'polarized' })),
+  );
   expect(plan.workouts.at(-1).calibration.factor).toBe(1.03);
 });
 
 test('each workout gains the repeats, zone and level that the planner would give it', async () => {
   const { workouts } = await call('getPlan');
   for (const workout of workouts)
-    expect(workout).toMatchObject(pick(prescribe(workout, workout.calibration), ['steps', 'intervals', 'zone', 'level']));
+    expect(workout).toMatchObject(
+      pick(prescribe(workout, workout.calibration), ['steps', 'intervals', 'zone', 'level']),
+    );
   expect(workouts[0].structure).toContainEqual(expect.objectContaining({ times: expect.any(Number) }));
 });
 
@@ -68,7 +87,9 @@ test('changes keep their ids and their words', async () => {
 });
 
 test('actions that a device had queued still apply', async () => {
-  const [today, sunday] = ['2027-03-11', '2027-03-21'].map((day) => old.plan.workouts.find(({ date }) => date === day));
+  const [today, sunday] = ['2027-03-11', '2027-03-21'].map((day) =>
+    old.plan.workouts.find(({ date }) => date === day),
+  );
   const [alternativeId] = old.alternatives.find(({ workoutId }) => workoutId === today.id).ids;
   await call('swapWorkout', actionOn(today, { alternativeId }));
   await call('rescheduleWorkout', actionOn(sunday, { date: '2027-03-19' }));
@@ -80,9 +101,13 @@ test('the old choices outlast a new coach, and each can be taken back', async ()
   await call('changeCoaching', { body: { personaId: 'motivational' } });
   await server.drain();
   for (const day of ['2027-03-13', '2027-03-14', '2027-03-15', '2027-03-16', '2027-03-18'])
-    expect(await workoutsOn(day)).toMatchObject(old.plan.workouts.filter(({ date }) => date === day).map((workout) => pick(workout, SEEN)));
+    expect(await workoutsOn(day)).toMatchObject(
+      old.plan.workouts.filter(({ date }) => date === day).map((workout) => pick(workout, SEEN)),
+    );
 
-  for (const change of old.changes.filter(({ title }) => /moved to|skipped|^Away/.test(title))) await call('undoPlanChange', { params: change });
+  for (const change of old.changes.filter(({ title }) => /moved to|skipped|^Away/.test(title)))
+    await call('undoPlanChange', { params: change });
   expect(await workoutsOn('2027-03-15')).toEqual([]);
-  for (const day of ['2027-03-14', '2027-03-16', '2027-03-30']) expect(await workoutsOn(day)).toMatchObject([{ status: 'planned' }]);
+  for (const day of ['2027-03-14', '2027-03-16', '2027-03-30'])
+    expect(await workoutsOn(day)).toMatchObject([{ status: 'planned' }]);
 });

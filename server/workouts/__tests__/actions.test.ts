@@ -27,16 +27,28 @@ test('a workout moved from Tuesday to Thursday takes that day, and completed TSS
   const before = await rider.readPlan();
 
   const { effects } = await rider.call('rescheduleWorkout', actionOn(tuesday, { date: thursday.date }));
-  expect(effects.find(({ date }) => date === thursday.date)).toMatchObject({ before: { title: thursday.title }, after: { title: tuesday.title } });
+  expect(effects.find(({ date }) => date === thursday.date)).toMatchObject({
+    before: { title: thursday.title },
+    after: { title: tuesday.title },
+  });
   const after = await rider.readPlan();
   expect(after.workouts.filter(({ date }) => date >= tuesday.date && date <= thursday.date)).toMatchObject([
-    { id: tuesday.id, date: thursday.date, movedFrom: tuesday.date, intervals: tuesday.intervals, choices: [{ kind: 'move', canUndo: true }] },
+    {
+      id: tuesday.id,
+      date: thursday.date,
+      movedFrom: tuesday.date,
+      intervals: tuesday.intervals,
+      choices: [{ kind: 'move', canUndo: true }],
+    },
   ]);
   expect(after.completedTss).toBe(before.completedTss);
 });
 
 test('a preview tells what the real action then does, and changes nothing', async () => {
-  const input = { params: { date: dayOf(5) }, body: { actionId: randomUUID(), minutes: 240, isGroupRide: true } };
+  const input = {
+    params: { date: dayOf(5) },
+    body: { actionId: randomUUID(), minutes: 240, isGroupRide: true },
+  };
   const preview = await rider.call('setDay', { ...input, body: { ...input.body, isPreview: true } });
   expect(preview.effects.map(({ headline }) => headline)).toContain('Thursday becomes easy');
   expect(await rider.readPlan()).toEqual(rider.firstPlan);
@@ -52,7 +64,9 @@ test('a preview tells what the real action then does, and changes nothing', asyn
 });
 
 test("a workout from the library can be added to a rest day, but not under another rider's id", async () => {
-  const { workouts } = await rider.call('getLibrary', { query: { zone: 'vo2_max', minutes: 45, challenge: 'easier' } });
+  const { workouts } = await rider.call('getLibrary', {
+    query: { zone: 'vo2_max', minutes: 45, challenge: 'easier' },
+  });
   const body = { actionId: randomUUID(), date: dayOf(4), alternativeId: workouts[0].id };
   const { warnings } = await rider.call('addWorkout', { body });
   expect(warnings).toEqual(["Friday 5 March isn't one of your training days."]);
@@ -62,16 +76,25 @@ test("a workout from the library can be added to a rest day, but not under anoth
   await expect(other.call('addWorkout', { body })).rejects.toMatchObject({ status: 400 });
 });
 
-test.each([{ madeOn: dayOf(0) }, {}])('a move to Wednesday that syncs on Thursday with %j still counts, and the ride scores against it', async (when) => {
-  const [tuesday] = rider.firstPlan.workouts;
-  await server.travelTo('2027-03-04T07:00:00Z');
-  await rider.uploadRides([{ ...tuesday, date: dayOf(2) }]);
-  await rider.call('rescheduleWorkout', actionOn(tuesday, { date: dayOf(2), ...when }));
+test.each([{ madeOn: dayOf(0) }, {}])(
+  'a move to Wednesday that syncs on Thursday with %j still counts, and the ride scores against it',
+  async (when) => {
+    const [tuesday] = rider.firstPlan.workouts;
+    await server.travelTo('2027-03-04T07:00:00Z');
+    await rider.uploadRides([{ ...tuesday, date: dayOf(2) }]);
+    await rider.call('rescheduleWorkout', actionOn(tuesday, { date: dayOf(2), ...when }));
 
-  expect(await rider.readWorkout(tuesday)).toMatchObject({ date: dayOf(2), status: 'done', ride: { score: 100 } });
-  expect((await rider.readPlan()).workouts.filter(({ isMakeUp }) => isMakeUp)).toEqual([]);
-  expect(await rider.readChanges()).toMatchObject([{ title: `${tuesday.title} moved to Wednesday 3 March` }]);
-});
+    expect(await rider.readWorkout(tuesday)).toMatchObject({
+      date: dayOf(2),
+      status: 'done',
+      ride: { score: 100 },
+    });
+    expect((await rider.readPlan()).workouts.filter(({ isMakeUp }) => isMakeUp)).toEqual([]);
+    expect(await rider.readChanges()).toMatchObject([
+      { title: `${tuesday.title} moved to Wednesday 3 March` },
+    ]);
+  },
+);
 
 test('an action sent twice at once, and again after its undo, applies once', async () => {
   const easy = rider.firstPlan.workouts.filter(({ isKey }) => !isKey)[0];
@@ -129,7 +152,11 @@ test('a swap takes one of the alternatives that were cached for offline use', as
   ).rejects.toMatchObject(noLongerApplies);
 
   await rider.call('swapWorkout', actionOn(workout, { alternativeId: alternatives[0].id }));
-  expect(await rider.readWorkout(workout)).toMatchObject({ ...alternatives[0], id: workout.id, note: expect.any(String) });
+  expect(await rider.readWorkout(workout)).toMatchObject({
+    ...alternatives[0],
+    id: workout.id,
+    note: expect.any(String),
+  });
 });
 
 test('a shortened workout fits the time, and each change to it can be taken back', async () => {

@@ -20,7 +20,13 @@ export async function planInputs(rider) {
       from: '2027-04-07',
       to: '2027-04-08',
       accept: false,
-      format: 'zwo', legs: 'ok', zone: 'threshold', challenge: 'right', madeOn: '2027-03-01', isPreview: false, isGroupRide: false,
+      format: 'zwo',
+      legs: 'ok',
+      zone: 'threshold',
+      challenge: 'right',
+      madeOn: '2027-03-01',
+      isPreview: false,
+      isGroupRide: false,
     },
   };
 }
