@@ -28,7 +28,7 @@ const todaySchema = z.object({
   legs: z.enum(LEGS).nullable().describe("Today's answer."),
   offers: z.array(offerSchema).describe('The most pressing first.'),
   fitness: currentFitnessSchema,
-  latestRide: rideSummarySchema.nullable().describe('The latest scored ride, or else the latest ride.'),
+  latestRide: rideSummarySchema.nullable(),
   detectedFtp: detectedFtpSchema.nullable(),
   celebrations: z.array(celebrationSchema),
   reconnect: z.array(providerField).describe('Sources whose link has expired or was revoked.'),

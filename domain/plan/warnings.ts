@@ -1,10 +1,10 @@
 import { dayName } from '../calendar';
 import type { Rule, Violation } from './safety';
 
-/** "45 min" or "2h 30m". */
+/** "45m" or "2h 30m". */
 export function minutesText(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), Math.round(minutes % 60)];
-  if (hours === 0) return `${rest} min`;
+  if (hours === 0) return `${rest}m`;
   return rest === 0 ? `${hours}h` : `${hours}h ${rest}m`;
 }
 

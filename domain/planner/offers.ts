@@ -5,7 +5,7 @@ import { daysBetween, latestOf, type LocalDate, plusDays } from '../calendar';
 import { type Cause, inForce, type Offer, type OfferKind } from '../plan/changes';
 import { minutesText } from '../plan/warnings';
 import { build } from '../workouts/build';
-import { lightened, recoverySpin } from '../workouts/refit';
+import { lightened } from '../workouts/refit';
 import { about } from './actions';
 import { CUT, isGraded, SCORES_TO_ACT } from './adaptation';
 import { lastRiddenOn, wasOffLately } from './causes';
@@ -35,7 +35,7 @@ function easierDay({ workouts, memory, today }: PlanState): Proposal | undefined
     return undefined;
   const cause: Cause = { ...about(workout), kind: 'ease', legs };
   if (legs === 'sore') {
-    const spin = `A ${minutesText(recoverySpin(workout.recipe).minutes)} recovery spin would replace ${workout.title}`;
+    const spin = `A recovery spin would replace ${workout.title}`;
     const reason = workout.isKey ? `${spin}, which moves to another day if one is safe.` : `${spin}.`;
     return { kind: 'easy_day', title: 'Make today an easy day?', reason, cause };
   }

@@ -19,6 +19,7 @@ export interface IntervalRequest {
   /** The rider's target factor. */
   factor?: number;
   limits?: LevelLimits;
+  longestEffortSec?: number;
   /** The most time at 95% or more. */
   hardSec?: number;
   /** The rider's best minute and five minutes, in % of FTP. */
@@ -98,6 +99,7 @@ function costed(request: IntervalRequest): { candidate: Candidate; cost: number 
     (each) =>
       each.sec <= minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC &&
       each.hardSec <= hardSec &&
+      each.set.effortSec <= (request.longestEffortSec ?? Infinity) &&
       each.mostFactor >= factor * FACTOR_MARGIN &&
       (!limits || doseShare(each.steps, limits) <= 1),
   );

@@ -96,7 +96,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
     title: named('Sweet spot'),
     repeats: [1, 6],
     effortSecs: minutes(4, 5, 6, 7, 8, 9, 10, 12, 13, 14, 15, 18, 20, 25, 30, 35, 40, 45, 60),
-    pcts: () => [90, 91, 89],
+    pcts: () => [90, 89],
     restSec: restOf(0.35),
     effort: (sec, pct) => [
       effortStep(sec, pct, { cadence: CADENCE.steady, cue: 'Settle in, and keep the pressure even.' }),

@@ -44,7 +44,10 @@ export function resized(recipe: Recipe, minutes: number): Recipe {
   const easy: Recipe = { family: 'endurance', minutes };
   if (isIntervalFamily(family)) {
     if (set && minutes >= leastMinutes(recipe)) return { ...recipe, minutes };
-    return chooseSet({ family, minutes, difficulty: setDifficulty(recipe) }) ?? easy;
+    return (
+      chooseSet({ family, minutes, difficulty: setDifficulty(recipe), longestEffortSec: set?.effortSec }) ??
+      easy
+    );
   }
   if (family === 'test' && minutes < SHORTEST_TEST_MINUTES) return easy;
   if (!set || minutes < SHORTEST_LONG_RIDE_MINUTES) return { ...plain, minutes };
@@ -63,8 +66,13 @@ export function lightened(
   const { family, minutes } = recipe;
   if (isIntervalFamily(family)) {
     return (
-      chooseSet({ ...within, family, minutes, difficulty: share * setDifficulty(recipe) }) ??
-      withoutEfforts(recipe)
+      chooseSet({
+        ...within,
+        family,
+        minutes,
+        difficulty: share * setDifficulty(recipe),
+        longestEffortSec: recipe.set?.effortSec,
+      }) ?? withoutEfforts(recipe)
     );
   }
   const shorter = Math.max(RANGES.workoutMinutes.min, roundMinutes(share * minutes));

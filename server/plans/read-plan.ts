@@ -89,6 +89,11 @@ const calendarStatement = oncePerDatabase((db) => {
     .prepare('calendar');
 });
 
+/** A rider who has once been told that a workout overruns its day knows their own time best. */
+function isLasting({ rule }: Violation): boolean {
+  return rule !== 'day_minutes';
+}
+
 function seasonOf(part: SeasonPart, counted: CountedWorkout[], today: LocalDate): Season {
   const head = planHead(part.versions);
   const [{ outline, assumed, modelWroteThrough }] = part.seasons;
@@ -100,7 +105,10 @@ function seasonOf(part: SeasonPart, counted: CountedWorkout[], today: LocalDate)
     ...loadOf(counted),
     writtenBy: (modelWroteThrough ?? '') >= earliestOf(today, head.end) ? 'model' : 'built_in',
     assumedCtl: assumed.ctl,
-    tradeOffs: [...part.tradeOffs, ...uniqBy(part.warnings, ({ rule }) => rule).map(warningText)],
+    tradeOffs: [
+      ...part.tradeOffs,
+      ...uniqBy(part.warnings.filter(isLasting), ({ rule }) => rule).map(warningText),
+    ],
     weeks: outline.map((week) => ({ ...week, ...loadOf(byWeek[week.monday]) })),
     timeOff: part.timeOff,
   };
@@ -130,7 +138,7 @@ export async function readCalendar(
   if (from > to || daysBetween(from, to) >= CALENDAR_DAYS)
     throw new ApiError('invalid_input', `Ask for 1 to ${CALENDAR_DAYS} days, the earlier date first.`);
   const [{ warnings, ...calendar }] = await calendarStatement(db).execute({ riderId: id, from, to });
-  const inView = warnings.filter((warning) => warning.to >= from && warning.to <= to);
+  const inView = warnings.filter((warning) => isLasting(warning) && warning.to >= from && warning.to <= to);
   return {
     ...calendar,
     warnings: uniqBy(inView, (warning) => `${warning.rule} ${mondayOf(warning.to)}`).map((warning) => ({

@@ -4,9 +4,8 @@ import type { Ability } from '@/domain/ability/ability';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import type { Cause, Change } from '@/domain/plan/changes';
 import { takeIn } from '@/domain/planner/causes';
-import { calibrationOn } from '@/domain/planner/factor';
 import { replan, type Replanned } from '@/domain/planner/replan';
-import type { PlanWorkout } from '@/domain/planner/state';
+import type { PlanState, PlanWorkout } from '@/domain/planner/state';
 
 import type { ProfileRow } from '../db/schema/riders';
 import { readSeason } from '../events/season';
@@ -59,7 +58,7 @@ async function profileCauses({ tx, riderId, profile, profileBefore }: RiderScope
 /** Loads the plan, replans it for the scope's causes, which it uses up, and saves it. */
 export async function updatePlan(
   scope: RiderScope,
-  abilityAt: (factor: number) => Promise<Ability>,
+  abilityOf: (state: PlanState) => Promise<Ability>,
 ): Promise<PlanUpdate> {
   const { today } = scope;
   const causes = [...(await profileCauses(scope)), ...scope.causes.splice(0)];
@@ -68,7 +67,7 @@ export async function updatePlan(
   // Until the first plan is in force, facts are logged but no day is planned.
   const plan = stored.isInForce ? stored.state.plan : { ...stored.state.plan, end: plusDays(today, -1) };
   const noted = takeIn({ ...stored.state, plan, events: await readSeason(scope, plan.goal) }, causes);
-  const state = replan(noted, await abilityAt(calibrationOn(noted, plusDays(today, 1)).factor));
+  const state = replan(noted, await abilityOf(noted));
   await savePlan(scope, stored, state);
 
   const [before, after] = [stored.state, state].map(({ workouts }) =>

@@ -29,13 +29,13 @@ export async function recompute(scope: RiderScope): Promise<PlanUpdate> {
     scope.causes.push({ kind: 'rides', from: earliest, to: rideDates[rideDates.length - 1] });
   }
 
-  const update = await updatePlan(scope, (factor) => rebuildAbility(scope, factor, rideDates));
+  const update = await updatePlan(scope, (state) => rebuildAbility(scope, state, rideDates));
   // A workout that lands on a day already ridden may take that ride, which the plan must then hear of.
   const riddenDates = update.workoutDates.filter((date) => update.state.ridden.has(date));
   if (riddenDates.length > 0) {
     await matchAndScore(scope, riddenDates);
     update.state = (
-      await updatePlan(scope, (factor) => rebuildAbility(scope, factor, riddenDates.sort()))
+      await updatePlan(scope, (state) => rebuildAbility(scope, state, riddenDates.sort()))
     ).state;
   }
   await queueCalendarSync(scope);

@@ -5,6 +5,7 @@ import { type Ability, abilityOf, NO_ABILITY } from '@/domain/ability/ability';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { type Fitness, NO_FITNESS } from '@/domain/load/fitness';
 import type { Cause } from '@/domain/plan/changes';
+import { workSec } from '@/domain/plan/intensity';
 import { nextPlan, takeIn } from '@/domain/planner/causes';
 import { changeWords } from '@/domain/planner/change-words';
 import { calibrationOn } from '@/domain/planner/factor';
@@ -72,7 +73,7 @@ export function abilityFromWorkouts(state: PlanState): Ability {
     const { workDelivered, feel } = ride;
     const efforts = { effortsPlanned: 4, effortsCompleted: (workDelivered ?? 1) < 0.96 ? 2 : 4 };
     const score = { ...efforts, workDelivered, effortHr: null, effortTargetPct: null };
-    return { ...workout, score, feel, timeShare: 1 };
+    return { ...workout, score, feel, timeShare: 1, effortSec: workSec(workout.steps) };
   });
   if (workouts.length === 0) return NO_ABILITY;
   const illnesses = timeOffOf(state.changes).filter(({ kind }) => kind === 'ill');

@@ -61,7 +61,7 @@ test.each([
   ['anaerobic', 5, 60, 180, 1.6],
 ] as const)(
   'in %s, %d efforts of %d s with %d s of rest have a difficulty of %d',
-  (zone, times, sec, restSec, difficulty) => {
+  (...[zone, times, sec, restSec, difficulty]) => {
     expect(Math.abs(repeatsDifficulty(zone, times, sec, restSec) - difficulty)).toBeLessThan(0.1);
   },
 );

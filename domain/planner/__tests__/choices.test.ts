@@ -15,7 +15,7 @@ test('a group ride on Saturday, after today was shortened, stays a group ride an
   rider.tell([resize(on(rider, 1), rider.state, 40)]);
   rider.tell([{ kind: 'day', date: dayOf(5), minutes: 180, isGroupRide: true }]);
 
-  expect(on(rider, 1)).toMatchObject({ family: 'sweet_spot', plannedSec: 40 * 60 });
+  expect(on(rider, 1)).toMatchObject({ family: 'threshold', plannedSec: 40 * 60 });
   expect(on(rider, 5)).toMatchObject({ title: 'Group ride', plannedSec: 180 * 60 });
   expect(on(rider, 3).zone).toBe('endurance');
   expect(rider.news()[0].effects.map(({ date }) => date)).toContain(dayOf(3));

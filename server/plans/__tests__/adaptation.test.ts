@@ -79,7 +79,8 @@ test.each([
     await rider.call('deleteRide', { params: { id: (await rider.readWorkout(ridden[2])).ride?.id ?? '' } });
     await rider.uploadRides(ridden.toReversed(), style);
 
-    const { nextWorkout, latestChange } = await rider.call('getToday');
+    const { nextWorkout } = await rider.call('getToday');
+    const latestChange = (await rider.readChanges()).find((change) => change.title === title);
     expect(nextWorkout?.calibration.factor).toBe(factor);
     expect(latestChange).toMatchObject({ title, madeBy: 'coach', canUndo: true });
 

@@ -172,7 +172,7 @@ test('a shortened workout fits the time, and each change to it can be taken back
   expect(others).toEqual([]);
   await rider.call('undoPlanChange', { params: latest });
   expect((await rider.readWorkout(workout)).plannedSec).toBe(45 * 60);
-  expect(await rider.readChanges()).toMatchObject([{ title: `${workout.title} refitted to 45 min` }]);
+  expect(await rider.readChanges()).toMatchObject([{ title: `${workout.title} refitted to 45m` }]);
 });
 
 test('a swap may name only a family, and the coach picks one of similar load', async () => {
