@@ -46,7 +46,7 @@ export const GOALS: Record<Focus | RaceFormat, GoalTable> = {
   sprint: {
     name: 'Sprint',
     base: [['sprints'], ['staple']],
-    build: [['sprints'], ['anaerobic', 'sprints'], ['steady']],
+    build: [['sprints'], ['staple', 'sprints', 'anaerobic'], ['steady']],
   },
   criterium: {
     name: 'Criterium',

@@ -122,7 +122,7 @@ function prescriber(state: Replanning): Pick<Planning, 'calibration' | 'prescrib
     calibration,
     prescribed(recipe, date) {
       const isToday = date === state.today;
-      const key = `${idOf(recipe)} ${recipe.set?.restSec} ${recipe.carbsG} ${(isToday || recipe.written) && date}`;
+      const key = `${idOf(recipe)} ${recipe.carbsG} ${(isToday || recipe.written) && date}`;
       const workout =
         known.get(key) ?? prescribe({ ...build(recipe), recipe }, isToday ? todays : calibration);
       known.set(key, workout);

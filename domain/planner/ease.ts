@@ -18,7 +18,7 @@ import {
 } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, project, setSession } from './days';
-import { neededMinutes } from './long-ride';
+import { keptMinutes } from './long-ride';
 
 /** The day with the highest rank goes first. Undefined where the step doesn't apply, and a null recipe is a day off. */
 type Remedy = (
@@ -59,7 +59,7 @@ function shortenTo(floorOf: (recipe: Recipe, day: Day, planning: Planning) => nu
 
 const trim = shortenTo(({ family }, day, planning) => {
   if (day.isOneOff) return Infinity;
-  return family === 'long_ride' && day.stage === 'loading' ? neededMinutes(planning) : MINUTES.worthwhile;
+  return family === 'long_ride' && day.stage === 'loading' ? keptMinutes(planning, day) : MINUTES.worthwhile;
 });
 const shorten = shortenTo(({ family }, day) => {
   if (day.isOneOff) return Infinity;

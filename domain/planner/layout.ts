@@ -134,7 +134,9 @@ function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day 
   const daysAfterLong = ({ index }: Day): number => (index - longIndex + 7) % 7;
   const merit = (day: Day): number => {
     const penalty = { 0: 500, 1: 60, 6: 20 }[daysAfterLong(day)] ?? 0;
-    return 1000 + Math.min(day.freeMinutes, MINUTES.roomyHard) - penalty - (day.index % 7) / 10;
+    const room =
+      1.5 * Math.min(day.freeMinutes, MINUTES.roomyHard) + 0.2 * Math.min(day.freeMinutes, MINUTES.ampleHard);
+    return 1000 + room - penalty - (day.index % 7) / 10;
   };
   // Sunday and Monday are neighbours too, since next week is likely to be the same.
   const areApart = (days: Day[]): boolean =>

@@ -19,11 +19,20 @@ const LENGTH_SHARES = [1, 0.65, 0.45];
 const CARBS_G = { step: 10, first: 40, mostUnpractised: 60 };
 
 /** The long ride that the goal needs, in minutes. */
-export function neededMinutes({ goal, goalEvent, limits }: Planning): number {
+function neededMinutes({ goal, goalEvent, limits }: Planning): number {
   if (goal.lateEfforts !== 'steady') return FOOD_FROM_MINUTES;
   return goalEvent?.movingSec
     ? roundMinutes(neededRideSec(goalEvent.movingSec) / 60, Math.ceil)
     : limits.doses.endurance[0];
+}
+
+/** What a long ride keeps until the week's other rides are short: what the goal needs, or the last one's length. */
+export function keptMinutes(planning: Planning, { index }: Day): number {
+  const last = planning.days
+    .slice(Math.max(0, index - 15), index)
+    .flatMap(({ workouts }) => workouts)
+    .findLast(({ family }) => family === 'long_ride');
+  return Math.max(neededMinutes(planning), last?.recipe.minutes ?? 0);
 }
 
 /** They grow through the plan, and take the length of the course's climbs. `hardSec` is what the week has left at 95% or more. */
@@ -66,7 +75,11 @@ export function lateEfforts(
     kind === 'attacks'
       ? 1.5 * lengthShare
       : Math.max(2, lengthShare * Math.min(usualMinutes, EFFORT_MINUTES.longest, workMinutes));
-  const repeats = clamp(Math.ceil(workMinutes / wanted - 0.2), 1, 8);
+  const repeats = clamp(
+    Math.ceil(workMinutes / wanted - 0.2),
+    1,
+    (kind === 'attacks' ? 6 : 4) + (day.turn % 3),
+  );
   const unitSec = kind === 'attacks' ? 15 : workMinutes / repeats >= 20 ? 300 : 60;
   const effortSec = unitSec * Math.floor((60 * workMinutes) / repeats / unitSec);
   const restSec = clamp(60 * Math.floor((LATE_SHARE * minutes - workMinutes) / repeats), 60, 300);

@@ -17,6 +17,7 @@ export const LONG_BREAK_DAYS = 14;
 const RESTFUL_BREAK_DAYS = 5;
 const MOST_LOADING_WEEKS = 3;
 const FROM_WEEK_MINUTES = { recoveryWeeks: 180, easing: 360 };
+const EASING_FROM_DAY_MINUTES = 120;
 /** The share of the plan at which each phase ends. */
 const PHASE_ENDS = { base: 0.4, build: 0.75 };
 const EASY_DAYS_BEFORE = { A: 2, B: 3, C: 1 };
@@ -46,9 +47,13 @@ function markDays({ state, days, weekMinutes }: Planning): void {
     mark(days, indexOf(cause.from), 7, { stage: 'comeback' });
   for (const { cause } of inForce(changes, 'recovery_week'))
     mark(days, indexOf(cause.from), 7, { stage: 'recovery', ceiling: 'not_hard' });
-  if (plan.goal.kind === 'focus') mark(days, end - 6, 7, { stage: 'recovery' });
+  if (plan.goal.kind === 'focus')
+    mark(days, indexOf(mondayOf(plusDays(plan.end, -3))), 10, { stage: 'recovery' });
   else {
-    if (weekMinutes >= FROM_WEEK_MINUTES.easing)
+    if (
+      weekMinutes >= FROM_WEEK_MINUTES.easing ||
+      state.availability.some(({ minutes }) => minutes > EASING_FROM_DAY_MINUTES)
+    )
       mark(days, end - 2 * TAPER_DAYS, TAPER_DAYS, { stage: 'easing' });
     mark(days, end - TAPER_DAYS, TAPER_DAYS + 1, { stage: 'taper' });
   }
@@ -75,11 +80,17 @@ function isMostly(week: Day[], isSo: (day: Day) => boolean): boolean {
   return week.filter(isSo).length > week.length / 2;
 }
 
+function isTaperWeek(week: Day[]): boolean {
+  const tapers = (day?: Day): boolean => day?.stage === 'taper' || day?.stage === 'easing';
+  return isMostly(week, tapers) || tapers(maxBy(week.toReversed(), ({ minutes }) => minutes));
+}
+
 /** The weeks that are light for a reason of their own. A break that straddles two weeks makes one of them so. */
 function lightWeeks({ state }: Planning, weeks: Day[][]): Set<Day[]> {
   const loading: Stage[] = ['loading', 'basics'];
   const light = weeks.filter(
     (week) =>
+      isTaperWeek(week) ||
       week.filter(({ timeOff }) => timeOff).length >= RESTFUL_BREAK_DAYS ||
       isMostly(
         week.filter(({ timeOff }) => !timeOff),
@@ -103,7 +114,7 @@ function blockLength(weeks: number): number {
 }
 
 function phaseOf({ state: { plan } }: Planning, week: Day[]): Phase {
-  if (isMostly(week, ({ stage }) => stage === 'taper' || stage === 'easing')) return 'taper';
+  if (isTaperWeek(week)) return 'taper';
   const share =
     daysBetween(plan.goalStart, week[week.length - 1].date) / daysBetween(plan.goalStart, plan.end);
   if (share <= PHASE_ENDS.base) return 'base';

@@ -46,8 +46,8 @@ const SHORTER_RIDE_SHARE = 0.75;
 const RECENT_DAYS = 28;
 /** A warm-up's openers count towards the week's hard minutes. */
 const OPENERS_SEC = 90;
-/** The longest rides belong to the last ten weeks, but not to an event's last two. */
-const LONGEST_RIDES = { fromDaysOut: 70, untilDaysOut: 14, otherShare: 0.8 };
+/** The longest rides belong to the last ten weeks. */
+const LONGEST_RIDES = { fromDaysOut: 70, otherShare: 0.8 };
 
 export function startingProgression(planning: Planning, { zones, bestPct }: Ability): Progression {
   const { state, limits, days, todayIndex } = planning;
@@ -91,7 +91,8 @@ export function after(
   };
 }
 
-export function shareOf({ state }: Planning, { stage, date }: Day): number {
+export function shareOf({ state }: Planning, { stage, phase, date }: Day): number {
+  if (stage === 'easing' && phase !== 'taper') return 1;
   const growth = stage === 'basics' ? 1 + daysBetween(state.memory.firstDay, date) / BASICS_DAYS : 1;
   return STAGE_SHARES[stage] * growth;
 }
@@ -105,7 +106,7 @@ export function askedOf(planning: Planning, day: Day, { next }: Progression): nu
 
 function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: Progression): number {
   if (day.isOneOff) return slot.minutes;
-  const { fromDaysOut, untilDaysOut, otherShare } = LONGEST_RIDES;
+  const { fromDaysOut, otherShare } = LONGEST_RIDES;
   const daysOut = daysBetween(day.date, planning.state.plan.end);
   const reach = Math.min(
     reachMinutes,
@@ -117,38 +118,35 @@ function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: P
     week.findLast(({ minutes }) => week.every((other) => other.minutes <= minutes));
   const most =
     day === longest ? reach : Math.min(reach, Math.max(MINUTES.anyEasyRide, SHORTER_RIDE_SHARE * reach));
-  const minutes = Math.min(slot.minutes, roundMinutes(most));
-  const isTooLate = planning.goalEvent && daysOut < untilDaysOut && minutes > MINUTES.anyEasyRide;
-  return isTooLate ? roundMinutes(otherShare * minutes) : minutes;
+  return Math.min(slot.minutes, roundMinutes(most));
 }
 
-/** The week's time at 95% or more that is left for this day, with a first dose kept back for each later one. */
+/** The time at 95% or more that a slot's first dose takes. */
+function firstHardSec({ limits, persona, goal }: Planning, { slot }: Day): number {
+  if (slot?.family === 'long_ride')
+    return goal.lateEfforts && persona.lateEffortPct.light >= 95 ? 30 * LIGHT_DAY_MINUTES.steady : 0;
+  const zone = FAMILY_ZONES[slot?.family ?? 'endurance'];
+  return zone === 'endurance' || zone === 'sweet_spot' ? 0 : OPENERS_SEC + 60 * limits.doses[zone][0];
+}
+
+/** The time at 95% or more that a day may hold: its part of what the persona allows, and what the level's limit leaves. */
 function hardSecLeft(planning: Planning, day: Day, progression: Progression): number {
   const { limits, persona } = planning;
   const week = weekOf(planning, day);
-  const weekMinutes = sumBy(
-    week,
-    (other) =>
-      sumBy(other.fixed, ({ recipe }) => recipe.minutes) +
-      (other.slot ? minutesOf(planning, other, other.slot, progression) : 0),
-  );
-  const weekSec = 60 * Math.min(limits.hardMinutesPerWeek, persona.mostHardShare * weekMinutes);
-  const spent = sumBy(week, (other) => (other === day ? 0 : sumBy(other.workouts, cappedHardSec)));
-  const later = week.filter(
-    ({ index, slot }) =>
-      index > day.index &&
-      slot?.mayBeHard &&
-      FAMILY_ZONES[slot.family] !== 'sweet_spot' &&
-      slot.family !== 'test',
-  );
-  const firstDoseSec = ({ slot }: Day): number => {
-    const zone = FAMILY_ZONES[slot?.family ?? 'endurance'];
-    return OPENERS_SEC + 60 * (zone === 'endurance' ? LIGHT_DAY_MINUTES.steady : limits.doses[zone][0]);
-  };
-  const left = weekSec - spent;
-  return (
-    left - Math.min(sumBy(later, firstDoseSec), (left * later.length) / (later.length + 1)) - OPENERS_SEC
-  );
+  const firstSec = (days: Day[]): number => sumBy(days, (each) => firstHardSec(planning, each));
+  const left =
+    60 * limits.hardMinutesPerWeek -
+    sumBy(week, (other) => (other === day ? 0 : sumBy(other.workouts, cappedHardSec)));
+  const allowed =
+    left - Math.min(firstSec(week.filter(({ index }) => index > day.index)), left / 2) - OPENERS_SEC;
+  if (persona.mostHardShare === 1) return allowed;
+
+  const own = week.flatMap(({ fixed }) => fixed);
+  const minutes =
+    sumBy(own, ({ recipe }) => recipe.minutes) +
+    sumBy(week, (each) => (each.slot ? minutesOf(planning, each, each.slot, progression) : 0));
+  const shared = 60 * persona.mostHardShare * minutes - sumBy(own, cappedHardSec);
+  return Math.min(allowed, (shared * firstSec([day])) / firstSec(week) - OPENERS_SEC);
 }
 
 export function intervalRecipe(
@@ -160,12 +158,14 @@ export function intervalRecipe(
   const chosen = chooseSet({
     family,
     minutes,
-    difficulty: askedOf(planning, day, progression) ?? 3,
+    difficulty: askedOf(planning, day, progression) ?? (minutes > 30 ? 3 : 2),
     hardestSoFar:
-      day.stage === 'loading' && family !== 'openers' ? progression.hardest[FAMILY_ZONES[family]] : undefined,
+      shareOf(planning, day) === 1 && family !== 'openers'
+        ? progression.hardest[FAMILY_ZONES[family]]
+        : undefined,
     factor: planning.calibration.factor,
     limits: planning.limits,
-    hardSec: hardSecLeft(planning, day, progression),
+    hardSec: family === 'openers' || family === 'tempo' ? undefined : hardSecLeft(planning, day, progression),
     bestPct: progression.bestPct,
     recent: progression.recent
       .filter(({ index }) => day.index - index < RECENT_DAYS)

@@ -45,6 +45,7 @@ function merit(planning: Planning, week: Day[], day: Day): number {
     (minutes >= FULL_TEST_MINUTES ? 100 : 0) -
     (isMeantHard(planning, planning.days[index - 2]) ? 200 : 0) -
     (planning.days.slice(index, index + 4).some(({ hasEvent }) => hasEvent) ? 80 : 0) -
+    (planning.days[index - 1].slot?.purpose === 'long_ride' ? 200 : 0) -
     (isLongest ? 50 : 0) -
     (isTiring(planning.days[index - 1]) ? 20 : 0) +
     (index % 7)

@@ -1,5 +1,5 @@
 // Finds the sets of a family that come nearest to a wanted difficulty.
-import { clamp, memoize, minBy, range, sortBy } from 'es-toolkit';
+import { cartesianProduct, clamp, memoize, minBy, range, sortBy } from 'es-toolkit';
 
 import { difficultyOf } from '../plan/difficulty';
 import { intensityMix, totalSec } from '../plan/intensity';
@@ -47,8 +47,17 @@ const FACTORS = range(80, 116).map((pct) => pct / 100);
 /** Once the hardest set that fits is reached, sets vary down to this share of it. */
 const VARIES_DOWN_TO = 0.86;
 const STILL_RISES = 1.02;
+const MOST_WORK_SEC = 2 * 3600;
 const LONGEST_LONE_SEC = 15 * 60;
-const COST = { eachRecentUse: 0.09, unusualPct: 0.02, loneEffort: 0.06, manyEfforts: 0.02 };
+const COST = {
+  farOff: 3,
+  thirdUse: 2,
+  fallingBack: 1,
+  eachRecentUse: 0.07,
+  unusual: 0.02,
+  loneEffort: 0.06,
+  manyEfforts: 0.02,
+};
 
 /** Short efforts follow the rider's own curve, a little: ordinary rides seldom show a true best. */
 function pctShift({ family, bestPct }: IntervalRequest): number {
@@ -76,61 +85,75 @@ function candidate(family: IntervalFamily, set: IntervalSet, variant: number, od
 }
 
 const candidatesOf = memoize(
-  ({ family, shift }: { family: IntervalFamily; shift: number }): Candidate[] => {
-    const { repeats, effortSecs, pcts, restSec } = INTERVAL_FAMILIES[family];
-    const all: Candidate[] = [];
-    for (const effortSec of effortSecs) {
-      for (const [place, pct] of pcts(effortSec).entries()) {
-        for (const count of range(effortSec > LONGEST_LONE_SEC ? 2 : repeats[0], repeats[1] + 1)) {
-          const set = { repeats: count, effortSec, restSec: restSec(effortSec), pct: pct + shift };
-          for (const variant of range(variantsOf(family)))
-            all.push(candidate(family, set, variant, place * COST.unusualPct));
-        }
-      }
-    }
-    return all;
+  ({
+    family,
+    shift,
+    limits,
+  }: Pick<IntervalRequest, 'family' | 'limits'> & { shift: number }): Candidate[] => {
+    if (limits) return candidatesOf({ family, shift }).filter(({ steps }) => doseShare(steps, limits) <= 1);
+    const { repeats, effortSecs, pcts, restSecs } = INTERVAL_FAMILIES[family];
+    const all = effortSecs.flatMap((effortSec) => {
+      const counts = range(effortSec > LONGEST_LONE_SEC ? 2 : repeats[0], repeats[1] + 1);
+      const [[usualPct], [usualRestSec]] = [pcts(effortSec), restSecs(effortSec)];
+      return cartesianProduct(counts, pcts(effortSec), restSecs(effortSec), range(variantsOf(family)))
+        .filter(([count]) => count * effortSec <= MOST_WORK_SEC)
+        .map(([count, pct, restSec, variant]) => {
+          const oddness = COST.unusual * (Number(pct !== usualPct) + 2 * Number(restSec !== usualRestSec));
+          return candidate(
+            family,
+            { repeats: count, effortSec, restSec, pct: pct + shift },
+            variant,
+            oddness,
+          );
+        });
+    });
+    return sortBy(all, ['difficulty']);
   },
-  { getCacheKey: ({ family, shift }) => `${family} ${shift}` },
+  { getCacheKey: ({ family, shift, limits }) => `${family} ${shift} ${limits?.hoursPerWeek}` },
 );
 
-function costed(request: IntervalRequest): { candidate: Candidate; cost: number }[] {
-  const { family, minutes, factor = 1, limits, hardSec = Infinity, recent = [] } = request;
-  const fitting = candidatesOf({ family, shift: pctShift(request) }).filter(
+function fittingSets(request: IntervalRequest): Candidate[] {
+  const { family, minutes, factor = 1, limits, hardSec = Infinity, longestEffortSec = Infinity } = request;
+  const roomSec = minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC;
+  return candidatesOf({ family, shift: pctShift(request), limits }).filter(
     (each) =>
-      each.sec <= minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC &&
+      each.sec <= roomSec &&
       each.hardSec <= hardSec &&
-      each.set.effortSec <= (request.longestEffortSec ?? Infinity) &&
-      each.mostFactor >= factor * FACTOR_MARGIN &&
-      (!limits || doseShare(each.steps, limits) <= 1),
+      each.set.effortSec <= longestEffortSec &&
+      each.mostFactor >= factor * FACTOR_MARGIN,
   );
-  const most = Math.max(...fitting.map(({ difficulty }) => difficulty));
-  const wanted = Math.min(request.difficulty, most);
-  const { hardestSoFar = 0 } = request;
+}
+
+/** Lower is better. `fitting` has the hardest last. */
+function costOf(
+  { family, difficulty: asked, hardestSoFar = 0, recent = [] }: IntervalRequest,
+  fitting: Candidate[],
+): (candidate: Candidate) => number {
+  const most = fitting.at(-1)?.difficulty ?? 0;
+  const wanted = Math.min(asked, most);
   const least =
     most > STILL_RISES * hardestSoFar
       ? 1.01 * hardestSoFar
       : Math.min(0.95 * most, VARIES_DOWN_TO * hardestSoFar);
   const alike = recent.filter((recipe) => recipe.family === family);
-  return fitting.map((each) => {
-    const { set, variant, difficulty, oddness } = each;
+
+  return ({ set, variant, difficulty, oddness }) => {
     const miss = Math.abs(Math.log(difficulty / wanted));
-    if (difficulty < least) return { candidate: each, cost: 2 + miss };
-    if (miss > -Math.log(VARIES_DOWN_TO)) return { candidate: each, cost: 1 + miss };
+    if (miss > 0.3) return COST.farOff + miss;
     const uses = alike.filter(
       (other) =>
         other.set?.repeats === set.repeats &&
         other.set.effortSec === set.effortSec &&
         other.variant === variant,
     );
-    const sameUses = uses.filter((other) => other.set?.pct === set.pct);
-    return {
-      candidate: each,
-      cost:
-        (wanted < request.difficulty ? miss / 2 : miss) +
-        oddness +
-        (COST.eachRecentUse * (uses.length + sameUses.length ** 3)) / 2,
-    };
-  });
+    return (
+      (wanted < asked ? miss / 2 : miss) +
+      oddness +
+      COST.eachRecentUse * uses.length +
+      (difficulty < least ? COST.fallingBack : 0) +
+      (uses.filter((other) => other.set?.pct === set.pct).length >= 2 ? COST.thirdUse : 0)
+    );
+  };
 }
 
 function recipeOf({ family, minutes }: IntervalRequest, { set, variant }: Candidate): Recipe {
@@ -139,11 +162,13 @@ function recipeOf({ family, minutes }: IntervalRequest, { set, variant }: Candid
 
 /** Undefined where none of the family's sets fits. */
 export function chooseSet(request: IntervalRequest): Recipe | undefined {
-  const best = minBy(costed(request), ({ cost }) => cost);
-  return best && recipeOf(request, best.candidate);
+  const fitting = fittingSets(request);
+  const best = minBy(fitting, costOf(request, fitting));
+  return best && recipeOf(request, best);
 }
 
 /** Every set that fits, the best first. */
 export function rankSets(request: IntervalRequest): Recipe[] {
-  return sortBy(costed(request), ['cost']).map((each) => recipeOf(request, each.candidate));
+  const fitting = fittingSets(request);
+  return sortBy(fitting, [memoize(costOf(request, fitting))]).map((each) => recipeOf(request, each));
 }

@@ -1,5 +1,5 @@
 // Each family of interval workouts: the sets that it may hold, and what one effort looks like.
-import { clamp } from 'es-toolkit';
+import { clamp, range, uniq } from 'es-toolkit';
 
 import type { IntervalSet, Part, WorkoutFamily } from '../plan/workout';
 import { CADENCE, effortStep, recoveryStep, repeat, sprintStep } from './steps';
@@ -15,11 +15,15 @@ interface Family {
   effortSecs: number[];
   /** In % of FTP, the usual one first. */
   pcts(effortSec: number): number[];
-  restSec(effortSec: number): number;
+  /** The usual one first. A shorter one fits more work into a short day. */
+  restSecs(effortSec: number): number[];
   effort(sec: number, pct: number, variant: number): Part[];
 }
 
-const minutes = (...list: number[]): number[] => list.map((each) => each * 60);
+/** Every whole minute from 4 to `most`, and any longer ones given. */
+function minutes(most: number, ...longer: number[]): number[] {
+  return [...range(4, most + 1), ...longer].map((each) => each * 60);
+}
 
 function named(name: string): Family['title'] {
   return ({ repeats, effortSec }) => {
@@ -29,8 +33,11 @@ function named(name: string): Family['title'] {
 }
 
 /** A share of the effort, in whole minutes from 1 to 5. */
-function restOf(share: number): Family['restSec'] {
-  return (sec) => 60 * clamp(Math.floor((share * sec) / 60), 1, 5);
+function restOf(share: number): Family['restSecs'] {
+  return (sec) => {
+    const usual = clamp(Math.floor((share * sec) / 60), 1, 5);
+    return uniq([60 * usual, 60 * Math.ceil(0.6 * usual)]);
+  };
 }
 
 const SPRINT_DRILLS = [
@@ -77,7 +84,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
     repeats: [2, 4],
     effortSecs: [60],
     pcts: () => [105],
-    restSec: () => 120,
+    restSecs: () => [120],
     effort: (sec, pct) => [
       effortStep(sec, pct, { label: 'Opener', cadence: CADENCE.quick, cue: 'Lively, never a strain.' }),
     ],
@@ -85,9 +92,9 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
   tempo: {
     title: named('Tempo'),
     repeats: [1, 4],
-    effortSecs: minutes(4, 5, 6, 7, 8, 10, 12, 15, 20, 25, 30),
+    effortSecs: minutes(10, 12, 15, 20, 25, 30),
     pcts: () => [80],
-    restSec: restOf(0.5),
+    restSecs: restOf(0.5),
     effort: (sec, pct) => [
       effortStep(sec, pct, { cadence: CADENCE.steady, cue: 'Firm, but you can still speak in sentences.' }),
     ],
@@ -95,9 +102,9 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
   sweet_spot: {
     title: named('Sweet spot'),
     repeats: [1, 6],
-    effortSecs: minutes(4, 5, 6, 7, 8, 9, 10, 12, 13, 14, 15, 18, 20, 25, 30, 35, 40, 45, 60),
-    pcts: () => [90, 89],
-    restSec: restOf(0.35),
+    effortSecs: minutes(16, 18, 20, 22, 25, 27, 30, 35, 40, 45, 50, 60),
+    pcts: () => [90, 89, 88],
+    restSecs: restOf(0.35),
     effort: (sec, pct) => [
       effortStep(sec, pct, { cadence: CADENCE.steady, cue: 'Settle in, and keep the pressure even.' }),
     ],
@@ -105,9 +112,9 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
   big_gear: {
     title: named('Big-gear climbs'),
     repeats: [1, 6],
-    effortSecs: minutes(4, 5, 6, 7, 8, 10, 12, 15, 18, 20),
-    pcts: () => [89, 88],
-    restSec: restOf(0.35),
+    effortSecs: minutes(16, 18, 20, 22, 25),
+    pcts: () => [89, 88, 90],
+    restSecs: restOf(0.35),
     effort: (sec, pct) => [
       effortStep(sec - 60, pct, {
         label: 'Climb',
@@ -120,9 +127,9 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
   threshold: {
     title: named('Threshold'),
     repeats: [1, 6],
-    effortSecs: minutes(4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 15, 16, 18, 20),
+    effortSecs: minutes(21),
     pcts: (sec) => (sec <= 600 ? [100, 99, 98] : [98, 97]),
-    restSec: restOf(0.5),
+    restSecs: restOf(0.5),
     effort: (sec, pct) => [
       effortStep(sec, pct, {
         cadence: CADENCE.steady,
@@ -133,9 +140,9 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
   over_unders: {
     title: named('Over-unders'),
     repeats: [1, 6],
-    effortSecs: minutes(4, 6, 8, 9, 10, 12, 15, 16, 18, 20, 21),
+    effortSecs: minutes(6, 8, 9, 10, 12, 15, 16, 18, 20),
     pcts: () => [95, 96],
-    restSec: restOf(0.5),
+    restSecs: restOf(0.5),
     effort(sec, pct) {
       const roundSec = [180, 240, 300].find((each) => sec % each === 0) ?? sec;
       return repeat(sec / roundSec, [
@@ -150,9 +157,9 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
   climbing: {
     title: named('Climbs'),
     repeats: [1, 6],
-    effortSecs: minutes(4, 5, 6, 7, 8, 10, 12, 13, 15, 18, 20),
+    effortSecs: minutes(20, 22, 25, 30),
     pcts: () => [96, 97, 95],
-    restSec: restOf(0.5),
+    restSecs: restOf(0.5),
     effort(sec, pct) {
       const climb = (part: number): Part =>
         effortStep(part, pct, {
@@ -168,9 +175,9 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
   race_simulation: {
     title: named('Breakaways'),
     repeats: [1, 5],
-    effortSecs: minutes(4, 5, 6, 7, 8, 10, 12),
-    pcts: () => [96, 95],
-    restSec: restOf(0.75),
+    effortSecs: minutes(20),
+    pcts: () => [96, 95, 97],
+    restSecs: restOf(0.75),
     effort: (sec, pct) => [
       effortStep(30, 125, { label: 'Attack', cue: 'Jump clear.' }),
       effortStep(sec - 30, pct, { label: 'Hold the gap', cue: 'Get low, and settle without slowing.' }),
@@ -181,7 +188,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
     repeats: [2, 10],
     effortSecs: [90, 120, 150, 180, 210, 240, 270, 300],
     pcts: (sec) => [vo2Pct(sec), vo2Pct(sec) - 1],
-    restSec: (sec) => Math.min(sec, 240),
+    restSecs: (sec) => [Math.min(sec, 240)],
     effort: (sec, pct) => [
       effortStep(sec, pct, {
         cadence: CADENCE.quick,
@@ -194,7 +201,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
     repeats: [1, 5],
     effortSecs: [180, 210, 240, 270, 300, 330, 360, 390, 420, 450],
     pcts: () => [120],
-    restSec: () => 240,
+    restSecs: () => [240],
     effort: (sec, pct) =>
       repeat(sec / 30, [effortStep(30, pct, { label: 'On', cadence: CADENCE.quick })], recoveryStep(30)),
   },
@@ -203,7 +210,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
     repeats: [2, 10],
     effortSecs: [90, 120, 150, 180, 210, 240, 270, 300],
     pcts: (sec) => [vo2Pct(sec) - 2, vo2Pct(sec) - 3],
-    restSec: (sec) => Math.min(sec, 240),
+    restSecs: (sec) => [Math.min(sec, 240)],
     effort: (sec, pct) => [
       effortStep(sec - 30, pct, {
         label: 'Climb',
@@ -218,7 +225,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
     repeats: [3, 12],
     effortSecs: [45, 60, 75, 90],
     pcts: (sec) => [Math.round(142 - sec / 5), Math.round(140 - sec / 5)],
-    restSec: () => 180,
+    restSecs: () => [180],
     effort: (sec, pct) => [
       effortStep(sec, pct, {
         cadence: CADENCE.spinning,
@@ -231,7 +238,7 @@ export const INTERVAL_FAMILIES: Record<IntervalFamily, Family> = {
     repeats: [2, 12],
     effortSecs: [30],
     pcts: () => [180],
-    restSec: () => 240,
+    restSecs: () => [240],
     effort: (_sec, _pct, variant) => drill(variant).parts,
   },
 };

@@ -37,13 +37,15 @@ const SIMILAR_LOAD = 0.15;
 const PCT_LEEWAY = 5;
 
 export function idOf({ family, minutes, variant = 0, set }: Recipe): string {
-  return [family, minutes, variant, ...(set ? [set.repeats, set.effortSec, set.pct] : [])].join(':');
+  return [family, minutes, variant, ...(set ? [set.repeats, set.effortSec, set.restSec, set.pct] : [])].join(
+    ':',
+  );
 }
 
 /** Undefined for an id that the library could not have given. */
 export function recipeOf(id: string): Recipe | undefined {
   const [name, ...figures] = id.split(':');
-  const [minutes, variant, repeats, effortSec, pct] = figures.map(Number);
+  const [minutes, variant, repeats, effortSec, restSec, pct] = figures.map(Number);
   const family = WORKOUT_FAMILIES.find((each) => each === name);
   const isWithin = (value: number, low: number, high: number): boolean =>
     Number.isInteger(value) && value >= low && value <= high;
@@ -57,12 +59,13 @@ export function recipeOf(id: string): Recipe | undefined {
   const isKnown =
     isWithin(repeats, ...table.repeats) &&
     table.effortSecs.includes(effortSec) &&
+    table.restSecs(effortSec).includes(restSec) &&
     isWithin(pct, usualPct - PCT_LEEWAY, usualPct + PCT_LEEWAY);
   const recipe = {
     family,
     minutes,
     variant,
-    set: { repeats, effortSec, restSec: table.restSec(effortSec), pct },
+    set: { repeats, effortSec, restSec, pct },
   };
   return isKnown && leastMinutes(recipe) <= minutes ? recipe : undefined;
 }

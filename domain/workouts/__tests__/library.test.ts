@@ -64,9 +64,9 @@ test('easier and harder are just that', () => {
 test.each([
   '',
   'threshold',
-  'threshold:60:0:9:1200:100',
-  'threshold:30:0:3:1200:98',
-  'threshold:60:0:2:600:150',
+  'threshold:60:0:9:1200:300:100',
+  'threshold:30:0:3:1200:300:98',
+  'threshold:60:0:2:600:300:150',
   'endurance:9999:0',
   'constructor:60:0',
 ])('the id "%s" names no workout', (id) => expect(recipeOf(id)).toBeUndefined());
