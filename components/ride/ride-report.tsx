@@ -67,7 +67,7 @@ export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void })
       {score && <PlanAndRide ride={ride} basis={score.basis} />}
       <JoinedRides ride={ride} />
       {ride.note && <NoteCard note={ride.note} onEdit={onEdit} />}
-      <MetricsCard ride={ride} units={units} />
+      {ride.provider !== 'manual' && <MetricsCard ride={ride} units={units} />}
       <Deferred>
         <LoadCard ride={ride} onAddThreshold={setOverlay} />
         {noScoreReason && (

@@ -9,7 +9,7 @@ import { useRide } from '@/hooks/use-rides';
 import { formatDateFrom } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
-import { formatRideLoad } from '@/lib/format/origins';
+import { formatTss } from '@/lib/format/numbers';
 
 import { EditRideSheet } from './edit-ride-sheet';
 import { RideReport } from './ride-report';
@@ -25,7 +25,7 @@ export function RideScreen(): ReactNode {
     joinFacts(
       formatDateFrom(today, ride.localDate, 'shortWithWeekday'),
       formatDuration(ride.durationSec),
-      ride.working && formatRideLoad(ride),
+      ride.working && formatTss(ride.tss),
     );
 
   return (

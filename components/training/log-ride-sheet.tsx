@@ -64,7 +64,9 @@ export function LogRideSheet({ date, workout, onClose }: LogRideSheetProps): Rea
       hasTyping={Boolean(typed.name)}
       title={workout ? 'Log this workout' : 'Log a ride'}
       subtitle={
-        date ? joinFacts(workout?.title, formatDate(date, 'shortWithWeekday')) : 'One that nothing recorded'
+        date
+          ? joinFacts(workout?.title, formatDate(date, 'shortWithWeekday'))
+          : "For a ride that you didn't record"
       }
       footer={<Button label="Log ride" onPress={save} />}
       onClose={onClose}

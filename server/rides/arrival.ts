@@ -54,7 +54,7 @@ export async function readArrivals(
 }
 
 /** Where the rider's phone was at that moment, as far as it has told us. */
-function timeZoneAt({ timeZone, pastTimeZones }: RiderScope['profile'], instant: Date): string {
+export function timeZoneAt({ timeZone, pastTimeZones }: RiderScope['profile'], instant: Date): string {
   return pastTimeZones.find(({ until }) => instant < new Date(until))?.timeZone ?? timeZone;
 }
 

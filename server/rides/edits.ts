@@ -1,15 +1,17 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import type { rideEditSchema } from '@/contract/rides';
 import type { Feel } from '@/domain/ride/feel';
 import { cleanLabel } from '@/domain/ride/label';
 
+import { workouts } from '../db/schema/plans';
 import { rideCopies, type RideRow, rides } from '../db/schema/rides';
 import { ApiError } from '../http/api-error';
 import type { RiderScope } from '../riders/rider-scope';
 import { copiesFrom, type CopyOrigin } from './copies';
 import { recount } from './recount';
+import { shownRideName } from './ride-list';
 
 const REMEMBERED_RATINGS = 20;
 
@@ -59,5 +61,10 @@ export async function rateRide(
   if (ride.feelActionIds.includes(actionId.toLowerCase())) return;
   const feelActionIds = [...ride.feelActionIds, actionId].slice(-REMEMBERED_RATINGS);
   await chooseFor(scope, ride.id, { feel, feelActionIds });
-  scope.causes.push({ kind: 'rating', feel, rideName: ride.name });
+  const [{ rideName }] = await scope.tx
+    .select({ rideName: sql<string>`coalesce(${workouts.title}, ${shownRideName})` })
+    .from(rides)
+    .leftJoin(workouts, eq(workouts.id, rides.plannedWorkoutId))
+    .where(eq(rides.id, ride.id));
+  scope.causes.push({ kind: 'rating', feel, rideName });
 }

@@ -1,5 +1,6 @@
 // Rides made in the app: logged by hand, or recorded by its player.
 import { TZDate, tzOffset } from '@date-fns/tz';
+import { addHours } from 'date-fns/addHours';
 import { min } from 'date-fns/min';
 import { and, between, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
@@ -18,7 +19,7 @@ import { receiveFile } from '../ride-files/receive-file';
 import type { RiderScope } from '../riders/rider-scope';
 import { withinReachOf } from '../scores/matching';
 import { joinRide, startRide, staysDeleted } from './add-copy';
-import { type ArrivingRide, readArrivals } from './arrival';
+import { type ArrivingRide, readArrivals, timeZoneAt } from './arrival';
 import { copiesFrom, type NewCopy } from './copies';
 import { chooseFor } from './edits';
 import { readRideRow } from './ride-detail';
@@ -55,10 +56,11 @@ function midnightBefore(date: LocalDate, timeZone: string): Date {
 }
 
 function loggedCopy({ riderId, profile, now }: RiderScope, logged: LoggedRide, name: string): NewCopy {
-  const startAt = midnightBefore(logged.date, profile.timeZone);
+  const timeZone = timeZoneAt(profile, new Date(`${logged.date}T12:00Z`));
+  const startAt = midnightBefore(logged.date, timeZone);
   const claimedAt = new Date(logged.loggedAt ?? now);
   const loggedAt = claimedAt > startAt ? min([claimedAt, now]) : now;
-  const endAt = min([loggedAt, midnightBefore(plusDays(logged.date, 1), profile.timeZone)]);
+  const endAt = min([loggedAt, midnightBefore(plusDays(logged.date, 1), timeZone)]);
   return {
     ...NOTHING_RECORDED,
     userId: riderId,
@@ -67,9 +69,9 @@ function loggedCopy({ riderId, profile, now }: RiderScope, logged: LoggedRide, n
     name,
     startAt,
     // On the day that the clocks go back, the 25th hour would read as tomorrow.
-    endAt: min([endAt, +startAt + 24 * 3600_000]),
+    endAt: min([endAt, addHours(startAt, 24)]),
     arrivedAt: loggedAt,
-    homeOffsetSec: tzOffset(profile.timeZone, startAt) * 60,
+    homeOffsetSec: tzOffset(timeZone, startAt) * 60,
     durationSec: logged.minutes * 60,
   };
 }
