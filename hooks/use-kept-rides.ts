@@ -8,6 +8,7 @@ import { openPlayer } from '@/lib/player/open-player';
 import { isDue, sendRides } from '@/lib/player/send-rides';
 
 import { useAccount } from './use-account';
+import { useIsOnline } from './use-is-online';
 
 const SENDING = 'send-rides';
 const RETRY_MS = 3000;
@@ -47,7 +48,7 @@ export function useRideSending(): void {
 export function useIsSendingHeldUp(): boolean {
   const tries = useMutationState({
     filters: { mutationKey: [SENDING], status: 'pending' },
-    select: ({ state }) => state.isPaused || state.failureCount > 0,
+    select: ({ state }) => state.failureCount > 0,
   });
-  return tries.includes(true);
+  return !useIsOnline() || tries.includes(true);
 }

@@ -138,7 +138,7 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
       {isSideways ? (
         <View className="flex-1 flex-row gap-6 px-5 py-2">
           <Column>{steering}</Column>
-          <View className="flex-1 gap-2">
+          <View className="min-w-80 flex-1 gap-2">
             {topBar}
             <Column>{record}</Column>
             {controls}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AdviceCard } from '@/components/training/advice-card';
 import { CelebrationBanner } from '@/components/training/celebrations/celebration-banner';
 import { FeelCard } from '@/components/training/feel-card';
 import { openRide } from '@/components/training/links';
@@ -40,8 +41,12 @@ function Figures({ ride: { id, durationSec, tss, tssBasis, avgPower, avgHr } }: 
 export function SentRide({ id }: { id: string }): ReactNode {
   const query = useRide(id);
   const offer = useToday().data?.abilityOffer;
-  if (useAccount().subscription?.state === 'expired' || hasCode(query.error, 'subscription_required')) {
-    const message = 'Your access has ended. The ride will be in your account when you are back.';
+  const isLocked =
+    useAccount().subscription?.state === 'expired' || hasCode(query.error, 'subscription_required');
+  if (isLocked || (!query.data && query.isPaused)) {
+    const message = isLocked
+      ? 'Your access has ended. The ride will be in your account when you are back.'
+      : 'Its figures will show once the app is back online.';
     return <Notice icon="checkmark-circle" tone="good" title="Your ride is saved" message={message} />;
   }
   return (
@@ -52,6 +57,7 @@ export function SentRide({ id }: { id: string }): ReactNode {
           <FeelCard ride={ride} />
           {ride.score?.testResult && offer && <OfferRow offer={offer} />}
           {ride.celebration && <CelebrationBanner celebration={ride.celebration} />}
+          {ride.score && <AdviceCard advice={ride.score} />}
           <Figures ride={ride} />
         </>
       )}

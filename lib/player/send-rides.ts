@@ -1,12 +1,16 @@
+import { delay } from 'es-toolkit';
 import { create } from 'zustand';
 
 import { hasCode, messageOf } from '@/lib/backend/api-error';
 import { uploadFiles } from '@/lib/backend/upload';
+import { useActionQueue } from '@/lib/offline/action-queue';
 import { useSession } from '@/lib/session/session';
 
 import { forUpload } from './for-upload';
 import { forgetRide, keepRide, type KeptRide, keptRide, useKeptRideStore } from './kept-rides';
 import { type RideFile, rideFileOf } from './ride-file';
+
+const ACTIONS_WAIT = { stepMs: 250, mostMs: 20_000 };
 
 export interface SentRide {
   kept: KeptRide;
@@ -22,12 +26,22 @@ export function isDue({ isFinished, refusal }: KeptRide): boolean {
   return isFinished && refusal === null;
 }
 
+/** A swap made offline has to arrive first, or the ride would be scored against the workout that it replaced. */
+async function letActionsGoFirst(riderId: string): Promise<void> {
+  const isQueued = (): boolean =>
+    useActionQueue.getState().actions.some((action) => action.riderId === riderId);
+  for (let ms = 0; isQueued() && ms < ACTIONS_WAIT.mostMs; ms += ACTIONS_WAIT.stepMs)
+    await delay(ACTIONS_WAIT.stepMs);
+}
+
 async function send(kept: KeptRide, refresh: () => Promise<void>): Promise<void> {
-  const { id, riderId, workout, feel } = kept;
+  const { id, riderId, workout } = kept;
+  await letActionsGoFirst(riderId);
   const file = await rideFileOf(kept);
   if (useSession.getState().riderId !== riderId) return;
   if (!file) return forgetRide(id);
 
+  const { feel } = keptRide(id) ?? kept;
   const query = { workoutId: workout.id, name: workout.title, feel: feel ?? undefined };
   const reply = await uploadFiles('saveRide', { query }, [forUpload(file)]);
   // A rating given meanwhile goes with the next try.

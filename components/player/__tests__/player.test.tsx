@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
@@ -7,15 +7,16 @@ import type { Workout } from '@/contract/workouts';
 import type { Switches } from '@/dev/device/switches';
 import { createFastClock } from '@/dev/sensors/fast-clock';
 import { createSimulatedBluetooth } from '@/dev/sensors/simulated-bluetooth';
+import { addAction } from '@/lib/offline/action-queue';
 import { closePlayer } from '@/lib/player/open-player';
 import { type Bluetooth, BluetoothError } from '@/lib/sensors/bluetooth';
 import { Backend } from '@/test/app/backend';
 import { storedOnDevice } from '@/test/app/device-storage';
 import { fillIn, press, see } from '@/test/app/gestures';
 import { passTime, renderApp } from '@/test/app/render-app';
-import { anAccount, aSubscription } from '@/test/builders/account';
+import { anAccount, aSession, aSubscription } from '@/test/builders/account';
 import { stepAt } from '@/test/builders/player';
-import { aToday, aWorkout } from '@/test/builders/training';
+import { anActionResult, aToday, aWorkout } from '@/test/builders/training';
 
 jest.mock('expo-audio', () => ({
   useAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
@@ -157,6 +158,25 @@ it("rides on through a replan and the trial's end", async () => {
   expect(backend.calls('saveRide')).toMatchObject([{ query: { workoutId: WORKOUT.id } }]);
 });
 
+it('sends a swap that was made offline before the ride', async () => {
+  const backend = await startTimer();
+  backend.goOffline();
+  const input = { params: { id: WORKOUT.id }, body: { alternativeId: 'endurance:60:0' } };
+  await act(() => addAction({ route: 'swapWorkout', input, refusal: '' }, { riderId: aSession().riderId }));
+  await sleepFor(90);
+  await finishEarly();
+
+  backend.recover();
+  backend.delay('swapWorkout', 2000);
+  let ridesBeforeSwap;
+  backend.answer('swapWorkout', () => {
+    ridesBeforeSwap = backend.calls('saveRide').length;
+    return anActionResult();
+  });
+  await passTime(20_000);
+  expect([ridesBeforeSwap, backend.calls('saveRide').length]).toEqual([0, 1]);
+});
+
 it('says when storage is full, and still sends the ride', async () => {
   const backend = await startTimer();
   const write = jest.mocked(AsyncStorage.setItem);
@@ -207,16 +227,20 @@ it('takes a trainer that joins mid-ride, says when it refuses control, and pause
 it('shows beats to a rider with only a strap', async () => {
   await openSensors(simulated());
   await pair('heart-rate strap', 'Simulated strap');
-  await press(/^Start$/);
+  fireEvent.press(within(screen.getByLabelText('Your sensors')).getByText('Start'));
   await see('bpm', 'Target 115–141 bpm');
 });
 
-it.each([
-  ['denied', /Allow it in Settings/],
-  ['off', /Bluetooth is off. Turn it on/],
-  ['not_found', /None found. Plug the trainer in/],
-] as const)('says what to do when Bluetooth is %s', async (problem, advice) => {
-  await openSensors({ ...simulated(), search: () => Promise.reject(new BluetoothError(problem)) });
-  await press('Pair a trainer');
-  await see(advice);
+it('says what to do when Bluetooth is denied, is off or finds nothing', async () => {
+  const search = jest.fn();
+  await openSensors({ ...simulated(), search });
+  for (const [problem, advice] of [
+    ['denied', /Allow it in Settings/],
+    ['off', /Bluetooth is off. Turn it on/],
+    ['not_found', /None found. Plug the trainer in/],
+  ] as const) {
+    search.mockRejectedValue(new BluetoothError(problem));
+    await press('Pair a trainer');
+    await see(advice);
+  }
 });

@@ -17,7 +17,7 @@ const MEASURES = {
 function Tile({ measure, value, aim }: { measure: Measure; value: number | null; aim?: string }): ReactNode {
   const { name, unit, icon, tone } = MEASURES[measure];
   return (
-    <View accessible className="flex-1 rounded-card border border-line bg-card px-4 py-2">
+    <View accessible className="flex-1 rounded-card border border-line bg-card py-2 pl-4 pr-1">
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={16} tone={aim ? 'accent' : tone} />
         <Text
@@ -43,7 +43,12 @@ export function ReadingTiles({ view: { basis, heard, sample, step } }: { view: R
   const other = basis === 'power' ? 'hr' : 'power';
   const aim = step.cadence && `Aim ${step.cadence.low}–${step.cadence.high}`;
   if (!heard.power && !heard[other]) {
-    return aim ? <Text variant="stat" tone="accent" className="text-center">{`${aim} rpm`}</Text> : null;
+    // The line keeps its room, so that nothing moves as steps change.
+    return (
+      <Text variant="stat" tone="accent" className="min-h-[26px] text-center">
+        {aim && `${aim} rpm`}
+      </Text>
+    );
   }
   return (
     <View className="flex-row gap-3">
