@@ -5,7 +5,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import type { Subscription } from '@/contract/subscription';
-import { useAccount } from '@/hooks/use-account';
+import { useAccount, useAccountQuery } from '@/hooks/use-account';
 import { useScreenQuery } from '@/hooks/use-api';
 import { useBilling, usePurchase, useStoreState } from '@/hooks/use-billing';
 import { apiQuery } from '@/lib/backend/api-query';
@@ -19,6 +19,8 @@ import { NoStoreNotice } from './sections/no-store-notice';
 import { OutlookCard } from './sections/outlook-card';
 import { Price } from './sections/price';
 import { PurchaseActions } from './sections/purchase-actions';
+
+const ACCESS_POLL_MS = 5000;
 
 function leadFor(subscription: Subscription): string {
   const name = accessName(subscription);
@@ -35,7 +37,9 @@ interface PaywallProps {
 
 export function Paywall({ header, onSubscribed }: PaywallProps): ReactNode {
   const billing = useBilling();
-  const { goal, subscription, today } = useAccount();
+  const { profile, goal, subscription, today } = useAccount();
+  // Access can return with no word from this device: bought on another, or extended by the operator.
+  useAccountQuery({ refetchInterval: ACCESS_POLL_MS });
   const event = goal?.kind === 'event' && goal.eventDate > today ? goal : null;
   const offer = useScreenQuery(apiQuery('getSubscription'));
   const store = useStoreState();
@@ -65,7 +69,7 @@ export function Paywall({ header, onSubscribed }: PaywallProps): ReactNode {
       />
       {offer.isLoading && <Skeleton heights={[248]} />}
       {offer.data?.outlook && <OutlookCard outlook={offer.data.outlook} eventName={event?.eventName} />}
-      <Benefits />
+      <Benefits isByFeel={profile?.isByFeel} />
       {billing && (
         <QueryView query={store} skeleton={[56]}>
           {({ price, period }) => <Price price={price} period={period} />}

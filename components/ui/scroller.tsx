@@ -1,5 +1,5 @@
-import { createContext, type ReactNode, type RefObject, use, useCallback, useEffect, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { createContext, type ReactNode, use, useCallback, useEffect, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, View, type ViewProps } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
@@ -8,14 +8,14 @@ const MARGIN = { above: 96, below: 16 };
 
 const Reveal = createContext<(view: View) => void>(() => {});
 
-/** A ref for a view that is scrolled into sight when it appears, and again whenever `occasion` changes. */
-export function useRevealed(occasion: unknown): RefObject<View | null> {
+/** A view that is scrolled into sight once there is an `occasion`, and again with each new one. */
+export function Revealed({ occasion, ...props }: ViewProps & { occasion: unknown }): ReactNode {
   const reveal = use(Reveal);
   const view = useRef<View>(null);
   useEffect(() => {
-    if (view.current) reveal(view.current);
+    if (occasion && view.current) reveal(view.current);
   }, [reveal, occasion]);
-  return view;
+  return <View ref={view} collapsable={false} {...props} />;
 }
 
 /** The scrolling part of a screen or a sheet. */

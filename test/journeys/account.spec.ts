@@ -6,11 +6,7 @@ import { test } from './support/fixtures';
 
 const WRONG_LOGIN = 'Wrong email or password.';
 
-test('check 11: a deleted account cannot sign in, and leaves no rides on the server', async ({
-  app,
-  rider,
-  site,
-}) => {
+test('a deleted account cannot sign in, and leaves no rides on the server', async ({ app, rider, site }) => {
   await rider.atSource('ride');
   expect(await rowsMentioning(site.db, rider.id)).toContainEqual(
     expect.objectContaining({ table: 'public.rides' }),

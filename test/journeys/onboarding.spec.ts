@@ -2,10 +2,11 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 
-test('check 1: a new rider with a sportive 10 weeks ahead gets a plan that ends on its date', async ({
+test('a new rider with a sportive 10 weeks ahead gets a plan that ends on its date', async ({
   app,
   page,
 }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
   await page.goto('/');
   await app.press('New here? Sign up');
   await app.fillIn('Email', ' Me@Example.com ');
@@ -14,6 +15,8 @@ test('check 1: a new rider with a sportive 10 weeks ahead gets a plan that ends 
 
   await app.fillIn('Weight', '72,5');
   await app.press(/^Intermediate/, 'radio');
+  await app.press('Continue');
+  await expect(app.text('Enter your FTP or your threshold heart rate.')).toBeInViewport();
   await app.fillIn('FTP', '250');
   await app.press('Continue');
 
@@ -26,6 +29,9 @@ test('check 1: a new rider with a sportive 10 weeks ahead gets a plan that ends 
   await app.fillIn('Event date', '2027-07-19');
   await app.press('Continue');
 
+  await app.find('radio', /^The Spark/).scrollIntoViewIfNeeded();
+  await app.press('Build my plan');
+  await expect(app.text('Choose a coach.')).toBeInViewport();
   await app.press(/^The Analyst/, 'radio');
   await app.press('Build my plan');
   await app.seeScreen('Your plan is ready');
@@ -42,4 +48,9 @@ test('check 1: a new rider with a sportive 10 weeks ahead gets a plan that ends 
 
   await app.press('Settings');
   await app.see('me@example.com', '72.5 kg · Intermediate');
+
+  const place = await app.find('button', /^Profile/).boundingBox();
+  await page.context().setOffline(true);
+  await app.see('Offline');
+  expect(await app.find('button', /^Profile/).boundingBox()).toEqual(place);
 });

@@ -4,7 +4,7 @@ import { test } from './support/fixtures';
 
 const TRIAL_ENDED = 'Your trial has ended. Your plan is saved.';
 
-test('check 10: after the trial, Fitness shows the Paywall and Settings still opens', async ({
+test('after the trial, Fitness shows the Paywall and Settings still opens', async ({
   app,
   rider,
   page,

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { ChoiceField } from '@/components/rider-forms/choice-field';
 import { Button } from '@/components/ui/button';
-import { useRevealed } from '@/components/ui/scroller';
+import { Revealed } from '@/components/ui/scroller';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { quantity } from '@/contract/fields';
@@ -38,7 +37,6 @@ export function EstimateSheet({ profile, lastAge, onUse, onClose }: EstimateShee
   const needsAge = equipment && equipment !== 'power' && !typicalThresholdHr(profile);
   const value =
     equipment && (equipment === 'power' ? typicalFtp(profile) : typicalThresholdHr(profile, years));
-  const answer = useRevealed(`${equipment} ${value}`);
 
   return (
     <Sheet
@@ -58,7 +56,7 @@ export function EstimateSheet({ profile, lastAge, onUse, onClose }: EstimateShee
         <ChoiceField name="equipment" label="Your equipment" choices={EQUIPMENT} />
       </FormProvider>
       {equipment && (
-        <View ref={answer} collapsable={false} className="gap-3">
+        <Revealed occasion={`${equipment} ${value}`} className="gap-3">
           {needsAge && (
             <TextField
               control={form.control}
@@ -70,7 +68,7 @@ export function EstimateSheet({ profile, lastAge, onUse, onClose }: EstimateShee
             />
           )}
           {value ? <EstimateCard equipment={equipment} value={value} /> : null}
-        </View>
+        </Revealed>
       )}
     </Sheet>
   );

@@ -27,7 +27,7 @@ export function PlanPreview({ plan, hasSources }: { plan: Plan; hasSources: bool
       />
       <Card className="gap-2">
         <View className="flex-row flex-wrap justify-between gap-3">
-          <Stat size="title" value={weeks.length} label="Weeks" />
+          <Stat size="title" value={weeks.length} label="Calendar weeks" />
           <Stat size="title" value={workouts.length} label="Workouts" />
           <Stat size="title" value={formatDuration(weeklySec)} label="Average week" />
         </View>

@@ -6,7 +6,7 @@ import { MaxHrField } from '@/components/rider-forms/profile-fields';
 import { THRESHOLD_WORDS } from '@/components/training/thresholds/threshold-words';
 import { Button } from '@/components/ui/button';
 import { InlineError } from '@/components/ui/inline-error';
-import { useRevealed } from '@/components/ui/scroller';
+import { Revealed } from '@/components/ui/scroller';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
@@ -64,7 +64,6 @@ export function ThresholdFields(): ReactNode {
   const [profile, age] = useWatch({ control, name: ['profile', 'age'] });
   const [estimate, setEstimate] = useState<'unasked' | 'too soon' | 'open' | 'used'>('unasked');
   const canEstimate = typicalFtp(profile) !== undefined;
-  const result = useRevealed(estimate);
 
   function fillIn(equipment: Equipment, years: number | undefined): void {
     const hasPower = equipment === 'power';
@@ -98,9 +97,9 @@ export function ThresholdFields(): ReactNode {
       {estimate === 'too soon' && !canEstimate && (
         <InlineError message="Give your weight and level first, and we'll estimate the rest." />
       )}
-      <View ref={estimate === 'used' ? result : null} collapsable={false} className="gap-3">
+      <Revealed occasion={estimate === 'used'} className="gap-3">
         {profile.isByFeel ? <EstimateCard equipment="none" /> : <Figures profile={profile} />}
-      </View>
+      </Revealed>
       {estimate === 'open' && (
         <EstimateSheet
           profile={profile}

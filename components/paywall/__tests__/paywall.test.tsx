@@ -6,6 +6,7 @@ import { passTime, renderApp } from '@/test/app/render-app';
 import { accountReplies } from '@/test/app/replies/account';
 import { anAccount, aSubscription, bareFeatures, RIDER_ID, TODAY } from '@/test/builders/account';
 import { aStore } from '@/test/builders/device-services';
+import { aToday } from '@/test/builders/training';
 
 const ENDED = 'Your trial has ended. Your plan is saved.';
 const expired = aSubscription({ state: 'expired', daysLeft: 0 });
@@ -115,3 +116,26 @@ test.each(['grace', 'expired'] as const)(
     await see('Subscribed');
   },
 );
+
+test("a forecast that starts from the coach's estimate promises no leap from the rides so far", async () => {
+  const backend = lockedBackend();
+  const forecast = [
+    { date: '2027-05-14', ctl: 27 },
+    { date: '2027-06-20', ctl: 32 },
+  ];
+  backend.answer('getSubscription', { ...expired, outlook: { days: [{ date: TODAY, ctl: 8 }], forecast } });
+  await renderApp('/', { backend });
+  expect(await screen.findByRole('img', { name: /about 27 today.*32 by 20 June/ })).toBeOnTheScreen();
+});
+
+test("Today warns before an operator's extension ends, and says whom to ask", async () => {
+  const subscription = aSubscription({
+    state: 'active',
+    isGranted: true,
+    renewsAt: '2027-05-15T12:00:00.000Z',
+    daysLeft: 2,
+  });
+  const getFeatures = bareFeatures({ contact: 'club@example.com' });
+  await renderApp('/', { backend: new Backend({ getFeatures, getToday: aToday({ subscription }) }) });
+  await see('2 days left of your access', /club@example.com/, 'Get in touch');
+});

@@ -10,10 +10,16 @@ const BENEFITS = [
   'Fitness, power curve and records',
 ];
 
-export function Benefits(): ReactNode {
+const BENEFITS_BY_FEEL = [
+  'A plan that adapts after every ride',
+  'A guide through every workout',
+  'Your fitness, week by week',
+];
+
+export function Benefits({ isByFeel }: { isByFeel?: boolean }): ReactNode {
   return (
     <View className="gap-3 py-1.5">
-      {BENEFITS.map((benefit) => (
+      {(isByFeel ? BENEFITS_BY_FEEL : BENEFITS).map((benefit) => (
         <View key={benefit} className="flex-row items-center gap-3">
           <Icon name="checkmark-circle" tone="accent" />
           <Text className="flex-1">{benefit}</Text>

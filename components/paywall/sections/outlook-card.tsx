@@ -8,23 +8,39 @@ import { formatWhole } from '@/lib/format/numbers';
 
 import { type Outlook, OUTLOOK_HEIGHT, OutlookChart } from './outlook-chart';
 
+const MOST_DAILY_GAIN = 6;
+
 interface OutlookCardProps {
   outlook: Outlook;
   eventName: string | undefined;
 }
 
 export function OutlookCard({ outlook, eventName }: OutlookCardProps): ReactNode {
-  const now = outlook.days.at(-1);
-  const end = outlook.forecast.at(-1);
-  if (!now || !end) return null;
+  const { forecast } = outlook;
+  const recorded = outlook.days.at(-1);
+  const end = forecast.at(-1);
+  if (!recorded || !end) return null;
 
-  const summary = `Your fitness is ${formatWhole(now.ctl)} today. Riding the plan takes it to ${formatWhole(end.ctl)} by ${formatDate(end.date, 'long')}.`;
+  // With few rides, the forecast starts from the coach's estimate. Joined to them, it would promise a leap overnight.
+  const isEstimate = forecast[0].ctl - recorded.ctl > MOST_DAILY_GAIN;
+  const now = isEstimate ? { ...recorded, ctl: forecast[0].ctl } : recorded;
+  const days = isEstimate ? [now] : outlook.days;
+  const fitness = `${isEstimate ? 'about ' : ''}${formatWhole(now.ctl)}`;
+  const summary = `Your fitness is ${fitness} today. Riding the plan takes it to ${formatWhole(end.ctl)} by ${formatDate(end.date, 'long')}.`;
   const endLabel = eventName ? 'Event day' : formatDate(end.date, 'short');
   return (
     <Card className="gap-1">
       <SectionLabel>{eventName ?? 'Your fitness'}</SectionLabel>
       <ChartFrame summary={summary} height={OUTLOOK_HEIGHT}>
-        {(width) => <OutlookChart {...outlook} endLabel={endLabel} width={width} />}
+        {(width) => (
+          <OutlookChart
+            days={days}
+            forecast={forecast}
+            nowLabel={`Fitness ${fitness}`}
+            endLabel={endLabel}
+            width={width}
+          />
+        )}
       </ChartFrame>
     </Card>
   );

@@ -22,9 +22,10 @@ const PLOT_BOTTOM = 170;
 export function OutlookChart({
   days,
   forecast,
+  nowLabel,
   endLabel,
   width,
-}: Outlook & { endLabel: string; width: number }): ReactNode {
+}: Outlook & { nowLabel: string; endLabel: string; width: number }): ReactNode {
   const colors = useColors();
   const points = [...days, ...forecast].map((point, index) => ({ ...point, day: index - days.length + 1 }));
   const [first, now, end] = [points[0], points[days.length - 1], points[points.length - 1]];
@@ -42,7 +43,6 @@ export function OutlookChart({
   ).curve(curveMonotoneX);
   const stroke = { fill: 'none', stroke: colors.ctl, strokeWidth: 2.5, strokeLinecap: 'round' } as const;
   const dot = { r: 5, stroke: colors.card, strokeWidth: 2 };
-  const nowLabel = `Fitness ${formatWhole(now.ctl)}`;
   const nowPlace =
     x(0) - GRID_LEFT > chartTextWidth(nowLabel)
       ? ({ x: x(0) - 4, y: y(now.ctl) - 12, anchor: 'end' } as const)
