@@ -9,10 +9,14 @@ const CHARS_PER_PIECE = 32_000;
 /** Tells a spreadsheet that the text is UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-export type Pages = () => AsyncIterable<object[]> | Iterable<object[]>;
+export interface PagedTable {
+  firstPage: object[];
+  laterPages?(): AsyncIterable<object[]>;
+}
 
-async function* piecesOf(pages: Pages): AsyncGenerator<object[]> {
-  for await (const page of pages()) yield* chunk(page, ROWS_PER_PIECE);
+async function* piecesOf({ firstPage, laterPages }: PagedTable): AsyncGenerator<object[]> {
+  yield* chunk(firstPage, ROWS_PER_PIECE);
+  for await (const page of laterPages?.() ?? []) yield* chunk(page, ROWS_PER_PIECE);
 }
 
 /** An object's fields each get a column, such as `score.total`; a list stays in one cell as JSON. */
@@ -29,12 +33,12 @@ const CASTS = {
 };
 
 /** The JSON must be read first, since that finds the spreadsheet's columns. */
-export function tableFiles(pages: Pages): Record<'json' | 'csv', AsyncIterable<string>> {
+export function tableFiles(table: PagedTable): Record<'json' | 'csv', AsyncIterable<string>> {
   const columns = new Set<string>();
 
   async function* json(): AsyncGenerator<string> {
     let before = '[';
-    for await (const rows of piecesOf(pages)) {
+    for await (const rows of piecesOf(table)) {
       for (const column of rows.map(cellsOf).flatMap(Object.keys)) columns.add(column);
       yield before + JSON.stringify(rows, null, 2).slice('['.length, -'\n]'.length);
       before = ',';
@@ -44,7 +48,7 @@ export function tableFiles(pages: Pages): Record<'json' | 'csv', AsyncIterable<s
 
   async function* csv(): AsyncGenerator<string> {
     yield BYTE_ORDER_MARK + stringify([[...columns]]);
-    for await (const rows of piecesOf(pages))
+    for await (const rows of piecesOf(table))
       yield stringify(rows.map(cellsOf), { columns: [...columns], cast: CASTS });
   }
   return { json: json(), csv: csv() };

@@ -10,12 +10,14 @@ import { rideCopies } from '../db/schema/rides';
 import { readLoads } from '../fitness/loads';
 import type { Download } from '../http/handler';
 import { unpackSamples } from '../rides/streams';
-import { type Pages, samplesFile, tableFiles } from './export-files';
+import { type PagedTable, samplesFile, tableFiles } from './export-files';
 import { EXPORTED_TABLES } from './exported-tables';
 import { readAccount } from './read-account';
 
-/** The usual level takes four times the CPU for a slightly smaller file. */
-const PACKING = { compressionLevel: 1 };
+/** The quickest. The usual level makes the file only a sixth smaller. */
+const PACKING_LEVEL = 1;
+const PACKED_AT_ONCE_CHARS = 250_000;
+const WORTH_PACKING_ROWS = 20;
 
 const storedSamples = oncePerDatabase((db) => {
   const { id, stretches, powerStream, hrStream } = rideCopies;
@@ -30,25 +32,34 @@ async function* readSamplesFile(db: Database, id: string): AsyncGenerator<string
   for (const copy of await storedSamples(db).execute({ id })) yield* samplesFile(unpackSamples(copy));
 }
 
+/** Lets other requests in after each piece, and joins the pieces, since each hand-over to zlib's thread costs. */
 async function* givingWay(pieces: AsyncIterable<string>): AsyncGenerator<string> {
-  for await (const piece of pieces) yield await giveWay(piece);
+  let text = '';
+  for await (const piece of pieces) {
+    text += await giveWay(piece);
+    if (text.length < PACKED_AT_ONCE_CHARS) continue;
+    yield text;
+    text = '';
+  }
+  yield text;
 }
 
-/** Each file is read and written as the download reaches it. */
+/** Samples and long tables are read as the download reaches them. */
 export async function exportAccount(ctx: ServerContext, riderId: string): Promise<Download> {
   const { db } = ctx;
   const zip = new ZipFile();
   const body = zip.outputStream as Readable;
-  function addFile(name: string, pieces: AsyncIterable<string>): void {
-    zip.addReadStreamLazy(name, PACKING, (give) => {
+  function addFile(name: string, pieces: AsyncIterable<string>, compressionLevel = PACKING_LEVEL): void {
+    zip.addReadStreamLazy(name, { compressionLevel }, (give) => {
       const content = Readable.from(givingWay(pieces)).on('error', (error) => body.destroy(error));
       give(null, content);
     });
   }
-  function addTable(name: string, pages: Pages): void {
-    const { json, csv } = tableFiles(pages);
-    addFile(`${name}.json`, json);
-    addFile(`${name}.csv`, csv);
+  function addTable(name: string, table: PagedTable): void {
+    const level = table.firstPage.length < WORTH_PACKING_ROWS ? 0 : PACKING_LEVEL;
+    const { json, csv } = tableFiles(table);
+    addFile(`${name}.json`, json, level);
+    addFile(`${name}.csv`, csv, level);
   }
 
   const account = await readAccount(ctx, riderId);
@@ -60,8 +71,8 @@ export async function exportAccount(ctx: ServerContext, riderId: string): Promis
     .where(eq(rideCopies.userId, riderId));
 
   zip.addBuffer(Buffer.from(JSON.stringify(account, null, 2)), 'account.json');
-  for (const [name, read] of Object.entries(EXPORTED_TABLES)) addTable(name, () => read(db, riderId));
-  addTable('daily-load', () => [loads]);
+  for (const [name, read] of Object.entries(EXPORTED_TABLES)) addTable(name, await read(db, riderId));
+  addTable('daily-load', { firstPage: loads });
   for (const { id } of copies) addFile(`samples/${id}.csv`, readSamplesFile(db, id));
   zip.end();
   return { name: `pacewright-${account.today}.zip`, type: 'application/zip', body };

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 
@@ -11,8 +11,10 @@ import { celebrations, records } from '../db/schema/records';
 import { rideCopies, rides } from '../db/schema/rides';
 import { connections, missedRides } from '../db/schema/sources';
 import { thresholdEntries } from '../db/schema/training';
+import type { PagedTable } from './export-files';
 
-type Reader = (db: Queryable, riderId: string) => AsyncIterable<object[]>;
+type Reader = (db: Queryable, riderId: string) => Promise<PagedTable>;
+type Page = { row: object; place: string[] }[];
 
 const PAGE_ROWS = 200;
 
@@ -25,18 +27,24 @@ function rowsOf<Table extends PgTable & { userId: PgColumn }>(
   const columns = omit(getTableColumns<PgTable>(table), ['userId', ...(withheld as string[])]);
   // Where a table has no id, the row's own place tells apart those that `order` doesn't.
   const tie = getTableColumns<PgTable>(table).id ?? sql`ctid`;
-  return async function* (db, riderId) {
-    for (let isLater: SQL | undefined; ;) {
-      const page = await db
-        .select({ row: columns, place: sql<[string, string]>`array[${order}::text, ${tie}::text]` })
+  return async (db, riderId) => {
+    const pageAfter = (place?: string[]): Promise<Page> =>
+      db
+        .select({ row: columns, place: sql<string[]>`array[${order}::text, ${tie}::text]` })
         .from<PgTable>(table)
-        .where(and(eq(table.userId, riderId), isLater))
+        .where(and(eq(table.userId, riderId), place && sql`(${order}, ${tie}) > ${place}`))
         .orderBy(order, tie)
         .limit(PAGE_ROWS);
-      yield page.map(({ row }) => row);
-      if (page.length < PAGE_ROWS) return;
-      isLater = sql`(${order}, ${tie}) > ${page[PAGE_ROWS - 1].place}`;
-    }
+    const first = await pageAfter();
+    return {
+      firstPage: first.map(({ row }) => row),
+      async *laterPages() {
+        for (let page = first; page.length === PAGE_ROWS;) {
+          page = await pageAfter(page[PAGE_ROWS - 1].place);
+          yield page.map(({ row }) => row);
+        }
+      },
+    };
   };
 }
 
