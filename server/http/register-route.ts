@@ -8,6 +8,7 @@ import { type RouteName, routes } from '@/contract/routes';
 import { admitCaller, type Caller, type OnboardedCaller } from '../auth/caller';
 import { addressOf } from '../auth/throttle';
 import type { ServerContext } from '../context';
+import { catchUp } from '../plans/midnight';
 import type { Download, Handlers } from './handler';
 import { listsTag, replyTag } from './reply-tag';
 import { createRiderShare } from './rider-share';
@@ -69,8 +70,10 @@ export function registerRoutes(
         const tag = route.followsRevision && replyTag(rider as OnboardedCaller);
         if (tag && listsTag(headers['if-none-match'], tag)) return reply.code(304).header('etag', tag).send();
 
-        const run = (): Promise<unknown> =>
-          handler({ ctx, request, reply, params, query, body, rider } as never);
+        async function run(): Promise<unknown> {
+          if (route.access === 'subscriber') await catchUp(ctx, rider as OnboardedCaller);
+          return handler({ ctx, request, reply, params, query, body, rider } as never);
+        }
         const result = await share.inTurn(rider?.id ?? addressOf(request), route, run);
         if (tag) reply.header('etag', tag);
         return sendResult(reply, route, result);
