@@ -1,3 +1,5 @@
+import { partition, sumBy } from 'es-toolkit';
+
 import type { Ride } from '@/contract/rides';
 import { stepLabel } from '@/domain/plan/step-groups';
 import { stepMidpoint } from '@/domain/plan/targets';
@@ -9,6 +11,7 @@ export interface RiddenInterval extends IntervalResult {
   label: string;
   zone: Zone;
   isEffort: boolean;
+  isWarmUp: boolean;
   /** Heart rate only had to show that it was ridden. */
   isByFeel: boolean;
   outcome: 'in' | 'uneven' | 'under' | 'over' | 'unridden' | 'unrecorded';
@@ -26,10 +29,34 @@ export function riddenIntervals({ score, workout }: Ride, durationSec: number): 
       label: isNumbered ? `Effort ${effort}` : stepLabel(workout, index),
       zone: zoneOf(stepMidpoint(step)),
       isEffort: effort !== null,
+      isWarmUp: step.role === 'warm_up',
       isByFeel: outrunsSensor(step, score.basis),
       outcome: outcomeOf(result, durationSec),
     };
   });
+}
+
+/** A warm-up that builds has many steps, which would push the efforts out of a table's first rows. */
+export function withWarmUpAsOne(intervals: RiddenInterval[]): RiddenInterval[] {
+  const [steps, rest] = partition(intervals, ({ isWarmUp }) => isWarmUp);
+  const read = steps.filter(({ ridden }) => ridden !== null);
+  if (steps.length < 2 || read.length === 0) return [...steps.slice(0, 1), ...rest];
+
+  const sec = sumBy(read, (step) => step.sec);
+  const mean = (figure: 'ridden' | 'inBandPct' | 'targetLow' | 'targetHigh'): number =>
+    Math.round(sumBy(read, (step) => Number(step[figure]) * step.sec) / sec);
+  const [ridden, targetLow, targetHigh] = [mean('ridden'), mean('targetLow'), mean('targetHigh')];
+  const verdict = (ridden < targetLow && 'under') || (ridden > targetHigh ? 'over' : 'in');
+  const whole = {
+    ...steps[0],
+    sec,
+    ridden,
+    targetLow,
+    targetHigh,
+    verdict,
+    inBandPct: mean('inBandPct'),
+  } as const;
+  return [{ ...whole, outcome: outcomeOf(whole, Infinity) }, ...rest];
 }
 
 function outcomeOf(

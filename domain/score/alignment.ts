@@ -32,10 +32,9 @@ export function align(bands: Band[], values: Float64Array, gauge: Gauge): Span[]
     getCacheKey: (wanted) => Object.values(wanted).join(),
   });
   const stretchCost = readingAt(PCT.stretch, gauge) - readingAt(0, gauge);
-  const hasEfforts = bands.some(({ effort }) => effort);
 
   const slots = bands.map((band, index): Slot => {
-    const wanted = wantedFor(band, gauge, hasEfforts);
+    const wanted = wantedFor(bands, index, gauge);
     const lengths = lengthsFor(band, index === 0 || index === bands.length - 1);
     return {
       ...lengths,
@@ -90,20 +89,15 @@ function lengthsFor({ role, isHard, sec }: Band, isOuter: boolean): Pick<Slot, '
 /**
  * To a hard step, all easy riding and no riding look alike, and the easy steps around efforts cost nothing once the
  * ride is over. Otherwise it would be cheaper to find the efforts that a rider dropped in the warm-up that they rode.
- * To an easy step coasting looks like spinning, or an effort would be moved to cover a descent. No riding is too easy
- * for a warm-up.
+ * To an easy step coasting looks like spinning, or an effort would be moved to cover a descent. And no riding is too
+ * easy for the end of a warm-up, where a rider waits for a clear road.
  */
-function wantedFor(
-  { role, midpoint, powerPct, isHard, isOpenAbove }: Band,
-  gauge: Gauge,
-  hasEfforts: boolean,
-): Wanted {
+function wantedFor(bands: Band[], index: number, gauge: Gauge): Wanted {
+  const { role, midpoint, powerPct, isHard, isOpenAbove } = bands[index];
   if (!isHard) {
-    const least = readingAt(
-      role === 'warm_up' && hasEfforts ? powerPct : Math.min(PCT.spin, powerPct),
-      gauge,
-    );
-    return { midpoint, least, most: Infinity, unridden: hasEfforts ? midpoint : 0 };
+    const isWaiting = role === 'warm_up' && bands[index + 1]?.effort;
+    const least = readingAt(isWaiting ? powerPct : Math.min(PCT.spin, powerPct), gauge);
+    return { midpoint, least, most: Infinity, unridden: bands.some(({ effort }) => effort) ? midpoint : 0 };
   }
   const least = readingAt(Math.min(PCT.cruise, CLEARLY_UNDER * powerPct), gauge);
   return { midpoint, least, most: isOpenAbove ? midpoint : Infinity, unridden: least };

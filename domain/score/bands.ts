@@ -13,7 +13,7 @@ import type { Calibration, Step, StepRole, TargetBasis, WorkoutFamily } from '..
 import { effortNumbers, outrunsSensor } from './efforts';
 
 /** Targets and readings are both rounded to whole watts or beats, so being this close is being exact. */
-const ROUNDING = 1;
+export const ROUNDING = 1;
 const HR_SETTLING_SEC = 90;
 /** The % of FTP whose heart rate an effort ridden by feel must pass: at once, and when it has had time to rise. */
 const SURGE_PCT = { early: 75, settled: 90 };

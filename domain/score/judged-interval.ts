@@ -45,7 +45,7 @@ export function judgeInterval(band: Band, span: Span, trace: Trace, gauge: Gauge
     ...found,
     verdict: isShownBySurge ? 'in' : sideOf(band, ridden),
     error: riddenShare * error + (1 - riddenShare),
-    inBandShare: (inBandShare * riddenShare * span.sec) / Math.max(span.sec, band.sec),
+    inBandShare: inBandShare * riddenShare,
     // One huge sprint doesn't make up for another that was left out.
     delivered: riddenShare * clamp(strength, 0, band.isOpenAbove ? 1 : Infinity),
   };

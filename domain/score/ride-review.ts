@@ -139,8 +139,26 @@ function pointsFor(intervals: JudgedInterval[], durationSec: number, plannedSec:
   const found = intervals.filter(({ sec }) => sec > 0);
   const power = percent(Math.max(0, 1 - meanOver(found, ({ error }) => error, loadOf)));
   const duration = percent(Math.min(durationSec, plannedSec) / Math.max(durationSec, plannedSec));
-  const zones = percent(meanOver(intervals, ({ inBandShare }) => inBandShare));
+  const zones = percent(plannedShareInBand(intervals));
   return { total: Math.round(0.5 * power + 0.25 * duration + 0.25 * zones), power, duration, zones };
+}
+
+/** Time that was cut counts against the rider, but not time that only moved between the easy steps of one stretch. */
+function plannedShareInBand(intervals: JudgedInterval[]): number {
+  const known = intervals.filter(({ isDropout }) => !isDropout);
+  let lastEffort = 0;
+  const stretches = groupBy(known, ({ band: { effort } }) =>
+    effort ? (lastEffort = effort) : `after ${lastEffort}`,
+  );
+  const creditedSec = sumBy(Object.values(stretches), (stretch) => {
+    const plannedSec = sumBy(stretch, ({ band }) => band.sec);
+    const foundSec = sumBy(stretch, ({ sec }) => sec);
+    return (
+      (plannedSec * sumBy(stretch, ({ inBandShare, sec }) => inBandShare * sec)) /
+      Math.max(plannedSec, foundSec)
+    );
+  });
+  return creditedSec / sumBy(known, ({ band }) => band.sec);
 }
 
 export function percent(share: number): number {

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, inArray, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, isNotNull, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { omit, sumBy, uniq } from 'es-toolkit';
 
@@ -28,6 +28,8 @@ const partIds = sql<string[]>`array${subquery
   .select({ id: parts.id })
   .from(parts)
   .where(eq(parts.plannedWorkoutId, workouts.id))}`;
+/** A late ride's later part can fall on the next day. The hour allows for pauses and for the gap between them. */
+const nextPartsDate = sql`(${rides.localDate} + ${rides.localTime}::time + (${rides.durationSec} + 3600) * interval '1 s')::date`;
 
 export function storedScore({ score, intervalResults }: RideRow): ExecutionScore | null {
   return score && { ...score, intervals: intervalResults };
@@ -37,13 +39,19 @@ export function storedScore({ score, intervalResults }: RideRow): ExecutionScore
 export async function scoreRides(scope: RiderScope, dates: LocalDate[], only?: SQL): Promise<void> {
   if (dates.length === 0) return;
   const { tx, riderId, profile } = scope;
+  const days = uniq(dates);
   const { family, steps, calibration } = workouts;
   const matches = await tx
     .select({ ride: rides, workout: { family, steps, calibration }, partIds })
     .from(rides)
     .innerJoin(workouts, eq(workouts.id, rides.plannedWorkoutId))
     .where(
-      and(eq(rides.userId, riderId), inArray(rides.localDate, uniq(dates)), isNull(rides.joinedTo), only),
+      and(
+        eq(rides.userId, riderId),
+        or(inArray(rides.localDate, days), inArray(nextPartsDate, days)),
+        isNull(rides.joinedTo),
+        only,
+      ),
     )
     .orderBy(rides.startAt);
 

@@ -62,3 +62,9 @@ it("joins a recording to the ride that has the day's workout, and parts them aga
     { params, body: { workoutId: null } },
   ]);
 });
+
+it('says before a first threshold is saved that it reaches back to the first ride', async () => {
+  await openRide(aRide({ np: null, tss: 0, tssBasis: 'none', working: null }));
+  await press('Add threshold HR');
+  await see('Rides by heart rate get a new TSS, from your very first on. Scores stay as they are.');
+});

@@ -61,7 +61,7 @@ export function IntervalRow({ interval, unit }: { interval: RiddenInterval; unit
         {isByFeel ? 'By feel' : `${targetLow}–${targetHigh}`}
       </Cell>
       <Cell className={widths.Ridden} {...result}>
-        {ridden ?? '–'}
+        {ridden}
       </Cell>
       <View className={`flex-row items-center justify-end gap-0.5 ${widths['In band']}`}>
         <Cell {...result}>{icon ? `${inBandPct}%` : words}</Cell>

@@ -9,7 +9,7 @@ import { FoldedRows, Table } from '@/components/ui/table';
 import type { Ride } from '@/contract/rides';
 import type { TargetBasis } from '@/domain/plan/workout';
 
-import { riddenIntervals } from '../ridden-intervals';
+import { riddenIntervals, withWarmUpAsOne } from '../ridden-intervals';
 import { SENSORS } from '../sensors';
 import { IntervalHead, IntervalRow } from './interval-row';
 import { TraceChart } from './trace-chart';
@@ -31,7 +31,7 @@ export function PlanAndRide({ ride, basis }: { ride: Ride; basis: TargetBasis })
         <Table>
           <IntervalHead />
           <FoldedRows limit={12} noun="intervals">
-            {intervals.map((interval, index) => (
+            {withWarmUpAsOne(intervals).map((interval, index) => (
               <IntervalRow key={index} interval={interval} unit={SENSORS[basis].unit} />
             ))}
           </FoldedRows>

@@ -79,7 +79,7 @@ describe('advice', () => {
     ['right watts, high heart rate', sweetSpot, withEfforts(sweetSpot, [], 173), '180 W at 173 bpm'],
     ['unevenly paced', sweetSpot, seesaw, 'only 7% of your efforts'],
     ['easy riding too hard', sweetSpot, hardRecoveries, 'averaged 135 W for a target of 80–120 W'],
-    ['kept it easy', endurance, [[3600, 135]], '60 min of easy riding at 135 W'],
+    ['kept it easy', endurance, [[3600, 135]], '60 min of easy riding, cruising at 135 W'],
     ['15 min short', endurance, [[2700, 140]], 'the other 15 min'],
     ['20 min over', endurance, [[4800, 140]], 'lasted 80 min'],
     ['tested at 238 W', test, withEfforts(test, [250]), 'an FTP of 238 W, 38 W above'],

@@ -9,7 +9,9 @@ import { cleaned, HARD_WORKOUTS, outing, scored } from '@/test/builders/scoring'
 
 const SEEDS = [1, 2, 3];
 const planned = plannedWorkouts(12);
-const hourLong = planned.filter(({ plannedSec, zone, family }) => plannedSec === 3600 && zone !== 'endurance' && family !== 'test');
+const hourLong = planned.filter(
+  ({ plannedSec, zone, family }) => plannedSec === 3600 && zone !== 'endurance' && family !== 'test',
+);
 
 it("gives 100 for riding any family of the planner's workouts exactly, by either sensor", () => {
   for (const workout of uniqBy(planned, ({ family }) => family)) {

@@ -27,8 +27,9 @@ import { cutShort, lostSignal, shortWarmUp, stopped, underTarget, weakEfforts } 
 /** No sentence is said twice within this many days. */
 export const FRESH_FOR_DAYS = 14;
 
+const SAME_THRESHOLD_WITHIN = 0.01;
 const VOICES: Record<PersonaId, Voice> = { data: ANALYST, polarized: PURIST, motivational: SPARK };
-const NO_FAULT: LessonKind[] = ['tested', 'hard_done', 'easy_done'];
+const NO_FAULT: LessonKind[] = ['tested', 'hard_done', 'long_done', 'openers_done', 'easy_done'];
 const SLOW_HEART = [
   'heart rate is too slow to measure efforts this short, so ride them by feel.',
   'efforts this short end before heart rate catches up, so go by feel.',
@@ -72,7 +73,9 @@ function tested(evidence: Evidence): Lesson | null {
   const [name, before] = result.kind === 'ftp' ? ['an FTP', ftpW] : ['a threshold heart rate', thresholdHr];
   const [value, gain] = [amount(result.value, evidence), result.value - Number(before)];
   const change =
-    gain === 0 ? 'the same as' : `${amount(Math.abs(gain), evidence)} ${gain > 0 ? 'above' : 'below'}`;
+    Math.abs(gain) < SAME_THRESHOLD_WITHIN * result.value
+      ? 'which confirms'
+      : `${amount(Math.abs(gain), evidence)} ${gain > 0 ? 'above' : 'below'}`;
   return {
     kind: 'tested',
     summary: `tested at ${value}`,

@@ -6,6 +6,7 @@ import type { LocalDate } from '@/domain/calendar';
 import { HEART_RATE_SETTLES_SEC } from '@/domain/plan/feel';
 import type { WorkoutFamily } from '@/domain/plan/workout';
 
+import { ROUNDING } from '../bands';
 import type { ExecutionScore, ScoreFigures } from '../execution-score';
 import type { JudgedInterval } from '../judged-interval';
 import { completedCount, type JudgedEffort, type RideReview } from '../ride-review';
@@ -44,7 +45,8 @@ export function passageOf(intervals: JudgedInterval[]): Passage | null {
   const ridden = mean((each) => Number(each.ridden));
   const [low, high] = [mean(({ band }) => band.low), mean(({ band }) => band.high)];
   const leaning = ridden < low ? 'under' : 'over';
-  const isOutside = (ridden < low || ridden > high) && read.some(({ verdict }) => verdict === leaning);
+  const isOutside =
+    (ridden < low - ROUNDING || ridden > high + ROUNDING) && read.some(({ verdict }) => verdict === leaning);
   return {
     ridden,
     low,

@@ -15,6 +15,8 @@ export const LESSON_KINDS = [
   'too_long',
   'uneven',
   'hard_done',
+  'long_done',
+  'openers_done',
   'easy_done',
 ] as const;
 export type LessonKind = (typeof LESSON_KINDS)[number];

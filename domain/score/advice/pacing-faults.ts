@@ -1,6 +1,7 @@
 // Effort that a ride spent in the wrong place.
 import { clamp, maxBy, sumBy } from 'es-toolkit';
 
+import { ROUNDING } from '../bands';
 import { STEADY_FROM_PCT } from '../execution-score';
 import type { JudgedInterval } from '../judged-interval';
 import { meanOver, percent } from '../ride-review';
@@ -60,7 +61,13 @@ export function setOffTooHard(evidence: Evidence): Lesson | null {
     const ceiling = planned(({ band, ridden: mean }) => Math.max(band.high, (band.isOpenAbove && mean) || 0));
     const [midpoint, { idle }] = [planned(({ band }) => band.midpoint), intervals[0].band];
     const effort = ridden - idle;
-    return { ridden, midpoint, effort, share: effort / (midpoint - idle), isOver: ridden > ceiling + 1 };
+    return {
+      ridden,
+      midpoint,
+      effort,
+      share: effort / (midpoint - idle),
+      isOver: ridden > ceiling + ROUNDING,
+    };
   });
   const hasFaded =
     closing.share < FADE.toShare * opening.share && closing.effort < FADE.toShare * opening.effort;
@@ -138,7 +145,7 @@ export function ranLong(evidence: Evidence): Lesson | null {
 export function uneven(evidence: Evidence): Lesson | null {
   const read = evidence.main.filter(({ ridden, riddenSec, sec }) => ridden !== null && riddenSec === sec);
   const main = passageOf(evidence.main);
-  const inBandSec = sumBy(read, ({ inBandShare, sec, band }) => inBandShare * Math.max(sec, band.sec));
+  const inBandSec = sumBy(read, ({ inBandShare, sec }) => inBandShare * sec);
   const inBandPct = percent(inBandSec / sumBy(read, ({ sec }) => sec));
   if (main?.side !== 'in' || !(inBandPct < STEADY_FROM_PCT)) return null;
   return {

@@ -14,7 +14,7 @@ import {
   passageOf,
 } from './evidence';
 import { atSameWatts, settledHr, wattsAndBeats } from './heart-rate';
-import type { Lesson } from './lesson';
+import type { Lesson, LessonKind } from './lesson';
 
 /** The least that counts as a change. */
 const CHANGE = { bpm: 3, watts: 3, points: 3 };
@@ -22,6 +22,7 @@ const NO_DRIFT_UP_TO_BPM = 4;
 const MOST_LISTED_EFFORTS = 4;
 const EVEN_WITHIN = 0.03;
 const DRIFT_SHOWS_FROM_SEC = 1800;
+const LONG_FROM_SEC = 2.5 * 3600;
 
 type Fact = string | null;
 
@@ -47,16 +48,19 @@ function fewerBeats(evidence: Evidence): Fact {
 
 function moreWork(evidence: Evidence): Fact {
   const { alike, figures, efforts, workout } = evidence;
-  const before = alike[0]?.score.effortSec;
-  const gainMin = before ? Math.round(Number(figures.effortSec) / 60) - Math.round(before / 60) : 0;
-  if (gainMin < (efforts.length > 0 ? 1 : 10) || workout.family === 'recovery') return null;
-  return `${banked(evidence)}, ${gainMin} min more than on ${dayOf(alike[0].date)}`;
+  const [sec, before] = [Number(figures.effortSec), alike[0]?.score];
+  if (!before?.effortSec || before.effortsPlanned > 0 !== efforts.length > 0) return null;
+  const gainMin = Math.round(sec / 60) - Math.round(before.effortSec / 60);
+  const gain = `${gainMin} min more than on ${dayOf(alike[0].date)}`;
+  if (gainMin < 1 || hasSprints(evidence)) return null;
+  if (efforts.length > 0) return `you banked ${minutes(sec)} of work, ${gain}`;
+  return workout.family === 'long_ride' ? `the steady riding ran to ${minutes(sec)}, ${gain}` : null;
 }
 
 function moreWatts(evidence: Evidence): Fact {
-  const { alike, figures, efforts, main } = evidence;
+  const { alike, figures, efforts } = evidence;
   const [watts, before] = [figures.effortWatts, alike[0]?.score.effortWatts];
-  if (efforts.length === 0 || main.some(({ band }) => band.judgedSec < band.sec)) return null;
+  if (efforts.length === 0 || hasSprints(evidence)) return null;
   if (!watts || !before || watts - before < CHANGE.watts) return null;
   return `${mainName(evidence)} averaged ${watts} W, ${watts - before} W more than on ${dayOf(alike[0].date)}`;
 }
@@ -68,7 +72,7 @@ function steadyHeartInEfforts(evidence: Evidence): Fact {
   const isSteady = Math.max(...rates) - Math.min(...rates) <= NO_DRIFT_UP_TO_BPM;
   if (!isSteady || Math.max(...rates) >= (workout.calibration.thresholdHr ?? 0)) return null;
   const listed = `${rates.slice(0, -1).join(', ')} and ${rates.at(-1)}`;
-  return `your heart rate averaged ${listed} bpm over the efforts, with so little drift that you had more to give`;
+  return `your heart rate barely drifted, averaging ${new Set(rates).size > 1 ? listed : rates[0]} bpm over the efforts`;
 }
 
 function steadyHeartThroughout(evidence: Evidence): Fact {
@@ -101,12 +105,16 @@ function betterScore({ alike: [last], points }: Evidence): Fact {
 }
 
 function earned(evidence: Evidence): Fact {
-  const { efforts, main } = evidence;
-  const passage = passageOf(main);
+  const { efforts, main, figures, durationSec } = evidence;
   if (efforts.length > 1 && efforts.every((effort) => isTooShortForHr(effort, evidence))) {
     return `${allOf(efforts.length)} showed in your heart rate`;
   }
-  return passage && `${banked(evidence)} at ${amount(passage.ridden, evidence)}`;
+  const passage = passageOf(main);
+  if (!passage || hasSprints(evidence)) return null;
+  const pace = amount(passage.ridden, evidence);
+  return efforts.length > 0
+    ? `you banked ${minutes(Number(figures.effortSec))} of work at ${pace}`
+    : `you banked ${minutes(durationSec)} of easy riding, cruising at ${pace}`;
 }
 
 function onTarget(evidence: Evidence): Fact {
@@ -119,8 +127,9 @@ function timeInBand({ points }: Evidence): Fact {
   return `you were in the band for ${points.zones}% of the planned time`;
 }
 
-function banked({ efforts, figures }: Evidence): string {
-  return `you banked ${minutes(Number(figures.effortSec))} of ${efforts.length > 0 ? 'work' : 'easy riding'}`;
+/** Minutes and averages say little of sprints. */
+function hasSprints({ workout }: Evidence): boolean {
+  return workout.steps.some(({ allOutSec }) => allOutSec);
 }
 
 function allOf(efforts: number): string {
@@ -144,7 +153,14 @@ const FACTS = [
 
 export function praise(evidence: Evidence): Lesson {
   const facts = FACTS.flatMap((factOf) => factOf(evidence) ?? []);
-  return evidence.efforts.length > 0
-    ? { kind: 'hard_done', summary: 'every effort completed', facts, fix: 'pace the next one the same way' }
-    : { kind: 'easy_done', summary: 'kept it easy', facts, fix: 'keep your easy days just like this' };
+  const hasEfforts = evidence.efforts.length > 0;
+  const summary = hasEfforts ? 'every effort completed' : 'kept it easy';
+  const fix = hasEfforts ? 'pace the next one the same way' : 'keep your easy days just like this';
+  return { kind: kindOf(evidence), summary, facts, fix };
+}
+
+function kindOf({ workout, plannedSec, efforts }: Evidence): LessonKind {
+  if (workout.family === 'openers') return 'openers_done';
+  if (efforts.length > 0) return 'hard_done';
+  return plannedSec >= LONG_FROM_SEC ? 'long_done' : 'easy_done';
 }

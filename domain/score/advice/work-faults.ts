@@ -31,9 +31,10 @@ export function stopped(evidence: Evidence): Lesson | null {
 
   const ridden = passageOf(main);
   const tried = efforts.filter(({ intervals }) => passageOf(intervals)).length;
-  const fix = isTooShortForHr(last, evidence)
-    ? 'see the whole set through'
-    : `settle at ${amount(ridden?.low ?? main[0].band.low, evidence)} and see it through`;
+  const fix =
+    isTooShortForHr(last, evidence) || last.intervals.some(({ band }) => band.isOpenAbove)
+      ? 'see it through to the end'
+      : `stay at ${amount(ridden?.low ?? main[0].band.low, evidence)} and see it through`;
   if (ridden?.side !== 'under' || completedCount(evidence) === tried || efforts.length === 1) {
     const facts = [`you ${tally(evidence)}, and ${timeFact(evidence)}`];
     return { kind: 'stopped', summary: tally(evidence), facts, fix };

@@ -59,6 +59,17 @@ test('a workout saved as two files is scored as one, and the rider can part and 
   expect(await rider.readRide(second.id)).toMatchObject({ joined: null, score: { duration: 42 } });
 });
 
+test('a workout that runs past midnight in two files loses its full score with the second', async () => {
+  const rider = await riderInTraining(server);
+  await rider.plan('2027-02-28');
+  const part = (start: string, sec: number) =>
+    rider.ride(rideAt(start, [{ sec, power: 175 }], { utcOffsetSec: 3600 }));
+  const [first, second] = [await part('2027-02-28T22:20Z', 2100), await part('2027-02-28T23:01Z', 1500)];
+  expect(second).toMatchObject({ localDate: TODAY, score: { total: 100 } });
+  await rider.call('deleteRide', { params: { id: second.id } });
+  expect((await rider.readRide(first.id)).score?.duration).toBe(58);
+});
+
 test('advice keeps its words and its coach, and the next ride hears something new', async () => {
   const rider = await riderInTraining(server);
   await rider.plan('2027-02-28');

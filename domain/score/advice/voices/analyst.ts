@@ -64,9 +64,18 @@ export const ANALYST: Voice = {
     'That is the stimulus this workout was built for, so {fix}.',
     'The gain arrives while you recover, so eat within the hour and sleep well.',
     'Keep the same pacing and let the extra minutes do the work as the sessions grow.',
-    'Efforts that you can repeat are the ones that move a threshold.',
+    'Efforts that you can repeat are the ones that raise your level.',
     'A finished session is worth more than a harder one abandoned, so keep choosing control.',
     'Note what you ate and how you warmed up, because it worked.',
+  ],
+  long_done: [
+    'The last hour of a long ride is where endurance is built, so keep pacing them to reach it in good shape.',
+    'A ride this long empties the stores, so make the next meal a big one.',
+    'Long rides are your best rehearsal for eating and drinking, so note what sat well.',
+  ],
+  openers_done: [
+    'That is enough to keep the legs sharp and too little to tire them.',
+    'More would only cost freshness now, so rest.',
   ],
   easy_done: [
     'That is aerobic training at very little cost, so {fix}.',

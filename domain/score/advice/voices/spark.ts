@@ -65,6 +65,12 @@ export const SPARK: Voice = {
     'What a session! Bring that same focus next time.',
     'You earned every bit of that, and I hope you feel it!',
   ],
+  long_done: [
+    'That is a proper day out! Go and raid the kitchen.',
+    'Rides like this make the big ones feel possible!',
+    'All those hours, and you kept your head. The sofa is yours!',
+  ],
+  openers_done: ['Feel that snap? Hold on to it!', 'The engine is purring, so put your feet up!'],
   easy_done: [
     'Lovely riding, so {fix}!',
     'Your legs will thank you on the next hard day.',
@@ -74,7 +80,7 @@ export const SPARK: Voice = {
     'I hope that one left you smiling.',
     'Showing up like this is your superpower!',
     'Smooth, calm and done: just what today needed.',
-    'Every easy mile is building a bigger engine!',
+    'Every easy minute is building a bigger engine!',
   ],
   spare: [
     "You've got this: {fix}!",
