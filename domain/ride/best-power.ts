@@ -23,9 +23,12 @@ interface Work {
 function workOf(stretches: Stretch[], power: Int16Array): Work {
   const before = new Int32Array(power.length + 1);
   let peakWatts = 1;
+  let joules = 0;
   for (let sec = 0; sec < power.length; sec++) {
-    before[sec + 1] = before[sec] + Math.max(0, power[sec]);
-    peakWatts = Math.max(peakWatts, power[sec]);
+    const watts = power[sec];
+    if (watts > 0) joules += watts;
+    if (watts > peakWatts) peakWatts = watts;
+    before[sec + 1] = joules;
   }
   const placed: Work['stretches'] = [];
   let first = 0;

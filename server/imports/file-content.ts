@@ -11,7 +11,9 @@ export async function* contentOf(read: RangeReader, file: FoundFile): AsyncGener
   const stored = read(file.start, file.end);
   // The pipeline's errors reach the loop below, so its callback has nothing to do.
   const pieces: AsyncIterable<Buffer> =
-    file.packing === 'deflate' ? pipeline(stored, createInflateRaw(), () => {}) : stored;
+    file.packing === 'deflate'
+      ? pipeline(stored, createInflateRaw({ chunkSize: 2 ** 17 }), () => {})
+      : stored;
   let size = 0;
   for await (const piece of pieces) {
     size += piece.length;

@@ -1,4 +1,4 @@
-// FIT's wire format. fit-file-parser decodes every field of every message and keeps them all, which costs ten times
+// FIT's wire format. fit-file-parser decodes every field of every message and keeps them all, which costs five times
 // the time and has no bound on memory. So we walk the messages, and take only the profile's names from it.
 
 const DATA_SIZE_OFFSET = 4;
@@ -15,22 +15,29 @@ interface IntegerType {
   bytes: number;
   /** Stands for "no value". */
   invalid: number;
-  isSigned?: boolean;
+  isSigned: boolean;
 }
+
+const unsigned = (bytes: number, invalid = 256 ** bytes - 1): IntegerType => ({
+  bytes,
+  invalid,
+  isSigned: false,
+});
+const signed = (bytes: number): IntegerType => ({ bytes, invalid: 256 ** bytes / 2 - 1, isSigned: true });
 
 /** By base type number. A ride needs no field of any other type, text aside. */
 const INTEGER_TYPES: Record<number, IntegerType | undefined> = {
-  0: { bytes: 1, invalid: 0xff },
-  1: { bytes: 1, invalid: 0x7f, isSigned: true },
-  2: { bytes: 1, invalid: 0xff },
-  3: { bytes: 2, invalid: 0x7fff, isSigned: true },
-  4: { bytes: 2, invalid: 0xffff },
-  5: { bytes: 4, invalid: 0x7fffffff, isSigned: true },
-  6: { bytes: 4, invalid: 0xffffffff },
-  10: { bytes: 1, invalid: 0 },
-  11: { bytes: 2, invalid: 0 },
-  12: { bytes: 4, invalid: 0 },
-  13: { bytes: 1, invalid: 0xff },
+  0: unsigned(1),
+  1: signed(1),
+  2: unsigned(1),
+  3: signed(2),
+  4: unsigned(2),
+  5: signed(4),
+  6: unsigned(4),
+  10: unsigned(1, 0),
+  11: unsigned(2, 0),
+  12: unsigned(4, 0),
+  13: unsigned(1),
 };
 
 /** The layout of the data messages that follow it. Offsets and `bytes` count the message's header byte. */
@@ -65,11 +72,12 @@ export class FitMessage {
     if (!field?.type || field.bytes < field.type.bytes) return null;
     const { bytes, invalid, isSigned } = field.type;
     const at = this.start + field.offset;
-    const raw = this.definition.isLittleEndian
-      ? this.data.readUIntLE(at, bytes)
-      : this.data.readUIntBE(at, bytes);
+    let raw = 0;
+    for (let byte = 0; byte < bytes; byte++) {
+      raw = raw * 256 + this.data[at + (this.definition.isLittleEndian ? bytes - 1 - byte : byte)];
+    }
     if (raw === invalid) return null;
-    return (isSigned && raw > invalid ? raw - 256 ** bytes : raw) / scale - offset;
+    return (isSigned && raw > invalid ? raw - 2 * (invalid + 1) : raw) / scale - offset;
   }
 
   /** Unix seconds. */
