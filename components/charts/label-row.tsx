@@ -1,7 +1,7 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import type { ColorToken } from '@/constants/colors';
-import { clamp } from '@/domain/numbers';
 
 import { ChartText, chartTextWidth } from './chart-text';
 import { GRID_LEFT } from './value-grid';

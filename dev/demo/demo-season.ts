@@ -2,13 +2,17 @@
 import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { and, eq, lt } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 
 import { onboardingSchema } from '@/contract/account';
+import { eventChangeSchema, newEventSchema } from '@/contract/events';
 import { datesThrough, mondayOf, plusDays, toLocalDate } from '@/domain/calendar';
 import { onboard } from '@/server/account/onboarding';
 import { signUp } from '@/server/auth/passwords';
 import type { ServerContext } from '@/server/context';
+import { events } from '@/server/db/schema/events';
 import { celebrations } from '@/server/db/schema/records';
+import { addEvent, changeEvent } from '@/server/events/edit-events';
 import { generatePlan } from '@/server/plans/generate-plan';
 import { passMidnight } from '@/server/plans/midnight';
 import { changeRider } from '@/server/riders/rider-scope';
@@ -56,6 +60,41 @@ async function startPlan({ ctx, riderId, start }: Season): Promise<void> {
   await onboard(ctx, riderId, answers);
 }
 
+/** Every 100 m along 120 km, over three hills. */
+function courseAltitudesM(): number[] {
+  const hill = (km: number, topKm: number, heightM: number, widthKm: number): number =>
+    heightM * Math.exp(-(((km - topKm) / widthKm) ** 2));
+  return range(1201).map((place) => {
+    const km = place / 10;
+    return Math.round(
+      120 + 12 * Math.sin(km) + hill(km, 28, 380, 4.5) + hill(km, 63, 560, 6) + hill(km, 101, 300, 3),
+    );
+  });
+}
+
+async function addEvents({ ctx, riderId, start }: Season): Promise<void> {
+  await changeRider(ctx, riderId, async (scope) => {
+    const [goal] = await scope.tx.select().from(events).where(eq(events.userId, riderId));
+    await changeEvent(
+      scope,
+      goal.id,
+      eventChangeSchema.parse({ ...goal, course: courseAltitudesM().join(' ') }),
+    );
+    const race = {
+      name: 'Club time trial',
+      type: 'race',
+      raceFormat: 'time_trial',
+      priority: 'B',
+      distanceM: 40_000,
+      climbM: 180,
+    };
+    await addEvent(
+      scope,
+      newEventSchema.parse({ ...race, date: plusDays(start, 7 * (PLAN_WEEKS.ridden + 3) - 1) }),
+    );
+  });
+}
+
 async function addPastFtps({ ctx, riderId, start }: Season): Promise<void> {
   for (const { daysBefore, watts } of PAST_FTPS) {
     const entry = { kind: 'ftp', value: watts, effectiveDate: plusDays(start, -daysBefore) } as const;
@@ -75,6 +114,8 @@ export async function liveDemoSeason(today: ServerContext): Promise<Pick<Season,
   await addPastFtps(season);
   await addRides(season, stockRides(now, HISTORY_DAYS));
   await generatePlan(ctx, { riderId }, { number: 1, isLast: true });
+
+  await addEvents(season);
 
   for (const date of datesThrough(start, yesterday)) {
     now = addHours(parseISO(date), 21);

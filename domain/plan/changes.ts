@@ -110,6 +110,8 @@ export interface Effect {
   date: LocalDate;
   before: DaySummary | null;
   after: DaySummary | null;
+  /** The event that has the day. */
+  eventName?: string;
   /** A later change has altered the day again. */
   isOutdated: boolean;
 }

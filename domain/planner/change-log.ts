@@ -68,7 +68,7 @@ function summariser(workouts: PlanWorkout[]): (date: LocalDate) => DaySummary | 
   };
 }
 
-function effectsOf({ today, news, workouts: stored }: Replanning, workouts: PlanWorkout[]): Effect[] {
+function effectsOf({ today, news, events, workouts: stored }: Replanning, workouts: PlanWorkout[]): Effect[] {
   const spans = spansAtStake(
     today,
     news.map(({ cause }) => cause),
@@ -77,7 +77,11 @@ function effectsOf({ today, news, workouts: stored }: Replanning, workouts: Plan
   const [before, after] = [stored, workouts].map(summariser);
   return dates
     .map((date) => ({ date, before: before(date), after: after(date), isOutdated: false }))
-    .filter((effect) => !isEqual(effect.before, effect.after));
+    .filter((effect) => !isEqual(effect.before, effect.after))
+    .map((effect) => {
+      const event = events.find(({ date }) => date === effect.date);
+      return event ? { ...effect, eventName: event.name } : effect;
+    });
 }
 
 function missedCauses({ changes, today }: Replanning, { workouts, owed }: Result): Cause[] {

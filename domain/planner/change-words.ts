@@ -251,14 +251,17 @@ function summaryLine({ title, sec }: DaySummary): string {
 }
 
 export function effectWords(
-  { date, before, after }: Effect,
+  { date, before, after, eventName }: Effect,
   today: LocalDate,
 ): { headline: string; detail: string } {
   const day = dayName(date, today);
   if (!before || !after) {
     return after
       ? { headline: `${day} gets a workout`, detail: summaryLine(after) }
-      : { headline: `${day} is clear`, detail: `Was ${before ? summaryLine(before) : 'clear'}` };
+      : {
+          headline: `${day} is ${eventName ?? 'clear'}`,
+          detail: `Was ${before ? summaryLine(before) : 'clear'}`,
+        };
   }
   if (before.title === after.title)
     return {

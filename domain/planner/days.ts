@@ -4,7 +4,7 @@ import { groupBy, keyBy, sumBy } from 'es-toolkit';
 import { datesThrough, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { recoveryDays } from '../events/recovery';
 import { afterRest, loadAfter, NO_FITNESS } from '../load/fitness';
-import { inForce, type OriginalWorkout } from '../plan/changes';
+import { inForce, isChoice, type OriginalWorkout } from '../plan/changes';
 import { type GoalTable, goalTable } from '../plan/goals';
 import { LEVEL_LIMITS, type LevelLimits } from '../plan/level-limits';
 import { type Persona, PERSONAS } from '../plan/personas';
@@ -109,7 +109,9 @@ export function idFor(
   date: LocalDate,
   family: WorkoutFamily,
 ): string {
-  const isFree = (id: string): boolean => fixed.every((workout) => workout.id !== id);
+  const isFree = (id: string): boolean =>
+    fixed.every((workout) => workout.id !== id) &&
+    state.changes.every(({ cause, isUndone }) => isUndone || !isChoice(cause) || cause.original.id !== id);
   let id = state.workouts.find((each) => each.date === date && each.family === family && !each.original)?.id;
   for (let name = `${date} ${family}`; !id || !isFree(id); name += '+') id = state.newId(name);
   return id;

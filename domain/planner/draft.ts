@@ -6,6 +6,7 @@ import { type LocalDate, mondayOf, plusDays } from '../calendar';
 import { type Change, inForce } from '../plan/changes';
 import { isLost } from '../plan/workout';
 import type { Day, Planning } from './days';
+import { TAPER_DAYS } from './outline';
 import { type DraftDay, type Memory, type Replanning, rideOf } from './state';
 
 /** Rides that go as planned never make a workout in these days harder. */
@@ -94,11 +95,13 @@ export function draftedFor(
 }
 
 export function writeDraft(
-  { state, days }: Planning,
+  { state, days, goalEvent }: Planning,
   { keeps, startsAfresh }: Draft,
 ): Pick<Memory, 'draft' | 'kept' | 'shown' | 'statedSinceKept'> {
   const { memory, news, today } = state;
-  const through = draftedThrough(today);
+  // An event's last fortnight is sized as one, so it is written as one.
+  const isEventNear = !!goalEvent && plusDays(goalEvent.date, -2 * TAPER_DAYS) <= draftedThrough(today);
+  const through = isEventNear ? state.plan.end : draftedThrough(today);
   const shown = days
     .filter(({ slot, date }) => slot && date <= through)
     .map((day): DraftDay => ({

@@ -96,14 +96,16 @@ function menuLeft(planning: Planning, week: Day[], day: Day): MenuEntry[] {
 
 function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefined {
   if (usedPurposes(planning, week).includes('long_ride')) return undefined;
-  const suitable = open.filter(
-    ({ stage, ceiling }) => stage !== 'recovery' && stage !== 'taper' && ceiling !== 'easy',
-  );
-  const longest = maxBy(suitable.toReversed(), ({ freeMinutes }) => freeMinutes);
+  const suits = ({ stage, ceiling }: Day): boolean =>
+    stage !== 'recovery' && stage !== 'taper' && ceiling !== 'easy';
+  const longest = maxBy(open.filter(suits).reverse(), ({ freeMinutes }) => freeMinutes);
   const least = planning.goal.lateEfforts === 'steady' ? SHORTEST_LONG_RIDE_MINUTES : MINUTES.shortestLong;
-  // A longer group ride or interval day is the week's long ride already, and a much shorter day than the usual one is no long ride.
+  // A longer group ride is the week's long ride already, and one that has had its day doesn't move to a shorter.
+  const { plan, today } = planning.state;
   const pastMinutes = week
-    .filter(({ fixed }) => fixed.some(({ purpose }) => isOnMenu(purpose)))
+    .filter(
+      (day) => day.date >= plan.start && day.date < today && suits(day) && !day.timeOff && !day.hasEvent,
+    )
     .map(({ minutes }) => minutes);
   const groupMinutes = week
     .flatMap(({ fixed }) => fixed.filter(({ family }) => family === 'group_ride'))

@@ -72,7 +72,7 @@ export function setDaysBetween(
 export function shownEffects(effects: Effect[], today: LocalDate): ShownEffect[] {
   return effects
     .filter(({ isOutdated }) => !isOutdated)
-    .map((effect) => ({ ...omit(effect, ['isOutdated']), ...effectWords(effect, today) }));
+    .map((effect) => ({ ...omit(effect, ['isOutdated', 'eventName']), ...effectWords(effect, today) }));
 }
 
 export function shownChange(change: ListedChange, today: LocalDate): PlanChange {

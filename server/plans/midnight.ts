@@ -1,12 +1,13 @@
-// Midnight is due whenever the clock is outside the day on which the rider was last replanned. So it is safe to
-// repeat, catches up after downtime, and follows a clock that is set back.
-import { and, eq, gt, lte, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+// A rider's plan is brought up to their date by the first request or ride of the day. So midnight needs no catching
+// up after downtime, follows a clock that is set back, and costs nothing for a rider who stays away.
+import { and, eq, gt, inArray, isNotNull, lte, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/calendar';
 
 import type { ServerContext } from '../context';
 import { oncePerConnection } from '../db/database';
-import { adaptations } from '../db/schema/plans';
+import { adaptations, plans } from '../db/schema/plans';
+import { connections } from '../db/schema/sources';
 import { ONE_ROW, subquery } from '../db/subquery';
 import { enqueue } from '../jobs/job';
 import { isDormant } from '../riders/dormant';
@@ -25,14 +26,29 @@ const plannedOnStatement = oncePerConnection((db) =>
     .prepare('planned_on'),
 );
 
-/** A dormant rider's plan waits until they are back. */
+/** Those whose plan is used without them: by a calendar at a ride source, or by a language model that writes ahead. */
 function dueRiders({ db, clock }: ServerContext): Promise<{ riderId: string }[]> {
   const { userId, dayStartsAt, dayEndsAt } = adaptations;
   const now = clock.now();
+  const withCalendar = subquery
+    .select({ id: connections.userId })
+    .from(connections)
+    .where(sql`${connections.sendsWorkouts}`);
+  const withModel = subquery
+    .select({ id: plans.userId })
+    .from(plans)
+    .where(and(eq(plans.status, 'active'), isNotNull(plans.modelWroteThrough)));
+  const isNewDay = or(lte(dayEndsAt, now), gt(dayStartsAt, now));
   return db
     .select({ riderId: userId })
     .from(adaptations)
-    .where(and(or(lte(dayEndsAt, now), gt(dayStartsAt, now)), not(isDormant(userId, now))));
+    .where(
+      and(
+        isNewDay,
+        or(inArray(userId, withCalendar), inArray(userId, withModel)),
+        not(isDormant(userId, now)),
+      ),
+    );
 }
 
 export function passMidnight(ctx: ServerContext, { riderId }: { riderId: string }): Promise<void> {
@@ -44,7 +60,7 @@ export function passMidnight(ctx: ServerContext, { riderId }: { riderId: string 
   });
 }
 
-/** For a rider who looks before the midnight job has reached them. */
+/** Runs before anything reads or changes a rider's training. */
 export async function catchUp(
   ctx: ServerContext,
   { id: riderId, today }: { id: string; today: LocalDate },

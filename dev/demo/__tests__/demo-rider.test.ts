@@ -39,6 +39,14 @@ it('has settled fitness, an FTP history, a fresh record and a working link', asy
   });
 });
 
+it('has an FTP estimate, a course with its climbs, and a B race', async () => {
+  expect((await demo.call('getAbility')).estimatedFtpW).toBeGreaterThan(200);
+  expect((await demo.call('getEvents')).events).toMatchObject([
+    { priority: 'B' },
+    { priority: 'A', climbs: [{}, {}, {}] },
+  ]);
+});
+
 it('is forecast to reach the event fitter than today', async () => {
   const { days, forecast } = await demo.call('getFitness', { query: { range: '3m' } });
 
