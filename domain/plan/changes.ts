@@ -87,9 +87,9 @@ export type Cause =
   | { kind: 'profile'; level: Level; ridesBy: 'power' | 'heart rate' | 'feel' }
   | { kind: 'event'; action: 'added' | 'changed' | 'removed'; eventId: string; name: string; date: LocalDate }
   | { kind: 'rating'; feel: Feel; rideName: string }
-  | { kind: 'rides'; from: LocalDate; to: LocalDate }
+  | { kind: 'rides'; from: LocalDate; to: LocalDate; isForSafety?: boolean }
   | { kind: 'history'; ctl: number }
-  | { kind: 'new_day' }
+  | { kind: 'new_day'; isForSafety?: boolean }
   | { kind: 'missed'; workoutId: string; title: string; date: LocalDate }
   | { kind: 'raise_held'; because: HeldBecause; title: string | null }
   | { kind: 'model_weeks'; from: LocalDate; to: LocalDate }

@@ -30,6 +30,8 @@ interface Result {
   workouts: PlanWorkout[];
   owed: OriginalWorkout[];
   warnings: Violation[];
+  /** Whether a safety rule has just eased a workout that the rider had seen. */
+  isForSafety: boolean;
 }
 
 /** The days that a cause is about. */
@@ -207,6 +209,10 @@ export function logChanges(given: Replanning, result: Result): Change[] {
   const isFirstPlan = given.memory.plannedOn === null;
   const explained = main &&
     !isFirstPlan && {
+      cause:
+        main.cause.kind === 'rides' || main.cause.kind === 'new_day'
+          ? { ...main.cause, isForSafety: result.isForSafety }
+          : main.cause,
       effects: effectsOf(given, result.workouts),
       warnings: newWarnings(given, result.warnings),
     };

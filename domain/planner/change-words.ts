@@ -213,10 +213,15 @@ function wordsOf(cause: Cause, day: DayName): Words {
         `You said that ${cause.rideName} felt ${FEEL_WORDS[cause.feel].toLowerCase()}.`,
       );
     case 'rides':
-      return coachWords(
-        'Plan adjusted to your riding',
-        `It follows what you rode ${spanName(cause.from, cause.to)}, and keeps your load safe.`,
-      );
+      return cause.isForSafety
+        ? coachWords(
+            'Plan eased after your riding',
+            `With what you rode ${spanName(cause.from, cause.to)}, the coming days would have been too much.`,
+          )
+        : coachWords(
+            'Plan adjusted to your riding',
+            `Your next workouts follow from how you rode ${spanName(cause.from, cause.to)}.`,
+          );
     case 'model_weeks':
       return coachWords(
         'Your next weeks are written',
@@ -225,10 +230,12 @@ function wordsOf(cause: Cause, day: DayName): Words {
     case 'new_day':
     case 'undo':
     case 'worded':
-      return coachWords(
-        'Plan adjusted to your last days',
-        'It follows what you have and have not ridden, and keeps your load safe.',
-      );
+      return cause.kind === 'new_day' && cause.isForSafety
+        ? coachWords(
+            'Plan eased',
+            'After your last few days, the coming ones would have raised your load too fast.',
+          )
+        : coachWords('Plan adjusted', 'Your next workouts follow from what you have ridden so far.');
   }
 }
 

@@ -109,12 +109,17 @@ export function replan(state: Replanning, ability: Ability): Replanned {
           ownDates.some((date) => from <= date && date <= to),
         );
   const workouts = annotate(planning);
+  const eased = new Map(
+    days
+      .filter(({ drafted, easedFor }) => drafted && easedFor.length > 0)
+      .map(({ date, easedFor }) => [date, easedFor]),
+  );
   const { news, ...unchanged } = state;
   const next: PlanState = {
     ...unchanged,
     plan: { ...plan, outline },
     workouts,
-    changes: logChanges(state, { workouts, owed, warnings }),
+    changes: logChanges(state, { workouts, owed, warnings, isForSafety: eased.size > 0 }),
     memory: {
       ...memory,
       ...writeDraft(planning, draft),
@@ -139,6 +144,6 @@ export function replan(state: Replanning, ability: Ability): Replanned {
         reason,
       })),
     },
-    eased: new Map(days.filter(({ drafted }) => drafted).map(({ date, easedFor }) => [date, easedFor])),
+    eased,
   };
 }

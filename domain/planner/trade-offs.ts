@@ -22,7 +22,8 @@ function comingLoadingWeeks({ days, state }: Planning): Day[][] {
 export function hoursAdvice(planning: Planning): string | undefined {
   const { days, todayIndex, weekMinutes, limits } = planning;
   const weeks = comingLoadingWeeks(planning);
-  if (weeks.length === 0 || weekMinutes >= limits.hoursPerWeek * 60) return undefined;
+  if (weeks.length === 0 || days[todayIndex].isAroundEvent || weekMinutes >= limits.hoursPerWeek * 60)
+    return undefined;
   const { ctl } = days[todayIndex - 1];
   const held = (BLOCK_SHARE * mean(weeks.map((week) => sumBy(week, ({ tss }) => tss)))) / 7;
   const minutes = mean(weeks.map(minutesOf));

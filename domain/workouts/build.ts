@@ -29,7 +29,6 @@ import {
 type Built = Omit<WorkoutDesign, 'family'>;
 
 export const FOOD_FROM_MINUTES = 90;
-const CALLED_LONG_FROM_MINUTES = 120;
 /** FTP is read from a ride's best 20 minutes, so a shorter test's result has to be entered by hand. */
 export const FULL_TEST_SEC = 20 * 60;
 export const WARM_UP_AND_COOL_DOWN_SEC = LEAST_WARM_UP_SEC + LEAST_COOL_DOWN_SEC;
@@ -88,12 +87,18 @@ const EASY_PATTERNS: { title: string; longTitle: string; parts(sec: number): Par
 
 export const EASY_VARIANTS = EASY_PATTERNS.length;
 
-function easyRide({ minutes, variant = 0 }: Recipe): Built {
+function easyRide({ family, minutes, variant = 0 }: Recipe): Built {
   const { title, longTitle, parts } = EASY_PATTERNS[variant % EASY_VARIANTS];
-  const warmUpSec = minutes < 45 ? 300 : LEAST_WARM_UP_SEC;
+  const isLong = family === 'long_ride' && minutes >= FOOD_FROM_MINUTES;
+  const warmUpSec = 60 * (isLong ? 15 : minutes < 45 ? 5 : 10);
+  const coolDownSec = (isLong ? 2 : 1) * LEAST_COOL_DOWN_SEC;
   return {
-    title: minutes >= CALLED_LONG_FROM_MINUTES ? longTitle : title,
-    structure: [easyWarmUp(warmUpSec), ...parts(minutes * 60 - warmUpSec - LEAST_COOL_DOWN_SEC), coolDown()],
+    title: isLong ? longTitle : title,
+    structure: [
+      easyWarmUp(warmUpSec),
+      ...parts(minutes * 60 - warmUpSec - coolDownSec),
+      coolDown(coolDownSec),
+    ],
   };
 }
 

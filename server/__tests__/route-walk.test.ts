@@ -110,7 +110,7 @@ describe('who may call', () => {
   test('an ended trial answers 402 everywhere but sign-in, settings, links, export and deletion', async () => {
     const rider = await riderWithEverything();
     const staysOpen =
-      /^\/(health|ready|features|rides\/recorded|auth|account|onboarding|profile|availability|thresholds|push-token|subscription|connections)/;
+      /^\/(health|ready|features|reminder|rides\/recorded|auth|account|onboarding|profile|availability|thresholds|push-token|subscription|connections)/;
     server.setNow('2027-03-16T08:00:00Z');
     for (const name of routesWhere(
       ({ path, method }) => path !== '/auth/logout' && `${method} ${path}` !== 'DELETE /account',

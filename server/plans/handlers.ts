@@ -6,17 +6,15 @@ import type { Handlers } from '../http/handler';
 import { changeRider, withRider } from '../riders/rider-scope';
 import { answerLegs, answerOffer } from './answers';
 import { readChanges, undo } from './changes';
-import { catchUp } from './midnight';
 import { readCalendar, readPlan, readSeason } from './read-plan';
 import { dropPlanRequest, requestPlan } from './request-plan';
 import { addTimeOff, changeAvailability, endTimeOff, timeOffCovering } from './schedule';
 import { stateFact } from './state-fact';
 
 export const planHandlers: Handlers<typeof planRoutes> = {
-  getPlan: ({ ctx, rider }) => catchUp(ctx, rider).then(() => readPlan(ctx.db, rider.id, rider.today)),
-  getSeason: ({ ctx, rider }) => catchUp(ctx, rider).then(() => readSeason(ctx.db, rider.id, rider.today)),
-  getCalendar: ({ ctx, rider, query }) =>
-    catchUp(ctx, rider).then(() => readCalendar(ctx.db, rider.id, query)),
+  getPlan: ({ ctx, rider }) => readPlan(ctx.db, rider.id, rider.today),
+  getSeason: ({ ctx, rider }) => readSeason(ctx.db, rider.id, rider.today),
+  getCalendar: ({ ctx, rider, query }) => readCalendar(ctx.db, rider.id, query),
 
   changeCoaching: ({ ctx, rider, body }) => withRider(ctx, rider.id, (scope) => requestPlan(scope, body)),
   dropPlanRequest: ({ ctx, rider }) => changeRider(ctx, rider.id, dropPlanRequest),

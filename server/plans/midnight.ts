@@ -1,6 +1,6 @@
 // A rider's plan is brought up to their date by the first request or ride of the day. So midnight needs no catching
 // up after downtime, follows a clock that is set back, and costs nothing for a rider who stays away.
-import { and, eq, gt, inArray, isNotNull, lte, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, lte, not, or, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/calendar';
 
@@ -8,21 +8,17 @@ import type { ServerContext } from '../context';
 import { oncePerConnection } from '../db/database';
 import { adaptations, plans } from '../db/schema/plans';
 import { connections } from '../db/schema/sources';
-import { ONE_ROW, subquery } from '../db/subquery';
+import { subquery } from '../db/subquery';
 import { enqueue } from '../jobs/job';
 import { isDormant } from '../riders/dormant';
 import { withRider } from '../riders/rider-scope';
 import { EXTEND_MODEL_PLAN, PASS_MIDNIGHT } from './job-kinds';
 
-export function plannedOn(riderId: SQLWrapper): SQL<LocalDate | null> {
-  const date = sql`${adaptations.memory} ->> 'plannedOn'`;
-  return sql`${subquery.select({ date }).from(adaptations).where(eq(adaptations.userId, riderId))}`;
-}
-
 const plannedOnStatement = oncePerConnection((db) =>
   db
-    .select({ date: plannedOn(sql.placeholder('riderId')) })
-    .from(ONE_ROW)
+    .select({ date: sql<LocalDate | null>`${adaptations.memory} ->> 'plannedOn'` })
+    .from(adaptations)
+    .where(eq(adaptations.userId, sql.placeholder('riderId')))
     .prepare('planned_on'),
 );
 

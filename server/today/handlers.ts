@@ -6,7 +6,6 @@ import { oncePerDatabase } from '../db/database';
 import { ONE_ROW } from '../db/subquery';
 import { eventPart, finishEventPart } from '../events/today-part';
 import type { Handlers } from '../http/handler';
-import { passMidnight, plannedOn } from '../plans/midnight';
 import { finishPlanPart, planPart } from '../plans/today-part';
 import { reconnectPart } from '../sources/today-part';
 import { finishTrainingPart, trainingPart } from './training-part';
@@ -20,7 +19,6 @@ export const todayStatement = oncePerDatabase((db) => {
       ...trainingPart(riderId, today),
       ...eventPart(riderId, today),
       reconnect: reconnectPart(riderId),
-      plannedOn: plannedOn(riderId),
     })
     .from(ONE_ROW)
     .prepare('today');
@@ -28,11 +26,7 @@ export const todayStatement = oncePerDatabase((db) => {
 
 export const todayHandlers: Handlers<typeof todayRoutes> = {
   async getToday({ ctx, rider: { id, today, subscription } }) {
-    let [parts] = await todayStatement(ctx.db).execute({ riderId: id, today });
-    if (parts.plannedOn !== today) {
-      await passMidnight(ctx, { riderId: id });
-      [parts] = await todayStatement(ctx.db).execute({ riderId: id, today });
-    }
+    const [parts] = await todayStatement(ctx.db).execute({ riderId: id, today });
     const planned = finishPlanPart(parts, today);
     return {
       date: today,

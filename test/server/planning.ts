@@ -28,7 +28,7 @@ export async function riderWithPlan(server: TestServer, answers?: AnswerChanges)
     /** Uploads a ride of each workout, ridden early on its own day. */
     async uploadRides(workouts: Workout[], style: RideStyle = 'exact') {
       const files = workouts.map((workout) => {
-        const outing = { start: new Date(`${workout.date}T04:00:00Z`), seed: 1, ftpW: 250 };
+        const outing = { start: new Date(`${workout.date}T04:00:00Z`), seed: 1, ftpW: 250, thresholdHr: 160 };
         return [`${workout.id}.fit`, encodeFitActivity(rideWorkout(workout, style, outing))];
       });
       await rider.call('importRides', { body: uploadForm(Object.fromEntries(files)) });

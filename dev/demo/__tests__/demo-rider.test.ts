@@ -43,7 +43,7 @@ it('has an FTP estimate, a course with its climbs, and a B race', async () => {
   expect((await demo.call('getAbility')).estimatedFtpW).toBeGreaterThan(200);
   expect((await demo.call('getEvents')).events).toMatchObject([
     { priority: 'B' },
-    { priority: 'A', climbs: [{}, {}, {}] },
+    { priority: 'A', pacing: { climbs: [{}, {}, {}] } },
   ]);
 });
 
