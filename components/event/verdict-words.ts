@@ -4,10 +4,9 @@ import type { Readiness } from '@/domain/events/readiness';
 import { formatDuration } from '@/lib/format/durations';
 
 function remedy(
-  { longestRideSec, neededRideSec, ctl, neededCtl, isAfterPlan, longerDays }: Preparation,
+  { longestRideSec, neededRideSec, ctl, neededCtl, longerDays }: Preparation,
   readiness: Readiness,
 ): string | null {
-  if (isAfterPlan) return 'Your plan ends before it, so the next one decides the rest.';
   if (ctl < neededCtl) return 'It takes more hours each week, more weeks, or a shorter route.';
   if (longestRideSec >= neededRideSec) return null;
   if (longerDays.length > 0)
@@ -31,6 +30,8 @@ export function explainVerdict(
       : 'You have no ride before it';
   // Rounded up, so that it never reads the same as a ride that falls short of it.
   const needed = formatDuration(Math.ceil(neededRideSec / 60) * 60);
+  if (preparation.isAfterPlan)
+    return `The next one will need to build to a ride of ${needed}, and a fitness of ${Math.ceil(neededCtl)}.`;
   return [
     longestRideSec < neededRideSec
       ? `${longest}, and a day this long calls for one of ${needed}.`

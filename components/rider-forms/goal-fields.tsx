@@ -18,13 +18,13 @@ interface GoalAnswers {
 
 interface GoalFieldsProps {
   today: LocalDate;
-  units?: Units;
+  units: Units;
 }
 
 /** What the fields hold before the rider has answered. */
 export const BLANK_GOAL = { kind: 'focus', eventName: '' } as const;
 
-function EventFields({ today, units = 'metric' }: GoalFieldsProps): ReactNode {
+function EventFields({ today, units }: GoalFieldsProps): ReactNode {
   const { control } = useFormContext<GoalAnswers>();
   const { min, max } = RANGES.eventDaysAhead;
   return (

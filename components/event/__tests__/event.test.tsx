@@ -72,7 +72,7 @@ it('debriefs the A event, and starts the next block in one tap', async () => {
     nextBlock: { focus: 'ftp', reason: 'More power.' },
   });
   const { backend } = await open(`/events/${FONDO.id}`, [aFondo({ date, ride: RIDE })], {}, { getToday });
-  await see('You finished', '8h 5m', '9 min faster', 'You started too hard.', /through Wednesday 19 May/);
+  await see('You finished', '8h 5m', '9 min faster', 'You started too hard.', /through Wed 19 May/);
   expect(screen.getByLabelText('Endurance level: from 3.4 to 7.6')).toBeOnTheScreen();
   await press('Start next block: Raise FTP');
   expect(backend.calls('changeCoaching')).toMatchObject([

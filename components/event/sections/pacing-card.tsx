@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { Profile } from '@/contract/account';
 import type { RiderEvent } from '@/contract/events';
 import { isBunchRace } from '@/domain/events/event';
-import { formatDuration } from '@/lib/format/durations';
+import { formatEffort } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
 import { formatMeasure } from '@/lib/format/units';
 
@@ -85,7 +85,7 @@ export function PacingCard({
                 title={`${along(lengthM)} at ${Math.round((1000 * gainM) / lengthM) / 10}%`}
                 subtitle={joinFacts(
                   `From ${startM === 0 ? 'the start' : along(startM)}`,
-                  `about ${formatDuration(Math.max(sec, 60))}`,
+                  `about ${formatEffort(Math.ceil(sec / 60) * 60)}`,
                 )}
                 {...describePace(target, sec, isByFeel)}
               />

@@ -1,7 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { courseLength, formatEventTime } from '@/components/training/events/event-words';
+import {
+  courseLength,
+  formatEventTime,
+  TIMED_TO_THE_SECOND_UNDER_SEC,
+} from '@/components/training/events/event-words';
 import { openRide } from '@/components/training/links';
 import { LogRideSheet } from '@/components/training/log-ride-sheet';
 import { Icon } from '@/components/ui/icon';
@@ -16,10 +20,8 @@ import { formatEffort } from '@/lib/format/durations';
 import { formatTss } from '@/lib/format/numbers';
 import { formatMeasure } from '@/lib/format/units';
 
-const GAP_IN_SECONDS_UNDER_SEC = 1200;
-
 function describeGap(riddenSec: number, predictedSec: number): string {
-  const stepSec = predictedSec < GAP_IN_SECONDS_UNDER_SEC ? 1 : 60;
+  const stepSec = predictedSec < TIMED_TO_THE_SECOND_UNDER_SEC ? 1 : 60;
   const gapSec = (Math.round(riddenSec / stepSec) - Math.round(predictedSec / stepSec)) * stepSec;
   return gapSec === 0
     ? 'Right on time'

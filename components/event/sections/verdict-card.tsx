@@ -13,6 +13,7 @@ const VERDICTS = {
   ready: { title: 'This plan prepares you', icon: 'checkmark-circle', tone: 'good' },
   hard_finish: { title: 'Expect a hard finish', icon: 'alert-circle', tone: 'caution' },
   unprepared: { title: "These hours can't prepare you", icon: 'warning', tone: 'bad' },
+  afterPlan: { title: 'Your plan ends before it', icon: 'calendar-clear-outline', tone: 'soft' },
 } as const;
 
 export function VerdictCard({
@@ -21,7 +22,7 @@ export function VerdictCard({
   event: RiderEvent;
 }): ReactNode {
   if (!preparation || !expected) return null;
-  const { title, icon, tone } = VERDICTS[readiness];
+  const { title, icon, tone } = VERDICTS[preparation.isAfterPlan ? 'afterPlan' : readiness];
   return (
     <Card outlined className="gap-1.5">
       <View className="flex-row items-center gap-2">

@@ -6,7 +6,7 @@ import type { PaceTarget } from '@/domain/events/pacing';
 import { HEART_RATE_SETTLES_SEC } from '@/domain/plan/feel';
 import type { RaceFormat, Units } from '@/domain/rider';
 import { formatDateFrom } from '@/lib/format/dates';
-import { formatDuration, formatEffort } from '@/lib/format/durations';
+import { formatEffort } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
 import { DISTANCE_UNITS, lengthIn, type Measure } from '@/lib/format/units';
 
@@ -34,7 +34,7 @@ const FEELS = [
   { upToPct: 100, figure: 'Hard', detail: 'A few words' },
 ];
 const ABOVE_THRESHOLD = { figure: 'Very hard', detail: 'No talking' };
-const TIMED_TO_THE_SECOND_UNDER_SEC = 600;
+export const TIMED_TO_THE_SECOND_UNDER_SEC = 600;
 
 export function eventKindName({ type, raceFormat }: EventSummary): string {
   return raceFormat ? RACE_FORMAT_NAMES[raceFormat] : EVENT_TYPE_NAMES[type];
@@ -53,8 +53,9 @@ export function formatEventDate(date: LocalDate, today: LocalDate): string {
   );
 }
 
+/** "4 min 32 s", "50 min" or "8h 14m". */
 export function formatEventTime(sec: number): string {
-  return sec < TIMED_TO_THE_SECOND_UNDER_SEC ? formatEffort(sec) : formatDuration(sec);
+  return formatEffort(sec < TIMED_TO_THE_SECOND_UNDER_SEC ? sec : Math.round(sec / 60) * 60);
 }
 
 export function courseLength(units: Units, metres: number): Measure {

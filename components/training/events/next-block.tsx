@@ -33,7 +33,7 @@ export function RecoveryStep({ eventDate, days }: { eventDate: LocalDate; days: 
     <Step
       icon="moon-outline"
       title="Recover first"
-      detail={`Rest or easy riding through ${formatDate(last, 'longWithWeekday')}`}
+      detail={`Rest or easy riding through ${formatDate(last, 'shortWithWeekday')}`}
     />
   );
 }
