@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ChartFrame } from '@/components/charts/chart-frame';
 import { Card } from '@/components/ui/card';
 import { SectionLabel } from '@/components/ui/section-label';
+import { daysBetween } from '@/domain/calendar';
 import { formatDate } from '@/lib/format/dates';
 import { formatWhole } from '@/lib/format/numbers';
 
@@ -22,7 +23,8 @@ export function OutlookCard({ outlook, eventName }: OutlookCardProps): ReactNode
   if (!recorded || !end) return null;
 
   // With few rides, the forecast starts from the coach's estimate. Joined to them, it would promise a leap overnight.
-  const isEstimate = forecast[0].ctl - recorded.ctl > MOST_DAILY_GAIN;
+  const isEstimate =
+    forecast[0].ctl - recorded.ctl > MOST_DAILY_GAIN * daysBetween(recorded.date, forecast[0].date);
   const now = isEstimate ? { ...recorded, ctl: forecast[0].ctl } : recorded;
   const days = isEstimate ? [now] : outlook.days;
   const fitness = `${isEstimate ? 'about ' : ''}${formatWhole(now.ctl)}`;
