@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { hasCode } from '@/lib/backend/api-error';
 import { type KeptRide, useKeptRideStore } from '@/lib/player/kept-rides';
-import { openPlayer } from '@/lib/player/open-player';
+import { openPlayer, useOpenRide } from '@/lib/player/open-player';
 import { isDue, sendRides } from '@/lib/player/send-rides';
 
 import { useAccount } from './use-account';
@@ -13,10 +13,13 @@ import { useIsOnline } from './use-is-online';
 const SENDING = 'send-rides';
 const RETRY_MS = 3000;
 
-/** The rider's rides that the server has yet to get, finished or not. */
+/** The rider's rides that the server has yet to get. The player's own is left out, as each save would redraw the screens behind it. */
 export function useKeptRides(): KeptRide[] {
-  const { id } = useAccount();
-  return useKeptRideStore(useShallow(({ rides }) => rides.filter(({ riderId }) => riderId === id)));
+  const riderId = useAccount().id;
+  const openId = useOpenRide((open) => open?.id);
+  return useKeptRideStore(
+    useShallow(({ rides }) => rides.filter((ride) => ride.riderId === riderId && ride.id !== openId)),
+  );
 }
 
 /** Sends each finished ride, and at launch offers to take up one that was cut short. */

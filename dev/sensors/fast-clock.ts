@@ -1,4 +1,9 @@
+import { clamp } from 'es-toolkit';
+
 import { deviceClock, type RideClock } from '@/lib/player/ride-clock';
+
+/** A late tick makes up no more, so that the trainer has its turn to answer. */
+const MOST_SEC_AT_ONCE = 5;
 
 export interface FastClock extends RideClock {
   /** Calls back for every second of this clock. Returns the function that stops. */
@@ -17,9 +22,14 @@ export function createFastClock(switches: { speed: number }): FastClock {
     onTick(onTick) {
       if (switches.speed === 1) return deviceClock.onTick(onTick);
       racingMs = now();
+      let tickedMs = deviceClock.now();
       const timer = setInterval(() => {
-        racingMs = now() + 1000;
-        [...listeners, onTick].forEach((listener) => listener());
+        const owedSec = Math.round((switches.speed * (deviceClock.now() - tickedMs)) / 1000);
+        tickedMs = deviceClock.now();
+        for (let left = clamp(owedSec, 1, MOST_SEC_AT_ONCE); left > 0 && racingMs !== null; left--) {
+          racingMs += 1000;
+          [...listeners, onTick].forEach((listener) => listener());
+        }
       }, 1000 / switches.speed);
       return () => {
         clearInterval(timer);
