@@ -5,11 +5,12 @@ import type { Calendar } from '@/contract/plans';
 import { daysBetween, type LocalDate, plusDays } from '@/domain/calendar';
 import { apiQuery } from '@/lib/backend/api-query';
 import { useQueuedActions } from '@/lib/offline/action-queue';
-import { type ShownWorkout, withQueuedActions } from '@/lib/offline/workout-action';
+import type { ShownWorkout } from '@/lib/offline/workout-action';
 
 import { useAccount } from './use-account';
 import { useWhileOnShow } from './use-api';
 import { PLAN_FRESH_MS } from './use-season';
+import { useUnsentChanges } from './use-unsent-changes';
 
 const FORTNIGHT_DAYS = 14;
 const A_MONDAY = '2001-01-01';
@@ -62,9 +63,10 @@ function joinFortnights(results: UseQueryResult<Calendar>[]): JoinedQuery<Calend
   });
 }
 
-/** These days at least, with the rider's unsent actions already applied. */
+/** These days at least, with the rider's unsent changes already applied. */
 export function useCalendar(from: LocalDate, to: LocalDate): JoinedQuery<ShownCalendar> {
   const queue = useQueuedActions(useAccount().id);
+  const { applyTo } = useUnsentChanges();
   const enabled = useWhileOnShow();
   const movedOutOf = queue.flatMap(({ movedFrom }) =>
     movedFrom ? fortnightsOver(movedFrom, movedFrom) : [],
@@ -78,6 +80,6 @@ export function useCalendar(from: LocalDate, to: LocalDate): JoinedQuery<ShownCa
   });
   return {
     ...state,
-    data: data && { ...data, workouts: data.workouts.map((workout) => withQueuedActions(workout, queue)) },
+    data: data && { ...data, workouts: data.workouts.map(applyTo) },
   };
 }

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Warnings } from '@/components/training/effects';
+import { PreviewCard } from '@/components/training/effects';
 import { Button } from '@/components/ui/button';
 import { ConnectionNote } from '@/components/ui/connection-note';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
-import { StatusMark } from '@/components/ui/status-mark';
+import { Text } from '@/components/ui/text';
 import { dateField } from '@/contract/fields';
 import type { ActionResult } from '@/contract/workouts';
 import type { LocalDate } from '@/domain/calendar';
@@ -17,7 +17,6 @@ import { useDays } from '@/hooks/use-days';
 import { type Edit, usePreview } from '@/hooks/use-preview';
 import { apiQuery } from '@/lib/backend/api-query';
 import { formatDate } from '@/lib/format/dates';
-import { formatCount } from '@/lib/format/numbers';
 import { formatNearDay } from '@/lib/format/workouts';
 import { goBack } from '@/lib/go-back';
 
@@ -25,19 +24,17 @@ import { firstFilter, type LibraryFilter } from './library-filter';
 import { FilterFields } from './sections/filter-fields';
 import { LibraryList } from './sections/library-list';
 
-const EFFECTS_NAMED = 2;
-
 function editOf(alternativeId: string, date: LocalDate, workoutId: string | undefined): Edit {
   return workoutId
     ? { route: 'swapWorkout', input: { params: { id: workoutId }, body: { alternativeId } } }
     : { route: 'addWorkout', input: { body: { date, alternativeId } } };
 }
 
-function otherDaysWords({ effects }: ActionResult, date: LocalDate): string {
-  const others = effects.filter((effect) => effect.date !== date).map(({ headline }) => `${headline}.`);
-  const unnamed = others.splice(EFFECTS_NAMED).length;
-  if (unnamed > 0) others.push(`It changes ${formatCount(unnamed, 'more day')}.`);
-  return others.join(' ') || 'No other day changes.';
+/** The one thing most worth knowing before saving. The rest is listed under the workouts. */
+function gistOf({ warnings, effects }: ActionResult, date: LocalDate): string {
+  const otherDays = effects.filter((effect) => effect.date !== date).map(({ headline }) => `${headline}.`);
+  const [first = 'No other day changes.', ...more] = [...warnings, ...otherDays];
+  return more.length > 0 ? `${first} ${more.length} more under the list.` : first;
 }
 
 /** Any workout, to add to `date` or to put in place of `workoutId`. */
@@ -64,9 +61,17 @@ export function LibraryScreen(): ReactNode {
       subtitle={replaced ? `In place of ${replaced.title}` : formatDate(date, 'longWithWeekday')}
       footer={
         <>
-          <View aria-live="polite" className="min-h-5 items-center gap-1">
-            {result && <Warnings warnings={result.warnings} />}
-            {result && <StatusMark icon="shuffle-outline" tone="soft" label={otherDaysWords(result, date)} />}
+          <View className="min-h-9 justify-center">
+            {result && (
+              <Text
+                variant="chip"
+                tone={result.warnings.length > 0 ? 'caution' : 'soft'}
+                numberOfLines={3}
+                className="text-center"
+              >
+                {gistOf(result, date)}
+              </Text>
+            )}
             <ConnectionNote error={preview.error} />
           </View>
           <Button label={workoutId ? 'Swap it in' : `Add to ${dayName}`} {...preview.save} />
@@ -77,6 +82,7 @@ export function LibraryScreen(): ReactNode {
       <QueryView query={library} skeleton={[22, 106, 106, 106]}>
         {(loaded) => <LibraryList library={loaded} chosenId={chosen?.id} onChoose={setChosenId} />}
       </QueryView>
+      <PreviewCard preview={preview} />
     </PushedScreen>
   );
 }

@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PENDING_LOOK } from '@/components/training/workout-status';
+import { Card } from '@/components/ui/card';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { Today } from '@/contract/today';
-import type { LocalDate } from '@/domain/calendar';
 import type { Legs } from '@/domain/plan/changes';
 import { usePendingActions, useQueueAction } from '@/hooks/use-actions';
 import { useIsOnline } from '@/hooks/use-is-online';
 
+import type { Agenda } from './agenda';
 import { isQuestion, OfferChoice } from './sections/question-row';
 import { isAboutLegs, useOffers } from './use-offers';
 
@@ -22,7 +23,9 @@ const OFFLINE_ADVICE: Partial<Record<Legs, string>> = {
   sore: 'Until then, spin easily or rest.',
 };
 
-export function LegsCard({ today, date }: { today: Today; date: LocalDate }): ReactNode {
+/** Asked on each ordinary day of a plan, until the day's riding is done. */
+export function LegsCard({ today, agenda }: { today: Today; agenda: Agenda }): ReactNode {
+  const { date, event, timeOff, workouts, rides } = agenda;
   const isOnline = useIsOnline();
   const queueAction = useQueueAction();
   const isCurrent = today.date === date;
@@ -31,6 +34,10 @@ export function LegsCard({ today, date }: { today: Today; date: LocalDate }): Re
     .body.legs;
   const legs = pending ?? ((isCurrent && today.legs) || undefined);
   const offer = !pending && offers.filter(isQuestion).find(isAboutLegs);
+  const hasWorkout = workouts.some(({ status }) => status === 'planned');
+  const hasRidden = rides.length > 0 || workouts.some(({ status }) => status === 'done');
+  if (!today.plan.isInForce || today.planSummary || event || timeOff || (hasRidden && !hasWorkout))
+    return null;
 
   function answer(chosen: Legs): void {
     const input = { params: { date }, body: { legs: chosen } };
@@ -39,27 +46,25 @@ export function LegsCard({ today, date }: { today: Today; date: LocalDate }): Re
   }
 
   return (
-    <View className="rounded-card border border-line bg-card p-2">
-      <View className="flex-row flex-wrap items-center gap-y-1">
-        <Text variant="secondary" weight="bold" tone="ink" className="py-1 pl-2 pr-1.5">
-          {QUESTION}
-        </Text>
-        <View className="max-w-full grow">
-          <SegmentedControl label={QUESTION} options={LEGS_NAMES} value={legs} onChange={answer} />
-        </View>
-      </View>
+    <Card className="gap-2">
+      <Text variant="rowTitle">{QUESTION}</Text>
+      <SegmentedControl label={QUESTION} options={LEGS_NAMES} value={legs} onChange={answer} />
       {pending && !isOnline && (
-        <View className="gap-0.5 p-2">
+        <View className="gap-0.5">
           <StatusMark {...PENDING_LOOK} />
-          {OFFLINE_ADVICE[pending] && <Text variant="secondary">{OFFLINE_ADVICE[pending]}</Text>}
+          {hasWorkout && OFFLINE_ADVICE[pending] && (
+            <Text variant="secondary">{OFFLINE_ADVICE[pending]}</Text>
+          )}
         </View>
       )}
       {offer && (
-        <View aria-live="polite" className="gap-2 p-2 pt-3">
-          <Text variant="rowTitle">{offer.title}</Text>
+        <View aria-live="polite" className="mt-1 gap-2">
+          <Text variant="secondary" weight="bold" tone="ink" className="-mb-1.5">
+            {offer.title}
+          </Text>
           <OfferChoice offer={offer} onAnswer={(accept) => answerOffer(offer, accept)} />
         </View>
       )}
-    </View>
+    </Card>
   );
 }

@@ -24,9 +24,8 @@ export function TodayScreen(): ReactNode {
   const { query, agenda, isOvertaken } = useTodayScreen();
   const isNarrow = useIsNarrow();
   const [request, setRequest] = useState<SheetRequest | null>(null);
-  const { date, event, timeOff, workouts } = agenda;
+  const { date, timeOff } = agenda;
   const isIll = timeOff?.kind === 'ill';
-  const asksAboutLegs = !event && !isIll && workouts.some(({ status }) => status === 'planned');
 
   return (
     <TabScreen
@@ -40,7 +39,7 @@ export function TodayScreen(): ReactNode {
             {today.reconnect.length > 0 && <ReconnectNotice providers={today.reconnect} />}
             <DayCards today={today} agenda={agenda} onOpen={setRequest} />
             <ResumeRide />
-            {asksAboutLegs && <LegsCard today={today} date={date} />}
+            <LegsCard today={today} agenda={agenda} />
             {!isIll && <LatestFeelCard ride={today.latestRide} />}
             <FitnessCard fitness={today.fitness} hasReading={!isOvertaken} />
             {!isIll && <NewsRows today={today} agenda={agenda} />}

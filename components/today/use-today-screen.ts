@@ -3,15 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { Today } from '@/contract/today';
 import { plusDays } from '@/domain/calendar';
 import { timeOffOn } from '@/domain/rider';
-import { useAccount } from '@/hooks/use-account';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useKeptRides } from '@/hooks/use-kept-rides';
 import { useSeason } from '@/hooks/use-season';
 import { useToday } from '@/hooks/use-today';
-import { useQueuedActions } from '@/lib/offline/action-queue';
-import { withQueuedActions } from '@/lib/offline/workout-action';
+import { useUnsentChanges } from '@/hooks/use-unsent-changes';
 
 import { type Agenda, workoutsFor } from './agenda';
 
@@ -25,23 +22,19 @@ interface TodayState {
 export function useTodayScreen(): TodayState {
   const query = useToday();
   const date = useCurrentDate();
-  const queue = useQueuedActions(useAccount().id);
+  const unsent = useUnsentChanges();
   const calendar = useCalendar(date, plusDays(date, 7)).data;
   const season = useSeason().data;
   const isOnline = useIsOnline();
-  const unsentCount = queue.length + useKeptRides().length;
   const today = query.data;
   const isCurrent = today?.date === date;
 
   // The reply knows nothing of a workout moved here offline, nor of a day that has begun since. The calendar does.
   const listed = today?.workouts.concat(today.nextWorkout ?? []) ?? [];
-  const known =
-    calendar && (queue.length > 0 || !isCurrent)
-      ? calendar.workouts
-      : listed.map((workout) => withQueuedActions(workout, queue));
+  const known = calendar && (unsent.hasAny || !isCurrent) ? calendar.workouts : listed.map(unsent.applyTo);
   return {
     query,
-    isOvertaken: !isOnline && (!isCurrent || unsentCount > 0),
+    isOvertaken: !isOnline && (!isCurrent || unsent.hasAny),
     agenda: {
       date,
       event: today?.events.find((event) => event.date === date),

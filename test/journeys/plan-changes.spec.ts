@@ -13,7 +13,7 @@ test("check 5: Tuesday's workout moves to Thursday, and completed TSS is unchang
   await rider.atSource('ride', { style: 'exact' });
   await app.signIn(rider);
   await app.press('Plan', 'tab');
-  const progress = await app.text(/^[1-9]\d* of .* TSS ridden$/).innerText();
+  const progress = await app.text(/^[1-9]\d* of .* planned TSS done$/).innerText();
   const [title] = (await app.workoutOn('Tuesday').innerText()).split('\n');
 
   await app.workoutOn('Tuesday').tap();

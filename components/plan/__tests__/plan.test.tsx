@@ -53,7 +53,7 @@ describe('the calendar', () => {
       ],
     });
 
-    await see('1,120 of 3,000 TSS ridden', 'Week 5 of 10', '10–16 May', '73% easy');
+    await see('1,120 of 3,000 planned TSS done', 'Week 5 of 10', '10–16 May', '73% easy');
     expect(screen.getByLabelText('Monday')).toHaveTextContent(/Make-up on Sunday.*Missed/);
     expect(screen.getByLabelText('Tuesday')).toHaveTextContent(/Done · 94/);
     expect(screen.getByLabelText('Thursday')).toHaveTextContent(/Partly done · 91/);

@@ -24,7 +24,7 @@ export function ProgressCard({ season, period, today, onShow }: PeriodProps): Re
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="rowTitle">
           {formatWhole(season.completedTss)}
-          <Text variant="chip" tone="muted">{` of ${formatWhole(season.plannedTss)} TSS ridden`}</Text>
+          <Text variant="chip" tone="muted">{` of ${formatWhole(season.plannedTss)} planned TSS done`}</Text>
         </Text>
         {todayIndex >= 0 && <Text variant="caption">{`Week ${todayIndex + 1} of ${weeks.length}`}</Text>}
       </View>

@@ -15,6 +15,7 @@ const TALLEST_BAR = 40;
 const FOOT = 56;
 const HEIGHT = 78;
 const RULE_GAP = 2;
+const LABEL_GAP = 6;
 const NOW_HALF_WIDTH = 13;
 
 function describeWeeks(weeks: PlanWeek[]): string {
@@ -83,7 +84,7 @@ function Phases({ weeks, bars, width }: { weeks: PlanWeek[]; bars: WeekBar[]; wi
         height={1}
         fill={edge}
       />
-      {labelXs[index] + chartTextWidth(name) < (labelXs[index + 1] ?? Infinity) && (
+      {labelXs[index] + chartTextWidth(name) + LABEL_GAP < (labelXs[index + 1] ?? Infinity) && (
         <ChartText x={labelXs[index]} y={HEIGHT - 3}>
           {name}
         </ChartText>

@@ -14,6 +14,7 @@ import type { LocalDate } from '@/domain/calendar';
 import { useServerFeatures } from '@/hooks/use-server-features';
 import { formatDay } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/facts';
+import { formatTss } from '@/lib/format/numbers';
 import { formatRideSize } from '@/lib/format/workouts';
 
 export function LatestRide({ ride, date }: { ride: RideSummary | null; date: LocalDate }): ReactNode {
@@ -39,7 +40,7 @@ export function LatestRide({ ride, date }: { ride: RideSummary | null; date: Loc
           {ride.name}
         </Text>
         <Text variant="caption" tone="soft">
-          {joinFacts(formatRideSize(ride), ride.score?.summary)}
+          {ride.score ? joinFacts(formatTss(ride.tss), ride.score.summary) : formatRideSize(ride)}
         </Text>
       </View>
       <Chevron />

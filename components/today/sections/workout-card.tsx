@@ -42,7 +42,7 @@ export function WorkoutCard({ workout, isDue, unplanned, onOpen }: WorkoutCardPr
           <Chevron />
         </View>
         <Text variant="secondary">{joinFacts(formatWorkoutSize(workout), formatMainTarget(workout))}</Text>
-        <View className="mt-2 flex-row flex-wrap gap-1.5">
+        <View className="mb-1 mt-2 flex-row flex-wrap gap-1.5">
           {isPlanned ? <LevelChip workout={workout} /> : <Chip {...statusLook(workout)} />}
           {makeUp && <Chip icon="shuffle-outline" label={makeUp} />}
           {isPending && <Chip {...PENDING_LOOK} />}

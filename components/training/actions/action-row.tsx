@@ -23,7 +23,7 @@ export function ActionRow({ workout, onOpen }: WorkoutActionProps): ReactNode {
   // Without their icons the four still fit on one line.
   const hasIcons = !useIsNarrow();
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <View className="-mx-2 flex-row flex-wrap gap-x-2">
       {ACTIONS.map(({ sheet, label, icon }) => (
         <Button
           key={sheet}

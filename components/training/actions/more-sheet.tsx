@@ -18,7 +18,7 @@ const ACTIONS = [
     sheet: 'day',
     icon: 'calendar-outline',
     title: 'Change this day',
-    subtitle: 'A group ride, a day off or a second workout',
+    subtitle: 'Group ride, day off or second workout',
   },
 ] as const;
 

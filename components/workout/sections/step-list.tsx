@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -84,7 +85,7 @@ function PartRows({
       {rest && (
         <StepRow
           workout={workout}
-          labelled={{ ...rest, label: `${rest.label} between${isSets ? ' sets' : ''}` }}
+          labelled={{ ...rest, label: `${rest.step.label ?? 'Recover'} between${isSets ? ' sets' : ''}` }}
         />
       )}
     </View>
@@ -92,11 +93,18 @@ function PartRows({
 }
 
 export function StepList({ workout }: { workout: Workout }): ReactNode {
+  const [warmUp, rest] = partition(
+    labelStructure(workout),
+    ({ index }) => workout.steps[index].role === 'warm_up',
+  );
+  const sections = [warmUp, ...rest.map((part) => [part])].filter((parts) => parts.length > 0);
   return (
     <RowGroup>
-      {labelStructure(workout).map((part) => (
-        <View key={part.index} className="py-3">
-          <PartRows workout={workout} part={part} />
+      {sections.map((parts) => (
+        <View key={parts[0].index} className="gap-2.5 py-3">
+          {parts.map((part) => (
+            <PartRows key={part.index} workout={workout} part={part} isNested={parts === warmUp} />
+          ))}
         </View>
       ))}
     </RowGroup>
