@@ -31,6 +31,7 @@ export function TodayScreen(): ReactNode {
     <TabScreen
       title="Today"
       subtitle={formatDate(date, isNarrow ? 'mediumWithWeekday' : 'longWithWeekday')}
+      scrollKey={timeOff?.kind}
       accessory={query.data && <EventCountdown events={query.data.events} date={date} />}
     >
       <QueryView query={query} skeleton={[380, 62, 104, 86]}>
@@ -44,7 +45,7 @@ export function TodayScreen(): ReactNode {
             <FitnessCard fitness={today.fitness} hasReading={!isOvertaken} />
             {!isIll && <NewsRows today={today} agenda={agenda} />}
             {isAccessEnding(today.subscription) && <AccessNotice subscription={today.subscription} />}
-            {today.latestChange && !isOvertaken && <LatestChange change={today.latestChange} />}
+            {today.latestChange && !isOvertaken && <LatestChange change={today.latestChange} date={date} />}
             <LatestRide ride={today.latestRide} date={date} />
             {today.plan.isInForce && date < today.plan.end && !timeOff && (
               <TimeOffButtons planEnd={today.plan.end} />

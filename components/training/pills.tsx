@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Swatch } from '@/components/ui/swatch';
 import { Text } from '@/components/ui/text';
@@ -12,13 +12,12 @@ interface PillsProps<Value> {
   options: { value: Value; label: string; swatch?: ColorToken }[];
   value: Value;
   onChange: (value: Value) => void;
-  /** How many stand in a row, at the usual size of text. */
+  /** How many stand in a row, while their words fit. */
   perRow: number;
 }
 
 /** One choice among more than a segmented control has room for. */
 export function Pills<Value>({ label, options, value, onChange, perRow }: PillsProps<Value>): ReactNode {
-  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
       {options.map((option) => {
@@ -29,8 +28,8 @@ export function Pills<Value>({ label, options, value, onChange, perRow }: PillsP
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-1 ${chosen ? 'bg-ink' : 'bg-well'}`}
-            style={{ flexBasis: `${(100 * Math.max(1, fontScale)) / (perRow + 0.5)}%` }}
+            className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-1.5 ${chosen ? 'bg-ink' : 'bg-well'}`}
+            style={{ minWidth: `${100 / (perRow + 0.5)}%` }}
           >
             {option.swatch && <Swatch color={option.swatch} />}
             <Text variant="secondary" weight="semibold" tone={chosen ? 'onInk' : 'soft'}>

@@ -53,29 +53,48 @@ test("the rider's choices outlast each other, a trip and a new coach, and each c
   await expect(day('Wednesday')).toContainText('Rest day');
 });
 
-test('Today tells someone who is ill only to rest, and forgets an illness or a skip that is undone', async ({
-  app,
-  rider,
-}) => {
-  await app.signIn(rider);
-  const workout = app.text(/ TSS · /).first();
-  const asPlanned = await workout.innerText();
+test.describe('with a key workout on Tuesday', () => {
+  test.use({ answers: { availability: [2, 4, 6, 0].map((weekday) => ({ weekday, minutes: 90 })) } });
 
-  await app.press("I'm ill");
-  await app.press('Clear 3 days');
-  await app.see('Unwell until Wed 12 May');
-  await expect(app.text(/ready for|^Start$|your legs/)).toHaveCount(0);
-  await app.press(/^What changed and why/);
-  await app.press(/^Undo: /);
-  await app.see('Nothing has changed yet');
-  await app.press('Back');
+  test('Today stops announcing an illness, a skip or a miss once it is no longer so', async ({
+    app,
+    rider,
+    goToDay,
+  }) => {
+    await goToDay(1);
+    await app.signIn(rider);
+    const workout = app.text(/ TSS · /).first();
+    const asPlanned = await workout.innerText();
 
-  await app.press('Skip');
-  await app.press('Skip workout');
-  await app.see(/^Make-up on /);
-  await app.press('Undo: You skipped this');
+    await app.press("I'm ill");
+    await app.press('Clear 3 days');
+    await app.see('Unwell until Thu 13 May');
+    await expect(app.text(/ready for|^Start$|your legs/)).toHaveCount(0);
+    await app.press(/^What changed and why/);
+    await app.press(/^Undo: /);
+    await app.see('Nothing has changed yet');
+    await app.press('Back');
 
-  await app.see('Start');
-  await expect(workout).toHaveText(asPlanned);
-  await expect(app.text(/What changed|Unwell|kipped/)).toHaveCount(0);
+    await app.press('Skip');
+    await app.press('Skip workout');
+    await app.see(/^Make-up on /);
+    await app.press('Undo: You skipped this');
+    await app.see('Start');
+    await expect(workout).toHaveText(asPlanned);
+    await expect(app.text(/What changed|Unwell|kipped/)).toHaveCount(0);
+
+    await goToDay(2);
+    await app.press('Plan', 'tab');
+    await app.press('Today', 'tab');
+    await app.see(/missed/i);
+    await app.press('Plan', 'tab');
+    await app.workoutOn('Tuesday').tap();
+    await app.press('I did this');
+    await app.press('Hard', 'radio');
+    await app.press('Log ride');
+    await app.press('Back');
+    await app.press('Today', 'tab');
+    await app.see('Latest ride · Yesterday');
+    await expect(app.text(/missed/i)).toHaveCount(0);
+  });
 });

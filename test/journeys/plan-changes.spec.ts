@@ -13,7 +13,8 @@ test("check 5: Tuesday's workout moves to Thursday, and completed TSS is unchang
   await rider.atSource('ride', { style: 'exact' });
   await app.signIn(rider);
   await app.press('Plan', 'tab');
-  const progress = await app.text(/^[1-9]\d* of .* planned TSS done$/).innerText();
+  const progress = app.text(/^[1-9]\d* of .* planned TSS done$/);
+  const [completed] = (await progress.innerText()).split(' ');
   const [title] = (await app.workoutOn('Tuesday').innerText()).split('\n');
 
   await app.workoutOn('Tuesday').tap();
@@ -26,7 +27,7 @@ test("check 5: Tuesday's workout moves to Thursday, and completed TSS is unchang
   await page.reload();
   await expect(app.workoutOn('Thursday')).toContainText(title);
   await expect(app.find('group', 'Tuesday')).toContainText('Rest day');
-  await app.see(progress);
+  await expect(progress).toHaveText(new RegExp(`^${completed} of `));
 });
 
 test('check 9: changing to the polarized coach rewrites future workouts and keeps past ones', async ({
@@ -52,10 +53,14 @@ test('check 9: changing to the polarized coach rewrites future workouts and keep
   await app.press('Rebuild plan');
 
   await app.seeScreen('Plan');
-  await app.see('The Purist', '17–23 May');
+  await app.see('The Purist');
+  await app.press('Next week');
+  await app.see('17–23 May');
   await expect(app.text(SWEET_SPOT)).toHaveCount(0);
   await expect(app.workoutOn('Tuesday')).toContainText('Planned');
   await app.press('Previous week');
   await app.see('10–16 May');
   expect(await pastDays.allInnerTexts()).toEqual(past);
+  await app.workoutOn('Monday').tap();
+  await app.see('The Analyst');
 });

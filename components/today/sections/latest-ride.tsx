@@ -11,26 +11,30 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import type { RideSummary } from '@/contract/rides';
 import type { LocalDate } from '@/domain/calendar';
+import { useProfile } from '@/hooks/use-account';
 import { useServerFeatures } from '@/hooks/use-server-features';
 import { formatDay } from '@/lib/format/dates';
 import { joinFacts } from '@/lib/format/facts';
 import { formatTss } from '@/lib/format/numbers';
 import { formatRideSize } from '@/lib/format/workouts';
 
-export function LatestRide({ ride, date }: { ride: RideSummary | null; date: LocalDate }): ReactNode {
+function NoRides(): ReactNode {
   const { hasSources } = useServerFeatures();
-  if (!ride) {
-    return (
-      <RowGroup>
-        <ListRow
-          icon="bicycle-outline"
-          title="No rides yet"
-          subtitle={`${hasSources ? 'Link a ride source or add a file' : 'Add a ride file'}, and each workout gets a score.`}
-          onPress={openConnect}
-        />
-      </RowGroup>
-    );
-  }
+  const hint = useProfile().isByFeel
+    ? { subtitle: 'Ride with Start, or tap More and "I did this" afterwards, and it counts.' }
+    : {
+        subtitle: `${hasSources ? 'Link a ride source or add a file' : 'Add a ride file'}, and each workout gets a score.`,
+        onPress: openConnect,
+      };
+  return (
+    <RowGroup>
+      <ListRow icon="bicycle-outline" title="No rides yet" {...hint} />
+    </RowGroup>
+  );
+}
+
+export function LatestRide({ ride, date }: { ride: RideSummary | null; date: LocalDate }): ReactNode {
+  if (!ride) return <NoRides />;
   return (
     <Card className="flex-row items-center gap-3" onPress={() => openRide(ride.id)}>
       {ride.score ? <ScoreRing score={ride.score} /> : <IconDisc name="bicycle-outline" />}

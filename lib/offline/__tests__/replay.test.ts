@@ -64,6 +64,7 @@ async function startAfresh() {
   await beginSession(aSession());
 }
 
+jest.useFakeTimers();
 beforeEach(startAfresh);
 
 test('through lost replies, 401s and restarts, each action arrives in order under one id, or is dropped with a notice', async () => {
