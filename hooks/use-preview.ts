@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { delay } from 'es-toolkit';
+import { delay, memoize } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import type { ActionResult } from '@/contract/workouts';
 import type { Call } from '@/lib/offline/action';
@@ -33,23 +34,23 @@ export function usePreview(edit: Edit | null, saved: { message: string; onDone: 
   const client = useQueryClient();
   const isOnline = useIsOnline();
   const undo = useUndo();
+  // An id for each edit makes a second try safe, if the first reply was lost.
+  const [idOf] = useState(() => memoize<(edit: string) => string>(() => randomUUID()));
+  const actionId = idOf(JSON.stringify(edit));
   const preview = useQuery({
     queryKey: ['preview', edit],
     queryFn: edit
       ? async ({ signal }) => {
           await delay(PREVIEW_DELAY_MS, { signal });
-          const actionId = randomUUID();
-          return { actionId, result: await send(edit, actionId, true) };
+          return send(edit, actionId, true);
         }
       : skipToken,
     placeholderData: edit && isOnline ? keepPreviousData : undefined,
     staleTime: 'static',
     gcTime: 0,
   });
-  const previewedId = preview.isPlaceholderData ? undefined : preview.data?.actionId;
   const saving = useMutation({
-    // The preview's id makes a second try safe, if the first reply was lost.
-    mutationFn: (chosen: Edit) => send(chosen, previewedId ?? randomUUID(), false),
+    mutationFn: (chosen: Edit) => send(chosen, actionId, false),
     onSuccess({ changeId }) {
       void client.invalidateQueries();
       showToast(
@@ -60,7 +61,7 @@ export function usePreview(edit: Edit | null, saved: { message: string; onDone: 
   });
 
   return {
-    result: preview.data?.result,
+    result: preview.data,
     isWorking: preview.isFetching,
     error: saving.error ?? preview.error,
     save: {

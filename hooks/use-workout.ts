@@ -9,25 +9,21 @@ import { useScreenQuery } from './use-api';
 import type { JoinedQuery } from './use-calendar';
 import { useUnsentChanges } from './use-unsent-changes';
 
-/** The newest copy in any reply that lists workouts. */
-function savedWorkout(client: QueryClient, id: string): Workout | undefined {
+/** The newest copy in any reply that lists workouts and came after `sinceMs`. */
+function listedSince(client: QueryClient, id: string, sinceMs: number): Workout | undefined {
   return client
     .getQueryCache()
     .findAll({ predicate: ({ queryKey: [route] }) => route === 'getCalendar' || route === 'getToday' })
+    .filter(({ state }) => state.dataUpdatedAt > sinceMs)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as Pick<Calendar, 'workouts'> | undefined)?.workouts ?? [])
+    .flatMap(({ state }) => (state.data as Pick<Calendar, 'workouts'>).workouts)
     .find((workout) => workout.id === id);
 }
 
-/** It starts from the saved calendar, so that it opens at once and offline. */
+/** The saved calendar stands in until the server answers, so that a workout opens at once and offline. */
 export function useWorkout(id: string): JoinedQuery<ShownWorkout> {
-  const client = useQueryClient();
   const { applyTo } = useUnsentChanges();
-  return useScreenQuery({
-    ...apiQuery('getWorkout', { params: { id } }),
-    initialData: () => savedWorkout(client, id),
-    // The calendar is kept fresher than a copy from an earlier look would be.
-    gcTime: 0,
-    select: applyTo,
-  });
+  const query = useScreenQuery(apiQuery('getWorkout', { params: { id } }));
+  const workout = listedSince(useQueryClient(), id, query.dataUpdatedAt) ?? query.data;
+  return { ...query, data: workout && applyTo(workout) };
 }

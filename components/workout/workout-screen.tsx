@@ -27,16 +27,18 @@ export function WorkoutScreen(): ReactNode {
   const [request, setRequest] = useState<SheetRequest | null>(null);
   const shown = hasCode(query.error, 'not_found') ? undefined : query.data;
 
-  const actions = shown && shown.status !== 'done' && (
+  const isAhead = shown?.status === 'planned' && shown.date >= today;
+  const isOwed = shown && shown.status !== 'done' && shown.date <= today;
+  const actions = shown && (isAhead || isOwed) && (
     <>
       {/* A ride counts for a workout up to a day away. */}
       {shown.status !== 'skipped' && Math.abs(daysBetween(today, shown.date)) <= 1 && (
         <StartButton workout={shown} />
       )}
-      {shown.status === 'planned' && shown.date >= today ? (
+      {isAhead ? (
         <ActionRow workout={shown} onOpen={setRequest} />
       ) : (
-        shown.date <= today && <CatchUp workout={shown} onOpen={setRequest} />
+        <CatchUp workout={shown} onOpen={setRequest} />
       )}
     </>
   );
