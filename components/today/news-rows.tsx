@@ -22,7 +22,9 @@ export function NewsRows({ today, agenda: { date, event } }: { today: Today; age
   const celebration = today.celebrations.find(
     ({ id, kind }) => marks[id] !== 'dismissed' && !(event && kind === 'week_completed'),
   );
-  const raced = today.events.findLast((each) => each.date < date && each.ride && each.priority !== 'A');
+  const raced = today.events.findLast(
+    (each) => each.date < date && each.ride && (each.priority !== 'A' || !today.planSummary),
+  );
 
   return [
     ...offers
