@@ -51,7 +51,7 @@ const abilitySchema = z.object({
     z.object({
       zone,
       level: z.number().describe('From 1 to 10.'),
-      isAssumed: z.boolean().describe('No ride has shown it yet, so it is where the stated level starts.'),
+      isAssumed: z.boolean().describe('No ride has shown it, so it is only where the next workout starts.'),
       change: z.number().nullable().describe("In four weeks, with both ends at today's FTP."),
     }),
   ),

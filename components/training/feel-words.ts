@@ -17,6 +17,9 @@ const STEP_WORDS = [
   { from: 0.83, words: 'a little easier' },
 ];
 
+/** Of the step that the rating asked for. Less means that the day's minutes or a safety limit bound it. */
+const HELD_BACK = 0.9;
+
 function stepWords(step: number): string {
   return STEP_WORDS.find(({ from }) => step >= from)?.words ?? 'easier';
 }
@@ -31,10 +34,15 @@ export function levelsLine({ levels }: RideEffect): string {
   );
 }
 
-function nextLine({ date, title, step }: NonNullable<RideEffect['next']>, today: LocalDate): string {
+function nextLine(
+  { date, title, step }: NonNullable<RideEffect['next']>,
+  asked: number,
+  today: LocalDate,
+): string {
   const days = daysBetween(today, date);
   const day = ['Today', 'Tomorrow'][days] ?? formatDate(date, days < 7 ? 'weekday' : 'mediumWithWeekday');
-  return `${day} is ${title}: ${stepWords(step)}.`;
+  const isHeldBack = step < HELD_BACK * asked && stepWords(step) !== stepWords(asked);
+  return `${day} is ${title}: ${isHeldBack ? 'as much as that day has room for' : stepWords(step)}.`;
 }
 
 /** Until the server has replanned for `feel`, it says what the rating asks for. Then it names the workout. */
@@ -43,13 +51,15 @@ export function ratingLine(effect: RideEffect | undefined, feel: Feel | null, to
     const workout = `your next ${ZONE_NAMES[effect.zone]} workout`;
     if (!feel) return `Your answer sets the size of ${workout}.`;
     return effect.next && effect.feel === feel && effect.next.date >= today
-      ? nextLine(effect.next, today)
+      ? nextLine(effect.next, effect.steps[feel - 1], today)
       : `Where there is room, ${workout} will be ${stepWords(effect.steps[feel - 1])}.`;
   }
   if (!feel) return 'One tap, and you can change it later.';
   if (effect?.role === 'superseded') return 'Noted. A later workout has set what comes next.';
-  if (effect?.role !== 'easy') return 'Noted with the ride.';
+  if (effect?.role !== 'easy' || !effect.zone) return 'Noted with the ride.';
+  if (effect.zone !== 'endurance')
+    return `Noted. This one can raise your next ${ZONE_NAMES[effect.zone]} workout, but won't lower it.`;
   return feel >= VERY_HARD
-    ? 'That is a lot for a lighter day. If your legs stay heavy, say so before your next workout.'
-    : "Noted. A lighter day doesn't change your key workouts.";
+    ? 'That is a lot for a steady ride. If your legs stay heavy, say so before your next workout.'
+    : "Noted. Steady rides don't change your key workouts.";
 }

@@ -40,7 +40,7 @@ export interface WorkoutEvidence {
   /** Null when no sensor could judge it. */
   score: Pick<
     ExecutionScore,
-    'workDelivered' | 'effortsPlanned' | 'effortsCompleted' | 'effortHr' | 'effortTargetPct'
+    'workDelivered' | 'effortsPlanned' | 'effortsCompleted' | 'effortHr' | 'effortTargetPct' | 'gaveOut'
   > | null;
   /** From 1, easy, to 5, all out. */
   feel: number | null;

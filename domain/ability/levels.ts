@@ -26,6 +26,8 @@ export interface ZoneAbility {
   difficulty: number;
   /** Of the next key workout. */
   next: number;
+  /** Nothing has been completed lately, so `difficulty` is only the next one's. */
+  isUnproven?: true;
 }
 
 interface Standing {
@@ -86,10 +88,10 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
     const expected = before?.next ?? first;
     const difficulty = workoutDifficulty(workout, calibration);
     const completed = outcomeOf(workout) === 'completed' ? difficulty : 0;
-    if (!setsTheNext(workout)) return worked(before, workout.date, completed, Math.max(expected, completed));
     const step = stepAfter(workout);
     // A short day may have held it under what was expected. Doing it well is then no reason to expect less.
-    return worked(before, workout.date, completed, Math.max(step > 1 ? expected : 0, difficulty * step));
+    const least = setsTheNext(workout) && step <= 1 ? 0 : expected;
+    return worked(before, workout.date, completed, Math.max(least, difficulty * step));
   }
 
   /** A ride with no targets shows the least that the rider can do, never the most. */
@@ -123,7 +125,12 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
     .filter(({ date }) => date <= today)
     .reduce<Standing | undefined>((standing, { apply }) => apply(standing), undefined);
   const standing = latest && fadedTo(today, latest);
-  return standing && { difficulty: hardest(standing), next: standing.next };
+  if (!standing) return undefined;
+  return {
+    difficulty: hardest(standing),
+    next: standing.next,
+    ...(standing.completed.length === 0 && { isUnproven: true }),
+  };
 }
 
 function hardest({ completed, next }: Standing): number {

@@ -3,10 +3,10 @@ import { maxBy } from 'es-toolkit';
 
 import { daysBetween, type LocalDate } from '../calendar';
 import type { ThresholdKind } from '../load/thresholds';
+import { LEVEL_LIMITS } from '../plan/level-limits';
 import { DETECTION_DAYS, impliedFtp } from '../records/detected-ftp';
 import { type Level, LEVELS, RANGES } from '../rider';
 import type { Evidence, WorkoutEvidence } from './evidence';
-import { LEVEL_LIMITS } from '../plan/level-limits';
 import type { FtpEstimate } from './ftp-estimate';
 import {
   type AbilityOffer,
@@ -24,7 +24,8 @@ const RECENT_DAYS = 28;
 /** How long a refusal holds, and a fall in the estimate can be named as a cause. */
 const REMEMBERED_DAYS = 56;
 /** Workouts at a level's cap vary in shape, down to this share of its minutes. */
-const AT_CAP_SHARE = 0.85;
+const AT_CAP_SHARE = 0.9;
+const WORKOUTS_AT_CAP = 3;
 const MOST_BEATS_LOWERED = 7;
 
 export interface OfferEvidence extends Evidence {
@@ -132,8 +133,8 @@ function levelOffer(evidence: Evidence): LevelOffer | null {
   const value = LEVELS.at(LEVELS.indexOf(current) + 1);
   const recent = recentIntervalWorkouts(evidence).filter(setsTheNext);
   const atCap = recent.filter((workout) => stepAfter(workout) > 1 && isAtCap(workout, current));
-  const hasFailed = recent.some((workout) => outcomeOf(workout) === 'failed');
-  return value && atCap.length >= 2 && !hasFailed ? { kind: 'level', value, current } : null;
+  const hasStruggled = recent.some((workout) => stepAfter(workout) < 1);
+  return value && atCap.length >= WORKOUTS_AT_CAP && !hasStruggled ? { kind: 'level', value, current } : null;
 }
 
 function canBeEntered({ kind, value, current }: AbilityOffer, { calibration }: Evidence): boolean {

@@ -7,6 +7,7 @@ export const RIDE_ROLES = ['sets_next', 'superseded', 'easy', 'other'] as const;
 
 const HARD = 3;
 export const VERY_HARD = 4;
+const ALL_OUT = 5;
 
 /** What a workout's difficulty is multiplied by for the next, for each feel from easy to all out. */
 const STEPS: Record<Outcome, number[]> = {
@@ -29,14 +30,17 @@ export function outcomeOf({ zone, score, timeShare }: WorkoutEvidence): Outcome 
 }
 
 /** Efforts meant to be under threshold that took the heart over it. */
-export function wasHeartRateHigh({ score, calibration: { thresholdHr } }: WorkoutEvidence): boolean {
+function wasHeartRateHigh({ score, calibration: { thresholdHr } }: WorkoutEvidence): boolean {
   if (!score?.effortHr || !score.effortTargetPct || !thresholdHr) return false;
   return score.effortTargetPct < 95 && score.effortHr > thresholdHr;
 }
 
 export function stepAfter(workout: WorkoutEvidence): number {
-  const feel = workout.feel ?? (wasHeartRateHigh(workout) ? VERY_HARD : HARD);
-  return STEPS[outcomeOf(workout)][feel - 1];
+  const steps = STEPS[outcomeOf(workout)];
+  if (workout.feel) return steps[workout.feel - 1];
+  // Or else a rider who never answers would be stepped up for as long as they only gave out near the end.
+  if (workout.score?.gaveOut && steps === STEPS.completed) return STEPS.nearly[ALL_OUT - 1];
+  return steps[(wasHeartRateHigh(workout) ? VERY_HARD : HARD) - 1];
 }
 
 /** Whether it asked for all that the rider could do, so that how it went sets the next one. */

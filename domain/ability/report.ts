@@ -2,11 +2,11 @@ import { range, round } from 'es-toolkit';
 
 import { type LocalDate, plusDays } from '../calendar';
 import { levelOf } from '../plan/difficulty';
+import { firstDifficulty } from '../plan/level-limits';
 import { absoluteTarget } from '../plan/targets';
 import { TRAINING_ZONES, type TrainingZone } from '../plan/workout';
 import type { Ability } from './ability';
 import { type Evidence, EVIDENCE_DAYS } from './evidence';
-import { firstDifficulty } from '../plan/level-limits';
 import type { FtpEstimate } from './ftp-estimate';
 import { zoneAbility } from './levels';
 import { estimatedThresholdHr } from './threshold-hr';
@@ -17,7 +17,7 @@ export const CHANGE_WEEKS = 4;
 export interface ZoneLevel {
   zone: TrainingZone;
   level: number;
-  /** No ride has shown it yet, so it is where the rider's stated level starts. */
+  /** No ride has shown it, so it is only where the next workout starts. */
   isAssumed: boolean;
   /** Over CHANGE_WEEKS, with both ends at today's FTP. Null unless rides have shown both. */
   change: number | null;
@@ -41,13 +41,17 @@ export interface AbilityReport {
 /** Null until a ride has shown it. */
 export function levelOn(date: LocalDate, zone: TrainingZone, evidence: Evidence): number | null {
   const found = zoneAbility(zone, { ...evidence, today: date });
-  return found ? levelOf(zone, found.difficulty) : null;
+  return found && !found.isUnproven ? levelOf(zone, found.difficulty) : null;
 }
 
 function zoneLevel(zone: TrainingZone, { zones }: Ability, evidence: Evidence): ZoneLevel {
-  const level = levelOf(zone, zones[zone]?.difficulty ?? firstDifficulty(evidence.level, zone));
+  const { difficulty, isUnproven = false } = zones[zone] ?? {
+    difficulty: firstDifficulty(evidence.level, zone),
+    isUnproven: true,
+  };
+  const level = levelOf(zone, difficulty);
   const earlier = levelOn(plusDays(evidence.today, -7 * CHANGE_WEEKS), zone, evidence);
-  return { zone, level, isAssumed: !zones[zone], change: earlier && round(level - earlier, 1) };
+  return { zone, level, isAssumed: isUnproven, change: earlier && round(level - earlier, 1) };
 }
 
 /** Weekly, back from the last ride that has both sensors to the first. */

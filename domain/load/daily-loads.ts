@@ -24,6 +24,19 @@ export function everyDayOf(ridden: readonly DailyLoad[], from: LocalDate, to: Lo
   });
 }
 
+/** The event's day as the rider starts it. Its own load would otherwise count as fitness gained for it. */
+export function forecastToEventMorning(report: {
+  days: DailyLoad[];
+  forecast: DailyLoad[];
+  event: { date: LocalDate } | null;
+}): DailyLoad[] {
+  const eves = [...report.days.slice(-1), ...report.forecast];
+  return report.forecast.map((day, index) => {
+    const { ctl, atl } = day.date === report.event?.date ? eves[index] : day;
+    return { ...day, ctl, atl };
+  });
+}
+
 /** The days after `today`, from the morning's fitness on `date` and each day's load from then on. */
 export function forecastOf(
   projection: Fitness & { date: LocalDate; tss: number[] },

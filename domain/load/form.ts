@@ -54,6 +54,9 @@ const LAYOFF_SHARE = 0.2;
 /** Times the usual day's load. The legs still feel such a day on the next, even where the average says fresh. */
 const BIG_DAY = 1.5;
 
+/** Between the form that is shown and the one that is judged. */
+const MISLEADING_GAP = 10;
+
 export interface Form extends Fitness {
   tsb: number;
   isCalibrating: boolean;
@@ -75,10 +78,9 @@ function readingOf(yesterday: DailyLoad, today: DailyLoad, days: number, day: Fo
   if (today.atl < today.ctl * LAYOFF_SHARE) return 'Rested, but fitness is fading.';
 
   const { ctl, atl } = correctedFitness(yesterday, days - 1);
-  if (yesterday.tss > BIG_DAY * ctl && ctl > atl)
-    return "Form is good, though yesterday's ride is still in your legs.";
+  if (yesterday.tss > BIG_DAY * ctl && ctl > atl) return "Yesterday's ride is still in your legs.";
   const band = bandAt(ctl - atl);
-  const readsLow = days <= DAYS_CALIBRATING && band !== bandAt(today.tsb);
+  const readsLow = days <= DAYS_CALIBRATING && ctl - atl - today.tsb >= MISLEADING_GAP;
   return band[day.ahead] + (readsLow ? ' Form reads low while your history is short.' : '');
 }
 

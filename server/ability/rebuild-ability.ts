@@ -58,16 +58,13 @@ function withPlanFacts(evidence: OfferEvidence, plan: PlanState): OfferEvidence 
 /** `rideDates` are the days whose rides have changed, oldest first. */
 export async function rebuildAbility(
   scope: RiderScope,
-  plan: PlanState | number,
+  plan: PlanState,
   rideDates: LocalDate[],
 ): Promise<Ability> {
   const { tx, riderId, today } = scope;
   const changedOn = earliestOf(plusDays(today, -1), ...rideDates.slice(0, 1), ...scope.workoutDates);
   const read = await readEvidence(tx, riderId, today, changedOn);
-  const evidence =
-    typeof plan === 'number'
-      ? { ...read.evidence, calibration: { ...read.evidence.calibration, factor: plan } }
-      : withPlanFacts(read.evidence, plan);
+  const evidence = withPlanFacts(read.evidence, plan);
 
   const ability = abilityOf(evidence);
   const weekly = await replayEstimates(scope, read, changedOn);

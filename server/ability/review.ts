@@ -17,7 +17,6 @@ import { type Review, reviewOf } from '@/domain/ability/review/review';
 import type { Week, WeekRide } from '@/domain/ability/review/week';
 import { levelGains } from '@/domain/ability/ride-effect';
 import { type LocalDate, mondayOf, plusDays } from '@/domain/calendar';
-import { plannedOnce } from '@/domain/planner/progress';
 
 import { oncePerConnection, type Queryable } from '../db/database';
 import { jsonRows } from '../db/json-select';
@@ -65,6 +64,7 @@ const fortnightStatement = oncePerConnection((db) => {
     .select({
       personaId: profiles.personaId,
       outline: plans.outline,
+      planEnd: plans.end,
       rides: jsonRows(
         subquery
           .select({
@@ -72,6 +72,7 @@ const fortnightStatement = oncePerConnection((db) => {
             date: rides.localDate,
             workoutId: rides.plannedWorkoutId,
             lesson: sql<WeekRide['lesson']>`${rides.score} ->> 'lesson'`,
+            didTheWork: sql<boolean | null>`${rides.score} -> 'didTheWork'`,
           })
           .from(rides)
           .where(and(eq(rides.userId, riderId), between(rides.localDate, from, to)))
@@ -141,7 +142,7 @@ export async function readReview(db: Queryable, riderId: string, today: LocalDat
       monday,
       isRecovery: fortnight.outline?.some((week) => week.monday === monday && week.isRecovery) ?? false,
       rides: fortnight.rides.filter(isInWeek),
-      workouts: plannedOnce(fortnight.workouts).filter(isInWeek),
+      workouts: fortnight.workouts.filter(isInWeek),
       timeOff: fortnight.timeOff.filter((off) => off.from <= sunday && off.to >= monday),
       events: fortnight.events.filter(isInWeek),
     };
@@ -150,6 +151,7 @@ export async function readReview(db: Queryable, riderId: string, today: LocalDat
   return reviewOf({
     ...pick(fortnight, ['personaId', 'records']),
     today,
+    hasPlanEnded: (fortnight.planEnd ?? today) < today,
     last: weekFrom(from),
     current: weekFrom(mondayOf(today)),
     levels: levelGains(

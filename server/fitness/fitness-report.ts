@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { FitnessRange, FitnessReport } from '@/contract/fitness';
 import type { SubscriptionOffer } from '@/contract/subscription';
 import { type LocalDate, plusDays } from '@/domain/calendar';
-import { everyDayOf, forecastOf } from '@/domain/load/daily-loads';
+import { everyDayOf, forecastOf, forecastToEventMorning } from '@/domain/load/daily-loads';
 import type { Outlook } from '@/domain/planner/state';
 
 import { storedAbility } from '../ability/read-ability';
@@ -77,7 +77,7 @@ export async function readOutlook(
   today: LocalDate,
 ): Promise<SubscriptionOffer['outlook']> {
   const report = await readFitnessReport(db, riderId, '6w', today);
-  const [days, forecast] = [report.days, report.forecast].map((loads) =>
+  const [days, forecast] = [report.days, forecastToEventMorning(report)].map((loads) =>
     loads.map(({ date, ctl }) => ({ date, ctl })),
   );
   const hasAny = days.some(({ ctl }) => ctl > 0) || report.forecast.some(({ tss }) => tss > 0);

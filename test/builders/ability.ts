@@ -53,6 +53,7 @@ export function aDoneWorkout(
       effortsCompleted: 3,
       effortHr: 155,
       effortTargetPct: 90,
+      gaveOut: false,
       ...score,
     },
     feel: null,

@@ -30,7 +30,7 @@ describe('Fitness', () => {
     const { backend } = await renderApp('/progress');
     await see(
       '47 CTL',
-      'Ride the plan and you reach event day with fitness 57 and form +6.',
+      'Ride the plan and you reach event day with fitness 56 and form +6.',
       /Garmin device data/,
     );
     expect(screen.queryByText('Still calibrating.')).toBeNull();

@@ -3,6 +3,7 @@ import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import { MARKER_ROOM } from '@/components/charts/marker';
 import { GRID_LEFT } from '@/components/charts/value-grid';
 import type { FitnessReport } from '@/contract/fitness';
+import { forecastToEventMorning } from '@/domain/load/daily-loads';
 
 /** Fitness and fatigue fill the upper plot, and form the lower. */
 export const FITNESS_FRAME = { top: 20, loadBottom: 164, formTop: 190, bottom: 232, height: 252 };
@@ -13,7 +14,8 @@ const LEAST_SPAN = 10;
 export type ChartDay = FitnessReport['days'][number] & { offset: number };
 
 /** The forecast is drawn whole where it takes half of the chart at most. Otherwise its start takes a quarter. */
-export function chartDays({ days, forecast }: FitnessReport): ChartDay[] {
+export function chartDays(report: FitnessReport): ChartDay[] {
+  const [days, forecast] = [report.days, forecastToEventMorning(report)];
   const ahead = forecast.length <= days.length ? forecast : forecast.slice(0, days.length / 3);
   return [...days, ...ahead].map((day, index) => ({ ...day, offset: index - (days.length - 1) }));
 }

@@ -27,7 +27,8 @@ export function FitnessTab(): ReactNode {
   const thresholds = useThresholds();
   const offer = useAbility().data?.offer;
   const today = useCurrentDate();
-  const kindsInUseFirst = useProfile().ftpW ? THRESHOLD_KINDS : [...THRESHOLD_KINDS].reverse();
+  const { ftpW, isByFeel } = useProfile();
+  const kindsInUseFirst = ftpW ? THRESHOLD_KINDS : [...THRESHOLD_KINDS].reverse();
 
   return (
     <>
@@ -56,7 +57,7 @@ export function FitnessTab(): ReactNode {
                     <ThresholdHistory
                       key={kind}
                       kind={kind}
-                      entries={entries.filter((entry) => entry.kind === kind)}
+                      entries={isByFeel ? [] : entries.filter((entry) => entry.kind === kind)}
                       today={today}
                       onEdit={(entry) => setEdit({ kind, entry })}
                     />

@@ -130,9 +130,9 @@ describe('offers', () => {
     expect(modelOn(4, [aTest(3, 151, 'threshold_hr')], { calibration }).offer).toMatchObject({ value: 151 });
   });
 
-  test("the next level is offered after two workouts at the cap that weren't very hard", () => {
+  test("the next level is offered after three workouts at the cap that weren't very hard", () => {
     const offerAfter = (changes) =>
-      modelOn(9, [], { workouts: [0, 7].map((days) => aDoneWorkout(day(days), changes)) }).offer;
+      modelOn(9, [], { workouts: [0, 3, 7].map((days) => aDoneWorkout(day(days), changes)) }).offer;
     expect(offerAfter({ effortSec: 3600 })).toEqual({
       kind: 'level',
       value: 'advanced',

@@ -26,6 +26,10 @@ describe('the next workout', () => {
     expect(after({ score: { effortHr: 178, effortTargetPct: 100 } }).next).toBe(23);
   });
 
+  test('steps down when an unrated workout gave out at its very end', () => {
+    expect(after({ score: { gaveOut: true, workDelivered: 0.98 } }).next).toBe(16);
+  });
+
   test('is never lowered by a workout that was made easier on purpose', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 5 }), fc.integer({ min: 50, max: 100 }), (feel, pct) => {
@@ -122,5 +126,11 @@ test("a ride's effect is the level that it raised, and its rating counts until t
     levels: [{ zone: 'sweet_spot', before: 4.8, after: 6.2 }],
     steps: [1.35, 1.25, 1.15, 1, 0.9],
   });
+  workouts[0].timeShare = 0.5;
+  workouts[0].score = null;
+  expect(
+    rideEffect(day(0), evidence).levels.map(({ zone }) => zone),
+    'a failed workout',
+  ).toEqual(['endurance']);
   expect(rideEffect(day(0), evidence)).toMatchObject({ role: 'superseded', steps: [] });
 });

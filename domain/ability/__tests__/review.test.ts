@@ -20,6 +20,7 @@ function weekFrom(days, { ride = {}, workout = {}, ...changes } = {}): Week {
       feel: null,
       workoutId: date,
       lesson: null,
+      didTheWork: true,
       ...ride,
     })),
     workouts: dates.map((date, index) => ({
@@ -30,6 +31,7 @@ function weekFrom(days, { ride = {}, workout = {}, ...changes } = {}): Week {
       status: 'done',
       plannedSec: 3600,
       plannedTss: 60,
+      madeUpOn: null,
       ...workout,
     })),
     timeOff: [],
@@ -42,6 +44,7 @@ function review(last = {}, { days = 0, ...changes }: Partial<ReviewFacts> & { da
   return reviewOf({
     today: day(days + 7),
     personaId: 'data',
+    hasPlanEnded: false,
     last: weekFrom(days, last),
     current: weekFrom(days + 7, { workout: { status: 'planned' } }),
     records: [],
@@ -55,8 +58,16 @@ describe('the review', () => {
     const records = (['p5s', 'p20m'] as const).map((metric) => ({ metric, before: 266, after: 273 }));
     expect(review({}, { records })).toMatchObject({
       headline: expect.stringMatching(/: two rides, and your best 20 minutes yet\.$/),
-      ahead: { workouts: 2, sec: 7200, text: 'Threshold 3 × 8 is on Tuesday.' },
+      ahead: { workouts: 2, sec: 7200, text: 'Tuesday: Threshold 3 × 8.' },
     });
+  });
+
+  test("doesn't call a key workout done that fell short or was put off to the next week", () => {
+    expect(review().headline).toContain('the key workout done');
+    expect(review({ ride: { didTheWork: false } }).headline).toMatch(/(limit|hard week): two rides\.$/);
+    expect(review({ workout: { status: 'missed', madeUpOn: day(8) } }).headline).toMatch(
+      /(plan|partial week): two rides\.$/,
+    );
   });
 
   test.each([

@@ -6,6 +6,8 @@ import { VERY_HARD } from '../outcome';
 import {
   dayName,
   inTurn,
+  keyRides,
+  keyRidesFallenShort,
   listWords,
   LOAD_SHARE,
   loadShare,
@@ -13,7 +15,6 @@ import {
   plannedTss,
   type ReviewFacts,
   riddenTss,
-  type Week,
   type WeekRide,
 } from './week';
 
@@ -125,7 +126,10 @@ const HABITS: Wordings = [
   ['Relax your upper body.', 'When an effort bites, drop your shoulders and loosen your grip.'],
   ['Drink early.', 'Start each ride with a full bottle, and finish about one an hour.'],
   ['Check your bike.', 'Five minutes on tyres, chain and brakes can save a whole workout.'],
-  ['Book your key days.', 'Put them in your diary now, before the week fills up.'],
+  [
+    'Get ready the night before.',
+    'With your kit laid out and your bottles filled, a ride is much harder to put off.',
+  ],
 ];
 
 function daysOf(rides: { date: string }[]): string {
@@ -157,8 +161,8 @@ function load({ last }: ReviewFacts): Wordings | null {
     ];
   if (last.rides.length === 0)
     return [
-      ['Get one ride in.', 'Make it short and easy. The first one back is the only hard part.'],
-      ['Start small.', 'Half an hour at a gentle pace is enough to get going again.'],
+      ['Get one ride in.', 'Make it short and easy. The first one is the only hard part.'],
+      ['Start small.', 'Half an hour at a gentle pace is enough to get going.'],
     ];
   const missed = missedKeyWorkouts(last);
   if (missed.length > 0)
@@ -182,17 +186,26 @@ function load({ last }: ReviewFacts): Wordings | null {
   ];
 }
 
+function shortfalls({ last }: ReviewFacts): Wordings | null {
+  const short = keyRidesFallenShort(last);
+  if (short.length < 2) return null;
+  return [
+    [
+      'Let the targets come to you.',
+      `${daysOf(short)} fell short, so your threshold may be set too high. Take a lower one if it is offered.`,
+    ],
+    [
+      'Check your threshold.',
+      `The work on ${daysOf(short)} was out of reach. A lower figure, set in Progress, would train you better.`,
+    ],
+  ];
+}
+
 function execution({ last }: ReviewFacts): Wordings | null {
   const byLesson: Partial<Record<string, WeekRide[]>> = groupBy(last.rides, ({ lesson }) => lesson ?? 'none');
   const found = Object.entries(LESSONS).map(([lesson, words]) => ({ rides: byLesson[lesson] ?? [], words }));
   const commonest = maxBy(found, ({ rides }) => rides.length);
   return commonest?.rides.length ? commonest.words(daysOf(commonest.rides)) : null;
-}
-
-function keyRides({ rides, workouts }: Week): WeekRide[] {
-  return rides.filter(
-    (ride) => ride.lesson !== 'tested' && workouts.some(({ id, isKey }) => isKey && id === ride.workoutId),
-  );
 }
 
 function ratings({ last }: ReviewFacts): Wordings | null {
@@ -211,7 +224,8 @@ function ratings({ last }: ReviewFacts): Wordings | null {
 }
 
 export function focusOf(facts: ReviewFacts): Focus {
-  const wordings = health(facts) ?? load(facts) ?? execution(facts) ?? ratings(facts) ?? HABITS;
+  const wordings =
+    health(facts) ?? load(facts) ?? shortfalls(facts) ?? execution(facts) ?? ratings(facts) ?? HABITS;
   const [title, text] = inTurn(facts.last, wordings);
   return { title, text };
 }

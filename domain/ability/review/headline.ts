@@ -3,9 +3,17 @@ import { upperFirst } from 'es-toolkit';
 import type { RecordMetric } from '../../records/metrics';
 import type { PersonaId } from '../../rider';
 import { ZONE_NAMES } from '../zone-names';
-import { inTurn, LOAD_SHARE, loadShare, missedKeyWorkouts, type ReviewFacts, type Week } from './week';
+import {
+  inTurn,
+  keyRidesFallenShort,
+  LOAD_SHARE,
+  loadShare,
+  missedKeyWorkouts,
+  type ReviewFacts,
+  type Week,
+} from './week';
 
-type Verdict = 'as_planned' | 'recovery' | 'over' | 'short';
+type Verdict = 'as_planned' | 'recovery' | 'over' | 'short' | 'tough';
 
 const OPENERS: Record<PersonaId, Record<Verdict, string[]>> = {
   data: {
@@ -13,18 +21,21 @@ const OPENERS: Record<PersonaId, Record<Verdict, string[]>> = {
     recovery: ['A light week, by design', 'A week to shed fatigue'],
     over: ['Well over the plan', 'A heavy week'],
     short: ['A week short of the plan', 'A partial week'],
+    tough: ['A week at your limit', 'A hard week'],
   },
   polarized: {
     as_planned: ['A disciplined week', 'The work got done', 'An honest week'],
-    recovery: ['A quiet week, as it should be', 'Rest, taken properly'],
+    recovery: ['A quiet week, as it should be', 'Easy, done properly'],
     over: ['More than was asked', 'A greedy week'],
     short: ['Some work left undone', 'A thin week'],
+    tough: ['A week that fought back', 'A testing week'],
   },
   motivational: {
     as_planned: ['What a week', 'You showed up', 'One to be proud of'],
     recovery: ['A breather, well earned', 'A week to recharge'],
     over: ['There was no stopping you', 'A huge week'],
     short: ['You kept it going', 'Every ride counts'],
+    tough: ['You stuck at it', 'A gutsy week'],
   },
 };
 
@@ -40,10 +51,14 @@ const RECORD_WORDS: Record<RecordMetric, string> = {
 /** The most telling first. */
 export const RECORDS_IN_ORDER = Object.keys(RECORD_WORDS) as RecordMetric[];
 
+/** Workouts that grow set a small record most weeks. */
+const NOTABLE_RECORD = 1.02;
+
 const NUMBERS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 
 function verdictOf(week: Week): Verdict {
   if (loadShare(week) > LOAD_SHARE.high) return 'over';
+  if (keyRidesFallenShort(week).length > 0) return 'tough';
   if (week.isRecovery) return 'recovery';
   return loadShare(week) < LOAD_SHARE.low || missedKeyWorkouts(week).length > 0 ? 'short' : 'as_planned';
 }
@@ -52,10 +67,12 @@ function highlightOf({ last, records, levels }: ReviewFacts): string | null {
   const gain = levels.find(({ before }) => before !== null);
   const event = last.events.findLast(({ date }) => last.rides.some((ride) => ride.date === date));
   if (event) return last.rides.length > 1 ? `${event.name} among them` : `it was ${event.name}`;
-  if (records.length > 0) return `${RECORD_WORDS[records[0].metric]} yet`;
+  const record = records.find(({ before, after }) => after >= before * NOTABLE_RECORD);
+  if (record) return `${RECORD_WORDS[record.metric]} yet`;
   if (gain) return `a higher ${ZONE_NAMES[gain.zone]} level`;
   const keys = last.workouts.filter(({ isKey }) => isKey).length;
-  if (keys === 0 || missedKeyWorkouts(last).length > 0) return null;
+  const lapses = [...missedKeyWorkouts(last), ...keyRidesFallenShort(last), ...last.timeOff];
+  if (keys === 0 || lapses.length > 0) return null;
   return keys === 1 ? 'the key workout done' : 'every key workout done';
 }
 

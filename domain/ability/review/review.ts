@@ -1,6 +1,7 @@
 import { sortBy, sumBy } from 'es-toolkit';
 
 import { datesThrough, type LocalDate, plusDays } from '../../calendar';
+import { plannedOnce } from '../../planner/progress';
 import { type Focus, focusOf } from './focus';
 import { headlineOf, RECORDS_IN_ORDER } from './headline';
 import { dayName, type ReviewFacts, type Week, type WeekWorkout } from './week';
@@ -31,21 +32,22 @@ function daysOf({ monday, rides, workouts }: Week): Review['days'] {
     return {
       date,
       ridden: { sec: sumBy(ridden, ({ durationSec }) => durationSec), tss: sumBy(ridden, ({ tss }) => tss) },
-      planned: plannedLoad(workouts.filter((workout) => workout.date === date)),
+      planned: plannedLoad(plannedOnce(workouts).filter((workout) => workout.date === date)),
     };
   });
 }
 
-function aheadOf({ current, today }: ReviewFacts): Review['ahead'] {
+function aheadOf({ current, today, hasPlanEnded }: ReviewFacts): Review['ahead'] {
   const coming = current.workouts.filter(({ date, status }) => date >= today && status === 'planned');
   const highlights = [
     ...coming.filter(({ isKey }) => isKey).map(({ date, title }) => ({ date, name: title })),
     ...current.events.filter(({ date }) => date >= today),
   ];
   const sentences = sortBy(highlights, ['date']).map(
-    (day) => `${day.name} is ${day.date === today ? 'today' : `on ${dayName(day)}`}.`,
+    (day) => `${day.date === today ? 'Today' : dayName(day)}: ${day.name}.`,
   );
-  if (current.isRecovery && coming.length > 0)
+  if (hasPlanEnded) sentences.push('Your plan has ended. You can start the next one from Today.');
+  else if (current.isRecovery && coming.length > 0)
     sentences.unshift('This is a recovery week, lighter on purpose.');
   else if (coming.length > 0 && highlights.length === 0)
     sentences.push('None of it is key, so move it as you need.');

@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
 
-import { daysBetween, type LocalDate, WEEKDAY_NAMES, weekdayOf } from '../../calendar';
+import { daysBetween, type LocalDate, mondayOf, WEEKDAY_NAMES, weekdayOf } from '../../calendar';
 import type { WorkoutStatus } from '../../plan/workout';
+import { plannedOnce } from '../../planner/progress';
 import type { RecordMetric } from '../../records/metrics';
 import type { PersonaId, TimeOff } from '../../rider';
 import type { LessonKind } from '../../score/advice/lesson';
@@ -13,7 +14,9 @@ export interface WeekRide {
   tss: number;
   feel: number | null;
   workoutId: string | null;
+  /** This and `didTheWork` are null without a score. */
   lesson: LessonKind | null;
+  didTheWork: boolean | null;
 }
 
 export interface WeekWorkout {
@@ -24,9 +27,10 @@ export interface WeekWorkout {
   status: WorkoutStatus;
   plannedSec: number;
   plannedTss: number;
+  madeUpOn: LocalDate | null;
 }
 
-/** Every list is oldest first. A workout that was made up is listed once, as its make-up. */
+/** Every list is oldest first. */
 export interface Week {
   monday: LocalDate;
   isRecovery: boolean;
@@ -39,6 +43,7 @@ export interface Week {
 export interface ReviewFacts {
   today: LocalDate;
   personaId: PersonaId;
+  hasPlanEnded: boolean;
   last: Week;
   current: Week;
   /** Of last week, as are `levels`. */
@@ -51,7 +56,7 @@ export function riddenTss({ rides }: Week): number {
 }
 
 export function plannedTss({ workouts }: Week): number {
-  return sumBy(workouts, (workout) => workout.plannedTss);
+  return sumBy(plannedOnce(workouts), (workout) => workout.plannedTss);
 }
 
 /** Ridden over planned load. A week with no plan, or with an event, has no load to be held to. */
@@ -61,8 +66,23 @@ export function loadShare(week: Week): number {
 
 export const LOAD_SHARE = { low: 0.75, high: 1.3 };
 
-export function missedKeyWorkouts({ workouts }: Week): WeekWorkout[] {
-  return workouts.filter(({ isKey, status }) => isKey && status !== 'done');
+/** One that was made up within the week counts as its make-up does. */
+export function missedKeyWorkouts({ monday, workouts }: Week): WeekWorkout[] {
+  return workouts.filter(
+    ({ isKey, status, madeUpOn }) =>
+      isKey && status !== 'done' && !(madeUpOn && mondayOf(madeUpOn) === monday),
+  );
+}
+
+/** Tests aside. */
+export function keyRides({ rides, workouts }: Week): WeekRide[] {
+  return rides.filter(
+    (ride) => ride.lesson !== 'tested' && workouts.some(({ id, isKey }) => isKey && id === ride.workoutId),
+  );
+}
+
+export function keyRidesFallenShort(week: Week): WeekRide[] {
+  return keyRides(week).filter(({ didTheWork }) => didTheWork === false);
 }
 
 /** Takes each of `choices` in turn, week by week, so that no review repeats the one before. */

@@ -70,7 +70,7 @@ test('the forecast and the outlook follow the planner to the event, and hold its
   } as const;
   const rider = await server.onboard({ goal });
   const { event, forecast, forecastFromCtl } = await rider.call('getFitness');
-  const { date, ctl, tsb, tss } = forecast.at(-1)!;
+  const [{ ctl }, { date, tsb, tss }] = forecast.slice(-2);
 
   expect(event).toEqual({ name: 'La Marmotte', date });
   // A new rider's own fitness starts from zero, which would show them tired on a day that the plan makes them fresh for.

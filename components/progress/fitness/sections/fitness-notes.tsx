@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { ColorToken } from '@/constants/colors';
 import type { FitnessReport } from '@/contract/fitness';
+import { forecastToEventMorning } from '@/domain/load/daily-loads';
 import { DAYS_CALIBRATING } from '@/domain/load/fitness';
 import { formatDate } from '@/lib/format/dates';
 import { formatSigned, formatWhole } from '@/lib/format/numbers';
@@ -42,10 +43,9 @@ interface FitnessNotesProps {
   isAwayFromToday: boolean;
 }
 
-export function FitnessNotes({
-  report: { current, forecast, forecastFromCtl, event },
-  isAwayFromToday,
-}: FitnessNotesProps): ReactNode {
+export function FitnessNotes({ report, isAwayFromToday }: FitnessNotesProps): ReactNode {
+  const { current, forecastFromCtl, event } = report;
+  const forecast = forecastToEventMorning(report);
   const eventDay = forecast.find(({ date }) => date === event?.date);
   const end = eventDay ?? forecast.at(-1);
   return (

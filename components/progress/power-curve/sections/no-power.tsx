@@ -34,9 +34,9 @@ export function NoPower({ hasOlderPower, hasFtp, onShowAllTime }: NoPowerProps):
   }
   return (
     <EmptyState
-      icon="heart-outline"
-      title="You train by heart rate"
-      message="This curve needs a power meter or a smart trainer. Your plan, scores and fitness all work without one."
+      icon="flash-off-outline"
+      title="You train without power"
+      message="This curve needs a power meter or a smart trainer. Your plan and fitness work without one."
       action={{ label: 'See your fitness', onPress: () => router.setParams({ tab: 'fitness' }) }}
     />
   );
