@@ -21,6 +21,14 @@ export interface RideEvidence {
   testResult: { kind: ThresholdKind; value: number } | null;
 }
 
+export const SCORE_FIGURES = [
+  'workDelivered',
+  'effortsPlanned',
+  'effortsCompleted',
+  'effortHr',
+  'effortTargetPct',
+  'gaveOut',
+] as const;
 export const WITHOUT_DIFFICULTY: WorkoutFamily[] = ['test', 'group_ride'];
 
 /** A workout that is done, and has a difficulty. */
@@ -38,10 +46,7 @@ export interface WorkoutEvidence {
   /** Ridden over planned time. */
   timeShare: number;
   /** Null when no sensor could judge it. */
-  score: Pick<
-    ExecutionScore,
-    'workDelivered' | 'effortsPlanned' | 'effortsCompleted' | 'effortHr' | 'effortTargetPct' | 'gaveOut'
-  > | null;
+  score: Pick<ExecutionScore & { gaveOut?: boolean }, (typeof SCORE_FIGURES)[number]> | null;
   /** From 1, easy, to 5, all out. */
   feel: number | null;
 }

@@ -17,10 +17,12 @@ import {
 import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 
+import type { Ability } from '@/domain/ability/ability';
 import {
   EVIDENCE_DAYS,
   type RideEvidence,
   WITHOUT_DIFFICULTY,
+  SCORE_FIGURES,
   type WorkoutEvidence,
 } from '@/domain/ability/evidence';
 import type { OfferEvidence } from '@/domain/ability/open-offer';
@@ -59,13 +61,17 @@ const riddenSec = subquery
   .from(parts)
   .where(eq(parts.plannedWorkoutId, workouts.id));
 
+const scoreFigures = SCORE_FIGURES.map((name) => sql`${name}::text, ${rides.score} -> ${name}::text`);
+
 const workoutEvidence = subquery
   .select({
     ...pick(getTableColumns(workouts), ['id', 'isKey', 'calibration', 'zone', 'difficulty', 'isEased']),
     effortSec: sql<number>`coalesce((${workouts.recipe} #>> '{set,repeats}')::int * (${workouts.recipe} #>> '{set,effortSec}')::float, 0)`,
     date: sql<LocalDate>`coalesce(${rides.localDate}, ${workouts.date})`.as('done_on'),
     timeShare: sql<number>`coalesce(${riddenSec}::float / ${workouts.plannedSec}, 1)`,
-    score: sql<WorkoutEvidence['score']>`${rides.score} - '{feedback,summary}'::text[]`,
+    score: sql<
+      WorkoutEvidence['score']
+    >`case when ${isNotNull(rides.score)} then json_build_object(${sql.join(scoreFigures, sql`, `)}) end`,
     feel: rides.feel,
   })
   .from(workouts)
@@ -80,7 +86,13 @@ const workoutEvidence = subquery
   )
   .orderBy(sql`done_on`, rides.startAt);
 
-const { date, factor, weeklyEstimates, report, offer, detectedFtp } = abilities;
+const entries = jsonRows(
+  subquery
+    .select(pick(getTableColumns(thresholdEntries), ['kind', 'value', 'effectiveDate']))
+    .from(thresholdEntries)
+    .where(eq(thresholdEntries.userId, riderId))
+    .orderBy(thresholdEntries.effectiveDate, thresholdEntries.sequence),
+);
 
 const evidenceStatement = oncePerConnection((db) =>
   db
@@ -95,13 +107,7 @@ const evidenceStatement = oncePerConnection((db) =>
           .where(and(eq(timeOff.userId, riderId), gte(timeOff.to, since), eq(timeOff.kind, 'ill')))
           .orderBy(timeOff.from),
       ),
-      thresholdEntries: jsonRows(
-        subquery
-          .select(pick(getTableColumns(thresholdEntries), ['kind', 'value', 'effectiveDate']))
-          .from(thresholdEntries)
-          .where(eq(thresholdEntries.userId, riderId))
-          .orderBy(thresholdEntries.effectiveDate, thresholdEntries.sequence),
-      ),
+      thresholdEntries: entries,
       answers: jsonRows(
         subquery
           .select(pick(getTableColumns(offerAnswers), ['offer', 'isAccepted', 'date']))
@@ -119,15 +125,7 @@ const evidenceStatement = oncePerConnection((db) =>
         .where(eq(rides.userId, riderId))}`,
       stored: jsonRow(
         subquery
-          .select({
-            date,
-            factor,
-            thresholdEntries: abilities.thresholdEntries,
-            weeklyEstimates,
-            report,
-            offer,
-            detectedFtp,
-          })
+          .select(pick(getTableColumns(abilities), ['date', 'factor', 'thresholdEntries', 'weeklyEstimates']))
           .from(abilities)
           .where(eq(abilities.userId, riderId)),
       ),
@@ -144,7 +142,7 @@ export interface EvidenceRead {
   /** Reaching EVIDENCE_DAYS back from `replayFrom`. */
   replayRides: RideEvidence[];
   firstRideDate: LocalDate | null;
-  stored: StoredAbility | null;
+  stored: Pick<StoredAbility, 'date' | 'thresholdEntries' | 'weeklyEstimates'> | null;
 }
 
 /** All that the model rests on as of `today`, in one statement. */
@@ -180,4 +178,28 @@ export async function readEvidence(
     firstRideDate,
     stored,
   };
+}
+
+const standingStatement = oncePerConnection((db) =>
+  db
+    .select({ ability: abilities.ability })
+    .from(abilities)
+    .where(
+      and(
+        eq(abilities.userId, riderId),
+        eq(abilities.fingerprint, sql.placeholder('fingerprint')),
+        eq(abilities.thresholdEntries, sql`${entries}::jsonb`),
+      ),
+    )
+    .prepare('standing_ability'),
+);
+
+/** The stored model, if it was worked out from these facts and from the threshold entries as they now stand. */
+export async function readStandingAbility(
+  db: Queryable,
+  id: string,
+  fingerprint: string,
+): Promise<Ability | null> {
+  const [row] = await standingStatement(db).execute({ riderId: id, fingerprint });
+  return row?.ability ?? null;
 }

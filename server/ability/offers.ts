@@ -13,9 +13,10 @@ import { addEntry } from '../thresholds/changes';
 export async function answerOffer(scope: RiderScope, { kind, value, accept }: OfferReply): Promise<void> {
   const { tx, riderId, today } = scope;
   const [open] = await tx
-    .select({ offer: abilities.offer, detectedFtp: abilities.detectedFtp })
-    .from(abilities)
-    .where(eq(abilities.userId, riderId));
+    .update(abilities)
+    .set({ fingerprint: null })
+    .where(eq(abilities.userId, riderId))
+    .returning({ offer: abilities.offer, detectedFtp: abilities.detectedFtp });
   const detected = kind === 'ftp' && open?.detectedFtp?.watts === value ? open.detectedFtp : null;
   const offer =
     open?.offer?.kind === kind && open.offer.value === value

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { differenceBy, isEqual, sortBy, unionBy, xorWith } from 'es-toolkit';
 
 import { type Ability, abilityOf } from '@/domain/ability/ability';
@@ -12,7 +14,7 @@ import { timeOffOf } from '@/domain/planner/time-off';
 
 import { abilities } from '../db/schema/ability';
 import type { RiderScope } from '../riders/rider-scope';
-import { type EvidenceRead, readEvidence, type StoredAbility } from './evidence';
+import { type EvidenceRead, readEvidence, readStandingAbility, type StoredAbility } from './evidence';
 
 /** The weeks before the earliest change stand. Only a change older than all that are stored replays every ride. */
 async function replayEstimates(
@@ -55,6 +57,13 @@ function withPlanFacts(evidence: OfferEvidence, plan: PlanState): OfferEvidence 
   };
 }
 
+function fingerprintOf(plan: PlanState): string {
+  const { today, level, changes, workouts } = plan;
+  const done = workouts.filter(({ status }) => status === 'done').map(({ id, date }) => id + date);
+  const facts = [today, level, calibrationOn(plan, plusDays(today, 1)), timeOffOf(changes), done.sort()];
+  return hash('md5', JSON.stringify(facts), 'base64');
+}
+
 /** `rideDates` are the days whose rides have changed, oldest first. */
 export async function rebuildAbility(
   scope: RiderScope,
@@ -62,7 +71,12 @@ export async function rebuildAbility(
   rideDates: LocalDate[],
 ): Promise<Ability> {
   const { tx, riderId, today } = scope;
-  const changedOn = earliestOf(plusDays(today, -1), ...rideDates.slice(0, 1), ...scope.workoutDates);
+  const fingerprint = fingerprintOf(plan);
+  const changedDates = [...rideDates.slice(0, 1), ...scope.workoutDates];
+  const standing = changedDates.length === 0 && (await readStandingAbility(tx, riderId, fingerprint));
+  if (standing) return standing;
+
+  const changedOn = earliestOf(plusDays(today, -1), ...changedDates);
   const read = await readEvidence(tx, riderId, today, changedOn);
   const evidence = withPlanFacts(read.evidence, plan);
 
@@ -74,15 +88,15 @@ export async function rebuildAbility(
     factor: evidence.calibration.factor,
     thresholdEntries: evidence.thresholdEntries,
     weeklyEstimates: weekly,
+    fingerprint,
+    ability,
     report: abilityReport(ability, estimate ? [...weekly, estimate] : weekly, evidence),
     offer: openOffer(evidence, estimate),
     detectedFtp: detectedFtp(evidence),
   };
-  if (!isEqual(row, read.stored)) {
-    await tx
-      .insert(abilities)
-      .values({ ...row, userId: riderId })
-      .onConflictDoUpdate({ target: abilities.userId, set: row });
-  }
+  await tx
+    .insert(abilities)
+    .values({ ...row, userId: riderId })
+    .onConflictDoUpdate({ target: abilities.userId, set: row });
   return ability;
 }

@@ -7,8 +7,10 @@ import {
   jsonb,
   pgTable,
   smallint,
+  text,
 } from 'drizzle-orm/pg-core';
 
+import type { Ability } from '@/domain/ability/ability';
 import type { FtpEstimate } from '@/domain/ability/ftp-estimate';
 import type { AbilityOffer, DetectedFtp } from '@/domain/ability/offer';
 import type { AbilityReport } from '@/domain/ability/report';
@@ -25,6 +27,9 @@ export const abilities = pgTable('abilities', {
   thresholdEntries: jsonb().$type<DatedThreshold[]>().notNull(),
   /** The latest half year, from which the estimate carries on without reading older rides. */
   weeklyEstimates: jsonb().$type<FtpEstimate[]>().notNull(),
+  /** A hash of the plan's facts that it was worked out from. Null once it must be worked out again. */
+  fingerprint: text(),
+  ability: jsonb().$type<Ability>(),
   report: jsonb().$type<AbilityReport>().notNull(),
   offer: jsonb().$type<AbilityOffer>(),
   detectedFtp: jsonb().$type<DetectedFtp>(),
