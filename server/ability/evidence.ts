@@ -11,7 +11,9 @@ import {
   ne,
   notInArray,
   or,
+  type SQL,
   sql,
+  type SQLWrapper,
   sum,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -21,8 +23,8 @@ import type { Ability } from '@/domain/ability/ability';
 import {
   EVIDENCE_DAYS,
   type RideEvidence,
-  WITHOUT_DIFFICULTY,
   SCORE_FIGURES,
+  WITHOUT_DIFFICULTY,
   type WorkoutEvidence,
 } from '@/domain/ability/evidence';
 import type { OfferEvidence } from '@/domain/ability/open-offer';
@@ -56,10 +58,9 @@ const rideEvidence = subquery
   .orderBy(rides.localDate, rides.startAt, rides.id);
 
 const parts = alias(rides, 'parts');
-const riddenSec = subquery
-  .select({ sec: sum(parts.durationSec) })
-  .from(parts)
-  .where(eq(parts.plannedWorkoutId, workouts.id));
+/** Over the recordings that together carried out the workout. */
+const ofParts = (value: SQL): SQLWrapper =>
+  subquery.select({ value }).from(parts).where(eq(parts.plannedWorkoutId, workouts.id));
 
 const scoreFigures = SCORE_FIGURES.map((name) => sql`${name}::text, ${rides.score} -> ${name}::text`);
 
@@ -68,11 +69,11 @@ const workoutEvidence = subquery
     ...pick(getTableColumns(workouts), ['id', 'isKey', 'calibration', 'zone', 'difficulty', 'isEased']),
     effortSec: sql<number>`coalesce((${workouts.recipe} #>> '{set,repeats}')::int * (${workouts.recipe} #>> '{set,effortSec}')::float, 0)`,
     date: sql<LocalDate>`coalesce(${rides.localDate}, ${workouts.date})`.as('done_on'),
-    timeShare: sql<number>`coalesce(${riddenSec}::float / ${workouts.plannedSec}, 1)`,
+    timeShare: sql<number>`coalesce(${ofParts(sum(parts.durationSec))}::float / ${workouts.plannedSec}, 1)`,
     score: sql<
       WorkoutEvidence['score']
     >`case when ${isNotNull(rides.score)} then json_build_object(${sql.join(scoreFigures, sql`, `)}) end`,
-    feel: rides.feel,
+    feel: sql<number | null>`${ofParts(max(parts.feel))}`,
   })
   .from(workouts)
   .leftJoin(rides, and(eq(rides.plannedWorkoutId, workouts.id), isNull(rides.joinedTo)))

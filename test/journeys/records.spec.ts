@@ -50,3 +50,13 @@ test('check 7: with notifications off, a record sends no push and shows its bann
   await app.see(/above your old best$/, '20 min · 300 W');
   expect(await pushesForShownRide(site, page)).toEqual([]);
 });
+
+test('a best 20 minutes that implies a higher FTP is offered on Today, and applies once accepted', async ({
+  app,
+}) => {
+  await app.press(/New FTP detected · 266 W/);
+  await app.press('Use 266 W');
+  await expect(app.find('button', /New FTP detected/)).toBeHidden();
+  await app.press('Progress', 'tab');
+  await app.see(/^FTP 266 W/);
+});

@@ -102,7 +102,7 @@ test('each period of the power curve takes the best of its own days', async () =
   expect(curves.map(({ points }) => points.at(-1))).toEqual(expected);
 });
 
-test('Today agrees with the other screens, and prefers the latest ride that has a score', async () => {
+test('Today agrees with the other screens, and shows the latest ride even without a score', async () => {
   const rider = await riderInTraining(server);
   const first = await rider.ride(hourAt('2027-02-20T09:00Z', 200));
   expect((await rider.call('getToday')).latestRide?.id).toBe(first.id);
@@ -112,13 +112,13 @@ test('Today agrees with the other screens, and prefers the latest ride that has 
   await rider.deliver(rideAt('2027-03-01T06:00Z', [{ sec: 600, power: 100 }]));
   const { current, detectedFtp } = await rider.call('getFitness');
   const { celebrations } = await rider.call('getRecords');
-  const [, scored] = await rider.listRides();
+  const [latest] = await rider.listRides();
 
   expect([detectedFtp?.watts, celebrations[0].kind]).toEqual([285, 'records']);
   expect(await rider.call('getToday')).toMatchObject({
     fitness: current,
     detectedFtp,
     celebrations,
-    latestRide: scored,
+    latestRide: latest,
   });
 });
