@@ -48,15 +48,13 @@ export function Paywall({ header, onSubscribed }: PaywallProps): ReactNode {
     onSubscribed?.();
   });
 
-  const footer = billing ? (
+  const footer = billing && (
     <PurchaseActions
       store={store.data}
       running={purchase.isPending ? purchase.variables : null}
       error={purchase.error?.message}
       onStart={purchase.mutate}
     />
-  ) : (
-    <NoStoreNotice />
   );
 
   return (
@@ -67,6 +65,7 @@ export function Paywall({ header, onSubscribed }: PaywallProps): ReactNode {
         }
         lead={subscription ? leadFor(subscription) : ''}
       />
+      {!billing && <NoStoreNotice />}
       {offer.isLoading && <Skeleton heights={[248]} />}
       {offer.data?.outlook && <OutlookCard outlook={offer.data.outlook} eventName={event?.eventName} />}
       <Benefits isByFeel={profile?.isByFeel} />

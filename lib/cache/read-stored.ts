@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Routes } from '@/contract/route';
 import { routes } from '@/contract/routes';
 
+import { upgradeQuery } from './first-format';
 import { isPaged, type StoredQuery } from './trim-cache';
 
 function schemaOf({ queryKey: [name], state }: StoredQuery): z.ZodType {
@@ -19,7 +20,7 @@ function schemaOf({ queryKey: [name], state }: StoredQuery): z.ZodType {
 export function readStored(json: string): StoredQuery[] {
   const stored = JSON.parse(json);
   // Version 1.0 stored all of them as one value.
-  const queries: StoredQuery[] = stored.clientState?.queries ?? [stored];
+  const queries: StoredQuery[] = stored.clientState?.queries.flatMap(upgradeQuery) ?? [stored];
   return queries.flatMap((query) => {
     const { success, data } = schemaOf(query).safeParse(query.state.data);
     return success ? { ...query, state: { ...query.state, data } } : [];

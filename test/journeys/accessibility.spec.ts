@@ -67,6 +67,12 @@ test.describe('axe finds nothing serious, in light or dark', () => {
     await audit('No rides yet');
     await app.press('Plan', 'tab');
     await audit(/^Week 1 of/);
+    await app.press('Month', 'radio');
+    await audit('May 2027');
+    await app.press('Week', 'radio');
+    await app.press(/^Add an event/);
+    await audit('Type');
+    await app.press('Back');
     await app.workoutOn('Monday').tap();
     await audit('Reschedule');
 
@@ -96,6 +102,8 @@ test.describe('axe finds nothing serious, in light or dark', () => {
 
     await app.press('Progress', 'tab');
     await audit('6 weeks');
+    await app.press('Ability', 'tab');
+    await audit('Your zones');
     await app.press('Power curve', 'tab');
     await audit('All time');
     await app.press('Records', 'tab');

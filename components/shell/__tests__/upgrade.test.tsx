@@ -8,7 +8,7 @@ import { press, see } from '@/test/app/gestures';
 import { renderApp, restartApp } from '@/test/app/render-app';
 import { accountReplies } from '@/test/app/replies/account';
 import { aNewAccount, RIDER_ID } from '@/test/builders/account';
-import { aWorkout, idOf } from '@/test/builders/training';
+import { aToday, aWorkout, idOf } from '@/test/builders/training';
 
 const ACCOUNT = {
   id: RIDER_ID,
@@ -28,6 +28,74 @@ const ACCOUNT = {
   availability: [{ weekday: 4, minutes: 75, isGroupRide: false }],
   goal: { kind: 'focus', focus: 'ftp' },
   subscription: { state: 'trial', trialEndsAt: '2027-05-23T12:00:00.000Z', renewsAt: null, daysLeft: 10 },
+};
+const PCTS = [
+  [45, 65],
+  [95, 100],
+  [40, 55],
+  [95, 100],
+  [40, 55],
+];
+const WORKOUT = {
+  id: idOf(1),
+  date: '2027-05-13',
+  title: 'Threshold 2 × 10',
+  family: 'threshold',
+  intervals: PCTS.map(([targetLowPct, targetHighPct]) => ({
+    sec: 600,
+    targetLowPct,
+    targetHighPct,
+    basis: 'power',
+  })),
+  steps: PCTS.map(([lowPct, highPct]) => ({ sec: 600, lowPct, highPct })),
+  calibration: { ftpW: 250, thresholdHr: null, maxHr: null, factor: 1 },
+  plannedTss: 52,
+  plannedSec: 3000,
+  note: 'Hold it steady.',
+  isKey: true,
+  isTest: false,
+  status: 'planned',
+  skipReason: null,
+  movedFrom: null,
+  madeUpOn: null,
+  ride: null,
+};
+const HEAD = {
+  status: 'active',
+  failure: null,
+  isInForce: true,
+  start: '2027-05-10',
+  end: '2027-05-16',
+  version: 1,
+  goal: ACCOUNT.goal,
+  personaId: 'data',
+};
+const PLAN = {
+  ...HEAD,
+  writtenBy: 'built_in',
+  assumedCtl: 40,
+  completedTss: 0,
+  plannedTss: 104,
+  tradeOffs: [],
+  timeOff: [],
+  weeks: [{ monday: '2027-05-10', phase: 'base', isRecovery: false, plannedTss: 104, completedTss: 0 }],
+  workouts: [WORKOUT, { ...WORKOUT, id: idOf(2), date: '2027-05-15', title: 'Endurance' }],
+};
+const TODAY = {
+  date: '2027-05-13',
+  plan: HEAD,
+  planSummary: null,
+  workouts: [WORKOUT],
+  nextWorkout: PLAN.workouts[1],
+  timeOff: null,
+  latestChange: null,
+  offers: [{ kind: 'rebuild', title: 'Rebuild your plan?', reason: 'You are behind it.' }],
+  fitness: aToday().fitness,
+  latestRide: null,
+  detectedFtp: null,
+  celebrations: [],
+  reconnect: [],
+  subscription: ACCOUNT.subscription,
 };
 const SKIP = {
   kind: 'skip',
@@ -54,20 +122,36 @@ async function store(values: Record<string, unknown>) {
   for (const [key, value] of Object.entries(values)) await AsyncStorage.setItem(key, JSON.stringify(value));
 }
 
-test('the rider is still signed in with their account and unsent skip, and an outdated Today is fetched again', async () => {
+test('offline after the update, the rider still has their account, Today, plan, swaps and unsent skip', async () => {
+  jest.useFakeTimers({ now: new Date('2027-05-13T12:00') });
   const marks = { [idOf(71)]: 'seen' };
   await store({
     [`action:${SKIP.actionId}`]: SKIP,
     [`cache:${RIDER_ID}`]: cacheOf(
       [['getAccount'], ACCOUNT],
-      [['getToday'], { date: '2027-05-13', workouts: [{ id: idOf(1), steps: [{ sec: 600 }] }] }],
+      [['getToday'], TODAY],
+      [['getPlan'], PLAN],
+      [
+        ['getUpcomingAlternatives'],
+        {
+          workouts: [
+            { workoutId: WORKOUT.id, alternatives: [{ ...WORKOUT, id: 'tempo-0', title: 'Tempo 3 × 8' }] },
+          ],
+        },
+      ],
       [['remembered', 'celebration-marks'], marks],
     ),
   });
   const backend = new Backend();
   backend.goOffline();
   await renderApp('/', { backend, signIn: false });
-  await see('This needs a connection');
+  await see('Offline', WORKOUT.title);
+  await press('Swap');
+  await see('Tempo 3 × 8');
+  await restartApp('/plan', { backend });
+  await see(WORKOUT.title, 'Waiting to sync');
+  await restartApp(`/workouts/${WORKOUT.id}`, { backend });
+  await see(WORKOUT.note, 'Warm-up');
   await restartApp('/settings', { backend });
   await see('68 kg · Advanced');
   expect(await storedOnDevice()).toContain(JSON.stringify(marks));
