@@ -35,6 +35,7 @@ export function FeelCard({
   const pending = usePendingActions('rateRide').findLast(({ input }) => input.params.id === id);
   const feel = pending?.input.body.feel ?? ride.feel;
   const levels = effect && levelsLine(effect);
+  const hasRisen = effect?.levels.some(({ before }) => before !== null);
   const next = feel ? effect?.next : null;
   const Effect = next ? Touchable : View;
 
@@ -57,7 +58,13 @@ export function FeelCard({
         onPress={next ? () => openWorkout(next.id) : undefined}
         className={`flex-row items-center gap-3 ${effect?.role === 'sets_next' ? 'min-h-11' : ''}`}
       >
-        {levels ? <Icon name="trending-up" size={22} tone="good" /> : null}
+        {levels ? (
+          <Icon
+            name={hasRisen ? 'trending-up' : 'stats-chart-outline'}
+            size={22}
+            tone={hasRisen ? 'good' : 'muted'}
+          />
+        ) : null}
         <View className="flex-1">
           {levels ? <Text variant="rowTitle">{levels}</Text> : null}
           <Text variant="secondary">{ratingLine(effect, feel, today)}</Text>

@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { setHours } from 'date-fns/setHours';
-import { and, eq, getTableColumns, lte } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, not } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import { reminderOf } from '@/domain/ability/reminder';
@@ -14,6 +14,8 @@ import { workouts } from '../db/schema/plans';
 import { profiles, subscriptions } from '../db/schema/riders';
 import { rides } from '../db/schema/rides';
 import { enqueue, type Job, job, type JobKind } from '../jobs/job';
+import { catchUp } from '../plans/midnight';
+import { isDormant } from '../riders/dormant';
 import { withRider } from '../riders/rider-scope';
 import { subscriptionAt } from '../subscription/subscription-state';
 
@@ -48,10 +50,8 @@ export function setReminder(ctx: ServerContext, riderId: string, hour: number | 
 }
 
 /** At most once: the reminder moves on to its next day before the gateway is called. */
-async function sendReminder(
-  { db, clock, push, log }: ServerContext,
-  { riderId }: { riderId: string },
-): Promise<void> {
+async function sendReminder(ctx: ServerContext, { riderId }: { riderId: string }): Promise<void> {
+  const { db, clock, push, log } = ctx;
   const now = clock.now();
   const isDue = and(eq(reminders.userId, riderId), lte(reminders.dueAt, now));
   const [due] = await db
@@ -77,6 +77,7 @@ async function sendReminder(
   const isWanted = due.notificationsOn && subscriptionAt(now, due.terms).state !== 'expired';
   if (!claimed.rowCount || !isWanted || minutesLate < 0 || minutesLate > LATEST_MINUTES) return;
 
+  await catchUp(ctx, { id: riderId, today });
   const planned = await db
     .select(pick(getTableColumns(workouts), ['title', 'plannedSec']))
     .from(workouts)
@@ -100,7 +101,11 @@ async function sendReminder(
 }
 
 function dueRiders({ db, clock }: ServerContext): Promise<{ riderId: string }[]> {
-  return db.select({ riderId: reminders.userId }).from(reminders).where(lte(reminders.dueAt, clock.now()));
+  const now = clock.now();
+  return db
+    .select({ riderId: reminders.userId })
+    .from(reminders)
+    .where(and(lte(reminders.dueAt, now), not(isDormant(reminders.userId, now))));
 }
 
 /** Does the jobs' work without the queue, and resolves when it is done. */
