@@ -7,11 +7,11 @@ import { HeaderTitle } from '@/components/ui/header-parts';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Screen } from '@/components/ui/screen';
 import { useAccount } from '@/hooks/use-account';
-import { useKeptRides } from '@/hooks/use-kept-rides';
 import { handOverFile } from '@/lib/backend/hand-over-file';
 import { formatDuration } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
 import { goBack } from '@/lib/go-back';
+import { useKeptRideStore } from '@/lib/player/kept-rides';
 import { rideFileOf } from '@/lib/player/ride-file';
 import { useSentRides } from '@/lib/player/send-rides';
 import { showFailure } from '@/lib/toast';
@@ -23,7 +23,7 @@ export function FinishScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const riderId = useAccount().id;
   const sent = useSentRides((rides) => rides[id]);
-  const unsent = useKeptRides().find((kept) => kept.id === id && kept.isFinished);
+  const unsent = useKeptRideStore(({ rides }) => rides.find((kept) => kept.id === id && kept.isFinished));
   const ride = sent?.kept ?? unsent;
   const saving = useMutation({
     async mutationFn() {

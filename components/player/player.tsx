@@ -1,4 +1,4 @@
-import { type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, startTransition, use, useEffect, useState } from 'react';
 
 import { type KeptRide, keptRide, THIS_TAB, useKeptRideStore } from '@/lib/player/kept-rides';
 import { closePlayer } from '@/lib/player/open-player';
@@ -54,7 +54,7 @@ export function Player({ ride: opened, onCover }: PlayerProps): ReactNode {
 
   function start(): void {
     createRideRunner(ride, sensors, rideClock).then(
-      (created) => setRunner((first) => first ?? created),
+      (created) => startTransition(() => setRunner((first) => first ?? created)),
       showFailure,
     );
   }

@@ -60,7 +60,7 @@ export function* writeFitActivity(activity: FitActivity): Generator<void, Uint8A
       write(MESSAGE.lap, time, spanFields(points[lapStart].time, time, index - lapStart + 1));
       lapStart = index + 1;
     }
-    if (index % RECORDS_AT_A_TIME === 0) yield;
+    if (index % RECORDS_AT_A_TIME === 0 || time === end) yield;
   }
   write(MESSAGE.session, end, {
     ...spanFields(start, end, timerSec),

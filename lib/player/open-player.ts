@@ -18,7 +18,8 @@ export function closePlayer(): void {
 }
 
 export function openFinish({ id, riderId }: KeptRide): void {
-  closePlayer();
   if (useSession.getState().riderId === riderId) router.navigate({ pathname: '/finish', params: { id } });
   else showToast('Your ride is safe on this device. Sign in to send it.');
+  // Drawing one screen and uncovering the others together would freeze a slow phone.
+  setTimeout(closePlayer);
 }

@@ -31,7 +31,10 @@ export async function rideFileOf(ride: KeptRide): Promise<RideFile | null> {
     elevationM: null,
     productName: 'Pacewright',
   });
-  let step = writing.next();
-  for (; !step.done; step = writing.next()) await delay(0);
+  let step;
+  do {
+    step = writing.next();
+    await delay(0);
+  } while (!step.done);
   return { name: `pacewright-ride-${toLocalDate(new Date(points[0].time * 1000))}.fit`, bytes: step.value };
 }
