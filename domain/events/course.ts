@@ -28,7 +28,7 @@ const REFUSALS = {
   },
 } satisfies Record<string, Refusal>;
 
-export interface CoursePoint {
+interface CoursePoint {
   distanceM: number;
   altitudeM: number | null;
 }

@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar';
 import type { EventType, Goal, RaceFormat } from '../rider';
 
 export const EVENT_PRIORITIES = ['A', 'B', 'C'] as const;
-export type EventPriority = (typeof EVENT_PRIORITIES)[number];
+type EventPriority = (typeof EVENT_PRIORITIES)[number];
 export type EventGoal = Extract<Goal, { kind: 'event' }>;
 
 /** What a rider may enter. Both ends are allowed. */

@@ -17,7 +17,7 @@ export interface PaceTarget {
   bpm: number | null;
 }
 
-export interface PacedClimb extends Climb {
+interface PacedClimb extends Climb {
   sec: number;
   target: PaceTarget;
 }

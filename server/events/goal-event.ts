@@ -18,18 +18,15 @@ export function dayTaken({ name }: Pick<EventRow, 'name'>): ApiError {
 export async function saveGoalEvent({ tx, riderId, today }: RiderScope, goal: Goal): Promise<void> {
   const event = goal.kind === 'event' ? eventOfGoal(goal) : undefined;
   const isAhead = and(eq(events.priority, 'A'), gt(events.date, today));
-  const rows = await tx
-    .select({ id: events.id, name: events.name, priority: events.priority, distanceM: events.distanceM })
-    .from(events)
-    .where(and(eq(events.userId, riderId), or(isAhead, event && eq(events.date, event.date))));
-  const other = rows.find(({ priority }) => priority !== 'A');
-  if (other) throw dayTaken(other);
+  const replaced = await tx
+    .delete(events)
+    .where(and(eq(events.userId, riderId), or(isAhead, event && eq(events.date, event.date))))
+    .returning();
+  if (!event) return;
+  const saved = replaced.find(({ date }) => date === event.date) ?? replaced.at(0);
+  if (saved && saved.priority !== 'A') throw dayTaken(saved);
 
-  const [saved] = rows;
-  if (event && saved?.distanceM === event.distanceM && (event.distanceM || saved.name === event.name)) {
-    await tx.update(events).set(event).where(eq(events.id, saved.id));
-    return;
-  }
-  if (saved) await tx.delete(events).where(eq(events.id, saved.id));
-  if (event) await tx.insert(events).values({ ...event, id: saved?.id, userId: riderId });
+  const isSame =
+    saved?.distanceM === event.distanceM && (event.distanceM !== null || saved.name === event.name);
+  await tx.insert(events).values({ ...(isSame && saved), ...event, id: saved?.id, userId: riderId });
 }

@@ -11,7 +11,7 @@ import { events } from '../db/schema/events';
 import type { Subqueries } from '../db/subquery';
 import { type StoredEvent, storedEvents } from './event-queries';
 
-export interface EventPart {
+interface EventPart {
   events: StoredEvent[];
 }
 

@@ -36,7 +36,7 @@ function ExpectedTime({ event, expected }: { event: RiderEvent; expected: Expect
           <Text variant="headline">{formatEventTime(movingSec)}</Text>
         </View>
         {source !== 'stated' && (
-          <View accessible className="pb-1">
+          <View accessible className="ml-auto pb-1">
             <Text variant="caption" className="text-right">
               Likely range
             </Text>

@@ -6,6 +6,7 @@ import { CardTitle } from '@/components/ui/card-title';
 import { Cell } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { PacingReview } from '@/domain/events/debrief';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { formatSigned } from '@/lib/format/numbers';
 
 const THIRDS = ['First', 'Middle', 'Last'];
@@ -16,6 +17,7 @@ export function ThirdsCard({
 }: {
   pacing: PacingReview;
 }): ReactNode {
+  const isNarrow = useIsNarrow();
   const widest = Math.max(...thirds, target ?? 1);
   const across = (value: number): `${number}%` => `${(98 * value) / widest}%`;
   return (
@@ -40,7 +42,7 @@ export function ThirdsCard({
             )}
           </View>
           <Cell weight="bold" tone="ink" className="min-w-12">{`${value} ${UNITS[basis]}`}</Cell>
-          {target !== null && (
+          {target !== null && !isNarrow && (
             <Cell variant="caption" maxFontSizeMultiplier={1.3} className="w-9">
               {formatSigned(value - target)}
             </Cell>

@@ -92,6 +92,14 @@ describe('the goal', () => {
     expect(await rider.season(GOAL)).toMatchObject([CRITERIUM, FONDO]);
   });
 
+  test('that has passed stays when a request for the next is dropped', async () => {
+    const rider = await riderWithGoal();
+    server.setNow('2027-04-26T08:00:00Z');
+    await rider.call('changeCoaching', { body: { goal: { ...GOAL, eventDate: '2027-08-01' } } });
+    await rider.call('dropPlanRequest');
+    expect(await rider.dates()).toEqual(['04-25']);
+  });
+
   test('stored before there were events, it becomes one, and an abandoned goal does not', async () => {
     const rider = await riderWithGoal();
     await rider.coach({
