@@ -5,7 +5,6 @@ import type { Fitness } from '../load/fitness';
 import { type DayAvailability, type Level, RANGES } from '../rider';
 import type { TargetBasis } from './workout';
 
-const CTL_PER_HOUR_IN_TRAINING = 7;
 const MOST_COUNTED_DAY_MINUTES = 300;
 
 /** Free hours are not hours already ridden, so each counts for less than in training, and only up to a point. */
@@ -40,9 +39,4 @@ export function estimateFitness(level: Level, availability: DayAvailability[], b
   );
   const ctl = Math.round(hours * ctlPerHour * LOAD_RATIO[basis]);
   return { ctl, atl: ctl };
-}
-
-/** The riding time that usually earns `tss`. */
-export function estimateMinutes(tss: number, basis: TargetBasis): number {
-  return (60 * tss) / (7 * CTL_PER_HOUR_IN_TRAINING * LOAD_RATIO[basis]);
 }

@@ -1,7 +1,7 @@
 import { difficultyOf, levelOf } from './difficulty';
 import { totalSec } from './intensity';
 import { plannedStress } from './planned-stress';
-import { shownInterval } from './targets';
+import { loadBasisFor, shownInterval } from './targets';
 import {
   type Calibration,
   FAMILY_ZONES,
@@ -17,7 +17,11 @@ export function prescribe<Design extends WorkoutDesign>(
 ): Design & PrescribedWorkout {
   const steps = stepsOf(design.structure);
   const intervals = steps.map((step) => shownInterval(step, calibration));
-  const plannedTss = plannedStress(intervals);
+  const plannedTss = plannedStress(
+    calibration.isByFeel
+      ? steps.map((step) => shownInterval(step, calibration, loadBasisFor(calibration)))
+      : intervals,
+  );
   const zone = FAMILY_ZONES[design.family];
   const difficulty = difficultyOf({ zone, steps, plannedTss });
   return {

@@ -30,6 +30,11 @@ export function basisFor({ ftpW }: Pick<Thresholds, 'ftpW'>): TargetBasis {
   return ftpW === null ? 'hr' : 'power';
 }
 
+/** A ride logged by feel is counted on the scale of power, so its plan is too. */
+export function loadBasisFor(rider: Pick<Calibration, 'ftpW' | 'isByFeel'>): TargetBasis {
+  return rider.isByFeel ? 'power' : basisFor(rider);
+}
+
 /** Whole watts or beats for a percentage of FTP or of threshold heart rate. */
 export function absoluteTarget(pct: number, threshold: number): number {
   return Math.round((pct * threshold) / 100);

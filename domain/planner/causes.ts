@@ -6,7 +6,7 @@ import { DAYS_BEFORE_ADVICE } from '../load/fitness';
 import { type Cause, type CauseOf, inForce, newChange } from '../plan/changes';
 import { estimateFitness } from '../plan/estimates';
 import { planEnd } from '../plan/season';
-import { basisFor } from '../plan/targets';
+import { loadBasisFor } from '../plan/targets';
 import { type Goal, RANGES } from '../rider';
 import { followScores, recentRides } from './adaptation';
 import { fixedWorkouts } from './choices';
@@ -67,7 +67,7 @@ function noticeProfile(state: Replanning): Replanning {
   const { plan, level, availability, thresholds, news, today } = state;
   const isEstimate = daysBetween(plan.start, today) < DAYS_BEFORE_ADVICE;
   if (inForce(news, 'profile').length === 0 || !isEstimate || measuredFitness(state)) return state;
-  const assumed = { ...estimateFitness(level, availability, basisFor(thresholds)), date: plan.start };
+  const assumed = { ...estimateFitness(level, availability, loadBasisFor(thresholds)), date: plan.start };
   return { ...state, plan: { ...plan, assumed } };
 }
 
@@ -121,7 +121,7 @@ export function nextPlan(
   const start = isRunning ? earliestOf(earliestKept, goalStart) : today;
   const { ctl, atl } = isRunning
     ? morningFitness(state)
-    : (measuredFitness(state) ?? estimateFitness(level, availability, basisFor(thresholds)));
+    : (measuredFitness(state) ?? estimateFitness(level, availability, loadBasisFor(thresholds)));
   return {
     goal,
     personaId,

@@ -107,7 +107,7 @@ function wordsOf(cause: Cause, day: DayName): Words {
     case 'skip':
       return {
         title: `${cause.title} skipped`,
-        cause: `You skipped it on ${day(cause.date)}${cause.reason ? ` (${cause.reason})` : ''}.`,
+        cause: `It was planned for ${day(cause.date)}, and you skipped it${cause.reason ? ` (${cause.reason})` : ''}.`,
       };
     case 'move':
       return {

@@ -1,6 +1,6 @@
 // The workouts that are not the coach's to change: past ones, ridden ones, and those that the rider has decided about.
 // The last are replayed from the rider's choices each time, so that any choice can be taken back.
-import { groupBy } from 'es-toolkit';
+import { groupBy, unionBy } from 'es-toolkit';
 
 import { latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { type Change, type Choice, inForce, isChoice, type OriginalWorkout } from '../plan/changes';
@@ -184,4 +184,14 @@ export function fixedWorkouts(state: Replanning): FixedWorkouts {
 
   const workouts = [...settled.values()].map((workout) => withStatus(state, timeOff, workout));
   return { workouts: workouts.filter((workout) => !isOvertaken(state, workouts, workout)), closedDates };
+}
+
+/** The state as the rider model must see it: with what is done by now, before the coach fills in the rest. */
+export function withCurrentStatuses(state: Replanning): PlanState {
+  const open = state.workouts.map((workout): PlanWorkout => ({
+    ...workout,
+    status: 'planned',
+    isDoneByHand: false,
+  }));
+  return { ...state, workouts: unionBy(fixedWorkouts(state).workouts, open, ({ id }) => id) };
 }

@@ -118,6 +118,12 @@ function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefine
     : undefined;
 }
 
+/** Whether a group ride or an event follows with only one day between. */
+function isCloseBeforeOuting({ days }: Planning, { index }: Day): boolean {
+  const later = days.at(index + 2);
+  return !!later && (later.hasEvent || later.fixed.some(({ family }) => family === 'group_ride'));
+}
+
 /** As many as fit with a day between them, on roomy days, and away from the long ride. A taper has one. */
 function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day | undefined): Day[] {
   const { state, goal } = planning;
@@ -135,7 +141,8 @@ function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day 
   );
   const daysAfterLong = ({ index }: Day): number => (index - longIndex + 7) % 7;
   const merit = (day: Day): number => {
-    const penalty = { 0: 500, 1: 60, 6: 20 }[daysAfterLong(day)] ?? 0;
+    const penalty =
+      ({ 0: 500, 1: 60, 6: 20 }[daysAfterLong(day)] ?? 0) + (isCloseBeforeOuting(planning, day) ? 15 : 0);
     const room =
       1.5 * Math.min(day.freeMinutes, MINUTES.roomyHard) + 0.2 * Math.min(day.freeMinutes, MINUTES.ampleHard);
     return 1000 + room - penalty - (day.index % 7) / 10;

@@ -4,6 +4,7 @@ import type { Ability } from '@/domain/ability/ability';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import type { Cause, Change } from '@/domain/plan/changes';
 import { takeIn } from '@/domain/planner/causes';
+import { withCurrentStatuses } from '@/domain/planner/choices';
 import { replan, type Replanned } from '@/domain/planner/replan';
 import type { PlanState, PlanWorkout } from '@/domain/planner/state';
 
@@ -67,7 +68,7 @@ export async function updatePlan(
   // Until the first plan is in force, facts are logged but no day is planned.
   const plan = stored.isInForce ? stored.state.plan : { ...stored.state.plan, end: plusDays(today, -1) };
   const noted = takeIn({ ...stored.state, plan, events: await readSeason(scope, plan.goal) }, causes);
-  const state = replan(noted, await abilityOf(noted));
+  const state = replan(noted, await abilityOf(withCurrentStatuses(noted)));
   await savePlan(scope, stored, state);
 
   const [before, after] = [stored.state, state].map(({ workouts }) =>

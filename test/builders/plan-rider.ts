@@ -8,6 +8,7 @@ import type { Cause } from '@/domain/plan/changes';
 import { workSec } from '@/domain/plan/intensity';
 import { nextPlan, takeIn } from '@/domain/planner/causes';
 import { changeWords } from '@/domain/planner/change-words';
+import { withCurrentStatuses } from '@/domain/planner/choices';
 import { calibrationOn } from '@/domain/planner/factor';
 import { replan, type Replanned } from '@/domain/planner/replan';
 import {
@@ -122,7 +123,7 @@ export function aPlanRider(setup: Partial<RiderSetup> = {}) {
 
   function replanned(state: PlanState, causes: Cause[]): Replanned {
     const noted = takeIn(state, causes);
-    return replan(noted, ability(noted));
+    return replan(noted, ability(withCurrentStatuses(noted)));
   }
   const plan = nextPlan(empty, { goal, personaId }, false);
   const first = { ...empty, plan: { ...plan, assumed: { ...plan.assumed, ...setup.fitness } } };

@@ -179,7 +179,7 @@ function logIsTrue(before: PlanState, state: PlanState) {
     on(each, date)
       .flatMap(({ title, plannedSec, isSkipped }) => (isSkipped ? [] : `${title} ${plannedSec}`))
       .sort();
-  const differing = datesThrough(state.today, plusDays(state.today, 13)).filter(
+  const differing = datesThrough(state.today, plusDays(before.today, 13)).filter(
     (date) => !isEqual(line(before, date), line(state, date)),
   );
   const named = added.flatMap(({ effects }) => effects.map(({ date }) => date));

@@ -64,6 +64,19 @@ test("Tuesday's ride, uploaded on Friday, turns missed into done and withdraws t
   });
 });
 
+test('an interval workout ridden as planned counts at once, and changes nothing that follows', async () => {
+  const rider = await riderWithPlan(server, { availability: week(0, 90, 90, 90, 0, 240, 150) });
+  const [tuesday, ...coming] = rider.firstPlan.workouts.slice(0, 10);
+  await server.travelTo(`${tuesday.date}T18:00:00Z`);
+  await rider.uploadRides([tuesday]);
+
+  expect(tuesday.family).toBe('threshold');
+  expect((await rider.readPlan()).workouts.slice(1, 10).map(({ title }) => title)).toEqual(
+    coming.map(({ title }) => title),
+  );
+  expect(await rider.readChanges()).toEqual([]);
+});
+
 test.each([
   ['exact', 1.03, 'Targets raised by 3%'],
   ['badly', 0.95, 'Targets lowered by 5%'],

@@ -104,7 +104,9 @@ test('an action sent twice at once, and again after its undo, applies once', asy
   await expect(rider.call('skipWorkout', actionOn(easy))).rejects.toMatchObject(noLongerApplies);
 
   const changes = await rider.readChanges();
-  expect(changes).toMatchObject([{ madeBy: 'rider', cause: 'You skipped it on Saturday (Rain).' }]);
+  expect(changes).toMatchObject([
+    { madeBy: 'rider', cause: 'It was planned for Saturday, and you skipped it (Rain).' },
+  ]);
   await rider.call('undoPlanChange', { params: { id: changes[0].id } });
   await rider.call('skipWorkout', skip);
   expect(await rider.readWorkout(easy)).toEqual(easy);
