@@ -85,6 +85,14 @@ export function stepsOf(structure: Part[]): Step[] {
   return steps;
 }
 
+/** A step as the rider sees it: adapted, and in % of FTP or of threshold heart rate. */
+export interface Interval {
+  sec: number;
+  targetLowPct: number;
+  targetHighPct: number;
+  basis: TargetBasis;
+}
+
 /** What turns base targets into one rider's. A rider with no FTP gets heart-rate targets. */
 export interface Calibration extends Thresholds {
   /** The adaptation factor; 1 leaves base targets as they are. */

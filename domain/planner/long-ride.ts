@@ -32,7 +32,7 @@ export function keptMinutes(planning: Planning, { index }: Day): number {
     .slice(Math.max(0, index - 15), index)
     .flatMap(({ workouts }) => workouts)
     .findLast(({ family }) => family === 'long_ride');
-  return Math.max(neededMinutes(planning), last?.recipe.minutes ?? 0);
+  return Math.max(neededMinutes(planning), (last?.plannedSec ?? 0) / 60);
 }
 
 /** They grow through the plan, and take the length of the course's climbs. `hardSec` is what the week has left at 95% or more. */
