@@ -20,6 +20,7 @@ export const scoreSchema = z.object({
   effortWatts: z.int().nullable().default(null),
   effortHr: z.int().nullable().default(null),
   didTheWork: z.boolean(),
+  gaveOut: z.boolean().default(false),
   testResult: z
     .object({ kind: z.enum(THRESHOLD_KINDS), value: z.int() })
     .nullable()

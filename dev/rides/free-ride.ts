@@ -1,4 +1,5 @@
-import { sumOf } from '@/domain/numbers';
+import { sumBy } from 'es-toolkit';
+
 import type { Recording } from '@/domain/ride/recording';
 
 import { type Chance, chanceFrom } from './chance';
@@ -26,7 +27,7 @@ const CRUISING = { share: 0.6, sec: 1200 };
 export function freeRide({ sec, intensity }: { sec: number; intensity: number }, outing: Outing): Recording {
   const load = loadOf([{ sec, watts: intensity * outing.ftpW, isEffort: false }]);
   const efforts = effortsWithin({ sec, load }, outing.trueFtpW ?? outing.ftpW, chanceFrom(outing.seed));
-  const easySec = sec - sumOf(efforts, (effort) => effort.sec);
+  const easySec = sec - sumBy(efforts, (effort) => effort.sec);
   const watts = ((load - loadOf(efforts)) / easySec) ** 0.25;
   const gap = { sec: Math.floor(easySec / (efforts.length + 1)), watts, isEffort: false };
   const wayHome = { ...gap, sec: easySec - gap.sec * efforts.length };
@@ -38,7 +39,7 @@ export function recordRide({ sec, watts }: { sec: number; watts: number }, outin
   const chance = chanceFrom(outing.seed);
   const cruise = { sec: CRUISING.sec, watts: CRUISING.share * outing.ftpW, isEffort: false };
   const attempt = pedalOutdoors([{ sec, watts, isEffort: true }], chance);
-  const correction = (watts * sec) / sumOf(attempt, (second) => second.watts);
+  const correction = (watts * sec) / sumBy(attempt, (second) => second.watts);
   const effort = attempt.map((second) => ({ watts: second.watts * correction }));
   return record(
     [...pedalOutdoors([cruise], chance), ...effort, ...pedalOutdoors([cruise], chance)],
@@ -49,7 +50,7 @@ export function recordRide({ sec, watts }: { sec: number; watts: number }, outin
 
 /** Like normalized power, it grows with the fourth power of watts and blunts the shortest bursts. */
 function loadOf(legs: Leg[]): number {
-  return sumOf(legs, ({ sec, watts }) => sec * ((watts * sec) / (sec + BLUNTING_SEC)) ** 4);
+  return sumBy(legs, ({ sec, watts }) => sec * ((watts * sec) / (sec + BLUNTING_SEC)) ** 4);
 }
 
 function effortsWithin(budget: { sec: number; load: number }, ftpW: number, chance: Chance): Leg[] {
@@ -60,7 +61,7 @@ function effortsWithin(budget: { sec: number; load: number }, ftpW: number, chan
       ...efforts,
       { sec: next.sec, watts: ftpW * next.best * chance.between(0.75, 1), isEffort: true },
     ];
-    const hasTime = sumOf(more, (effort) => effort.sec) < budget.sec / 2;
+    const hasTime = sumBy(more, (effort) => effort.sec) < budget.sec / 2;
     if (hasTime && loadOf(more) <= budget.load * MOST_SPENT_ON_EFFORTS) efforts = more;
   }
   return efforts;

@@ -1,4 +1,5 @@
-import { clamp } from '@/domain/numbers';
+import { clamp } from 'es-toolkit';
+
 import type { Recording } from '@/domain/ride/recording';
 
 import type { RiddenSecond } from './pedalling';

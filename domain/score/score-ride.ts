@@ -11,6 +11,7 @@ import { testResultOf } from './test-result';
 const MISSED_EFFORTS_FORGIVEN = 0.1;
 const LEAST_TIME_SHARE = 2 / 3;
 const LEAST_EASY_DELIVERY = 0.75;
+const GIVING_OUT = { lastSec: 30, underShare: 0.9 };
 
 export interface ScoreInput extends RiddenWorkout {
   personaId: PersonaId;
@@ -50,6 +51,7 @@ function figuresOf(review: RideReview): ScoreFigures {
     effortWatts: meanDuring(main, traces.power),
     effortHr: meanDuring(main, traces.hr),
     didTheWork: didTheWork(review),
+    gaveOut: gaveOut(review),
     testResult: testResultOf(review),
     intervals: intervals.map(resultOf),
   };
@@ -60,6 +62,13 @@ function didTheWork({ workout, plannedSec, durationSec, main, efforts }: RideRev
   const missed = efforts.filter(({ outcome }) => outcome === 'missed');
   if (efforts.length > 0) return missed.length <= efforts.length * MISSED_EFFORTS_FORGIVEN;
   return workout.family === 'recovery' || meanOver(main, ({ delivered }) => delivered) >= LEAST_EASY_DELIVERY;
+}
+
+function gaveOut({ basis, efforts, traces }: RideReview): boolean {
+  const last = efforts.at(-1)?.intervals.at(-1);
+  if (basis !== 'power' || !last || last.sec < 2 * GIVING_OUT.lastSec) return false;
+  const end = last.startSec + last.riddenSec;
+  return (traces.power.meanOf(end - GIVING_OUT.lastSec, end) ?? Infinity) < GIVING_OUT.underShare * last.band.midpoint;
 }
 
 function resultOf({ startSec, sec, band, ridden, inBandShare, verdict }: JudgedInterval): IntervalResult {

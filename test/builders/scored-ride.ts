@@ -31,6 +31,7 @@ export function aScoredRide(changes: Partial<ExecutionScore> = {}): Ride {
       effortsPlanned: 3,
       effortsCompleted: 3,
       lesson: 'faded',
+      gaveOut: false,
       testResult: null,
       effortSec: 2700,
       effortTargetPct: 100,

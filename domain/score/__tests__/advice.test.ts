@@ -143,10 +143,11 @@ describe('advice that remembers', () => {
 
   it.each<[string, [ScoredWorkout, Block[]][]]>([
     ['You completed all 3 efforts, after 2 of 3 on 1 March.', [at(150, [180, 180, 120]), at(150)]],
-    ['You banked 45 min of work, 9 min more than on 1 March.', [[shorter, blocksOf(shorter)], at()]],
+    ['The work ran to 45 min, 9 min more than on 1 March.', [[shorter, blocksOf(shorter)], at()]],
     ['180 W at 146 bpm, 4 bpm lower than much the same power cost you on 1 March.', [at(150), at(146)]],
     ['180 W at 157 bpm, where your usual for that power is 146 bpm.', [at(145), at(147), at(157)]],
     ['180 W at 136 bpm, where your usual for that power is 146 bpm.', [at(145), at(147), at(136)]],
+    ['points to the targets', [at(150, [155, 155, 155]), at(150, [155, 155, 155])]],
     ['the same pattern as on 1 March.', [at(150, [200, 200]), at(150, [200, 200])]],
   ])('says "%s"', (said, rides) => {
     expect(days(rides).at(-1)).toContain(said);

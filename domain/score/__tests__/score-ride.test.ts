@@ -206,6 +206,12 @@ describe('the efforts of a ride', () => {
     expect(score).toMatchObject({ effortsPlanned: 4, effortsCompleted: 3 });
   });
 
+  it('can all be completed by a rider who gave out in the last half minute', () => {
+    const blocks = blocksOf(fourBySix);
+    const cracked = scored(fourBySix, riddenAs(blocks.toSpliced(-2, 1, [330, 200], [30, 165])));
+    expect([scored(fourBySix, riddenAs(blocks)), cracked]).toMatchObject([{ gaveOut: false }, { gaveOut: true, effortsCompleted: 4 }]);
+  });
+
   it('count a climb and the surge over its top as one', () => {
     const climbs = repeats('climbing', 4, [step(300, 90, 100), step(60, 105, 115)], 180);
     expect(scored(climbs, riddenAs(blocksOf(climbs)))).toMatchObject({

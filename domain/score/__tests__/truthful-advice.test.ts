@@ -151,7 +151,7 @@ function claimsAbout(
     ],
     [/began it (\d+) min/, ([after]) => after === minutes(intervals[main[0]].startSec)],
     [
-      /banked (\d+) min of easy riding, cruising at (\d+)/,
+      /was (\d+) min of easy riding, cruising at (\d+)/,
       ([banked, value]) => banked === minutes(ride.durationSec) && near(value, held(main)),
     ],
     [/the full (\d+) min/, ([full]) => full === minutes(plannedSec(withRole('warm_up')))],

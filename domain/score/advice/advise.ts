@@ -93,9 +93,9 @@ function shapeOf(sentence: string): string {
   return sentence.replaceAll(/\d+( [A-Z][a-z]+)?/g, '#');
 }
 
-/** Of the texts with no sentence in `heard`, which is newest first, the one whose like was heard longest ago. */
-function freshest(texts: string[], heard: string[]): string | undefined {
-  const shapes = heard.map(shapeOf).reverse();
+/** Of the texts with no sentence in `heard`, the one whose like came longest ago in `remembered`, newest first. */
+function freshest(texts: string[], heard: string[], remembered: string[]): string | undefined {
+  const shapes = remembered.map(shapeOf).reverse();
   const unheard = texts.map(sentencesOf).filter((text) => !text.some((sentence) => heard.includes(sentence)));
   const lastHeard = (text: string[]): number => shapes.lastIndexOf(shapeOf(text[0]));
   return sortBy(unheard, [lastHeard]).at(0)?.join(' ');
@@ -111,7 +111,7 @@ export function advise(
   const { date = '', rides = [] } = memory ?? {};
   const earlier = rides.filter((ride) => ride.date < date);
   const recent = rides.filter((ride) => Math.abs(daysBetween(ride.date, date)) <= FRESH_FOR_DAYS);
-  const heard = recent.flatMap(({ score }) => sentencesOf(score.feedback));
+  const [heard, remembered] = [recent, rides].map((past) => past.flatMap(({ score }) => sentencesOf(score.feedback)));
 
   const evidence = {
     ...review,
@@ -130,9 +130,11 @@ export function advise(
     freshest(
       lines.map((line) => line.replace('{fix}', fix)),
       heard,
+      remembered,
     );
   const fact = say(facts.map((each) => `${each}${echo}.`));
-  const advice = say(voice[kind]) ?? say(voice.spare);
+  const isStillTooWeak = kind === 'too_weak' && figures.effortsPlanned > 0 && relapse?.score.effortsPlanned;
+  const advice = say(isStillTooWeak ? voice.stillTooWeak : voice[kind]) ?? say(voice.spare);
   const caveat = review.efforts.some((effort) => isTooShortForHr(effort, review))
     ? say(SLOW_HEART)
     : undefined;

@@ -33,6 +33,8 @@ export interface Lesson {
 
 /** A coach's lines for each lesson, in which `{fix}` stands for its command. */
 export type Voice = Record<LessonKind, string[]> & {
+  /** For efforts that fall short again, when asking for more would be no help. */
+  stillTooWeak: string[];
   /** For a lesson whose own lines have all been heard. */
   spare: string[];
   /** Runs on from the fact, for when the spare lines have been heard too. */

@@ -17,7 +17,7 @@ import { atSameWatts, settledHr, wattsAndBeats } from './heart-rate';
 import type { Lesson, LessonKind } from './lesson';
 
 /** The least that counts as a change. */
-const CHANGE = { bpm: 3, watts: 3, points: 3 };
+const CHANGE = { bpm: 3, watts: 3, points: 3, minutes: 2 };
 const NO_DRIFT_UP_TO_BPM = 4;
 const MOST_LISTED_EFFORTS = 4;
 const EVEN_WITHIN = 0.03;
@@ -52,8 +52,8 @@ function moreWork(evidence: Evidence): Fact {
   if (!before?.effortSec || before.effortsPlanned > 0 !== efforts.length > 0) return null;
   const gainMin = Math.round(sec / 60) - Math.round(before.effortSec / 60);
   const gain = `${gainMin} min more than on ${dayOf(alike[0].date)}`;
-  if (gainMin < 1 || hasSprints(evidence)) return null;
-  if (efforts.length > 0) return `you banked ${minutes(sec)} of work, ${gain}`;
+  if (gainMin < CHANGE.minutes || hasSprints(evidence)) return null;
+  if (efforts.length > 0) return `the work ran to ${minutes(sec)}, ${gain}`;
   return workout.family === 'long_ride' ? `the steady riding ran to ${minutes(sec)}, ${gain}` : null;
 }
 
@@ -114,7 +114,7 @@ function earned(evidence: Evidence): Fact {
   const pace = amount(passage.ridden, evidence);
   return efforts.length > 0
     ? `you banked ${minutes(Number(figures.effortSec))} of work at ${pace}`
-    : `you banked ${minutes(durationSec)} of easy riding, cruising at ${pace}`;
+    : `that was ${minutes(durationSec)} of easy riding, cruising at ${pace}`;
 }
 
 function onTarget(evidence: Evidence): Fact {
@@ -155,7 +155,7 @@ export function praise(evidence: Evidence): Lesson {
   const facts = FACTS.flatMap((factOf) => factOf(evidence) ?? []);
   const hasEfforts = evidence.efforts.length > 0;
   const summary = hasEfforts ? 'every effort completed' : 'kept it easy';
-  const fix = hasEfforts ? 'pace the next one the same way' : 'keep your easy days just like this';
+  const fix = hasEfforts ? 'keep to the same pacing' : 'keep your easy days just like this';
   return { kind: kindOf(evidence), summary, facts, fix };
 }
 

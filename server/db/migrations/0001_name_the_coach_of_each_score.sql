@@ -1,6 +1,7 @@
 -- A score's advice came from the coach who wrote its workout.
 UPDATE "rides" SET "score" = "score" || jsonb_build_object(
 	'lesson', NULL,
+	'gaveOut', false,
 	'testResult', NULL,
 	'effortSec', NULL,
 	'effortTargetPct', NULL,

@@ -22,6 +22,7 @@ test('a score from before advice had a memory keeps its figures and words, and g
   const { id, score } = await rider.ride(hourAt('2027-03-01T06:00Z', 175));
   const newer = {
     lesson: null,
+    gaveOut: false,
     testResult: null,
     effortSec: null,
     effortTargetPct: null,

@@ -63,7 +63,7 @@ export const ANALYST: Voice = {
   hard_done: [
     'That is the stimulus this workout was built for, so {fix}.',
     'The gain arrives while you recover, so eat within the hour and sleep well.',
-    'Keep the same pacing and let the extra minutes do the work as the sessions grow.',
+    'Keep the same effort and let the extra minutes do the work as the sessions grow.',
     'Efforts that you can repeat are the ones that raise your level.',
     'A finished session is worth more than a harder one abandoned, so keep choosing control.',
     'Note what you ate and how you warmed up, because it worked.',
@@ -87,6 +87,12 @@ export const ANALYST: Voice = {
     'Use rides like this to practise eating and drinking on the move.',
     'Over weeks, this pace should come to cost you less.',
     'Consistency predicts progress better than any single ride does.',
+  ],
+  stillTooWeak: [
+    'Falling short again points to the targets and not to you, so check that your threshold is not set too high.',
+    'A repeated shortfall is a measurement: lower your threshold until you can finish the efforts.',
+    'Efforts that you can complete train more than ones that you chase, so take any easier targets on offer.',
+    'A fresh test would show where your targets really belong.',
   ],
   spare: ['Next time, {fix}.', 'The numbers point one way: {fix}.', 'For the best return, {fix}.'],
   runOn: ', so {fix}.',

@@ -73,6 +73,12 @@ export const PURIST: Voice = {
     'Keep to a pace at which you could talk in whole sentences.',
     'Restraint is a skill, and you are practising it.',
   ],
+  stillTooWeak: [
+    'Once is a bad day, but again means that the targets are too high. Lower your threshold.',
+    'Train the rider that you are today, and let the targets come down to meet you.',
+    'There is no virtue in a number that you cannot hold, so take an easier one.',
+    'Stop fighting these targets, and find your true threshold.',
+  ],
   spare: ['Keep it simple: {fix}.', 'I ask one thing only: {fix}.', '{fix}, and be patient.'],
   runOn: ', so simply {fix}.',
 };

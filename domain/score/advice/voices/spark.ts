@@ -82,6 +82,12 @@ export const SPARK: Voice = {
     'Smooth, calm and done: just what today needed.',
     'Every easy minute is building a bigger engine!',
   ],
+  stillTooWeak: [
+    "You keep giving it a go, so let's blame the targets! Lower your threshold and get a win.",
+    'These targets look too high for now, and easing them is the smart move!',
+    'You deserve efforts that you can finish, so bring that threshold down a notch!',
+    'Say yes to easier targets, and enjoy climbing back up!',
+  ],
   spare: [
     "You've got this: {fix}!",
     "Here's your mission for next time: {fix}!",
