@@ -68,7 +68,10 @@ function gaveOut({ basis, efforts, traces }: RideReview): boolean {
   const last = efforts.at(-1)?.intervals.at(-1);
   if (basis !== 'power' || !last || last.sec < 2 * GIVING_OUT.lastSec) return false;
   const end = last.startSec + last.riddenSec;
-  return (traces.power.meanOf(end - GIVING_OUT.lastSec, end) ?? Infinity) < GIVING_OUT.underShare * last.band.midpoint;
+  return (
+    (traces.power.meanOf(end - GIVING_OUT.lastSec, end) ?? Infinity) <
+    GIVING_OUT.underShare * last.band.midpoint
+  );
 }
 
 function resultOf({ startSec, sec, band, ridden, inBandShare, verdict }: JudgedInterval): IntervalResult {

@@ -209,7 +209,10 @@ describe('the efforts of a ride', () => {
   it('can all be completed by a rider who gave out in the last half minute', () => {
     const blocks = blocksOf(fourBySix);
     const cracked = scored(fourBySix, riddenAs(blocks.toSpliced(-2, 1, [330, 200], [30, 165])));
-    expect([scored(fourBySix, riddenAs(blocks)), cracked]).toMatchObject([{ gaveOut: false }, { gaveOut: true, effortsCompleted: 4 }]);
+    expect([scored(fourBySix, riddenAs(blocks)), cracked]).toMatchObject([
+      { gaveOut: false },
+      { gaveOut: true, effortsCompleted: 4 },
+    ]);
   });
 
   it('count a climb and the surge over its top as one', () => {

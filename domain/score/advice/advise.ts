@@ -111,7 +111,9 @@ export function advise(
   const { date = '', rides = [] } = memory ?? {};
   const earlier = rides.filter((ride) => ride.date < date);
   const recent = rides.filter((ride) => Math.abs(daysBetween(ride.date, date)) <= FRESH_FOR_DAYS);
-  const [heard, remembered] = [recent, rides].map((past) => past.flatMap(({ score }) => sentencesOf(score.feedback)));
+  const [heard, remembered] = [recent, rides].map((past) =>
+    past.flatMap(({ score }) => sentencesOf(score.feedback)),
+  );
 
   const evidence = {
     ...review,
