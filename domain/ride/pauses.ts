@@ -68,6 +68,7 @@ function withoutStanding(runs: Run[], points: CleanPoint[]): Run[] {
   const isStanding = (spell: Run): boolean => isIdle(spell[0]) && stretchOf(spell).sec >= STANDING.minSec;
   return runs.flatMap((run) => {
     const spells = splitWhere(run, (before, after) => isIdle(before) !== isIdle(after));
+    if (!spells.some(isStanding)) return [run];
     return splitWhere(spells, (before, after) => isStanding(before) || isStanding(after))
       .filter(([first]) => !isStanding(first))
       .map((ridden) => ridden.flat());

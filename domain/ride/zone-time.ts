@@ -4,7 +4,7 @@ import { readingsOf } from './readings';
 import { NO_HR, NO_POWER } from './samples';
 
 /** `upToPct` is the zone's top in % of threshold heart rate. The heart can't tell zones 5 to 7 apart. */
-const HR_ZONES = [68, 83, 94, 105, Infinity].map((upToPct) => ({ upToPct }));
+export const HR_ZONES = [68, 83, 94, 105, Infinity].map((upToPct) => ({ upToPct }));
 
 function secondsIn(zones: readonly { upToPct: number }[], readings: Int16Array, threshold: number): number[] {
   const seconds = zones.map(() => 0);
