@@ -201,7 +201,10 @@ export function layFacts(state: Replanning): Planning {
     if (isOpen && given.isGroupRide) own.push(groupRide(date, minutes));
 
     const workouts = own.filter((workout) => !isLost(workout));
-    const left = minutes - sumBy(workouts, ({ plannedSec }) => plannedSec) / 60;
+    // Time that the rider took off a workout isn't the coach's to fill.
+    const left =
+      minutes -
+      sumBy(workouts, ({ recipe, original }) => Math.max(recipe.minutes, original?.recipe.minutes ?? 0));
     const fixedTss = fixedTssOf(state, date, own, event);
     return {
       date,
