@@ -68,7 +68,11 @@ function splitPlan(plan: Plan): [QueryKey, object][] {
       .map((workout) => upgradeWorkout(workout, plan));
     return [apiQuery('getCalendar', { query }).queryKey, { workouts, rides: [], setDays: [], warnings: [] }];
   });
-  return [[apiQuery('getSeason').queryKey, upgradeHead(plan)], ...fortnights];
+  return [
+    [apiQuery('getSeason').queryKey, upgradeHead(plan)],
+    [apiQuery('getEvents').queryKey, { events: [] }],
+    ...fortnights,
+  ];
 }
 
 function upgradeReply(key: QueryKey, data: unknown): [QueryKey, unknown][] {
