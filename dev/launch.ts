@@ -21,6 +21,8 @@ runUntilStopped(async () => {
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Metro would ask for an `import()` outside this folder at "/../", which no URL can hold.
+      EXPO_NO_METRO_LAZY: '1',
       ...process.env,
       EXPO_PUBLIC_API_PORT: String(dev.ctx.settings.PORT),
     },

@@ -1,11 +1,13 @@
+import { connectionSetupError, isDatabaseOutage } from './db/connection-fault';
 import { SetupError } from './settings';
 
 const SHUTDOWN_LIMIT_MS = 25_000;
 
 export type Stop = () => Promise<unknown>;
 
-/** Ends the process: with one plain message for a wrong setting, and with the whole error for anything else. */
-export function exitWithFault(error: unknown): never {
+/** Ends the process: with one plain message for a wrong setting or an absent database, or else with the whole error. */
+export function exitWithFault(fault: unknown): never {
+  const error = isDatabaseOutage(fault) ? connectionSetupError(fault) : fault;
   if (!(error instanceof SetupError)) throw error;
   process.stderr.write(`${error.message}\n`);
   process.exit(1);

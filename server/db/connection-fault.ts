@@ -8,7 +8,8 @@ const UNKNOWN_DATABASE = '3D000';
 /** One sentence for a first connection that failed. */
 export function connectionSetupError(error: unknown): SetupError {
   // With no password to give, pg fails by itself, with a plain error that names SASL.
-  const wasRefused = error instanceof DatabaseError || String(error).includes('SASL');
+  const wasRefused =
+    (error instanceof DatabaseError && !isDatabaseOutage(error)) || String(error).includes('SASL');
   const lacksDatabase = error instanceof DatabaseError && error.code === UNKNOWN_DATABASE;
   const problem = lacksDatabase
     ? 'has no such database'

@@ -6,8 +6,8 @@ import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { Connection } from '@/contract/connections';
 import { toLocalDate } from '@/domain/calendar';
+import { useIsAddingFiles } from '@/hooks/use-ride-upload';
 import { formatDate, formatDateRange } from '@/lib/format/dates';
-import { joinFacts } from '@/lib/format/facts';
 import { SOURCE_NAMES } from '@/lib/format/sources';
 
 import type { SourceControls } from '../use-connect-screen';
@@ -15,11 +15,7 @@ import type { SourceControls } from '../use-connect-screen';
 type Missed = Connection['missed'][number];
 
 function titleOf({ kind, name, from, to }: Missed): string {
-  if (kind === 'ride')
-    return joinFacts(
-      name ?? 'A ride',
-      `${formatDate(from, 'shortWithWeekday')}, ${formatDate(from, 'time')}`,
-    );
+  if (kind === 'ride') return name ?? 'A ride';
   return to
     ? `Any rides on ${formatDateRange(toLocalDate(new Date(from)), toLocalDate(new Date(to)))}`
     : `Any rides since ${formatDate(from, 'short')}`;
@@ -38,10 +34,11 @@ export function MissedRides({
 }: MissedRidesProps): ReactNode {
   const source = SOURCE_NAMES[provider];
   const isOneRide = missed.length === 1 && missed[0].kind === 'ride';
+  const isAdding = useIsAddingFiles();
   const button = { variant: 'quiet', className: 'grow', disabled: !isOnline } as const;
 
   return (
-    <View className="gap-3 border-y border-line py-3">
+    <View className="gap-3 border-t border-line pt-3">
       <StatusMark icon="alert-circle" tone="caution" label={`Missing from ${source}`} />
       {missed.map((ride, index) => (
         <View key={index} accessible>
@@ -50,7 +47,7 @@ export function MissedRides({
           </Text>
           <Text variant="caption">
             {ride.kind === 'ride'
-              ? `${source} announced it, but its recording didn't arrive.`
+              ? `${formatDate(ride.from, 'shortWithWeekday')}, ${formatDate(ride.from, 'time')}. Its recording didn't arrive.`
               : `${source} doesn't send rides from a time when the link was broken.`}
           </Text>
         </View>
@@ -60,6 +57,7 @@ export function MissedRides({
           <Button
             {...button}
             icon="add"
+            busy={isAdding}
             label={isOneRide ? 'Add the file' : 'Add the files'}
             onPress={controls.addFiles}
           />

@@ -71,9 +71,6 @@ export function SourceCard({ connection, controls, today, isOnline, onUnlink }: 
           tone="good"
         >{`${name} is linked. New rides will arrive by themselves.`}</Text>
       )}
-      {connection.missed.length > 0 && (
-        <MissedRides connection={connection} controls={controls} isOnline={isOnline} />
-      )}
       {isLinked && hasAccess && <HistoryStatus connection={connection} />}
       {isLinked && connection.takesWorkouts && (
         <View className="-mb-2 border-t border-line">
@@ -109,6 +106,9 @@ export function SourceCard({ connection, controls, today, isOnline, onUnlink }: 
           />
         )}
       </View>
+      {connection.missed.length > 0 && (
+        <MissedRides connection={connection} controls={controls} isOnline={isOnline} />
+      )}
     </Card>
   );
 }
