@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, or, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import type { rideEditSchema } from '@/contract/rides';
@@ -60,7 +60,12 @@ export async function rateRide(
 ): Promise<void> {
   if (ride.feelActionIds.includes(actionId.toLowerCase())) return;
   const feelActionIds = [...ride.feelActionIds, actionId].slice(-REMEMBERED_RATINGS);
-  await chooseFor(scope, ride.id, { feel, feelActionIds });
+  // A workout saved as several recordings is rated as one.
+  const firstId = ride.joinedTo ?? ride.id;
+  const isPart = or(eq(rides.id, firstId), eq(rides.joinedTo, firstId));
+  for (const { id } of await scope.tx.select({ id: rides.id }).from(rides).where(isPart)) {
+    await chooseFor(scope, id, { feel, feelActionIds });
+  }
   const [{ rideName }] = await scope.tx
     .select({ rideName: sql<string>`coalesce(${workouts.title}, ${shownRideName})` })
     .from(rides)

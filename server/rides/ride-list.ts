@@ -1,4 +1,5 @@
 import { and, between, desc, eq, exists, isNotNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -25,17 +26,25 @@ const itsRecords = subquery
   .select({ id: records.id })
   .from(records)
   .where(and(eq(records.rideId, id), isNotNull(records.previousValue)));
+const scored = alias(rides, 'scored');
+/** Of a workout saved as several recordings, the first holds the score. */
+const itsScore = subquery
+  .select({
+    score: sql`json_build_object(
+      'total', ${scored.score} -> 'total',
+      'didTheWork', ${scored.score} -> 'didTheWork',
+      'summary', ${scored.score} -> 'summary'
+    )`,
+  })
+  .from(scored)
+  .where(and(eq(scored.id, sql`coalesce(${rides.joinedTo}, ${id})`), isNotNull(scored.score)));
 /** A ride that was an event takes its name, unless the rider has given it another. */
 export const shownRideName: SQL<string> = sql`coalesce(${rides.ownName}, ${rideEventName}, ${rides.name})`;
 const summaryFields = {
   name: shownRideName,
   ...pick(rides, ['id', 'localDate', 'provider', 'device', 'isIndoor', 'isVirtual', 'feel']),
   ...pick(rides, ['durationSec', 'distanceM', 'tss', 'tssBasis', 'plannedWorkoutId']),
-  score: sql<RideSummary['score']>`case when ${rides.score} is not null then json_build_object(
-    'total', ${rides.score} -> 'total',
-    'didTheWork', ${rides.score} -> 'didTheWork',
-    'summary', ${rides.score} -> 'summary'
-  ) end`,
+  score: sql<RideSummary['score']>`${itsScore}`,
   hasRecord: sql<boolean>`${exists(itsRecords)}`,
 };
 

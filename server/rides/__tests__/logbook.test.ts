@@ -59,6 +59,13 @@ describe('what a rider says about a ride', () => {
     expect(await rider.readRide(ride.id)).toMatchObject({ name: 'Loop', note: 'Windy.\nTwo gels.' });
   });
 
+  test('holds for both recordings of a workout saved in two, which share its score', async () => {
+    await rider.plan(TODAY);
+    await rider.deliver(rideAt(MORNING, [{ sec: 1800, power: 175 }]));
+    await rate(await rider.ride(rideAt('2027-03-01T07:32Z', [{ sec: 1800, power: 175 }])), 2);
+    expect(await rider.listRides()).toMatchObject(Array(2).fill({ feel: 2, score: { total: 100 } }));
+  });
+
   test('can exclude its heart rate, and count it again', async () => {
     const ride = await rider.ride(
       rideAt(MORNING, [
