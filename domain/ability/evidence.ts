@@ -46,7 +46,7 @@ export interface WorkoutEvidence {
   /** Ridden over planned time. */
   timeShare: number;
   /** Null when no sensor could judge it. */
-  score: Pick<ExecutionScore & { gaveOut?: boolean }, (typeof SCORE_FIGURES)[number]> | null;
+  score: Pick<ExecutionScore, (typeof SCORE_FIGURES)[number]> | null;
   /** From 1, easy, to 5, all out. */
   feel: number | null;
 }

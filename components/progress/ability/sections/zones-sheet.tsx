@@ -8,9 +8,8 @@ import { Swatch } from '@/components/ui/swatch';
 import { Text } from '@/components/ui/text';
 import type { Profile } from '@/contract/account';
 import { type Zone, ZONES } from '@/domain/plan/zones';
+import { HR_ZONES } from '@/domain/ride/zone-time';
 import { joinFacts } from '@/lib/format/facts';
-
-const HR_ZONES = [68, 83, 94, 105, Infinity].map((upToPct) => ({ upToPct }));
 
 const HOW_IT_FEELS: Record<Zone, string> = {
   1: 'Barely pressing on the pedals',
