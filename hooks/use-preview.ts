@@ -51,8 +51,9 @@ export function usePreview(edit: Edit | null, saved: { message: string; onDone: 
   });
   const saving = useMutation({
     mutationFn: (chosen: Edit) => send(chosen, actionId, false),
-    onSuccess({ changeId }) {
-      void client.invalidateQueries();
+    async onSuccess({ changeId }) {
+      // The rider goes back to a calendar that has already changed, so nothing moves under their next tap.
+      await client.invalidateQueries();
       showToast(
         saved.message,
         changeId ? { action: { label: 'Undo', onPress: () => undo.mutate(changeId) } } : {},

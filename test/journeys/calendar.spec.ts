@@ -28,6 +28,7 @@ test("the rider's choices outlast each other, a trip and a new coach, and each c
   await app.press('Reschedule');
   await app.press(/^Wed 12 May/);
   await app.press('Back');
+  await expect(app.text('Waiting to sync')).toBeHidden();
   await app.workoutOn('Friday').tap();
   await app.press('Skip');
   await app.press('Skip workout');
