@@ -36,6 +36,7 @@ export const GOALS: Record<Focus | RaceFormat, GoalTable> = {
     name: 'Hill climb',
     base: [['hills'], ['climbing']],
     build: [['hill_repeats', 'climbing'], ['climbing', 'hill_repeats'], ['extra']],
+    peak: [['hill_repeats'], ['vo2_long', 'climbing'], ['steady']],
   },
   endurance: {
     name: 'Endurance',

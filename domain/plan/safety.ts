@@ -182,9 +182,10 @@ const CALENDAR_RULES = {
   week_minutes: weekly(plannedMinutes, (limits) => limits.hoursPerWeek * 60),
 } satisfies Record<string, DayRule<RuledDay>>;
 
-function exemptRise({ hasEvent, date, tss, ctl }: LoadedDay): number {
+/** What is left of an event's excess at the end of the seven days in which it has this place. */
+function exemptRise({ hasEvent, date, tss, ctl }: LoadedDay, place: number): number {
   const excess = hasEvent ? tss - Math.max(HARD_DAY.tss, HARD_DAY.perCtl * ctl) : 0;
-  return excess > 0 ? loadAfter(NO_FITNESS, date, excess).ctl : 0;
+  return excess > 0 ? afterRest(loadAfter(NO_FITNESS, date, excess), 6 - place).ctl : 0;
 }
 
 const LOAD_RULES = {

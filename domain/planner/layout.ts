@@ -1,13 +1,14 @@
 // Gives each free day a purpose. It reads only the rider's facts, never their figures, so riding doesn't reshuffle a week.
 import { chunk, combinations, maxBy, minBy, range, sortBy, sumBy } from 'es-toolkit';
 
+import { plusDays } from '../calendar';
 import { isHardDay } from '../plan/intensity';
 import type { Persona } from '../plan/personas';
 import { FAMILY_ZONES, isLost, type WorkoutFamily } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
 import { SHORTEST_LONG_RIDE_MINUTES } from '../workouts/refit';
 import type { Day, Planning, Slot } from './days';
-import { TAPER_DAYS } from './outline';
+import { BASICS_DAYS, TAPER_DAYS } from './outline';
 
 const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 60, ampleHard: 120, shortestLong: 90 };
 const KEY_WORKOUTS = 2;
@@ -208,13 +209,14 @@ function layOutWeek(planning: Planning, week: Day[]): void {
 }
 
 /** The last ride before an A or B event wakes the legs. */
-function placeOpeners({ days }: Planning): void {
+function placeOpeners({ days, state }: Planning): void {
+  const from = plusDays(state.memory.firstDay, state.level === 'beginner' ? BASICS_DAYS : 0);
   for (const { event, index } of days) {
     if (!event || event.priority === 'C') continue;
     const last = days
       .slice(Math.max(0, index - (event.priority === 'A' ? TAPER_DAYS : 3)), index)
       .findLast(({ slot }) => slot);
-    if (last?.slot?.family === 'endurance' && !last.isAroundEvent && last.stage !== 'basics')
+    if (last?.slot?.family === 'endurance' && !last.isAroundEvent && last.date >= from)
       last.slot = { ...last.slot, family: 'openers', purpose: 'openers' };
   }
 }

@@ -13,9 +13,7 @@ import { type Day, type Planning, weekOf } from './days';
 /** Just under what makes a hard day. */
 export const LIGHT_DAY_MINUTES = { steady: 14, attacks: 6 };
 const ATTACK_PCT = 125;
-const EFFORT_MINUTES = { usual: 15, longest: 30 };
-/** Going round three lengths keeps one week's long ride from being the last one again. */
-const LENGTH_SHARES = [1, 0.65, 0.45];
+const EFFORT_MINUTES = { attack: 1.5, usual: 15, longest: 30 };
 const CARBS_G = { step: 10, first: 40, mostUnpractised: 60 };
 
 /** The long ride that the goal needs, in minutes. */
@@ -65,22 +63,16 @@ export function lateEfforts(
   const workMinutes = Math.min(
     0.6 * first + progress * (most - 0.6 * first),
     0.75 * LATE_SHARE * minutes,
-    pct < 88 ? 0.85 * intervalMinutes : day.slot?.mayBeHard ? Infinity : LIGHT_DAY_MINUTES[kind],
+    pct < 88 ? 0.65 * intervalMinutes : day.slot?.mayBeHard ? Infinity : LIGHT_DAY_MINUTES[kind],
     pct >= 95 ? hardSec / 60 : Infinity,
   );
   if (workMinutes < 3) return {};
 
-  const lengthShare = LENGTH_SHARES[day.turn % LENGTH_SHARES.length];
-  const wanted =
-    kind === 'attacks'
-      ? 1.5 * lengthShare
-      : Math.max(2, lengthShare * Math.min(usualMinutes, EFFORT_MINUTES.longest, workMinutes));
-  const repeats = clamp(
-    Math.ceil(workMinutes / wanted - 0.2),
-    1,
-    (kind === 'attacks' ? 6 : 4) + (day.turn % 3),
-  );
-  const unitSec = kind === 'attacks' ? 15 : workMinutes / repeats >= 20 ? 300 : 60;
+  const wanted = kind === 'attacks' ? EFFORT_MINUTES.attack : Math.min(usualMinutes, EFFORT_MINUTES.longest);
+  // Going round three counts keeps one week's long ride from being the last one again.
+  const repeats = clamp(Math.round(workMinutes / wanted), 1, kind === 'attacks' ? 6 : 4) + (day.turn % 3);
+  const eachMinutes = workMinutes / repeats;
+  const unitSec = kind === 'attacks' || eachMinutes < 3 ? 15 : eachMinutes >= 20 ? 300 : 60;
   const effortSec = unitSec * Math.floor((60 * workMinutes) / repeats / unitSec);
   const restSec = clamp(60 * Math.floor((LATE_SHARE * minutes - workMinutes) / repeats), 60, 300);
   return {

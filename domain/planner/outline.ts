@@ -21,6 +21,7 @@ const EASING_FROM_DAY_MINUTES = 120;
 /** The share of the plan at which each phase ends. */
 const PHASE_ENDS = { base: 0.4, build: 0.75 };
 const EASY_DAYS_BEFORE = { A: 2, B: 3, C: 1 };
+export const LOADING_STAGES: Stage[] = ['loading', 'basics'];
 
 function mark(
   days: Day[],
@@ -87,14 +88,13 @@ function isTaperWeek(week: Day[]): boolean {
 
 /** The weeks that are light for a reason of their own. A break that straddles two weeks makes one of them so. */
 function lightWeeks({ state }: Planning, weeks: Day[][]): Set<Day[]> {
-  const loading: Stage[] = ['loading', 'basics'];
   const light = weeks.filter(
     (week) =>
       isTaperWeek(week) ||
       week.filter(({ timeOff }) => timeOff).length >= RESTFUL_BREAK_DAYS ||
       isMostly(
         week.filter(({ timeOff }) => !timeOff),
-        ({ stage }) => !loading.includes(stage),
+        ({ stage }) => !LOADING_STAGES.includes(stage),
       ),
   );
   const straddled = timeOffOf(state.changes)
@@ -150,7 +150,9 @@ export function outlineSeason(planning: Planning): OutlineWeek[] {
     }
     for (const day of week) {
       Object.assign(day, { phase: entry.phase, turn });
-      if (entry.isRecovery && day.stage === 'loading') day.stage = 'recovery';
+      if (!entry.isRecovery || !LOADING_STAGES.includes(day.stage)) continue;
+      if (day.stage === 'basics' && day.ceiling === 'none') day.ceiling = 'not_hard';
+      day.stage = 'recovery';
     }
     // A plan that begins on a Sunday has not yet had a loading week.
     const counts = week.length > 1 || plusDays(monday, 6) !== plan.start;

@@ -14,6 +14,8 @@ const FIRST_TEST = { notBeforeDays: 7, byWeek: 5 };
 /** A test that is brought forward leaves the coming week alone. */
 const NOTICE_DAYS = 8;
 const FULL_TEST_MINUTES = 40;
+/** Where a test can only follow the long ride, that ride gives way. */
+const EVE_MINUTES = 60;
 
 /** An FTP that the rider accepted from their rides counts as a test. */
 function lastTestedOn({ state, fixed }: Planning): LocalDate | null {
@@ -85,6 +87,9 @@ export function placeTests(planning: Planning): void {
     );
     if (!day?.slot) return;
     day.slot = { ...day.slot, family: 'test', isKey: true, mayBeHard: true };
+    const eve = days[day.index - 1];
+    if (eve.slot?.family === 'long_ride')
+      eve.slot = { ...eve.slot, family: 'endurance', minutes: EVE_MINUTES, isKey: false };
     last = day.date;
   }
 }

@@ -8,7 +8,7 @@ import { checkLoad } from '../plan/safety';
 import type { PrescribedWorkout } from '../plan/workout';
 import type { Day, Planning, Stage } from './days';
 import { ease, type Excess, LESS_TIME, LESS_WORK, LIGHT_WEEK, spanOf, TAPER } from './ease';
-import { TAPER_DAYS } from './outline';
+import { LOADING_STAGES, TAPER_DAYS } from './outline';
 
 /** Loading weeks stay this far inside the limits, so that an ordinary ride's extra load changes nothing. */
 const MARGIN = { rampShare: 0.9, tsb: 1.5 };
@@ -49,14 +49,19 @@ function weeksBefore({ days }: Planning, { index }: Day): Day[][] {
   return chunk(days.slice(0, index - (index % 7)), 7);
 }
 
+/** A weekly race is part of a usual week, but the easy days around a bigger event are not. */
+function isEasedForEvent({ ceiling }: Day, place: number, week: Day[]): boolean {
+  return ceiling === 'easy' && week[(place + 1) % 7].event?.priority !== 'C';
+}
+
 /** The mean TSS of the whole loading weeks that have just ended. */
 function loadingTss(planning: Planning, first: Day): number {
   const isLoading = ({ stage, date, timeOff }: Day): boolean =>
-    (stage === 'loading' || stage === 'basics') && date >= planning.state.plan.start && !timeOff;
+    LOADING_STAGES.includes(stage) && date >= planning.state.plan.start && !timeOff;
   const weeks = weeksBefore(planning, first).slice(-3);
   const block = weeks
     .slice(weeks.findLastIndex((week) => !week.some(isLoading)) + 1)
-    .filter((week) => week.every(isLoading));
+    .filter((week) => week.every(isLoading) && !week.some(isEasedForEvent));
   return block.length > 0 ? mean(block.map(tssOf)) : weekTssFor(planning.days[first.index - 1].ctl, 0);
 }
 
@@ -79,6 +84,7 @@ function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean
   return [
     () => isNew && tssOf(days) > mostTss && excess(days, LESS_TIME),
     () =>
+      share === 1 &&
       persona.mostHardShare < 1 &&
       hardSec() > (persona.mostHardShare + 0.02) * secOf(days) &&
       excess(days, LESS_WORK),
