@@ -7,7 +7,7 @@ import { ONE_ROW } from '../db/subquery';
 import { eventPart, finishEventPart } from '../events/today-part';
 import type { Handlers } from '../http/handler';
 import { finishPlanPart, planPart } from '../plans/today-part';
-import { reconnectPart } from '../sources/today-part';
+import { missingFromPart, reconnectPart } from '../sources/today-part';
 import { finishTrainingPart, trainingPart } from './training-part';
 
 /** The app's most frequent call, so all of it is one prepared statement. */
@@ -19,6 +19,7 @@ export const todayStatement = oncePerDatabase((db) => {
       ...trainingPart(riderId, today),
       ...eventPart(riderId, today),
       reconnect: reconnectPart(riderId),
+      missingFrom: missingFromPart(riderId),
     })
     .from(ONE_ROW)
     .prepare('today');
@@ -34,6 +35,7 @@ export const todayHandlers: Handlers<typeof todayRoutes> = {
       ...finishEventPart(parts, planned.plan, today),
       ...finishTrainingPart(parts, today),
       reconnect: parts.reconnect,
+      missingFrom: parts.missingFrom,
       subscription,
     };
   },

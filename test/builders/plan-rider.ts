@@ -73,7 +73,7 @@ export function abilityFromWorkouts(state: PlanState): Ability {
     if (!ride || workout.family === 'test' || workout.family === 'group_ride') return [];
     const { workDelivered, feel } = ride;
     const efforts = { effortsPlanned: 4, effortsCompleted: (workDelivered ?? 1) < 0.96 ? 2 : 4 };
-    const score = { ...efforts, workDelivered, effortHr: null, effortTargetPct: null };
+    const score = { ...efforts, workDelivered, effortHr: null, effortTargetPct: null, gaveOut: false };
     return { ...workout, score, feel, timeShare: 1, effortSec: workSec(workout.steps) };
   });
   if (workouts.length === 0) return NO_ABILITY;
