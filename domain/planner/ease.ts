@@ -20,12 +20,12 @@ import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, project, setSession } from './days';
 import { keptMinutes } from './long-ride';
 
-/** The day with the highest rank goes first. Undefined where the step doesn't apply, and a null recipe is a day off. */
+/** The day with the highest rank goes first. Undefined where the step doesn't apply, and a null result is a day off. */
 type Remedy = (
   session: NotedWorkout,
   day: Day,
   planning: Planning,
-) => { recipe: Recipe | null; rank: number } | undefined;
+) => { apply: () => Recipe | null; rank: number } | undefined;
 
 /** Days that hold too much, and what to try on them, the mildest first. */
 export interface Excess {
@@ -53,7 +53,7 @@ function shortenTo(floorOf: (recipe: Recipe, day: Day, planning: Planning) => nu
     const minutes = Math.max(floor, roundMinutes(recipe.minutes - 1, Math.floor));
     const spare =
       (recipe.minutes - floor) / Math.max(1, Math.min(isLight(day) ? 300 : day.minutes, 300) - floor);
-    return { recipe: resized(recipe, minutes), rank: spare + (day.drafted ? 0 : 10) };
+    return { apply: () => resized(recipe, minutes), rank: spare + (day.drafted ? 0 : 10) };
   };
 }
 
@@ -69,22 +69,22 @@ const shortenAny = shortenTo(() => RANGES.dayMinutes.min);
 const cut = shortenTo(() => MINUTES.shortest);
 
 const spin: Remedy = ({ family, recipe }, { index }) =>
-  family === 'endurance' ? { recipe: recoverySpin(recipe), rank: index } : undefined;
+  family === 'endurance' ? { apply: () => recoverySpin(recipe), rank: index } : undefined;
 const dropEasy: Remedy = (session, { minutes }) =>
-  isEasy(session) ? { recipe: null, rank: -minutes } : undefined;
-const drop: Remedy = ({ plannedTss }) => ({ recipe: null, rank: -plannedTss });
+  isEasy(session) ? { apply: () => null, rank: -minutes } : undefined;
+const drop: Remedy = ({ plannedTss }) => ({ apply: () => null, rank: -plannedTss });
 
 const lighten: Remedy = (session, { date }, { prescribed, limits, calibration }) => {
   if (!isIntervalFamily(session.family) || !isHard(session)) return undefined;
   const recipe = lightened(session.recipe, LIGHTER, { limits, factor: calibration.factor });
   const isLighter =
     recipe.family !== session.family || prescribed(recipe, date).difficulty < session.difficulty;
-  return isLighter ? { recipe, rank: cappedHardSec(session) } : undefined;
+  return isLighter ? { apply: () => recipe, rank: cappedHardSec(session) } : undefined;
 };
 const makeEasy: Remedy = (session, { index, slot }) => {
   const hasEfforts = session.steps.some(({ role }) => role === 'effort');
   return hasEfforts
-    ? { recipe: withoutEfforts(session.recipe), rank: index - (slot?.isKey ? 100 : 0) }
+    ? { apply: () => withoutEfforts(session.recipe), rank: index - (slot?.isKey ? 100 : 0) }
     : undefined;
 };
 const makeHardEasy: Remedy = (session, ...rest) => (isHard(session) ? makeEasy(session, ...rest) : undefined);
@@ -127,13 +127,10 @@ export function spanOf(window: Day[]): [number, number] {
 function relieve(planning: Planning, editable: Day[], { from, to, remedies, violation }: Excess): boolean {
   const days = editable.filter(({ date }) => from <= date && date <= to);
   for (const remedy of remedies) {
-    const steps = days.flatMap((day) => {
-      const step = day.session && remedy(day.session, day, planning);
-      return step ? { day, ...step } : [];
-    });
-    const best = maxBy(steps, ({ rank }) => rank);
-    if (!best) continue;
-    setSession(planning, best.day, best.recipe);
+    const options = days.map((day) => ({ day, step: day.session && remedy(day.session, day, planning) }));
+    const best = maxBy(options, ({ step }) => step?.rank ?? -Infinity);
+    if (!best?.step) continue;
+    setSession(planning, best.day, best.step.apply());
     if (violation) best.day.easedFor.push(violation);
     return true;
   }

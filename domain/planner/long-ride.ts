@@ -26,10 +26,11 @@ function neededMinutes({ goal, goalEvent, limits }: Planning): number {
 
 /** What a long ride keeps until the week's other rides are short: what the goal needs, or the last one's length. */
 export function keptMinutes(planning: Planning, { index }: Day): number {
+  const isLong = ({ family }: Pick<Recipe, 'family'>): boolean => family === 'long_ride';
   const last = planning.days
     .slice(Math.max(0, index - 15), index)
-    .flatMap(({ workouts }) => workouts)
-    .findLast(({ family }) => family === 'long_ride');
+    .findLast(({ workouts }) => workouts.some(isLong))
+    ?.workouts.find(isLong);
   return Math.max(neededMinutes(planning), (last?.plannedSec ?? 0) / 60);
 }
 
