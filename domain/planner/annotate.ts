@@ -65,7 +65,7 @@ export function annotate(planning: Planning): PlanWorkout[] {
     const any = (parts: string[]): string => unheard(parts, turn, isHeard) ?? parts[turn % parts.length];
     const before = workout.family === 'test' ? undefined : lastIn[workout.zone];
     const last = before && day.index - before.index <= CITED_DAYS ? before.workout : undefined;
-    const occasion = workout.purpose && occasionOf(day, workout);
+    const occasion = workout.purpose && !workout.makeUpFor && occasionOf(day, workout);
     const aside =
       day.stage === 'basics'
         ? unheard(BASICS, 0, isHeard)
@@ -76,7 +76,7 @@ export function annotate(planning: Planning): PlanWorkout[] {
       ? [modelNote]
       : ([
           any(persona.notes[topicOf(workout)]),
-          last && any(persona.occasions[comparison(planning, last, workout)]),
+          last && last.title !== workout.title && any(persona.occasions[comparison(planning, last, workout)]),
           aside,
         ].filter((part) => !!part) as string[]);
     return Object.assign(workout, {

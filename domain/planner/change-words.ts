@@ -249,8 +249,10 @@ export function changeWords({ cause, words, makeUp }: WordedChange, today: Local
       'No day in the week after it can safely take it, so the next workout of its kind picks up where you left off.';
     return { ...worded, cause: `${worded.cause} ${instead}` };
   }
-  if (cause.kind === 'missed') return { ...worded, title: `${cause.title} moved to ${day(makeUp)}` };
-  return { ...worded, cause: `${worded.cause} It is a key workout, so it moves to ${day(makeUp)}.` };
+  // A weekday alone would name the very day that it was lost on.
+  const makeUpDay = 'date' in cause && makeUp === plusDays(cause.date, 7) ? dayName(makeUp) : day(makeUp);
+  if (cause.kind === 'missed') return { ...worded, title: `${cause.title} moved to ${makeUpDay}` };
+  return { ...worded, cause: `${worded.cause} It is a key workout, so it moves to ${makeUpDay}.` };
 }
 
 function summaryLine({ title, sec }: DaySummary): string {

@@ -8,7 +8,7 @@ import { cappedHardSec } from '../plan/intensity';
 import { firstDifficulty } from '../plan/level-limits';
 import { FAMILY_ZONES, type Recipe, type TrainingZone } from '../plan/workout';
 import { EASY_VARIANTS, TEST_WITH_SPRINTS } from '../workouts/build';
-import { chooseSet } from '../workouts/choose-set';
+import { chooseSet, mostDifficulty } from '../workouts/choose-set';
 import { type IntervalFamily, isIntervalFamily } from '../workouts/interval-families';
 import type { NotedWorkout } from '../workouts/notes';
 import { recoverySpin } from '../workouts/refit';
@@ -69,19 +69,14 @@ export function startingProgression(planning: Planning, { zones, bestPct }: Abil
 }
 
 /** Mirrors what the rider model will make of the workout once it has been ridden as planned. */
-export function after(
-  progression: Progression,
-  { index }: Day,
-  workout: NotedWorkout,
-  isEased: boolean,
-): Progression {
+export function after(progression: Progression, { index }: Day, workout: NotedWorkout): Progression {
   const { zone, difficulty, family, recipe } = workout;
   const { next, hardest, reachMinutes, carbsG, recent } = progression;
   if (family === 'test' || family === 'group_ride') return progression;
   const grown = Math.max(recipe.minutes * USUAL_STEP, recipe.minutes + MINUTES.reachStep);
   return {
     ...progression,
-    next: { ...next, [zone]: Math.max(next[zone], isEased ? difficulty : difficulty * USUAL_STEP) },
+    next: { ...next, [zone]: Math.max(next[zone], difficulty * USUAL_STEP) },
     hardest: { ...hardest, [zone]: Math.max(hardest[zone] ?? 0, difficulty) },
     reachMinutes: Math.max(reachMinutes, grown),
     carbsG: recipe.carbsG ?? carbsG,
@@ -99,9 +94,13 @@ export function shareOf({ state }: Planning, { stage, phase, date }: Day): numbe
 
 /** The difficulty that a day calls for, if it is for intervals. */
 export function askedOf(planning: Planning, day: Day, { next }: Progression): number | undefined {
-  const family = day.slot?.family;
+  const { family, minutes = 0 } = day.slot ?? {};
   if (!family || family === 'openers' || !isIntervalFamily(family)) return undefined;
-  return next[FAMILY_ZONES[family]] * shareOf(planning, day);
+  const [full, share] = [next[FAMILY_ZONES[family]], shareOf(planning, day)];
+  // A rider may be ready for more than their day or level allows, and a light day must still be lighter than that.
+  return share === 1
+    ? full
+    : share * Math.min(full, mostDifficulty({ family, minutes, limits: planning.limits }));
 }
 
 function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: Progression): number {

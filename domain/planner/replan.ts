@@ -40,12 +40,12 @@ function windowsOf({ days, todayIndex, state }: Planning): Day[][] {
   );
 }
 
-function afterDay(planning: Planning, before: Progression, day: Day): Progression {
+function afterDay(before: Progression, day: Day): Progression {
   const own = day.fixed.filter(({ status }) => status === 'planned');
-  const progression = own.reduce((next, workout) => after(next, day, workout, workout.isEased), before);
-  return day.session
-    ? after(progression, day, day.session, day.makesUp?.isEased ?? shareOf(planning, day) < 1)
-    : progression;
+  return [...own, ...(day.session ? [day.session] : [])].reduce(
+    (next, each) => after(next, day, each),
+    before,
+  );
 }
 
 /** Takes what was written for the day, or else writes it. A new level changes a workout's efforts, not its length. */
@@ -82,7 +82,7 @@ export function replan(state: Replanning, ability: Ability): Replanned {
       day.isHard = state.ridden.get(day.date)?.isHard;
       // The long ride grows from week to week, not within one.
       fillSlot(planning, draft, day, { ...before, reachMinutes: progression.reachMinutes });
-      return afterDay(planning, before, day);
+      return afterDay(before, day);
     }, progression);
     fitVolume(planning, window);
     placeMakeUps(planning, window, owed, draft);
@@ -93,7 +93,7 @@ export function replan(state: Replanning, ability: Ability): Replanned {
     );
     for (const day of window) {
       day.asked = askedOf(planning, day, progression);
-      progression = afterDay(planning, progression, day);
+      progression = afterDay(progression, day);
     }
   }
 

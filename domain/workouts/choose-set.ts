@@ -167,6 +167,11 @@ export function chooseSet(request: IntervalRequest): Recipe | undefined {
   return best && recipeOf(request, best);
 }
 
+/** The difficulty of the hardest set that fits. */
+export function mostDifficulty(request: Omit<IntervalRequest, 'difficulty'>): number {
+  return fittingSets({ ...request, difficulty: 0 }).at(-1)?.difficulty ?? Infinity;
+}
+
 /** Every set that fits, the best first. */
 export function rankSets(request: IntervalRequest): Recipe[] {
   const fitting = fittingSets(request);

@@ -48,7 +48,7 @@ const PLACEHOLDERS: Record<string, (workout: PrescribedWorkout) => string> = {
     const { cadence } = steps.findLast((step) => step.role === 'effort' && step.cadence) ?? {};
     return cadence ? `${cadence.low}–${cadence.high} rpm` : 'a cadence that suits you';
   },
-  '{work}': ({ steps }) => `${Number((workSec(steps) / 60).toFixed(2))} min`,
+  '{work}': ({ steps }) => `${Number((workSec(steps) / 60).toFixed(2))} min`.replace('.5 ', '½ '),
   '{load}': ({ plannedTss }) => `${plannedTss} TSS`,
   '{result}': testResultText,
 };
@@ -77,10 +77,9 @@ export function unheard(
 }
 
 /** `parts` are a topic's note and any others. `last` is the title of the workout before it in its zone. */
-export function renderNote([main, ...others]: string[], workout: NotedWorkout, last = ''): string {
+export function renderNote(parts: string[], workout: NotedWorkout, last = ''): string {
   const carbsG = carbsOf(workout);
-  const fed = carbsG > 0 ? main.replace(/[.!]?$/, `; eat about ${carbsG} g of carbohydrate an hour.`) : main;
-  return [fed, ...others]
+  return [...parts, ...(carbsG > 0 ? [`Eat about ${carbsG} g of carbohydrate an hour.`] : [])]
     .join(' ')
     .replace(/\{\w+\}/g, (name) => (name === '{last}' ? last : (PLACEHOLDERS[name]?.(workout) ?? name)));
 }

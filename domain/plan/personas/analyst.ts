@@ -147,13 +147,9 @@ export const ANALYST: Persona = {
       'It holds the level of {last}.',
       'The load is much that of {last}.',
     ],
-    down: [
-      'It is lighter than {last}, on purpose.',
-      'It asks less than {last}.',
-      'I have set it below {last}.',
-    ],
+    down: ['It is lighter than {last}.', 'It asks less than {last}.', 'I have set it below {last}.'],
     felt_easy: ['You had plenty left after {last}, so I have moved you on.'],
-    struggled: ['{last} was at your limit, so this one asks no more.'],
+    struggled: ['{last} was near your limit, and I have sized this one with that in mind.'],
     base: [
       'Base work now sets how much you can handle later.',
       'Load rises slowly in base, so that tendons keep up with lungs.',

@@ -128,11 +128,11 @@ export const PURIST: Persona = {
     ],
   },
   occasions: {
-    up: ['One step on from {last}.', 'More than {last}. Not much more.', 'After {last}, this.'],
+    up: ['One step on from {last}.', 'More than {last}. Not much more.', 'It builds on {last}.'],
     same: ['The same weight as {last}.', 'No harder than {last}. Do it well.', 'We stay level with {last}.'],
-    down: ['Less than {last}, by design.', 'Lighter than {last}.', 'A step back from {last}.'],
+    down: ['Less work than {last}.', 'Lighter than {last}.', 'A step back from {last}.'],
     felt_easy: ['{last} did not trouble you. So we move on.'],
-    struggled: ['{last} took all you had. We add nothing.'],
+    struggled: ['{last} cost you dearly. This one allows for that.'],
     base: [
       'Base takes patience.',
       'It is early. There is no hurry.',

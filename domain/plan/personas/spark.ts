@@ -144,8 +144,8 @@ export const SPARK: Persona = {
       'A gentler one than {last}, so enjoy it.',
       'Less to do than in {last}!',
     ],
-    felt_easy: ['You made {last} look easy, so here is a bigger step!'],
-    struggled: ['{last} was a tough day, so this one asks no more of you.'],
+    felt_easy: ['You had some to spare after {last}, so here is a bigger step!'],
+    struggled: ['{last} was a tough day, so this one stays within reach.'],
     base: [
       "You're laying the foundation for everything ahead.",
       'One ride at a time: that is how a base gets built.',
