@@ -32,7 +32,7 @@ const todaySchema = z.object({
   detectedFtp: detectedFtpSchema.nullable(),
   celebrations: z.array(celebrationSchema),
   reconnect: z.array(providerField).describe('Sources whose link has expired or was revoked.'),
-  missingFrom: z.array(providerField).describe("Sources with rides that couldn't be fetched."),
+  missingFrom: z.array(providerField).default([]).describe("Sources with rides that couldn't be fetched."),
   ...todayAbilityShape,
   ...todayEventsShape,
   subscription: subscriptionSchema,

@@ -50,7 +50,6 @@ function upgradeToday({ plan, workouts, nextWorkout, ...rest }: Today): object {
     latestChange: null,
     legs: null,
     offers: [],
-    missingFrom: [],
     events: [],
     nextBlock: null,
     plan: upgradeHead(plan),
