@@ -1,4 +1,4 @@
-import type { Interval, PrescribedWorkout } from '@/domain/plan/workout';
+import type { PrescribedWorkout } from '@/domain/plan/workout';
 import { deviceBlocks, deviceStepCount } from '@/domain/player/device-blocks';
 import { pacingOf } from '@/domain/player/pacing';
 
@@ -23,9 +23,4 @@ export function formatRefusal(workout: Contents, format: WorkoutFileFormat): str
   return fits
     ? null
     : 'ERG and MRC files fix the watts throughout, and this workout has parts that you pace yourself.';
-}
-
-/** Only FIT can carry a heart-rate target. */
-export function fileFormatsFor(intervals: readonly Pick<Interval, 'basis'>[]): readonly WorkoutFileFormat[] {
-  return intervals.some(({ basis }) => basis === 'hr') ? ['fit'] : WORKOUT_FILE_FORMATS;
 }

@@ -5,7 +5,10 @@ import { addMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 
 import { apiCaller, type Send } from '@/bench/api-caller';
+import type { Recipe } from '@/domain/plan/workout';
+import { idOf } from '@/domain/workouts/library';
 import { rides } from '@/server/db/schema/rides';
+import { intervalRecipe } from '@/test/builders/player';
 
 import { chromiumPath } from './support/browser';
 import type { DevSite } from './support/dev-site';
@@ -21,12 +24,12 @@ const TAKE_CONTROL = ['00', '07'];
 const LET_GO = '11000000002833';
 
 /** Swaps today's workout for an hour from the library. */
-async function planToday({ url }: DevSite, { email, password }: Rider, alternativeId: string) {
+async function planToday({ url }: DevSite, { email, password }: Rider, recipe: Recipe) {
   const send: Send = (path, request) => fetch(url + path, request);
   const { token } = await apiCaller(send)('logIn', { body: { email, password } });
   const call = apiCaller(send, token);
   const [{ id }] = (await call('getToday')).workouts;
-  await call('swapWorkout', { params: { id }, body: { actionId: id, alternativeId } });
+  await call('swapWorkout', { params: { id }, body: { actionId: id, alternativeId: idOf(recipe) } });
   return call('getWorkout', { params: { id } });
 }
 
@@ -47,7 +50,7 @@ test('Web Bluetooth drives a trainer through each step and a disconnection, and 
   site,
 }) => {
   const trainer = await emulateTrainer(browser, page);
-  const workout = await planToday(site, rider, 'sprints:60:0:2:30:180');
+  const workout = await planToday(site, rider, intervalRecipe('sprints', 2, 30));
   const [first, ...later] = workout.intervals.map(({ targetLowPct, targetHighPct }, index) => {
     const watts = Math.round((250 * (targetLowPct + targetHighPct)) / 200);
     return workout.steps[index].allOutSec
@@ -94,7 +97,7 @@ test('an hour on the simulated trainer, killed halfway and offline, resumes, arr
   rider,
   site,
 }) => {
-  const workout = await planToday(site, rider, 'over_unders:60:0:3:540:95');
+  const workout = await planToday(site, rider, intervalRecipe('over_unders', 3, 540));
   expect(workout.plannedSec).toBe(3600);
   await app.signIn(rider);
   await page.goto('/?speed=250');

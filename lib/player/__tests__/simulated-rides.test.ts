@@ -6,6 +6,7 @@ import { createSimulatedBluetooth } from '@/dev/sensors/simulated-bluetooth';
 import type { Recipe } from '@/domain/plan/workout';
 import { build } from '@/domain/workouts/build';
 import { createSensors } from '@/lib/sensors/sensors';
+import { intervalRecipe } from '@/test/builders/player';
 import { recordingOf } from '@/test/builders/recording';
 import { cleaned, scored } from '@/test/builders/scoring';
 import { aWorkout } from '@/test/builders/training';
@@ -15,16 +16,8 @@ import { readSamples } from '../kept-samples';
 import { openPlayer } from '../open-player';
 import { createRideRunner } from '../ride-runner';
 
-const SPRINTS: Recipe = {
-  family: 'sprints',
-  minutes: 40,
-  set: { repeats: 4, effortSec: 30, restSec: 270, pct: 180 },
-};
-const ON_OFFS: Recipe = {
-  family: 'vo2_short',
-  minutes: 40,
-  set: { repeats: 2, effortSec: 240, restSec: 300, pct: 120 },
-};
+const SPRINTS = intervalRecipe('sprints', 4, 30, 40);
+const ON_OFFS = intervalRecipe('vo2_short', 2, 240, 40);
 
 async function ride(recipe: Recipe, trainer: Switches['trainer']) {
   jest.useFakeTimers();

@@ -2,7 +2,9 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { plusDays } from '@/domain/calendar';
 import { absoluteTarget } from '@/domain/plan/targets';
+import { idOf } from '@/domain/workouts/library';
 import { connections } from '@/server/db/schema/sources';
+import { intervalRecipe } from '@/test/builders/player';
 import { type LinkedRider, type SourceServer, startSourceServer } from '@/test/server/sources';
 
 import { syncCalendar } from '../calendar/sync-calendar';
@@ -76,7 +78,7 @@ describe.each(['garmin', 'wahoo'] as const)("%s's calendar", (provider) => {
     const [{ id }] = await weekAhead(rider);
     await rider.call('swapWorkout', {
       params: { id },
-      body: { actionId: id, alternativeId: 'sprints:60:0:5:30:180' },
+      body: { actionId: id, alternativeId: idOf(intervalRecipe('sprints', 5, 30)) },
     });
     await server.drain();
     const openRepeat = {

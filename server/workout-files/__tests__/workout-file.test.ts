@@ -8,7 +8,7 @@ import { shownInterval } from '@/domain/plan/targets';
 import { type Calibration, type Part, stepsOf, WORKOUT_FAMILIES } from '@/domain/plan/workout';
 import { build } from '@/domain/workouts/build';
 import { INTERVAL_FAMILIES, isIntervalFamily, variantsOf } from '@/domain/workouts/interval-families';
-import { SPRINT, stepAt } from '@/test/builders/player';
+import { intervalRecipe, SPRINT, stepAt } from '@/test/builders/player';
 
 import type { ExportedWorkout } from '../exported-workout';
 import { workoutFile } from '../workout-file';
@@ -211,16 +211,13 @@ describe('workoutFile', () => {
   it.each(WORKOUT_FAMILIES.filter(isIntervalFamily))(
     'fits the longest %s workouts into a FIT file',
     (family) => {
-      const { repeats, effortSecs, restSec, pcts } = INTERVAL_FAMILIES[family];
+      const { repeats, effortSecs } = INTERVAL_FAMILIES[family];
       for (const effortSec of effortSecs) {
         for (let variant = 0; variant < variantsOf(family); variant++) {
-          const set = {
-            repeats: repeats[1],
-            effortSec,
-            restSec: restSec(effortSec),
-            pct: pcts(effortSec)[0],
-          };
-          const { title, structure } = build({ family, minutes: 360, variant, set });
+          const { title, structure } = build({
+            ...intervalRecipe(family, repeats[1], effortSec, 360),
+            variant,
+          });
           expect(formatRefusal(exported(title, {}, structure), 'fit')).toBeNull();
         }
       }
