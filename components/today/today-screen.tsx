@@ -17,7 +17,7 @@ import { DayCards } from './sections/day-cards';
 import { FitnessCard } from './sections/fitness-card';
 import { LatestChange } from './sections/latest-change';
 import { LatestRide } from './sections/latest-ride';
-import { ReconnectNotice } from './sections/reconnect-notice';
+import { LinkNotice } from './sections/link-notice';
 import { useTodayScreen } from './use-today-screen';
 
 export function TodayScreen(): ReactNode {
@@ -37,7 +37,7 @@ export function TodayScreen(): ReactNode {
       <QueryView query={query} skeleton={[380, 62, 104, 86]}>
         {(today) => (
           <>
-            {today.reconnect.length > 0 && <ReconnectNotice providers={today.reconnect} />}
+            <LinkNotice today={today} />
             <DayCards today={today} agenda={agenda} onOpen={setRequest} />
             <ResumeRide />
             <LegsCard today={today} agenda={agenda} />

@@ -192,6 +192,7 @@ export function aToday(changes: Partial<Today> = {}): Today {
     detectedFtp: null,
     celebrations: [],
     reconnect: [],
+    missingFrom: [],
     events: [aGoalEvent()],
     nextBlock: null,
     subscription: aSubscription(),

@@ -119,6 +119,14 @@ describe('what Today shows', () => {
     ]);
   });
 
+  test('rides that a source holds back lead to the list of them', async () => {
+    const { getPathname } = await openToday({ missingFrom: ['garmin'] });
+    await see('Rides are missing from Garmin');
+    await press('See which');
+
+    expect(getPathname()).toBe('/connect');
+  });
+
   test('tired legs bring the offer of an easier workout, in the same card', async () => {
     const { backend } = await renderApp('/');
     await see('How are your legs?');
