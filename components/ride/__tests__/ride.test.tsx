@@ -61,7 +61,7 @@ it('says that a load is an estimate, and where and at what cadence the ride was'
   await openRide(
     aRide({ np: null, avgHr: null, feel: 2, tss: 51.84, tssBasis: 'feel', working, isIndoor: true }),
   );
-  await see('Estimated', /about 52 TSS/, /felt moderate counts as an intensity of 0.72/, 'Indoors', '88 rpm');
+  await see('Estimated', '52 TSS', /felt moderate counts as an intensity of 0.72/, 'Indoors', '88 rpm');
 });
 
 it('keeps a note through a slip of the finger and a failed save, and sends only what changed', async () => {

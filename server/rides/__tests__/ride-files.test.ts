@@ -317,3 +317,17 @@ test("an import's list says when its ride has been deleted", async () => {
     { name: 'ride.fit', outcome: 'added', isDeleted: true },
   ]);
 });
+
+test('a 3-second recording and a ZIP with no ride are each refused by name, beside a ride', async () => {
+  const rider = await riderInTraining(server);
+  const files = await rider.upload({
+    'blip.fit': fitActivity(pointsOf([{ sec: 3, power: 200 }], RIDE_START - 86_400)),
+    'notes.zip': await zipFile({ 'notes.md': 'Inner tubes' }),
+    'ride.fit': fitActivity(pointsOf([{ sec: 60 }])),
+  });
+  expect(files).toMatchObject([
+    { name: 'blip.fit', reason: expect.stringContaining('under 10 seconds') },
+    { name: 'notes.zip', reason: expect.stringContaining('holds no FIT') },
+    { name: 'ride.fit', outcome: 'added' },
+  ]);
+});
