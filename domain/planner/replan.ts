@@ -17,7 +17,7 @@ import { layOutWeeks } from './layout';
 import { owedWorkouts, placeMakeUps } from './make-ups';
 import { proposals } from './offers';
 import { outlineSeason, TAPER_DAYS } from './outline';
-import { after, askedOf, freshRecipe, type Progression, shareOf, startingProgression } from './progression';
+import { after, askedOf, freshRecipe, type Progression, startingProgression } from './progression';
 import type { Outlook, PlanState, Replanning } from './state';
 import { placeTests } from './test-days';
 import { hoursAdvice, tradeOffsOf } from './trade-offs';
