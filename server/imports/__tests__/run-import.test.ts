@@ -107,7 +107,7 @@ it('reads a file that a worker died holding only if it is too small to have been
   const { db } = server.ctx;
   const rider = await server.onboard();
   const params = await upload(rider, {
-    'large.gpx.gz': gzipSync(gpxFile(daysAgo(1)) + ' '.repeat(5_000_000)),
+    'large.gpx.gz': gzipSync(gpxFile(daysAgo(1, 6 * 3600))),
     'small.fit': fitActivity(daysAgo(2)),
   });
   await holdFiles(db, await nextFiles(db, params.id));
