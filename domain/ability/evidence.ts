@@ -29,8 +29,6 @@ export const SCORE_FIGURES = [
   'effortTargetPct',
   'gaveOut',
 ] as const;
-type Figures = Pick<ExecutionScore, (typeof SCORE_FIGURES)[number]>;
-
 export const WITHOUT_DIFFICULTY: WorkoutFamily[] = ['test', 'group_ride'];
 
 /** A workout that is done, and has a difficulty. */
@@ -47,8 +45,8 @@ export interface WorkoutEvidence {
   calibration: Calibration;
   /** Ridden over planned time. */
   timeShare: number;
-  /** Null when no sensor could judge it. Older scores lack `gaveOut`. */
-  score: (Omit<Figures, 'gaveOut'> & Partial<Figures>) | null;
+  /** Null when no sensor could judge it. */
+  score: Pick<ExecutionScore, (typeof SCORE_FIGURES)[number]> | null;
   /** From 1, easy, to 5, all out. */
   feel: number | null;
 }

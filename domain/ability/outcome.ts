@@ -8,6 +8,8 @@ export const RIDE_ROLES = ['sets_next', 'superseded', 'easy', 'other'] as const;
 const HARD = 3;
 export const VERY_HARD = 4;
 const ALL_OUT = 5;
+/** Of a workout's time. */
+const WELL_PAST_PLAN = 1.15;
 
 /** What a workout's difficulty is multiplied by for the next, for each feel from easy to all out. */
 const STEPS: Record<Outcome, number[]> = {
@@ -50,6 +52,9 @@ export function setsTheNext({ zone, isKey, isEased }: WorkoutEvidence): boolean 
 
 /** The rides whose power was the rider's own choice or their limit, and not an echo of our targets. */
 export function ownRides({ rides, workouts }: Evidence): RideEvidence[] {
-  const failed = new Set(workouts.filter((workout) => outcomeOf(workout) === 'failed').map(({ id }) => id));
-  return rides.filter(({ workoutId }) => !workoutId || failed.has(workoutId));
+  const departed = workouts.filter(
+    (workout) => workout.timeShare >= WELL_PAST_PLAN || outcomeOf(workout) === 'failed',
+  );
+  const ids = new Set(departed.map(({ id }) => id));
+  return rides.filter(({ workoutId }) => !workoutId || ids.has(workoutId));
 }

@@ -2,10 +2,12 @@
 // would compound without end, so one waits while the evidence is against it, and says why.
 import { sortBy } from 'es-toolkit';
 
+import { VERY_HARD } from '../ability/outcome';
 import { daysBetween, mondayOf, plusDays } from '../calendar';
-import type { Cause, CauseOf, HeldBecause } from '../plan/changes';
+import { type Cause, type CauseOf, type Change, type HeldBecause, inForce } from '../plan/changes';
 import { isHard } from '../plan/intensity';
 import { LEAST_W_PRIME, lowestWPrime } from '../plan/safety';
+import type { Thresholds } from '../rider';
 import { calibrationOn, FACTOR_RANGE, scaledFactor } from './factor';
 import { TAPER_DAYS } from './outline';
 import { type MatchedRide, type PlanState, type PlanWorkout, rideOf } from './state';
@@ -17,8 +19,7 @@ const SCORE = { low: 60, high: 90 };
 /** The full raise, then the smaller ones to try where that would go too far. */
 const RAISES = [1.03, 1.02, 1.01];
 const FULL_DELIVERY = 0.98;
-const VERY_HARD = 4;
-export const TEST = { countsForDays: 56, mostOver: 1.03 };
+const TEST = { countsForDays: 56, mostOver: 1.03 };
 const UNTESTED_CEILING = RAISES[0] ** 2;
 /** Copies of one ride, from two sources, start within this of each other. */
 const SAME_START_MS = 15 * 60_000;
@@ -57,10 +58,10 @@ function contradiction(state: PlanState, workouts: PlanWorkout[]): Held | undefi
       daysBetween(workout.date, state.today) < SCORE_DAYS,
   );
   if (!latest) return undefined;
-  const { workDelivered, feel } = rideOf(state, latest) ?? {};
+  const { workDelivered, gaveOut, feel } = rideOf(state, latest) ?? {};
   const held = (because: HeldBecause): Held => ({ because, title: latest.title });
   if (latest.status === 'missed') return held('missed');
-  if ((workDelivered ?? 1) < FULL_DELIVERY) return held('fell_short');
+  if ((workDelivered ?? 1) < FULL_DELIVERY || (gaveOut && !feel)) return held('fell_short');
   return (feel ?? 0) >= VERY_HARD ? held('very_hard') : undefined;
 }
 
@@ -71,18 +72,35 @@ function isTapering({ plan, today }: PlanState): boolean {
   );
 }
 
+/** The factor that would put targets on a recent test's result, or on a lower threshold that rides have led to. */
+function measuredFactor({ rides, changes, thresholds, today }: PlanState): number | undefined {
+  const byPower = thresholds.ftpW !== null;
+  const valueOf = ({ ftpW, thresholdHr }: Thresholds): number => Number(byPower ? ftpW : thresholdHr);
+  const tests = rides.map(({ date, testedFtpW, testedHr }) => ({
+    date,
+    value: byPower ? testedFtpW : testedHr,
+  }));
+  const lowerings = inForce(changes, 'thresholds')
+    .filter(({ cause }) => cause.source === 'rides' && valueOf(cause.after) < valueOf(cause.before))
+    .map(({ madeOn, cause }) => ({ date: madeOn, value: valueOf(cause.after) }));
+  const latest = sortBy([...tests, ...lowerings], ['date']).findLast(
+    ({ date, value }) => value && daysBetween(date, today) <= TEST.countsForDays,
+  );
+  if (!latest?.value) return undefined;
+  const ratio = latest.value / valueOf(thresholds);
+  // A heart-rate target moves half as far as the effort behind it.
+  return byPower ? ratio : 2 * ratio - 1;
+}
+
 /** The ratio of the raise that can be given, or why none can. */
 function raiseOf(state: PlanState, workouts: PlanWorkout[], factor: number): number | Held {
-  const { today, thresholds } = state;
+  const { today } = state;
   const contradicted = contradiction(state, workouts);
   if (isTapering(state)) return { because: 'taper', title: null };
   if (contradicted) return contradicted;
 
-  const test = sortBy(state.rides, ['startMs']).findLast(
-    ({ testedFtpW, date }) => testedFtpW && daysBetween(date, today) <= TEST.countsForDays,
-  );
-  const tested = test?.testedFtpW && thresholds.ftpW && (TEST.mostOver * test.testedFtpW) / thresholds.ftpW;
-  const ceiling = Math.min(FACTOR_RANGE.max, tested || UNTESTED_CEILING);
+  const tested = measuredFactor(state);
+  const ceiling = Math.min(FACTOR_RANGE.max, tested ? TEST.mostOver * tested : UNTESTED_CEILING);
   const allowed = RAISES.filter((ratio) => factor * ratio <= ceiling + 1e-4);
   if (allowed.length === 0) return { because: tested ? 'tested' : 'untested', title: null };
 
@@ -90,6 +108,14 @@ function raiseOf(state: PlanState, workouts: PlanWorkout[], factor: number): num
   const canBeRidden = (ratio: number): boolean =>
     coming.every(({ steps }) => lowestWPrime(steps, factor * ratio) >= LEAST_W_PRIME);
   return allowed.find(canBeRidden) ?? { because: 'unrideable', title: null };
+}
+
+/** A ride brings its raise before it can be rated. This is today's raise, if a rating has since spoken against it. */
+export function hastyRaise(state: PlanState, workouts: PlanWorkout[]): Change | undefined {
+  const latest = inForce(state.changes, 'targets', 'thresholds').at(-1);
+  const isTodaysRaise =
+    latest?.madeOn === state.today && latest.cause.kind === 'targets' && latest.cause.ratio > 1;
+  return isTodaysRaise && contradiction(state, workouts)?.because === 'very_hard' ? latest : undefined;
 }
 
 /** What the scores call for, if anything, and the rides whose scores that spends. `workouts` have current statuses. */

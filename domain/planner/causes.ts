@@ -8,7 +8,7 @@ import { estimateFitness } from '../plan/estimates';
 import { planEnd } from '../plan/season';
 import { loadBasisFor } from '../plan/targets';
 import { type Goal, RANGES } from '../rider';
-import { followScores, recentRides } from './adaptation';
+import { followScores, hastyRaise, recentRides, SCORES_TO_ACT } from './adaptation';
 import { fixedWorkouts } from './choices';
 import { measuredFitness, morningFitness } from './fitness';
 import { LONG_BREAK_DAYS } from './outline';
@@ -71,6 +71,14 @@ function noticeProfile(state: Replanning): Replanning {
   return { ...state, plan: { ...plan, assumed } };
 }
 
+/** The raise gives its scores back, so that it waits like any other. */
+function noticeRating(state: Replanning): Replanning {
+  const raise = inForce(state.news, 'rating').length > 0 && hastyRaise(state, fixedWorkouts(state).workouts);
+  if (!raise) return state;
+  const memory = { ...state.memory, spentMs: state.memory.spentMs.slice(0, -SCORES_TO_ACT) };
+  return withCause({ ...state, memory }, { kind: 'undo', changeId: raise.id });
+}
+
 function noticeScores(given: Replanning): Replanning {
   const recent = recentRides(given).map(({ startMs }) => startMs);
   // Scores earned against the old targets say nothing about the new ones.
@@ -101,7 +109,9 @@ export function takeIn(before: PlanState, causes: Cause[]): Replanning {
   const { today, memory, plan } = before;
   const all: Cause[] = memory.plannedOn === today ? causes : [...causes, { kind: 'new_day' }];
   const state = all.reduce<Replanning>(withCause, { ...before, news: [] });
-  return today > plan.end ? state : noticeScores(noticeSilence(noticeHistory(noticeProfile(state))));
+  return today > plan.end
+    ? state
+    : noticeScores(noticeRating(noticeSilence(noticeHistory(noticeProfile(state)))));
 }
 
 function targetOf(goal: Goal): string {

@@ -35,10 +35,13 @@ export interface MatchedRide {
   isHistory: boolean;
   score: number | null;
   workDelivered: number | null;
+  /** At the very end of its last effort. */
+  gaveOut: boolean | null;
   /** From 1, easy, to 5, all out. */
   feel: number | null;
   /** What it showed, if it was a test ridden through. */
   testedFtpW: number | null;
+  testedHr: number | null;
 }
 
 export interface Plan {

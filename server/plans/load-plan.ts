@@ -18,6 +18,7 @@ import {
 import { omit, pick } from 'es-toolkit';
 
 import { datesThrough, earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
+import type { ThresholdKind } from '@/domain/load/thresholds';
 import type { Cause } from '@/domain/plan/changes';
 import { spansAtStake } from '@/domain/planner/change-log';
 import { lookBackFrom } from '@/domain/planner/choices';
@@ -34,6 +35,10 @@ import { ONE_ROW, subquery } from '../db/subquery';
 import type { RiderScope } from '../riders/rider-scope';
 import { workoutTss } from '../workouts/shown-workouts';
 import { isCurrentPlanOf } from './plan-head';
+
+function testedValue(kind: ThresholdKind): SQL<number | null> {
+  return sql`case when ${rides.score} #>> '{testResult,kind}' = ${kind} then ${rides.score} #> '{testResult,value}' end`;
+}
 
 /** An unplanned ride of half an hour makes a hard day from this intensity. By heart rate, the same riding reads higher. */
 const HARD_RIDE = { sec: 1800, intensity: 0.8, hrIntensity: 0.92 };
@@ -135,10 +140,10 @@ const planStatement = oncePerConnection((db) => {
             isHistory: rides.isHistory,
             score: sql<number | null>`${rides.score} -> 'total'`,
             workDelivered: sql<number | null>`${rides.score} -> 'workDelivered'`,
+            gaveOut: sql<boolean | null>`${rides.score} -> 'gaveOut'`,
             feel: rides.feel,
-            testedFtpW: sql<
-              number | null
-            >`jsonb_path_query_first(${rides.score}, '$.testResult ? (@.kind == "ftp").value')`,
+            testedFtpW: testedValue('ftp'),
+            testedHr: testedValue('threshold_hr'),
           })
           .from(workouts)
           .innerJoin(rides, and(eq(rides.plannedWorkoutId, id), isNull(rides.joinedTo)))

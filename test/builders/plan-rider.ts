@@ -182,6 +182,8 @@ export function aPlanRider(setup: Partial<RiderSetup> = {}) {
         workDelivered: 1,
         feel: null,
         testedFtpW: null,
+        testedHr: null,
+        gaveOut: false,
         ...how,
       };
       this.rideFreely(date, ride.tss, false, [...this.state.rides, ride]);

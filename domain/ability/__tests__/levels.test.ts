@@ -95,6 +95,14 @@ describe('a level', () => {
     expect(after({ calibration: { ftpW: 520 }, score: { workDelivered: 0.45 } }).next).toBe(17);
   });
 
+  test('keeps the whole of a long ride that is counted as a shorter workout', () => {
+    const counted = aDoneWorkout(day(0), { zone: 'endurance', difficulty: 120, timeShare: 2.2 });
+    const rides = [aRide(day(0), { tss: 280, workoutId: counted.id })];
+    expect(abilityOf(evidenceOn(day(1), { rides, workouts: [counted] })).zones.endurance?.difficulty).toBe(
+      280,
+    );
+  });
+
   test('comes from any ride that shows more than the first dose, and is left out otherwise', () => {
     const { zones } = abilityOf(
       evidenceOn(day(1), { rides: [aRide(day(0), { tss: 180, bestWatts: curveOf(230, 2400) })] }),

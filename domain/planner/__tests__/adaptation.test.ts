@@ -38,6 +38,7 @@ describe('the target factor', () => {
   test.each([
     ['missed', (workout) => (isHard(workout) ? null : PERFECT()), /but you missed/],
     ['faded', (workout) => ({ score: 95, workDelivered: isHard(workout) ? 0.9 : 1 }), /under their targets/],
+    ['given up at its end', () => ({ score: 99, gaveOut: true }), /under their targets/],
     ['felt very hard', () => ({ score: 100, feel: 4 }), /close to your limit/],
   ])('a raise waits, and says why, while the latest hard workout was %s', (_, how, why) => {
     const rider = aPlanRider();
@@ -73,6 +74,38 @@ describe('the target factor', () => {
     expect(factorOf(rider)).toBe(1);
   });
 
+  test("a rating of very hard takes back that day's raise, which a milder rating gives again", () => {
+    const rider = aPlanRider();
+    rider.train(3, PERFECT);
+    rider.ride(rider.coming()[0], PERFECT());
+    const rate = (feel) =>
+      rider.tell([{ kind: 'rating', feel, rideName: 'Thursday' }], {
+        rides: rider.state.rides.with(-1, { ...rider.state.rides.at(-1), feel }),
+      });
+    const raises = () =>
+      rider
+        .news()
+        .map(({ kind }) => kind)
+        .filter((kind) => ['targets', 'raise_held'].includes(kind));
+    expect([factorOf(rider), raises()]).toEqual([1.03, ['targets']]);
+    rate(4);
+    expect([factorOf(rider), raises()]).toEqual([1, ['raise_held']]);
+    rate(3);
+    expect([factorOf(rider), raises()]).toEqual([1.03, ['targets']]);
+  });
+
+  test('one raise is all that follows a heart-rate test, or an FTP that rides have lowered', () => {
+    const byHeartRate = aPlanRider({ thresholds: { ftpW: null, thresholdHr: 160, maxHr: 185 } });
+    byHeartRate.train(28, ({ family }) => (family === 'test' ? { testedHr: 160 } : {}));
+    byHeartRate.train(14, PERFECT);
+
+    const lowered = aPlanRider();
+    const [before, after] = [lowered.state.thresholds, { ...lowered.state.thresholds, ftpW: 240 }];
+    lowered.tell([{ kind: 'thresholds', before, after, source: 'rides' }], { thresholds: after });
+    lowered.train(14, PERFECT);
+    expect([byHeartRate, lowered].map(factorOf)).toEqual([1.03, 1.03]);
+  });
+
   test('it does not rise in the taper', () => {
     const rider = aPlanRider({ events: [anEvent(dayOf(34))] });
     rider.train(27);
@@ -95,7 +128,7 @@ describe('the target factor', () => {
 describe("the rider's level", () => {
   test.each([
     [1, 1.1, Infinity, /plenty left/],
-    [5, 0, 0.9, /at your limit/],
+    [5, 0, 0.9, /near your limit/],
   ])(
     'a workout that felt %d changes the next in its zone at once, and its note says so',
     (feel, least, most, note) => {
