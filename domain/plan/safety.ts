@@ -62,6 +62,9 @@ const W_PRIME = 7000;
 const BIG_RIDE = { tss: 150, perCtl: 3 };
 /** Towards the rise in fitness, an event counts only as much as an ordinary hard day. */
 const HARD_DAY = { tss: 100, perCtl: 2 };
+/** A ride lowers form for this long, though after a week only enough to matter in a slight breach. */
+export const FATIGUE_DAYS = 14;
+const SLIGHT_TSB = 2;
 export const AFTER_ILLNESS = { fewestEasyDays: 3, mostEasyDays: 7, lightFromDays: 4, lightShare: 0.6 };
 
 function over(value: number, limit: number, days = 1): Breach {
@@ -201,8 +204,12 @@ const LOAD_RULES = {
     const load = sumBy(lastDays(days, index, illness.dayBack), ({ tss }) => tss);
     return over(load, AFTER_ILLNESS.lightShare * earlierLoad, illness.dayBack);
   },
-  form: (days, index, { lowestTsb }) =>
-    !days[index].isAroundEvent && under(days[index].ctl - days[index].atl, lowestTsb, 7),
+  form(days, index, { lowestTsb }) {
+    const tsb = days[index].ctl - days[index].atl;
+    return (
+      !days[index].isAroundEvent && under(tsb, lowestTsb, tsb > lowestTsb - SLIGHT_TSB ? FATIGUE_DAYS : 7)
+    );
+  },
   ramp(days, index, { ctlRisePerWeek }) {
     const rise = days[index].ctl - days[index - 7].ctl;
     if (rise <= ctlRisePerWeek || days[index].isAroundEvent) return false;

@@ -3,7 +3,14 @@ import { maxBy } from 'es-toolkit';
 
 import type { LocalDate } from '../calendar';
 import { cappedHardSec, isHard } from '../plan/intensity';
-import { checkCalendar, checkLoad, checkWorkouts, type Rule, type Violation } from '../plan/safety';
+import {
+  checkCalendar,
+  checkLoad,
+  checkWorkouts,
+  FATIGUE_DAYS,
+  type Rule,
+  type Violation,
+} from '../plan/safety';
 import type { Recipe } from '../plan/workout';
 import { RANGES } from '../rider';
 import { isIntervalFamily } from '../workouts/interval-families';
@@ -119,9 +126,9 @@ const REMEDIES: Record<Rule, Remedy[]> = {
   ramp: LESS_LOAD,
 };
 
-/** The days being written, and the week after them, where the rider's own facts may already lie. */
+/** The days being written, and those after them that they tire, where the rider's own facts may already lie. */
 export function spanOf(window: Day[]): [number, number] {
-  return [window[0].index, window[window.length - 1].index + 6];
+  return [window[0].index, window[window.length - 1].index + FATIGUE_DAYS - 1];
 }
 
 function relieve(planning: Planning, editable: Day[], { from, to, remedies, violation }: Excess): boolean {
