@@ -22,7 +22,12 @@ const STALLED_MS = 120_000;
 const setSecurityHeaders = helmet({
   // Sentry's address is the app's own setting, and a first trial may run over plain HTTP.
   contentSecurityPolicy: {
-    directives: { connectSrc: ["'self'", 'https:', 'blob:'], upgradeInsecureRequests: null },
+    directives: {
+      connectSrc: ["'self'", 'https:', 'blob:'],
+      // The player's tones are preloaded as blobs.
+      mediaSrc: ["'self'", 'blob:'],
+      upgradeInsecureRequests: null,
+    },
   },
   // A source's consent page opens as a pop-up, which must be able to hand its result back.
   crossOriginOpenerPolicy: false,
