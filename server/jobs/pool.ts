@@ -4,6 +4,7 @@ import { once } from 'es-toolkit';
 import { parseCronItems, run, type WorkerEvents } from 'graphile-worker';
 
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { type Job, LANES } from './job';
 import { beat, retrySoon } from './recovery';
 import { shareSlots } from './slots';
@@ -23,7 +24,7 @@ export interface JobPool {
   retire(): Promise<unknown>;
 }
 
-export async function startPool(ctx: ServerContext, jobs: Job[]): Promise<JobPool> {
+export async function startPool(ctx: ServerContext, queueDb: Database, jobs: Job[]): Promise<JobPool> {
   const events: WorkerEvents = new EventEmitter();
   const id = new Promise<string>((resolve) =>
     events.once('pool:create', ({ workerPool }) => resolve(workerPool.id)),
@@ -33,15 +34,16 @@ export async function startPool(ctx: ServerContext, jobs: Job[]): Promise<JobPoo
       events.once(event, resolve);
   });
   events.on('job:error', ({ job }) => {
-    retrySoon(ctx.db, job).catch((err) => ctx.log.warn({ err }, "A job's wait couldn't be shortened"));
+    retrySoon(queueDb, job).catch((err) => ctx.log.warn({ err }, "A job's wait couldn't be shortened"));
   });
-  const firstBeat = once(async () => beat(ctx.db, await id));
+  const firstBeat = once(async () => beat(queueDb, await id));
   const fullFlags = shareSlots(events, ctx.settings.WORKER_CONCURRENCY);
   const timed = jobs.flatMap(({ name, cron, priority }) =>
     cron ? [{ task: name, match: cron, options: { priority, jobKey: name, maxAttempts: 3 } }] : [],
   );
   const runner = await run({
     ...runnerOptions(ctx, jobs),
+    pgPool: queueDb.$client,
     events,
     parsedCronItems: parseCronItems(timed),
     concurrency: LANES.length * ctx.settings.WORKER_CONCURRENCY,
