@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 /** Any larger, and the labels run into each other. */
-const MAX_LABEL_SCALE = 1.1;
+const MAX_LABEL_SCALE = 1.2;
 
 interface SubTabsProps {
   tabs: { key: string; label: string }[];
@@ -14,6 +15,7 @@ interface SubTabsProps {
 }
 
 export function SubTabs({ tabs, chosen, onChoose }: SubTabsProps): ReactNode {
+  const variant = useIsNarrow() ? 'secondary' : 'body';
   return (
     <View role="tablist" aria-label="Progress" className="-mt-1.5 flex-row border-b border-line">
       {tabs.map(({ key, label }) => {
@@ -27,6 +29,7 @@ export function SubTabs({ tabs, chosen, onChoose }: SubTabsProps): ReactNode {
             className="shrink grow items-center justify-center"
           >
             <Text
+              variant={variant}
               weight={isChosen ? 'bold' : 'semibold'}
               tone={isChosen ? 'ink' : 'muted'}
               maxFontSizeMultiplier={MAX_LABEL_SCALE}

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { PERSONA_ICONS } from '@/components/rider-forms/wording';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -41,16 +42,24 @@ export function ReviewScreen(): ReactNode {
       }
     >
       <QueryView query={query} skeleton={[90, 190, 340]}>
-        {(review) => (
-          <>
-            <SectionLabel icon={PERSONA_ICONS[review.personaId]} tone="accent" className="-mb-1">
-              {PERSONAS[review.personaId].name}
-            </SectionLabel>
-            <Text variant="title">{review.headline}</Text>
-            <WeekCard days={review.days} />
-            <ReviewNotes review={review} units={units} />
-          </>
-        )}
+        {(review) =>
+          review.days.every(({ ridden, planned }) => ridden.sec + planned.sec === 0) ? (
+            <EmptyState
+              icon="calendar-clear-outline"
+              title="Nothing to review"
+              message="Last week has no rides or workouts here. Each Monday, your coach looks back on the week."
+            />
+          ) : (
+            <>
+              <SectionLabel icon={PERSONA_ICONS[review.personaId]} tone="accent" className="-mb-1">
+                {PERSONAS[review.personaId].name}
+              </SectionLabel>
+              <Text variant="title">{review.headline}</Text>
+              <WeekCard days={review.days} />
+              <ReviewNotes review={review} units={units} />
+            </>
+          )
+        }
       </QueryView>
     </PushedScreen>
   );
