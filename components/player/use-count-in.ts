@@ -1,18 +1,27 @@
 import { noop } from 'es-toolkit';
-import { type AudioPlayer, setAudioModeAsync, useAudioPlayer } from 'expo-audio';
+import { type AudioPlayer, preload, setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { isWork, stepMidpoint } from '@/domain/plan/targets';
 import type { Step } from '@/domain/plan/workout';
 import type { Place } from '@/domain/player/progress';
 
 const COUNT_FROM_SEC = 3;
+const SOUNDS = {
+  count: require('@/assets/sounds/count.wav'),
+  go: require('@/assets/sounds/go.wav'),
+  ease: require('@/assets/sounds/ease.wav'),
+};
+
+// A browser may be offline by the time that the ride starts.
+if (Platform.OS === 'web') for (const sound of Object.values(SOUNDS)) void preload(sound);
 
 function signal(player: AudioPlayer, strength: ImpactFeedbackStyle): void {
   player
     .seekTo(0)
-    .then(() => player.play())
+    .then(() => player.isLoaded && player.play())
     .catch(noop);
   impactAsync(strength).catch(noop);
 }
@@ -24,9 +33,9 @@ function beginsEffort(steps: Step[], index: number): boolean {
 
 /** Three pips and a high tone lead into an effort. Any other change of step, and a sprint's end, gets one low tone. */
 export function useCountIn(steps: Step[], { index, intoSec, leftSec }: Place): void {
-  const count = useAudioPlayer(require('@/assets/sounds/count.wav'));
-  const go = useAudioPlayer(require('@/assets/sounds/go.wav'));
-  const ease = useAudioPlayer(require('@/assets/sounds/ease.wav'));
+  const count = useAudioPlayer(SOUNDS.count);
+  const go = useAudioPlayer(SOUNDS.go);
+  const ease = useAudioPlayer(SOUNDS.ease);
   const heard = useRef({ index, leftSec });
 
   useEffect(() => {

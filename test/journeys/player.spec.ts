@@ -35,6 +35,14 @@ async function planToday({ url }: DevSite, { email, password }: Rider, recipe: R
 
 const ridesOf = ({ db }: DevSite, rider: Rider) => db.select().from(rides).where(eq(rides.userId, rider.id));
 
+/** Runs in the page. */
+function noteTones() {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    return play.call(this).then(() => sessionStorage.setItem('tone', 'played'));
+  };
+}
+
 async function riddenSec(app: Gestures) {
   const words = await app.text(/\d:\d\d ridden$/).innerText();
   return (words.match(/[\d:]+(?= ridden)/)?.[0] ?? '')
@@ -64,6 +72,7 @@ test('Web Bluetooth drives a trainer through each step and a disconnection, and 
   }
 
   await app.signIn(rider);
+  await page.addInitScript(noteTones);
   await page.goto('/?sensors=real');
   await app.press(`Start ${workout.title}`);
   await app.press('Pair a trainer');
@@ -86,6 +95,7 @@ test('Web Bluetooth drives a trainer through each step and a disconnection, and 
   }
   await app.press('Skip step');
   await expectCommands(LET_GO);
+  await expect.poll(() => page.evaluate(() => sessionStorage.getItem('tone'))).toBe('played');
   await app.press('Finish');
   await app.see('How did it feel?');
   expect(await ridesOf(site, rider)).toMatchObject([{ plannedWorkoutId: workout.id, isIndoor: true }]);

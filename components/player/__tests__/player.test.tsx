@@ -19,7 +19,7 @@ import { stepAt } from '@/test/builders/player';
 import { anActionResult, aToday, aWorkout } from '@/test/builders/training';
 
 jest.mock('expo-audio', () => ({
-  useAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
+  useAudioPlayer: () => ({ isLoaded: true, seekTo: async () => {}, play() {} }),
   setAudioModeAsync: async () => {},
 }));
 jest.mock('expo-haptics', () => ({

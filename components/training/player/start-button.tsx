@@ -5,14 +5,11 @@ import type { Workout } from '@/contract/workouts';
 import { useAccount } from '@/hooks/use-account';
 import { useKeptRides } from '@/hooks/use-kept-rides';
 import { isResumable, newRide } from '@/lib/player/kept-rides';
-import { openFinish, openPlayer } from '@/lib/player/open-player';
+import { openPlayer } from '@/lib/player/open-player';
 
 export function StartButton({ workout }: { workout: Workout }): ReactNode {
   const riderId = useAccount().id;
-  const begun = useKeptRides().find(
-    (ride) => ride.workout.id === workout.id && (ride.isFinished || isResumable(ride)),
-  );
-  if (begun?.isFinished) return <Button label="See your ride" onPress={() => openFinish(begun)} />;
+  const begun = useKeptRides().find((ride) => ride.workout.id === workout.id && isResumable(ride));
   return (
     <Button
       icon="play"
