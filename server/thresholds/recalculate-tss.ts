@@ -31,7 +31,9 @@ export async function recalculateTss(scope: RiderScope, entries: readonly DatedT
       sql`jsonb_to_recordset(${JSON.stringify(changed)}) as revised(id uuid, tss float8, "tssBasis" text, working jsonb)`,
     )
     .where(eq(id, sql`revised.id`));
-  await rebuildLoads(scope, changed[0].localDate);
+  const [from, to] = [changed[0].localDate, changed[changed.length - 1].localDate];
+  await rebuildLoads(scope, from);
+  scope.causes.push({ kind: 'rides', from, to });
 
   const matched = changed.filter((ride) => ride.plannedWorkoutId);
   if (matched.length > 0) await rescore(scope, matched[0].localDate, matched[matched.length - 1].localDate);

@@ -41,6 +41,15 @@ describe('a threshold entry', () => {
     expect((await rider.call('getFitness')).days.find(({ tss }) => tss > 0)?.ctl).toBeCloseTo(82.6 / 42, 2);
   });
 
+  test('that corrects a mistake also corrects the fitness that the plan took from imported rides', async () => {
+    const rider = await riderInTraining(server, { profile: { ftpW: 125 } });
+    for (const day of ['01', '05', '09', '13', '17', '21', '25'])
+      await rider.deliver(hourAt(`2027-02-${day}T09:00Z`, 200));
+    const mistaken = (await rider.call('getPlan')).assumedCtl;
+    await rider.call('addThreshold', { body: { kind: 'ftp', value: 250 } });
+    expect((await rider.call('getPlan')).assumedCtl).toBeCloseTo(mistaken / 4);
+  });
+
   test('recomputes the TSS of its rides when it is added, corrected or deleted, and never their score', async () => {
     const rider = await powerRider();
     await rider.plan('2027-03-01');
