@@ -40,10 +40,13 @@ export function judgeInterval(band: Band, span: Span, trace: Trace, gauge: Gauge
   const { error, inBandShare } = isShownBySurge
     ? { error: 0, inBandShare: 1 }
     : smoothedFit(band, trace, from, to);
-  const strength = isShownBySurge ? 1 : (ridden - band.idle) / (band.midpoint - band.idle);
+  const verdict = isShownBySurge ? 'in' : sideOf(band, ridden);
+  // Heart rate varies by half a band from day to day, and an open band shows the rider no middle to aim for.
+  const isMet = verdict === 'in' && (gauge.basis === 'hr' || band.isOpenAbove);
+  const strength = isMet ? 1 : (ridden - band.idle) / (band.midpoint - band.idle);
   return {
     ...found,
-    verdict: isShownBySurge ? 'in' : sideOf(band, ridden),
+    verdict,
     error: riddenShare * error + (1 - riddenShare),
     inBandShare: inBandShare * riddenShare,
     // One huge sprint doesn't make up for another that was left out.

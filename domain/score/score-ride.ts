@@ -1,16 +1,22 @@
-import { isEqual, round, sumBy } from 'es-toolkit';
+import { isEqual, range, round, sumBy } from 'es-toolkit';
 
 import type { PersonaId } from '../rider';
 import { advise, type Memory } from './advice/advise';
-import type { ExecutionScore, IntervalResult, ScoreFigures } from './execution-score';
+import {
+  type ExecutionScore,
+  FULL_WORK,
+  type IntervalResult,
+  MISSED_EFFORTS_FORGIVEN,
+  type ScoreFigures,
+} from './execution-score';
 import type { JudgedInterval } from './judged-interval';
 import type { RiddenWorkout } from './ridden-workout';
 import { completedCount, meanDuring, meanOver, percent, reviewRide, type RideReview } from './ride-review';
 import { testResultOf } from './test-result';
 
-const MISSED_EFFORTS_FORGIVEN = 0.1;
 const LEAST_TIME_SHARE = 2 / 3;
 const LEAST_EASY_DELIVERY = 0.75;
+const LEAST_LATE_DELIVERY = 0.9;
 const GIVING_OUT = { lastSec: 30, underShare: 0.9 };
 
 export interface ScoreInput extends RiddenWorkout {
@@ -35,12 +41,7 @@ function figuresOf(review: RideReview): ScoreFigures {
   return {
     ...points,
     basis,
-    workDelivered: isWorkKnown
-      ? round(
-          meanOver(main, ({ delivered }) => delivered),
-          3,
-        )
-      : null,
+    workDelivered: isWorkKnown ? deliveredIn(main) : null,
     effortsPlanned: efforts.length,
     effortsCompleted: completedCount(review),
     effortSec: sumBy(main, ({ riddenSec }) => riddenSec),
@@ -57,21 +58,34 @@ function figuresOf(review: RideReview): ScoreFigures {
   };
 }
 
-function didTheWork({ workout, plannedSec, durationSec, main, efforts }: RideReview): boolean {
-  if (durationSec < plannedSec * LEAST_TIME_SHARE) return false;
-  const missed = efforts.filter(({ outcome }) => outcome === 'missed');
-  if (efforts.length > 0) return missed.length <= efforts.length * MISSED_EFFORTS_FORGIVEN;
-  return workout.family === 'recovery' || meanOver(main, ({ delivered }) => delivered) >= LEAST_EASY_DELIVERY;
+function deliveredIn(intervals: JudgedInterval[]): number {
+  return round(
+    meanOver(intervals, ({ delivered }) => delivered),
+    3,
+  );
 }
 
-function gaveOut({ basis, efforts, traces }: RideReview): boolean {
+function didTheWork({ workout, plannedSec, durationSec, main, efforts }: RideReview): boolean {
+  if (durationSec < plannedSec * LEAST_TIME_SHARE) return false;
+  if (efforts.length === 0) return workout.family === 'recovery' || deliveredIn(main) >= LEAST_EASY_DELIVERY;
+  const missed = efforts.filter(({ outcome }) => outcome === 'missed');
+  if (missed.length <= efforts.length * MISSED_EFFORTS_FORGIVEN) return true;
+  // On a rough road strong efforts make up for weak ones. A fast start doesn't make up for a collapse.
+  const lastQuarter = efforts.slice(-Math.ceil(efforts.length / 4)).flatMap(({ intervals }) => intervals);
+  return deliveredIn(main) >= FULL_WORK && deliveredIn(lastQuarter) >= LEAST_LATE_DELIVERY;
+}
+
+/** Road power dips all the time, so the end must lie well under any dip in the first half of the work. */
+function gaveOut({ basis, efforts, main, traces }: RideReview): boolean {
+  const { lastSec, underShare } = GIVING_OUT;
   const last = efforts.at(-1)?.intervals.at(-1);
-  if (basis !== 'power' || !last || last.sec < 2 * GIVING_OUT.lastSec) return false;
-  const end = last.startSec + last.riddenSec;
-  return (
-    (traces.power.meanOf(end - GIVING_OUT.lastSec, end) ?? Infinity) <
-    GIVING_OUT.underShare * last.band.midpoint
+  if (basis !== 'power' || !last || last.sec < 2 * lastSec) return false;
+  const shareBy = (sec: number, { startSec, band }: JudgedInterval): number =>
+    (traces.power.meanOf(startSec + sec - lastSec, startSec + sec) ?? Infinity) / band.midpoint;
+  const shares = main.flatMap((each) =>
+    range(lastSec, each.riddenSec + 1, lastSec).map((sec) => shareBy(sec, each)),
   );
+  return shareBy(last.riddenSec, last) < underShare * Math.min(1, ...shares.slice(0, shares.length / 2));
 }
 
 function resultOf({ startSec, sec, band, ridden, inBandShare, verdict }: JudgedInterval): IntervalResult {

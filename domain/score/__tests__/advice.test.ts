@@ -72,6 +72,7 @@ describe('advice', () => {
       withEfforts(sweetSpot, [220, 180, 140]),
       'averaged 220 W for a target of 170–190 W, and the last managed only 140 W',
     ],
+    ['low in the band', sweetSpot, withEfforts(sweetSpot, [171, 171, 171]), 'aim for 180 W'],
     ['started too hard', longRide, blownUp, 'The first 50 min averaged 195 W'],
     ['faded in the last effort', sweetSpot, withEfforts(sweetSpot, [186, 180, 165]), 'averaged 165 W'],
     ['under target', sweetSpot, withEfforts(sweetSpot, [166, 164, 165]), 'Your efforts averaged 165 W'],

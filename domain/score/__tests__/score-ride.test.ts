@@ -131,10 +131,10 @@ describe('scoreRide', () => {
     expect(score).toMatchObject({ effortsCompleted: 5, power: 100, duration: 3 });
   });
 
-  it('counts heart rate 5% under target as 10% less work', () => {
+  it('counts heart rate 10% under target as 20% less work', () => {
     const workout = workoutOf('threshold', [step(1200, 95, 105)]);
-    const ride = cleaned(rideWorkout(workout, 'exact', { ...outing(1), thresholdHr: 152 }));
-    expect(scored(workout, ride, { basis: 'hr' }).workDelivered).toBeCloseTo(0.9);
+    const ride = cleaned(rideWorkout(workout, 'exact', { ...outing(1), thresholdHr: 144 }));
+    expect(scored(workout, ride, { basis: 'hr' }).workDelivered).toBeCloseTo(0.8);
   });
 
   it('gives no score without the stream or the threshold for the basis', () => {
@@ -213,6 +213,48 @@ describe('the efforts of a ride', () => {
       { gaveOut: false },
       { gaveOut: true, effortsCompleted: 4 },
     ]);
+  });
+
+  it('have not given out in a dip like those that the road gave earlier', () => {
+    const rolling = blocksOf(fourBySix).flatMap(([sec, watts]): Block[] =>
+      watts === 200
+        ? [
+            [150, 208],
+            [30, 160],
+            [150, 208],
+            [30, 160],
+          ]
+        : [[sec, watts]],
+    );
+    expect(scored(fourBySix, riddenAs(rolling))).toMatchObject({ gaveOut: false, effortsCompleted: 4 });
+  });
+
+  it('make up for a weak one, unless they end in a collapse', () => {
+    const riddenAt = (...efforts: number[]) =>
+      scored(
+        fourBySix,
+        riddenAs(blocksOf(fourBySix).map(([sec, watts], index) => [sec, efforts[(index - 1) / 2] ?? watts])),
+      );
+    expect([
+      riddenAt(208, 170, 208, 206),
+      riddenAt(220, 210, 200, 170),
+      riddenAt(195, 170, 195, 195),
+    ]).toMatchObject([
+      { effortsCompleted: 3, didTheWork: true, lesson: 'uneven' },
+      { effortsCompleted: 3, didTheWork: false, lesson: 'started_too_hard' },
+      { effortsCompleted: 3, didTheWork: false, lesson: 'too_weak' },
+    ]);
+  });
+
+  it('deliver all their work anywhere in a heart-rate band, or in one that is open above', () => {
+    const lowBeats = blocksOf(fourBySix).map(([sec, watts]): Block => [
+      sec,
+      watts,
+      watts === 200 ? 153 : 122,
+    ]);
+    const lowSprints = blocksOf(sprints).map(([sec, watts]): Block => [sec, Math.min(watts, 322)]);
+    expect(scored(fourBySix, riddenAs(lowBeats), { basis: 'hr' }).workDelivered).toBe(1);
+    expect(scored(sprints, riddenAs(lowSprints)).workDelivered).toBe(1);
   });
 
   it('count a climb and the surge over its top as one', () => {

@@ -103,7 +103,10 @@ function claimsAbout(
     planned === efforts.length && done >= surelyDone.length && done <= maybeDone.length;
 
   const quoted = (name: string, indexesOf: (nth: number) => number[][]): Claim => [
-    new RegExp(`${name} (?:averaged|settled at) (\\d+) \\w+ for a target of (\\d+)(?:–(\\d+))?`, 'i'),
+    new RegExp(
+      `${name} (?:averaged|settled at) (\\d+) \\w+ (?:for a target of|against an expected) (\\d+)(?:–(\\d+))?`,
+      'i',
+    ),
     ([nth, value, from, to]) =>
       indexesOf(nth).some(
         (each) => near(value, held(each)) && near(from, low(each)) && (!to || near(to, high(each))),
@@ -204,7 +207,7 @@ function claimsAbout(
       ([pct]) => pct >= Math.min(...main.map((index) => intervals[index].inBandPct)) - 1 && pct < 70,
     ],
     [
-      /(?:at least|open at|stay at|cap it at|keep it under|closer to) (\d+)/i,
+      /(?:at least|open at|stay at|cap it at|keep it under|closer to|aim for) (\d+)/i,
       ([aim]) =>
         [main, tooHard, ...efforts, ...main.map((index) => [index])].some(
           (each) => aim >= low(each) - 1 && aim <= high(each) + 1,

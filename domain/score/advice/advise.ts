@@ -22,7 +22,15 @@ import { praise } from './praise';
 import { ANALYST } from './voices/analyst';
 import { PURIST } from './voices/purist';
 import { SPARK } from './voices/spark';
-import { cutShort, lostSignal, shortWarmUp, stopped, underTarget, weakEfforts } from './work-faults';
+import {
+  cutShort,
+  lostSignal,
+  lowInBand,
+  shortWarmUp,
+  stopped,
+  underTarget,
+  weakEfforts,
+} from './work-faults';
 
 /** No sentence is said twice within this many days. */
 export const FRESH_FOR_DAYS = 14;
@@ -53,6 +61,7 @@ const CHECKS = [
   effortsTooHard,
   easyTooHard,
   unusualHeartRate,
+  lowInBand,
   shortWarmUp,
   cutShort,
   ranLong,

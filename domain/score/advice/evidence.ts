@@ -32,6 +32,8 @@ export interface Passage {
   high: number;
   side: 'in' | 'under' | 'over';
   isOpenAbove: boolean;
+  /** The rider was shown a feel for it, and never these figures. */
+  isByFeel: boolean;
 }
 
 /** Null when none of them has a reading. */
@@ -54,6 +56,7 @@ export function passageOf(intervals: JudgedInterval[]): Passage | null {
     high,
     side: isOutside ? leaning : 'in',
     isOpenAbove: read.every(({ band }) => band.isOpenAbove),
+    isByFeel: read.some(({ band }) => band.surgeHr !== null),
   };
 }
 
@@ -83,9 +86,9 @@ export function riddenAt({ ridden }: Passage, evidence: Evidence): string {
 }
 
 export function againstTarget(name: string, passage: Passage, evidence: Evidence): string {
-  const { low, high, isOpenAbove } = passage;
+  const { low, high, isOpenAbove, isByFeel } = passage;
   const target = isOpenAbove ? `${amount(low, evidence)} or more` : `${low}–${amount(high, evidence)}`;
-  return `${name} ${riddenAt(passage, evidence)} for a target of ${target}`;
+  return `${name} ${riddenAt(passage, evidence)} ${isByFeel ? 'against an expected' : 'for a target of'} ${target}`;
 }
 
 export function tally(evidence: Evidence): string {

@@ -4,6 +4,7 @@ export const LESSON_KINDS = [
   'stopped',
   'no_surge',
   'too_weak',
+  'low_in_band',
   'short_warm_up',
   'too_short',
   'dropout',

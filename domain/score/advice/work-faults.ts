@@ -1,6 +1,7 @@
 // Work that a ride left out.
 import { sumBy } from 'es-toolkit';
 
+import { FULL_WORK } from '../execution-score';
 import { completedCount, type JudgedEffort } from '../ride-review';
 import {
   againstTarget,
@@ -63,7 +64,9 @@ export function weakEfforts(evidence: Evidence): Lesson | null {
   const facts = [
     `you ${summary}: ${againstTarget(weak === whole ? name : `part of ${name}`, weak, evidence)}`,
   ];
-  return { kind: 'too_weak', summary, facts, fix: `hold at least ${amount(weak.low, evidence)}` };
+  const { didTheWork, workDelivered } = evidence.figures;
+  const kind = didTheWork && Number(workDelivered) >= FULL_WORK ? 'uneven' : 'too_weak';
+  return { kind, summary, facts, fix: `hold at least ${amount(weak.low, evidence)}` };
 }
 
 export function lostSignal(evidence: Evidence): Lesson | null {
@@ -88,6 +91,19 @@ export function underTarget(evidence: Evidence): Lesson | null {
     summary: 'under target',
     facts,
     fix: `hold at least ${amount(main.low, evidence)}`,
+  };
+}
+
+/** Such a ride raises no level, so it mustn't hear that there is nothing to correct. */
+export function lowInBand(evidence: Evidence): Lesson | null {
+  const main = passageOf(evidence.main);
+  if (evidence.basis !== 'power' || (evidence.figures.workDelivered ?? 1) >= FULL_WORK) return null;
+  if (main?.side !== 'in' || main.isOpenAbove || main.ridden > (main.low + main.midpoint) / 2) return null;
+  return {
+    kind: 'low_in_band',
+    summary: 'low in the band',
+    facts: [againstTarget(mainName(evidence), main, evidence)],
+    fix: `aim for ${amount(main.midpoint, evidence)}`,
   };
 }
 

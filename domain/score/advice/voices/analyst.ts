@@ -23,6 +23,11 @@ export const ANALYST: Voice = {
     'Next time {fix}. If that is out of reach on fresh legs, your threshold is set too high.',
     'Below the band it becomes a different workout: {fix}.',
   ],
+  low_in_band: [
+    'Levels rise from near the middle of the band, so {fix} when you can.',
+    'The foot of the band holds your level without raising it: {fix}.',
+    'A few watts more would earn the next step, so {fix}.',
+  ],
   short_warm_up: [
     'A first effort costs more on cold legs, so {fix}.',
     'When time is tight, trim the end of the ride instead and {fix}.',

@@ -20,6 +20,11 @@ export const PURIST: Voice = {
     'Rest properly beforehand, then {fix}.',
     "{fix}, and if fresh legs can't, lower your threshold without shame.",
   ],
+  low_in_band: [
+    'That was the foot of the band. When the legs allow, {fix}.',
+    'Finished, but only just. To move on, {fix}.',
+    'We stay here until you can hold the middle, so {fix}.',
+  ],
   short_warm_up: ['Earn the hard part: {fix}.', 'Never rush the easy minutes. {fix}.'],
   too_short: ['Easy time is the foundation, so {fix}.', 'Nothing replaces time in the saddle: {fix}.'],
   dropout: ['Your legs still count it, but {fix}.', 'Learn the effort by feel, and {fix}.'],

@@ -20,6 +20,11 @@ export const SPARK: Voice = {
     'Some days the legs are quiet. Fuel up, come back and {fix}!',
     'Pick your best playlist for the next one, and {fix}!',
   ],
+  low_in_band: [
+    'You saw it through! Now {fix}, and your level goes up too.',
+    'The next level is only a few watts away, so {fix}!',
+    'You hung in there. On a good day, {fix}!',
+  ],
   short_warm_up: [
     'Keen to get going, I see! Treat your legs and {fix}.',
     "{fix}, and you'll love how the first effort feels.",
