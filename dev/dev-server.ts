@@ -70,6 +70,9 @@ export async function startDevServer(
     receipts: localReceipts,
   });
 
+  // Before the worker, whose start would wait for the seed's one long transaction.
+  if (hasDemoRider) await seedDemoRider({ ctx, ...standIns });
+
   const worker = fork(path.join(__dirname, 'worker.ts'), { env: { ...process.env, ...environment } });
   const stopWorker = tieTo(worker);
   async function moveClock(now: Date): Promise<void> {
@@ -83,7 +86,6 @@ export async function startDevServer(
 
   const api = await buildApi(ctx);
   registerDevRoutes(api, dev);
-  if (hasDemoRider) await seedDemoRider(dev);
   await api.listen({ port: ctx.settings.PORT, host: ctx.settings.HOST });
 
   return {

@@ -38,6 +38,8 @@ export async function startPool(ctx: ServerContext, queueDb: Database, jobs: Job
   });
   const firstBeat = once(async () => beat(queueDb, await id));
   const fullFlags = shareSlots(events, ctx.settings.WORKER_CONCURRENCY);
+  let isRetiring = false;
+  events.once('pool:gracefulShutdown', () => (isRetiring = true));
   const timed = jobs.flatMap(({ name, cron, priority }) =>
     cron ? [{ task: name, match: cron, options: { priority, jobKey: name, maxAttempts: 3 } }] : [],
   );
@@ -47,7 +49,12 @@ export async function startPool(ctx: ServerContext, queueDb: Database, jobs: Job
     events,
     parsedCronItems: parseCronItems(timed),
     concurrency: LANES.length * ctx.settings.WORKER_CONCURRENCY,
-    forbiddenFlags: () => firstBeat().then(fullFlags),
+    async forbiddenFlags() {
+      const full = await firstBeat().then(fullFlags);
+      // While jobs queue for connections, one more would only bring them all nearer to timing out.
+      const isFull = ctx.db.$client.waitingCount > 0;
+      return isFull || isRetiring ? [...LANES] : full;
+    },
     pollInterval: POLL_MS,
   });
   // `stop` rejects if the runner has already stopped itself.
