@@ -11,12 +11,15 @@ const SHIPPED_UNCOMPILED = [
   'internmap',
 ];
 
+/** Android runs only the tests of code that differs there: the date picker, Back, Bluetooth and phone uploads. */
+const TEST_NAMES = { ios: '*', android: '{onboarding,player,phone-sensors,upload}' };
+
 function projectFor(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/lib', '<rootDir>/hooks', '<rootDir>/components'],
-    testMatch: ['**/__tests__/*.test.{ts,tsx}'],
+    testMatch: [`**/__tests__/${TEST_NAMES[platform]}.test.{ts,tsx}`],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
