@@ -18,6 +18,7 @@ const CLIMB_EFFORTS = [
 export interface EventRider extends Thresholds {
   weightKg: number;
   level: Level;
+  isByFeel?: boolean;
 }
 
 /** For timing only, where the rider has none. */

@@ -1,5 +1,5 @@
 import { trainingStress } from '../load/tss';
-import { basisFor, heartRatePct } from '../plan/targets';
+import { heartRatePct, loadBasisFor } from '../plan/targets';
 import type { EventType, RaceFormat } from '../rider';
 import { type OutdoorRide, timeRatio, usualPaceSec } from './calibration';
 import { assumedFtp, climbIntensity, eventIntensity, type EventRider, settledSec } from './effort';
@@ -66,7 +66,7 @@ function expectedTime(
 /** By the formula that the rider's rides are counted with. */
 function loadOf(event: EventFacts, rider: EventRider, sec: number): number {
   const pct = 100 * overallIntensity(event, sec);
-  return Math.round(trainingStress(sec, (basisFor(rider) === 'hr' ? heartRatePct(pct) : pct) / 100));
+  return Math.round(trainingStress(sec, (loadBasisFor(rider) === 'hr' ? heartRatePct(pct) : pct) / 100));
 }
 
 /** Null for an event of unknown size. `rides` are those that `calibrationRides` allows. */

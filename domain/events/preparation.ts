@@ -11,7 +11,7 @@ import {
   plusDays,
   weekdayOf,
 } from '../calendar';
-import { type Fitness, loadAfter } from '../load/fitness';
+import { type Fitness, loadAfter, NO_FITNESS } from '../load/fitness';
 import type { Outlook } from '../planner/state';
 import type { DayAvailability, SeasonEvent, TimeOff } from '../rider';
 import type { Expectation } from './expectation';
@@ -51,6 +51,9 @@ export interface Training {
   setDays: { date: LocalDate; minutes: number; isGroupRide: boolean }[];
   timeOff: TimeOff[];
   recoveryMondays: LocalDate[];
+  lowestTsb: number;
+  /** Of the longest planned workout. */
+  tssPerHour: number;
 }
 
 export interface Preparation {
@@ -143,17 +146,25 @@ function longerDaysFor(eventDate: LocalDate, neededSec: number, training: Traini
   return isNew(last) && last.minutes * 60 > longestBefore(training, eventDate) ? days.filter(isNew) : [];
 }
 
+/** The ride that would take form from zero to its floor. The planner would cut a longer one back. */
+function safeRideSec({ lowestTsb, tssPerHour, today }: Training, ctl: number): number {
+  const perTss = loadAfter(NO_FITNESS, today, 1);
+  return (3600 * (ctl + lowestTsb / (perTss.ctl - perTss.atl))) / tssPerHour;
+}
+
 export function preparationFor(eventDate: LocalDate, expected: Expectation, training: Training): Preparation {
   const isAfterPlan = eventDate > training.planEnd;
   const morning = isAfterPlan ? latestOf(plusDays(training.planEnd, 1), training.today) : eventDate;
   const longestRideSec = longestBefore(training, morning);
   const neededSec = Math.ceil(neededRideSec(expected.movingSec));
+  const ctl = morningCtl(training, morning);
+  const offeredSec = Math.min(neededSec, safeRideSec(training, ctl));
   return {
     longestRideSec,
     neededRideSec: neededSec,
-    ctl: morningCtl(training, morning),
+    ctl,
     neededCtl: neededCtl(expected.tss),
     isAfterPlan,
-    longerDays: longestRideSec < neededSec ? longerDaysFor(eventDate, neededSec, training) : [],
+    longerDays: longestRideSec < offeredSec ? longerDaysFor(eventDate, offeredSec, training) : [],
   };
 }

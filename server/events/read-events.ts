@@ -33,7 +33,7 @@ export async function readForecasts(
   since: LocalDate,
   today: LocalDate,
 ): Promise<EventForecast[]> {
-  const { weightKg, level, ftpW, thresholdHr, maxHr } = profiles;
+  const { weightKg, level, ftpW, thresholdHr, maxHr, isByFeel } = profiles;
   const [stored, entries] = await Promise.all([
     selectOnce(db, {
       events: storedEvents(riderId, gte(events.date, since)),
@@ -46,7 +46,7 @@ export async function readForecasts(
       rides: outdoorRides(riderId, since, today),
       profile: jsonRow(
         subquery
-          .select({ weightKg, level, ftpW, thresholdHr, maxHr })
+          .select({ weightKg, level, ftpW, thresholdHr, maxHr, isByFeel })
           .from(profiles)
           .where(eq(profiles.userId, riderId)),
       ),

@@ -1,12 +1,15 @@
 import { and, eq, gte } from 'drizzle-orm';
+import { maxBy } from 'es-toolkit';
 
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { LONG_RIDE_KEEPS_DAYS, type Training } from '@/domain/events/preparation';
+import { LEVEL_LIMITS } from '@/domain/plan/level-limits';
 import { RANGES } from '@/domain/rider';
 
 import type { Database } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
 import { adaptations, plans, timeOff, workouts } from '../db/schema/plans';
+import { profiles } from '../db/schema/riders';
 import { rides } from '../db/schema/rides';
 import { selectOnce, subquery } from '../db/subquery';
 import { setDaysBetween } from '../plans/changes';
@@ -22,9 +25,15 @@ export async function readTraining(
     selectOnce(db, {
       plan: jsonRow(
         subquery
-          .select({ end: plans.end, outline: plans.outline, outlook: adaptations.outlook })
+          .select({
+            end: plans.end,
+            outline: plans.outline,
+            outlook: adaptations.outlook,
+            level: profiles.level,
+          })
           .from(plans)
           .innerJoin(adaptations, eq(adaptations.userId, plans.userId))
+          .innerJoin(profiles, eq(profiles.userId, plans.userId))
           .where(and(eq(plans.userId, riderId), eq(plans.status, 'active'))),
       ),
       ridden: jsonRows(
@@ -37,7 +46,7 @@ export async function readTraining(
       ),
       planned: jsonRows(
         subquery
-          .select({ date: workouts.date, sec: workouts.plannedSec })
+          .select({ date: workouts.date, sec: workouts.plannedSec, tss: workouts.plannedTss })
           .from(workouts)
           .where(
             and(eq(workouts.userId, riderId), gte(workouts.date, today), eq(workouts.status, 'planned')),
@@ -54,8 +63,11 @@ export async function readTraining(
     readAvailability(db, riderId),
   ]);
   if (!plan?.outlook) return null;
+  const longest = maxBy(planned, ({ sec }) => sec);
   return {
     ...facts,
+    lowestTsb: LEVEL_LIMITS[plan.level].lowestTsb,
+    tssPerHour: longest ? (3600 * longest.tss) / longest.sec : 0,
     today,
     availability,
     planEnd: plan.end,

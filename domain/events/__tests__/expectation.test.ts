@@ -42,6 +42,12 @@ describe('expected time', () => {
     },
   );
 
+  test('a rider who trains by feel has its load on the scale of power, like their rides', () => {
+    const tssOf = (rider) => expectationOf(eventFacts({ minutes: 300 }), rider, []).tss;
+    expect(tssOf({ ...BY_HEART_RATE, isByFeel: true })).toBe(tssOf(RIDER));
+    expect(tssOf(BY_HEART_RATE)).toBeGreaterThan(tssOf(RIDER));
+  });
+
   test('a fondo of 170 km and 3,400 m takes 8 h 14 min at NP 164, for 354 TSS', () => {
     const { movingSec, lowSec, highSec, tss } = expectationOf(eventFacts(), RIDER, []);
     expect([Math.round(movingSec / 60), tss]).toEqual([8 * 60 + 14, 354]);

@@ -23,6 +23,8 @@ function prepare(saturdayMinutes, changes = {}, date = EVENT_DATE) {
     setDays: [],
     timeOff: [],
     recoveryMondays: [],
+    lowestTsb: -25,
+    tssPerHour: 46,
     ...changes,
   });
 }
@@ -49,6 +51,11 @@ test('recovery grows with the load, and is a week after an A event', () => {
 
 test("the morning's fitness leaves out the event's own load", () => {
   expect(prepare(240).ctl).toBeCloseTo(60 - 20 * (41 / 42) ** 68);
+});
+
+test('no day is offered that the planner would have to cut back', () => {
+  const longest = (tssPerHour) => prepare(210, { tssPerHour }).longerDays.at(-1)?.minutes;
+  expect([46, 70, 80].map(longest)).toEqual([300, 240, undefined]);
 });
 
 test('a long ride counts only in the eight weeks before the event', () => {
