@@ -1,7 +1,6 @@
 import type { eventRoutes } from '@/contract/events';
 
 import type { Handlers } from '../http/handler';
-import { catchUp } from '../plans/midnight';
 import { changeRider } from '../riders/rider-scope';
 import { receiveCourse } from './course-file';
 import { readDebrief } from './debrief';
@@ -10,7 +9,6 @@ import { readEvents } from './read-events';
 
 export const eventHandlers: Handlers<typeof eventRoutes> = {
   async getEvents({ ctx, rider }) {
-    await catchUp(ctx, rider);
     return { events: await readEvents(ctx.db, rider.id, rider.today) };
   },
   addEvent: ({ ctx, rider, body }) =>

@@ -18,7 +18,7 @@ import { outdoorRides, storedEvents } from './event-queries';
 const LOOK_BACK_DAYS = 14;
 
 /** The events that a plan for `goal` must respect, in date order. */
-export async function readSeason(
+export async function readSeasonEvents(
   { tx, riderId, today, profile }: Pick<RiderScope, 'riderId' | 'today' | 'profile'> & { tx: Queryable },
   goal: Goal,
 ): Promise<SeasonEvent[]> {

@@ -7,13 +7,14 @@ import { latestOf, plusDays } from '@/domain/calendar';
 import type { CauseOf } from '@/domain/plan/changes';
 import { nextPlan } from '@/domain/planner/causes';
 import { CALM_DAYS } from '@/domain/planner/draft';
-import type { Plan } from '@/domain/planner/state';
+import type { Plan, PlanState } from '@/domain/planner/state';
 
 import { DraftError } from '../coach/model-answer';
 import { type ModelWeeks, writeWeeks } from '../coach/model-coach';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../db/database';
 import { goals, plans } from '../db/schema/plans';
+import { dropOtherGoalEvents } from '../events/goal-event';
 import type { Attempt } from '../jobs/job';
 import { changeRider, type RiderScope, withRider } from '../riders/rider-scope';
 import { loadPlan, type StoredPlan } from './load-plan';
@@ -47,22 +48,25 @@ async function fail(ctx: ServerContext, which: SQL, failure: string): Promise<vo
   }
 }
 
-function changeOf(
-  { isInForce, state: { plan, today } }: StoredPlan,
-  next: Plan,
-): CauseOf<'coaching'>['change'] {
+/** An event's plan has no workout on its last day, and the next block may be started that evening. */
+function isOver({ plan, today }: PlanState): boolean {
+  return plan.goal.kind === 'event' ? today >= plan.end : today > plan.end;
+}
+
+function changeOf({ isInForce, state }: StoredPlan, next: Plan): CauseOf<'coaching'>['change'] {
+  const { plan } = state;
   if (!isInForce) return 'first';
-  if (today > plan.end) return 'next_plan';
+  if (isOver(state)) return 'next_plan';
   if (!isEqual(next.goal, plan.goal)) return 'goal';
   return next.personaId === plan.personaId ? 'rebuild' : 'persona';
 }
 
 async function putInForce(scope: RiderScope, request: PlanRequest, written?: ModelWeeks): Promise<void> {
-  const { tx, riderId, today } = scope;
+  const { tx, riderId } = scope;
   if ((await waitingRequest(tx, riderId))?.id !== request.id) return;
   const stored = await loadPlan(scope);
   const plan = {
-    ...nextPlan(stored.state, request, stored.isInForce && today <= stored.state.plan.end),
+    ...nextPlan(stored.state, request, stored.isInForce && !isOver(stored.state)),
     ...written,
   };
   await tx
@@ -73,6 +77,7 @@ async function putInForce(scope: RiderScope, request: PlanRequest, written?: Mod
     .update(plans)
     .set({ ...omit(plan, ['goal']), status: 'active' })
     .where(eq(plans.id, request.id));
+  await dropOtherGoalEvents(scope, plan.goal);
   scope.causes.push({
     kind: 'coaching',
     change: changeOf(stored, plan),

@@ -13,7 +13,7 @@ import { uploadForm } from '@/test/builders/ride-files';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { rideAt, riderInTraining } from '@/test/server/training';
 
-import { readSeason } from '../season';
+import { readSeasonEvents } from '../season';
 
 const GOAL = {
   kind: 'event',
@@ -48,7 +48,7 @@ async function riderWithGoal(goal: object = GOAL) {
     add: (body) => rider.call('addEvent', { body }),
     change: ({ id }, body) => rider.call('changeEvent', { params: { id }, body }),
     remove: ({ id }, query = {}) => rider.call('removeEvent', { params: { id }, query }),
-    season: (planned = goal) => withRider(server.ctx, rider.id, (scope) => readSeason(scope, planned)),
+    season: (planned = goal) => withRider(server.ctx, rider.id, (scope) => readSeasonEvents(scope, planned)),
     async coach(body) {
       await rider.call('changeCoaching', { body });
       await server.drain();
@@ -90,6 +90,26 @@ describe('the goal', () => {
     await rider.coach({ goal: { kind: 'focus', focus: 'ftp' } });
     expect(await rider.list()).toMatchObject([{ ...CRITERIUM, expected: null, tss: 100 }]);
     expect(await rider.season(GOAL)).toMatchObject([CRITERIUM, FONDO]);
+  });
+
+  test('has its course again when a request for another is dropped', async () => {
+    const rider = await riderWithGoal();
+    await rider.change((await rider.list())[0], { ...FONDO, course: COURSE });
+    const before = await rider.list();
+    await rider.call('changeCoaching', { body: { goal: { kind: 'focus', focus: 'ftp' } } });
+    await rider.call('changeCoaching', { body: { goal: { ...GOAL, eventDate: '2027-08-01' } } });
+    await rider.call('dropPlanRequest');
+    expect(await rider.list()).toEqual(before);
+  });
+
+  test('is followed by a plan of its own, also one that is started on its evening', async () => {
+    const rider = await riderWithGoal();
+    server.setNow('2027-04-25T18:00:00Z');
+    await rider.coach({ goal: { kind: 'focus', focus: 'ftp' } });
+    expect(await rider.call('getToday')).toMatchObject({
+      plan: { start: '2027-04-25' },
+      latestChange: { title: 'New plan: FTP focus' },
+    });
   });
 
   test('that has passed stays when a request for the next is dropped', async () => {
