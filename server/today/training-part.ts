@@ -36,6 +36,7 @@ export function finishTrainingPart(
     detectedFtp: part.detectedFtp,
     abilityOffer: part.abilityOffer,
     reviewWeek: part.reviewWeek,
-    celebrations: celebrationsFrom(part.celebrations),
+    // They wait until the rider is well.
+    celebrations: part.formDay.health === 'ill' ? [] : celebrationsFrom(part.celebrations),
   };
 }
