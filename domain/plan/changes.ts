@@ -42,6 +42,10 @@ export interface OriginalWorkout {
   movedFrom: LocalDate | null;
 }
 
+export function ownWorkout(id: string, date: LocalDate, recipe: Recipe): OriginalWorkout {
+  return { id, date, recipe, purpose: null, isKey: false, isEased: false, makeUpFor: null, movedFrom: null };
+}
+
 /** What the rider decided about one workout, whose `title` and `date` these were at the time. */
 export type Choice = { original: OriginalWorkout; title: string; date: LocalDate } & (
   | { kind: 'add' | 'complete' }
@@ -87,7 +91,7 @@ export type Cause =
   | { kind: 'profile'; level: Level; ridesBy: 'power' | 'heart rate' | 'feel' }
   | { kind: 'event'; action: 'added' | 'changed' | 'removed'; eventId: string; name: string; date: LocalDate }
   | { kind: 'rating'; feel: Feel; rideName: string }
-  | { kind: 'rides'; from: LocalDate; to: LocalDate; isForSafety?: boolean }
+  | { kind: 'rides'; from: LocalDate; to: LocalDate; isForSafety?: boolean; areGone?: boolean }
   | { kind: 'history'; ctl: number }
   | { kind: 'new_day'; isForSafety?: boolean }
   | { kind: 'missed'; workoutId: string; title: string; date: LocalDate }

@@ -5,6 +5,8 @@ import { zoneOf } from './zones';
 
 export const HEART_RATE_SETTLES_SEC = 180;
 const THRESHOLD_PCT = 100;
+/** Up to here, threshold work is the easier half of an over-under, and must read so. */
+const UNDER_PCT = 96;
 
 const OUT_OF_TEN: Record<Effort, number> = {
   easy: 3,
@@ -17,7 +19,9 @@ const OUT_OF_TEN: Record<Effort, number> = {
 };
 
 export function outOfTen(step: Step): number {
-  return zoneOf(stepMidpoint(step)) === 1 ? 2 : OUT_OF_TEN[effortOf(step)];
+  const [pct, effort] = [stepMidpoint(step), effortOf(step)];
+  if (effort === 'threshold' && pct <= UNDER_PCT) return 7;
+  return zoneOf(pct) === 1 ? 2 : OUT_OF_TEN[effort];
 }
 
 /** How a step should feel where no sensor can guide it. Heart rate can't under 3 minutes, or above threshold. */

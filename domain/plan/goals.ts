@@ -24,7 +24,7 @@ const THRESHOLD: Omit<GoalTable, 'name'> = {
   build: [['threshold', 'over_unders'], ['staple', 'threshold'], ['extra']],
 };
 
-export const GOALS: Record<Focus | RaceFormat, GoalTable> = {
+const GOALS: Record<Focus | RaceFormat, GoalTable> = {
   ftp: { name: 'FTP', ...THRESHOLD },
   time_trial: { name: 'Time trial', ...THRESHOLD },
   climbing: {

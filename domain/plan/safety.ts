@@ -61,7 +61,7 @@ const CRITICAL_POWER_PCT = 103;
 const W_PRIME = 7000;
 const BIG_RIDE = { tss: 150, perCtl: 3 };
 /** Towards the rise in fitness, an event counts only as much as an ordinary hard day. */
-const HARD_DAY = { tss: 100, perCtl: 2 };
+const COUNTED_EVENT = { tss: 100, perCtl: 2 };
 /** A ride lowers form for this long, though after a week only enough to matter in a slight breach. */
 export const FATIGUE_DAYS = 14;
 const SLIGHT_TSB = 2;
@@ -120,7 +120,7 @@ const WORKOUT_RULES = {
     family !== 'test' && under(lowestWPrime(steps, calibration.factor), LEAST_W_PRIME),
 } satisfies Record<string, (workout: RuledWorkout, limits: LevelLimits) => Breach>;
 
-export function countsAsHard(day: RuledDay): boolean {
+function countsAsHard(day: RuledDay): boolean {
   return day.hasEvent || day.isHard || isHardDay(day.workouts);
 }
 
@@ -187,7 +187,7 @@ const CALENDAR_RULES = {
 
 /** What is left of an event's excess at the end of the seven days in which it has this place. */
 function exemptRise({ hasEvent, date, tss, ctl }: LoadedDay, place: number): number {
-  const excess = hasEvent ? tss - Math.max(HARD_DAY.tss, HARD_DAY.perCtl * ctl) : 0;
+  const excess = hasEvent ? tss - Math.max(COUNTED_EVENT.tss, COUNTED_EVENT.perCtl * ctl) : 0;
   return excess > 0 ? afterRest(loadAfter(NO_FITNESS, date, excess), 6 - place).ctl : 0;
 }
 

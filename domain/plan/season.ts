@@ -12,6 +12,8 @@ export interface OutlineWeek {
   monday: LocalDate;
   phase: Phase;
   isRecovery: boolean;
+  /** Whether it was its turn to recover, whatever else may make it light. */
+  isDue?: boolean;
 }
 
 export function planEnd(goal: Goal, start: LocalDate): LocalDate {

@@ -2,7 +2,7 @@
 import { pick } from 'es-toolkit';
 
 import { dayName, earliestOf, latestOf, type LocalDate, plusDays } from '../calendar';
-import type { Cause, Choice } from '../plan/changes';
+import { type Cause, type Choice, ownWorkout } from '../plan/changes';
 import type { Recipe } from '../plan/workout';
 import { build } from '../workouts/build';
 import type { Plan, PlanWorkout } from './state';
@@ -100,15 +100,6 @@ export function add(
 ): Cause {
   if (!recipe) throw new PlanRefusal('invalid_input', 'Choose a workout from the library.');
   requireDayAhead(date, moment);
-  const original = {
-    id,
-    date,
-    recipe,
-    purpose: null,
-    isKey: false,
-    isEased: false,
-    makeUpFor: null,
-    movedFrom: null,
-  };
+  const original = ownWorkout(id, date, recipe);
   return { kind: 'add', original, title: build(recipe).title, date };
 }

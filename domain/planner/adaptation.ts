@@ -12,7 +12,7 @@ import { calibrationOn, FACTOR_RANGE, scaledFactor } from './factor';
 import { TAPER_DAYS } from './outline';
 import { type MatchedRide, type PlanState, type PlanWorkout, rideOf } from './state';
 
-export const SCORE_DAYS = 14;
+const SCORE_DAYS = 14;
 export const SCORES_TO_ACT = 3;
 export const CUT = 0.95;
 const SCORE = { low: 60, high: 90 };
@@ -134,7 +134,8 @@ export function followScores(
   const high = unspent(state, (score) => score > SCORE.high);
   if (low.length >= SCORES_TO_ACT && scaledFactor(before.factor, CUT) < before.factor)
     return { cause: change(CUT, low), spent: [...low, ...high] };
-  if (high.length < SCORES_TO_ACT) return undefined;
+  // On a plan's last day there is nothing left to raise.
+  if (high.length < SCORES_TO_ACT || state.today === state.plan.end) return undefined;
 
   const raise = raiseOf(state, workouts, before.factor);
   return typeof raise === 'number'

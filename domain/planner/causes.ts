@@ -1,7 +1,15 @@
 // The first half of a replan: take in what has happened, and add what the coach notices by itself.
 import { uniq } from 'es-toolkit';
 
-import { daysBetween, earliestOf, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
+import {
+  datesThrough,
+  daysBetween,
+  earliestOf,
+  latestOf,
+  type LocalDate,
+  mondayOf,
+  plusDays,
+} from '../calendar';
 import { DAYS_BEFORE_ADVICE } from '../load/fitness';
 import { type Cause, type CauseOf, inForce, newChange } from '../plan/changes';
 import { estimateFitness } from '../plan/estimates';
@@ -43,13 +51,21 @@ function noticeSilence(state: Replanning): Replanning {
   const { today } = state;
   const wasSilentOn = (date: LocalDate): boolean =>
     daysBetween(lastRiddenOn(state, date), date) >= LONG_BREAK_DAYS;
-  const running = inForce(state.changes, 'restart').find(({ cause }) => cause.to >= today);
-  if (running)
-    return wasSilentOn(running.cause.from) && running.madeOn <= today
+  const last = inForce(state.changes, 'restart').at(-1);
+  if (last && last.cause.to >= today)
+    return wasSilentOn(last.cause.from) && last.madeOn <= today
       ? state
-      : withCause(state, { kind: 'undo', changeId: running.id });
-  const isSilent = wasSilentOn(today) && !state.ridden.has(today) && !wasOffLately(state);
-  return isSilent ? withCause(state, { kind: 'restart', from: today, to: plusDays(today, 6) }) : state;
+      : noticeSilence(withCause(state, { kind: 'undo', changeId: last.id }));
+  // The ride that ended the silence may be the first that the plan hears of it.
+  const from = datesThrough(plusDays(today, -6), today).findLast(wasSilentOn);
+  if (
+    !from ||
+    from <= (last?.cause.to ?? '') ||
+    wasOffLately({ ...state, today: from }) ||
+    wasOffLately(state)
+  )
+    return state;
+  return withCause(state, { kind: 'restart', from, to: plusDays(from, 6) });
 }
 
 /** Rides from before the plan replace its guess at the rider's fitness. */

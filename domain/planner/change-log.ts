@@ -4,6 +4,7 @@ import { groupBy, isEqual, sumBy, uniqBy } from 'es-toolkit';
 import { datesThrough, daysBetween, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import {
   type Cause,
+  type CauseOf,
   type Change,
   type DaySummary,
   type Effect,
@@ -114,6 +115,12 @@ function replaces(later: Cause, cause: Cause): boolean {
   }
   if (later.kind === 'day' && cause.kind === 'day') return later.date === cause.date;
   if (later.kind === 'event' && cause.kind === 'event') return later.eventId === cause.eventId;
+  if (later.kind === 'rides' && cause.kind === 'rides')
+    return later.from === cause.from && later.to === cause.to;
+  if (later.kind === 'coaching' && cause.kind === 'coaching')
+    return cause.change === 'persona'
+      ? later.personaId !== cause.personaId
+      : !isEqual(later.goal, cause.goal);
   if (later.kind === 'rating' && cause.kind === 'rating') return later.rideName === cause.rideName;
   if ('timeOffId' in later && 'timeOffId' in cause)
     return (
@@ -122,7 +129,20 @@ function replaces(later: Cause, cause: Cause): boolean {
       later.from <= cause.to &&
       cause.from <= later.to
     );
-  return later.kind === cause.kind && ['availability', 'profile', 'history', 'restart'].includes(cause.kind);
+  return (
+    later.kind === cause.kind &&
+    ['availability', 'profile', 'history', 'restart', 'new_day'].includes(cause.kind)
+  );
+}
+
+function hasNoRide({ ridden }: Replanning, { from, to }: CauseOf<'rides'>): boolean {
+  return ![...ridden.keys()].some((date) => from <= date && date <= to);
+}
+
+/** With what only the replan can tell. */
+function explainedCause(state: Replanning, cause: Cause, { isForSafety }: Result): Cause {
+  if (cause.kind === 'rides') return { ...cause, isForSafety, areGone: hasNoRide(state, cause) };
+  return cause.kind === 'new_day' ? { ...cause, isForSafety } : cause;
 }
 
 type Standing = Partial<Pick<Change, 'makeUp' | 'lastDay' | 'undoUntil' | 'isSuperseded'>>;
@@ -161,6 +181,8 @@ function standingOf(state: Replanning, { workouts, owed }: Result, change: Chang
           workout?.status !== 'missed' || workout.date !== cause.date || !makeUpOf(cause.workoutId),
       };
     }
+    case 'rides':
+      return { isSuperseded: hasNoRide(state, cause) !== !!cause.areGone };
     case 'day':
       return { undoUntil: cause.date };
     case 'recovery_week':
@@ -209,10 +231,7 @@ export function logChanges(given: Replanning, result: Result): Change[] {
   const isFirstPlan = given.memory.plannedOn === null;
   const explained = main &&
     !isFirstPlan && {
-      cause:
-        main.cause.kind === 'rides' || main.cause.kind === 'new_day'
-          ? { ...main.cause, isForSafety: result.isForSafety }
-          : main.cause,
+      cause: explainedCause(given, main.cause, result),
       effects: effectsOf(given, result.workouts),
       warnings: newWarnings(given, result.warnings),
     };

@@ -19,14 +19,14 @@ const KEPT = 'Past workouts, your progress and your own choices are kept.';
 const HELD: Record<HeldBecause, (title: string | null) => string> = {
   missed: (title) => `you missed ${title}. Completing a hard workout will release it.`,
   fell_short: (title) =>
-    `the efforts of ${title} were under their targets. Riding a hard workout to target will release it.`,
+    `you fell short in ${title}. Holding the middle of a hard workout's targets to its end will release it.`,
   very_hard: (title) =>
     `${title} was close to your limit. A hard workout with something to spare will release it.`,
   taper: () => 'you are tapering, and freshness matters more now. Raises resume after your event.',
   tested: () =>
-    'your targets are as high as your FTP and your last test support. A higher FTP or a new test will release it.',
+    'they are as high as your threshold and your last test support. A higher threshold or a new test will release it.',
   untested: () =>
-    'your targets are already about 6% above your threshold on record. A test, or a new threshold, will release it.',
+    'they have risen as far as an untested threshold allows. A test, or a new threshold, will release it.',
   unrideable: () =>
     'some of your coming intervals would be too hard to finish. It follows once those are behind you.',
 };
@@ -78,7 +78,7 @@ function coachingWords({ change, goal, personaId }: CauseOf<'coaching'>): Words 
   if (change === 'next_plan')
     return {
       title: `New plan: ${goalName(goal)}`,
-      cause: 'Your last plan had ended. Your levels carry over.',
+      cause: 'It follows on from your last plan, and your levels carry over.',
     };
   if (change === 'goal')
     return { title: `New goal: ${goalName(goal)}`, cause: `You changed your goal. ${KEPT}` };
@@ -98,6 +98,18 @@ function dayWords({ date, minutes, isGroupRide }: CauseOf<'day'>, day: DayName):
 
 function coachWords(title: string, cause: string): Words {
   return { madeBy: 'coach', title, cause };
+}
+
+function ridesWords({ from, to, isForSafety, areGone }: CauseOf<'rides'>): Words {
+  const span = spanName(from, to);
+  if (areGone) return coachWords('Plan adjusted', `You no longer have a ride ${span}.`);
+  // Riding less can call for this too, since it makes the step up to the next days steeper.
+  return isForSafety
+    ? coachWords(
+        'Plan eased after your riding',
+        `Your load ${span} was not what the plan expected, so the coming days ease to stay safe.`,
+      )
+    : coachWords('Plan adjusted to your riding', `Your next workouts follow from how you rode ${span}.`);
 }
 
 function wordsOf(cause: Cause, day: DayName): Words {
@@ -200,7 +212,7 @@ function wordsOf(cause: Cause, day: DayName): Words {
     case 'restart':
       return coachWords(
         'Your plan restarts gently',
-        `No ride had arrived for two weeks or more, so nothing is hard before ${dayName(plusDays(cause.to, 1))}.`,
+        `No ride had arrived for two weeks or more, so the coach plans nothing hard before ${dayName(plusDays(cause.to, 1))}.`,
       );
     case 'history':
       return coachWords(
@@ -213,15 +225,7 @@ function wordsOf(cause: Cause, day: DayName): Words {
         `You said that ${cause.rideName} felt ${FEEL_WORDS[cause.feel].toLowerCase()}.`,
       );
     case 'rides':
-      return cause.isForSafety
-        ? coachWords(
-            'Plan eased after your riding',
-            `With what you rode ${spanName(cause.from, cause.to)}, the coming days would have been too much.`,
-          )
-        : coachWords(
-            'Plan adjusted to your riding',
-            `Your next workouts follow from how you rode ${spanName(cause.from, cause.to)}.`,
-          );
+      return ridesWords(cause);
     case 'model_weeks':
       return coachWords(
         'Your next weeks are written',
@@ -261,7 +265,7 @@ function summaryLine({ title, sec }: DaySummary): string {
 
 export function effectWords(
   { date, before, after, eventName }: Effect,
-  today: LocalDate,
+  today?: LocalDate,
 ): { headline: string; detail: string } {
   const day = dayName(date, today);
   if (!before || !after) {

@@ -4,7 +4,7 @@ import { groupBy, keyBy, sumBy } from 'es-toolkit';
 import { datesThrough, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { recoveryDays } from '../events/recovery';
 import { afterRest, loadAfter, NO_FITNESS } from '../load/fitness';
-import { inForce, isChoice, type OriginalWorkout } from '../plan/changes';
+import { inForce, isChoice, type OriginalWorkout, ownWorkout } from '../plan/changes';
 import { type GoalTable, goalTable } from '../plan/goals';
 import { LEVEL_LIMITS, type LevelLimits } from '../plan/level-limits';
 import { type Persona, PERSONAS } from '../plan/personas';
@@ -167,16 +167,7 @@ export function layFacts(state: Replanning): Planning {
   function groupRide(date: LocalDate, minutes: number): PlanWorkout {
     const recipe: Recipe = { family: 'group_ride', minutes };
     const id = idFor({ state, fixed }, date, recipe.family);
-    const placed = {
-      id,
-      date,
-      recipe,
-      purpose: null,
-      isKey: false,
-      isEased: false,
-      makeUpFor: null,
-      movedFrom: null,
-    };
+    const placed = ownWorkout(id, date, recipe);
     return newWorkout(state, placed, prescribed(recipe, date));
   }
 

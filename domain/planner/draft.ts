@@ -31,7 +31,7 @@ export function draftedThrough(today: LocalDate): LocalDate {
   return plusDays(mondayOf(plusDays(today, 13)), 6);
 }
 
-export function slotKey({ slot, stage, ceiling, makesUp }: Day): string {
+function slotKey({ slot, stage, ceiling, makesUp }: Day): string {
   return makesUp?.id ?? [slot?.family, slot?.minutes, slot?.mayBeHard, stage, ceiling].join(' ');
 }
 
@@ -54,8 +54,11 @@ export function readDraft(state: Replanning): Draft {
   const { memory, news, today } = state;
   const has = (...kinds: Change['cause']['kind'][]): boolean => inForce(news, ...kinds).length > 0;
   const isTakenBack = news.some((change) => takesBackOlder(memory, change));
+  // What the plan made of a day's earlier rides may no longer hold, even if the day now looks as planned.
+  const hasMovedPlan = (date: LocalDate): boolean =>
+    inForce(state.changes, 'rides').some(({ cause, effects }) => cause.to === date && effects.length > 0);
   const isOffPlan = inForce(news, 'rides').some(
-    ({ cause }) => cause.from !== cause.to || !wentAsPlanned(state, cause.to),
+    ({ cause }) => cause.from !== cause.to || !wentAsPlanned(state, cause.to) || hasMovedPlan(cause.to),
   );
 
   const isRewritten = has('coaching', 'profile');

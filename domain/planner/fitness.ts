@@ -1,7 +1,7 @@
 // The fitness that plans are built on: measured from rides once there are enough, and until then carried from an estimate.
 import { sortBy } from 'es-toolkit';
 
-import { daysBetween, type LocalDate, plusDays } from '../calendar';
+import { daysBetween, earliestOf, latestOf, type LocalDate, plusDays } from '../calendar';
 import {
   afterRest,
   correctedFitness,
@@ -46,8 +46,8 @@ function carried(state: PlanState, start: Fitness, from: LocalDate): Fitness {
   return fitness;
 }
 
-/** Null while the rides are too few to tell. */
-export function measuredFitness(state: PlanState): Fitness | null {
+/** The day of the first ride that counts. Null while the rides are too few to tell. */
+function historyStart(state: PlanState): LocalDate | null {
   let first = state.today;
   let rideDays = 0;
   for (const { date } of pastLoads(state).reverse()) {
@@ -55,16 +55,35 @@ export function measuredFitness(state: PlanState): Fitness | null {
     first = date;
     rideDays++;
   }
-  const days = daysBetween(first, state.today);
-  if (days < DAYS_BEFORE_ADVICE || rideDays < FEWEST_RIDE_DAYS) return null;
-  return correctedFitness(carried(state, NO_FITNESS, first), days);
+  return daysBetween(first, state.today) < DAYS_BEFORE_ADVICE || rideDays < FEWEST_RIDE_DAYS ? null : first;
 }
 
-/** This morning's fitness, and the first day whose load it rests on. */
+function measuredOn(state: PlanState, first: LocalDate, morning: LocalDate): Fitness {
+  return correctedFitness(
+    carried({ ...state, today: morning }, NO_FITNESS, first),
+    daysBetween(first, morning),
+  );
+}
+
+export function measuredFitness(state: PlanState): Fitness | null {
+  const first = historyStart(state);
+  return first ? measuredOn(state, first, state.today) : null;
+}
+
+/**
+ * This morning's fitness, and the first day whose load it rests on. A short history is corrected for once in a plan.
+ * Corrected anew each day, fitness would drift from its own projection, and keep moving workouts for no reason.
+ */
 export function morningFitness(state: PlanState): Fitness & { knownFrom: LocalDate } {
-  const { assumed } = state.plan;
-  const measured = measuredFitness(state);
-  return measured
-    ? { ...measured, knownFrom: plusDays(state.today, -DAYS_BEFORE_ADVICE) }
-    : { ...carried(state, assumed, assumed.date), knownFrom: assumed.date };
+  const {
+    today,
+    plan: { assumed },
+  } = state;
+  const first = historyStart(state);
+  if (!first) return { ...carried(state, assumed, assumed.date), knownFrom: assumed.date };
+  const from = earliestOf(today, latestOf(assumed.date, plusDays(first, DAYS_BEFORE_ADVICE)));
+  return {
+    ...carried(state, measuredOn(state, first, from), from),
+    knownFrom: plusDays(today, -DAYS_BEFORE_ADVICE),
+  };
 }

@@ -132,8 +132,12 @@ function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day 
   const mayTakeLongDay = goal.lateEfforts !== 'steady' && (isWholeWeek || state.availability.length === 1);
   const longIndex =
     (longDay ?? week.find(({ fixed }) => fixed.some(({ purpose }) => purpose === 'long_ride')))?.index ?? NaN;
+  // A hard Sunday would bar the Monday after it, and so hand itself on from week to week, always on tired legs.
+  const prefersMonday =
+    longIndex === week[5].index && state.availability.length < 7 && week[0].minutes >= MINUTES.roomyHard;
   const suitable = week.filter(
     (day) =>
+      !(day === week[6] && prefersMonday) &&
       day.freeMinutes >= MINUTES.shortestHard &&
       day.ceiling === 'none' &&
       day.stage !== 'recovery' &&

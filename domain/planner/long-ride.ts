@@ -35,7 +35,7 @@ export function keptMinutes(planning: Planning, { index }: Day): number {
 }
 
 /** They grow through the plan, and take the length of the course's climbs. `hardSec` is what the week has left at 95% or more. */
-export function lateEfforts(
+export function chooseLateEfforts(
   planning: Planning,
   day: Day,
   minutes: number,
@@ -89,7 +89,7 @@ export function practisedFuel(
   minutes: number,
   lastG: number,
 ): Pick<Recipe, 'carbsG'> {
-  if (!goalEvent || goalEvent.carbsPerHour <= CARBS_G.first || minutes < FOOD_FROM_MINUTES) return {};
+  if (!goalEvent || goalEvent.carbsPerHour < CARBS_G.first || minutes < FOOD_FROM_MINUTES) return {};
   if (lastG > 0) return { carbsG: Math.min(goalEvent.carbsPerHour, lastG + CARBS_G.step) };
   const ridesLeft = days.slice(day.index).filter(({ slot }) => slot?.family === 'long_ride').length;
   const first = clamp(

@@ -1,15 +1,18 @@
 // A missed or skipped key workout moves to the first day within a week that can safely take it.
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 
 import { daysBetween } from '../calendar';
 import { inForce, type OriginalWorkout } from '../plan/changes';
 import { findViolations, illnessBefore } from '../plan/safety';
-import { FAMILY_ZONES } from '../plan/workout';
+import { FAMILY_ZONES, type Recipe } from '../plan/workout';
+import { isIntervalFamily } from '../workouts/interval-families';
 import { leastMinutes, resized } from '../workouts/refit';
+import { roundMinutes } from '../workouts/steps';
 import { unridden } from './choices';
 import { type Day, type Planning, setSession } from './days';
 import type { Draft } from './draft';
 import { makeSafe, spanOf } from './ease';
+import type { DraftDay } from './state';
 
 export const MAKE_UP_DAYS = 7;
 /** A long ride is only made up where this much of it fits. */
@@ -45,7 +48,7 @@ function canTake({ days }: Planning, day: Day, lost: OriginalWorkout): boolean {
   )
     return false;
   // Nothing is made up after an illness.
-  if (illnessBefore(days, index)) return false;
+  if (illnessBefore(days, index) || illnessBefore(days, index - gap)) return false;
 
   const isNextWeek = gap > index % 7;
   const isSameKind = FAMILY_ZONES[slot.family] === FAMILY_ZONES[family] && slot.family !== 'test';
@@ -55,18 +58,24 @@ function canTake({ days }: Planning, day: Day, lost: OriginalWorkout): boolean {
   return fits && (isEasy || (isNextWeek && (isSameKind || (family === 'test' && slot.mayBeHard))));
 }
 
+/** Longest first. Intervals that take a longer ride's place keep its time, as easy riding. */
+function versionsFor({ session, freeMinutes }: Day, recipe: Recipe, isSeen: boolean): Recipe[] {
+  const own = Math.min(recipe.minutes, freeMinutes);
+  const replaced = !isSeen && isIntervalFamily(recipe.family) ? (session?.recipe.minutes ?? 0) : 0;
+  const least = roundMinutes(Math.max(leastMinutes(recipe), LEAST_LONG_SHARE * own), Math.ceil);
+  return uniq([Math.max(own, replaced), own, Math.min(own, least)]).map((minutes) =>
+    minutes === recipe.minutes ? recipe : resized(recipe, minutes),
+  );
+}
+
 /** Easy rides may give way to it, but no other key workout. */
-function tryOn(planning: Planning, window: Day[], day: Day, lost: OriginalWorkout): boolean {
+function tryOn(planning: Planning, window: Day[], day: Day, versions: Recipe[]): boolean {
   const before = window.map(({ session, easedFor }) => ({
     recipe: session?.recipe ?? null,
     easedFor: [...easedFor],
   }));
-  const minutes = Math.min(lost.recipe.minutes, day.freeMinutes);
-  for (const length of new Set([
-    minutes,
-    Math.min(minutes, Math.max(leastMinutes(lost.recipe), Math.ceil((LEAST_LONG_SHARE * minutes) / 5) * 5)),
-  ])) {
-    setSession(planning, day, length === lost.recipe.minutes ? lost.recipe : resized(lost.recipe, length));
+  for (const recipe of versions) {
+    setSession(planning, day, recipe);
     makeSafe(
       planning,
       window,
@@ -84,16 +93,16 @@ function tryOn(planning: Planning, window: Day[], day: Day, lost: OriginalWorkou
 
 export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWorkout[], draft: Draft): void {
   const { days, fixed, state } = planning;
-  for (const lost of owed) {
-    if (daysBetween(lost.date, window[0].date) > MAKE_UP_DAYS) continue;
+  // One that the rider has seen has first pick and never comes sooner, and once its day has begun it stays.
+  const seenOf = ({ id }: OriginalWorkout): DraftDay | undefined =>
+    [...draft.locked, ...draft.days].find(({ slot, date }) => slot === id && date >= state.today);
+  const recent = owed.filter(({ date }) => daysBetween(date, window[0].date) <= MAKE_UP_DAYS);
+  for (const lost of sortBy(recent, [(each) => !seenOf(each)])) {
     if (fixed.some(({ makeUpFor }) => makeUpFor === lost.id) || days.some(({ makesUp }) => makesUp === lost))
       continue;
 
-    // One that the rider has seen never comes sooner, and once its day has begun it stays.
-    const seen = [...draft.locked, ...draft.days].find(
-      ({ slot, date }) => slot === lost.id && date >= state.today,
-    );
-    const wanted = seen?.recipe ? { ...lost, recipe: seen.recipe } : lost;
+    const seen = seenOf(lost);
+    const recipe = seen?.recipe ?? lost.recipe;
     const hasBegun = !!seen && draft.locked.includes(seen);
     // A long ride gives up its day only if no other in the week will do.
     const day = sortBy(window, [
@@ -101,8 +110,8 @@ export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWo
     ]).find((each) => {
       if (each.date < (seen?.date ?? '') || !canTake(planning, each, lost)) return false;
       if (!hasBegun || each.date !== state.today)
-        return !each.isLocked && tryOn(planning, window, each, wanted);
-      setSession(planning, each, wanted.recipe);
+        return !each.isLocked && tryOn(planning, window, each, versionsFor(each, recipe, !!seen));
+      setSession(planning, each, recipe);
       return true;
     });
     if (day) day.makesUp = lost;

@@ -42,7 +42,7 @@ function easierDay({ workouts, memory, today }: PlanState): Proposal | undefined
   const easier = lightened(workout.recipe, TIRED_SHARE);
   const { title } = build(easier);
   const isSame = title === workout.title && easier.minutes === workout.recipe.minutes;
-  const reason = `${workout.title} would become ${title === workout.title ? `${minutesText(easier.minutes)} long` : title}.`;
+  const reason = `${workout.title} would ${title === workout.title ? `be cut to ${minutesText(easier.minutes)}` : `become ${title}`}.`;
   return isSame ? undefined : { kind: 'easier_today', title: 'Ride an easier version today?', reason, cause };
 }
 
@@ -90,7 +90,8 @@ function lowerTargets(state: PlanState): Proposal | undefined {
   return {
     kind: 'lower_targets',
     title: 'Lower your targets by 5%?',
-    reason: 'Your efforts fell short of their targets in each of your last three hard workouts.',
+    reason:
+      'Your efforts averaged below the middle of their targets in each of your last three hard workouts.',
     cause: { kind: 'targets', ratio: CUT, before, scores: [] },
   };
 }

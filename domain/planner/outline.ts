@@ -44,8 +44,8 @@ function markDays({ state, days, weekMinutes }: Planning): void {
       daysBetween(from, to) + 1 >= (kind === 'ill' ? AFTER_ILLNESS.lightFromDays : LONG_BREAK_DAYS);
     if (isLong) mark(days, indexOf(to) + 1, 7, { stage: 'comeback' });
   }
-  for (const { cause } of inForce(changes, 'restart'))
-    mark(days, indexOf(cause.from), 7, { stage: 'comeback' });
+  const restarts = inForce(changes, 'restart').map(({ cause }) => cause);
+  for (const { from } of restarts) mark(days, indexOf(from), 7, { stage: 'comeback' });
   for (const { cause } of inForce(changes, 'recovery_week'))
     mark(days, indexOf(cause.from), 7, { stage: 'recovery', ceiling: 'not_hard' });
   if (plan.goal.kind === 'focus')
@@ -72,6 +72,8 @@ function markDays({ state, days, weekMinutes }: Planning): void {
     if (isSore) mark(days, indexOf(cause.date) + 1, 1, { ceiling: 'easy' });
   }
   for (const day of days) {
+    const isRestarting = restarts.some(({ from, to }) => from <= day.date && day.date <= to);
+    if (isRestarting && day.stage !== 'comeback' && day.ceiling === 'none') day.ceiling = 'not_hard';
     const illness = illnessBefore(days, day.index);
     if (illness && illness.dayBack <= easyDaysAfter(illness.length)) day.ceiling = 'easy';
   }
@@ -139,13 +141,16 @@ export function outlineSeason(planning: Planning): OutlineWeek[] {
   for (const [place, week] of weeks.entries()) {
     const monday = mondayOf(week[0].date);
     const nextLight = weeks.findIndex((other, index) => index >= place && light.has(other));
-    const isDue =
-      planning.weekMinutes >= FROM_WEEK_MINUTES.recoveryWeeks &&
-      run >= blockLength(run + (nextLight < 0 ? weeks.length : nextLight) - place);
+    // Nothing that is booked for later changes the kind of a week that has begun.
+    const begun = week[0].date < today && plan.outline.find((stored) => stored.monday === monday);
+    const isDue = begun
+      ? (begun.isDue ?? begun.isRecovery)
+      : planning.weekMinutes >= FROM_WEEK_MINUTES.recoveryWeeks &&
+        run >= blockLength(run + (nextLight < 0 ? weeks.length : nextLight) - place);
     let entry = outline.find((past) => past.monday === monday);
     if (!entry) {
       const phase = phaseOf(planning, week);
-      entry = { monday, phase, isRecovery: phase !== 'taper' && (light.has(week) || isDue) };
+      entry = { monday, phase, isRecovery: phase !== 'taper' && (light.has(week) || isDue), isDue };
       outline.push(entry);
     }
     for (const day of week) {

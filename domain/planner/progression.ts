@@ -14,7 +14,7 @@ import type { NotedWorkout } from '../workouts/notes';
 import { recoverySpin } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, type Slot, type Stage, weekOf } from './days';
-import { lateEfforts, LIGHT_DAY_MINUTES, practisedFuel } from './long-ride';
+import { chooseLateEfforts, LIGHT_DAY_MINUTES, practisedFuel } from './long-ride';
 import { BASICS_DAYS } from './outline';
 
 export interface Progression {
@@ -192,7 +192,7 @@ export function freshRecipe(planning: Planning, day: Day, slot: Slot, progressio
   const dayNumber = daysBetween(planning.state.memory.firstDay, day.date);
   const variant = Math.abs(family === 'long_ride' ? day.turn : dayNumber) % EASY_VARIANTS;
   if (family !== 'long_ride') return { family, minutes, variant };
-  const efforts = lateEfforts(planning, day, minutes, hardSecLeft(planning, day, progression));
+  const efforts = chooseLateEfforts(planning, day, minutes, hardSecLeft(planning, day, progression));
   return {
     family,
     minutes,

@@ -91,6 +91,8 @@ export function replan(state: Replanning, ability: Ability): Replanned {
       window,
       window.filter(({ isLocked, makesUp }) => !isLocked && !makesUp),
     );
+    // Easing the key workouts may have made room.
+    placeMakeUps(planning, window, owed, draft);
     for (const day of window) {
       day.asked = askedOf(planning, day, progression);
       progression = afterDay(progression, day);

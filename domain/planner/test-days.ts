@@ -46,6 +46,7 @@ function merit(planning: Planning, week: Day[], day: Day): number {
   return (
     (minutes >= FULL_TEST_MINUTES ? 100 : 0) -
     (isMeantHard(planning, planning.days[index - 2]) ? 200 : 0) -
+    (planning.days.at(index + 2)?.hasEvent ? 120 : 0) -
     (planning.days.slice(index, index + 4).some(({ hasEvent }) => hasEvent) ? 80 : 0) -
     (planning.days[index - 1].slot?.purpose === 'long_ride' ? 200 : 0) -
     (isLongest ? 50 : 0) -

@@ -1,6 +1,7 @@
 // What the plan gave up, in the rider's terms.
 import { chunk, mean, sumBy } from 'es-toolkit';
 
+import { dayName } from '../calendar';
 import { minutesText } from '../plan/warnings';
 import type { Day, Planning } from './days';
 
@@ -37,6 +38,15 @@ export function hoursAdvice(planning: Planning): string | undefined {
   return `${minutesText(weekMinutes)} a week holds a fitness of about ${Math.round(held)}, and yours is ${Math.round(ctl)}. One more hour would add about ${Math.round(perHour)}, and ${hours} hours would hold it all.`;
 }
 
+function shortenedLongDay({ isOneOff, session, freeMinutes, date }: Day): string | false {
+  return (
+    isOneOff &&
+    session?.family === 'long_ride' &&
+    session.recipe.minutes < freeMinutes &&
+    `The long ride on ${dayName(date)} takes ${minutesText(session.recipe.minutes)} of your ${minutesText(freeMinutes)}, to keep your load safe.`
+  );
+}
+
 export function tradeOffsOf(planning: Planning): string[] {
   const { state, weekMinutes, limits } = planning;
   const weeks = comingLoadingWeeks(planning);
@@ -47,13 +57,14 @@ export function tradeOffsOf(planning: Planning): string[] {
   const growth = biggest > first ? `, and the biggest ${minutesText(biggest)}` : '';
   return [
     hoursAdvice(planning),
+    ...planning.days.map(shortenedLongDay),
     state.availability.length === 7 &&
       groupRides < 7 &&
       'You are free every day, but one day a week is kept for rest.',
-    usable < weekMinutes && `At your level, a week holds at most ${limits.hoursPerWeek} hours.`,
+    usable < weekMinutes && `With your experience, a week holds at most ${limits.hoursPerWeek} hours.`,
     first < ENOUGH.time * usable &&
       `Load has to rise gradually, so not all of your time is used at first: the next full week holds ${minutesText(first)}${growth}.`,
     groupRides >= limits.hardDaysPerWeek &&
-      `A group ride is a hard day, and your level allows ${limits.hardDaysPerWeek} a week, so the coach adds no intervals in a week with ${groupRides === 1 ? 'yours' : 'all of yours'}.`,
+      `A group ride is a hard day, and your experience allows ${limits.hardDaysPerWeek} a week, so the coach adds no intervals in a week with ${groupRides === 1 ? 'yours' : 'all of yours'}.`,
   ].flatMap((sentence) => sentence || []);
 }

@@ -41,7 +41,7 @@ function weekShare({ state, weekMinutes }: Planning, days: Day[]): number {
 }
 
 /** The week's TSS that raises fitness from `ctl` by `rise`. */
-export function weekTssFor(ctl: number, rise: number): number {
+function weekTssFor(ctl: number, rise: number): number {
   return 7 * (ctl + rise / (1 - afterRest({ ctl: 1, atl: 1 }, 7).ctl));
 }
 

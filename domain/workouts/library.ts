@@ -1,7 +1,6 @@
 // The workouts that a rider can add or swap in. An id spells out its recipe, so a choice made offline needs no lookup.
 import { clamp, range, uniqBy } from 'es-toolkit';
 
-import { difficultyOf } from '../plan/difficulty';
 import { isHard } from '../plan/intensity';
 import { LEVEL_LIMITS } from '../plan/level-limits';
 import { prescribe } from '../plan/prescribe';
@@ -10,7 +9,6 @@ import {
   FAMILY_ZONES,
   type PrescribedWorkout,
   type Recipe,
-  stepsOf,
   type TrainingZone,
   WORKOUT_FAMILIES,
 } from '../plan/workout';
@@ -163,17 +161,4 @@ export function similarWorkouts(
 
 export function alternativesTo(...given: Parameters<typeof similarWorkouts>): NotedWorkout[] {
   return firstDifferent(similarWorkouts(...given));
-}
-
-/** The hardest workout in a zone that the level's limits allow. */
-export function mostDifficulty(level: Level, zone: TrainingZone): number {
-  const [family] = familiesOf(zone);
-  const hardest = chooseSet({
-    family,
-    minutes: RANGES.dayMinutes.max,
-    difficulty: Infinity,
-    limits: LEVEL_LIMITS[level],
-  });
-  if (zone === 'endurance' || !hardest) return Infinity;
-  return difficultyOf({ zone, steps: stepsOf(build(hardest).structure), plannedTss: 0 });
 }

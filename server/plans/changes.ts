@@ -69,7 +69,8 @@ export function setDaysBetween(
   );
 }
 
-export function shownEffects(effects: Effect[], today: LocalDate): ShownEffect[] {
+/** Given `today`, the coming days go by their weekday alone. */
+export function shownEffects(effects: Effect[], today?: LocalDate): ShownEffect[] {
   return effects
     .filter(({ isOutdated }) => !isOutdated)
     .map((effect) => ({ ...omit(effect, ['isOutdated', 'eventName']), ...effectWords(effect, today) }));
@@ -81,7 +82,7 @@ export function shownChange(change: ListedChange, today: LocalDate): PlanChange 
     id,
     madeOn,
     ...changeWords(change, today),
-    effects: shownEffects(effects, today),
+    effects: shownEffects(effects),
     canUndo: (undoUntil ?? '') >= today,
   };
 }

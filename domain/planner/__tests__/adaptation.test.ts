@@ -37,8 +37,8 @@ describe('the target factor', () => {
 
   test.each([
     ['missed', (workout) => (isHard(workout) ? null : PERFECT()), /but you missed/],
-    ['faded', (workout) => ({ score: 95, workDelivered: isHard(workout) ? 0.9 : 1 }), /under their targets/],
-    ['given up at its end', () => ({ score: 99, gaveOut: true }), /under their targets/],
+    ['faded', (workout) => ({ score: 95, workDelivered: isHard(workout) ? 0.9 : 1 }), /you fell short in/],
+    ['given up at its end', () => ({ score: 99, gaveOut: true }), /you fell short in/],
     ['felt very hard', () => ({ score: 100, feel: 4 }), /close to your limit/],
   ])('a raise waits, and says why, while the latest hard workout was %s', (_, how, why) => {
     const rider = aPlanRider();
@@ -201,6 +201,15 @@ describe('legs and silence', () => {
     expect(rider.coming().find(isHard).date >= dayOf(112)).toBe(true);
     expect(rider.coming().find(isHard).level).toBeLessThanOrEqual(aPlanRider().coming()[0].level);
     expect(rider.news()[0].kind).toBe('restart');
+  });
+
+  test.for([0, 2])('the plan is gentle too if the first that it hears is a ride, %i days old', (age) => {
+    const rider = aPlanRider();
+    const date = dayOf(29 - age);
+    const ridden = new Map([[date, { tss: 40, isHard: false }]]);
+    rider.tell([{ kind: 'rides', from: date, to: date }], { today: dayOf(29), ridden });
+    expect(rider.news()).toMatchObject([{ kind: 'restart' }]);
+    expect(rider.coming().find(isHard).date >= dayOf(36 - age)).toBe(true);
   });
 });
 

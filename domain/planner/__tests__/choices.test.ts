@@ -86,7 +86,7 @@ test("a beginner's two group rides both stand, with a warning and no intervals",
       .map(({ family }) => family),
   ).toEqual(Array(24).fill('group_ride'));
   expect(rider.state.outlook.warnings.map(warningText)).toContain(
-    'The week from Monday 1 March has 2 hard days. At your level, 1 is enough.',
+    'The week from Monday 1 March has 2 hard days. With your experience, 1 is enough.',
   );
 });
 

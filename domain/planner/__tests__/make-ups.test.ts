@@ -69,3 +69,33 @@ test('nothing is made up after an illness', () => {
   rider.takeOff('ill', dayOf(2), dayOf(2));
   expect(rider.coming().filter(({ makeUpFor }) => makeUpFor)).toEqual([]);
 });
+
+test('nor is a workout that was skipped in the days after one', () => {
+  const rider = aPlanRider();
+  rider.tell([skip(rider.coming()[0], rider.state, null, false)]);
+  rider.takeOff('ill', dayOf(0), dayOf(0));
+  expect(rider.coming().filter(({ makeUpFor }) => makeUpFor)).toEqual([]);
+});
+
+test('a make-up keeps the time of the longer ride that it replaces', () => {
+  const rider = aPlanRider({ availability: week(0, 60, 0, 60, 0, 180, 150) });
+  const [[key], [{ plannedSec }]] = [rider.coming(), rider.plannedOn(dayOf(6))];
+  rider.tell([skip(key, rider.state, null, false)]);
+  expect(plannedSec).toBeGreaterThan(key.plannedSec);
+  expect(rider.plannedOn(dayOf(6))).toMatchObject([{ title: key.title, plannedSec }]);
+});
+
+test('a make-up that the rider has seen keeps its day when an earlier workout turns out to be missed', () => {
+  const rider = aPlanRider();
+  rider.train(4);
+  const [skipped] = rider.plannedOn(dayOf(8));
+  rider.tell([skip(skipped, rider.state, null, false)]);
+  rider.tell([{ kind: 'day', date: dayOf(10), minutes: 0, isGroupRide: false }]);
+  rider.train(1);
+  const { rides, ridden } = rider.state;
+  rider.tell([{ kind: 'rides', from: dayOf(3), to: dayOf(3) }], {
+    rides: rides.filter(({ date }) => date !== dayOf(3)),
+    ridden: new Map([...ridden].filter(([date]) => date !== dayOf(3))),
+  });
+  expect(rider.plannedOn(dayOf(9))).toMatchObject([{ makeUpFor: skipped.id }]);
+});

@@ -1,0 +1,91 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { weekdayOf } from '@/domain/calendar';
+import { isHard } from '@/domain/plan/intensity';
+import { anEvent, aPlanRider, dayOf, type PlanRider, week } from '@/test/builders/plan-rider';
+
+import { move } from '../actions';
+
+const BY_HEART_RATE = { ftpW: null, thresholdHr: 160, maxHr: 180 };
+const kindsOf = (rider: PlanRider) => rider.news().map(({ kind }) => kind);
+
+test('days in bed change nothing, also for a rider with a short history', () => {
+  const rider = aPlanRider({ level: 'beginner', thresholds: BY_HEART_RATE });
+  rider.train(23);
+  rider.takeOff('ill', dayOf(23), dayOf(27));
+  const [kinds, sec] = [kindsOf(rider), rider.coming()[1].plannedSec];
+  rider.sleep(5);
+  expect([kindsOf(rider), rider.coming()[1].plannedSec]).toEqual([kinds, sec]);
+});
+
+test("moving one Monday's workout leaves the Mondays after it alone", () => {
+  const rider = aPlanRider({ availability: week(75, 0, 60, 75, 0, 180, 90) });
+  rider.tell([move(rider.coming()[0], rider.state, dayOf(2))]);
+  expect([7, 14].map((day) => isHard(rider.plannedOn(dayOf(day))[0]))).toEqual([true, true]);
+});
+
+test('a ride that arrives in two halves leaves the plan that it would have left whole', () => {
+  const [halves, whole] = range(2).map(() => aPlanRider({ today: dayOf(1) }));
+  const [workout] = whole.coming();
+  whole.ride(workout);
+  halves.ride(workout, { tss: workout.plannedTss / 2, workDelivered: 0.5 });
+  const { rides, ridden } = whole.state;
+  halves.tell([{ kind: 'rides', from: dayOf(1), to: dayOf(1) }], { rides, ridden });
+  expect(halves.coming()).toEqual(whole.coming());
+  expect(kindsOf(halves)).toEqual(['rides']);
+});
+
+test('what a ride changed is no longer announced once it is deleted', () => {
+  const rider = aPlanRider();
+  rider.rideFreely(dayOf(0), 350);
+  rider.sleep();
+  rider.tell([{ kind: 'rides', from: dayOf(0), to: dayOf(0) }], { ridden: new Map() });
+  expect(rider.news()).toMatchObject([{ cause: 'You no longer have a ride on Monday 1 March.' }]);
+});
+
+test('only the latest coach and the latest goal are announced', () => {
+  const rider = aPlanRider();
+  rider.recoach({ personaId: 'polarized' });
+  rider.recoach({ goal: { kind: 'focus', focus: 'sprint' } });
+  rider.recoach({ goal: { kind: 'focus', focus: 'climbing' } });
+  rider.recoach({ personaId: 'data' });
+  expect(rider.news().map(({ title }) => title)).toEqual([
+    'New coach: The Analyst',
+    'New goal: Climbing focus',
+  ]);
+});
+
+test('a restart holds nothing hard, also in a taper', () => {
+  const rider = aPlanRider({ level: 'advanced', events: [anEvent(dayOf(34))] });
+  rider.tell([], { today: dayOf(21) });
+  expect(kindsOf(rider)).toContain('restart');
+  expect(rider.coming().filter((each) => isHard(each) && each.date < dayOf(28))).toEqual([]);
+});
+
+test('a Tuesday racer is tested on a Saturday, as far as can be from a race', () => {
+  const events = range(1, 80, 7).map((day) => anEvent(dayOf(day), { priority: 'C', type: 'race', tss: 85 }));
+  const tests = aPlanRider({ level: 'competitive', events })
+    .coming()
+    .filter(({ family }) => family === 'test');
+  expect(weekdayOf(tests[0].date)).toBe(6);
+});
+
+test('a long day that safety cuts back says so', () => {
+  const rider = aPlanRider({ thresholds: BY_HEART_RATE });
+  rider.tell([{ kind: 'day', date: dayOf(12), minutes: 360, isGroupRide: false }]);
+  expect(rider.state.outlook.tradeOffs).toContainEqual(
+    expect.stringMatching(/^The long ride on Saturday 13 March takes .+ of your 6h/),
+  );
+});
+
+test('a week that has begun keeps its kind, whenever a later trip is', () => {
+  const rider = aPlanRider();
+  rider.train(19);
+  const { state } = rider;
+  for (const from of range(28, 70, 7)) {
+    rider.state = state;
+    rider.takeOff('away', dayOf(from), dayOf(from + 5));
+    expect(rider.state.plan.outline[2].isRecovery).toBe(false);
+  }
+});
