@@ -16,7 +16,7 @@ import { rides } from '../db/schema/rides';
 import { enqueue, type Job, job, type JobKind } from '../jobs/job';
 import { catchUp } from '../plans/midnight';
 import { isDormant } from '../riders/dormant';
-import { withRider } from '../riders/rider-scope';
+import { type RiderScope, withRider } from '../riders/rider-scope';
 import { subscriptionAt } from '../subscription/subscription-state';
 
 /** After downtime, a reminder later than this is dropped. */
@@ -49,6 +49,15 @@ export function setReminder(ctx: ServerContext, riderId: string, hour: number | 
   });
 }
 
+/** Before the profile takes the new zone. The reminder keeps its day, so that travel neither drops nor repeats it. */
+export async function moveReminder({ tx, riderId, profile }: RiderScope, timeZone: string): Promise<void> {
+  const isTheirs = eq(reminders.userId, riderId);
+  const [reminder] = await tx.select().from(reminders).where(isTheirs);
+  if (!reminder) return;
+  const dueAt = hourOn(localDateAt(reminder.dueAt, profile.timeZone), reminder.hour, timeZone);
+  await tx.update(reminders).set({ dueAt }).where(isTheirs);
+}
+
 /** At most once: the reminder moves on to its next day before the gateway is called. */
 async function sendReminder(ctx: ServerContext, { riderId }: { riderId: string }): Promise<void> {
   const { db, clock, push, log } = ctx;
@@ -72,7 +81,7 @@ async function sendReminder(ctx: ServerContext, { riderId }: { riderId: string }
     .where(isDue);
 
   const today = localDateAt(now, timeZone);
-  // Negative for a rider who has travelled west since it was set.
+  // Negative for one that was due on an earlier day.
   const minutesLate = differenceInMinutes(now, hourOn(today, hour, timeZone));
   const isWanted = due.notificationsOn && subscriptionAt(now, due.terms).state !== 'expired';
   if (!claimed.rowCount || !isWanted || minutesLate < 0 || minutesLate > LATEST_MINUTES) return;

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { FEEL_WITH_FTP, type profileChangeSchema, thresholdsProblem } from '@/contract/account';
 import { estimateFtp, estimateThresholdHr } from '@/domain/plan/estimates';
 
+import { moveReminder } from '../ability/reminders';
 import type { ProfileRow } from '../db/schema/riders';
 import { ApiError } from '../http/api-error';
 import { type RiderScope, updateProfile } from '../riders/rider-scope';
@@ -42,6 +43,7 @@ export async function changeProfile(
   if (problem) throw new ApiError('invalid_input', problem.message);
   if (change.isByFeel && changed.ftpW) throw new ApiError('invalid_input', FEEL_WITH_FTP);
 
+  if (change.timeZone) await moveReminder(scope, change.timeZone);
   await updateProfile(scope, { ...change, pastTimeZones: zonesLeft(scope, change.timeZone) });
   // Heart rate goes first, since no entry can be added while the threshold is above the maximum.
   const { thresholdHr, ftpW } = estimates;
