@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar';
 import type { DatedThreshold, ThresholdKind } from '../load/thresholds';
 import type { Calibration, TrainingZone, WorkoutFamily } from '../plan/workout';
-import type { Level, TimeOff } from '../rider';
+import type { Level, Thresholds, TimeOff } from '../rider';
 import type { ExecutionScore } from '../score/execution-score';
 
 /** How far back the model looks, which keeps its cost the same after any number of years. */
@@ -10,6 +10,7 @@ export const EVIDENCE_DAYS = 180;
 export interface RideEvidence {
   id: string;
   date: LocalDate;
+  /** 0 on an e-bike, where it says nothing of how far the rider could go unaided. */
   tss: number;
   /** Best power for as many of CURVE_DURATIONS_SEC as fit in the ride. Empty without power. */
   bestWatts: number[];
@@ -39,6 +40,7 @@ export interface WorkoutEvidence {
   difficulty: number;
   /** As planned. */
   effortSec: number;
+  plannedTss: number;
   isKey: boolean;
   /** Made easier on purpose. */
   isEased: boolean;
@@ -55,7 +57,7 @@ export interface WorkoutEvidence {
 export interface Evidence {
   today: LocalDate;
   level: Level;
-  calibration: Calibration;
+  calibration: Thresholds;
   thresholdEntries: DatedThreshold[];
   rides: RideEvidence[];
   workouts: WorkoutEvidence[];

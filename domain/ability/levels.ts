@@ -4,8 +4,9 @@ import { clamp, mapValues, sortBy } from 'es-toolkit';
 import { daysBetween, type LocalDate } from '../calendar';
 import { INTERVAL_ZONES, repeatsDifficulty } from '../plan/difficulty';
 import { firstDifficulty } from '../plan/level-limits';
-import type { Calibration, TrainingZone } from '../plan/workout';
+import type { TrainingZone } from '../plan/workout';
 import { CURVE_DURATIONS_SEC } from '../ride/best-power';
+import type { Thresholds } from '../rider';
 import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
 import { outcomeOf, ownRides, setsTheNext, stepAfter } from './outcome';
 
@@ -41,17 +42,17 @@ interface Standing {
  * What the workout amounts to at today's FTP. The factor counts only where it absorbed a change of FTP: a raise or a
  * cut is meant to make workouts harder or easier. Watts that the rider didn't deliver earn nothing.
  */
-function workoutDifficulty(workout: WorkoutEvidence, now: Calibration): number {
+function workoutDifficulty(workout: WorkoutEvidence, now: Thresholds): number {
   const { zone, difficulty, score, calibration: then } = workout;
   if (!then.ftpW || !now.ftpW || zone === 'sprint') return difficulty;
   const ftpRatio = then.ftpW / now.ftpW;
-  const ridden = ((ftpRatio * then.factor) / now.factor) * Math.min(1, score?.workDelivered ?? 1);
+  const ridden = ftpRatio * then.factor * Math.min(1, score?.workDelivered ?? 1);
   const ratio = clamp(ridden, Math.min(ftpRatio, 1), Math.max(ftpRatio, 1));
   return difficulty * ratio ** (zone === 'endurance' ? 2 : 8);
 }
 
 /** The longest time for which the ride held the zone's power, as one effort. */
-function rideDifficulty(ride: RideEvidence, zone: TrainingZone, { ftpW }: Calibration): number {
+function rideDifficulty(ride: RideEvidence, zone: TrainingZone, { ftpW }: Thresholds): number {
   if (zone === 'endurance') return ride.tss;
   if (zone === 'sprint' || !ftpW) return 0;
   const watts = (ftpW * INTERVAL_ZONES[zone].referencePct) / 100;

@@ -1,3 +1,6 @@
+import { keyBy } from 'es-toolkit';
+
+import { FULL_WORK } from '../score/execution-score';
 import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
 
 export type Outcome = 'completed' | 'nearly' | 'failed';
@@ -8,8 +11,8 @@ export const RIDE_ROLES = ['sets_next', 'superseded', 'easy', 'other'] as const;
 const HARD = 3;
 export const VERY_HARD = 4;
 const ALL_OUT = 5;
-/** Of a workout's time. */
-const WELL_PAST_PLAN = 1.15;
+/** Shares of a workout's. A race or a club ride takes the day's workout whenever it is about as long. */
+const WELL_PAST_PLAN = { time: 1.15, tss: 1.3 };
 
 /** What a workout's difficulty is multiplied by for the next, for each feel from easy to all out. */
 const STEPS: Record<Outcome, number[]> = {
@@ -27,7 +30,8 @@ export function outcomeOf({ zone, score, timeShare }: WorkoutEvidence): Outcome 
     zone === 'endurance' || !score
       ? [0, timeShare]
       : [score.effortsPlanned - score.effortsCompleted, score.workDelivered ?? timeShare];
-  if (missed === 0 && work >= 0.96) return 'completed';
+  // On the road, strong efforts make up for weak ones. That earns no step up, but is no failure.
+  if (work >= FULL_WORK) return missed === 0 ? 'completed' : 'nearly';
   return missed <= 1 && work >= 0.9 ? 'nearly' : 'failed';
 }
 
@@ -52,9 +56,12 @@ export function setsTheNext({ zone, isKey, isEased }: WorkoutEvidence): boolean 
 
 /** The rides whose power was the rider's own choice or their limit, and not an echo of our targets. */
 export function ownRides({ rides, workouts }: Evidence): RideEvidence[] {
-  const departed = workouts.filter(
-    (workout) => workout.timeShare >= WELL_PAST_PLAN || outcomeOf(workout) === 'failed',
-  );
-  const ids = new Set(departed.map(({ id }) => id));
-  return rides.filter(({ workoutId }) => !workoutId || ids.has(workoutId));
+  const byId = keyBy(workouts, ({ id }) => id);
+  return rides.filter(({ workoutId, tss }) => {
+    const workout = workoutId && byId[workoutId];
+    if (!workout) return !workoutId;
+    const wentFurther =
+      workout.timeShare >= WELL_PAST_PLAN.time || tss >= WELL_PAST_PLAN.tss * workout.plannedTss;
+    return wentFurther || outcomeOf(workout) === 'failed';
+  });
 }

@@ -5,6 +5,7 @@ import { levelOf } from '../plan/difficulty';
 import { firstDifficulty } from '../plan/level-limits';
 import { absoluteTarget } from '../plan/targets';
 import { TRAINING_ZONES, type TrainingZone } from '../plan/workout';
+import { bestWattsFor } from '../records/power-curve';
 import type { Ability } from './ability';
 import { type Evidence, EVIDENCE_DAYS } from './evidence';
 import type { FtpEstimate } from './ftp-estimate';
@@ -66,19 +67,29 @@ function wattsPerBeatHistory({ rides }: Evidence): DatedValue[] {
     .reverse();
 }
 
+/** The prediction is a mean of several rides, but can't be less than what the rider has just done. */
+function predictedBest(
+  sec: number,
+  pct: number | null,
+  { today, calibration, rides }: Evidence,
+): AbilityReport['predictedBests'] {
+  if (!pct || !calibration.ftpW) return [];
+  const recent = rides.filter(({ date }) => date >= plusDays(today, -7 * CHANGE_WEEKS));
+  const ridden = recent.map(({ bestWatts }) => bestWattsFor(bestWatts, sec));
+  return [{ sec, watts: Math.max(absoluteTarget(pct, calibration.ftpW), ...ridden) }];
+}
+
 /** `estimates` ends with today's, if there is one. */
 export function abilityReport(ability: Ability, estimates: FtpEstimate[], evidence: Evidence): AbilityReport {
-  const { today, calibration } = evidence;
+  const { today } = evidence;
   const { oneMinute, fiveMinutes } = ability.bestPct;
   const estimateHistory = estimates.map(({ date, watts }) => ({ date, value: Math.round(watts) }));
-  const best = (sec: number, pct: number | null): AbilityReport['predictedBests'] =>
-    pct && calibration.ftpW ? [{ sec, watts: absoluteTarget(pct, calibration.ftpW) }] : [];
   return {
     estimatedFtpW: estimateHistory.findLast(({ date }) => date === today)?.value ?? null,
     estimateHistory,
     estimatedThresholdHr: estimatedThresholdHr(evidence.rides),
     levels: TRAINING_ZONES.map((zone) => zoneLevel(zone, ability, evidence)),
-    predictedBests: [...best(60, oneMinute), ...best(300, fiveMinutes)],
+    predictedBests: [...predictedBest(60, oneMinute, evidence), ...predictedBest(300, fiveMinutes, evidence)],
     wattsPerBeat: wattsPerBeatHistory(evidence),
   };
 }

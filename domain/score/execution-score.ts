@@ -7,8 +7,6 @@ import type { LessonKind } from './advice/lesson';
 export const STEADY_FROM_PCT = 70;
 /** The work delivered from which a workout's work is all there. */
 export const FULL_WORK = 0.96;
-/** Of a workout's efforts. A junction or a descent spoils the odd one. */
-export const MISSED_EFFORTS_FORGIVEN = 0.1;
 
 /** How one planned interval went. Values are watts or bpm, by the score's basis. */
 export interface IntervalResult {

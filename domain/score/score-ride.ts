@@ -2,18 +2,13 @@ import { isEqual, range, round, sumBy } from 'es-toolkit';
 
 import type { PersonaId } from '../rider';
 import { advise, type Memory } from './advice/advise';
-import {
-  type ExecutionScore,
-  FULL_WORK,
-  type IntervalResult,
-  MISSED_EFFORTS_FORGIVEN,
-  type ScoreFigures,
-} from './execution-score';
+import { type ExecutionScore, FULL_WORK, type IntervalResult, type ScoreFigures } from './execution-score';
 import type { JudgedInterval } from './judged-interval';
 import type { RiddenWorkout } from './ridden-workout';
 import { completedCount, meanDuring, meanOver, percent, reviewRide, type RideReview } from './ride-review';
 import { testResultOf } from './test-result';
 
+const MISSED_EFFORTS_FORGIVEN = 0.1;
 const LEAST_TIME_SHARE = 2 / 3;
 const LEAST_EASY_DELIVERY = 0.75;
 const LEAST_LATE_DELIVERY = 0.9;

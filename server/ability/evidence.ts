@@ -45,8 +45,9 @@ const [riderId, since, ridesSince, until] = ['riderId', 'since', 'ridesSince', '
 
 const rideEvidence = subquery
   .select({
-    ...pick(getTableColumns(rides), ['id', 'tss', 'bestWatts', 'hrAtBest10Min', 'best20MinHr', 'isHistory']),
+    ...pick(getTableColumns(rides), ['id', 'bestWatts', 'hrAtBest10Min', 'best20MinHr', 'isHistory']),
     date: rides.localDate,
+    tss: sql<number>`case when ${rides.isEbike} then 0 else ${rides.tss} end`,
     workoutId: sql<string | null>`${subquery
       .select({ id: workouts.id })
       .from(workouts)
@@ -66,7 +67,15 @@ const scoreFigures = SCORE_FIGURES.map((name) => sql`${name}::text, ${rides.scor
 
 const workoutEvidence = subquery
   .select({
-    ...pick(getTableColumns(workouts), ['id', 'isKey', 'calibration', 'zone', 'difficulty', 'isEased']),
+    ...pick(getTableColumns(workouts), [
+      'id',
+      'plannedTss',
+      'isKey',
+      'calibration',
+      'zone',
+      'difficulty',
+      'isEased',
+    ]),
     effortSec: sql<number>`coalesce((${workouts.recipe} #>> '{set,repeats}')::int * (${workouts.recipe} #>> '{set,effortSec}')::float, 0)`,
     date: sql<LocalDate>`coalesce(${rides.localDate}, ${workouts.date})`.as('done_on'),
     timeShare: sql<number>`coalesce(${ofParts(sum(parts.durationSec))}::float / ${workouts.plannedSec}, 1)`,
@@ -126,7 +135,7 @@ const evidenceStatement = oncePerConnection((db) =>
         .where(eq(rides.userId, riderId))}`,
       stored: jsonRow(
         subquery
-          .select(pick(getTableColumns(abilities), ['date', 'factor', 'thresholdEntries', 'weeklyEstimates']))
+          .select(pick(getTableColumns(abilities), ['date', 'thresholdEntries', 'weeklyEstimates']))
           .from(abilities)
           .where(eq(abilities.userId, riderId)),
       ),
@@ -166,7 +175,6 @@ export async function readEvidence(
   const calibration = {
     ...thresholdsOn(facts.thresholdEntries, plusDays(today, 1)),
     maxHr,
-    factor: stored?.factor ?? 1,
   };
   return {
     evidence: {

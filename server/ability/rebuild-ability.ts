@@ -8,7 +8,6 @@ import { estimateOn, type FtpEstimate, weeklyEstimates } from '@/domain/ability/
 import { detectedFtp, type OfferEvidence, openOffer } from '@/domain/ability/open-offer';
 import { abilityReport } from '@/domain/ability/report';
 import { earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
-import { calibrationOn } from '@/domain/planner/factor';
 import type { PlanState } from '@/domain/planner/state';
 import { timeOffOf } from '@/domain/planner/time-off';
 
@@ -51,16 +50,16 @@ function withPlanFacts(evidence: OfferEvidence, plan: PlanState): OfferEvidence 
   );
   return {
     ...evidence,
-    calibration: calibrationOn(plan, plusDays(plan.today, 1)),
+    calibration: plan.thresholds,
     illnesses: timeOffOf(plan.changes).filter(({ kind }) => kind === 'ill'),
     workouts: sortBy(done, ['date']),
   };
 }
 
 function fingerprintOf(plan: PlanState): string {
-  const { today, level, changes, workouts } = plan;
+  const { today, level, thresholds, changes, workouts } = plan;
   const done = workouts.filter(({ status }) => status === 'done').map(({ id, date }) => id + date);
-  const facts = [today, level, calibrationOn(plan, plusDays(today, 1)), timeOffOf(changes), done.sort()];
+  const facts = [today, level, thresholds, timeOffOf(changes), done.sort()];
   return hash('md5', JSON.stringify(facts), 'base64');
 }
 
@@ -85,7 +84,6 @@ export async function rebuildAbility(
   const estimate = estimateOn(today, weekly, evidence);
   const row: StoredAbility = {
     date: today,
-    factor: evidence.calibration.factor,
     thresholdEntries: evidence.thresholdEntries,
     weeklyEstimates: weekly,
     fingerprint,

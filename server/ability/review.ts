@@ -68,7 +68,7 @@ const fortnightStatement = oncePerConnection((db) => {
       rides: jsonRows(
         subquery
           .select({
-            ...pick(getTableColumns(rides), ['durationSec', 'tss', 'feel']),
+            ...pick(getTableColumns(rides), ['durationSec', 'tss', 'tssBasis', 'feel']),
             date: rides.localDate,
             workoutId: rides.plannedWorkoutId,
             lesson: sql<WeekRide['lesson']>`${rides.score} ->> 'lesson'`,

@@ -43,6 +43,7 @@ export function aDoneWorkout(
     zone: 'sweet_spot',
     difficulty: 20,
     effortSec: 2400,
+    plannedTss: 80,
     isKey: true,
     isEased: false,
     calibration: { ...CALIBRATION, ...calibration },

@@ -5,6 +5,7 @@ import { repeatsDifficulty } from '@/domain/plan/difficulty';
 import { aDoneWorkout, aRide, curveOf, day, evidenceOn } from '@/test/builders/ability';
 
 import { abilityOf } from '../ability';
+import { abilityReport } from '../report';
 import { rideEffect } from '../ride-effect';
 
 const sweetSpotOn = (days, changes) => abilityOf(evidenceOn(day(days), changes)).zones.sweet_spot!;
@@ -14,6 +15,11 @@ describe('the next workout', () => {
   test.each([
     ['every effort', { workDelivered: 0.96 }, [27, 25, 23, 20, 18]],
     ['one effort missed', { workDelivered: 0.97, effortsCompleted: 2 }, [20, 20, 20, 18, 16]],
+    [
+      'uneven efforts that made up for each other',
+      { effortsPlanned: 24, effortsCompleted: 19 },
+      [20, 20, 20, 18, 16],
+    ],
     ['less', { workDelivered: 0.89 }, [20, 20, 17, 15, 14]],
   ])('follows the rating after %s, and no answer counts as hard', (_, score, expected) => {
     expect([1, 2, 3, 4, 5].map((feel) => after({ score, feel }).next)).toEqual(expected);
@@ -87,6 +93,7 @@ describe('a level', () => {
       sweetSpotOn(1, { calibration, workouts: [aDoneWorkout(day(0), { calibration: { factor } })] })
         .difficulty;
     expect(at({ ftpW: 260 })).toBeCloseTo(20 * (250 / 260) ** 8);
+    expect(at({ ftpW: 280, factor: 1.03 }, 1.06)).toBe(at({ ftpW: 280 }, 1.06));
     expect(at({ ftpW: 240 })).toBeCloseTo(20 * (250 / 240) ** 8);
     expect([at({ factor: 1.03 }), at({ factor: 0.95 }), at({ ftpW: 260 }, 1.06)]).toEqual([20, 20, 20]);
   });
@@ -101,6 +108,15 @@ describe('a level', () => {
     expect(abilityOf(evidenceOn(day(1), { rides, workouts: [counted] })).zones.endurance?.difficulty).toBe(
       280,
     );
+  });
+
+  test('comes from a race that was counted as an easy workout of its length', () => {
+    const workouts = [aDoneWorkout(day(0), { zone: 'endurance', plannedTss: 100 })];
+    const levelAt = (tss) => {
+      const rides = [aRide(day(0), { tss, bestWatts: curveOf(255, 2400), workoutId: workouts[0].id })];
+      return abilityOf(evidenceOn(day(1), { rides, workouts })).zones.threshold?.difficulty;
+    };
+    expect([levelAt(110), levelAt(160)]).toEqual([undefined, repeatsDifficulty('threshold', 1, 2400)]);
   });
 
   test('comes from any ride that shows more than the first dose, and is left out otherwise', () => {
@@ -121,6 +137,14 @@ test("short efforts are predicted from the rider's own hard rides alone", () => 
   expect(bestPct({ bestWatts: curveOf(300, 300) })).toEqual({ oneMinute: 136, fiveMinutes: 131 });
   expect(bestPct({ bestWatts: curveOf(300, 300), workoutId: 'planned' }).fiveMinutes).toBeNull();
   expect(bestPct({ bestWatts: curveOf(200, 300) }).fiveMinutes).toBeNull();
+});
+
+test('a predicted best is never shown below what the rider has just ridden', () => {
+  const rides = [260, 260, 260, 260, 318].map((watts, days) =>
+    aRide(day(days), { bestWatts: curveOf(watts, 300) }),
+  );
+  const evidence = evidenceOn(day(5), { rides });
+  expect(abilityReport(abilityOf(evidence), [], evidence).predictedBests).toEqual([{ sec: 300, watts: 318 }]);
 });
 
 test("a ride's effect is the level that it raised, and its rating counts until the next in its zone", () => {

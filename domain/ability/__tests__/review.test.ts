@@ -17,6 +17,7 @@ function weekFrom(days, { ride = {}, workout = {}, ...changes } = {}): Week {
       date,
       durationSec: 3600,
       tss: 60,
+      tssBasis: 'power',
       feel: null,
       workoutId: date,
       lesson: null,
@@ -68,6 +69,11 @@ describe('the review', () => {
     expect(review({ workout: { status: 'missed', madeUpOn: day(8) } }).headline).toMatch(
       /(plan|partial week): two rides\.$/,
     );
+  });
+
+  test("holds no estimated load against a rider who kept to the plan's time", () => {
+    const { headline, focus } = review();
+    expect(review({ ride: { tss: 90, tssBasis: 'feel' } })).toMatchObject({ headline, focus });
   });
 
   test.each([

@@ -1,6 +1,7 @@
-import { sumBy } from 'es-toolkit';
+import { inRange, sumBy } from 'es-toolkit';
 
 import { daysBetween, type LocalDate, mondayOf, WEEKDAY_NAMES, weekdayOf } from '../../calendar';
+import type { TssBasis } from '../../load/tss';
 import type { WorkoutStatus } from '../../plan/workout';
 import { plannedOnce } from '../../planner/progress';
 import type { RecordMetric } from '../../records/metrics';
@@ -12,6 +13,7 @@ export interface WeekRide {
   date: LocalDate;
   durationSec: number;
   tss: number;
+  tssBasis: TssBasis;
   feel: number | null;
   workoutId: string | null;
   /** This and `didTheWork` are null without a score. */
@@ -61,7 +63,14 @@ export function plannedTss({ workouts }: Week): number {
 
 /** Ridden over planned load. A week with no plan, or with an event, has no load to be held to. */
 export function loadShare(week: Week): number {
-  return plannedTss(week) > 0 && week.events.length === 0 ? riddenTss(week) / plannedTss(week) : 1;
+  if (plannedTss(week) === 0 || week.events.length > 0) return 1;
+  // A load that is estimated from feel is too rough to hold against a rider who kept to the plan's time.
+  const sec = sumBy(week.rides, ({ durationSec }) => durationSec);
+  const timeShare = sec / sumBy(plannedOnce(week.workouts), ({ plannedSec }) => plannedSec);
+  const isRough = week.rides.some(({ tssBasis }) => tssBasis === 'feel' || tssBasis === 'none');
+  return isRough && inRange(timeShare, LOAD_SHARE.low, LOAD_SHARE.high)
+    ? 1
+    : riddenTss(week) / plannedTss(week);
 }
 
 export const LOAD_SHARE = { low: 0.75, high: 1.3 };

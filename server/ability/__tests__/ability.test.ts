@@ -107,5 +107,12 @@ test("a reminder comes once, at the rider's own hour, and only for a workout tha
   await rider.call('changeProfile', { body: { notificationsOn: false } });
   expect(await remindersBy(4, '12:00'), 'notifications off').toEqual(tuesdays);
   await rider.call('changeProfile', { body: { notificationsOn: true } });
-  expect(await remindersBy(5, '12:00')).toHaveLength(2);
+  await rider.call('changeProfile', { body: { timeZone: 'Europe/Paris' } });
+  expect(await remindersBy(5, '06:00'), 'after flying east').toHaveLength(2);
+});
+
+test('a long day on an e-bike sets no endurance level', async () => {
+  const rider = await riderInTraining(server);
+  await rider.deliver({ ...rideAt(`${day(-1)}T05:00:00Z`, [{ sec: 7200, hr: 120 }]), isEbike: true });
+  expect((await rider.call('getAbility')).levels[0]).toMatchObject({ zone: 'endurance', isAssumed: true });
 });

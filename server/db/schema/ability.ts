@@ -1,14 +1,4 @@
-import {
-  boolean,
-  date,
-  doublePrecision,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  smallint,
-  text,
-} from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, smallint, text } from 'drizzle-orm/pg-core';
 
 import type { Ability } from '@/domain/ability/ability';
 import type { FtpEstimate } from '@/domain/ability/ftp-estimate';
@@ -23,7 +13,6 @@ export const abilities = pgTable('abilities', {
   userId: riderColumn().primaryKey(),
   /** With the next two, what it was worked out for. */
   date: date().notNull(),
-  factor: doublePrecision().notNull(),
   thresholdEntries: jsonb().$type<DatedThreshold[]>().notNull(),
   /** The latest half year, from which the estimate carries on without reading older rides. */
   weeklyEstimates: jsonb().$type<FtpEstimate[]>().notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE "abilities" DROP COLUMN "factor";
