@@ -10,8 +10,8 @@ import { refuseAsTooMany } from '../auth/throttle';
 import { takeTurns } from '../riders/turns';
 import type { Settings } from '../settings';
 
-/** In reads. Most changes replan, and an export reads everything. */
-const COST = { read: 1, change: 5, export: 100 };
+/** In reads. Most changes replan, and the last two have the API itself read or write a file. */
+const COST = { read: 1, change: 5, recordedRide: 25, exportOrCourse: 100 };
 const REPLY_CHARS_PER_READ = 100_000;
 /** Of each sort, so that a slow upload or a change that waits doesn't hold up the rider's reads. */
 const REQUESTS_AT_ONCE = 2;
@@ -28,7 +28,8 @@ export interface RiderShare {
 }
 
 function costOf(route: Route): number {
-  if (route === routes.exportAccount) return COST.export;
+  if (route === routes.exportAccount || route === routes.readCourse) return COST.exportOrCourse;
+  if (route === routes.saveRide) return COST.recordedRide;
   return route.method === 'GET' ? COST.read : COST.change;
 }
 
