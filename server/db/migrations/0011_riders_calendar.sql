@@ -182,6 +182,13 @@ UPDATE adaptations SET day_ends_at = day_starts_at, memory = jsonb_build_object(
   'answeredOn', jsonb_build_object('lower_targets', to_timestamp((riders.memory ->> 'declinedUntilMs')::float8 / 1000)::date))
 FROM riders WHERE riders.user_id = adaptations.user_id;--> statement-breakpoint
 
+-- The first replan rewrites the later weeks, and no change goes unexplained.
+INSERT INTO plan_changes (user_id, made_on, last_day, cause, words, is_undone)
+SELECT user_id, since + 1, since + 1, '{"kind": "worded"}', jsonb_build_object(
+  'madeBy', 'coach', 'title', 'Plan updated', 'before', '', 'after', '',
+  'cause', 'A new version of your coach has checked the next two weeks and rewritten the later ones. Your own changes stay.'), false
+FROM riders JOIN plans USING (user_id) WHERE status = 'active' AND "end" > since;--> statement-breakpoint
+
 ALTER TABLE "adaptations" DROP COLUMN "offers", DROP COLUMN "progress";--> statement-breakpoint
 ALTER TABLE "plans" DROP COLUMN "trade_offs", ALTER COLUMN "model_draft" SET NOT NULL, ALTER COLUMN "coach" SET NOT NULL;--> statement-breakpoint
 ALTER TABLE "workouts" DROP COLUMN "is_riders_choice", DROP COLUMN "is_make_up_decided",
