@@ -9,8 +9,8 @@ export type Pacing = 'target' | 'sprint' | 'test' | 'feel' | 'group';
 
 export function pacingOf(family: WorkoutFamily, step: Step, calibration: Calibration): Pacing {
   if (family === 'group_ride') return 'group';
-  if (family === 'test' && step.role === 'effort') return 'test';
   if (step.allOutSec) return 'sprint';
+  if (family === 'test' && step.role === 'effort') return 'test';
   return feelOf(step, calibration) ? 'feel' : 'target';
 }
 

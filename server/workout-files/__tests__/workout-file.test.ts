@@ -167,6 +167,11 @@ describe('a ZWO workout', () => {
     ]);
   });
 
+  it('asks for a sprint all out, also within a test', () => {
+    const { body } = workoutFile({ ...exported('Test', {}, [SPRINT]), family: 'test' }, 'zwo');
+    expect(body.toString()).toContain('message="All out for 12 s."');
+  });
+
   it('keeps markup in a title as text', () => {
     expect(readZwo(exported(`${AWKWARD} &amp;`)).texts).toContain('Côte & <"Über"> 山 3 × 15 &amp;');
   });
