@@ -57,11 +57,10 @@ export function setsTheNext({ zone, isKey, isEased }: WorkoutEvidence): boolean 
 /** The rides whose power was the rider's own choice or their limit, and not an echo of our targets. */
 export function ownRides({ rides, workouts }: Evidence): RideEvidence[] {
   const byId = keyBy(workouts, ({ id }) => id);
-  return rides.filter(({ workoutId, tss }) => {
+  return rides.filter(({ workoutId, tss, bestWatts }) => {
     const workout = workoutId && byId[workoutId];
     if (!workout) return !workoutId;
-    const wentFurther =
-      workout.timeShare >= WELL_PAST_PLAN.time || tss >= WELL_PAST_PLAN.tss * workout.plannedTss;
-    return wentFurther || outcomeOf(workout) === 'failed';
+    const wasHarder = bestWatts.length > 0 && tss >= WELL_PAST_PLAN.tss * workout.plannedTss;
+    return wasHarder || workout.timeShare >= WELL_PAST_PLAN.time || outcomeOf(workout) === 'failed';
   });
 }

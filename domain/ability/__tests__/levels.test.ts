@@ -119,6 +119,11 @@ describe('a level', () => {
     expect([levelAt(110), levelAt(160)]).toEqual([undefined, repeatsDifficulty('threshold', 1, 2400)]);
   });
 
+  test('gains no endurance from the load of rating a sensorless workout all out', () => {
+    const rides = [aRide(day(0), { tss: 120, bestWatts: [], workoutId: workouts[0].id })];
+    expect(abilityOf(evidenceOn(day(1), { rides, workouts })).zones.endurance).toBeUndefined();
+  });
+
   test('comes from any ride that shows more than the first dose, and is left out otherwise', () => {
     const { zones } = abilityOf(
       evidenceOn(day(1), { rides: [aRide(day(0), { tss: 180, bestWatts: curveOf(230, 2400) })] }),
