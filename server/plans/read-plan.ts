@@ -1,6 +1,6 @@
 // Each read is one statement, so that a plan being replaced is never seen half old and half new.
 import { and, between, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
-import { groupBy, pick, uniqBy } from 'es-toolkit';
+import { groupBy, omit, pick, uniqBy } from 'es-toolkit';
 
 import { type Calendar, CALENDAR_DAYS, type Plan, type Season, type TimeOffEntry } from '@/contract/plans';
 import { daysBetween, earliestOf, type LocalDate, mondayOf } from '@/domain/calendar';
@@ -109,7 +109,7 @@ function seasonOf(part: SeasonPart, counted: CountedWorkout[], today: LocalDate)
       ...part.tradeOffs,
       ...uniqBy(part.warnings.filter(isLasting), ({ rule }) => rule).map(warningText),
     ],
-    weeks: outline.map((week) => ({ ...week, ...loadOf(byWeek[week.monday]) })),
+    weeks: outline.map((week) => ({ ...omit(week, ['isDue']), ...loadOf(byWeek[week.monday]) })),
     timeOff: part.timeOff,
   };
 }
