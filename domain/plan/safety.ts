@@ -166,6 +166,9 @@ const CALENDAR_RULES = {
     over(plannedMinutes(days[index]), days[index].timeOff ? 0 : days[index].minutes),
   back_to_back: (days, index) =>
     isHardTraining(days[index]) && isHardTraining(days[index - 1]) && over(2, 1, 2),
+  event_day: (days, index) => days[index].hasEvent && over(days[index].workouts.length, 0),
+  hard_before_event: (days, index) =>
+    !!days[index + 1]?.hasEvent && isHardDay(days[index].workouts) && over(1, 0),
   hard_after_illness(days, index) {
     const illness = isHardDay(days[index].workouts) && illnessBefore(days, index);
     return !!illness && under(illness.dayBack - 1, easyDaysAfter(illness.length));

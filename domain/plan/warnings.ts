@@ -21,6 +21,8 @@ const WARNINGS: Record<Rule, (violation: Violation) => string> = {
       ? `${dayName(to)} isn't one of your training days.`
       : `${dayName(to)} holds ${minutesText(value)} of riding, and you have ${minutesText(limit)}.`,
   back_to_back: ({ from, to }) => `${dayName(from)} and ${dayName(to)} are hard days in a row.`,
+  event_day: ({ to }) => `${dayName(to)} holds a workout as well as your event.`,
+  hard_before_event: ({ to }) => `${dayName(to)} is a hard day, and your event is the day after.`,
   hard_after_illness: ({ to, limit }) =>
     `${dayName(to)} is a hard day. After your illness, ${limit} easy days first would be safer.`,
   hard_days: (week) =>

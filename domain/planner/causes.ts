@@ -1,5 +1,5 @@
 // The first half of a replan: take in what has happened, and add what the coach notices by itself.
-import { uniq } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 
 import {
   datesThrough,
@@ -121,8 +121,19 @@ function noticeScores(given: Replanning): Replanning {
   return cause && !isToldAlready ? withCause(next, cause) : next;
 }
 
-export function takeIn(before: PlanState, causes: Cause[]): Replanning {
+/** A threshold that is corrected that day, or taken back within a week, leaves no mark on the factor or the log. */
+function asCorrection({ changes, today }: PlanState, cause: Cause): Cause[] {
+  const last = inForce(changes, 'targets', 'thresholds').at(-1);
+  if (cause.kind !== 'thresholds' || last?.cause.kind !== 'thresholds') return [cause];
+  const undo: Cause = { kind: 'undo', changeId: last.id };
+  const { before } = last.cause;
+  if (isEqual(cause.after, before) && daysBetween(last.madeOn, today) < 7) return [undo];
+  return last.madeOn === today ? [{ ...cause, before }, undo] : [cause];
+}
+
+export function takeIn(before: PlanState, given: Cause[]): Replanning {
   const { today, memory, plan } = before;
+  const causes = given.flatMap((cause) => asCorrection(before, cause));
   const all: Cause[] = memory.plannedOn === today ? causes : [...causes, { kind: 'new_day' }];
   const state = all.reduce<Replanning>(withCause, { ...before, news: [] });
   return today > plan.end

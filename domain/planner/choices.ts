@@ -107,11 +107,12 @@ function chosenWorkout(state: PlanState, original: OriginalWorkout, changes: Cho
   return { ...seen, ...decided, isSkipped, skipReason, isDoneByHand };
 }
 
-/** Time off, a day off or a group ride hides what the rider had put on that day before, without destroying it. */
+/** Time off, a day off, a group ride or a plan that ends sooner hides what the rider had put on a day, without destroying it. */
 function isHidden(state: PlanState, timeOff: BookedTimeOff[], workout: PlanWorkout, last: Change): boolean {
   const { id, date } = workout;
   const wasLived = state.workouts.some((stored) => stored.id === id && stored.date < state.today);
   if (rideOf(state, workout) || (wasLived && date < state.today)) return false;
+  if (date > state.plan.end) return true;
   const later = state.changes.slice(state.changes.indexOf(last) + 1);
   const day = inForce(later, 'day').findLast(({ cause }) => cause.date === date)?.cause;
   const isBookedLater = inForce(later, 'time_off').some(
@@ -146,6 +147,8 @@ function isOvertaken({ news }: Replanning, workouts: PlanWorkout[], workout: Pla
   if (workout.original || workout.family === 'group_ride') return false;
   const moves = inForce(news, 'move');
   if (moves.some(({ cause, madeOn }) => cause.to === workout.date && cause.to < madeOn)) return true;
+  const day = inForce(news, 'day').find(({ cause }) => cause.date === workout.date)?.cause;
+  if (workout.status === 'missed' && (day?.minutes === 0 || day?.isGroupRide)) return true;
   const madeUp = workouts.find(({ id }) => id === workout.makeUpFor);
   return !!madeUp && workout.status !== 'done' && unridden(madeUp)?.date !== workout.movedFrom;
 }

@@ -115,6 +115,8 @@ const REMEDIES: Record<Rule, Remedy[]> = {
   w_prime: LESS_WORK,
   hard_minutes: LESS_WORK,
   back_to_back: [makeHardEasy],
+  event_day: [drop],
+  hard_before_event: [makeHardEasy],
   hard_after_illness: [makeHardEasy],
   hard_days: [makeHardEasy],
   hard_after_big_ride: [shortenBigRide, makeHardEasy],

@@ -20,6 +20,7 @@ const LEAST_LONG_SHARE = 0.7;
 
 /** The key workouts that call for a make-up, whether or not they have one. */
 export function owedWorkouts({ state, days }: Planning): OriginalWorkout[] {
+  if (state.today > state.plan.end) return [];
   const restartedOn = inForce(state.changes, 'restart').at(-1)?.cause.from ?? '';
   return days.flatMap((day) =>
     day.fixed.flatMap((workout) => {

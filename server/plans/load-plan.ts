@@ -75,14 +75,18 @@ const planStatement = oncePerConnection((db) => {
       .orderBy(desc(date))
       .limit(count)}`;
   const hasRide = sql`exists ${subquery.select({ id: rides.id }).from(rides).where(eq(rides.plannedWorkoutId, id))}`;
-  const isStale = sql`(${status} = 'done') <> (${hasRide} or ${workouts.isDoneByHand})`;
+  const isStale = sql`(${status} = 'planned' or (${status} = 'done') <> (${hasRide} or ${workouts.isDoneByHand}))`;
+  const plannedOn = subquery
+    .select({ date: sql`(${adaptations.memory} ->> 'plannedOn')::date` })
+    .from(adaptations)
+    .where(eq(adaptations.userId, riderId));
   const near = subquery
     .select({ id })
     .from(workouts)
     .where(
       and(
         own,
-        gte(date, changedFrom),
+        gte(date, sql`least(${changedFrom}::date, ${plannedOn})`),
         or(between(date, from, through), sql`${date} = any(${dates}::date[])`, and(lt(date, from), isStale)),
       ),
     );

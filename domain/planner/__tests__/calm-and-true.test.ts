@@ -89,3 +89,15 @@ test('a week that has begun keeps its kind, whenever a later trip is', () => {
     expect(rider.state.plan.outline[2].isRecovery).toBe(false);
   }
 });
+
+test('an FTP that is mistyped, corrected and deleted leaves a raise as it was', () => {
+  const rider = aPlanRider();
+  rider.train(4, () => ({ score: 95 }));
+  for (const ftpW of [520, 230, 250]) {
+    const before = rider.state.thresholds;
+    const after = { ...before, ftpW };
+    rider.tell([{ kind: 'thresholds', before, after, source: 'entered' }], { thresholds: after });
+  }
+  expect(rider.state.outlook.factor).toBe(1.03);
+  expect(kindsOf(rider)).toEqual(['targets']);
+});

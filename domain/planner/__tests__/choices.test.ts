@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { isHard } from '@/domain/plan/intensity';
 import { warningText } from '@/domain/plan/warnings';
-import { anEvent, aPlanRider, dayOf, type PlanRider, week } from '@/test/builders/plan-rider';
+import { anEvent, aPlanRider, dayOf, eventOnDay, type PlanRider, week } from '@/test/builders/plan-rider';
 
 import { move, resize, skip, swap } from '../actions';
 
@@ -120,4 +120,33 @@ test('a workout can be lengthened without losing its efforts', () => {
   rider.tell([resize(before, rider.state, 120)]);
   expect(omit(on(rider, 1).recipe, ['minutes'])).toEqual(omit(before.recipe, ['minutes']));
   expect(rider.news()[0].warnings.map(({ rule }) => rule)).toEqual(['day_minutes']);
+});
+
+test.for([
+  [5, 'Saturday 6 March is a hard day, and your event is the day after.'],
+  [6, 'Sunday 7 March holds a workout as well as your event.'],
+] as const)('intervals moved to day %i, beside an event, stand with a warning', ([day, warning]) => {
+  const rider = aPlanRider({ events: [anEvent(dayOf(6), { priority: 'B' })] });
+  rider.tell([move(on(rider, 1), rider.state, dayOf(day))]);
+  expect(rider.news()[0].warnings.map(warningText)).toEqual([warning]);
+});
+
+test('a day off that waited offline leaves nothing missed or made up', () => {
+  const rider = aPlanRider();
+  rider.sleep(2);
+  rider.tell([{ kind: 'day', date: dayOf(1), minutes: 0, isGroupRide: false }]);
+  expect(rider.state.workouts.filter(({ status, makeUpFor }) => status === 'missed' || makeUpFor)).toEqual(
+    [],
+  );
+  expect(rider.news()).toMatchObject([{ kind: 'day' }]);
+});
+
+test("a choice beyond a new plan's end is hidden until a plan reaches it again", () => {
+  const rider = aPlanRider();
+  const { id } = on(rider, 78);
+  rider.tell([move(on(rider, 78), rider.state, dayOf(81))]);
+  rider.recoach({ goal: eventOnDay(34) });
+  expect(on(rider, 81)).toBeUndefined();
+  rider.recoach({ goal: { kind: 'focus', focus: 'ftp' } });
+  expect(on(rider, 81).id).toBe(id);
 });

@@ -9,7 +9,7 @@ import { startTestServer, TEST_START, type TestServer } from '@/test/server/test
 
 import { workouts } from '../../db/schema/plans';
 import { extendAccess } from '../../subscription/purchases';
-import { queueMidnights } from '../midnight';
+import { passMidnight, queueMidnights } from '../midnight';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -35,6 +35,15 @@ test("a workout is missed at its rider's own midnight, once, and is planned agai
   expect(await statusesAt('2027-03-04T12:00:00Z')).toEqual(['missed', 'missed']);
   expect(await riders[0].readChanges()).toHaveLength(1);
   expect(await statusesAt(TEST_START)).toEqual(['planned', 'planned']);
+});
+
+test('after months without a request, no past workout is still planned', async () => {
+  const rider = await riderWithPlan(server);
+  server.setNow('2027-05-20T12:00:00Z');
+  await passMidnight(server.ctx, { riderId: rider.id });
+  const rows = await server.ctx.db.select().from(workouts).where(eq(workouts.userId, rider.id));
+  const past = rows.filter(({ date }) => date < '2027-05-20');
+  expect(new Set(past.map(({ status }) => status))).toEqual(new Set(['missed']));
 });
 
 test("Tuesday's ride, uploaded on Friday, turns missed into done and withdraws the make-up", async () => {
