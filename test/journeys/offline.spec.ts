@@ -32,7 +32,7 @@ test.beforeEach(async ({ app, rider }) => {
   await app.see('Skip');
 });
 
-test('check 8: a skip made offline shows as pending, and syncs on reconnect', async ({
+test('a skip made offline shows as pending, and syncs on reconnect', async ({
   app,
   rider,
   site,
@@ -47,7 +47,7 @@ test('check 8: a skip made offline shows as pending, and syncs on reconnect', as
   await expectSynced(app, site, rider);
 });
 
-test('check 8: the pending skip outlasts a restart while the backend is out of reach', async ({
+test('the pending skip outlasts a restart while the backend is out of reach', async ({
   app,
   rider,
   site,

@@ -5,11 +5,7 @@ import { test } from './support/fixtures';
 /** The data coach's staple, which the polarized coach never sets. */
 const SWEET_SPOT = /^Sweet spot \d/;
 
-test("check 5: Tuesday's workout moves to Thursday, and completed TSS is unchanged", async ({
-  app,
-  rider,
-  page,
-}) => {
+test("Tuesday's workout moves to Thursday, and completed TSS is unchanged", async ({ app, rider, page }) => {
   await rider.atSource('ride', { style: 'exact' });
   await app.signIn(rider);
   await app.press('Plan', 'tab');
@@ -30,7 +26,7 @@ test("check 5: Tuesday's workout moves to Thursday, and completed TSS is unchang
   await expect(progress).toHaveText(new RegExp(`^${completed} of `));
 });
 
-test('check 9: changing to the polarized coach rewrites future workouts and keeps past ones', async ({
+test('changing to the polarized coach rewrites future workouts and keeps past ones', async ({
   app,
   rider,
   goToDay,

@@ -15,7 +15,7 @@ test.beforeEach(async ({ app, rider, page }) => {
   await Promise.all([page.waitForResponse(routes.savePushToken.path), app.signIn(rider)]);
 });
 
-test('check 6: 20 minutes at 300 W replaces a record of 280 W, and one push arrives', async ({
+test('20 minutes at 300 W replaces a record of 280 W, and one push arrives', async ({
   app,
   rider,
   site,
@@ -31,7 +31,7 @@ test('check 6: 20 minutes at 300 W replaces a record of 280 W, and one push arri
   expect(await pushesForShownRide(site, page)).toHaveLength(1);
 });
 
-test('check 7: with notifications off, a record sends no push and shows its banner', async ({
+test('with notifications off, a record sends no push and shows its banner', async ({
   app,
   rider,
   site,
