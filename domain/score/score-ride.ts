@@ -9,7 +9,7 @@ import { completedCount, meanDuring, meanOver, percent, reviewRide, type RideRev
 import { testResultOf } from './test-result';
 
 const MISSED_EFFORTS_FORGIVEN = 0.1;
-const LEAST_TIME_SHARE = 2 / 3;
+export const LEAST_TIME_SHARE = 2 / 3;
 const LEAST_EASY_DELIVERY = 0.75;
 const LEAST_LATE_DELIVERY = 0.9;
 const GIVING_OUT = { lastSec: 30, underShare: 0.9 };

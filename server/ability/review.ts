@@ -28,6 +28,7 @@ import { profiles } from '../db/schema/riders';
 import { rides } from '../db/schema/rides';
 import { dailyLoads } from '../db/schema/training';
 import { subquery } from '../db/subquery';
+import { didTheWork } from '../scores/did-the-work';
 import { readEvidence } from './evidence';
 
 /** Today offers the review until Wednesday. */
@@ -72,7 +73,7 @@ const fortnightStatement = oncePerConnection((db) => {
             date: rides.localDate,
             workoutId: rides.plannedWorkoutId,
             lesson: sql<WeekRide['lesson']>`${rides.score} ->> 'lesson'`,
-            didTheWork: sql<boolean | null>`${rides.score} -> 'didTheWork'`,
+            didTheWork,
           })
           .from(rides)
           .where(and(eq(rides.userId, riderId), between(rides.localDate, from, to)))

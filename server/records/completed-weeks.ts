@@ -8,6 +8,7 @@ import { workouts } from '../db/schema/plans';
 import { celebrations } from '../db/schema/records';
 import { rides } from '../db/schema/rides';
 import type { RiderScope } from '../riders/rider-scope';
+import { didTheWork } from '../scores/did-the-work';
 
 /** Looks again at the recent weeks in which the rides or workouts of `changedDates` lie. */
 export async function celebrateWeeks(scope: RiderScope, changedDates: LocalDate[]): Promise<void> {
@@ -24,7 +25,7 @@ async function celebrateWeek(
   const sunday = plusDays(monday, 6);
   const { id, date, status, makeUpFor } = workouts;
   const week = await tx
-    .select({ id, date, status, makeUpFor, riddenOn: rides.localDate })
+    .select({ id, date, status, makeUpFor, didTheWork, riddenOn: rides.localDate })
     .from(workouts)
     .leftJoin(rides, and(eq(rides.plannedWorkoutId, id), isNull(rides.joinedTo)))
     .where(and(eq(workouts.userId, riderId), between(date, monday, sunday)))
@@ -34,7 +35,7 @@ async function celebrateWeek(
     eq(celebrations.kind, 'week_completed'),
     between(celebrations.date, monday, sunday),
   );
-  if (!isWeekCompleted(week)) {
+  if (!isWeekCompleted(week) || week.some((workout) => workout.riddenOn && !workout.didTheWork)) {
     await tx.delete(celebrations).where(and(itsBanner, ne(celebrations.state, 'dismissed')));
     return;
   }

@@ -16,8 +16,9 @@ export interface WeekRide {
   tssBasis: TssBasis;
   feel: number | null;
   workoutId: string | null;
-  /** This and `didTheWork` are null without a score. */
+  /** Null without a score. */
   lesson: LessonKind | null;
+  /** Null without a workout. */
   didTheWork: boolean | null;
 }
 

@@ -150,6 +150,17 @@ describe('a banner', () => {
     expect(await bannersOf(rider)).toEqual([]);
   });
 
+  test('marks no week in which a workout was barely begun', async () => {
+    const rider = await riderInTraining(server);
+    const workoutId = await rider.plan('2027-03-01', 60);
+    const { id } = await rider.call('logRide', {
+      body: { actionId: randomUUID(), date: '2027-03-01', minutes: 2, feel: 1, workoutId },
+    });
+    expect(await bannersOf(rider)).toEqual([]);
+    await rider.call('editRide', { params: { id }, body: { minutes: 50 } });
+    expect(await bannersOf(rider)).toMatchObject([{ kind: 'week_completed' }]);
+  });
+
   test('marks a fitness high by heart rate, not again the next day, and goes with its ride', async () => {
     const rider = await riderInTraining(server);
     await rider.deliver(rideAt('2027-01-01T09:00Z', [{ sec: 1800, hr: 140 }]));
