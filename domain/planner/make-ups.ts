@@ -9,7 +9,7 @@ import { isIntervalFamily } from '../workouts/interval-families';
 import { leastMinutes, resized } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { unridden } from './choices';
-import { type Day, type Planning, setSession } from './days';
+import { type Day, type Planning, project, setSession } from './days';
 import type { Draft } from './draft';
 import { makeSafe, spanOf } from './ease';
 import type { DraftDay } from './state';
@@ -89,6 +89,7 @@ function tryOn(planning: Planning, window: Day[], day: Day, versions: Recipe[]):
       other.easedFor = [...before[place].easedFor];
     }
   }
+  project(planning.days, spanOf(window));
   return false;
 }
 
