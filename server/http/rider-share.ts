@@ -11,7 +11,9 @@ import { takeTurns } from '../riders/turns';
 import type { Settings } from '../settings';
 
 /** In reads. Most changes replan, and the last two have the API itself read or write a file. */
-const COST = { read: 1, change: 5, recordedRide: 25, exportOrCourse: 100 };
+const COST = { read: 1, workoutChoice: 3, change: 5, recordedRide: 25, exportOrCourse: 100 };
+/** These reads write workouts for the rider to choose from. */
+const WORKOUT_CHOICES: Route[] = [routes.getAlternatives, routes.getUpcomingAlternatives, routes.getLibrary];
 const REPLY_CHARS_PER_READ = 100_000;
 /** Of each sort, so that a slow upload or a change that waits doesn't hold up the rider's reads. */
 const REQUESTS_AT_ONCE = 2;
@@ -30,6 +32,7 @@ export interface RiderShare {
 function costOf(route: Route): number {
   if (route === routes.exportAccount || route === routes.readCourse) return COST.exportOrCourse;
   if (route === routes.saveRide) return COST.recordedRide;
+  if (WORKOUT_CHOICES.includes(route)) return COST.workoutChoice;
   return route.method === 'GET' ? COST.read : COST.change;
 }
 
@@ -46,10 +49,10 @@ export function createRiderShare({ RIDER_REQUESTS_PER_MINUTE }: Settings): Rider
   });
   const inTurn = takeTurns(REQUESTS_AT_ONCE);
 
-  function pace(riderId: string): Promise<unknown> {
+  function pace(key: string, cost: number): Promise<unknown> {
     return pacer
-      .consume(riderId, COST.change)
-      .catch(({ msBeforeNext }: RateLimiterRes) => sleep(msBeforeNext).then(() => pace(riderId)));
+      .consume(key, cost)
+      .catch(({ msBeforeNext }: RateLimiterRes) => sleep(msBeforeNext).then(() => pace(key, cost)));
   }
 
   return {
@@ -60,8 +63,10 @@ export function createRiderShare({ RIDER_REQUESTS_PER_MINUTE }: Settings): Rider
     },
     inTurn(caller, route, work) {
       const sort = sortOf(route);
-      const isPaced = sort === 'change' && route.access !== 'public';
-      return inTurn(`${sort}:${caller}`, isPaced ? () => pace(caller).then(work) : work);
+      const key = `${sort}:${caller}`;
+      const isPaced = (sort === 'change' && route.access !== 'public') || WORKOUT_CHOICES.includes(route);
+      const cost = Math.min(costOf(route), COST.change);
+      return inTurn(key, isPaced ? () => pace(key, cost).then(work) : work);
     },
   };
 }
