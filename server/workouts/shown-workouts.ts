@@ -11,6 +11,7 @@ import { workouts } from '../db/schema/plans';
 import { rides } from '../db/schema/rides';
 import { selectOnce, subquery } from '../db/subquery';
 import { found } from '../http/api-error';
+import { didTheWork } from '../scores/did-the-work';
 
 const parts = alias(rides, 'parts');
 
@@ -26,7 +27,7 @@ const ride = jsonRow(
       id: rides.id,
       tss: workoutTss,
       score: sql<number | null>`${rides.score} -> 'total'`,
-      didTheWork: sql<boolean>`coalesce(${rides.score} -> 'didTheWork', 'true')`,
+      didTheWork,
     })
     .from(rides)
     .where(and(eq(rides.plannedWorkoutId, workouts.id), isNull(rides.joinedTo))),
