@@ -1,14 +1,13 @@
 import { and, between, eq, isNull, ne } from 'drizzle-orm';
 
 import { type ActionResult, TIRED_REASON, type workoutRoutes } from '@/contract/workouts';
-import { USUAL_STEP } from '@/domain/ability/outcome';
 import { plusDays } from '@/domain/calendar';
 import type { Cause } from '@/domain/plan/changes';
-import { levelOf } from '@/domain/plan/difficulty';
 import { add, complete, type Moment, move, resize, skip, swap } from '@/domain/planner/actions';
 import type { PlanWorkout } from '@/domain/planner/state';
 import { libraryWorkouts, recipeOf } from '@/domain/workouts/library';
 
+import { readAbility } from '../ability/read-ability';
 import { retiredWorkouts, workouts } from '../db/schema/plans';
 import { rides } from '../db/schema/rides';
 import { ApiError, found } from '../http/api-error';
@@ -81,8 +80,12 @@ export const workoutHandlers: Handlers<typeof workoutRoutes> = {
 
   async getLibrary({ ctx, rider: { id, today }, query }) {
     const rider = await readLibraryRider(ctx.db, id, today);
+    const { levels } = await readAbility(ctx, id);
     return {
-      level: levelOf(query.zone, rider.next[query.zone] / USUAL_STEP),
+      level: found(
+        levels.find(({ zone }) => zone === query.zone),
+        'level',
+      ).level,
       workouts: libraryWorkouts(query, rider).map((workout) => offered(workout, rider)),
     };
   },
