@@ -237,7 +237,7 @@ function wordsOf(cause: Cause, day: DayName): Words {
       return cause.kind === 'new_day' && cause.isForSafety
         ? coachWords(
             'Plan eased',
-            'After your last few days, the coming ones would have raised your load too fast.',
+            'From the fitness that you have now, the coming days would have been too big a step.',
           )
         : coachWords('Plan adjusted', 'Your next workouts follow from what you have ridden so far.');
   }

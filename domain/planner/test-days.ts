@@ -1,5 +1,5 @@
 // An untested threshold is tested by the fifth week, and then every six to ten, in a recovery week where there is one.
-import { chunk, maxBy, minBy } from 'es-toolkit';
+import { chunk, minBy, sortBy } from 'es-toolkit';
 
 import { daysBetween, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { inForce } from '../plan/changes';
@@ -59,10 +59,12 @@ export function placeTests(planning: Planning): void {
   const { state, days } = planning;
   if (state.thresholds.isByFeel) return;
   const { firstDay } = state.memory;
-  const candidates = chunk(days, 7).flatMap((week) => {
+  const rankedWeeks = chunk(days, 7).map((week) => {
     const suitable = week.filter((day) => canHoldTest(planning, week, day));
-    return maxBy(suitable, (day) => merit(planning, week, day)) ?? [];
+    return sortBy(suitable, [(day) => -merit(planning, week, day)]);
   });
+  const bestDaysFrom = (first: LocalDate): Day[] =>
+    rankedWeeks.flatMap((week) => week.find(({ date }) => date >= first) ?? []);
   const heldOn = inForce(state.changes, 'raise_held')
     .filter(({ cause }) => cause.because === 'untested')
     .map(({ madeOn }) => madeOn);
@@ -74,14 +76,13 @@ export function placeTests(planning: Planning): void {
     const by = since
       ? plusDays(since, DAYS_APART.most)
       : plusDays(mondayOf(firstDay), 7 * FIRST_TEST.byWeek - 1);
-    const inTime = candidates.filter(({ date }) => date >= from && date <= by);
+    const candidates = bestDaysFrom(from);
+    const inTime = candidates.filter(({ date }) => date <= by);
     const isNeeded = !since || by < plusDays(state.plan.end, -TAPER_DAYS);
     const usual =
       inTime.find(({ stage }) => stage === 'recovery') ??
-      (isNeeded
-        ? (inTime.findLast(({ stage }) => stage === 'loading') ?? candidates.find(({ date }) => date >= from))
-        : undefined);
-    const early = wanted && candidates.find(({ date }) => date >= plusDays(wanted, NOTICE_DAYS));
+      (isNeeded ? (inTime.findLast(({ stage }) => stage === 'loading') ?? candidates.at(0)) : undefined);
+    const early = wanted && bestDaysFrom(plusDays(wanted, NOTICE_DAYS)).at(0);
     const day = minBy(
       [usual, early].flatMap((each) => each || []),
       ({ index }) => index,
