@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { MAX_DISPLAY_SCALE } from '@/constants/typography';
+import { keepFiguresWhole } from '@/lib/format/facts';
 
 const WEIGHTS = { medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
 
@@ -64,6 +65,7 @@ export function Text({
   tabular,
   className = '',
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const look: Look = VARIANTS[variant];
@@ -73,6 +75,8 @@ export function Text({
       style={[tabular && { fontVariant: ['tabular-nums'] }, style]}
       maxFontSizeMultiplier={look.maxScale}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? keepFiguresWhole(children) : children}
+    </NativeText>
   );
 }

@@ -2,3 +2,10 @@
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
+
+const SPACES_IN_A_FIGURE = /\d × |\dh (?=\d)|\d (?=(?:W|bpm|rpm|TSS|km|mi|min|m|ft|s|g|ml|kg|lb)\b)/g;
+
+/** Stops a line from breaking inside "250 W", "3 × 12" or "1h 30m". */
+export function keepFiguresWhole(text: string): string {
+  return text.replace(SPACES_IN_A_FIGURE, (figure) => figure.replaceAll(' ', '\u00a0'));
+}

@@ -1,5 +1,6 @@
 import { formatDay } from '../dates';
 import { formatDuration, formatEffort } from '../durations';
+import { keepFiguresWhole } from '../facts';
 import { formatSigned } from '../numbers';
 import { distanceIn, elevationIn, formatMeasure } from '../units';
 
@@ -35,4 +36,12 @@ test.each([
   ['imperial', ['88.6 mi', '7,021 ft']],
 ] as const)('distance and climbing follow %s units', (units, texts) => {
   expect([distanceIn(units, 142_600), elevationIn(units, 2140)].map(formatMeasure)).toEqual(texts);
+});
+
+test.each([
+  ['Hold 145–196 W or 140 bpm', 'Hold 145–196_W or 140_bpm'],
+  ['Sweet spot 3 × 8 min · 1h 30m · 94 TSS', 'Sweet spot 3_×_8_min · 1h_30m · 94_TSS'],
+  ['2 sets in 3 Weeks, 5 more to go', '2 sets in 3 Weeks, 5 more to go'],
+])('"%s" can break only between its figures', (text, joined) => {
+  expect(keepFiguresWhole(text)).toBe(joined.replaceAll('_', '\u00a0'));
 });

@@ -8,6 +8,11 @@ export interface Login {
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
+/** Figures are shown with no-break spaces, which Playwright reads as spaces for a string but not for a pattern. */
+function withAnySpaces(words: Name) {
+  return typeof words === 'string' ? words : new RegExp(words.source.replaceAll(' ', '\\s'), words.flags);
+}
+
 /** What a rider can see and do. A string must match in full, and a pattern in part. */
 export function gesturesOn(page: Page) {
   const find = (role: Role, name?: Name) => page.getByRole(role, { name, exact: true });
@@ -16,7 +21,7 @@ export function gesturesOn(page: Page) {
 
   // Screens behind the one in front stay in the page.
   const inFront = page.locator(':visible:not([aria-hidden="true"] *)');
-  const text = (words: Name) => page.getByText(words, { exact: true }).and(inFront);
+  const text = (words: Name) => page.getByText(withAnySpaces(words), { exact: true }).and(inFront);
 
   async function see(...texts: Name[]) {
     for (const words of texts) await expect(text(words).first()).toBeVisible();
