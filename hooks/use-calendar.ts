@@ -1,9 +1,10 @@
 import { type FetchStatus, useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { range, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { sortBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { Calendar } from '@/contract/plans';
-import { daysBetween, type LocalDate, plusDays } from '@/domain/calendar';
+import type { LocalDate } from '@/domain/calendar';
 import { apiQuery } from '@/lib/backend/api-query';
+import { fortnightFrom, fortnightsOver } from '@/lib/cache/fortnights';
 import { useQueuedActions } from '@/lib/offline/action-queue';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
@@ -11,9 +12,6 @@ import { useAccount } from './use-account';
 import { useWhileOnShow } from './use-api';
 import { PLAN_FRESH_MS } from './use-season';
 import { useUnsentChanges } from './use-unsent-changes';
-
-const FORTNIGHT_DAYS = 14;
-const A_MONDAY = '2001-01-01';
 
 export interface ShownCalendar extends Calendar {
   workouts: ShownWorkout[];
@@ -28,15 +26,8 @@ export interface JoinedQuery<Data> {
 
 type FortnightQuery = ReturnType<typeof apiQuery<'getCalendar'>> & { staleTime: number };
 
-/** The calendar is read in fixed fortnights, so that what one screen has saved serves any other, on any later day. */
-export function fortnightsOver(from: LocalDate, to: LocalDate): LocalDate[] {
-  const [first, last] = [from, to].map((date) => Math.floor(daysBetween(A_MONDAY, date) / FORTNIGHT_DAYS));
-  return range(first, last + 1).map((serial) => plusDays(A_MONDAY, serial * FORTNIGHT_DAYS));
-}
-
 export function fortnightQuery(from: LocalDate): FortnightQuery {
-  const to = plusDays(from, FORTNIGHT_DAYS - 1);
-  return { ...apiQuery('getCalendar', { query: { from, to } }), staleTime: PLAN_FRESH_MS };
+  return { ...apiQuery('getCalendar', { query: fortnightFrom(from) }), staleTime: PLAN_FRESH_MS };
 }
 
 /** Several queries as one, which is as far along as the slowest. */

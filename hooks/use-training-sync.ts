@@ -6,11 +6,12 @@ import type { Today } from '@/contract/today';
 import { type LocalDate, mondayOf, plusDays } from '@/domain/calendar';
 import { hasCode } from '@/lib/backend/api-error';
 import { allBut, apiQuery } from '@/lib/backend/api-query';
+import { fortnightsOver } from '@/lib/cache/fortnights';
 import { useQueuedActions } from '@/lib/offline/action-queue';
 import { replayActions } from '@/lib/offline/replay';
 
 import { useAccount } from './use-account';
-import { fortnightQuery, fortnightsOver } from './use-calendar';
+import { fortnightQuery } from './use-calendar';
 import { seasonQuery } from './use-season';
 
 const TODAY_POLL_MS = 10_000;

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { SourceProvider } from '@/domain/ride/recording';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { SOURCE_NAMES } from '@/lib/format/sources';
+import { SOURCE_NAMES } from '@/lib/format/origins';
 import { goBack } from '@/lib/go-back';
 
 import { LINK_PROBLEMS } from './link-problems';

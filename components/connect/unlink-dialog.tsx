@@ -5,7 +5,7 @@ import { ChoiceCard } from '@/components/ui/choice-card';
 import { Dialog } from '@/components/ui/dialog';
 import type { SourceProvider } from '@/domain/ride/recording';
 import { useApiMutation } from '@/hooks/use-api';
-import { SOURCE_NAMES } from '@/lib/format/sources';
+import { SOURCE_NAMES } from '@/lib/format/origins';
 import { showToast } from '@/lib/toast';
 
 export function UnlinkDialog({

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { formatEventDate } from '@/components/training/events/event-words';
-import { Chip } from '@/components/ui/chip';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import type { RiderEvent } from '@/contract/events';
 import { isRidden } from '@/domain/events/debrief';
 import { useProfile } from '@/hooks/use-account';
 import { useCurrentDate } from '@/hooks/use-current-date';
+import { joinFacts } from '@/lib/format/facts';
 
 import { DebriefScreen } from './debrief-screen';
 import { CourseCard } from './sections/course-card';
@@ -21,8 +21,7 @@ export function EventPage({ event }: { event: RiderEvent }): ReactNode {
   const profile = useProfile();
   const header = {
     title: event.name,
-    subtitle: formatEventDate(event.date, today),
-    accessory: <Chip icon="flag" tone="accent" label={`Priority ${event.priority}`} />,
+    subtitle: joinFacts(`Priority ${event.priority}`, formatEventDate(event.date, today)),
   };
   // The pacing stays all day, since the ride that has arrived may be only the one to the start.
   const cards = (

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { goalName } from '@/components/training/goal-name';
+import { goalName } from '@/components/rider-forms/wording';
 import { useEvents } from '@/hooks/use-events';
 import { useToday } from '@/hooks/use-today';
 

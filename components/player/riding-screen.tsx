@@ -25,6 +25,8 @@ import { useRidingScreen } from './use-riding-screen';
 
 /** In points: the height of all that shares a column with the main figure, with the chart, or with both. */
 const BESIDE = { figure: 250, chart: 310, both: 520 };
+/** In points: how much of that is text, which grows with the system's text size. */
+const TEXT_HEIGHT = 200;
 const LEAST = { figure: 64, chart: 32 };
 
 /** The main figure and the chart take the room that the rest leaves. */
@@ -73,9 +75,12 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
   useHandlebar(() => setOverlay('end'));
 
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isSideways = width > height;
-  const sizes = sizesIn(width - insets.left - insets.right, height - insets.top - insets.bottom);
+  const sizes = sizesIn(
+    width - insets.left - insets.right,
+    height - insets.top - insets.bottom - (fontScale - 1) * TEXT_HEIGHT,
+  );
 
   const finish = useCallback(() => {
     if (!isWorthSaving(runner.state.getState().progress)) setOverlay('end');
@@ -157,6 +162,7 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
 
       {overlay === 'sensors' && (
         <Sheet
+          isTall
           title="Your sensors"
           subtitle={status === 'riding' ? 'The ride goes on' : undefined}
           onClose={close}

@@ -26,10 +26,10 @@ function Figures({ ride: { id, durationSec, tss, tssBasis, avgPower, avgHr } }: 
       <CardTitle title="Your ride">
         <Chevron />
       </CardTitle>
-      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
-        <Stat value={formatDuration(durationSec)} label="Time" />
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+        <Stat value={formatDuration(durationSec)} label="Duration" />
         {tssBasis !== 'none' && (
-          <Stat value={Math.round(tss)} label={tssBasis === 'feel' ? 'Estimated TSS' : 'TSS'} />
+          <Stat value={Math.round(tss)} unit="TSS" label={tssBasis === 'feel' ? 'Estimated load' : 'Load'} />
         )}
         {avgPower !== null && <Stat value={avgPower} unit="W" label="Average" />}
         {avgHr !== null && <Stat value={avgHr} unit="bpm" label="Heart rate" />}

@@ -50,6 +50,7 @@ export function StartSheet({ ride, sensors, onStart }: StartSheetProps): ReactNo
   }
   return (
     <Sheet
+      isTall
       title={isBegun ? 'Resume your ride?' : 'Your sensors'}
       subtitle={joinFacts(
         workout.title,

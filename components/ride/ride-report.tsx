@@ -12,8 +12,10 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import type { ThresholdKind } from '@/contract/fitness';
 import type { Ride } from '@/contract/rides';
+import type { TargetBasis } from '@/domain/plan/workout';
 import { useProfile } from '@/hooks/use-account';
 import { useApiMutation } from '@/hooks/use-api';
+import { BASES } from '@/lib/format/targets';
 import { showFailure, showToast } from '@/lib/toast';
 
 import { DeleteRideDialog } from './delete-ride-dialog';
@@ -28,19 +30,18 @@ import { PlanAndRide } from './sections/plan-and-ride';
 import { RideOptions } from './sections/ride-options';
 import { SensorsCard } from './sections/sensors-card';
 import { ZonesCard } from './sections/zones-card';
-import { type Sensor, SENSORS } from './sensors';
 
 export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void }): ReactNode {
   const { id, eventId, celebration, score, noScoreReason, zoneTime } = ride;
-  const { units, weightKg } = useProfile();
+  const { units, weightKg, isByFeel } = useProfile();
   const excluding = { power: useApiMutation('excludeRidePower'), hr: useApiMutation('excludeRideHr') };
   const [overlay, setOverlay] = useState<'link' | 'delete' | ThresholdKind | null>(null);
   const close = (): void => setOverlay(null);
   const link = { label: 'Link to a workout', onPress: () => setOverlay('link') };
   const mayLink = !ride.workout && ride.linkableWorkouts.length > 0;
 
-  function exclude(sensor: Sensor, isExcluded: boolean): void {
-    const outcome = `This ride's ${SENSORS[sensor].name.toLowerCase()} ${isExcluded ? 'no longer counts' : 'counts again'}.`;
+  function exclude(sensor: TargetBasis, isExcluded: boolean): void {
+    const outcome = `This ride's ${BASES[sensor].name.toLowerCase()} ${isExcluded ? 'no longer counts' : 'counts again'}.`;
     excluding[sensor].mutate(
       { params: { id }, body: { isExcluded } },
       { onSuccess: () => showToast(outcome), onError: showFailure },
@@ -70,7 +71,7 @@ export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void })
       {ride.provider !== 'manual' && <MetricsCard ride={ride} units={units} />}
       <Deferred>
         <LoadCard ride={ride} onAddThreshold={setOverlay} />
-        {noScoreReason && (
+        {noScoreReason && (mayLink || !isByFeel) && (
           <Notice
             icon="calendar-clear-outline"
             title="No Execution Score"

@@ -13,11 +13,10 @@ import { type DayAvailability, RANGES } from '@/domain/rider';
 import { formatDuration } from '@/lib/format/durations';
 
 import { GroupRideDays } from './group-ride-days';
-import { describeWeek } from './wording';
+import { describeWeek, STEP_MINUTES } from './wording';
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 const NEW_DAY = { minutes: 60, isGroupRide: false };
-const STEP_MINUTES = 15;
 
 interface DayRowProps {
   weekday: number;

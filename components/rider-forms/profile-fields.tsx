@@ -20,8 +20,8 @@ export function WeightField(end: { unit: string } | { accessory: ReactNode }): R
 
 export function LevelField(): ReactNode {
   return (
-    <Field label="Level">
-      <ChoiceField name="profile.level" label="Level" choices={LEVEL_CHOICES} />
+    <Field label="Experience">
+      <ChoiceField name="profile.level" label="Experience" choices={LEVEL_CHOICES} />
     </Field>
   );
 }

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import type { IconName } from '@/components/ui/icon';
-import type { DayAvailability, EventType, Focus, Level, PersonaId } from '@/domain/rider';
+import type { DayAvailability, EventType, Focus, Goal, Level, PersonaId } from '@/domain/rider';
 import { formatDuration } from '@/lib/format/durations';
 import { formatCount } from '@/lib/format/numbers';
 
@@ -30,6 +30,13 @@ export const PERSONA_ICONS: Record<PersonaId, IconName> = {
   polarized: 'contrast',
   motivational: 'flame',
 };
+
+/** Of every stepper that sets a day's time. */
+export const STEP_MINUTES = 15;
+
+export function goalName(goal: Goal): string {
+  return goal.kind === 'event' ? goal.eventName : FOCUS_CHOICES[goal.focus].title;
+}
 
 export function describeWeek(availability: Pick<DayAvailability, 'minutes'>[]): string {
   const sec = sumBy(availability, ({ minutes }) => minutes * 60);

@@ -8,8 +8,7 @@ import { useConnections } from '@/hooks/use-connections';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useRides } from '@/hooks/use-rides';
-import { formatLastSync } from '@/lib/format/origins';
-import { SOURCE_NAMES } from '@/lib/format/sources';
+import { formatLastSync, SOURCE_NAMES } from '@/lib/format/origins';
 
 export type OlderRides = 'none' | 'coming' | 'offline' | 'failed';
 

@@ -23,8 +23,8 @@ function describeThresholds(
   { ftpW, thresholdHr, isByFeel }: Profile,
   estimated: Account['estimated'],
 ): string {
-  if (isByFeel) return 'None needed by feel';
-  const ftp = `${ftpW} W${estimated.includes('ftp') ? ', estimated from your weight and level' : ''}`;
+  if (isByFeel) return 'Not needed to train by feel';
+  const ftp = `${ftpW} W${estimated.includes('ftp') ? ', estimated from your weight and experience' : ''}`;
   const heartRate = `${thresholdHr} bpm${estimated.includes('threshold_hr') ? ', estimated' : ''}`;
   return joinFacts(ftpW !== null && ftp, thresholdHr !== null && heartRate);
 }

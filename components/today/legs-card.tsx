@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { Today } from '@/contract/today';
 import type { Legs } from '@/domain/plan/changes';
 import { usePendingActions, useQueueAction } from '@/hooks/use-actions';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 import type { Agenda } from './agenda';
@@ -27,6 +28,7 @@ const OFFLINE_ADVICE: Partial<Record<Legs, string>> = {
 export function LegsCard({ today, agenda }: { today: Today; agenda: Agenda }): ReactNode {
   const { date, event, timeOff, workouts, rides } = agenda;
   const isOnline = useIsOnline();
+  const isCramped = useIsCramped();
   const queueAction = useQueueAction();
   const isCurrent = today.date === date;
   const [offers, answerOffer] = useOffers(isCurrent ? today.offers : []);
@@ -47,10 +49,15 @@ export function LegsCard({ today, agenda }: { today: Today; agenda: Agenda }): R
 
   return (
     <Card className="gap-2">
-      <Text variant="rowTitle">{QUESTION}</Text>
-      <SegmentedControl label={QUESTION} options={LEGS_NAMES} value={legs} onChange={answer} />
+      {/* It reaches into the card's padding, so as to take a single line. */}
+      <View className={isCramped ? 'gap-2' : '-my-2.5 -mr-2.5 flex-row items-center gap-1'}>
+        <Text variant="chip" weight="bold" tone="ink" className={isCramped ? '' : 'flex-1'}>
+          {QUESTION}
+        </Text>
+        <SegmentedControl label={QUESTION} options={LEGS_NAMES} value={legs} onChange={answer} />
+      </View>
       {pending && !isOnline && (
-        <View className="gap-0.5">
+        <View className="mt-2.5 gap-0.5">
           <StatusMark {...PENDING_LOOK} />
           {hasWorkout && OFFLINE_ADVICE[pending] && (
             <Text variant="secondary">{OFFLINE_ADVICE[pending]}</Text>
@@ -58,7 +65,7 @@ export function LegsCard({ today, agenda }: { today: Today; agenda: Agenda }): R
         </View>
       )}
       {offer && (
-        <View aria-live="polite" className="mt-1 gap-2">
+        <View aria-live="polite" className="mt-2.5 gap-2">
           <Text variant="secondary" weight="bold" tone="ink" className="-mb-1.5">
             {offer.title}
           </Text>

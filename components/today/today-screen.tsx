@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { AccessNotice, isAccessEnding } from '@/components/training/access-notice';
 import { type SheetRequest, WorkoutSheet } from '@/components/training/actions/workout-sheet';
 import { EventCountdown } from '@/components/training/events/event-countdown';
-import { LatestFeelCard } from '@/components/training/feel-card';
 import { ResumeRide } from '@/components/training/player/resume-ride';
 import { TimeOffButtons } from '@/components/training/time-off/time-off-buttons';
 import { QueryView } from '@/components/ui/query-view';
@@ -21,11 +20,12 @@ import { LinkNotice } from './sections/link-notice';
 import { useTodayScreen } from './use-today-screen';
 
 export function TodayScreen(): ReactNode {
-  const { query, agenda, isOvertaken } = useTodayScreen();
+  const { query, agenda, isOvertaken, asksFeel } = useTodayScreen();
   const isNarrow = useIsNarrow();
   const [request, setRequest] = useState<SheetRequest | null>(null);
   const { date, timeOff } = agenda;
   const isIll = timeOff?.kind === 'ill';
+  const isAsking = asksFeel && !isIll;
 
   return (
     <TabScreen
@@ -41,12 +41,14 @@ export function TodayScreen(): ReactNode {
             <DayCards today={today} agenda={agenda} onOpen={setRequest} />
             <ResumeRide />
             <LegsCard today={today} agenda={agenda} />
-            {!isIll && <LatestFeelCard ride={today.latestRide} />}
             <FitnessCard fitness={today.fitness} hasReading={!isOvertaken} />
+            {isAsking && <LatestRide asksFeel ride={today.latestRide} date={date} />}
             {!isIll && <NewsRows today={today} agenda={agenda} />}
             {isAccessEnding(today.subscription) && <AccessNotice subscription={today.subscription} />}
-            {today.latestChange && !isOvertaken && <LatestChange change={today.latestChange} date={date} />}
-            <LatestRide ride={today.latestRide} date={date} />
+            {today.latestChange && !isOvertaken && !isIll && (
+              <LatestChange change={today.latestChange} date={date} />
+            )}
+            {!isAsking && <LatestRide ride={today.latestRide} date={date} />}
             {today.plan.isInForce && date < today.plan.end && !timeOff && (
               <TimeOffButtons planEnd={today.plan.end} />
             )}

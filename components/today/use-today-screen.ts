@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { Today } from '@/contract/today';
-import { plusDays } from '@/domain/calendar';
+import { type LocalDate, plusDays } from '@/domain/calendar';
 import { timeOffOn } from '@/domain/rider';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCurrentDate } from '@/hooks/use-current-date';
@@ -17,6 +18,16 @@ interface TodayState {
   agenda: Agenda;
   /** The server's sentences may no longer be true: a day has begun, or the rider has acted, since it was last in reach. */
   isOvertaken: boolean;
+  asksFeel: boolean;
+}
+
+/** About today's ride, or yesterday's if it was never rated. An answer doesn't take the question away. */
+function useAsksFeel(ride: Today['latestRide'] | undefined, date: LocalDate): boolean {
+  const [asked, setAsked] = useState<string>();
+  if (!ride || ride.localDate < plusDays(date, -1)) return false;
+  const question = `${ride.id} ${date}`;
+  if (!ride.feel && asked !== question) setAsked(question);
+  return ride.localDate >= date || asked === question;
 }
 
 export function useTodayScreen(): TodayState {
@@ -27,6 +38,7 @@ export function useTodayScreen(): TodayState {
   const season = useSeason().data;
   const isOnline = useIsOnline();
   const today = query.data;
+  const asksFeel = useAsksFeel(today?.latestRide, date);
   const isCurrent = today?.date === date;
 
   // The reply knows nothing of a workout moved here offline, nor of a day that has begun since. The calendar does.
@@ -34,6 +46,7 @@ export function useTodayScreen(): TodayState {
   const known = calendar && (unsent.hasAny || !isCurrent) ? calendar.workouts : listed.map(unsent.applyTo);
   return {
     query,
+    asksFeel,
     isOvertaken: !isOnline && (!isCurrent || unsent.hasAny),
     agenda: {
       date,

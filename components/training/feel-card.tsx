@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
@@ -8,7 +8,6 @@ import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { RideSummary } from '@/contract/rides';
-import { plusDays } from '@/domain/calendar';
 import type { Feel } from '@/domain/ride/feel';
 import { useRideEffect } from '@/hooks/use-ability';
 import { usePendingActions, useQueueAction } from '@/hooks/use-actions';
@@ -18,15 +17,14 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { FeelPicker } from './feel-picker';
 import { levelsLine, ratingLine } from './feel-words';
 import { openWorkout } from './links';
+import { PENDING_LOOK } from './workout-status';
 
-/** `subject` names the ride, where the screen around the card doesn't. */
-export function FeelCard({
-  ride,
-  subject = 'it',
-}: {
+interface FeelProps {
   ride: Pick<RideSummary, 'id' | 'feel'>;
-  subject?: string;
-}): ReactNode {
+}
+
+/** The question and what its answer changes, for inside a card. */
+export function FeelQuestion({ ride }: FeelProps): ReactNode {
   const { id } = ride;
   const today = useCurrentDate();
   const isOnline = useIsOnline();
@@ -45,11 +43,9 @@ export function FeelCard({
   }
 
   return (
-    <Card className="gap-3">
-      <CardTitle title={`How did ${subject} feel?`}>
-        {pending && !isOnline && (
-          <StatusMark icon="cloud-upload-outline" tone="caution" label="Waiting to sync" />
-        )}
+    <View className="gap-3">
+      <CardTitle title="How did it feel?">
+        {pending && !isOnline && <StatusMark {...PENDING_LOOK} />}
       </CardTitle>
       <FeelPicker value={feel} onChange={rate} />
       <Effect
@@ -71,19 +67,14 @@ export function FeelCard({
         </View>
         {next && <Chevron />}
       </Effect>
-    </Card>
+    </View>
   );
 }
 
-/** For Today: today's ride, or yesterday's if it was never rated. An answer doesn't take the card away. */
-export function LatestFeelCard({ ride }: { ride: RideSummary | null }): ReactNode {
-  const today = useCurrentDate();
-  const [asked, setAsked] = useState<string>();
-  if (!ride) return null;
-  if (ride.localDate >= today) return <FeelCard ride={ride} />;
-  if (ride.localDate < plusDays(today, -1)) return null;
-
-  const question = `${ride.id} ${today}`;
-  if (!ride.feel && asked !== question) setAsked(question);
-  return asked === question ? <FeelCard ride={ride} subject="yesterday's ride" /> : null;
+export function FeelCard({ ride }: FeelProps): ReactNode {
+  return (
+    <Card>
+      <FeelQuestion ride={ride} />
+    </Card>
+  );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type Feel, FEEL_WORDS, FEELS } from '@/domain/ride/feel';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 
 function EffortBars({ feel, isChosen }: { feel: Feel; isChosen: boolean }): ReactNode {
   return (
@@ -26,8 +27,10 @@ export function FeelPicker({
   value: Feel | null | undefined;
   onChange: (feel: Feel) => void;
 }): ReactNode {
+  // A scale reads only in one row, so large text takes two lines instead.
+  const isCramped = useIsCramped();
   return (
-    <View role="radiogroup" aria-label="How did it feel?" className="flex-row flex-wrap gap-1">
+    <View role="radiogroup" aria-label="How did it feel?" className="flex-row gap-1">
       {FEELS.map((feel) => {
         const isChosen = feel === value;
         return (
@@ -39,8 +42,8 @@ export function FeelPicker({
             className={`grow items-center gap-1.5 rounded-field px-1 py-3 ${isChosen ? 'bg-ink' : 'bg-well'}`}
           >
             <EffortBars feel={feel} isChosen={isChosen} />
-            <Text variant="axis" tone={isChosen ? 'onInk' : 'ink'}>
-              {FEEL_WORDS[feel]}
+            <Text variant="axis" tone={isChosen ? 'onInk' : 'ink'} className="text-center">
+              {isCramped ? FEEL_WORDS[feel].replace(' ', '\n') : FEEL_WORDS[feel]}
             </Text>
           </Touchable>
         );

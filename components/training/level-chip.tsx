@@ -8,7 +8,7 @@ import { ZONE_NAMES } from '@/domain/ability/zone-names';
 import type { WorkoutFamily } from '@/domain/plan/workout';
 import { joinFacts } from '@/lib/format/facts';
 
-const PROGRESSION_WORDS = { up: 'a step up', same: 'your level', down: 'a step easier' };
+const PROGRESSION_WORDS = { up: 'a step up', same: 'your level', down: 'easier' };
 /** These aren't meant to move a level. */
 const UNLEVELLED: WorkoutFamily[] = ['recovery', 'openers', 'test', 'group_ride'];
 

@@ -31,6 +31,9 @@ export function openConnect(): void {
   router.navigate('/connect');
 }
 
+/** The way out of a screen that is empty for want of rides. */
+export const ADD_RIDES = { label: 'Add your rides', onPress: openConnect };
+
 export function openPaywall(): void {
   router.navigate('/subscribe');
 }

@@ -5,6 +5,7 @@ import { Swatch } from '@/components/ui/swatch';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { ColorToken } from '@/constants/colors';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 
 interface PillsProps<Value> {
   /** Spoken, not shown. */
@@ -12,12 +13,13 @@ interface PillsProps<Value> {
   options: { value: Value; label: string; swatch?: ColorToken }[];
   value: Value;
   onChange: (value: Value) => void;
-  /** How many stand in a row, while their words fit. */
+  /** How many stand in a row. Very large text takes one fewer. */
   perRow: number;
 }
 
 /** One choice among more than a segmented control has room for. */
 export function Pills<Value>({ label, options, value, onChange, perRow }: PillsProps<Value>): ReactNode {
+  const columns = useIsCramped() ? perRow - 1 : perRow;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
       {options.map((option) => {
@@ -28,11 +30,16 @@ export function Pills<Value>({ label, options, value, onChange, perRow }: PillsP
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-1.5 ${chosen ? 'bg-ink' : 'bg-well'}`}
-            style={{ minWidth: `${100 / (perRow + 0.5)}%` }}
+            className={`grow flex-row items-center justify-center gap-1.5 rounded-full ${chosen ? 'bg-ink' : 'bg-well'}`}
+            style={{ flexBasis: `${100 / (columns + 0.9)}%` }}
           >
             {option.swatch && <Swatch color={option.swatch} />}
-            <Text variant="secondary" weight="semibold" tone={chosen ? 'onInk' : 'soft'}>
+            <Text
+              variant="secondary"
+              weight="semibold"
+              tone={chosen ? 'onInk' : 'soft'}
+              className="shrink text-center"
+            >
               {option.label}
             </Text>
           </Touchable>

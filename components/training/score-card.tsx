@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { CardTitle } from '@/components/ui/card-title';
@@ -8,13 +8,17 @@ import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { ExecutionScore } from '@/domain/score/execution-score';
 import { formatCount } from '@/lib/format/numbers';
+import { BASES } from '@/lib/format/targets';
 
 import { ScoreRing } from './score-ring';
+
+/** In points, at the usual text size. It keeps the three bars the same length. */
+const LABEL_WIDTH = 64;
 
 function SubScore({ label, points }: { label: string; points: number }): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
-      <Text variant="caption" tone="soft" className="min-w-16">
+      <Text variant="caption" tone="soft" style={{ minWidth: LABEL_WIDTH * useWindowDimensions().fontScale }}>
         {label}
       </Text>
       <ProgressBar label={`${label} score`} share={points / 100} className="flex-1" />
@@ -43,7 +47,7 @@ export function ScoreCard({ score }: { score: ExecutionScore }): ReactNode {
         <ScoreRing size="large" score={score} />
         <View className="flex-1 gap-[3px]">
           <CardTitle title="Execution Score" />
-          <SubScore label={score.basis === 'power' ? 'Power' : 'Heart rate'} points={score.power} />
+          <SubScore label={BASES[score.basis].name} points={score.power} />
           <SubScore label="Duration" points={score.duration} />
           <SubScore label="Zones" points={score.zones} />
         </View>

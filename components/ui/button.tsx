@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
@@ -51,5 +52,16 @@ export function Button({
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Answers of equal standing, side by side while they fit. */
+export function ButtonRow({ actions }: { actions: Action[] }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {actions.map((action) => (
+        <Button key={action.label} variant="quiet" className="grow" {...action} />
+      ))}
+    </View>
   );
 }

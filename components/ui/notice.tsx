@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 
-import { type Action, Button } from './button';
+import { type Action, ButtonRow } from './button';
 import { Card } from './card';
 import type { IconName } from './icon';
 import { type DiscTone, IconDisc } from './icon-disc';
@@ -31,13 +31,7 @@ export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps
         </View>
       </View>
       {isNarrow && words}
-      {actions.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {actions.map((action) => (
-            <Button key={action.label} variant="quiet" className="grow" {...action} />
-          ))}
-        </View>
-      )}
+      {actions.length > 0 && <ButtonRow actions={actions} />}
     </Card>
   );
 }

@@ -30,7 +30,7 @@ export function Screen({
   toolbar,
   footer,
   scrolls = true,
-  scrollKey,
+  scrollKey = '',
   refreshable,
   aboveTabs,
   children,
@@ -40,7 +40,7 @@ export function Screen({
   const isOnline = useIsOnline();
   const [failedRefreshes, setFailedRefreshes] = useState(0);
   const isOutOfDate = isOnline && failedRefreshes > 0;
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [scrolledKey, setScrolledKey] = useState<string | null>(null);
   const [visibleHeight, setVisibleHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const overflows = Math.round(contentHeight - visibleHeight) > 0;
@@ -53,7 +53,7 @@ export function Screen({
     >
       {/* Android needs the padding too: drawn edge to edge, its window no longer shrinks for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className={`border-b ${isScrolled && !toolbar ? 'border-line' : 'border-page'}`}>
+        <View className={`border-b ${scrolledKey === scrollKey && !toolbar ? 'border-line' : 'border-page'}`}>
           <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-2.5">{header}</View>
           {toolbar && <View className="px-5 pb-3">{toolbar}</View>}
         </View>
@@ -62,7 +62,9 @@ export function Screen({
             {scrolls ? (
               <Scroller
                 key={scrollKey}
-                onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+                onScroll={({ nativeEvent }) =>
+                  setScrolledKey(nativeEvent.contentOffset.y > 0 ? scrollKey : null)
+                }
                 onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
                 onContentSizeChange={(_, height) => setContentHeight(height)}
                 refreshControl={refreshable ? <RefreshControl {...pull} /> : undefined}

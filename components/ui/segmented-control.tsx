@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-field bg-well">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-field bg-well px-0.5">
       {(Object.keys(options) as Value[]).map((option) => {
         const chosen = option === value;
         return (
@@ -29,12 +29,12 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option)}
-            className="grow rounded-field p-1"
+            className="grow rounded-field px-0.5 py-1"
           >
             <View
               className={`grow items-center justify-center rounded-lg px-1.5 py-1 ${chosen ? 'bg-ink' : 'bg-well'}`}
             >
-              <Text variant="secondary" weight="semibold" tone={chosen ? 'onInk' : 'muted'}>
+              <Text variant="secondary" weight="semibold" tone={chosen ? 'onInk' : 'soft'}>
                 {options[option]}
               </Text>
             </View>

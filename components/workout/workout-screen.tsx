@@ -4,13 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { ActionRow } from '@/components/training/actions/action-row';
 import { type SheetRequest, WorkoutSheet } from '@/components/training/actions/workout-sheet';
 import { StartButton } from '@/components/training/player/start-button';
-import { statusLook } from '@/components/training/workout-status';
-import { Chip } from '@/components/ui/chip';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
 import { daysBetween } from '@/domain/calendar';
 import { useCurrentDate } from '@/hooks/use-current-date';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useWorkout } from '@/hooks/use-workout';
 import { hasCode } from '@/lib/backend/api-error';
 import { formatDay } from '@/lib/format/dates';
@@ -23,7 +20,6 @@ import { WorkoutDetails } from './workout-details';
 export function WorkoutScreen(): ReactNode {
   const query = useWorkout(useLocalSearchParams<{ id: string }>().id);
   const today = useCurrentDate();
-  const isNarrow = useIsNarrow();
   const [request, setRequest] = useState<SheetRequest | null>(null);
   const shown = hasCode(query.error, 'not_found') ? undefined : query.data;
 
@@ -47,16 +43,10 @@ export function WorkoutScreen(): ReactNode {
     <PushedScreen
       title={shown?.title ?? 'Workout'}
       subtitle={shown && joinFacts(formatDay(shown.date, today), formatWorkoutRole(shown))}
-      accessory={shown && !isNarrow && <Chip {...statusLook(shown)} />}
       footer={actions}
     >
       <QueryView query={query} skeleton={[230, 108, 260]}>
-        {(workout) => (
-          <>
-            {isNarrow && <Chip className="self-start" {...statusLook(workout)} />}
-            <WorkoutDetails workout={workout} />
-          </>
-        )}
+        {(workout) => <WorkoutDetails workout={workout} />}
       </QueryView>
       {request && <WorkoutSheet {...request} onClose={() => setRequest(null)} />}
     </PushedScreen>

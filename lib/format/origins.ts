@@ -7,7 +7,8 @@ import { isSource } from '@/domain/ride/recording';
 import { formatDate, formatDay } from './dates';
 import { joinFacts } from './facts';
 import { formatTss } from './numbers';
-import { SOURCE_NAMES } from './sources';
+
+export const SOURCE_NAMES = { strava: 'Strava', garmin: 'Garmin', wahoo: 'Wahoo' } as const;
 
 type Origin = Pick<RideSummary, 'provider' | 'device'>;
 

@@ -7,9 +7,9 @@ import { describeFreeStep, pacingOf } from '@/domain/player/pacing';
 
 import { formatEffort } from './durations';
 
-const BASES = {
-  power: { threshold: 'ftpW', name: 'FTP', unit: 'W' },
-  hr: { threshold: 'thresholdHr', name: 'threshold', unit: 'bpm' },
+export const BASES = {
+  power: { name: 'Power', unit: 'W', threshold: 'ftpW', thresholdName: 'FTP' },
+  hr: { name: 'Heart rate', unit: 'bpm', threshold: 'thresholdHr', thresholdName: 'threshold' },
 } as const;
 
 function formatBand({ targetLowPct, targetHighPct }: Interval, valueOf: (pct: number) => number): string {
@@ -19,7 +19,7 @@ function formatBand({ targetLowPct, targetHighPct }: Interval, valueOf: (pct: nu
 
 /** "96–104% FTP", or "88–98% threshold" by heart rate. */
 export function formatRelativeTarget(interval: Interval): string {
-  return `${formatBand(interval, (pct) => pct)}% ${BASES[interval.basis].name}`;
+  return `${formatBand(interval, (pct) => pct)}% ${BASES[interval.basis].thresholdName}`;
 }
 
 /** "240–260 W", "141–157 bpm", or "≥ 400 W" for a band that is open above. */

@@ -96,7 +96,7 @@ test.describe('axe finds nothing serious, in light or dark', () => {
     await rider.atSource('record', { watts: 300 });
     await app.signIn(rider);
     await audit(/^Latest ride/);
-    await app.press('See the ride');
+    await app.press(/Latest ride/);
     await audit('Execution Score');
     await app.press('Back');
 

@@ -36,7 +36,7 @@ test.describe('with an hour to ride today', () => {
 
     await rider.atSource('ride', { style: 'exact' });
     await app.press('Today', 'tab');
-    await app.press('See the ride');
+    await app.press(/Latest ride/);
 
     await app.see('Execution Score', 'Next time', /^You banked|^That was|^Your heart rate barely drifted/);
     await expect(app.find('img', 'Score 100 out of 100')).toBeVisible();

@@ -18,7 +18,7 @@ const AUTHORS = {
 function Side({ label, text, isInForce }: { label: string; text: string; isInForce: boolean }): ReactNode {
   return (
     <View accessible className="flex-row items-baseline gap-3">
-      <Text variant="chip" tone="muted" className="min-w-11">
+      <Text variant="chip" tone="muted" className="min-w-[20%]">
         {label}
       </Text>
       <Text

@@ -8,7 +8,7 @@ import { FoldedRows } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Connection } from '@/contract/connections';
 import { joinFacts } from '@/lib/format/facts';
-import { SOURCE_NAMES } from '@/lib/format/sources';
+import { SOURCE_NAMES } from '@/lib/format/origins';
 
 export function HistoryStatus({ connection }: { connection: Connection }): ReactNode {
   const { provider, givesHistory, history } = connection;

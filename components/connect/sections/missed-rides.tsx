@@ -8,7 +8,7 @@ import type { Connection } from '@/contract/connections';
 import { toLocalDate } from '@/domain/calendar';
 import { useIsAddingFiles } from '@/hooks/use-ride-upload';
 import { formatDate, formatDateRange } from '@/lib/format/dates';
-import { SOURCE_NAMES } from '@/lib/format/sources';
+import { SOURCE_NAMES } from '@/lib/format/origins';
 
 import type { SourceControls } from '../use-connect-screen';
 

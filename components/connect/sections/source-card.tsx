@@ -9,8 +9,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import type { Connection } from '@/contract/connections';
 import type { LocalDate } from '@/domain/calendar';
-import { formatLastSync } from '@/lib/format/origins';
-import { SOURCE_NAMES } from '@/lib/format/sources';
+import { formatLastSync, SOURCE_NAMES } from '@/lib/format/origins';
 
 import type { SourceControls } from '../use-connect-screen';
 import { HistoryStatus } from './history-status';

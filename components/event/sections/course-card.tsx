@@ -18,7 +18,7 @@ import { elevationIn } from '@/lib/format/units';
 const SOURCES = {
   rides: 'Moving time, tuned to your own outdoor rides.',
   ftp: 'Moving time, from your FTP and weight.',
-  level: 'Moving time, guessed from your level and weight.',
+  level: 'Moving time, guessed from your experience and weight.',
 };
 
 /** To five minutes from an hour up: the ends of a range are not known any better. */

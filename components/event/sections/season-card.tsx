@@ -1,10 +1,10 @@
 import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { BeforeAfterRow } from '@/components/training/before-after';
 import { Card } from '@/components/ui/card';
 import { CardTitle } from '@/components/ui/card-title';
-import { Icon } from '@/components/ui/icon';
-import { Cell, Table, TableRow } from '@/components/ui/table';
+import { Table } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Debrief } from '@/contract/events';
 import { ZONE_NAMES } from '@/domain/ability/zone-names';
@@ -22,25 +22,7 @@ interface ChangeRowProps {
 
 function ChangeRow({ label, before, after, decimals = 0 }: ChangeRowProps): ReactNode {
   if (after === null) return null;
-  const [from, to] = [before?.toFixed(decimals), after.toFixed(decimals)];
-  return (
-    <TableRow spoken={from ? `${label}: from ${from} to ${to}` : `${label}: ${to}`}>
-      <Text variant="secondary" className="shrink grow">
-        {label}
-      </Text>
-      {from && (
-        <>
-          <Cell tone="muted" className="mr-2">
-            {from}
-          </Cell>
-          <Icon name="arrow-forward" size={14} tone="muted" />
-        </>
-      )}
-      <Cell weight="bold" tone="ink" className="min-w-9">
-        {to}
-      </Cell>
-    </TableRow>
-  );
+  return <BeforeAfterRow label={label} before={before?.toFixed(decimals)} after={after.toFixed(decimals)} />;
 }
 
 interface SeasonCardProps {

@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/text';
 import type { PacingReview } from '@/domain/events/debrief';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { formatSigned } from '@/lib/format/numbers';
+import { BASES } from '@/lib/format/targets';
 
 const THIRDS = ['First', 'Middle', 'Last'];
-const UNITS = { power: 'W', hr: 'bpm' };
 
 export function ThirdsCard({
   pacing: { basis, thirds, target, lesson },
@@ -26,7 +26,7 @@ export function ThirdsCard({
         {target !== null && (
           <View className="flex-row items-center gap-1.5">
             <View className="h-3.5 w-0.5 bg-ink" />
-            <Text variant="caption">{`Target ${target} ${UNITS[basis]}`}</Text>
+            <Text variant="caption">{`Target ${target} ${BASES[basis].unit}`}</Text>
           </View>
         )}
       </CardTitle>
@@ -41,7 +41,7 @@ export function ThirdsCard({
               <View className="absolute h-5 w-0.5 bg-ink" style={{ left: across(target) }} />
             )}
           </View>
-          <Cell weight="bold" tone="ink" className="min-w-12">{`${value} ${UNITS[basis]}`}</Cell>
+          <Cell weight="bold" tone="ink" className="min-w-12">{`${value} ${BASES[basis].unit}`}</Cell>
           {target !== null && !isNarrow && (
             <Cell variant="caption" maxFontSizeMultiplier={1.3} className="w-9">
               {formatSigned(value - target)}

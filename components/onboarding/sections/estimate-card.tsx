@@ -6,7 +6,7 @@ import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 
 const WORDS = {
-  power: { label: 'Estimated FTP', unit: 'W', basis: 'Typical for your weight and level.' },
+  power: { label: 'Estimated FTP', unit: 'W', basis: 'Typical for your weight and experience.' },
   heartRate: { label: 'Estimated threshold', unit: 'bpm', basis: 'Your workouts will be set by heart rate.' },
   none: {
     label: 'Training by feel',

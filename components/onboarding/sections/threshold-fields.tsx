@@ -95,7 +95,7 @@ export function ThresholdFields(): ReactNode {
         />
       </View>
       {estimate === 'too soon' && !canEstimate && (
-        <InlineError message="Give your weight and level first, and we'll estimate the rest." />
+        <InlineError message="Give your weight and experience first, and we'll estimate the rest." />
       )}
       <Revealed occasion={estimate === 'used'} className="gap-3">
         {profile.isByFeel ? <EstimateCard equipment="none" /> : <Figures profile={profile} />}

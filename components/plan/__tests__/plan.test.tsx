@@ -64,7 +64,7 @@ describe('the calendar', () => {
     await open('/plan');
     for (let week = 5; week < 10; week++) await press('Next week');
 
-    expect(screen.getByLabelText('Sunday')).toHaveTextContent(/Three Valleys Sportive.*A event/);
+    expect(screen.getByLabelText('Sunday')).toHaveTextContent(/Three Valleys Sportive.*Priority A/);
     expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
     await press('Jump to today');
     await see('10–16 May');

@@ -23,7 +23,7 @@ export function EventRow({ event }: { event: RiderEvent }): ReactNode {
           <Text variant="rowTitle" numberOfLines={2} className="flex-1">
             {event.name}
           </Text>
-          <StatusMark icon="flag" tone="accent" label={`${event.priority} event`} />
+          <StatusMark icon="flag" tone="accent" label={`Priority ${event.priority}`} />
         </>
       }
       facts={

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { goalName } from '@/components/training/goal-name';
+import { goalName } from '@/components/rider-forms/wording';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { mondayOf } from '@/domain/calendar';

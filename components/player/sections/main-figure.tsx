@@ -7,10 +7,10 @@ import { Text } from '@/components/ui/text';
 import type { Zone } from '@/domain/plan/zones';
 import type { Band } from '@/domain/player/step-target';
 import { useColors } from '@/hooks/use-colors';
+import { BASES } from '@/lib/format/targets';
 
 import type { RidingView } from '../use-riding-screen';
 
-const UNITS = { power: 'W', hr: 'bpm' };
 /** Watts or beats either side of the band. */
 const GAUGE_MARGIN = 25;
 
@@ -44,7 +44,7 @@ function Gauge({ band: { low, high }, zone, value }: GaugeProps): ReactNode {
 export function MainFigure({ view, size }: { view: RidingView; size: number }): ReactNode {
   const { step, basis, heard, sample } = view;
   const isMeasured = heard[basis];
-  const [value, unit] = isMeasured ? [sample[basis], UNITS[basis]] : [step.outOfTen, 'out of 10'];
+  const [value, unit] = isMeasured ? [sample[basis], BASES[basis].unit] : [step.outOfTen, 'out of 10'];
   const fontSize = (size * 3) / Math.max(3, String(value ?? '').length);
   const freeWords = step.pacing === 'feel' && !isMeasured ? 'By feel' : step.target;
   const band = isMeasured ? step.band : null;

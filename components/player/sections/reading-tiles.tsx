@@ -5,12 +5,13 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { MAX_DISPLAY_SCALE } from '@/constants/typography';
 import type { Measure } from '@/domain/sensors/latest-readings';
+import { BASES } from '@/lib/format/targets';
 
 import type { RidingView } from '../use-riding-screen';
 
 const MEASURES = {
-  power: { name: 'Power', unit: 'W', icon: 'flash', tone: 'z4' },
-  hr: { name: 'Heart rate', unit: 'bpm', icon: 'heart', tone: 'z6' },
+  power: { ...BASES.power, icon: 'flash', tone: 'z4' },
+  hr: { ...BASES.hr, icon: 'heart', tone: 'z6' },
   cadence: { name: 'Cadence', unit: 'rpm', icon: 'sync', tone: 'muted' },
 } as const;
 

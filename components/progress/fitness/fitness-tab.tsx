@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { ADD_RIDES } from '@/components/training/links';
 import { OfferQuestion } from '@/components/training/offers/ability-offer';
 import { type ThresholdEdit, ThresholdSheet } from '@/components/training/thresholds/threshold-sheet';
 import { Card } from '@/components/ui/card';
@@ -14,7 +15,6 @@ import { useProfile } from '@/hooks/use-account';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useFitness, useThresholds } from '@/hooks/use-progress';
 
-import { ADD_RIDES } from '../add-rides';
 import { FitnessCard } from './sections/fitness-card';
 import { ThresholdHistory } from './sections/threshold-history';
 

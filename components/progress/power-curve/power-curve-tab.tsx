@@ -8,8 +8,7 @@ import { useProfile } from '@/hooks/use-account';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { usePowerCurve } from '@/hooks/use-progress';
 
-import { PERIODS } from './periods';
-import { CurveCard } from './sections/curve-card';
+import { CurveCard, PERIODS } from './sections/curve-card';
 import { CurveTable } from './sections/curve-table';
 import { NoPower } from './sections/no-power';
 
@@ -19,11 +18,14 @@ export function PowerCurveTab(): ReactNode {
   const allTime = usePowerCurve('all').data?.points;
   const { weightKg, ftpW } = useProfile();
   const today = useCurrentDate();
+  const hasPower = Boolean(allTime?.length);
   const shared = { period, weightKg, allTime: period === 'all' ? undefined : allTime };
 
   return (
     <>
-      <SegmentedControl label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      {(ftpW !== null || hasPower) && (
+        <SegmentedControl label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      )}
       <QueryView query={query} skeleton={[328, 264]}>
         {({ points }) =>
           points.length > 0 ? (
@@ -34,11 +36,7 @@ export function PowerCurveTab(): ReactNode {
               </Deferred>
             </>
           ) : (
-            <NoPower
-              hasOlderPower={Boolean(allTime?.length)}
-              hasFtp={ftpW !== null}
-              onShowAllTime={() => setPeriod('all')}
-            />
+            <NoPower hasOlderPower={hasPower} hasFtp={ftpW !== null} onShowAllTime={() => setPeriod('all')} />
           )
         }
       </QueryView>

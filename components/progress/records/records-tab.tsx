@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Celebrations } from '@/components/training/celebrations/celebrations';
+import { ADD_RIDES } from '@/components/training/links';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { useProfile } from '@/hooks/use-account';
 import { useRecords } from '@/hooks/use-progress';
 
-import { ADD_RIDES } from '../add-rides';
 import { RecordBoard } from './sections/record-board';
 
 export function RecordsTab(): ReactNode {
@@ -22,7 +22,7 @@ export function RecordsTab(): ReactNode {
             <EmptyState
               icon="trophy-outline"
               title="No records yet"
-              message="Your first ride sets the marks to beat: distance, climbing and, with a power meter, your best efforts."
+              message="Your first recorded ride sets the marks to beat: distance, climbing and, with a power meter, your best efforts."
               action={ADD_RIDES}
             />
           )}

@@ -2,10 +2,10 @@ import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type BeforeAfter, BeforeAfterRow } from '@/components/training/before-after';
 import { Card } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { SectionLabel } from '@/components/ui/section-label';
-import { Cell } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Review } from '@/contract/ability';
 import { ZONE_NAMES } from '@/domain/ability/zone-names';
@@ -17,13 +17,7 @@ import { recordIn } from '@/lib/format/records';
 
 const MOST_GAINS = 5;
 
-interface Gain {
-  label: string;
-  before: string | undefined;
-  after: string;
-}
-
-function gainsOf({ records, levels }: Review, units: Units): Gain[] {
+function gainsOf({ records, levels }: Review, units: Units): BeforeAfter[] {
   return [
     ...records.slice(0, 2).map(({ metric, before, after }) => ({
       label: `${METRIC_DETAILS[metric].sec ? 'Best ' : ''}${METRIC_DETAILS[metric].label}, ${recordIn(units, metric, after).unit}`,
@@ -36,20 +30,6 @@ function gainsOf({ records, levels }: Review, units: Units): Gain[] {
       after: after.toFixed(1),
     })),
   ].slice(0, MOST_GAINS);
-}
-
-function GainRow({ label, before = 'New', after }: Gain): ReactNode {
-  return (
-    <View accessible className="flex-row flex-wrap items-center justify-end gap-x-3">
-      <Text variant="secondary" className="grow">
-        {label}
-      </Text>
-      <Cell tone="muted">{`${before}  →`}</Cell>
-      <Cell weight="bold" tone="ink" className="min-w-7">
-        {after}
-      </Cell>
-    </View>
-  );
 }
 
 function Note({
@@ -88,13 +68,15 @@ export function ReviewNotes({ review, units }: { review: Review; units: Units })
   return (
     <Card outlined className="gap-4">
       {gains.length > 0 && (
-        <View className="gap-2 border-b border-line pb-4">
+        <View className="gap-2 border-b border-line">
           <SectionLabel icon="trending-up" tone="accent">
             What improved
           </SectionLabel>
-          {gains.map((gain) => (
-            <GainRow key={gain.label} {...gain} />
-          ))}
+          <View>
+            {gains.map((gain) => (
+              <BeforeAfterRow key={gain.label} {...gain} />
+            ))}
+          </View>
         </View>
       )}
       <Note icon="locate-outline" label="One thing to work on" lead={focus.title} text={focus.text} />

@@ -18,7 +18,9 @@ export function MetricsCard({ ride, units }: { ride: Ride; units: Units }): Reac
       <View className="flex-1 flex-row flex-wrap gap-y-3">
         <Stat className={CELL} label="Duration" value={formatDuration(ride.durationSec)} />
         {distanceM > 0 && <Stat className={CELL} label="Distance" {...distanceIn(units, distanceM)} />}
-        {distanceM > 0 && <Stat className={CELL} label="Climbing" {...elevationIn(units, ride.elevationM)} />}
+        {ride.elevationM > 0 && (
+          <Stat className={CELL} label="Climbing" {...elevationIn(units, ride.elevationM)} />
+        )}
         {avgPower !== null && <Stat className={CELL} label="Average" value={avgPower} unit="W" />}
         {np !== null && <Stat className={CELL} label="Normalized" value={np} unit="W" />}
         {avgHr !== null && <Stat className={CELL} label="Heart rate" value={avgHr} unit="bpm" />}

@@ -8,9 +8,9 @@ import { Deferred } from '@/components/ui/deferred';
 import { FoldedRows, Table } from '@/components/ui/table';
 import type { Ride } from '@/contract/rides';
 import type { TargetBasis } from '@/domain/plan/workout';
+import { BASES } from '@/lib/format/targets';
 
 import { riddenIntervals, withWarmUpAsOne } from '../ridden-intervals';
-import { SENSORS } from '../sensors';
 import { IntervalHead, IntervalRow } from './interval-row';
 import { TraceChart } from './trace-chart';
 
@@ -32,7 +32,7 @@ export function PlanAndRide({ ride, basis }: { ride: Ride; basis: TargetBasis })
           <IntervalHead />
           <FoldedRows limit={12} noun="intervals">
             {withWarmUpAsOne(intervals).map((interval, index) => (
-              <IntervalRow key={index} interval={interval} unit={SENSORS[basis].unit} />
+              <IntervalRow key={index} interval={interval} unit={BASES[basis].unit} />
             ))}
           </FoldedRows>
         </Table>

@@ -6,14 +6,12 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { Ride } from '@/contract/rides';
-import { formatOrigin } from '@/lib/format/origins';
-import { SOURCE_NAMES } from '@/lib/format/sources';
-
-import type { Sensor } from '../sensors';
+import type { TargetBasis } from '@/domain/plan/workout';
+import { formatOrigin, SOURCE_NAMES } from '@/lib/format/origins';
 
 function SourceRow({ source }: { source: Ride['sources'][number] }): ReactNode {
   const { provider, device, url } = source;
-  if (provider === 'manual') return <ListRow icon="create-outline" title={formatOrigin(source)} />;
+  if (provider === 'manual') return null;
   const name = provider === 'file' ? 'a ride file' : SOURCE_NAMES[provider];
   const subtitle = device ? formatOrigin(source) : undefined;
   if (url)
@@ -32,7 +30,7 @@ interface RideOptionsProps {
   ride: Ride;
   onLink: () => void;
   onEdit: () => void;
-  onExclude: (sensor: Sensor, isExcluded: boolean) => void;
+  onExclude: (sensor: TargetBasis, isExcluded: boolean) => void;
   onDelete: () => void;
 }
 

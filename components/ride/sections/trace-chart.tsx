@@ -7,8 +7,8 @@ import { Marker } from '@/components/charts/marker';
 import { ScrubChart } from '@/components/charts/scrub-chart';
 import { CardTitle } from '@/components/ui/card-title';
 import { formatDuration } from '@/lib/format/durations';
+import { BASES } from '@/lib/format/targets';
 
-import { SENSORS } from '../sensors';
 import { heightOf, type Panel, panelsOf, timeScale, type Trace, TRACE_TOP } from '../trace-layout';
 import { TracePlot } from './trace-plot';
 
@@ -18,7 +18,7 @@ const LEGEND = {
 };
 
 function describePanel({ sensor, values, bands }: Panel, durationSec: number): string {
-  const { name, unit } = SENSORS[sensor];
+  const { name, unit } = BASES[sensor];
   const readings = values.filter((value) => value !== null);
   const range = `${name} over ${formatDuration(durationSec)}, between ${Math.min(...readings)} and ${Math.max(...readings)} ${unit}.`;
   if (bands.length === 0) return range;
@@ -33,7 +33,7 @@ export function TraceChart({ title, trace }: { title: string; trace: Trace }): R
   const step = chosen ?? 0;
   const readings = panels.map((panel) => ({ ...panel, value: panel.values[step] ?? null }));
   const figures = readings.flatMap(({ sensor, value }) =>
-    value === null ? [] : `${value} ${SENSORS[sensor].unit}`,
+    value === null ? [] : `${value} ${BASES[sensor].unit}`,
   );
   const reading = `${figures.join(', ') || 'No data'} at ${formatDuration(step * stepSec)}`;
 

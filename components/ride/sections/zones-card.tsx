@@ -11,8 +11,7 @@ import type { Ride } from '@/contract/rides';
 import { ZONES } from '@/domain/plan/zones';
 import { useIsCramped } from '@/hooks/use-is-narrow';
 import { formatDuration } from '@/lib/format/durations';
-
-import { SENSORS } from '../sensors';
+import { BASES } from '@/lib/format/targets';
 
 export function ZonesCard({ zoneTime }: { zoneTime: NonNullable<Ride['zoneTime']> }): ReactNode {
   const isCramped = useIsCramped();
@@ -21,7 +20,7 @@ export function ZonesCard({ zoneTime }: { zoneTime: NonNullable<Ride['zoneTime']
   return (
     <Card className="gap-2">
       <CardTitle title="Time in zones">
-        <Text variant="caption">{`By ${SENSORS[zoneTime.basis].name.toLowerCase()}`}</Text>
+        <Text variant="caption">{`By ${BASES[zoneTime.basis].name.toLowerCase()}`}</Text>
       </CardTitle>
       {zoneTime.sec.map((sec, index) => {
         const { zone, name } = ZONES[index];

@@ -56,7 +56,7 @@ export const RideRow = memo(function RideRow({
           <Text variant="caption" tone="soft">
             {facts}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {joinFacts(formatOrigin(ride), formatSetting(ride))}
           </Text>
           {score?.didTheWork === false && (

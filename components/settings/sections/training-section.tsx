@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { describeWeek, LEVEL_CHOICES } from '@/components/rider-forms/wording';
-import { goalName } from '@/components/training/goal-name';
+import { describeWeek, goalName, LEVEL_CHOICES } from '@/components/rider-forms/wording';
 import { openCoaching, openConnect, openPaywall } from '@/components/training/links';
 import { ListRow } from '@/components/ui/list-row';
 import type { Profile } from '@/contract/account';

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { type RouteName, routes } from '@/contract/routes';
 import type { Today } from '@/contract/today';
+import { plusDays } from '@/domain/calendar';
 import { Backend } from '@/test/app/backend';
 import { fillIn, press, see } from '@/test/app/gestures';
 import { passTime, renderApp, restartApp } from '@/test/app/render-app';
@@ -195,6 +196,23 @@ describe('what Today shows', () => {
     backend.recover();
     await press('Retry');
     await see('Threshold 3 × 12');
+  });
+
+  test("yesterday's unrated ride is named once, and its question outlasts the answer", async () => {
+    const ride = aRide({ name: 'Club run', localDate: plusDays(TODAY, -1), feel: null });
+    const { backend } = await openToday({ latestRide: ride });
+    await see('How did it feel?');
+
+    backend.answer('getToday', aToday({ latestRide: { ...ride, name: 'Rated club run', feel: 3 } }));
+    await passTime(10_000);
+    await see('Rated club run', 'How did it feel?');
+    expect(screen.getAllByText('Latest ride · Yesterday')).toHaveLength(1);
+  });
+
+  test("yesterday's rated ride isn't asked about", async () => {
+    await openToday({ latestRide: aRide({ localDate: plusDays(TODAY, -1), feel: 3 }) });
+    await see('Latest ride · Yesterday');
+    expect(screen.queryByText('How did it feel?')).toBeNull();
   });
 
   test('a synced ride appears by itself, here and in the plan', async () => {

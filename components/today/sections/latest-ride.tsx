@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FeelQuestion } from '@/components/training/feel-card';
 import { openConnect, openRide } from '@/components/training/links';
 import { ScoreRing } from '@/components/training/score-ring';
 import { Card } from '@/components/ui/card';
@@ -9,6 +10,7 @@ import { IconDisc } from '@/components/ui/icon-disc';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import type { RideSummary } from '@/contract/rides';
 import type { LocalDate } from '@/domain/calendar';
 import { useProfile } from '@/hooks/use-account';
@@ -33,21 +35,34 @@ function NoRides(): ReactNode {
   );
 }
 
-export function LatestRide({ ride, date }: { ride: RideSummary | null; date: LocalDate }): ReactNode {
+interface LatestRideProps {
+  ride: RideSummary | null;
+  date: LocalDate;
+  asksFeel?: boolean;
+}
+
+export function LatestRide({ ride, date, asksFeel }: LatestRideProps): ReactNode {
   if (!ride) return <NoRides />;
   return (
-    <Card className="flex-row items-center gap-3" onPress={() => openRide(ride.id)}>
-      {ride.score ? <ScoreRing score={ride.score} /> : <IconDisc name="bicycle-outline" />}
-      <View className="flex-1">
-        <Text variant="caption">{joinFacts('Latest ride', formatDay(ride.localDate, date))}</Text>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {ride.name}
-        </Text>
-        <Text variant="caption" tone="soft">
-          {ride.score ? joinFacts(formatTss(ride.tss), ride.score.summary) : formatRideSize(ride)}
-        </Text>
-      </View>
-      <Chevron />
+    <Card>
+      <Touchable className="-m-4 flex-row items-center gap-3 p-4" onPress={() => openRide(ride.id)}>
+        {ride.score ? <ScoreRing score={ride.score} /> : <IconDisc name="bicycle-outline" />}
+        <View className="flex-1">
+          <Text variant="caption">{joinFacts('Latest ride', formatDay(ride.localDate, date))}</Text>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {ride.name}
+          </Text>
+          <Text variant="caption" tone="soft">
+            {ride.score ? joinFacts(formatTss(ride.tss), ride.score.summary) : formatRideSize(ride)}
+          </Text>
+        </View>
+        <Chevron />
+      </Touchable>
+      {asksFeel && (
+        <View className="mt-4 border-t border-line pt-3">
+          <FeelQuestion ride={ride} />
+        </View>
+      )}
     </Card>
   );
 }

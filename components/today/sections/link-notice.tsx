@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { openConnect } from '@/components/training/links';
 import { Notice } from '@/components/ui/notice';
 import type { Today } from '@/contract/today';
-import { SOURCE_NAMES } from '@/lib/format/sources';
+import { SOURCE_NAMES } from '@/lib/format/origins';
 
 function namesOf(providers: Today['reconnect']): string[] {
   return providers.map((provider) => SOURCE_NAMES[provider]);

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { openAvailability } from '@/components/training/links';
 import { SlimRow } from '@/components/training/slim-row';
-import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { Offer } from '@/contract/plans';
@@ -33,10 +32,12 @@ export function OfferChoice({ offer, onAnswer }: QuestionProps): ReactNode {
   return (
     <>
       <Text variant="secondary">{offer.reason}</Text>
-      <View className="flex-row flex-wrap gap-2">
-        <Button variant="quiet" className="grow" label={yes} onPress={() => onAnswer(true)} />
-        <Button variant="quiet" className="grow" label={no} onPress={() => onAnswer(false)} />
-      </View>
+      <ButtonRow
+        actions={[
+          { label: yes, onPress: () => onAnswer(true) },
+          { label: no, onPress: () => onAnswer(false) },
+        ]}
+      />
     </>
   );
 }

@@ -6,11 +6,10 @@ import { ActionRow, type WorkoutActionProps } from '@/components/training/action
 import { WorkoutChoices } from '@/components/training/choices';
 import { CountRideButton } from '@/components/training/count-ride';
 import { LevelChip } from '@/components/training/level-chip';
-import { openRide, openWorkout } from '@/components/training/links';
+import { openWorkout } from '@/components/training/links';
 import { StartButton } from '@/components/training/player/start-button';
 import { PENDING_LOOK, statusLook } from '@/components/training/workout-status';
 import { WorkoutTitle } from '@/components/training/workout-title';
-import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Chevron } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -29,7 +28,7 @@ interface WorkoutCardProps extends WorkoutActionProps {
 }
 
 export function WorkoutCard({ workout, isDue, unplanned, onOpen }: WorkoutCardProps): ReactNode {
-  const { status, isPending, ride } = workout;
+  const { status, isPending } = workout;
   const isPlanned = status === 'planned';
   const makeUp = formatMakeUp(workout);
   return (
@@ -51,15 +50,6 @@ export function WorkoutCard({ workout, isDue, unplanned, onOpen }: WorkoutCardPr
       </Touchable>
       {isDue && <StartButton workout={workout} />}
       {isPlanned && <ActionRow workout={workout} onOpen={onOpen} />}
-      {ride && (
-        <Button
-          variant="quiet"
-          className="mb-2"
-          icon="bicycle-outline"
-          label="See the ride"
-          onPress={() => openRide(ride.id)}
-        />
-      )}
       {isPlanned && unplanned && (
         <View className="flex-row items-center gap-3 border-t border-line pt-1">
           <Text variant="caption" tone="soft" className="flex-1">

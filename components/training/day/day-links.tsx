@@ -33,7 +33,7 @@ export function DayEntries({ day: { event, rides, workouts }, onLeave }: DayLink
         <ListRow
           icon="flag-outline"
           title={event.name}
-          subtitle={joinFacts(`${event.priority} event`, eventKindName(event))}
+          subtitle={joinFacts(`Priority ${event.priority}`, eventKindName(event))}
           onPress={leaving(onLeave, openEvent, event.id)}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { STEP_MINUTES } from '@/components/rider-forms/wording';
 import { RowGroup } from '@/components/ui/row-group';
 import { Stepper } from '@/components/ui/stepper';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -11,7 +12,6 @@ import { formatDuration } from '@/lib/format/durations';
 
 import { DayChoice } from '../choices';
 
-const STEP_MINUTES = 15;
 /** For a day that had no time. */
 const GROUP_RIDE_MINUTES = 120;
 

@@ -28,7 +28,7 @@ const ADVICE = {
 };
 
 /** By how much the rider can say, which needs no sensor. */
-const FEELS = [
+const TALK_TEST = [
   { upToPct: 75, figure: 'Steady', detail: 'You can chat' },
   { upToPct: 88, figure: 'Brisk', detail: 'Short sentences' },
   { upToPct: 100, figure: 'Hard', detail: 'A few words' },
@@ -73,7 +73,7 @@ export function describePace(
   sec: number,
   isByFeel: boolean,
 ): { figure: string; detail: string } {
-  const feel = FEELS.find(({ upToPct }) => pct <= upToPct);
+  const feel = TALK_TEST.find(({ upToPct }) => pct <= upToPct);
   if (isByFeel) return feel ?? ABOVE_THRESHOLD;
   const beats = bpm && feel && sec >= HEART_RATE_SETTLES_SEC ? `${bpm} bpm` : null;
   if (watts) return { figure: `${watts} W`, detail: beats ?? `${pct}% FTP` };

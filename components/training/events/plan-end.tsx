@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { goalName } from '@/components/rider-forms/wording';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -11,7 +12,6 @@ import { daysBetween, type LocalDate } from '@/domain/calendar';
 import { RECOVERY_DAYS_AFTER_A } from '@/domain/events/recovery';
 import { formatWhole } from '@/lib/format/numbers';
 
-import { goalName } from '../goal-name';
 import { openPlanSummary } from './event-links';
 import { NextBlockButtons, NextBlockStep, RecoveryStep } from './next-block';
 

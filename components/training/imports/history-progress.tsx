@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Connection } from '@/contract/connections';
 import { formatCount, formatWhole } from '@/lib/format/numbers';
-import { SOURCE_NAMES } from '@/lib/format/sources';
+import { SOURCE_NAMES } from '@/lib/format/origins';
 
 import { ImportProgress } from './import-progress';
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { InlineError } from '@/components/ui/inline-error';
 import { Sheet } from '@/components/ui/sheet';
@@ -32,19 +32,14 @@ function OfferChoice({ offer, onAnswered }: { offer: AbilityOffer; onAnswered?: 
     <>
       <Text variant="secondary">{message}</Text>
       <InlineError message={error ? messageOf(error) : undefined} />
-      <View className="flex-row flex-wrap gap-2">
-        {[true, false].map((accept) => (
-          <Button
-            key={String(accept)}
-            variant="quiet"
-            className="grow"
-            label={accept ? yes : no}
-            busy={sending === accept}
-            disabled={sending === !accept}
-            onPress={() => answer(accept)}
-          />
-        ))}
-      </View>
+      <ButtonRow
+        actions={[true, false].map((accept) => ({
+          label: accept ? yes : no,
+          busy: sending === accept,
+          disabled: sending === !accept,
+          onPress: () => answer(accept),
+        }))}
+      />
     </>
   );
 }

@@ -14,6 +14,6 @@ export const THRESHOLD_WORDS = {
     unit: 'bpm',
     meaning: 'The highest pulse you can hold for about an hour.',
     test: 'Take your average over the last 20 minutes of a flat-out half hour.',
-    invitation: 'Add your threshold heart rate, and rides without power count towards your fitness too.',
+    invitation: 'Got a heart-rate strap? Add your threshold, and rides without power get their load from it.',
   },
 } as const;

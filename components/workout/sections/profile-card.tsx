@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { IntervalChart } from '@/components/charts/interval-chart';
 import { GlossaryButton } from '@/components/training/glossary-button';
 import { LevelChip } from '@/components/training/level-chip';
+import { statusLook } from '@/components/training/workout-status';
 import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
 import { Stat } from '@/components/ui/stat';
 import type { Workout } from '@/contract/workouts';
 import { trainingStress } from '@/domain/load/tss';
@@ -23,7 +25,10 @@ export function ProfileCard({ workout }: { workout: Workout }): ReactNode {
         </View>
         <GlossaryButton terms={['TSS', 'IF', 'FTP', 'Z1–Z7', 'Key']} />
       </View>
-      <LevelChip workout={workout} />
+      <View className="flex-row flex-wrap gap-1.5">
+        <Chip {...statusLook(workout)} />
+        <LevelChip workout={workout} />
+      </View>
       <IntervalChart withAxis workout={workout} />
     </Card>
   );

@@ -13,12 +13,12 @@ import { formatEffort } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
 import { formatFreePace, formatRelativeTarget, formatTarget } from '@/lib/format/targets';
 
-/** What to ride to, and the same in watts or beats where those are any guide. */
+/** What to ride to, and beneath it whatever else is a guide. */
 function targetLines(workout: Workout, labelled: LabelledStep): [string, string | null] {
   const { calibration } = workout;
   const figures = formatTarget(labelled.interval, calibration);
   const freePace = formatFreePace(workout, labelled);
-  if (!freePace) return [formatRelativeTarget(labelled.interval), figures];
+  if (!freePace) return [figures, formatRelativeTarget(labelled.interval)];
   if (calibration.isByFeel) return [freePace, null];
   return [freePace, labelled.feel ? 'Ignore heart rate' : `As a guide, ${figures}`];
 }

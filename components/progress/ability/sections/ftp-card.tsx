@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LegendKey } from '@/components/charts/legend-key';
+import { ADD_RIDES } from '@/components/training/links';
 import { OfferQuestion } from '@/components/training/offers/ability-offer';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -14,7 +15,6 @@ import { LEAST_CHANGE } from '@/domain/ability/offer';
 import type { DatedValue } from '@/domain/ability/report';
 import { thresholdsOn } from '@/domain/load/thresholds';
 
-import { ADD_RIDES } from '../../add-rides';
 import { TrendChart } from './trend-chart';
 
 function inUseOver(estimates: DatedValue[], newestFirst: ThresholdEntry[]): DatedValue[] {

@@ -38,7 +38,7 @@ function LevelRow(standing: ZoneLevel): ReactNode {
       <Text variant="secondary" className={useIsCramped() ? 'w-full' : 'w-[30%]'}>
         {name}
       </Text>
-      <View className={`flex-1 flex-row gap-0.5 ${isAssumed ? 'opacity-40' : ''}`}>
+      <View className={`min-w-24 flex-1 flex-row gap-0.5 ${isAssumed ? 'opacity-40' : ''}`}>
         {range(10).map((block) => (
           <View key={block} className="h-3 flex-1 overflow-hidden rounded-bar bg-line">
             <View

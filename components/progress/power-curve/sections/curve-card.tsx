@@ -17,8 +17,14 @@ import { formatWhole } from '@/lib/format/numbers';
 import { formatWattsPerKg } from '@/lib/format/records';
 
 import { type Curves, nearestIndex } from '../curve-layout';
-import { PERIODS } from '../periods';
 import { CurveChart } from './curve-chart';
+
+export const PERIODS: Record<CurvePeriod, string> = {
+  '28d': '28 days',
+  '90d': '90 days',
+  '1y': '1 year',
+  all: 'All time',
+};
 
 const FIRST_CHOSEN_SEC = 300;
 

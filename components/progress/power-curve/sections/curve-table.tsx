@@ -14,7 +14,7 @@ import { formatWhole } from '@/lib/format/numbers';
 import { formatWattsPerKg, RECORD_WINDOWS_SEC } from '@/lib/format/records';
 
 import type { Curves } from '../curve-layout';
-import { PERIODS } from '../periods';
+import { PERIODS } from './curve-card';
 
 const WIDTHS = { duration: 'flex-1', watts: 'w-[24%]', perKg: 'w-[16%]', last: 'w-[35%]' };
 

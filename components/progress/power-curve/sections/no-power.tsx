@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ADD_RIDES } from '@/components/training/links';
 import { EmptyState } from '@/components/ui/empty-state';
-
-import { ADD_RIDES } from '../../add-rides';
 
 interface NoPowerProps {
   hasOlderPower: boolean;

@@ -11,7 +11,7 @@ import { METRIC_DETAILS } from '@/domain/records/metrics';
 import { formatDate } from '@/lib/format/dates';
 import { recordIn } from '@/lib/format/records';
 
-import type { RecordProps } from './record-props';
+import type { RecordProps } from './record-tile';
 
 export function PowerRecordRow({ metric, record, units }: RecordProps): ReactNode {
   return (

@@ -9,8 +9,7 @@ import { METRIC_DETAILS, RECORD_METRICS, type RecordMetric } from '@/domain/reco
 import type { Units } from '@/domain/rider';
 
 import { PowerRecordRow } from './power-record-row';
-import type { RecordProps } from './record-props';
-import { RecordTile } from './record-tile';
+import { type RecordProps, RecordTile } from './record-tile';
 
 const POWER_METRICS = RECORD_METRICS.filter((metric) => METRIC_DETAILS[metric].sec !== null);
 

@@ -3,14 +3,22 @@ import { View } from 'react-native';
 
 import { openRide } from '@/components/training/links';
 import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
-import { METRIC_DETAILS } from '@/domain/records/metrics';
+import type { RideRecord } from '@/contract/records';
+import { METRIC_DETAILS, type RecordMetric } from '@/domain/records/metrics';
+import type { Units } from '@/domain/rider';
 import { formatDate } from '@/lib/format/dates';
 import { recordIn } from '@/lib/format/records';
 
-import type { RecordProps } from './record-props';
+export interface RecordProps {
+  metric: RecordMetric;
+  /** Absent until a ride has set it. */
+  record: RideRecord | undefined;
+  units: Units;
+}
 
 export function RecordTile({ metric, record, units, icon }: RecordProps & { icon: IconName }): ReactNode {
   return (
@@ -22,13 +30,9 @@ export function RecordTile({ metric, record, units, icon }: RecordProps & { icon
         </Text>
       </View>
       <Stat size="title" {...(record ? recordIn(units, metric, record.value) : { value: '–' })} />
-      <View className="flex-row flex-wrap gap-x-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text variant="caption">{record ? formatDate(record.setAt, 'withYear') : 'None yet'}</Text>
-        {record?.isNew && (
-          <Text variant="chip" tone="accent">
-            New
-          </Text>
-        )}
+        {record?.isNew && <Chip tone="accent" label="New" />}
       </View>
     </Card>
   );

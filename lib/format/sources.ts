@@ -1,1 +1,0 @@
-export const SOURCE_NAMES = { strava: 'Strava', garmin: 'Garmin', wahoo: 'Wahoo' } as const;
