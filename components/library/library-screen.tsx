@@ -34,7 +34,7 @@ function editOf(alternativeId: string, date: LocalDate, workoutId: string | unde
 function gistOf({ warnings, effects }: ActionResult, date: LocalDate): string {
   const otherDays = effects.filter((effect) => effect.date !== date).map(({ headline }) => `${headline}.`);
   const [first = 'No other day changes.', ...more] = [...warnings, ...otherDays];
-  return more.length > 0 ? `${first} ${more.length} more under the list.` : first;
+  return more.length > 0 ? `${first} Scroll down for the rest.` : first;
 }
 
 /** Any workout, to add to `date` or to put in place of `workoutId`. */

@@ -140,6 +140,8 @@ describe('Power curve', () => {
     await renderApp('/progress?tab=power', {
       backend: new Backend({ ...accountReplies(account), getPowerCurve: aCurve({}) }),
     });
+    await see('You train without power');
+    expect(screen.queryByText('90 days')).toBeNull();
     await press('See your fitness');
     await see('47 CTL');
   });
