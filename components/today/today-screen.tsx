@@ -45,7 +45,7 @@ export function TodayScreen(): ReactNode {
             {isAsking && <LatestRide asksFeel ride={today.latestRide} date={date} />}
             {!isIll && <NewsRows today={today} agenda={agenda} />}
             {isAccessEnding(today.subscription) && <AccessNotice subscription={today.subscription} />}
-            {today.latestChange && !isOvertaken && !isIll && !today.planSummary && (
+            {today.latestChange && !isOvertaken && !today.planSummary && (
               <LatestChange change={today.latestChange} date={date} />
             )}
             {!isAsking && <LatestRide ride={today.latestRide} date={date} />}
