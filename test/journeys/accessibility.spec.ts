@@ -96,7 +96,8 @@ test.describe('axe finds nothing serious, in light or dark', () => {
     await rider.atSource('record', { watts: 300 });
     await app.signIn(rider);
     await audit(/^Latest ride/);
-    await app.press(/Latest ride/);
+    await app.press('Rides', 'tab');
+    await app.press(/Score \d+ out of 100/);
     await audit('Execution Score');
     await app.press('Back');
 
