@@ -16,6 +16,8 @@ const MARGIN = { rampShare: 0.9, tsb: 1.5 };
 const RECOVERY_SHARE = 0.65;
 /** Of the biggest week's time. The figures rest on a meta-analysis by Bosquet and others, 2007. */
 const TIME_SHARES = { easing: 0.8, taper: 0.56, leastTaper: 0.46 };
+/** A small week leaves little fatigue to shed, and little fitness to spare. */
+const SMALL_WEEK = { underMinutes: 240, taperShare: 0.74 };
 /** Form on the event's morning. A rider with little fitness has little fatigue to shed. */
 const EVENT_TSB = { fromCtl: 38, fit: 6, unfit: -2 };
 
@@ -75,7 +77,8 @@ function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean
     return [() => tssOf(days) > mostTss && excess(days, LIGHT_WEEK)];
   }
   if (stage === 'easing' || stage === 'taper') {
-    const mostSec = TIME_SHARES[stage] * share * biggestSec(planning);
+    const isSmall = stage === 'taper' && planning.weekMinutes < SMALL_WEEK.underMinutes;
+    const mostSec = (isSmall ? SMALL_WEEK.taperShare : TIME_SHARES[stage]) * share * biggestSec(planning);
     return [() => secOf(days) > mostSec && excess(days, stage === 'taper' ? TAPER : LESS_TIME)];
   }
   const rise = stage === 'comeback' ? 0 : MARGIN.rampShare * limits.ctlRisePerWeek;

@@ -14,7 +14,7 @@ import { workouts } from '../db/schema/plans';
 import { profiles, subscriptions } from '../db/schema/riders';
 import { rides } from '../db/schema/rides';
 import { enqueue, type Job, job, type JobKind } from '../jobs/job';
-import { catchUp } from '../plans/midnight';
+import { replanIfNewDay } from '../plans/midnight';
 import { isDormant } from '../riders/dormant';
 import { type RiderScope, withRider } from '../riders/rider-scope';
 import { subscriptionAt } from '../subscription/subscription-state';
@@ -86,7 +86,7 @@ async function sendReminder(ctx: ServerContext, { riderId }: { riderId: string }
   const isWanted = due.notificationsOn && subscriptionAt(now, due.terms).state !== 'expired';
   if (!claimed.rowCount || !isWanted || minutesLate < 0 || minutesLate > LATEST_MINUTES) return;
 
-  await catchUp(ctx, { id: riderId, today });
+  await replanIfNewDay(ctx, { id: riderId, today });
   const planned = await db
     .select(pick(getTableColumns(workouts), ['title', 'plannedSec']))
     .from(workouts)

@@ -9,7 +9,7 @@ import { type Database, oncePerDatabase } from '../db/database';
 import { rideCopies } from '../db/schema/rides';
 import { readLoads } from '../fitness/loads';
 import type { Download } from '../http/handler';
-import { catchUp } from '../plans/midnight';
+import { replanIfNewDay } from '../plans/midnight';
 import { unpackSamples } from '../rides/streams';
 import { type PagedTable, samplesFile, tableFiles } from './export-files';
 import { EXPORTED_TABLES } from './exported-tables';
@@ -64,7 +64,7 @@ export async function exportAccount(ctx: ServerContext, riderId: string): Promis
   }
 
   const account = await readAccount(ctx, riderId);
-  if (account.profile) await catchUp(ctx, { id: riderId, today: account.today });
+  if (account.profile) await replanIfNewDay(ctx, { id: riderId, today: account.today });
   const { firstRideDate } = await readLoads(db, riderId, account.today, account.today);
   const loads = firstRideDate ? (await readLoads(db, riderId, firstRideDate, account.today)).days : [];
   const copies = await db

@@ -57,7 +57,7 @@ export function passMidnight(ctx: ServerContext, { riderId }: { riderId: string 
 }
 
 /** Runs before anything reads or changes a rider's training. */
-export async function catchUp(
+export async function replanIfNewDay(
   ctx: ServerContext,
   { id: riderId, today }: { id: string; today: LocalDate },
 ): Promise<void> {
