@@ -42,10 +42,7 @@ for (const { provider, name, history } of SOURCES) {
   });
 }
 
-test('when access is revoked Today shows "Reconnect", which mends the link', async ({
-  app,
-  rider,
-}) => {
+test('when access is revoked Today shows "Reconnect", which mends the link', async ({ app, rider }) => {
   await rider.atSource('link', { provider: 'garmin' });
   await rider.atSource('revoke');
 
