@@ -13,8 +13,10 @@ import {
 /** Works a design out for one rider. Any other fields, such as an id or a date, are kept. */
 export function prescribe<Design extends WorkoutDesign>(
   design: Design,
-  calibration: Calibration,
+  rider: Calibration,
 ): Design & PrescribedWorkout {
+  // The group sets a group ride's pace, so a raise or cut doesn't reach it.
+  const calibration = design.family === 'group_ride' ? { ...rider, factor: 1 } : rider;
   const steps = stepsOf(design.structure);
   const intervals = steps.map((step) => shownInterval(step, calibration));
   const plannedTss = plannedStress(

@@ -108,3 +108,10 @@ test('every note of every persona has all its figures filled in', () => {
     }
   }
 });
+
+test("a raise adds to an endurance ride's load, and not to a group ride's", () => {
+  const tssAt = (family, factor) =>
+    prescribe(build({ family, minutes: 180 }), { ...calibration, factor }).plannedTss;
+  expect(tssAt('endurance', 1.06)).toBeGreaterThan(tssAt('endurance', 1));
+  expect(tssAt('group_ride', 1.06)).toBe(tssAt('group_ride', 1));
+});

@@ -31,6 +31,17 @@ async function riderWithRecord() {
 }
 
 describe('a record', () => {
+  test('waits for its celebration on Today until the rider is well', async () => {
+    const rider = await riderWithRecord();
+    await rider.ride(effort(THIS_MORNING, 300));
+    await rider.call('addTimeOff', { body: { kind: 'ill', from: '2027-03-01', to: '2027-03-02' } });
+    expect((await rider.call('getToday')).celebrations).toEqual([]);
+    server.setNow('2027-03-03T12:00:00Z');
+    expect((await rider.call('getToday')).celebrations).toContainEqual(
+      expect.objectContaining({ kind: 'records' }),
+    );
+  });
+
   test('is saved with its gain and pushed once, however often its ride is delivered', async () => {
     const rider = await riderWithRecord();
     const ride = await rider.ride(effort(THIS_MORNING, 300));
