@@ -8,6 +8,7 @@ import { FAMILY_ZONES, isLost, type WorkoutFamily } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
 import { SHORTEST_LONG_RIDE_MINUTES } from '../workouts/refit';
 import type { Day, Planning, Slot } from './days';
+import { suitsLateEfforts } from './long-ride';
 import { BASICS_DAYS, TAPER_DAYS } from './outline';
 
 const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 60, ampleHard: 120, shortestLong: 90 };
@@ -27,7 +28,10 @@ export function isMeantHard({ fixed }: Planning, day: Day | undefined): boolean 
   if (!day) return false;
   if (day.hasEvent || day.slot?.mayBeHard) return true;
   const held = day.fixed.filter(({ id }) => fixed.every(({ makeUpFor }) => makeUpFor !== id));
-  return isHardDay(held) || held.some(({ original, purpose }) => !original && isOnMenu(purpose));
+  return (
+    isHardDay(held) ||
+    held.some(({ original, purpose, family }) => !original && [purpose, family].some(isOnMenu))
+  );
 }
 
 function isOnMenu(purpose: WorkoutFamily | null): boolean {
@@ -204,8 +208,7 @@ function layOutWeek(planning: Planning, week: Day[]): void {
     minutes: longDay.freeMinutes,
     isKey: state.plan.goal.kind === 'event' || goal.lateEfforts === 'steady',
     mayBeHard:
-      !!goal.lateEfforts &&
-      longDay.ceiling === 'none' &&
+      suitsLateEfforts(planning, longDay) &&
       hardDaysLeft(planning, week) > 0 &&
       !hasHardNeighbour(planning, longDay) &&
       !(longDay === week[6] && isMeantHard(planning, week[0])),

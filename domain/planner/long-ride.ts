@@ -34,6 +34,14 @@ export function keptMinutes(planning: Planning, { index }: Day): number {
   return Math.max(neededMinutes(planning), (last?.plannedSec ?? 0) / 60);
 }
 
+export function suitsLateEfforts(
+  { goal: { lateEfforts } }: Planning,
+  { stage, ceiling, phase }: Day,
+): boolean {
+  const isDue = lateEfforts === 'steady' || (lateEfforts === 'attacks' && phase !== 'base');
+  return isDue && ceiling === 'none' && (stage === 'loading' || stage === 'easing');
+}
+
 /** They grow through the plan, and take the length of the course's climbs. `hardSec` is what the week has left at 95% or more. */
 export function chooseLateEfforts(
   planning: Planning,
@@ -43,9 +51,7 @@ export function chooseLateEfforts(
 ): Pick<Recipe, 'set' | 'variant'> {
   const { goal, goalEvent, persona, limits, state } = planning;
   const kind = goal.lateEfforts;
-  const isLoading = day.stage === 'loading' || day.stage === 'easing';
-  if (!kind || !isLoading || day.ceiling !== 'none' || (kind === 'attacks' && day.phase === 'base'))
-    return {};
+  if (!kind || !suitsLateEfforts(planning, day)) return {};
 
   const climbs = kind === 'steady' ? (goalEvent?.climbsSec ?? []) : [];
   const usualMinutes = climbs.length > 0 ? median(climbs) / 60 : EFFORT_MINUTES.usual;

@@ -15,7 +15,8 @@ function withAnySpaces(words: Name) {
 
 /** What a rider can see and do. A string must match in full, and a pattern in part. */
 export function gesturesOn(page: Page) {
-  const find = (role: Role, name?: Name) => page.getByRole(role, { name, exact: true });
+  const find = (role: Role, name?: Name) =>
+    page.getByRole(role, { name: name && withAnySpaces(name), exact: true });
   const press = (name: Name, role: Role = 'button') => find(role, name).tap();
   const fillIn = (label: string, value: string) => find('textbox', label).fill(value);
 
