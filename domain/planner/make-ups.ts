@@ -3,6 +3,7 @@ import { sortBy, uniq } from 'es-toolkit';
 
 import { daysBetween } from '../calendar';
 import { inForce, type OriginalWorkout } from '../plan/changes';
+import { isHardDay } from '../plan/intensity';
 import { findViolations, illnessBefore } from '../plan/safety';
 import { FAMILY_ZONES, type Recipe } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
@@ -42,6 +43,7 @@ function canTake({ days }: Planning, day: Day, lost: OriginalWorkout): boolean {
   if (
     !slot ||
     day.makesUp ||
+    isHardDay(day.fixed) ||
     gap < 1 ||
     gap > MAKE_UP_DAYS ||
     day.ceiling !== 'none' ||

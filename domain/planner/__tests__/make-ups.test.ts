@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { aPlanRider, dayOf, week } from '@/test/builders/plan-rider';
 import { variedRiders } from '@/test/builders/varied-riders';
 
-import { skip } from '../actions';
+import { add, skip } from '../actions';
 
 test('for most riders, a skipped key workout moves, and the rest are told why not', () => {
   const outcomes = fc.sample(variedRiders, 60).flatMap((setup) => {
@@ -32,6 +32,14 @@ test("a missed key workout takes an easy ride's place, and survives an edit of t
   const [before, after] = [rider.state.availability, week(0, 75, 45, 75, 0, 180, 120)];
   rider.tell([{ kind: 'availability', before, after }], { availability: after });
   expect(makeUp().date).toBe(dayOf(6));
+});
+
+test("a make-up never joins a hard workout of the rider's own, however long the day", () => {
+  const rider = aPlanRider({ level: 'competitive', availability: week(0, 60, 0, 60, 0, 360, 300) });
+  const [key] = rider.coming();
+  rider.tell([add(rider.state, { id: 'own', date: dayOf(6), recipe: key.recipe })]);
+  rider.tell([skip(rider.coming()[0], rider.state, null, false)]);
+  expect(rider.plannedOn(dayOf(6)).filter(({ zone }) => zone !== 'endurance')).toMatchObject([{ id: 'own' }]);
 });
 
 test("yesterday's ride, added this morning, withdraws the make-up and its announcement", () => {
