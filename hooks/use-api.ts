@@ -7,7 +7,8 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { startTransition, useCallback, useState } from 'react';
 
 import type { ReplyOf, RouteName } from '@/contract/routes';
 import { api, type InputArgs } from '@/lib/backend/api';
@@ -17,8 +18,15 @@ import { api, type InputArgs } from '@/lib/backend/api';
  * that is refreshed only while it is in front, or as it comes to the front.
  */
 export function useWhileOnShow(): (query: { state: { data: unknown } }) => boolean {
-  const isFocused = useIsFocused();
-  return ({ state }) => isFocused || state.data === undefined;
+  // `useIsFocused` would redraw the screen being left and the one being opened before either could show.
+  const [isOnShow, setIsOnShow] = useState(useNavigation().isFocused());
+  useFocusEffect(
+    useCallback(() => {
+      startTransition(() => setIsOnShow(true));
+      return () => startTransition(() => setIsOnShow(false));
+    }, []),
+  );
+  return ({ state }) => isOnShow || state.data === undefined;
 }
 
 /** `useQuery` for what a screen shows. */
