@@ -9,9 +9,13 @@ export function toLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }
 
-/** `Date.parse` reads a LocalDate as UTC, where every day is equally long. This is its inverse. */
+/** `Date.parse` reads a LocalDate as UTC, where every day is equally long. This is its inverse, without the cost of `toISOString`. */
 function utcDateAt(ms: number): LocalDate {
-  return new Date(ms).toISOString().split('T')[0];
+  const date = new Date(ms);
+  const [month, day] = [date.getUTCMonth() + 1, date.getUTCDate()];
+  if (Number.isNaN(day)) throw new RangeError('Invalid date');
+  const year = String(date.getUTCFullYear()).padStart(4, '0');
+  return `${year}-${month < 10 ? 0 : ''}${month}-${day < 10 ? 0 : ''}${day}`;
 }
 
 export function localDateAt(instant: Date, timeZone: string): LocalDate {
@@ -35,7 +39,10 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
 
 /** Both ends included; empty when `to` is before `from`. */
 export function datesThrough(from: LocalDate, to: LocalDate): LocalDate[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => plusDays(from, days));
+  const ms = Date.parse(from);
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) =>
+    utcDateAt(ms + days * millisecondsInDay),
+  );
 }
 
 /** 0 is Sunday. */

@@ -19,15 +19,13 @@ export function prescribe<Design extends WorkoutDesign>(
   const calibration = design.family === 'group_ride' ? { ...rider, factor: 1 } : rider;
   const steps = stepsOf(design.structure);
   const intervals = steps.map((step) => shownInterval(step, calibration));
+  const basis = loadBasisFor(calibration);
   const plannedTss = plannedStress(
-    calibration.isByFeel
-      ? steps.map((step) => shownInterval(step, calibration, loadBasisFor(calibration)))
-      : intervals,
+    basis === intervals[0].basis ? intervals : steps.map((step) => shownInterval(step, calibration, basis)),
   );
   const zone = FAMILY_ZONES[design.family];
   const difficulty = difficultyOf({ zone, steps, plannedTss });
-  return {
-    ...design,
+  return Object.assign({}, design, {
     steps,
     calibration,
     intervals,
@@ -36,5 +34,5 @@ export function prescribe<Design extends WorkoutDesign>(
     zone,
     difficulty,
     level: levelOf(zone, difficulty),
-  };
+  });
 }

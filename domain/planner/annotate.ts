@@ -1,10 +1,11 @@
 // Turns the filled days into the rider's workouts, each with its id, its note and its make-up.
+import { VERY_HARD } from '../ability/outcome';
 import { daysBetween } from '../calendar';
 import type { Occasion } from '../plan/personas/persona';
 import { isLost, type TrainingZone } from '../plan/workout';
 import { BASICS, carbsOf, renderNote, topicOf, unheard } from '../workouts/notes';
 import { newWorkout, unridden } from './choices';
-import { type Day, idFor, type Planning } from './days';
+import type { Day, Planning } from './days';
 import { modelNoteOf } from './draft';
 import { shareOf } from './progression';
 import { type PlanWorkout, rideOf } from './state';
@@ -19,7 +20,7 @@ function coachsWorkout(planning: Planning, day: Day): PlanWorkout[] {
   if (!session || !slot) return [];
   const { family, recipe } = session;
   const placed = {
-    id: idFor(planning, date, family),
+    id: planning.idFor(date, family),
     date,
     recipe,
     purpose: slot.purpose,
@@ -43,7 +44,7 @@ function comparison({ state }: Planning, last: PlanWorkout, workout: PlanWorkout
   const progression = progressionFrom(last, workout);
   const { feel, workDelivered } = rideOf(state, last) ?? {};
   if (progression === 'up') return (feel ?? 3) <= 2 ? 'felt_easy' : 'up';
-  return (feel ?? 3) >= 4 || (workDelivered ?? 1) < 0.9 ? 'struggled' : progression;
+  return (feel ?? 3) >= VERY_HARD || (workDelivered ?? 1) < 0.9 ? 'struggled' : progression;
 }
 
 function occasionOf({ stage, phase }: Day, { family }: PlanWorkout): Occasion | undefined {
@@ -59,7 +60,7 @@ export function annotate(planning: Planning): PlanWorkout[] {
   const lastIn: Partial<Record<TrainingZone, { workout: PlanWorkout; index: number }>> = {};
   const firstTurn = daysBetween('2000-01-01', days[0].date);
 
-  function noted(workout: PlanWorkout, day: Day): PlanWorkout {
+  function writeNote(workout: PlanWorkout, day: Day): void {
     const turn = firstTurn + day.index;
     const isHeard = (part: string): boolean => day.index - (heardOn.get(part) ?? -Infinity) <= FORTNIGHT;
     const any = (parts: string[]): string => unheard(parts, turn, isHeard) ?? parts[turn % parts.length];
@@ -79,23 +80,23 @@ export function annotate(planning: Planning): PlanWorkout[] {
           last && last.title !== workout.title && any(persona.occasions[comparison(planning, last, workout)]),
           aside,
         ].filter((part) => !!part) as string[]);
-    return Object.assign(workout, {
-      progression: last && workout.isKey ? progressionFrom(last, workout) : null,
-      noteTemplate: parts.join('\n'),
-      note: renderNote(parts, workout, last?.title),
-      carbsG: carbsOf(workout),
-    });
+    for (const part of parts) heardOn.set(part, day.index);
+    workout.progression = last && workout.isKey ? progressionFrom(last, workout) : null;
+    workout.noteTemplate = parts.join('\n');
+    workout.note = renderNote(parts, workout, last?.title);
+    workout.carbsG = carbsOf(workout);
   }
 
-  const workouts = days.flatMap((day) =>
-    [...day.fixed, ...coachsWorkout(planning, day)].map((each) => {
-      const workout = each.note ? each : noted(each, day);
-      for (const part of workout.noteTemplate.split('\n')) heardOn.set(part, day.index);
+  const workouts: PlanWorkout[] = [];
+  for (const day of days) {
+    for (const workout of [...day.fixed, ...coachsWorkout(planning, day)]) {
+      if (!workout.note) writeNote(workout, day);
+      else for (const part of workout.noteTemplate.split('\n')) heardOn.set(part, day.index);
       const isCitable = workout.zone !== 'endurance' && workout.family !== 'test' && !isLost(workout);
       if (isCitable) lastIn[workout.zone] = { workout, index: day.index };
-      return workout;
-    }),
-  );
+      workouts.push(workout);
+    }
+  }
 
   const makeUps = workouts.filter(({ makeUpFor }) => makeUpFor);
   for (const workout of fixed) {

@@ -4,10 +4,9 @@ import { groupBy, unionBy } from 'es-toolkit';
 
 import { latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { type Change, type Choice, inForce, isChoice, type OriginalWorkout } from '../plan/changes';
-import { prescribe } from '../plan/prescribe';
 import { isLost } from '../plan/workout';
 import { timeOffOn } from '../rider';
-import { build } from '../workouts/build';
+import { workoutOf } from '../workouts/build';
 import type { NotedWorkout } from '../workouts/notes';
 import { lightened, recoverySpin, resized } from '../workouts/refit';
 import { calibrationOn } from './factor';
@@ -100,7 +99,7 @@ function chosenWorkout(state: PlanState, original: OriginalWorkout, changes: Cho
   const workout = newWorkout(
     state,
     decided,
-    prescribe({ ...build(recipe), recipe }, seen?.calibration ?? calibrationOn(state, date)),
+    workoutOf(recipe, seen?.calibration ?? calibrationOn(state, date)),
   );
   if (seen?.title !== workout.title || seen.plannedSec !== workout.plannedSec) return workout;
   const { isSkipped, skipReason, isDoneByHand } = workout;
@@ -124,14 +123,14 @@ function isHidden(state: PlanState, timeOff: BookedTimeOff[], workout: PlanWorko
 /** Statuses are derived afresh each time, so a late ride, a deleted one and a clock set back all come out right. */
 function withStatus(state: PlanState, timeOff: BookedTimeOff[], workout: PlanWorkout): PlanWorkout {
   const { isSkipped, isDoneByHand, date } = workout;
-  const marked = { ...workout, skipReason: isSkipped ? workout.skipReason : null };
-  if (isDoneByHand || rideOf(state, workout)) return { ...marked, status: 'done' };
-  if (isSkipped) return { ...marked, status: 'skipped' };
-  if (date >= state.today) return { ...marked, status: 'planned' };
-  const absence = timeOffOn(timeOff, date);
-  return absence
-    ? { ...marked, status: 'skipped', skipReason: `You were ${absence.kind}.` }
-    : { ...marked, status: 'missed' };
+  const isDone = isDoneByHand || !!rideOf(state, workout);
+  const isPassed = !isDone && !isSkipped && date < state.today;
+  const absence = isPassed && timeOffOn(timeOff, date);
+  const status = isDone ? 'done' : isSkipped || absence ? 'skipped' : isPassed ? 'missed' : 'planned';
+  const skipReason = absence ? `You were ${absence.kind}.` : isSkipped ? workout.skipReason : null;
+  return status === workout.status && skipReason === workout.skipReason
+    ? workout
+    : { ...workout, status, skipReason };
 }
 
 /** The key workout that this one leaves unridden, if any. */
@@ -191,10 +190,8 @@ export function fixedWorkouts(state: Replanning): FixedWorkouts {
 
 /** The state as the rider model must see it: with what is done by now, before the coach fills in the rest. */
 export function withCurrentStatuses(state: Replanning): PlanState {
-  const open = state.workouts.map((workout): PlanWorkout => ({
-    ...workout,
-    status: 'planned',
-    isDoneByHand: false,
-  }));
+  const open = state.workouts.map((workout): PlanWorkout =>
+    workout.status === 'planned' ? workout : { ...workout, status: 'planned', isDoneByHand: false },
+  );
   return { ...state, workouts: unionBy(fixedWorkouts(state).workouts, open, ({ id }) => id) };
 }

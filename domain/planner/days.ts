@@ -4,16 +4,15 @@ import { groupBy, keyBy, sumBy } from 'es-toolkit';
 import { datesThrough, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { recoveryDays } from '../events/recovery';
 import { afterRest, loadAfter, NO_FITNESS } from '../load/fitness';
-import { inForce, isChoice, type OriginalWorkout, ownWorkout } from '../plan/changes';
+import { CHOICE_KINDS, inForce, type OriginalWorkout, ownWorkout } from '../plan/changes';
 import { type GoalTable, goalTable } from '../plan/goals';
 import { LEVEL_LIMITS, type LevelLimits } from '../plan/level-limits';
 import { type Persona, PERSONAS } from '../plan/personas';
-import { prescribe } from '../plan/prescribe';
 import type { LoadedDay, Violation } from '../plan/safety';
 import type { Phase } from '../plan/season';
 import { type Calibration, isLost, type Recipe, type WorkoutFamily } from '../plan/workout';
 import { RANGES, type SeasonEvent, timeOffOn } from '../rider';
-import { build } from '../workouts/build';
+import { workoutOf } from '../workouts/build';
 import { idOf } from '../workouts/library';
 import type { NotedWorkout } from '../workouts/notes';
 import { fixedWorkouts, lookBackFrom, newWorkout } from './choices';
@@ -57,12 +56,12 @@ export interface Day extends LoadedDay {
   /** The coach's workout. */
   session: NotedWorkout | null;
   /** Where the session was written before. */
-  drafted?: DraftDay;
+  drafted: DraftDay | undefined;
   /** The difficulty that the rider's level calls for. */
-  asked?: number;
+  asked: number | undefined;
   /** The day has begun, so only the rider changes it. */
-  isLocked?: boolean;
-  makesUp?: OriginalWorkout;
+  isLocked: boolean;
+  makesUp: OriginalWorkout | undefined;
   /** The rules for which the session was eased. */
   easedFor: Violation[];
 }
@@ -82,12 +81,14 @@ export interface Planning {
   /** From tomorrow on. */
   calibration: Calibration;
   prescribed(recipe: Recipe, date: LocalDate): NotedWorkout;
+  /** A workout keeps its id while its day and family stay, also if it goes and comes back. */
+  idFor(date: LocalDate, family: WorkoutFamily): string;
 }
 
 export function setSession({ prescribed }: Planning, day: Day, recipe: Recipe | null): void {
   day.session = recipe && prescribed(recipe, day.date);
-  day.workouts = day.fixed.filter((workout) => !isLost(workout));
-  if (day.session) day.workouts.push(day.session);
+  const own = day.fixed.filter((workout) => !isLost(workout));
+  day.workouts = day.session ? [...own, day.session] : own;
   day.tss = day.fixedTss + (day.session?.plannedTss ?? 0);
 }
 
@@ -103,18 +104,15 @@ export function weekOf({ days }: Planning, { index }: Day): Day[] {
   return days.slice(index - (index % 7), index - (index % 7) + 7);
 }
 
-/** A workout keeps its id while its day and family stay, also if it goes and comes back. */
-export function idFor(
-  { state, fixed }: Pick<Planning, 'state' | 'fixed'>,
-  date: LocalDate,
-  family: WorkoutFamily,
-): string {
-  const isFree = (id: string): boolean =>
-    fixed.every((workout) => workout.id !== id) &&
-    state.changes.every(({ cause, isUndone }) => isUndone || !isChoice(cause) || cause.original.id !== id);
-  let id = state.workouts.find((each) => each.date === date && each.family === family && !each.original)?.id;
-  for (let name = `${date} ${family}`; !id || !isFree(id); name += '+') id = state.newId(name);
-  return id;
+function namer(state: Replanning, fixed: PlanWorkout[]): Planning['idFor'] {
+  const chosen = inForce(state.changes, ...CHOICE_KINDS).map(({ cause }) => cause.original);
+  const taken = new Set([...fixed, ...chosen].map(({ id }) => id));
+  const storedOn = groupBy(state.workouts, ({ date }) => date);
+  return (date, family) => {
+    let id = storedOn[date]?.find((each) => each.family === family && !each.original)?.id;
+    for (let name = `${date} ${family}`; !id || taken.has(id); name += '+') id = state.newId(name);
+    return id;
+  };
 }
 
 function prescriber(state: Replanning): Pick<Planning, 'calibration' | 'prescribed'> {
@@ -124,10 +122,9 @@ function prescriber(state: Replanning): Pick<Planning, 'calibration' | 'prescrib
     calibration,
     prescribed(recipe, date) {
       const isToday = date === state.today;
-      const key = `${idOf(recipe)} ${recipe.carbsG} ${(isToday || recipe.written) && date}`;
-      const workout =
-        known.get(key) ?? prescribe({ ...build(recipe), recipe }, isToday ? todays : calibration);
-      known.set(key, workout);
+      const key = `${idOf(recipe)} ${recipe.carbsG} ${isToday || recipe.written ? date : ''}`;
+      let workout = known.get(key);
+      if (!workout) known.set(key, (workout = workoutOf(recipe, isToday ? todays : calibration)));
       return workout;
     },
   };
@@ -156,8 +153,11 @@ function projectBack(state: Replanning, past: Day[]): void {
 /** Lays the rider's facts out day by day. */
 export function layFacts(state: Replanning): Planning {
   const { today, plan, availability, changes } = state;
-  const { workouts: fixed, closedDates } = fixedWorkouts(state);
+  const { workouts: settled, closedDates } = fixedWorkouts(state);
+  // Notes and make-ups are written into these, and the state that was given must stay as it is.
+  const fixed = settled.map((workout) => ({ ...workout }));
   const { calibration, prescribed } = prescriber(state);
+  const idFor = namer(state, fixed);
   const fixedOn = groupBy(fixed, ({ date }) => date);
   const eventOn = keyBy(state.events, ({ date }) => date);
   const setOn = keyBy(inForce(changes, 'day'), ({ cause }) => cause.date);
@@ -166,8 +166,7 @@ export function layFacts(state: Replanning): Planning {
 
   function groupRide(date: LocalDate, minutes: number): PlanWorkout {
     const recipe: Recipe = { family: 'group_ride', minutes };
-    const id = idFor({ state, fixed }, date, recipe.family);
-    const placed = ownWorkout(id, date, recipe);
+    const placed = ownWorkout(idFor(date, recipe.family), date, recipe);
     return newWorkout(state, placed, prescribed(recipe, date));
   }
 
@@ -211,7 +210,8 @@ export function layFacts(state: Replanning): Planning {
       workouts,
       fixedTss,
       tss: fixedTss,
-      ...NO_FITNESS,
+      ctl: 0,
+      atl: 0,
       freeMinutes: isOpen && left >= Math.min(minutes, RANGES.dayMinutes.min) ? Math.floor(left) : 0,
       phase: 'base',
       stage: 'loading',
@@ -219,6 +219,10 @@ export function layFacts(state: Replanning): Planning {
       ceiling: 'none',
       slot: null,
       session: null,
+      drafted: undefined,
+      asked: undefined,
+      isLocked: false,
+      makesUp: undefined,
       easedFor: [],
     };
   });
@@ -243,5 +247,6 @@ export function layFacts(state: Replanning): Planning {
     weekMinutes: sumBy(longestFirst.slice(0, 6), (each) => each),
     calibration,
     prescribed,
+    idFor,
   };
 }

@@ -81,8 +81,8 @@ export function draftedFor(
   draft: Draft,
   day: Day,
 ): { entry: DraftDay; suits: boolean } | undefined {
-  const key = slotKey(day);
-  const isFor = ({ date, slot }: DraftDay): boolean => date === day.date && (slot === null || slot === key);
+  const isFor = ({ date, slot }: DraftDay): boolean =>
+    date === day.date && (slot === null || slot === slotKey(day));
   const locked = draft.locked.find(isFor);
   day.isLocked = !!locked;
   if (locked) return { entry: locked, suits: true };

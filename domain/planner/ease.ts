@@ -164,10 +164,17 @@ export function ease(
 }
 
 export function makeSafe(planning: Planning, window: Day[], editable: Day[]): void {
+  const [first, last] = [window[0].index, window[window.length - 1].index];
+  // Each check looks only as far as these days reach: to the next day or the week's end, or as far as they tire.
+  const checks = [
+    [checkCalendar, [first, Math.max(last + 1, last - (last % 7) + 6)]],
+    [checkLoad, spanOf(window)],
+    [checkWorkouts, [first, last]],
+  ] satisfies [unknown, [number, number]][];
   ease(planning, window, editable, function* () {
-    for (const check of [checkCalendar, checkLoad, checkWorkouts]) {
-      for (const violation of check(planning.days, spanOf(window), planning.limits))
-        yield { ...violation, violation, remedies: REMEDIES[violation.rule] };
+    for (const [check, span] of checks) {
+      for (const violation of check(planning.days, span, planning.limits))
+        yield { from: violation.from, to: violation.to, violation, remedies: REMEDIES[violation.rule] };
     }
   });
 }

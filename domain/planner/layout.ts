@@ -27,6 +27,7 @@ function easySlot({ days }: Planning, day: Day): Slot {
 export function isMeantHard({ fixed }: Planning, day: Day | undefined): boolean {
   if (!day) return false;
   if (day.hasEvent || day.slot?.mayBeHard) return true;
+  if (day.fixed.length === 0) return false;
   const held = day.fixed.filter(({ id }) => fixed.every(({ makeUpFor }) => makeUpFor !== id));
   return (
     isHardDay(held) ||

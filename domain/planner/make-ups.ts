@@ -96,6 +96,7 @@ function tryOn(planning: Planning, window: Day[], day: Day, versions: Recipe[]):
 }
 
 export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWorkout[], draft: Draft): void {
+  if (owed.length === 0) return;
   const { days, fixed, state } = planning;
   // One that the rider has seen has first pick and never comes sooner, and once its day has begun it stays.
   const seenOf = ({ id }: OriginalWorkout): DraftDay | undefined =>

@@ -131,9 +131,8 @@ export function outlineSeason(planning: Planning): OutlineWeek[] {
     .map((week) => week.filter(({ date }) => date >= plan.start && date <= plan.end))
     .filter((week) => week.length > 0);
   const light = lightWeeks(planning, weeks);
-  const outline = plan.outline.filter(
-    ({ monday }) => monday >= mondayOf(plan.start) && monday < mondayOf(today),
-  );
+  const [startMonday, thisMonday] = [mondayOf(plan.start), mondayOf(today)];
+  const outline = plan.outline.filter(({ monday }) => monday >= startMonday && monday < thisMonday);
   const firstMonday = planning.days[0].date;
   let turn = outline.filter(({ monday, isRecovery }) => monday < firstMonday && !isRecovery).length;
   let run = 0;
@@ -154,7 +153,8 @@ export function outlineSeason(planning: Planning): OutlineWeek[] {
       outline.push(entry);
     }
     for (const day of week) {
-      Object.assign(day, { phase: entry.phase, turn });
+      day.phase = entry.phase;
+      day.turn = turn;
       if (!entry.isRecovery || !LOADING_STAGES.includes(day.stage)) continue;
       if (day.stage === 'basics' && day.ceiling === 'none') day.ceiling = 'not_hard';
       day.stage = 'recovery';

@@ -21,7 +21,7 @@ export interface Progression {
   /** The difficulty of the next workout in each zone. */
   next: Record<TrainingZone, number>;
   /** The hardest workout in each zone that the plan holds before this day. */
-  hardest: Partial<Record<TrainingZone, number>>;
+  hardest: Record<TrainingZone, number>;
   /** The longest ride that the rider is ready for. */
   reachMinutes: number;
   /** What the last long ride practised, in grams an hour. */
@@ -60,7 +60,7 @@ export function startingProgression(planning: Planning, { zones, bestPct }: Abil
     );
   return {
     next,
-    hardest: {},
+    hardest: mapValues(next, () => 0),
     reachMinutes: Math.max(limits.doses.endurance[0], (60 * (zones.endurance?.next ?? 0)) / hourTss),
     carbsG: past.findLast(({ recipe }) => recipe.carbsG)?.recipe.carbsG ?? 0,
     recent: past.filter(({ recipe }) => recipe.set),
@@ -68,22 +68,28 @@ export function startingProgression(planning: Planning, { zones, bestPct }: Abil
   };
 }
 
-/** Mirrors what the rider model will make of the workout once it has been ridden as planned. */
-export function after(progression: Progression, { index }: Day, workout: NotedWorkout): Progression {
-  const { zone, difficulty, family, recipe } = workout;
-  const { next, hardest, reachMinutes, carbsG, recent } = progression;
-  if (family === 'test' || family === 'group_ride') return progression;
-  const grown = Math.max(recipe.minutes * USUAL_STEP, recipe.minutes + MINUTES.reachStep);
-  return {
-    ...progression,
-    next: { ...next, [zone]: Math.max(next[zone], difficulty * USUAL_STEP) },
-    hardest: { ...hardest, [zone]: Math.max(hardest[zone] ?? 0, difficulty) },
-    reachMinutes: Math.max(reachMinutes, grown),
-    carbsG: recipe.carbsG ?? carbsG,
-    recent: recipe.set
-      ? [...recent.filter((each) => index - each.index < RECENT_DAYS), { index, recipe }]
-      : recent,
-  };
+export function copyOf(progression: Progression): Progression {
+  return { ...progression, next: { ...progression.next }, hardest: { ...progression.hardest } };
+}
+
+/** Mirrors what the rider model will make of the day's workouts once they have been ridden as planned. */
+export function advance(progression: Progression, { index, fixed, session }: Day): void {
+  const { next, hardest } = progression;
+  const workouts: NotedWorkout[] = fixed.filter(({ status }) => status === 'planned');
+  if (session) workouts.push(session);
+  for (const { zone, difficulty, family, recipe } of workouts) {
+    if (family === 'test' || family === 'group_ride') continue;
+    next[zone] = Math.max(next[zone], difficulty * USUAL_STEP);
+    hardest[zone] = Math.max(hardest[zone], difficulty);
+    const grown = Math.max(recipe.minutes * USUAL_STEP, recipe.minutes + MINUTES.reachStep);
+    progression.reachMinutes = Math.max(progression.reachMinutes, grown);
+    progression.carbsG = recipe.carbsG ?? progression.carbsG;
+    if (recipe.set) progression.recent = [...recentOn(progression, index), { index, recipe }];
+  }
+}
+
+function recentOn({ recent }: Progression, index: number): Progression['recent'] {
+  return recent.filter((each) => index - each.index < RECENT_DAYS);
 }
 
 export function shareOf({ state }: Planning, { stage, phase, date }: Day): number {
@@ -166,9 +172,7 @@ export function intervalRecipe(
     limits: planning.limits,
     hardSec: family === 'openers' || family === 'tempo' ? undefined : hardSecLeft(planning, day, progression),
     bestPct: progression.bestPct,
-    recent: progression.recent
-      .filter(({ index }) => day.index - index < RECENT_DAYS)
-      .map(({ recipe }) => recipe),
+    recent: recentOn(progression, day.index).map(({ recipe }) => recipe),
   });
   return chosen ?? { family: 'endurance', minutes };
 }

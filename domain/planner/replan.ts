@@ -17,7 +17,7 @@ import { layOutWeeks } from './layout';
 import { owedWorkouts, placeMakeUps } from './make-ups';
 import { proposals } from './offers';
 import { outlineSeason, TAPER_DAYS } from './outline';
-import { after, askedOf, freshRecipe, type Progression, startingProgression } from './progression';
+import { advance, askedOf, copyOf, freshRecipe, type Progression, startingProgression } from './progression';
 import type { Outlook, PlanState, Replanning } from './state';
 import { placeTests } from './test-days';
 import { hoursAdvice, tradeOffsOf } from './trade-offs';
@@ -37,14 +37,6 @@ function windowsOf({ days, todayIndex, state }: Planning): Day[][] {
   const coming = days.slice(todayIndex, Math.max(0, endIndex + 1));
   return Object.values(
     groupBy(coming, ({ index }) => (isNearEvent(index) ? days.length : Math.floor(index / 7))),
-  );
-}
-
-function afterDay(before: Progression, day: Day): Progression {
-  const own = day.fixed.filter(({ status }) => status === 'planned');
-  return [...own, ...(day.session ? [day.session] : [])].reduce(
-    (next, each) => after(next, day, each),
-    before,
   );
 }
 
@@ -73,17 +65,19 @@ export function replan(state: Replanning, ability: Ability): Replanned {
   const draft = readDraft(state);
   const owed = owedWorkouts(planning);
   const first = startingProgression(planning, ability);
-  let progression = first;
+  const progression = copyOf(first);
   // Until a day is written, the rules take it to be as hard as it is meant to be.
   for (const day of days) day.isHard ||= day.slot?.mayBeHard && day.stage !== 'basics';
 
   for (const window of windowsOf(planning)) {
-    window.reduce((before, day) => {
+    const unfitted = copyOf(progression);
+    for (const day of window) {
       day.isHard = state.ridden.get(day.date)?.isHard;
+      fillSlot(planning, draft, day, unfitted);
+      advance(unfitted, day);
       // The long ride grows from week to week, not within one.
-      fillSlot(planning, draft, day, { ...before, reachMinutes: progression.reachMinutes });
-      return afterDay(before, day);
-    }, progression);
+      unfitted.reachMinutes = progression.reachMinutes;
+    }
     fitVolume(planning, window);
     placeMakeUps(planning, window, owed, draft);
     makeSafe(
@@ -95,7 +89,7 @@ export function replan(state: Replanning, ability: Ability): Replanned {
     placeMakeUps(planning, window, owed, draft);
     for (const day of window) {
       day.asked = askedOf(planning, day, progression);
-      progression = afterDay(progression, day);
+      advance(progression, day);
     }
   }
 

@@ -21,15 +21,21 @@ const SMALL_WEEK = { underMinutes: 240, taperShare: 0.74 };
 /** Form on the event's morning. A rider with little fitness has little fatigue to shed. */
 const EVENT_TSB = { fromCtl: 38, fit: 6, unfit: -2 };
 
-function planned({ fixed, session }: Day): PrescribedWorkout[] {
-  const own = fixed.filter(({ makeUpFor }) => !makeUpFor);
-  return session ? [...own, session] : own;
+/** A make-up that is fixed already is extra to its week. */
+function totalOf(measure: (workout: PrescribedWorkout) => number): (days: Day[]) => number {
+  return (days) => {
+    let total = 0;
+    for (const { fixed, session } of days) {
+      for (const workout of fixed) if (!workout.makeUpFor) total += measure(workout);
+      if (session) total += measure(session);
+    }
+    return total;
+  };
 }
 
-const tssOf = (days: Day[]): number =>
-  sumBy(days, (day) => sumBy(planned(day), ({ plannedTss }) => plannedTss));
-const secOf = (days: Day[]): number =>
-  sumBy(days, (day) => sumBy(planned(day), ({ plannedSec }) => plannedSec));
+const tssOf = totalOf(({ plannedTss }) => plannedTss);
+const secOf = totalOf(({ plannedSec }) => plannedSec);
+const hardSecOf = totalOf(cappedHardSec);
 
 function excess(days: Day[], remedies: Excess['remedies']): Excess {
   return { from: days[0].date, to: days[days.length - 1].date, remedies };
@@ -83,13 +89,12 @@ function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean
   }
   const rise = stage === 'comeback' ? 0 : MARGIN.rampShare * limits.ctlRisePerWeek;
   const mostTss = share * weekTssFor(planning.days[days[0].index - 1].ctl, rise);
-  const hardSec = (): number => sumBy(days.flatMap(planned), cappedHardSec);
   return [
     () => isNew && tssOf(days) > mostTss && excess(days, LESS_TIME),
     () =>
       share === 1 &&
       persona.mostHardShare < 1 &&
-      hardSec() > (persona.mostHardShare + 0.02) * secOf(days) &&
+      hardSecOf(days) > (persona.mostHardShare + 0.02) * secOf(days) &&
       excess(days, LESS_WORK),
   ];
 }

@@ -2,11 +2,14 @@
 import { clamp } from 'es-toolkit';
 
 import { isHard, totalSec } from '../plan/intensity';
+import { prescribe } from '../plan/prescribe';
 import { LEAST_COOL_DOWN_SEC, LEAST_WARM_UP_SEC } from '../plan/safety';
 import {
+  type Calibration,
   FAMILY_ZONES,
   type IntervalSet,
   type Part,
+  type PrescribedWorkout,
   type Recipe,
   stepsOf,
   type WorkoutDesign,
@@ -192,4 +195,9 @@ export function build(recipe: Recipe): WorkoutDesign {
   const [first, ...rest] = structure;
   const food = { ...first, cue: 'Start gently. Eat a little every 20 minutes, and drink to thirst.' };
   return { title, family, structure: minutes >= FOOD_FROM_MINUTES ? [food, ...rest] : structure };
+}
+
+export function workoutOf(recipe: Recipe, calibration: Calibration): PrescribedWorkout & { recipe: Recipe } {
+  const { title, family, structure } = build(recipe);
+  return prescribe({ title, family, structure, recipe }, calibration);
 }

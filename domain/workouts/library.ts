@@ -3,7 +3,6 @@ import { clamp, range, uniqBy } from 'es-toolkit';
 
 import { isHard } from '../plan/intensity';
 import { LEVEL_LIMITS } from '../plan/level-limits';
-import { prescribe } from '../plan/prescribe';
 import {
   type Calibration,
   FAMILY_ZONES,
@@ -13,7 +12,7 @@ import {
   WORKOUT_FAMILIES,
 } from '../plan/workout';
 import { type Level, RANGES } from '../rider';
-import { build, EASY_VARIANTS, FOOD_FROM_MINUTES } from './build';
+import { EASY_VARIANTS, FOOD_FROM_MINUTES, workoutOf } from './build';
 import { chooseSet, rankSets } from './choose-set';
 import { INTERVAL_FAMILIES, type IntervalFamily, isIntervalFamily } from './interval-families';
 import type { NotedWorkout } from './notes';
@@ -35,9 +34,8 @@ const SIMILAR_LOAD = 0.15;
 const PCT_LEEWAY = 5;
 
 export function idOf({ family, minutes, variant = 0, set }: Recipe): string {
-  return [family, minutes, variant, ...(set ? [set.repeats, set.effortSec, set.restSec, set.pct] : [])].join(
-    ':',
-  );
+  const efforts = set ? `:${set.repeats}:${set.effortSec}:${set.restSec}:${set.pct}` : '';
+  return `${family}:${minutes}:${variant}${efforts}`;
 }
 
 /** Undefined for an id that the library could not have given. */
@@ -66,10 +64,6 @@ export function recipeOf(id: string): Recipe | undefined {
     set: { repeats, effortSec, restSec, pct },
   };
   return isKnown && leastMinutes(recipe) <= minutes ? recipe : undefined;
-}
-
-function worked(recipe: Recipe, { calibration }: LibraryRider): NotedWorkout {
-  return prescribe({ ...build(recipe), recipe }, calibration);
 }
 
 function familiesOf(zone: TrainingZone): IntervalFamily[] {
@@ -102,7 +96,7 @@ export function libraryWorkouts(
     );
     const spin = { ...recoverySpin({ minutes }), minutes };
     const recipes = { easier: [spin, steady], right: [steady, spinUps, rolling], harder: [rising, rolling] };
-    return recipes[challenge].map((recipe) => worked(recipe, rider));
+    return recipes[challenge].map((recipe) => workoutOf(recipe, rider.calibration));
   }
   const limits = LEVEL_LIMITS[rider.level];
   const ranked = familiesOf(zone).map((family) => {
@@ -116,13 +110,13 @@ export function libraryWorkouts(
     // Easier and harder are reckoned from what fits the time. Harder may pass the level's limits, with a warning.
     const right = chooseSet(request);
     if (!right) return [];
-    const difficulty = CHALLENGE_SHARES[challenge] * worked(right, rider).difficulty;
+    const difficulty = CHALLENGE_SHARES[challenge] * workoutOf(right, rider.calibration).difficulty;
     return rankSets({ ...request, difficulty, limits: challenge === 'harder' ? undefined : limits });
   });
   const inTurn = range(2 * MOST_ON_OFFER).flatMap((place) =>
     ranked.flatMap((recipes) => recipes[place] ?? []),
   );
-  return firstDifferent(inTurn.map((recipe) => worked(recipe, rider)));
+  return firstDifferent(inTurn.map((recipe) => workoutOf(recipe, rider.calibration)));
 }
 
 /** Different workouts of similar load that fit `dayMinutes`, the closest in purpose first. */
@@ -148,12 +142,12 @@ export function similarWorkouts(
   const recipes = workout.zone === 'endurance' ? [...easy, ...intervals] : [...intervals, ...easy];
   return recipes
     .map((recipe) => {
-      const sameLength = worked(recipe, rider);
+      const sameLength = workoutOf(recipe, rider.calibration);
       if (isSimilar(sameLength)) return sameLength;
       const scaled = 5 * Math.round((minutes * workout.plannedTss) / sameLength.plannedTss / 5);
-      return worked(
+      return workoutOf(
         resized(recipe, clamp(scaled, RANGES.workoutMinutes.min, Math.max(minutes, dayMinutes))),
-        rider,
+        rider.calibration,
       );
     })
     .filter((other) => isSimilar(other) && other.title !== workout.title);

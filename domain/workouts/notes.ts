@@ -71,17 +71,18 @@ export function unheard(
   turn: number,
   isHeard: (choice: string) => boolean,
 ): string | undefined {
-  return choices
-    .map((_, offset) => choices[(turn + offset) % choices.length])
-    .find((choice) => !isHeard(choice));
+  for (let place = turn; place < turn + choices.length; place++)
+    if (!isHeard(choices[place % choices.length])) return choices[place % choices.length];
+  return undefined;
 }
 
 /** `parts` are a topic's note and any others. `last` is the title of the workout before it in its zone. */
 export function renderNote(parts: string[], workout: NotedWorkout, last = ''): string {
   const carbsG = carbsOf(workout);
-  return [...parts, ...(carbsG > 0 ? [`Eat about ${carbsG} g of carbohydrate an hour.`] : [])]
+  const note = parts
     .join(' ')
     .replace(/\{\w+\}/g, (name) => (name === '{last}' ? last : (PLACEHOLDERS[name]?.(workout) ?? name)));
+  return carbsG > 0 ? `${note} Eat about ${carbsG} g of carbohydrate an hour.` : note;
 }
 
 /** For a workout that is only on offer. */
