@@ -10,6 +10,7 @@ import type { ServerContext } from '../context';
 import { promptly } from '../db/connection-fault';
 import { oncePerDatabase } from '../db/database';
 import { sessions } from '../db/schema/auth';
+import { adaptations } from '../db/schema/plans';
 import { profiles, subscriptions } from '../db/schema/riders';
 import { ApiError, signedOut } from '../http/api-error';
 import { subscriptionAt } from '../subscription/subscription-state';
@@ -26,6 +27,8 @@ export interface OnboardedCaller extends Caller {
   /** Unchanged for as long as nothing has taken the rider's lock. */
   revision: number;
   today: LocalDate;
+  /** The day of their last replan. */
+  plannedOn: LocalDate | null;
   subscription: Subscription;
 }
 
@@ -38,6 +41,7 @@ const sessionLookup = oncePerDatabase((db) => {
       deviceId: sessions.deviceId,
       timeZone: profiles.timeZone,
       revision: profiles.revision,
+      plannedOn: adaptations.plannedOn,
       trialEndsAt: subscriptions.trialEndsAt,
       renewsAt: subscriptions.renewsAt,
       purchaseId: subscriptions.purchaseId,
@@ -45,6 +49,7 @@ const sessionLookup = oncePerDatabase((db) => {
     .from(sessions)
     .leftJoin(profiles, eq(profiles.userId, sessions.userId))
     .leftJoin(subscriptions, eq(subscriptions.userId, sessions.userId))
+    .leftJoin(adaptations, eq(adaptations.userId, sessions.userId))
     // The subquery hides the list's length, so that PostgreSQL plans this once and not on every call.
     .where(sql`${sessions.tokenHash} = any((select ${sql.placeholder('hashes')}::text[])::text[])`)
     .prepare('session_lookup');
@@ -67,7 +72,7 @@ export async function admitCaller(
   const session = await sessionLookup(ctx.db).load(hashSecret(token));
   if (!session) throw await whySignedOut(ctx.db, token);
 
-  const { id, deviceId, timeZone, revision, trialEndsAt } = session;
+  const { id, deviceId, timeZone, revision, plannedOn, trialEndsAt } = session;
   if (access === 'account') return { id, deviceId };
   if (!timeZone || revision === null || !trialEndsAt)
     throw new ApiError('onboarding_required', 'Finish setting up your profile first.');
@@ -76,5 +81,5 @@ export async function admitCaller(
   const subscription = subscriptionAt(now, { ...session, trialEndsAt });
   if (access === 'subscriber' && subscription.state === 'expired')
     throw new ApiError('subscription_required', 'Your access has ended. Your plan and rides are saved.');
-  return { id, deviceId, revision, today: localDateAt(now, timeZone), subscription };
+  return { id, deviceId, revision, today: localDateAt(now, timeZone), plannedOn, subscription };
 }

@@ -42,7 +42,11 @@ export function storedEvents(riderId: string | SQLWrapper, which: SQL | undefine
 }
 
 /** What calibrates the events from `since` on, newest first. No ride is read unless one of them has a distance. */
-export function outdoorRides(riderId: string, since: LocalDate, today: LocalDate): SQL<OutdoorRide[]> {
+export function outdoorRides(
+  riderId: string | SQLWrapper,
+  since: LocalDate | SQLWrapper,
+  today: LocalDate | SQLWrapper,
+): SQL<OutdoorRide[]> {
   const firstForecast = subquery
     .select({ date: min(sql`least(${events.date}, ${today})`) })
     .from(events)

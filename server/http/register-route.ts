@@ -8,7 +8,7 @@ import { type RouteName, routes } from '@/contract/routes';
 import { admitCaller, type Caller, type OnboardedCaller } from '../auth/caller';
 import { addressOf } from '../auth/throttle';
 import type { ServerContext } from '../context';
-import { replanIfNewDay } from '../plans/midnight';
+import { passMidnight } from '../plans/midnight';
 import type { Download, Handlers } from './handler';
 import { listsTag, replyTag } from './reply-tag';
 import { createRiderShare } from './rider-share';
@@ -71,7 +71,10 @@ export function registerRoutes(
         if (tag && listsTag(headers['if-none-match'], tag)) return reply.code(304).header('etag', tag).send();
 
         async function run(): Promise<unknown> {
-          if (route.access === 'subscriber') await replanIfNewDay(ctx, rider as OnboardedCaller);
+          if (route.access === 'subscriber') {
+            const { id: riderId, today, plannedOn } = rider as OnboardedCaller;
+            if (plannedOn !== today) await passMidnight(ctx, { riderId });
+          }
           return handler({ ctx, request, reply, params, query, body, rider } as never);
         }
         const result = await share.inTurn(rider?.id ?? addressOf(request), route, run);

@@ -29,9 +29,11 @@ import type { PlanState } from '@/domain/planner/state';
 import { oncePerConnection } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
 import { adaptations, goals, planChanges, plans, workouts } from '../db/schema/plans';
-import { availability, type ProfileRow } from '../db/schema/riders';
+import type { ProfileRow } from '../db/schema/riders';
 import { rides } from '../db/schema/rides';
 import { ONE_ROW, subquery } from '../db/subquery';
+import { seasonEvents, seasonFacts } from '../events/season';
+import { availabilityOf } from '../riders/availability';
 import type { RiderScope } from '../riders/rider-scope';
 import { workoutTss } from '../workouts/shown-workouts';
 import { isCurrentPlanOf } from './plan-head';
@@ -47,7 +49,6 @@ export interface StoredPlan {
   planId: string;
   /** False while the rider's first plan is still to be written. */
   isInForce: boolean;
-  /** Still without its events. */
   state: PlanState;
   /** Of every workout that a replan may write, also those too far ahead to have been read. */
   rows: { id: string; date: LocalDate; fingerprint: string }[];
@@ -127,6 +128,7 @@ const planStatement = oncePerConnection((db) => {
           .orderBy(plans.version)
           .limit(1),
       ),
+      ...seasonFacts(riderId, sql.placeholder('today')),
       workouts: jsonRows(subquery.select(workoutFields).from(workouts).where(isNeeded).orderBy(date, id)),
       rows: jsonRows(
         subquery
@@ -164,13 +166,7 @@ const planStatement = oncePerConnection((db) => {
           .where(and(eq(rides.userId, riderId), gte(rides.localDate, yearAgo)))
           .groupBy(rides.localDate),
       ),
-      availability: jsonRows(
-        subquery
-          .select(pick(getTableColumns(availability), ['weekday', 'minutes', 'isGroupRide']))
-          .from(availability)
-          .where(eq(availability.userId, riderId))
-          .orderBy(availability.weekday),
-      ),
+      availability: availabilityOf(riderId),
       changes: jsonRows(
         subquery
           .select(omit(getTableColumns(planChanges), ['userId', 'position']))
@@ -204,8 +200,9 @@ export async function loadPlan(
 ): Promise<StoredPlan> {
   const from = lookBackFrom(today);
   const rideDates = causes.flatMap((cause) => (cause.kind === 'rides' ? plusDays(cause.from, -1) : []));
-  const [{ plan: found, rows, ridden, ...facts }] = await planStatement(tx).execute({
+  const [{ plan: found, rows, ridden, events, outdoorRides, ...facts }] = await planStatement(tx).execute({
     riderId,
+    today,
     from,
     through: draftedThrough(today),
     dates: spansAtStake(today, causes)
@@ -222,7 +219,7 @@ export async function loadPlan(
     today,
     level: profile.level,
     thresholds: thresholdsOf(profile),
-    events: [],
+    events: seasonEvents({ events, outdoorRides }, { today, profile }, plan.goal),
     ridden: new Map(ridden.map((day) => [day.date, day])),
     plan,
     memory,

@@ -16,7 +16,7 @@ import { EXTEND_MODEL_PLAN, PASS_MIDNIGHT } from './job-kinds';
 
 const plannedOnStatement = oncePerConnection((db) =>
   db
-    .select({ date: sql<LocalDate | null>`${adaptations.memory} ->> 'plannedOn'` })
+    .select({ date: adaptations.plannedOn })
     .from(adaptations)
     .where(eq(adaptations.userId, sql.placeholder('riderId')))
     .prepare('planned_on'),
@@ -56,7 +56,7 @@ export function passMidnight(ctx: ServerContext, { riderId }: { riderId: string 
   });
 }
 
-/** Runs before anything reads or changes a rider's training. */
+/** For what reads a rider's training outside a subscriber's route, where `registerRoutes` has seen to it. */
 export async function replanIfNewDay(
   ctx: ServerContext,
   { id: riderId, today }: { id: string; today: LocalDate },

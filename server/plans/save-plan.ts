@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { isEqual, mapValues, omit, pick } from 'es-toolkit';
 
@@ -11,6 +11,7 @@ import { idOf } from '@/domain/workouts/library';
 
 import { oncePerConnection } from '../db/database';
 import { insertRows } from '../db/insert-rows';
+import { placeholdersFor } from '../db/placeholders';
 import { adaptations, planChanges, plans, retiredWorkouts, timeOff, workouts } from '../db/schema/plans';
 import type { RiderScope } from '../riders/rider-scope';
 import type { StoredPlan } from './load-plan';
@@ -43,6 +44,46 @@ const upsertWorkouts = oncePerConnection((db) => {
     .prepare('upsert_workouts');
 });
 
+const retireWorkouts = oncePerConnection((db) => {
+  const gone = db.$with('gone').as(
+    db
+      .delete(workouts)
+      .where(inArray(workouts.id, sql`(select unnest(${sql.placeholder('ids')}::uuid[]))`))
+      .returning({ userId: workouts.userId, workoutId: workouts.id, date: workouts.date }),
+  );
+  return db
+    .with(gone)
+    .insert(retiredWorkouts)
+    .select(sql`select * from ${gone} where date <= ${sql.placeholder('through')}`)
+    .onConflictDoNothing()
+    .prepare('retire_workouts');
+});
+
+const upsertChange = oncePerConnection((db) => {
+  const row = placeholdersFor(omit(getTableColumns(planChanges), ['position']));
+  return db
+    .insert(planChanges)
+    .values(row)
+    .onConflictDoUpdate({ target: planChanges.id, set: omit(row, ['id', 'userId']) })
+    .prepare('upsert_change');
+});
+
+const saveOutline = oncePerConnection((db) =>
+  db
+    .update(plans)
+    .set(placeholdersFor(pick(plans, ['outline', 'assumed'])))
+    .where(eq(plans.id, sql.placeholder('planId')))
+    .prepare('save_outline'),
+);
+
+const saveMemory = oncePerConnection((db) =>
+  db
+    .update(adaptations)
+    .set(placeholdersFor(pick(adaptations, ['memory', 'outlook', 'dayStartsAt', 'dayEndsAt'])))
+    .where(eq(adaptations.userId, sql.placeholder('riderId')))
+    .prepare('save_memory'),
+);
+
 /** Everything else about a workout follows from these. */
 function fingerprintOf(workout: PlanWorkout): string {
   const { date, recipe, calibration, note, status, skipReason, movedFrom, makeUpFor, madeUpOn, choices } =
@@ -65,17 +106,10 @@ async function saveWorkouts(
   const ids = new Set(next.map(({ id }) => id));
   const removed = rows.filter(({ id }) => !ids.has(id));
   if (removed.length > 0) {
-    const gone = tx.$with('gone').as(
-      tx
-        .delete(workouts)
-        .where(inArray(workouts.id, sql`(select unnest(${sql.param(removed.map(({ id }) => id))}::uuid[]))`))
-        .returning({ userId: workouts.userId, workoutId: workouts.id, date: workouts.date }),
-    );
-    await tx
-      .with(gone)
-      .insert(retiredWorkouts)
-      .select(sql`select * from ${gone} where date <= ${plusDays(today, RETIRED_DAYS)}`)
-      .onConflictDoNothing();
+    await retireWorkouts(tx).execute({
+      ids: removed.map(({ id }) => id),
+      through: plusDays(today, RETIRED_DAYS),
+    });
   }
 
   const stored = new Map([
@@ -93,10 +127,8 @@ async function saveWorkouts(
 
 async function saveChanges({ tx, riderId }: RiderScope, state: PlanState, next: PlanState): Promise<void> {
   const stored = new Map(state.changes.map((change) => [change.id, change]));
-  for (const change of next.changes.filter((each) => !isEqual(each, stored.get(each.id)))) {
-    if (stored.has(change.id)) await tx.update(planChanges).set(change).where(eq(planChanges.id, change.id));
-    else await tx.insert(planChanges).values({ ...change, userId: riderId });
-  }
+  for (const change of next.changes.filter((each) => !isEqual(each, stored.get(each.id))))
+    await upsertChange(tx).execute({ ...change, userId: riderId });
 
   const booked = timeOffOf(next.changes);
   if (isEqual(booked, timeOffOf(state.changes))) return;
@@ -121,14 +153,7 @@ export async function savePlan(scope: RiderScope, stored: StoredPlan, next: Plan
   const { planId, state } = stored;
   await saveWorkouts(scope, stored, next.workouts);
   await saveChanges(scope, state, next);
-  if (stored.isInForce && !isEqual(next.plan, state.plan)) {
-    await tx
-      .update(plans)
-      .set(pick(next.plan, ['outline', 'assumed']))
-      .where(and(eq(plans.id, planId), eq(plans.userId, riderId)));
-  }
-  await tx
-    .update(adaptations)
-    .set({ memory: next.memory, outlook: next.outlook, ...riderDay(scope) })
-    .where(eq(adaptations.userId, riderId));
+  if (stored.isInForce && !isEqual(next.plan, state.plan))
+    await saveOutline(tx).execute({ ...next.plan, planId });
+  await saveMemory(tx).execute({ riderId, memory: next.memory, outlook: next.outlook, ...riderDay(scope) });
 }

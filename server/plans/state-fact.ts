@@ -1,4 +1,4 @@
-import { and, between, eq, isNull, not, sum } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, isNull, not, sql, sum } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 
 import type { ActionResult } from '@/contract/workouts';
@@ -8,6 +8,8 @@ import { warningText } from '@/domain/plan/warnings';
 import { type Moment, PlanRefusal } from '@/domain/planner/actions';
 
 import type { ServerContext } from '../context';
+import { oncePerConnection } from '../db/database';
+import { placeholdersFor } from '../db/placeholders';
 import { plans, workoutActions, workouts } from '../db/schema/plans';
 import { ApiError } from '../http/api-error';
 import { type RiderScope, withRider } from '../riders/rider-scope';
@@ -40,6 +42,21 @@ export function rehearse<Result>(
   });
 }
 
+const weekTotal = oncePerConnection((db) =>
+  db
+    .select({ sec: sum(workouts.plannedSec).mapWith(Number) })
+    .from(workouts)
+    .where(
+      and(
+        eq(workouts.userId, sql.placeholder('riderId')),
+        between(workouts.date, sql.placeholder('monday'), sql.placeholder('sunday')),
+        not(workouts.isSkipped),
+        isNull(workouts.madeUpOn),
+      ),
+    )
+    .prepare('week_total'),
+);
+
 /** `date` is the day whose week is totalled. */
 async function resultOf(scope: RiderScope, cause: Cause | null, date: LocalDate): Promise<ActionResult> {
   const { tx, riderId, today } = scope;
@@ -48,17 +65,7 @@ async function resultOf(scope: RiderScope, cause: Cause | null, date: LocalDate)
   const effects = change?.effects ?? [];
 
   const monday = mondayOf(date);
-  const [{ sec }] = await tx
-    .select({ sec: sum(workouts.plannedSec).mapWith(Number) })
-    .from(workouts)
-    .where(
-      and(
-        eq(workouts.userId, riderId),
-        between(workouts.date, monday, plusDays(monday, 6)),
-        not(workouts.isSkipped),
-        isNull(workouts.madeUpOn),
-      ),
-    );
+  const [{ sec }] = await weekTotal(tx).execute({ riderId, monday, sunday: plusDays(monday, 6) });
   const afterSec = sec ?? 0;
   const addedSec = sumBy(
     effects.filter((effect) => mondayOf(effect.date) === monday),
@@ -72,6 +79,25 @@ async function resultOf(scope: RiderScope, cause: Cause | null, date: LocalDate)
   };
 }
 
+const planAndAction = oncePerConnection((db) => {
+  const [riderId, actionId] = ['riderId', 'actionId'].map(sql.placeholder);
+  return db
+    .select({ start: plans.start, end: plans.end, applied: workoutActions.result })
+    .from(plans)
+    .leftJoin(workoutActions, and(eq(workoutActions.userId, riderId), eq(workoutActions.actionId, actionId)))
+    .where(isCurrentPlanOf(riderId))
+    .orderBy(plans.version)
+    .limit(1)
+    .prepare('plan_and_action');
+});
+
+const saveAction = oncePerConnection((db) =>
+  db
+    .insert(workoutActions)
+    .values(placeholdersFor(getTableColumns(workoutActions)))
+    .prepare('save_action'),
+);
+
 /** Writes the fact that `decide` gives, and recomputes. An action that arrives again gets its first reply, and changes nothing. */
 export function stateFact(
   { ctx, rider, body: { actionId, madeOn, isPreview } }: ActionCall,
@@ -79,23 +105,14 @@ export function stateFact(
 ): Promise<ActionResult> {
   return (isPreview ? rehearse : withRider)(ctx, rider.id, async (scope) => {
     const { tx, today } = scope;
-    const [{ applied, ...plan }] = await tx
-      .select({ start: plans.start, end: plans.end, applied: workoutActions.result })
-      .from(plans)
-      .leftJoin(
-        workoutActions,
-        and(eq(workoutActions.userId, rider.id), eq(workoutActions.actionId, actionId)),
-      )
-      .where(isCurrentPlanOf(rider.id))
-      .orderBy(plans.version)
-      .limit(1);
+    const [{ applied, ...plan }] = await planAndAction(tx).execute({ riderId: rider.id, actionId });
     if (applied) return applied;
 
     const { cause, date } = await decide(scope, { today, madeOn, plan }).catch((error) => {
       throw error instanceof PlanRefusal ? new ApiError(error.code, error.message) : error;
     });
     const result = await resultOf(scope, cause, date);
-    await tx.insert(workoutActions).values({ userId: rider.id, actionId, result });
+    await saveAction(tx).execute({ userId: rider.id, actionId, result });
     return result;
   });
 }

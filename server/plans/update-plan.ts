@@ -9,7 +9,6 @@ import { replan, type Replanned } from '@/domain/planner/replan';
 import type { PlanState, PlanWorkout } from '@/domain/planner/state';
 
 import type { ProfileRow } from '../db/schema/riders';
-import { readSeasonEvents } from '../events/season';
 import type { RiderScope } from '../riders/rider-scope';
 import { readEntries } from '../thresholds/entries';
 import { loadPlan, thresholdsOf } from './load-plan';
@@ -67,7 +66,7 @@ export async function updatePlan(
   const stored = await loadPlan(scope, causes);
   // Until the first plan is in force, facts are logged but no day is planned.
   const plan = stored.isInForce ? stored.state.plan : { ...stored.state.plan, end: plusDays(today, -1) };
-  const noted = takeIn({ ...stored.state, plan, events: await readSeasonEvents(scope, plan.goal) }, causes);
+  const noted = takeIn({ ...stored.state, plan }, causes);
   const state = replan(noted, await abilityOf(withCurrentStatuses(noted)));
   await savePlan(scope, stored, state);
 

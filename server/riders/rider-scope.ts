@@ -1,13 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { eq, sql } from 'drizzle-orm';
-import { random } from 'es-toolkit';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { isUndefined, omit, omitBy, random } from 'es-toolkit';
 
 import { type LocalDate, localDateAt } from '@/domain/calendar';
 import type { Cause } from '@/domain/plan/changes';
 
 import type { ServerContext } from '../context';
-import type { Transaction } from '../db/database';
+import { oncePerConnection, type Transaction } from '../db/database';
+import { placeholdersFor } from '../db/placeholders';
 import { type ProfileRow, profiles } from '../db/schema/riders';
 import { signedOut } from '../http/api-error';
 import { RiderBusy, takeTurns } from './turns';
@@ -36,23 +37,28 @@ const RETRY_MS = { min: 5, max: 30 };
 
 const inTurn = takeTurns(1);
 
+const lockStatement = oncePerConnection((db) => {
+  const { userId, revision } = profiles;
+  const ifFree = db
+    .select({ userId })
+    .from(profiles)
+    .where(eq(userId, sql.placeholder('riderId')))
+    .for('no key update', { skipLocked: true });
+  return db
+    .update(profiles)
+    .set({ revision: sql`${revision} + 1` })
+    .where(eq(userId, ifFree))
+    .returning()
+    .prepare('lock_rider');
+});
+
 /** Takes the lock and raises the rider's revision. Null, at once, if there is no such rider or the lock is held. */
 export async function lockRider(
   ctx: ServerContext,
   tx: Transaction,
   riderId: string,
 ): Promise<RiderScope | null> {
-  const { userId, revision } = profiles;
-  const ifFree = tx
-    .select({ userId })
-    .from(profiles)
-    .where(eq(userId, riderId))
-    .for('no key update', { skipLocked: true });
-  const [profile] = await tx
-    .update(profiles)
-    .set({ revision: sql`${revision} + 1` })
-    .where(eq(userId, ifFree))
-    .returning();
+  const [profile] = await lockStatement(tx).execute({ riderId });
   if (!profile) return null;
   const now = ctx.clock.now();
   const today = localDateAt(now, profile.timeZone);
@@ -98,12 +104,17 @@ export function changeRider<Result>(
   });
 }
 
-export async function updateProfile(scope: RiderScope, change: Partial<ProfileRow>): Promise<void> {
-  const [profile] = await scope.tx
+const saveProfile = oncePerConnection((db) =>
+  db
     .update(profiles)
-    .set({ ...scope.profile, ...change })
-    .where(eq(profiles.userId, scope.riderId))
-    .returning();
+    .set(placeholdersFor(omit(getTableColumns(profiles), ['userId'])))
+    .where(eq(profiles.userId, sql.placeholder('userId')))
+    .returning()
+    .prepare('save_profile'),
+);
+
+export async function updateProfile(scope: RiderScope, change: Partial<ProfileRow>): Promise<void> {
+  const [profile] = await saveProfile(scope.tx).execute({ ...scope.profile, ...omitBy(change, isUndefined) });
   scope.profile = profile;
   scope.today = localDateAt(scope.now, profile.timeZone);
 }

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { LocalDate } from '@/domain/calendar';
 
+import { oncePerConnection } from '../db/database';
 import { unsettledDays } from '../db/schema/training';
 import { enqueue, type JobKind } from '../jobs/job';
 import type { RiderScope } from '../riders/rider-scope';
@@ -25,8 +26,16 @@ export async function markDaysChanged(scope: RiderScope, dates: LocalDate[]): Pr
   queuedIn.add(scope);
 }
 
+const takeStatement = oncePerConnection((db) =>
+  db
+    .delete(unsettledDays)
+    .where(eq(unsettledDays.userId, sql.placeholder('riderId')))
+    .returning({ date: unsettledDays.date })
+    .prepare('take_changed_days'),
+);
+
 /** Oldest first. They come back if the transaction fails. */
 export async function takeChangedDays({ tx, riderId }: RiderScope): Promise<LocalDate[]> {
-  const days = await tx.delete(unsettledDays).where(eq(unsettledDays.userId, riderId)).returning();
+  const days = await takeStatement(tx).execute({ riderId });
   return days.map(({ date }) => date).sort();
 }

@@ -172,7 +172,8 @@ export const adaptations = pgTable(
     userId: riderColumn().primaryKey(),
     memory: jsonb().$type<Memory>().notNull(),
     outlook: jsonb().$type<Outlook>(),
-    /** The rider's day on which they were last replanned. */
+    /** The rider's day on which they were last replanned. Every request reads it, so it is kept outside `memory` too. */
+    plannedOn: text().generatedAlwaysAs(sql`memory ->> 'plannedOn'`),
     dayStartsAt: instant().notNull(),
     dayEndsAt: instant().notNull(),
   },

@@ -7,13 +7,14 @@ import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 
 import { courseSec } from '@/domain/events/physics';
 import { events } from '@/server/db/schema/events';
+import { selectOnce } from '@/server/db/subquery';
 import { withRider } from '@/server/riders/rider-scope';
 import { roadOf, routeGpx } from '@/test/builders/events';
 import { uploadForm } from '@/test/builders/ride-files';
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { rideAt, riderInTraining } from '@/test/server/training';
 
-import { readSeasonEvents } from '../season';
+import { seasonEvents, seasonFacts } from '../season';
 
 const GOAL = {
   kind: 'event',
@@ -48,7 +49,10 @@ async function riderWithGoal(goal: object = GOAL) {
     add: (body) => rider.call('addEvent', { body }),
     change: ({ id }, body) => rider.call('changeEvent', { params: { id }, body }),
     remove: ({ id }, query = {}) => rider.call('removeEvent', { params: { id }, query }),
-    season: (planned = goal) => withRider(server.ctx, rider.id, (scope) => readSeasonEvents(scope, planned)),
+    season: (planned = goal) =>
+      withRider(server.ctx, rider.id, async (scope) =>
+        seasonEvents(await selectOnce(scope.tx, seasonFacts(rider.id, scope.today)), scope, planned),
+      ),
     async coach(body) {
       await rider.call('changeCoaching', { body });
       await server.drain();

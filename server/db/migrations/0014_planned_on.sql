@@ -1,0 +1,1 @@
+ALTER TABLE "adaptations" ADD COLUMN "planned_on" text GENERATED ALWAYS AS (memory ->> 'plannedOn') STORED;
