@@ -17,9 +17,11 @@ interface PlanCalendarProps {
   period: Period;
   season: Season;
   today: LocalDate;
+  /** What follows the calendar. It waits for the days, whose height isn't known until they come. */
+  children: ReactNode;
 }
 
-export function PlanCalendar({ period, season, today }: PlanCalendarProps): ReactNode {
+export function PlanCalendar({ period, season, today, children }: PlanCalendarProps): ReactNode {
   const query = useDays(mondayOf(period.from), plusDays(mondayOf(period.to), 6));
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
   const week = season.weeks.find(({ monday }) => monday === period.from);
@@ -46,6 +48,7 @@ export function PlanCalendar({ period, season, today }: PlanCalendarProps): Reac
           )
         }
       </QueryView>
+      {(query.data || query.fetchStatus !== 'fetching') && children}
       {openDate && <DaySheet date={openDate} onClose={() => setOpenDate(null)} />}
     </>
   );

@@ -53,19 +53,20 @@ export function PlanScreen(): ReactNode {
           season.isInForce ? (
             <>
               <PeriodSwitcher period={period} season={season} today={today} onShow={setPicked} />
-              <PlanCalendar period={period} season={season} today={today} />
-              <Deferred>
-                <ProgressCard
-                  season={season}
-                  period={period}
-                  today={today}
-                  onShow={(monday) => {
-                    setPicked(monday);
-                    setChartTaps(chartTaps + 1);
-                  }}
-                />
-                <AboutPlan season={season} today={today} />
-              </Deferred>
+              <PlanCalendar period={period} season={season} today={today}>
+                <Deferred>
+                  <ProgressCard
+                    season={season}
+                    period={period}
+                    today={today}
+                    onShow={(monday) => {
+                      setPicked(monday);
+                      setChartTaps(chartTaps + 1);
+                    }}
+                  />
+                  <AboutPlan season={season} today={today} />
+                </Deferred>
+              </PlanCalendar>
             </>
           ) : (
             <NoPlan plan={season} />

@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Stat } from '@/components/ui/stat';
 import type { Ride } from '@/contract/rides';
+import { useRideEffect } from '@/hooks/use-ability';
 import { useAccount } from '@/hooks/use-account';
 import { useRide } from '@/hooks/use-rides';
 import { useToday } from '@/hooks/use-today';
@@ -40,7 +41,9 @@ function Figures({ ride: { id, durationSec, tss, tssBasis, avgPower, avgHr } }: 
 
 export function SentRide({ id }: { id: string }): ReactNode {
   const query = useRide(id);
-  const offer = useToday().data?.abilityOffer;
+  const effect = useRideEffect(id);
+  const today = useToday();
+  const offer = today.data?.abilityOffer;
   const isLocked =
     useAccount().subscription?.state === 'expired' || hasCode(query.error, 'subscription_required');
   if (isLocked || (!query.data && query.isPaused)) {
@@ -50,7 +53,7 @@ export function SentRide({ id }: { id: string }): ReactNode {
     return <Notice icon="checkmark-circle" tone="good" title="Your ride is saved" message={message} />;
   }
   return (
-    <QueryView query={query} skeleton={[150, 170]}>
+    <QueryView query={query} isWaiting={effect.isLoading || today.isFetching} skeleton={[150, 170]}>
       {(ride) => (
         <>
           {ride.score && <ScoreCard score={ride.score} />}

@@ -48,6 +48,14 @@ export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void })
     );
   }
 
+  const summary = (
+    <>
+      <JoinedRides ride={ride} />
+      {ride.note && <NoteCard note={ride.note} onEdit={onEdit} />}
+      {ride.provider !== 'manual' && <MetricsCard ride={ride} units={units} />}
+    </>
+  );
+
   return (
     <>
       {celebration && <CelebrationBanner key={celebration.id} celebration={celebration} />}
@@ -66,10 +74,9 @@ export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void })
       <FeelCard ride={ride} />
       {score && <AdviceCard advice={score} />}
       {score && <PlanAndRide ride={ride} basis={score.basis} />}
-      <JoinedRides ride={ride} />
-      {ride.note && <NoteCard note={ride.note} onEdit={onEdit} />}
-      {ride.provider !== 'manual' && <MetricsCard ride={ride} units={units} />}
+      {!score && summary}
       <Deferred>
+        {score && summary}
         <LoadCard ride={ride} onAddThreshold={setOverlay} />
         {noScoreReason && (mayLink || !isByFeel) && (
           <Notice

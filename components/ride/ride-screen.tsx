@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
+import { useRideEffect } from '@/hooks/use-ability';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { useRide } from '@/hooks/use-rides';
 import { formatDateFrom } from '@/lib/format/dates';
@@ -15,7 +16,9 @@ import { EditRideSheet } from './edit-ride-sheet';
 import { RideReport } from './ride-report';
 
 export function RideScreen(): ReactNode {
-  const query = useRide(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRide(id);
+  const effect = useRideEffect(id);
   const today = useCurrentDate();
   const [isEditing, setIsEditing] = useState(false);
   const edit = (): void => setIsEditing(true);
@@ -34,7 +37,7 @@ export function RideScreen(): ReactNode {
       subtitle={facts}
       accessory={ride && <IconButton icon="create-outline" label="Edit name and note" onPress={edit} />}
     >
-      <QueryView query={query} skeleton={[116, 88, 320]}>
+      <QueryView query={query} isWaiting={effect.isLoading} skeleton={[116, 88, 320]}>
         {(loaded) => <RideReport key={loaded.id} ride={loaded} onEdit={edit} />}
       </QueryView>
       {ride && isEditing && <EditRideSheet ride={ride} onClose={() => setIsEditing(false)} />}

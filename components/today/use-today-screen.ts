@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { compact, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 
 import type { Today } from '@/contract/today';
@@ -21,13 +22,13 @@ interface TodayState {
   asksFeel: boolean;
 }
 
-/** About today's ride, or yesterday's if it was never rated. An answer doesn't take the question away. */
+/** About today's ride or yesterday's, if it isn't rated. An answer doesn't take the question away. */
 function useAsksFeel(ride: Today['latestRide'] | undefined, date: LocalDate): boolean {
   const [asked, setAsked] = useState<string>();
   if (!ride || ride.localDate < plusDays(date, -1)) return false;
   const question = `${ride.id} ${date}`;
   if (!ride.feel && asked !== question) setAsked(question);
-  return ride.localDate >= date || asked === question;
+  return asked === question;
 }
 
 export function useTodayScreen(): TodayState {
@@ -44,6 +45,8 @@ export function useTodayScreen(): TodayState {
   // The reply knows nothing of a workout moved here offline, nor of a day that has begun since. The calendar does.
   const listed = today?.workouts.concat(today.nextWorkout ?? []) ?? [];
   const known = calendar && (unsent.hasAny || !isCurrent) ? calendar.workouts : listed.map(unsent.applyTo);
+  // The calendar hears of a new ride after Today does, and must not move the screen a second time.
+  const rides = uniqBy(compact([today?.latestRide, ...(calendar?.rides ?? [])]), ({ id }) => id);
   return {
     query,
     asksFeel,
@@ -52,7 +55,7 @@ export function useTodayScreen(): TodayState {
       date,
       event: today?.events.find((event) => event.date === date),
       timeOff: isCurrent ? (today.timeOff ?? undefined) : timeOffOn(season?.timeOff ?? [], date),
-      rides: calendar?.rides.filter(({ localDate }) => localDate === date) ?? [],
+      rides: rides.filter(({ localDate }) => localDate === date),
       setDay: calendar?.setDays.find((setDay) => setDay.date === date),
       ...workoutsFor(date, known),
     },

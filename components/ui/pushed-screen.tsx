@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { BackButton, type HeaderProps, HeaderTitle } from './header-parts';
 import { Screen, type ScreenProps } from './screen';
@@ -8,7 +9,10 @@ type PushedScreenProps = HeaderProps & Omit<ScreenProps, 'header' | 'aboveTabs'>
 export function PushedScreen({ title, subtitle, accessory, ...screen }: PushedScreenProps): ReactNode {
   const header = (
     <>
-      <BackButton />
+      {/* It stays put when the title comes and takes two lines. */}
+      <View className="mt-[3px] self-start">
+        <BackButton />
+      </View>
       <HeaderTitle size="stat" title={title} subtitle={subtitle} accessory={accessory} />
     </>
   );

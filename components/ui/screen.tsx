@@ -54,7 +54,7 @@ export function Screen({
       {/* Android needs the padding too: drawn edge to edge, its window no longer shrinks for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className={`border-b ${scrolledKey === scrollKey && !toolbar ? 'border-line' : 'border-page'}`}>
-          <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-2.5">{header}</View>
+          <View className="min-h-[70px] flex-row items-center gap-3 px-5 py-2.5">{header}</View>
           {toolbar && <View className="px-5 pb-3">{toolbar}</View>}
         </View>
         <View className="flex-1">

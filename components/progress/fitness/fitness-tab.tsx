@@ -25,7 +25,8 @@ export function FitnessTab(): ReactNode {
   const [edit, setEdit] = useState<ThresholdEdit | null>(null);
   const fitness = useFitness(range);
   const thresholds = useThresholds();
-  const offer = useAbility().data?.offer;
+  const ability = useAbility();
+  const offer = ability.data?.offer;
   const today = useCurrentDate();
   const { ftpW, isByFeel } = useProfile();
   const kindsInUseFirst = ftpW ? THRESHOLD_KINDS : [...THRESHOLD_KINDS].reverse();
@@ -51,7 +52,7 @@ export function FitnessTab(): ReactNode {
                   <OfferQuestion offer={offer} />
                 </Card>
               )}
-              <QueryView query={thresholds} skeleton={[140]}>
+              <QueryView query={thresholds} isWaiting={ability.isLoading} skeleton={[140]}>
                 {({ entries }) =>
                   kindsInUseFirst.map((kind) => (
                     <ThresholdHistory

@@ -60,7 +60,7 @@ export function LatestRide({ ride, date, asksFeel }: LatestRideProps): ReactNode
       </Touchable>
       {asksFeel && (
         <View className="mt-4 border-t border-line pt-3">
-          <FeelQuestion ride={ride} />
+          <FeelQuestion isBrief ride={ride} />
         </View>
       )}
     </Card>
