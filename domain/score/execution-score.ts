@@ -49,7 +49,7 @@ export interface ScoreFigures {
   effortHr: number | null;
   /** Much of a hard workout is easy riding, so a ride that left out the work can still total well. This is then false. */
   didTheWork: boolean;
-  /** Power fell away at the very end of the last effort, which its average can hide. */
+  /** Power fell away at the end of a late effort, which its average can hide. */
   gaveOut: boolean;
   /** Of a threshold test that was ridden through. */
   testResult: TestResult | null;

@@ -1,8 +1,9 @@
-import { isEqual, range, round, sumBy } from 'es-toolkit';
+import { isEqual, round, sumBy } from 'es-toolkit';
 
 import type { PersonaId } from '../rider';
 import { advise, type Memory } from './advice/advise';
 import { type ExecutionScore, FULL_WORK, type IntervalResult, type ScoreFigures } from './execution-score';
+import { givingOut } from './giving-out';
 import type { JudgedInterval } from './judged-interval';
 import type { RiddenWorkout } from './ridden-workout';
 import { completedCount, meanDuring, meanOver, percent, reviewRide, type RideReview } from './ride-review';
@@ -12,7 +13,6 @@ const MISSED_EFFORTS_FORGIVEN = 0.1;
 export const LEAST_TIME_SHARE = 2 / 3;
 const LEAST_EASY_DELIVERY = 0.75;
 const LEAST_LATE_DELIVERY = 0.9;
-const GIVING_OUT = { lastSec: 30, underShare: 0.9 };
 
 export interface ScoreInput extends RiddenWorkout {
   personaId: PersonaId;
@@ -47,7 +47,7 @@ function figuresOf(review: RideReview): ScoreFigures {
     effortWatts: meanDuring(main, traces.power),
     effortHr: meanDuring(main, traces.hr),
     didTheWork: didTheWork(review),
-    gaveOut: gaveOut(review),
+    gaveOut: givingOut(review) !== undefined,
     testResult: testResultOf(review),
     intervals: intervals.map(resultOf),
   };
@@ -68,19 +68,6 @@ function didTheWork({ workout, plannedSec, durationSec, main, efforts }: RideRev
   // On a rough road strong efforts make up for weak ones. A fast start doesn't make up for a collapse.
   const lastQuarter = efforts.slice(-Math.ceil(efforts.length / 4)).flatMap(({ intervals }) => intervals);
   return deliveredIn(main) >= FULL_WORK && deliveredIn(lastQuarter) >= LEAST_LATE_DELIVERY;
-}
-
-/** Road power dips all the time, so the end must lie well under any dip in the first half of the work. */
-function gaveOut({ basis, efforts, main, traces }: RideReview): boolean {
-  const { lastSec, underShare } = GIVING_OUT;
-  const last = efforts.at(-1)?.intervals.at(-1);
-  if (basis !== 'power' || !last || last.sec < 2 * lastSec) return false;
-  const shareBy = (sec: number, { startSec, band }: JudgedInterval): number =>
-    (traces.power.meanOf(startSec + sec - lastSec, startSec + sec) ?? Infinity) / band.midpoint;
-  const shares = main.flatMap((each) =>
-    range(lastSec, each.riddenSec + 1, lastSec).map((sec) => shareBy(sec, each)),
-  );
-  return shareBy(last.riddenSec, last) < underShare * Math.min(1, ...shares.slice(0, shares.length / 2));
 }
 
 function resultOf({ startSec, sec, band, ridden, inBandShare, verdict }: JudgedInterval): IntervalResult {

@@ -211,8 +211,25 @@ describe('the efforts of a ride', () => {
     const cracked = scored(fourBySix, riddenAs(blocks.toSpliced(-2, 1, [330, 200], [30, 165])));
     expect([scored(fourBySix, riddenAs(blocks)), cracked]).toMatchObject([
       { gaveOut: false },
-      { gaveOut: true, effortsCompleted: 4 },
+      { gaveOut: true, effortsCompleted: 4, lesson: 'faded' },
     ]);
+    expect(cracked.feedback).toContain('Late in effort 4 your power fell to 165 W');
+  });
+
+  it('show a rider who gave out ten seconds from the end, or in the effort before the last', () => {
+    const blocks = blocksOf(fourBySix);
+    const rides = [
+      blocks.toSpliced(-2, 1, [350, 200], [10, 165]),
+      blocks.toSpliced(-4, 1, [330, 200], [30, 165]),
+    ];
+    expect(rides.map((ride) => scored(fourBySix, riddenAs(ride)).gaveOut)).toEqual([true, true]);
+  });
+
+  it('have not given out at a corner, on a road that has already broken their rhythm', () => {
+    const blocks = blocksOf(fourBySix)
+      .toSpliced(-2, 1, [340, 205], [10, 0], [10, 200])
+      .toSpliced(1, 1, [170, 205], [10, 0], [180, 205]);
+    expect(scored(fourBySix, riddenAs(blocks)).gaveOut).toBe(false);
   });
 
   it('have not given out in a dip like those that the road gave earlier', () => {

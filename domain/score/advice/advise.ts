@@ -12,6 +12,7 @@ import {
   easyTooHard,
   effortsTooHard,
   faded,
+  gaveOut,
   noRest,
   openedTooHard,
   ranLong,
@@ -38,6 +39,7 @@ export const FRESH_FOR_DAYS = 14;
 const SAME_THRESHOLD_WITHIN = 0.01;
 const VOICES: Record<PersonaId, Voice> = { data: ANALYST, polarized: PURIST, motivational: SPARK };
 const NO_FAULT: LessonKind[] = ['tested', 'hard_done', 'long_done', 'openers_done', 'easy_done'];
+const SHORTFALLS: LessonKind[] = ['too_weak', 'faded'];
 const SLOW_HEART = [
   'heart rate is too slow to measure efforts this short, so ride them by feel.',
   'efforts this short end before heart rate catches up, so go by feel.',
@@ -60,6 +62,7 @@ const CHECKS = [
   underTarget,
   effortsTooHard,
   easyTooHard,
+  gaveOut,
   unusualHeartRate,
   lowInBand,
   shortWarmUp,
@@ -144,7 +147,8 @@ export function advise(
       remembered,
     );
   const fact = say(facts.map((each) => `${each}${echo}.`));
-  const isStillTooWeak = kind === 'too_weak' && figures.effortsPlanned > 0 && relapse?.score.effortsPlanned;
+  const isStillTooWeak =
+    SHORTFALLS.includes(kind) && figures.effortsPlanned > 0 && relapse?.score.effortsPlanned;
   const advice = say(isStillTooWeak ? voice.stillTooWeak : voice[kind]) ?? say(voice.spare);
   const caveat = review.efforts.some((effort) => isTooShortForHr(effort, review))
     ? say(SLOW_HEART)

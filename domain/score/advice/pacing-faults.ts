@@ -3,6 +3,7 @@ import { clamp, maxBy, sumBy } from 'es-toolkit';
 
 import { ROUNDING } from '../bands';
 import { STEADY_FROM_PCT } from '../execution-score';
+import { givingOut } from '../giving-out';
 import type { JudgedInterval } from '../judged-interval';
 import { meanOver, percent } from '../ride-review';
 import {
@@ -95,6 +96,23 @@ export function faded(evidence: Evidence): Lesson | null {
     summary: 'faded in the last effort',
     facts: [`you started well, but ${againstTarget('the last effort', last, evidence)}`],
     fix: `open at ${amount(first.low, evidence)}`,
+  };
+}
+
+/** The next workout steps down after this, so the ride mustn't hear that there is nothing to correct. */
+export function gaveOut(evidence: Evidence): Lesson | null {
+  const fall = givingOut(evidence);
+  const effort = fall && evidence.efforts.find(({ intervals }) => intervals.includes(fall.interval));
+  if (!effort) return null;
+  const name = nameOf(effort, evidence);
+  const { low, high } = fall.interval.band;
+  return {
+    kind: 'faded',
+    summary: `faded late in ${name}`,
+    facts: [
+      `late in ${name} your power fell to ${Math.round(fall.watts)} W, for a target of ${low}–${high} W`,
+    ],
+    fix: 'start low in the band',
   };
 }
 
