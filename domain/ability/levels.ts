@@ -89,7 +89,7 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
     const expected = before?.next ?? first;
     const difficulty = workoutDifficulty(workout, calibration);
     const completed = outcomeOf(workout) === 'completed' ? difficulty : 0;
-    const step = stepAfter(workout);
+    const step = stepAfter(workout, evidence.workouts);
     // A short day may have held it under what was expected. Doing it well is then no reason to expect less.
     const least = setsTheNext(workout) && step <= 1 ? 0 : expected;
     return worked(before, workout.date, completed, Math.max(least, difficulty * step));

@@ -132,8 +132,8 @@ function levelOffer(evidence: Evidence): LevelOffer | null {
   const current = evidence.level;
   const value = LEVELS.at(LEVELS.indexOf(current) + 1);
   const recent = recentIntervalWorkouts(evidence).filter(setsTheNext);
-  const atCap = recent.filter((workout) => stepAfter(workout) > 1 && isAtCap(workout, current));
-  const hasStruggled = recent.some((workout) => stepAfter(workout) < 1);
+  const atCap = recent.filter((workout) => stepAfter(workout, recent) > 1 && isAtCap(workout, current));
+  const hasStruggled = recent.some((workout) => stepAfter(workout, recent) < 1);
   return value && atCap.length >= WORKOUTS_AT_CAP && !hasStruggled ? { kind: 'level', value, current } : null;
 }
 

@@ -1,5 +1,6 @@
 import { keyBy } from 'es-toolkit';
 
+import { daysBetween } from '../calendar';
 import { FULL_WORK } from '../score/execution-score';
 import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
 
@@ -8,7 +9,8 @@ export type Outcome = 'completed' | 'nearly' | 'failed';
 /** `sets_next`: its rating sizes the next workout in its zone. `superseded`: it did, until a later one was ridden. */
 export const RIDE_ROLES = ['sets_next', 'superseded', 'easy', 'other'] as const;
 
-const HARD = 3;
+export const EASY = 1;
+export const HARD = 3;
 export const VERY_HARD = 4;
 const ALL_OUT = 5;
 /** Shares of a workout's. A race or a club ride takes the day's workout whenever it is about as long. */
@@ -20,6 +22,9 @@ const STEPS: Record<Outcome, number[]> = {
   nearly: [1, 1, 1, 0.9, 0.8],
   failed: [1, 1, 0.85, 0.75, 0.7],
 };
+
+/** Two usual steps would lead straight back to the workout that took all that the rider had. */
+const NEAR_LIMIT = { step: 1.05, forDays: 42 };
 
 /** What the plan ahead assumes of each key workout. */
 export const USUAL_STEP = STEPS.completed[HARD - 1];
@@ -41,12 +46,28 @@ function wasHeartRateHigh({ score, calibration: { thresholdHr } }: WorkoutEviden
   return score.effortTargetPct < 95 && score.effortHr > thresholdHr;
 }
 
-export function stepAfter(workout: WorkoutEvidence): number {
-  const steps = STEPS[outcomeOf(workout)];
-  if (workout.feel) return steps[workout.feel - 1];
-  // Or else a rider who never answers would be stepped up for as long as they only gave out near the end.
-  if (workout.score?.gaveOut && steps === STEPS.completed) return STEPS.nearly[ALL_OUT - 1];
-  return steps[(wasHeartRateHigh(workout) ? VERY_HARD : HARD) - 1];
+/** The rider's answer, or else what the ride suggests. */
+function feelOf(workout: WorkoutEvidence): number {
+  return workout.feel ?? (workout.score?.gaveOut ? ALL_OUT : wasHeartRateHigh(workout) ? VERY_HARD : HARD);
+}
+
+function hasMetLimitLately({ zone, date }: WorkoutEvidence, workouts: WorkoutEvidence[]): boolean {
+  return workouts.some(
+    (other) =>
+      other.zone === zone &&
+      feelOf(other) === ALL_OUT &&
+      setsTheNext(other) &&
+      other.date < date &&
+      daysBetween(other.date, date) < NEAR_LIMIT.forDays,
+  );
+}
+
+/** `workouts` are all the rider's. */
+export function stepAfter(workout: WorkoutEvidence, workouts: WorkoutEvidence[]): number {
+  const [outcome, feel] = [outcomeOf(workout), feelOf(workout)];
+  if (outcome !== 'completed') return STEPS[outcome][feel - 1];
+  if (feel === ALL_OUT && workout.score?.gaveOut) return STEPS.nearly[feel - 1];
+  return feel === HARD && hasMetLimitLately(workout, workouts) ? NEAR_LIMIT.step : STEPS.completed[feel - 1];
 }
 
 /** Whether it asked for all that the rider could do, so that how it went sets the next one. */

@@ -59,6 +59,9 @@ export function rideEffect(rideId: string, evidence: Evidence): RideEffect {
       (zone) => levelOn(ride.date, zone, without),
       (zone) => levelOn(ride.date, zone, evidence),
     ),
-    steps: workout && role === 'sets_next' ? FEELS.map((feel) => stepAfter({ ...workout, feel })) : [],
+    steps:
+      workout && role === 'sets_next'
+        ? FEELS.map((feel) => stepAfter({ ...workout, feel }, evidence.workouts))
+        : [],
   };
 }

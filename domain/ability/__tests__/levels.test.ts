@@ -32,8 +32,19 @@ describe('the next workout', () => {
     expect(after({ score: { effortHr: 178, effortTargetPct: 100 } }).next).toBe(23);
   });
 
-  test('steps down when an unrated workout gave out at its very end', () => {
-    expect(after({ score: { gaveOut: true, workDelivered: 0.98 } }).next).toBe(16);
+  test('steps down when a workout gave out, and no less for more work lost', () => {
+    const next = (workDelivered, feel?) => after({ score: { gaveOut: true, workDelivered }, feel }).next;
+    expect([next(0.98), next(0.98, 5), next(0.95), next(0.85)]).toEqual([16, 16, 16, 14]);
+    expect(next(0.98, 2), 'unless the rider says that there was more in them').toBe(25);
+  });
+
+  test('creeps up for six weeks after one that was all out, unless it felt moderate', () => {
+    const next = (days, changes?, limit?) =>
+      sweetSpotOn(days, {
+        workouts: [aDoneWorkout(day(0), { feel: 5, ...limit }), aDoneWorkout(day(days), changes)],
+      }).next;
+    expect([next(7), next(41), next(42)]).toEqual([21, 21, 23]);
+    expect([next(7, { feel: 2 }), next(7, {}, { zone: 'threshold' })]).toEqual([25, 23]);
   });
 
   test('is never lowered by a workout that was made easier on purpose', () => {
