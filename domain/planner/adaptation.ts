@@ -1,12 +1,13 @@
 // Scores move the target factor: three over 90 in 14 days raise it, and three under 60 cut it. Left alone the raises
 // would compound without end, so one waits while the evidence is against it, and says why.
-import { sortBy } from 'es-toolkit';
+import { clamp, sortBy, uniqBy } from 'es-toolkit';
 
-import { VERY_HARD } from '../ability/outcome';
-import { daysBetween, mondayOf, plusDays } from '../calendar';
+import { EASY, HARD, VERY_HARD } from '../ability/outcome';
+import { daysBetween, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { type Cause, type CauseOf, type Change, type HeldBecause, inForce } from '../plan/changes';
 import { isHard } from '../plan/intensity';
 import { LEAST_W_PRIME, lowestWPrime } from '../plan/safety';
+import type { Calibration } from '../plan/workout';
 import type { Thresholds } from '../rider';
 import { calibrationOn, FACTOR_RANGE, scaledFactor } from './factor';
 import { TAPER_DAYS } from './outline';
@@ -19,7 +20,8 @@ const SCORE = { low: 60, high: 90 };
 /** The full raise, then the smaller ones to try where that would go too far. */
 const RAISES = [1.03, 1.02, 1.01];
 const FULL_DELIVERY = 0.98;
-const TEST = { countsForDays: 56, mostOver: 1.03 };
+/** A test speaks for the rider until the next is overdue. */
+const TEST_DAYS = 70;
 const UNTESTED_CEILING = RAISES[0] ** 2;
 /** Copies of one ride, from two sources, start within this of each other. */
 const SAME_START_MS = 15 * 60_000;
@@ -49,20 +51,36 @@ export function isGraded(workout: PlanWorkout): boolean {
   return isHard(workout) && workout.family !== 'test' && workout.family !== 'group_ride';
 }
 
-/** Easy rides can't outvote the latest hard workout. */
-function contradiction(state: PlanState, workouts: PlanWorkout[]): Held | undefined {
-  const latest = sortBy(workouts, ['date']).findLast(
+/** The latest hard workout of each zone, newest first. */
+function latestHard({ today }: PlanState, workouts: PlanWorkout[]): PlanWorkout[] {
+  const due = workouts.filter(
     (workout) =>
-      isGraded(workout) &&
       ['done', 'missed'].includes(workout.status) &&
-      daysBetween(workout.date, state.today) < SCORE_DAYS,
+      daysBetween(workout.date, today) < SCORE_DAYS &&
+      isGraded(workout),
   );
-  if (!latest) return undefined;
-  const { workDelivered, gaveOut, feel } = rideOf(state, latest) ?? {};
-  const held = (because: HeldBecause): Held => ({ because, title: latest.title });
-  if (latest.status === 'missed') return held('missed');
-  if ((workDelivered ?? 1) < FULL_DELIVERY || (gaveOut && !feel)) return held('fell_short');
-  return (feel ?? 0) >= VERY_HARD ? held('very_hard') : undefined;
+  return uniqBy(sortBy(due, ['date']).reverse(), ({ zone }) => zone);
+}
+
+function thresholdTarget({ ftpW, thresholdHr, factor }: Calibration): number {
+  return Number(ftpW ?? thresholdHr) * factor;
+}
+
+/**
+ * A raise lifts every zone, so neither easy rides nor a good day at sweet spot can outvote a bad one at threshold. Any
+ * later hard workout does speak for one that was missed, or was ridden at targets that have since come down.
+ */
+function contradictions(state: PlanState, workouts: PlanWorkout[]): Held[] {
+  const target = thresholdTarget(calibrationOn(state, state.today));
+  return latestHard(state, workouts).flatMap((workout, index) => {
+    const isMissed = workout.status === 'missed';
+    if (index > 0 && (isMissed || thresholdTarget(workout.calibration) > target)) return [];
+    const { workDelivered, gaveOut, feel } = rideOf(state, workout) ?? {};
+    const held = (because: HeldBecause): Held => ({ because, title: workout.title });
+    if (isMissed) return held('missed');
+    if ((workDelivered ?? 1) < FULL_DELIVERY || (gaveOut && !feel)) return held('fell_short');
+    return (feel ?? 0) >= VERY_HARD ? held('very_hard') : [];
+  });
 }
 
 function isTapering({ plan, today }: PlanState): boolean {
@@ -72,37 +90,65 @@ function isTapering({ plan, today }: PlanState): boolean {
   );
 }
 
-/** The factor that would put targets on a recent test's result, or on a lower threshold that rides have led to. */
-function measuredFactor({ rides, changes, thresholds, today }: PlanState): number | undefined {
-  const byPower = thresholds.ftpW !== null;
-  const valueOf = ({ ftpW, thresholdHr }: Thresholds): number => Number(byPower ? ftpW : thresholdHr);
-  const tests = rides.map(({ date, testedFtpW, testedHr }) => ({
-    date,
-    value: byPower ? testedFtpW : testedHr,
-  }));
-  const lowerings = inForce(changes, 'thresholds')
-    .filter(({ cause }) => cause.source === 'rides' && valueOf(cause.after) < valueOf(cause.before))
-    .map(({ madeOn, cause }) => ({ date: madeOn, value: valueOf(cause.after) }));
-  const latest = sortBy([...tests, ...lowerings], ['date']).findLast(
-    ({ date, value }) => value && daysBetween(date, today) <= TEST.countsForDays,
-  );
-  if (!latest?.value) return undefined;
-  const ratio = latest.value / valueOf(thresholds);
+/** A threshold that the rider has shown, as the factor that would put their targets on it. */
+interface Measurement {
+  date: LocalDate;
+  factor: number;
+}
+
+function measurement(
+  { thresholds }: PlanState,
+  date: LocalDate,
+  shown: Omit<Thresholds, 'maxHr'>,
+): Measurement[] {
+  const key = thresholds.ftpW === null ? 'thresholdHr' : 'ftpW';
+  const ratio = Number(shown[key]) / Number(thresholds[key]);
   // A heart-rate target moves half as far as the effort behind it.
-  return byPower ? ratio : 2 * ratio - 1;
+  return ratio > 0 ? [{ date, factor: key === 'ftpW' ? ratio : 2 * ratio - 1 }] : [];
+}
+
+/** A test that the rider says left much to spare has not found their limit. */
+function testsAmong(state: PlanState, rides: MatchedRide[]): Measurement[] {
+  return rides
+    .filter(({ feel }) => !feel || feel >= HARD)
+    .flatMap(({ date, testedFtpW, testedHr }) =>
+      measurement(state, date, { ftpW: testedFtpW, thresholdHr: testedHr }),
+    );
+}
+
+/** A recent test's result, or a lower threshold that rides have led to. */
+function latestLimit(state: PlanState): Measurement | undefined {
+  const lowerings = inForce(state.changes, 'thresholds').flatMap(({ madeOn, cause }) => {
+    const [[before], [after]] = [cause.before, cause.after].map((each) => measurement(state, madeOn, each));
+    return cause.source === 'rides' && before && after && after.factor < before.factor ? after : [];
+  });
+  return sortBy([...testsAmong(state, state.rides), ...lowerings], ['date']).findLast(
+    ({ date }) => daysBetween(date, state.today) <= TEST_DAYS,
+  );
+}
+
+/** A high score says only that targets were followed. To pass a measured limit, a full workout must have had more in it. */
+function hasOutgrown(state: PlanState, workouts: PlanWorkout[], limit: Measurement, factor: number): boolean {
+  return latestHard(state, workouts).some((workout) => {
+    const { feel, workDelivered } = rideOf(state, workout) ?? {};
+    const isTelling = workout.date > limit.date && !workout.isEased && workout.calibration.factor >= factor;
+    return isTelling && (feel === EASY || (workDelivered ?? 0) >= RAISES[0]);
+  });
 }
 
 /** The ratio of the raise that can be given, or why none can. */
 function raiseOf(state: PlanState, workouts: PlanWorkout[], factor: number): number | Held {
   const { today } = state;
-  const contradicted = contradiction(state, workouts);
   if (isTapering(state)) return { because: 'taper', title: null };
-  if (contradicted) return contradicted;
 
-  const tested = measuredFactor(state);
-  const ceiling = Math.min(FACTOR_RANGE.max, tested ? TEST.mostOver * tested : UNTESTED_CEILING);
+  const limit = latestLimit(state);
+  const isBound = limit && !hasOutgrown(state, workouts, limit, factor);
+  const ceiling = clamp(limit?.factor ?? 1, isBound ? 1 : UNTESTED_CEILING, FACTOR_RANGE.max);
   const allowed = RAISES.filter((ratio) => factor * ratio <= ceiling + 1e-4);
-  if (allowed.length === 0) return { because: tested ? 'tested' : 'untested', title: null };
+  if (allowed.length === 0) return { because: isBound ? 'tested' : 'untested', title: null };
+  // After the ceiling, or the rider would be promised a raise for a better workout, and not get it.
+  const [contradicted] = contradictions(state, workouts);
+  if (contradicted) return contradicted;
 
   const coming = state.workouts.filter((workout) => workout.date > today && isGraded(workout));
   const canBeRidden = (ratio: number): boolean =>
@@ -110,12 +156,33 @@ function raiseOf(state: PlanState, workouts: PlanWorkout[], factor: number): num
   return allowed.find(canBeRidden) ?? { because: 'unrideable', title: null };
 }
 
+function isRaise({ cause }: Change): boolean {
+  return cause.kind === 'targets' && cause.ratio > 1;
+}
+
 /** A ride brings its raise before it can be rated. This is today's raise, if a rating has since spoken against it. */
 export function hastyRaise(state: PlanState, workouts: PlanWorkout[]): Change | undefined {
   const latest = inForce(state.changes, 'targets', 'thresholds').at(-1);
-  const isTodaysRaise =
-    latest?.madeOn === state.today && latest.cause.kind === 'targets' && latest.cause.ratio > 1;
-  return isTodaysRaise && contradiction(state, workouts)?.because === 'very_hard' ? latest : undefined;
+  const isTodaysRaise = latest?.madeOn === state.today && isRaise(latest);
+  return isTodaysRaise && contradictions(state, workouts).some(({ because }) => because === 'very_hard')
+    ? latest
+    : undefined;
+}
+
+/**
+ * Accepting a test's result ends earlier raises and cuts. A test that bears out the threshold in use may leave nothing
+ * to accept, so it ends them itself, unless the targets have moved since.
+ */
+function isOverruledByTest(state: PlanState, factor: number): boolean {
+  const test = testsAmong(
+    state,
+    recentRides(state).filter(({ isHistory }) => !isHistory),
+  ).at(-1);
+  if (!test || factor === 1) return false;
+  const hasMovedSince = inForce(state.changes, 'targets', 'thresholds').some(
+    (change) => change.madeOn > test.date || (change.madeOn === test.date && !isRaise(change)),
+  );
+  return !hasMovedSince && (factor > 1 ? test.factor < (1 + factor) / 2 : test.factor >= 1);
 }
 
 /** What the scores call for, if anything, and the rides whose scores that spends. `workouts` have current statuses. */
@@ -124,6 +191,12 @@ export function followScores(
   workouts: PlanWorkout[],
 ): { cause: Cause; spent: MatchedRide[] } | undefined {
   const before = calibrationOn(state, plusDays(state.today, 1));
+  if (isOverruledByTest(state, before.factor)) {
+    const { thresholds } = state;
+    const cause: Cause = { kind: 'thresholds', before: thresholds, after: thresholds, source: 'test' };
+    return { cause, spent: recentRides(state) };
+  }
+
   const change = (ratio: number, rides: MatchedRide[]): Cause => ({
     kind: 'targets',
     ratio,

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { inForce } from '@/domain/plan/changes';
 import { isHard } from '@/domain/plan/intensity';
 import { anEvent, aPlanRider, dayOf, type PlanRider } from '@/test/builders/plan-rider';
 
@@ -9,6 +10,10 @@ import { proposals } from '../offers';
 const PERFECT = () => ({ score: 100 });
 const POOR = () => ({ score: 50, workDelivered: 0.8 });
 const factorOf = (rider: PlanRider) => rider.state.outlook.factor;
+const heldBecause = (rider: PlanRider) =>
+  inForce(rider.state.changes, 'raise_held').flatMap(({ cause, isSuperseded }) =>
+    isSuperseded ? [] : cause.because,
+  );
 const offersOf = (rider: PlanRider) => rider.state.outlook.offers.map(({ kind }) => kind);
 const accept = (rider: PlanRider) => rider.tell([proposals(rider.state)[0].cause]);
 
@@ -48,7 +53,7 @@ describe('the target factor', () => {
       { cause: expect.stringMatching(why) },
     ]);
 
-    rider.train(5, PERFECT);
+    rider.train(7, PERFECT);
     expect(factorOf(rider)).toBeGreaterThan(1);
   });
 
@@ -62,16 +67,64 @@ describe('the target factor', () => {
     expect(testDate() <= usual).toBe(true);
   });
 
-  test('a test caps it at 103% of the result, and accepting the result resets it', () => {
+  test('a test caps it at the result, and accepting the result resets it', () => {
     const rider = aPlanRider();
     rider.train(25, ({ family }) => (family === 'test' ? { testedFtpW: 255 } : {}));
     rider.train(21, PERFECT);
-    expect(factorOf(rider) * 250).toBeLessThanOrEqual(1.03 * 255);
-    expect(factorOf(rider)).toBeGreaterThan(1.04);
+    expect(factorOf(rider) * 250).toBe(255);
 
     const [before, after] = [rider.state.thresholds, { ...rider.state.thresholds, ftpW: 255 }];
     rider.tell([{ kind: 'thresholds', before, after, source: 'test' }], { thresholds: after });
     expect(factorOf(rider)).toBe(1);
+  });
+
+  test.each([
+    ['felt easy', { feel: 1 }, 1.0609],
+    ['were ridden 3% over target', { workDelivered: 1.03 }, 1.0609],
+    ['felt moderate', { feel: 2 }, 1],
+    ['felt very hard', { feel: 4 }, 1],
+  ])('after a test, hard workouts that %s decide whether raises pass it', (_, how, factor) => {
+    const rider = aPlanRider();
+    rider.train(2, () => ({ testedFtpW: 250 }));
+    rider.train(7, (workout) => ({ score: 100, ...(!isHard(workout) && how) }));
+    expect([factorOf(rider), heldBecause(rider)]).toEqual([1, ['tested']]);
+    rider.train(7, () => ({ score: 100, ...how }));
+    expect(factorOf(rider)).toBe(factor);
+    expect(heldBecause(rider).includes('tested')).toBe(factor === 1);
+  });
+
+  test('a test that felt moderate caps nothing', () => {
+    const rider = aPlanRider();
+    rider.train(2, () => ({ testedFtpW: 250, feel: 2 }));
+    rider.train(4, PERFECT);
+    expect(factorOf(rider)).toBe(1.03);
+  });
+
+  test.each([
+    ['a raise', 250, 1, PERFECT],
+    ['a raise', 240, 1, PERFECT],
+    ['a raise', 258, 1.03, PERFECT],
+    ['a cut', 250, 1, POOR],
+    ['a cut', 245, 0.95, POOR],
+  ])(
+    'after %s from 250 W, a test of %d W leaves it at %d with nothing accepted',
+    (_, testedFtpW, factor, how) => {
+      const rider = aPlanRider();
+      rider.train(4, how);
+      rider.train(2, () => ({ testedFtpW }));
+      rider.train(2);
+      expect(factorOf(rider)).toBe(factor);
+      expect(rider.news().filter(({ kind }) => kind === 'thresholds')).toHaveLength(factor === 1 ? 1 : 0);
+    },
+  );
+
+  test("a good workout in one zone doesn't release a raise that another zone holds back", () => {
+    const rider = aPlanRider();
+    rider.train(14, ({ zone }) => ({ score: 100, feel: zone === 'threshold' ? 5 : 3 }));
+    expect(rider.state.workouts).toContainEqual(
+      expect.objectContaining({ zone: 'sweet_spot', status: 'done' }),
+    );
+    expect([factorOf(rider), heldBecause(rider)]).toEqual([1, ['very_hard']]);
   });
 
   test("a rating of very hard takes back that day's raise, which a milder rating gives again", () => {
@@ -94,7 +147,7 @@ describe('the target factor', () => {
     expect([factorOf(rider), raises()]).toEqual([1.03, ['targets']]);
   });
 
-  test('one raise is all that follows a heart-rate test, or an FTP that rides have lowered', () => {
+  test('scores alone never take it past a heart-rate test, or an FTP that rides have lowered', () => {
     const byHeartRate = aPlanRider({ thresholds: { ftpW: null, thresholdHr: 160, maxHr: 185 } });
     byHeartRate.train(28, ({ family }) => (family === 'test' ? { testedHr: 160 } : {}));
     byHeartRate.train(14, PERFECT);
@@ -103,7 +156,7 @@ describe('the target factor', () => {
     const [before, after] = [lowered.state.thresholds, { ...lowered.state.thresholds, ftpW: 240 }];
     lowered.tell([{ kind: 'thresholds', before, after, source: 'rides' }], { thresholds: after });
     lowered.train(14, PERFECT);
-    expect([byHeartRate, lowered].map(factorOf)).toEqual([1.03, 1.03]);
+    expect([byHeartRate, lowered].map(factorOf)).toEqual([1, 1]);
   });
 
   test('it does not rise in the taper', () => {
