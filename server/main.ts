@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 
 import { version } from '@/package.json';
 
@@ -21,6 +22,12 @@ async function startApi(ctx: ServerContext): Promise<Stop> {
   };
 }
 
+/** Where it shares cores with an API, requests go first. Only root may raise a priority, so a lower one stays. */
+async function startBackgroundWorker(ctx: ServerContext): Promise<Stop> {
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+  return startWorker(ctx).stop;
+}
+
 /** The worker gets a process of its own, so that decoding rides never holds up a request or ends the API. */
 async function startBoth(ctx: ServerContext): Promise<Stop> {
   const stopApi = await startApi(ctx);
@@ -31,7 +38,7 @@ async function startBoth(ctx: ServerContext): Promise<Stop> {
 const ROLES = new Map<string | undefined, (ctx: ServerContext) => Promise<Stop>>([
   [undefined, startBoth],
   ['api', startApi],
-  ['worker', async (ctx) => startWorker(ctx).stop],
+  ['worker', startBackgroundWorker],
 ]);
 
 runUntilStopped(async () => {
