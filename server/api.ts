@@ -3,6 +3,7 @@ import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 
 import { LIMITS } from '@/contract/limits';
@@ -10,8 +11,8 @@ import { LIMITS } from '@/contract/limits';
 import type { ServerContext } from './context';
 import { handlers } from './handlers';
 import { ApiError } from './http/api-error';
-import { compileInputCheck } from './http/check-input';
 import { replyWithError } from './http/error-replies';
+import { jsonBodyParser } from './http/parse-body';
 import { registerRoutes } from './http/register-route';
 import { serveWebApp } from './http/web-app';
 import { registerSourceEndpoints } from './sources/endpoints';
@@ -46,7 +47,8 @@ export async function buildApi(ctx: ServerContext): Promise<FastifyInstance> {
     frameworkErrors: replyWithError,
   });
   app.decorateRequest('caller', null);
-  app.setValidatorCompiler(compileInputCheck);
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, jsonBodyParser(app));
+  app.setValidatorCompiler(validatorCompiler);
   // Replies are typed by the contract and checked against it in tests, not again on every call.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(replyWithError);

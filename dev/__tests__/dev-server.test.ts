@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { fastify } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { releases } from '@/server/db/schema/workers';
-import { compileInputCheck } from '@/server/http/check-input';
 import { replyWithError } from '@/server/http/error-replies';
 import { startTestServer } from '@/test/server/test-server';
 
@@ -13,7 +13,7 @@ import { refuseReleaseDatabase } from '../release-database';
 
 const PHONE = { remoteAddress: '192.0.2.7', headers: { host: '192.0.2.1:4000' } };
 
-const api = fastify().setErrorHandler(replyWithError).setValidatorCompiler(compileInputCheck);
+const api = fastify().setErrorHandler(replyWithError).setValidatorCompiler(validatorCompiler);
 registerDevRoutes(api, {
   ctx: { settings: { WEB_ORIGINS: ['http://localhost:8081'] }, clock: { now: () => new Date() } },
   mail: { mails: [] },
