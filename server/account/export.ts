@@ -1,11 +1,12 @@
 import { Readable } from 'node:stream';
-import { setImmediate as giveWay } from 'node:timers/promises';
 
 import { eq, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
 import type { ServerContext } from '../context';
 import { type Database, oncePerDatabase } from '../db/database';
+import { giveWay } from '../db/polls';
 import { rideCopies } from '../db/schema/rides';
 import { readLoads } from '../fitness/loads';
 import type { Download } from '../http/handler';
@@ -17,7 +18,7 @@ import { readAccount } from './read-account';
 
 /** The quickest. The usual level makes the file only a sixth smaller. */
 const PACKING_LEVEL = 1;
-const PACKED_AT_ONCE_CHARS = 250_000;
+const PACKED_AT_ONCE_BYTES = 250_000;
 const WORTH_PACKING_ROWS = 20;
 
 const storedSamples = oncePerDatabase((db) => {
@@ -33,16 +34,18 @@ async function* readSamplesFile(db: Database, id: string): AsyncGenerator<string
   for (const copy of await storedSamples(db).execute({ id })) yield* samplesFile(unpackSamples(copy));
 }
 
-/** Lets other requests in after each piece, and joins the pieces, since each hand-over to zlib's thread costs. */
-async function* givingWay(pieces: AsyncIterable<string>): AsyncGenerator<string> {
-  let text = '';
+/**
+ * Gives way after each piece, and joins the pieces, since each hand-over to zlib's thread costs. They wait as bytes:
+ * text that was built by appending is thousands of objects, which each garbage collection would copy.
+ */
+async function* givingWay({ pollDb }: ServerContext, pieces: AsyncIterable<string>): AsyncGenerator<Buffer> {
+  const held: Buffer[] = [];
   for await (const piece of pieces) {
-    text += await giveWay(piece);
-    if (text.length < PACKED_AT_ONCE_CHARS) continue;
-    yield text;
-    text = '';
+    held.push(Buffer.from(piece));
+    if (sumBy(held, ({ length }) => length) >= PACKED_AT_ONCE_BYTES) yield Buffer.concat(held.splice(0));
+    await giveWay(pollDb);
   }
-  yield text;
+  yield Buffer.concat(held);
 }
 
 /** Samples and long tables are read as the download reaches them. */
@@ -52,7 +55,7 @@ export async function exportAccount(ctx: ServerContext, riderId: string): Promis
   const body = zip.outputStream as Readable;
   function addFile(name: string, pieces: AsyncIterable<string>, compressionLevel = PACKING_LEVEL): void {
     zip.addReadStreamLazy(name, { compressionLevel }, (give) => {
-      const content = Readable.from(givingWay(pieces)).on('error', (error) => body.destroy(error));
+      const content = Readable.from(givingWay(ctx, pieces)).on('error', (error) => body.destroy(error));
       give(null, content);
     });
   }
@@ -73,7 +76,10 @@ export async function exportAccount(ctx: ServerContext, riderId: string): Promis
     .where(eq(rideCopies.userId, riderId));
 
   zip.addBuffer(Buffer.from(JSON.stringify(account, null, 2)), 'account.json');
-  for (const [name, read] of Object.entries(EXPORTED_TABLES)) addTable(name, await read(db, riderId));
+  for (const [name, read] of Object.entries(EXPORTED_TABLES)) {
+    await giveWay(ctx.pollDb);
+    addTable(name, await read(db, riderId));
+  }
   addTable('daily-load', { firstPage: loads });
   for (const { id } of copies) addFile(`samples/${id}.csv`, readSamplesFile(db, id));
   zip.end();

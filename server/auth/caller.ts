@@ -50,8 +50,7 @@ const sessionLookup = oncePerDatabase((db) => {
     .leftJoin(profiles, eq(profiles.userId, sessions.userId))
     .leftJoin(subscriptions, eq(subscriptions.userId, sessions.userId))
     .leftJoin(adaptations, eq(adaptations.userId, sessions.userId))
-    // The subquery hides the list's length, so that PostgreSQL plans this once and not on every call.
-    .where(sql`${sessions.tokenHash} = any((select ${sql.placeholder('hashes')}::text[])::text[])`)
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')}::text[])`)
     .prepare('session_lookup');
   return new DataLoader(
     async (hashes: readonly string[]) => {
@@ -69,7 +68,7 @@ export async function admitCaller(
 ): Promise<Caller | OnboardedCaller> {
   const token = /^bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
   if (!token) throw signedOut();
-  const session = await sessionLookup(ctx.db).load(hashSecret(token));
+  const session = await sessionLookup(ctx.pollDb).load(hashSecret(token));
   if (!session) throw await whySignedOut(ctx.db, token);
 
   const { id, deviceId, timeZone, revision, plannedOn, trialEndsAt } = session;

@@ -8,6 +8,7 @@ import { withCurrentStatuses } from '@/domain/planner/choices';
 import { replan, type Replanned } from '@/domain/planner/replan';
 import type { PlanState, PlanWorkout } from '@/domain/planner/state';
 
+import { giveWay } from '../db/polls';
 import type { ProfileRow } from '../db/schema/riders';
 import type { RiderScope } from '../riders/rider-scope';
 import { readEntries } from '../thresholds/entries';
@@ -60,14 +61,17 @@ export async function updatePlan(
   scope: RiderScope,
   abilityOf: (state: PlanState) => Promise<Ability>,
 ): Promise<PlanUpdate> {
-  const { today } = scope;
+  const { ctx, today } = scope;
   const causes = [...(await profileCauses(scope)), ...scope.causes.splice(0)];
   scope.profileBefore = scope.profile;
   const stored = await loadPlan(scope, causes);
   // Until the first plan is in force, facts are logged but no day is planned.
   const plan = stored.isInForce ? stored.state.plan : { ...stored.state.plan, end: plusDays(today, -1) };
   const noted = takeIn({ ...stored.state, plan }, causes);
-  const state = replan(noted, await abilityOf(withCurrentStatuses(noted)));
+  const ability = await abilityOf(withCurrentStatuses(noted));
+  await giveWay(ctx.pollDb);
+  const state = replan(noted, ability);
+  await giveWay(ctx.pollDb);
   await savePlan(scope, stored, state);
 
   const [before, after] = [stored.state, state].map(({ workouts }) =>

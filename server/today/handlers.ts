@@ -27,7 +27,7 @@ export const todayStatement = oncePerDatabase((db) => {
 
 export const todayHandlers: Handlers<typeof todayRoutes> = {
   async getToday({ ctx, rider: { id, today, subscription } }) {
-    const [parts] = await todayStatement(ctx.db).execute({ riderId: id, today });
+    const [parts] = await todayStatement(ctx.pollDb).execute({ riderId: id, today });
     const planned = finishPlanPart(parts, today);
     return {
       date: today,

@@ -67,14 +67,26 @@ test.each([
   });
 });
 
+test.each([
+  ['500 values', { list: range(499).map(() => []) }, false],
+  ['501 values', { list: range(500).map(() => []) }, true],
+  ['commas, brackets and quotes in a text', { text: '", [{\\'.repeat(1000) }, false],
+  ['a list after a text that ends in a backslash', { text: '\\', list: range(500) }, true],
+])('a body of %s is counted as JSON reads it', async (_, body, isTooMuch) => {
+  const { message } = (await server.stranger.send('signUp', { body })).json();
+  expect(message.includes('at most 500 fields')).toBe(isTooMuch);
+});
+
 test('while the database gives no answer, health and signed-in routes answer 503 in 5 s', async () => {
   const rider = await server.signUp();
-  const query = vi.spyOn(server.ctx.db.$client, 'query').mockReturnValue(new Promise(() => {}));
+  const queries = [server.ctx.db, server.ctx.pollDb].map(({ $client }) =>
+    vi.spyOn($client, 'query').mockReturnValue(new Promise(() => {})),
+  );
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   onTestFinished(() => void vi.useRealTimers().restoreAllMocks());
 
   const replies = Promise.all([server.stranger.send('getHealth'), rider.send('getAccount')]);
-  while (query.mock.calls.length < 2) await new Promise(setImmediate);
+  while (queries.some(({ mock }) => mock.calls.length === 0)) await new Promise(setImmediate);
   vi.advanceTimersByTime(5000);
   expect(await replies).toMatchObject([{ statusCode: 503 }, { statusCode: 503 }]);
 });
