@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
+import { encodeFitActivity } from '@/dev/rides/fit-activity';
 import { totalSec } from '@/domain/plan/intensity';
 import { prescribe } from '@/domain/plan/prescribe';
 import type { Recipe, Step, WorkoutFamily } from '@/domain/plan/workout';
@@ -147,3 +148,10 @@ export async function riderInTraining(server: TestServer, answers?: AnswerChange
 }
 
 export type TrainingRider = Awaited<ReturnType<typeof riderInTraining>>;
+
+/** Uploads one file, which must become a new ride, and gives that ride. */
+export async function added(rider: TrainingRider, ride: Recording | Buffer) {
+  const [file] = await rider.upload({ 'ride.fit': Buffer.isBuffer(ride) ? ride : encodeFitActivity(ride) });
+  if (file.outcome !== 'added') throw new Error(`The file's outcome was "${file.outcome}".`);
+  return rider.readRide(file.rideId!);
+}
