@@ -1,4 +1,4 @@
-import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { SOURCE_PROVIDERS } from '@/domain/ride/recording';
 import { connections } from '@/server/db/schema/sources';
@@ -157,6 +157,24 @@ it("removes the source's rides on unlinking when asked, and drops one that was o
   await rider.call('unlink', { params: { provider: 'strava' }, query: { rides: 'remove' } });
   await server.drain();
 
+  expect(await rider.rides()).toEqual([]);
+});
+
+it('ends a listing of history quietly when the rider unlinks during it', async () => {
+  const rider = await server.justLinked('strava');
+  rider.athlete.rides = [{ ...upload(THIS_MORNING), id: '1' }];
+  const source = server.ctx.sources.strava;
+  const { listRides } = source;
+  const listing = vi.spyOn(source, 'listRides').mockImplementationOnce(async (...given) => {
+    const listed = await listRides(...given);
+    await rider.call('unlink', { params: { provider: 'strava' }, query: {} });
+    return listed;
+  });
+  server.logs.length = 0;
+  await server.drain();
+
+  expect(listing).toHaveResolvedWith([expect.objectContaining({ externalId: '1' })]);
+  expect(JSON.stringify(server.logs)).not.toContain('A job failed');
   expect(await rider.rides()).toEqual([]);
 });
 

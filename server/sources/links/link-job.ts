@@ -43,7 +43,7 @@ async function waitsForRider({ ctx, source, connection }: Link, jobName: string)
   return isAway;
 }
 
-/** A rate limit postpones the job, lost access ends it, and an outage is left to the queue's retries. */
+/** A rate limit postpones the job, lost access or unlinking ends it, and an outage is left to the queue's retries. */
 export function linkJob<Payload extends LinkPayload>(
   kind: JobKind<Payload>,
   work: (link: Link, payload: Payload) => Promise<void>,
@@ -53,14 +53,16 @@ export function linkJob<Payload extends LinkPayload>(
     if (!link) return;
     if (await waitsForRider(link, kind.name)) link.api = () => Promise.reject(new RiderAway());
 
-    await work(link, payload).catch((error: unknown) => {
+    await work(link, payload).catch(async (error: unknown) => {
       if (error instanceof AccessLost) return askToReconnect(link, error);
       // A webhook may have queued it again in the meantime, with better news.
       if (error instanceof TryLater)
         return enqueue(ctx.db, { ...kind, keepsItsTime: true }, payload, error.waitSec);
       if (error instanceof RiderAway)
         return updateConnection(ctx.db, link.connection, { historyStatus: null });
-      throw error;
+      // Rows can't be added to a link that has gone. In an outage the check fails too, and must not hide the fault.
+      const links = await ctx.db.$count(connections, eq(connections.id, payload.connectionId)).catch(() => 1);
+      if (links > 0) throw error;
     });
   });
 }
