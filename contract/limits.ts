@@ -1,6 +1,6 @@
-const KB = 1024;
-const MB = 1024 * KB;
-const GB = 1024 * MB;
+export const KB = 1024;
+export const MB = 1024 * KB;
+export const GB = 1024 * MB;
 
 export const LIMITS = {
   jsonBodyBytes: 256 * KB,

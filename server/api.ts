@@ -6,7 +6,7 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 
-import { LIMITS } from '@/contract/limits';
+import { KB, LIMITS } from '@/contract/limits';
 
 import type { ServerContext } from './context';
 import { handlers } from './handlers';
@@ -78,7 +78,7 @@ export async function buildApi(ctx: ServerContext): Promise<FastifyInstance> {
   });
   await app.register(cookie);
   await app.register(multipart);
-  await app.register(compress, { encodings: ['gzip'], threshold: 8 * 1024, globalDecompression: false });
+  await app.register(compress, { encodings: ['gzip'], threshold: 8 * KB, globalDecompression: false });
   await serveWebApp(app, settings.WEB_DIR);
 
   registerRoutes(app, ctx, handlers);

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ERROR_STATUS, type ErrorReply } from '@/contract/errors';
+import { KB } from '@/contract/limits';
 
 import { isDatabaseOutage } from '../db/connection-fault';
 import { ApiError } from './api-error';
@@ -16,7 +17,7 @@ function refusalFor(error: FastifyError, request: FastifyRequest): ErrorReply | 
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return {
       code: 'too_large',
-      message: `A request can be at most ${request.routeOptions.bodyLimit / 1024} KB.`,
+      message: `A request can be at most ${request.routeOptions.bodyLimit / KB} KB.`,
     };
   }
   if (error.statusCode === 415)

@@ -1,11 +1,13 @@
 // The API and the workers may be on different machines, so an upload waits for them in PostgreSQL.
 import { and, desc, eq, lte, min, sql } from 'drizzle-orm';
 
+import { MB } from '@/contract/limits';
+
 import type { Database, Transaction } from '../db/database';
 import { importChunks, pendingFiles, rideImports } from '../db/schema/imports';
 import type { ImportRef } from './import-job';
 
-const CHUNK_BYTES = 2 ** 20;
+const CHUNK_BYTES = MB;
 
 export interface ChunkWriter {
   /** The address of the next byte. */

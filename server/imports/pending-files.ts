@@ -1,6 +1,8 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { sumBy, takeWhile } from 'es-toolkit';
 
+import { MB } from '@/contract/limits';
+
 import type { Database, Transaction } from '../db/database';
 import { insertRows } from '../db/insert-rows';
 import { type PendingFile, pendingFiles } from '../db/schema/imports';
@@ -13,7 +15,7 @@ export type FoundFile = Omit<
 
 const BATCH_FILES = 20;
 /** No file of this size can exhaust a worker's memory, whatever it holds. */
-export const SMALL_FILE_BYTES = 4 * 2 ** 20;
+export const SMALL_FILE_BYTES = 4 * MB;
 
 /** The files split `share` of the progress bar by size, so opening an archive never moves the bar back. */
 export async function addPendingFiles(

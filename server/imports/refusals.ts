@@ -1,7 +1,5 @@
-import { LIMITS } from '@/contract/limits';
+import { GB, LIMITS } from '@/contract/limits';
 import type { Refusal } from '@/domain/ride/refusal';
-
-const GB = 2 ** 30;
 
 export const IMPORT_REFUSALS = {
   tooLarge: { refusal: `An archive, or one upload of files, can be at most ${LIMITS.archiveBytes / GB} GB.` },

@@ -4,7 +4,7 @@ import type { MultipartFile } from '@fastify/multipart';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
-import { LIMITS } from '@/contract/limits';
+import { KB, LIMITS } from '@/contract/limits';
 import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 
 import type { ServerContext } from '../context';
@@ -20,7 +20,7 @@ import { refuseWhenFull, waitingRoom } from './quota';
 import { IMPORT_REFUSALS } from './refusals';
 
 /** Room for the form's own boundaries and headers around an archive of the largest size. */
-const FORM_BYTES = 64 * 1024;
+const FORM_BYTES = 64 * KB;
 const ZIP_MARK = 'PK';
 
 /** A ride file past its limit is stored no further. Its size gets it refused later, without sinking the rest. */

@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
+import { MB } from '@/contract/limits';
 import type { Refusal } from '@/domain/ride/refusal';
 
 import { chainedFiles, type FitMessage, messagesIn } from './fit-messages';
@@ -91,7 +92,7 @@ async function wholeFile(pieces: Pieces): Promise<Buffer | null> {
   let size = 0;
   for await (const piece of pieces) {
     size += piece.length;
-    if (size > FILE_LIMITS.fitMb * 2 ** 20) return null;
+    if (size > FILE_LIMITS.fitMb * MB) return null;
     held.push(piece);
   }
   return Buffer.concat(held);

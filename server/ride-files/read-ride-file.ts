@@ -1,6 +1,6 @@
 import { Mutex } from 'es-toolkit';
 
-import { LIMITS } from '@/contract/limits';
+import { LIMITS, MB } from '@/contract/limits';
 import type { Recording } from '@/domain/ride/recording';
 import { isRefusal, type Refusal } from '@/domain/ride/refusal';
 
@@ -16,7 +16,7 @@ import { readTcx } from './tcx';
 
 const XML_ROOT = /<(?:[\w.-]{1,50}:)?(gpx|TrainingCenterDatabase)[\s>]/i;
 /** Files larger than this take turns, so that a process holds the points of only one of them. */
-const LARGE_BYTES = 4 * 2 ** 20;
+const LARGE_BYTES = 4 * MB;
 const largeFileTurn = new Mutex();
 
 /** What an export's index says about one of its files. */

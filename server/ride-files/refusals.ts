@@ -1,4 +1,4 @@
-import { LIMITS } from '@/contract/limits';
+import { LIMITS, MB } from '@/contract/limits';
 import type { Refusal } from '@/domain/ride/refusal';
 
 /** These bound the memory that reading one file takes, and the time that storing its rides does. */
@@ -9,7 +9,7 @@ function atMost(count: number, what: string): Refusal {
 }
 
 export function largerThan(maxBytes: number): Refusal {
-  return { refusal: `A file can be at most ${maxBytes / 2 ** 20} MB unpacked.` };
+  return { refusal: `A file can be at most ${maxBytes / MB} MB unpacked.` };
 }
 
 export const REFUSALS = {
