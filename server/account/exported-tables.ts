@@ -54,7 +54,7 @@ export const EXPORTED_TABLES: Record<string, Reader> = {
   goals: rowsOf(goals, goals.active),
   events: rowsOf(events, events.date),
   plans: rowsOf(plans, plans.version),
-  workouts: rowsOf(workouts, workouts.date, ['noteTemplate', 'fingerprint']),
+  workouts: rowsOf(workouts, workouts.date, ['noteTemplate', 'fingerprint', 'earlierTargets']),
   'plan-changes': rowsOf(planChanges, planChanges.position, ['position']),
   'time-off': rowsOf(timeOff, timeOff.from),
   rides: rowsOf(rides, rides.startAt, ['isFresh', 'isAnnounced', 'feelActionIds']),

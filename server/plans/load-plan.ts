@@ -54,7 +54,12 @@ export interface StoredPlan {
   rows: { id: string; date: LocalDate; fingerprint: string }[];
 }
 
-export const workoutFields = omit(getTableColumns(workouts), ['userId', 'planId', 'fingerprint']);
+export const workoutFields = omit(getTableColumns(workouts), [
+  'userId',
+  'planId',
+  'fingerprint',
+  'earlierTargets',
+]);
 
 /** One prepared statement, since it runs for every change and at every rider's midnight. */
 const planStatement = oncePerConnection((db) => {

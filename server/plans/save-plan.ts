@@ -14,6 +14,7 @@ import { insertRows } from '../db/insert-rows';
 import { placeholdersFor } from '../db/placeholders';
 import { adaptations, planChanges, plans, retiredWorkouts, timeOff, workouts } from '../db/schema/plans';
 import type { RiderScope } from '../riders/rider-scope';
+import { keepEarlierTargets } from '../workouts/earlier-targets';
 import type { StoredPlan } from './load-plan';
 
 /** A device holds no workouts further ahead than this, so it can't act on them late. */
@@ -28,7 +29,7 @@ const upsertWorkouts = oncePerConnection((db) => {
     ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
   );
   const incoming = mapValues(
-    omit(getTableColumns(workouts), ['id', 'userId', 'planId']),
+    omit(getTableColumns(workouts), ['id', 'userId', 'planId', 'earlierTargets']),
     ({ name }) => sql`excluded.${sql.identifier(toSnakeCase(name))}`,
   );
   return db
@@ -152,6 +153,7 @@ export async function savePlan(scope: RiderScope, stored: StoredPlan, next: Plan
   const { tx, riderId } = scope;
   const { planId, state } = stored;
   await saveWorkouts(scope, stored, next.workouts);
+  await keepEarlierTargets(scope, state.workouts, next.workouts);
   await saveChanges(scope, state, next);
   if (stored.isInForce && !isEqual(next.plan, state.plan))
     await saveOutline(tx).execute({ ...next.plan, planId });

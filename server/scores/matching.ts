@@ -11,6 +11,7 @@ import { rideCopies, rides } from '../db/schema/rides';
 import { subquery } from '../db/subquery';
 import { rideEventId } from '../events/event-ride';
 import type { RiderScope } from '../riders/rider-scope';
+import { restoreTargets } from '../workouts/earlier-targets';
 import { readRidden } from './scoring';
 
 /** A ride can be linked by hand to a workout this many days away. */
@@ -41,6 +42,7 @@ const WORKOUT_FIELDS = pick(getTableColumns(workouts), [
   'family',
   'steps',
   'calibration',
+  'earlierTargets',
 ]);
 
 export function withinReachOf(dates: LocalDate[]): Span {
@@ -96,5 +98,6 @@ export async function matchRides(scope: RiderScope, dates: LocalDate[]): Promise
     changedDates.push(ride.localDate);
   }
   const regrouped = matches.filter(({ workout }) => changedWorkoutIds.has(workout.id));
+  for (const match of regrouped) await restoreTargets(scope, match.workout, match.rides[0].startAt);
   return [...changedDates, ...regrouped.map((match) => match.rides[0].localDate)];
 }

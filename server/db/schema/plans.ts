@@ -72,6 +72,26 @@ export const plans = pgTable(
   ],
 );
 
+/** What a new threshold can change in a workout. */
+export const TARGET_FIELDS = [
+  ...([
+    'title',
+    'recipe',
+    'structure',
+    'steps',
+    'calibration',
+    'intervals',
+    'plannedTss',
+    'plannedSec',
+  ] as const),
+  ...(['difficulty', 'level', 'noteTemplate', 'note', 'carbsG'] as const),
+];
+
+export interface EarlierTargets {
+  untilMs: number;
+  shown: Pick<PlanWorkout, (typeof TARGET_FIELDS)[number]>;
+}
+
 /** The rider's calendar, whichever version of the plan wrote each row. A replaced workout is deleted. */
 export const workouts = pgTable(
   'workouts',
@@ -113,6 +133,8 @@ export const workouts = pgTable(
     madeUpOn: date(),
     /** A hash of the rest, so that a replan can tell which rows to write without reading them. */
     fingerprint: text().notNull(),
+    /** What it was before each change of threshold on its own day, oldest first. */
+    earlierTargets: jsonb().$type<EarlierTargets[]>(),
   },
   (table) => [index().on(table.userId, table.date), index().on(table.planId)],
 );

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
 import { eq, sql } from 'drizzle-orm';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { startTestServer, type TestServer } from '@/test/server/test-server';
+import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { hourAt, rideAt, riderInTraining } from '@/test/server/training';
 
 import { rides } from '../../db/schema/rides';
@@ -15,6 +15,7 @@ beforeAll(async () => {
   server = await startTestServer();
   return server.close;
 });
+beforeEach(() => server.setNow(TEST_START));
 
 test('a score from before advice had a memory keeps its figures and words, and gains its coach', async () => {
   const rider = await riderInTraining(server, { personaId: 'polarized' });
@@ -38,6 +39,41 @@ test('a score from before advice had a memory keeps its figures and words, and g
 
   await db.execute(readFileSync('server/db/migrations/0001_name_the_coach_of_each_score.sql', 'utf8'));
   expect((await rider.readRide(id)).score).toEqual({ ...score, ...newer });
+});
+
+test.each([
+  ['before two changes', '05:00', 250],
+  ['between them', '09:00', 270],
+  ['after both', '14:00', 290],
+])('a ride that arrives late is held to the FTP of its start: %s that day', async (_, start, ftpW) => {
+  const rider = await server.onboard();
+  const params = (await rider.call('getPlan')).workouts.find(({ isKey, isTest }) => isKey && !isTest);
+  const shown = [];
+  for (const [time, value] of [
+    ['08:00', 270],
+    ['13:00', 290],
+  ]) {
+    server.setNow(`${params.date}T${time}Z`);
+    shown.push(await rider.call('getWorkout', { params }));
+    await rider.call('addThreshold', { body: { kind: 'ftp', value } });
+  }
+  const latest = await rider.call('getWorkout', { params });
+  const { intervals, note } = [...shown, latest].find(({ calibration }) => calibration.ftpW === ftpW);
+
+  server.setNow(`${params.date}T20:00Z`);
+  const efforts = intervals.map(({ sec, targetLowPct, targetHighPct }) => ({
+    sec,
+    power: Math.round((ftpW * (targetLowPct + targetHighPct)) / 200),
+  }));
+  const recording = rideAt(`${params.date}T${start}Z`, efforts);
+  await changeRider(server.ctx, rider.id, (scope) =>
+    storeRide(scope, { provider: 'garmin', externalId: 'late', recording }),
+  );
+  const done = await rider.call('getWorkout', { params });
+  expect(done).toMatchObject({ intervals, note, calibration: { ftpW }, ride: { score: 100 } });
+
+  await rider.call('deleteRide', { params: done.ride });
+  expect((await rider.call('getWorkout', { params })).intervals).toEqual(latest.intervals);
 });
 
 test('a heart-rate beginner who rides every workout far over its band has their targets cut', async () => {

@@ -1,0 +1,1 @@
+ALTER TABLE "workouts" ADD COLUMN "earlier_targets" jsonb;
