@@ -202,8 +202,7 @@ const LOAD_RULES = {
   load_after_illness(days, index) {
     const illness = illnessBefore(days, index);
     if (!illness || illness.length < AFTER_ILLNESS.lightFromDays) return false;
-    const kept = afterRest({ ctl: 1, atl: 1 }, illness.length).ctl;
-    const earlierLoad = (7 * days[index - illness.dayBack].ctl) / kept;
+    const earlierLoad = 7 * days[Math.max(0, index - illness.dayBack - illness.length)].ctl;
     const load = sumBy(lastDays(days, index, illness.dayBack), ({ tss }) => tss);
     return over(load, AFTER_ILLNESS.lightShare * earlierLoad, illness.dayBack);
   },
