@@ -9,17 +9,29 @@ export function toLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }
 
-/** `Date.parse` reads a LocalDate as UTC, where every day is equally long. This is its inverse, without the cost of `toISOString`. */
-function utcDateAt(ms: number): LocalDate {
-  const date = new Date(ms);
-  const [month, day] = [date.getUTCMonth() + 1, date.getUTCDate()];
-  if (Number.isNaN(day)) throw new RangeError('Invalid date');
-  const year = String(date.getUTCFullYear()).padStart(4, '0');
-  return `${year}-${month < 10 ? 0 : ''}${month}-${day < 10 ? 0 : ''}${day}`;
+const MOST_REMEMBERED = 5000;
+
+/** A replan converts the same few hundred dates thousands of times. */
+function remembered<Key, Value>(convert: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value !== undefined) return value;
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    known.set(key, (value = convert(key)));
+    return value;
+  };
 }
 
+/** Days since 1970. `Date.parse` reads a LocalDate as UTC, where every day is equally long. */
+const dayNumberOf = remembered((date: LocalDate) => Date.parse(date) / millisecondsInDay);
+const dateOf = remembered(
+  (day: number): LocalDate => new Date(day * millisecondsInDay).toISOString().split('T')[0],
+);
+
 export function localDateAt(instant: Date, timeZone: string): LocalDate {
-  return utcDateAt(instant.getTime() + tzOffset(timeZone, instant) * millisecondsInMinute);
+  const ms = instant.getTime() + tzOffset(timeZone, instant) * millisecondsInMinute;
+  return dateOf(Math.floor(ms / millisecondsInDay));
 }
 
 /** The instant at which `date` begins in `timeZone`. */
@@ -29,25 +41,22 @@ export function midnightOf(date: LocalDate, timeZone: string): Date {
 }
 
 export function plusDays(date: LocalDate, days: number): LocalDate {
-  return utcDateAt(Date.parse(date) + days * millisecondsInDay);
+  return dateOf(dayNumberOf(date) + days);
 }
 
 /** Positive when `to` is the later date. */
 export function daysBetween(from: LocalDate, to: LocalDate): number {
-  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+  return dayNumberOf(to) - dayNumberOf(from);
 }
 
 /** Both ends included; empty when `to` is before `from`. */
 export function datesThrough(from: LocalDate, to: LocalDate): LocalDate[] {
-  const ms = Date.parse(from);
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) =>
-    utcDateAt(ms + days * millisecondsInDay),
-  );
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => plusDays(from, days));
 }
 
 /** 0 is Sunday. */
 export function weekdayOf(date: LocalDate): number {
-  return new Date(date).getUTCDay();
+  return new Date(dayNumberOf(date) * millisecondsInDay).getUTCDay();
 }
 
 /** Training weeks run from Monday to Sunday. */
