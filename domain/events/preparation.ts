@@ -65,9 +65,9 @@ export interface Preparation {
   longerDays: LongerDay[];
 }
 
-function morningCtl({ projection }: Training, morning: LocalDate): number {
+function fitnessOn({ projection }: Training, morning: LocalDate): Fitness {
   const loads = projection.tss.slice(0, daysBetween(projection.date, morning));
-  return loads.reduce<Fitness>((before, tss) => loadAfter(before, morning, tss), projection).ctl;
+  return loads.reduce<Fitness>((before, tss) => loadAfter(before, morning, tss), projection);
 }
 
 function longestBefore({ outings }: Training, morning: LocalDate): number {
@@ -119,9 +119,11 @@ function bestDates(eventDate: LocalDate, training: Training): LocalDate[] {
 }
 
 /** Each is a safe step from the longest ride before it, so together they may still fall short of the need. */
-function longerDaysFor(eventDate: LocalDate, neededSec: number, training: Training): LongerDay[] {
+function longerDaysFor(eventDate: LocalDate, wantedSec: number, training: Training): LongerDay[] {
   const [best, second] = bestDates(eventDate, training);
   if (!best) return [];
+  const neededSec = Math.min(wantedSec, safeRideSec(training, best));
+  if (neededSec <= longestBefore(training, eventDate)) return [];
   const takesTwo = second && neededSec > STEP.easy * longestBefore(training, best);
   const dates = takesTwo ? [best, second].sort() : [best];
 
@@ -146,10 +148,14 @@ function longerDaysFor(eventDate: LocalDate, neededSec: number, training: Traini
   return isNew(last) && last.minutes * 60 > longestBefore(training, eventDate) ? days.filter(isNew) : [];
 }
 
-/** The ride that would take form from zero to its floor. The planner would cut a longer one back. */
-function safeRideSec({ lowestTsb, tssPerHour, today }: Training, ctl: number): number {
-  const perTss = loadAfter(NO_FITNESS, today, 1);
-  return (3600 * (ctl + lowestTsb / (perTss.ctl - perTss.atl))) / tssPerHour;
+/** The ride that would take form to its floor. The planner would cut a longer one back, but rests the rider for it. */
+function safeRideSec(training: Training, date: LocalDate): number {
+  const { ctl, atl } = fitnessOn(training, date);
+  const rested = loadAfter({ ctl, atl: Math.min(ctl, atl) }, date, 0);
+  const perTss = loadAfter(NO_FITNESS, date, 1);
+  return (
+    (3600 * (rested.ctl - rested.atl - training.lowestTsb)) / (perTss.atl - perTss.ctl) / training.tssPerHour
+  );
 }
 
 export function preparationFor(eventDate: LocalDate, expected: Expectation, training: Training): Preparation {
@@ -157,14 +163,13 @@ export function preparationFor(eventDate: LocalDate, expected: Expectation, trai
   const morning = isAfterPlan ? latestOf(plusDays(training.planEnd, 1), training.today) : eventDate;
   const longestRideSec = longestBefore(training, morning);
   const neededSec = Math.ceil(neededRideSec(expected.movingSec));
-  const ctl = morningCtl(training, morning);
-  const offeredSec = Math.min(neededSec, safeRideSec(training, ctl));
+  const { ctl } = fitnessOn(training, morning);
   return {
     longestRideSec,
     neededRideSec: neededSec,
     ctl,
     neededCtl: neededCtl(expected.tss),
     isAfterPlan,
-    longerDays: longestRideSec < offeredSec ? longerDaysFor(eventDate, offeredSec, training) : [],
+    longerDays: longestRideSec < neededSec ? longerDaysFor(eventDate, neededSec, training) : [],
   };
 }

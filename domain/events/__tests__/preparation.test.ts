@@ -117,3 +117,15 @@ describe('longer days', () => {
     expect(datesOf(prepare(240, { setDays: [{ date: '2027-06-05', minutes: 300 }] }))).toEqual([]);
   });
 });
+
+test('a rider who is fresh each Saturday is offered a longer day than one who is not', () => {
+  const ridden = (tssOn) => ({
+    ctl: 35,
+    atl: 35,
+    date: '2027-04-20',
+    tss: Array.from({ length: 69 }, tssOn),
+  });
+  const offered = (projection) => prepare(180, { projection, lowestTsb: -20, tssPerHour: 69 }).longerDays;
+  expect(offered(ridden(() => 35))).toEqual([]);
+  expect(offered(ridden((_, day) => (day % 7 === 4 ? 245 : 0))).at(-1).minutes).toBeGreaterThan(240);
+});
