@@ -1,7 +1,7 @@
 // What each goal rides in each phase.
 import type { Focus, Goal, RaceFormat } from '../rider';
 import type { Persona } from './personas';
-import type { WorkoutFamily } from './workout';
+import type { TrainingZone, WorkoutFamily } from './workout';
 
 /**
  * One list for each of a week's hard workouts, the most important first. Loading weeks go round each list in turn.
@@ -15,6 +15,8 @@ export interface GoalTable {
   build: Menu;
   /** Where it differs from the build. */
   peak?: Menu;
+  /** The zone that gets the week's longest hard day, where that isn't threshold. */
+  roomiest?: TrainingZone;
   /** What the long ride ends with. With `steady`, it is the week's most important workout. */
   lateEfforts?: 'steady' | 'attacks';
 }
@@ -36,18 +38,20 @@ const GOALS: Record<Focus | RaceFormat, GoalTable> = {
     name: 'Hill climb',
     base: [['hills'], ['climbing']],
     build: [['hill_repeats', 'climbing'], ['climbing', 'hill_repeats'], ['extra']],
-    peak: [['hill_repeats'], ['vo2_long', 'climbing'], ['steady']],
+    peak: [['hill_repeats', 'hill_repeats', 'vo2_long'], ['anaerobic', 'climbing'], ['steady']],
   },
   endurance: {
     name: 'Endurance',
     base: [['steady'], ['hills']],
     build: [['steady'], ['climbing', 'hills', 'over_unders', 'hills']],
+    roomiest: 'sweet_spot',
     lateEfforts: 'steady',
   },
   sprint: {
     name: 'Sprint',
     base: [['sprints'], ['staple']],
     build: [['sprints'], ['staple', 'sprints', 'anaerobic'], ['steady']],
+    roomiest: 'sprint',
   },
   criterium: {
     name: 'Criterium',

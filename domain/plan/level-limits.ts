@@ -16,67 +16,31 @@ export interface LevelLimits {
   doses: Record<TrainingZone, Dose>;
 }
 
+/** Each row runs from beginner, through intermediate and advanced, to competitive. */
+function limitsAt(column: number): LevelLimits {
+  const dose = (first: number[], most: number[]): Dose => [first[column], most[column]];
+  return {
+    ctlRisePerWeek: [3, 5, 6, 7][column],
+    lowestTsb: [-20, -25, -30, -35][column],
+    hardDaysPerWeek: [1, 2, 3, 3][column],
+    hoursPerWeek: [8, 12, 16, 20][column],
+    hardMinutesPerWeek: [25, 70, 100, 120][column],
+    doses: {
+      endurance: dose([90, 150, 180, 210], [300, 300, 360, 360]),
+      sweet_spot: dose([16, 30, 40, 60], [40, 60, 90, 120]),
+      threshold: dose([15, 24, 30, 40], [24, 40, 50, 64]),
+      vo2_max: dose([8, 12, 15, 18], [12, 18, 24, 30]),
+      anaerobic: dose([3, 5, 6, 8], [6, 10, 12, 15]),
+      sprint: dose([4, 4, 6, 6], [5, 8, 10, 12]),
+    },
+  };
+}
+
 export const LEVEL_LIMITS: Record<Level, LevelLimits> = {
-  beginner: {
-    ctlRisePerWeek: 3,
-    lowestTsb: -20,
-    hardDaysPerWeek: 1,
-    hoursPerWeek: 8,
-    hardMinutesPerWeek: 25,
-    doses: {
-      endurance: [90, 300],
-      sweet_spot: [16, 40],
-      threshold: [15, 24],
-      vo2_max: [8, 12],
-      anaerobic: [3, 6],
-      sprint: [4, 5],
-    },
-  },
-  intermediate: {
-    ctlRisePerWeek: 5,
-    lowestTsb: -25,
-    hardDaysPerWeek: 2,
-    hoursPerWeek: 12,
-    hardMinutesPerWeek: 70,
-    doses: {
-      endurance: [150, 300],
-      sweet_spot: [30, 60],
-      threshold: [24, 40],
-      vo2_max: [12, 18],
-      anaerobic: [5, 10],
-      sprint: [4, 8],
-    },
-  },
-  advanced: {
-    ctlRisePerWeek: 6,
-    lowestTsb: -30,
-    hardDaysPerWeek: 3,
-    hoursPerWeek: 16,
-    hardMinutesPerWeek: 100,
-    doses: {
-      endurance: [180, 360],
-      sweet_spot: [40, 90],
-      threshold: [30, 50],
-      vo2_max: [15, 24],
-      anaerobic: [6, 12],
-      sprint: [6, 10],
-    },
-  },
-  competitive: {
-    ctlRisePerWeek: 7,
-    lowestTsb: -35,
-    hardDaysPerWeek: 3,
-    hoursPerWeek: 20,
-    hardMinutesPerWeek: 120,
-    doses: {
-      endurance: [210, 360],
-      sweet_spot: [60, 120],
-      threshold: [40, 64],
-      vo2_max: [18, 30],
-      anaerobic: [8, 15],
-      sprint: [6, 12],
-    },
-  },
+  beginner: limitsAt(0),
+  intermediate: limitsAt(1),
+  advanced: limitsAt(2),
+  competitive: limitsAt(3),
 };
 
 /** How a first dose is split, and the rest between its efforts. */

@@ -4,15 +4,7 @@ import { clamp, sumBy } from 'es-toolkit';
 import type { LocalDate } from '../calendar';
 import { afterRest, type Fitness, loadAfter, NO_FITNESS } from '../load/fitness';
 import type { Level, TimeOffKind } from '../rider';
-import {
-  cappedHardSec,
-  effortOf,
-  isHard,
-  isHardDay,
-  secondsByEffort,
-  SPRINT_SEC,
-  totalSec,
-} from './intensity';
+import { cappedHardSec, effortOf, isHard, isHardDay, secondsByEffort, SPRINT_SEC } from './intensity';
 import { LEVEL_LIMITS, type LevelLimits } from './level-limits';
 import { INTERVAL_SEC, stepMidpoint, TARGET_PCT } from './targets';
 import type { PrescribedWorkout, Step } from './workout';
@@ -108,7 +100,7 @@ function isOutOfRange({ sec, lowPct, highPct }: Step): boolean {
 }
 
 function roleSec({ steps }: RuledWorkout, role: Step['role']): number {
-  return totalSec(steps.filter((step) => step.role === role));
+  return sumBy(steps, (step) => (step.role === role ? step.sec : 0));
 }
 
 const WORKOUT_RULES = {
@@ -243,7 +235,8 @@ export const checkWorkouts = checkOf<RuledDay>(
   Object.fromEntries(
     Object.entries(WORKOUT_RULES).map(([rule, judge]): [string, DayRule<RuledDay>] => [
       rule,
-      (days, index, limits) => days[index].workouts.map((each) => judge(each, limits)).find(Boolean) ?? false,
+      (days, index, limits) =>
+        days[index].workouts.reduce<Breach>((found, each) => found || judge(each, limits), false),
     ]),
   ),
 );

@@ -58,13 +58,8 @@ function noticeSilence(state: Replanning): Replanning {
       : noticeSilence(withCause(state, { kind: 'undo', changeId: last.id }));
   // The ride that ended the silence may be the first that the plan hears of it.
   const from = datesThrough(plusDays(today, -6), today).findLast(wasSilentOn);
-  if (
-    !from ||
-    from <= (last?.cause.to ?? '') ||
-    wasOffLately({ ...state, today: from }) ||
-    wasOffLately(state)
-  )
-    return state;
+  if (!from || from <= (last?.cause.to ?? '')) return state;
+  if (wasOffLately({ ...state, today: from }) || wasOffLately(state)) return state;
   return withCause(state, { kind: 'restart', from, to: plusDays(from, 6) });
 }
 

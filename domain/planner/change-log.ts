@@ -44,21 +44,14 @@ function datesOf(cause: Cause): LocalDate[] {
 
 /** The spans whose changes are named: the next 14 days, and those from the week that a cause is about. */
 export function spansAtStake(today: LocalDate, causes: Cause[]): [LocalDate, LocalDate][] {
-  const starts = [
-    today,
-    ...causes
-      .flatMap(datesOf)
-      .map(mondayOf)
-      .filter((monday) => monday > today),
-  ];
+  const mondays = causes.flatMap(datesOf).map(mondayOf);
+  const starts = [today, ...mondays.filter((monday) => monday > today)];
   return starts.map((start) => [start, plusDays(start, EFFECT_DAYS - 1)]);
 }
 
 function summariser(workouts: PlanWorkout[]): (date: LocalDate) => DaySummary | null {
-  const byDate = groupBy(
-    workouts.filter(({ isSkipped, status }) => !isSkipped || status === 'done'),
-    ({ date }) => date,
-  );
+  const standing = workouts.filter(({ isSkipped, status }) => !isSkipped || status === 'done');
+  const byDate = groupBy(standing, ({ date }) => date);
   return (date) => {
     const day = byDate[date]?.toSorted((a, b) => a.title.localeCompare(b.title));
     if (!day) return null;
@@ -72,11 +65,8 @@ function summariser(workouts: PlanWorkout[]): (date: LocalDate) => DaySummary | 
 }
 
 function effectsOf({ today, news, events, workouts: stored }: Replanning, workouts: PlanWorkout[]): Effect[] {
-  const spans = spansAtStake(
-    today,
-    news.map(({ cause }) => cause),
-  );
-  const dates = [...new Set(spans.flatMap((span) => datesThrough(...span)))].sort();
+  const causes = news.map(({ cause }) => cause);
+  const dates = [...new Set(spansAtStake(today, causes).flatMap((span) => datesThrough(...span)))].sort();
   const [before, after] = [stored, workouts].map(summariser);
   return dates
     .map((date) => ({ date, before: before(date), after: after(date), isOutdated: false }))
@@ -88,19 +78,11 @@ function effectsOf({ today, news, events, workouts: stored }: Replanning, workou
 }
 
 function missedCauses({ changes, today }: Replanning, { workouts, owed }: Result): Cause[] {
+  const isLogged = ({ id, date }: PlanWorkout): boolean =>
+    changes.some(({ cause }) => cause.kind === 'missed' && cause.workoutId === id && cause.date === date);
   return workouts
-    .filter(
-      ({ id, status, date }) =>
-        status === 'missed' &&
-        daysBetween(date, today) <= MAKE_UP_DAYS &&
-        owed.some((lost) => lost.id === id),
-    )
-    .filter(
-      ({ id, date }) =>
-        !changes.some(
-          ({ cause }) => cause.kind === 'missed' && cause.workoutId === id && cause.date === date,
-        ),
-    )
+    .filter(({ status, date }) => status === 'missed' && daysBetween(date, today) <= MAKE_UP_DAYS)
+    .filter((workout) => owed.some(({ id }) => id === workout.id) && !isLogged(workout))
     .map(({ id, title, date }) => ({ kind: 'missed', workoutId: id, title, date }));
 }
 
@@ -122,13 +104,8 @@ function replaces(later: Cause, cause: Cause): boolean {
       ? later.personaId !== cause.personaId
       : !isEqual(later.goal, cause.goal);
   if (later.kind === 'rating' && cause.kind === 'rating') return later.rideName === cause.rideName;
-  if ('timeOffId' in later && 'timeOffId' in cause)
-    return (
-      later.kind !== cause.kind &&
-      later.reason === cause.reason &&
-      later.from <= cause.to &&
-      cause.from <= later.to
-    );
+  if ('timeOffId' in later && 'timeOffId' in cause && later.kind !== cause.kind)
+    return later.reason === cause.reason && later.from <= cause.to && cause.from <= later.to;
   return (
     later.kind === cause.kind &&
     ['availability', 'profile', 'history', 'restart', 'new_day'].includes(cause.kind)
@@ -210,10 +187,8 @@ function standingOf(state: Replanning, { workouts, owed }: Result, change: Chang
 function newWarnings({ outlook }: Replanning, warnings: Violation[]): Violation[] {
   const isOld = ({ rule, to }: Violation): boolean =>
     !!outlook?.warnings.some((old) => old.rule === rule && old.to === to);
-  return uniqBy(
-    warnings.filter((warning) => !isOld(warning)),
-    ({ rule }) => rule,
-  ).slice(0, MOST_WARNINGS);
+  const fresh = warnings.filter((warning) => !isOld(warning));
+  return uniqBy(fresh, ({ rule }) => rule).slice(0, MOST_WARNINGS);
 }
 
 function isWorthAnEntry({ cause, effects }: Change): boolean {

@@ -11,7 +11,7 @@ import { type Persona, PERSONAS } from '../plan/personas';
 import type { LoadedDay, Violation } from '../plan/safety';
 import type { Phase } from '../plan/season';
 import { type Calibration, isLost, type Recipe, type WorkoutFamily } from '../plan/workout';
-import { RANGES, type SeasonEvent, timeOffOn } from '../rider';
+import { type DayAvailability, RANGES, type SeasonEvent, timeOffOn } from '../rider';
 import { workoutOf } from '../workouts/build';
 import { idOf } from '../workouts/library';
 import type { NotedWorkout } from '../workouts/notes';
@@ -37,6 +37,8 @@ export interface Slot {
 export interface Day extends LoadedDay {
   index: number;
   event: SeasonEvent | undefined;
+  /** What its weekday holds in the rider's usual week. */
+  usual: DayAvailability | undefined;
   /** The rider gave this very date its minutes. */
   isOneOff: boolean;
   /** Past, ridden, or the rider's own. */
@@ -99,6 +101,8 @@ export function project(days: Day[], [first, last]: [number, number]): void {
     ({ ctl: day.ctl, atl: day.atl } = loadAfter(days[index - 1], day.date, day.tss));
   }
 }
+
+export const hasGroupRide = ({ fixed }: Day): boolean => fixed.some(({ family }) => family === 'group_ride');
 
 export function weekOf({ days }: Planning, { index }: Day): Day[] {
   return days.slice(index - (index % 7), index - (index % 7) + 7);
@@ -180,7 +184,8 @@ export function layFacts(state: Replanning): Planning {
   }
 
   const days = datesThrough(lookBackFrom(today), plusDays(mondayOf(lastDate), 6)).map((date, index): Day => {
-    const given = setOn[date]?.cause ?? availability.find(({ weekday }) => weekday === (index + 1) % 7);
+    const usual = availability.find(({ weekday }) => weekday === (index + 1) % 7);
+    const given = setOn[date]?.cause ?? usual;
     const minutes = given?.minutes ?? 0;
     const event: SeasonEvent | undefined = eventOn[date];
     const absence = timeOffOn(timeOff, date)?.kind ?? null;
@@ -200,6 +205,7 @@ export function layFacts(state: Replanning): Planning {
       date,
       index,
       minutes,
+      usual,
       isOneOff: date in setOn,
       timeOff: absence,
       event,

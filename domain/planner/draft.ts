@@ -17,6 +17,8 @@ const TOLERANCE = { difficulty: 0.05, tss: 0.3 };
 export interface Draft {
   /** The first that fits a day is used. */
   days: DraftDay[];
+  /** Those of them that the rider last saw, while riding goes as planned. */
+  seen: DraftDay[];
   /** Today's, once it has begun. */
   locked: DraftDay[];
   /** Something has been learnt about the rider, so even the next days follow their levels upwards. */
@@ -33,6 +35,10 @@ export function draftedThrough(today: LocalDate): LocalDate {
 
 function slotKey({ slot, stage, ceiling, makesUp }: Day): string {
   return makesUp?.id ?? [slot?.family, slot?.minutes, slot?.mayBeHard, stage, ceiling].join(' ');
+}
+
+export function isFor({ date, slot }: DraftDay, day: Day): boolean {
+  return date === day.date && (slot === null || slot === slotKey(day));
 }
 
 function wentAsPlanned(state: Replanning, date: LocalDate): boolean {
@@ -72,7 +78,7 @@ export function readDraft(state: Replanning): Draft {
   const seen =
     startsAfresh || followsLevels ? [] : latest.filter(({ date }) => !rewrittenFrom || date < rewrittenFrom);
   const days = [...seen, ...state.plan.modelDraft, ...(startsAfresh ? [] : memory.draft)];
-  return { days, locked, followsLevels, keeps, startsAfresh };
+  return { days, seen, locked, followsLevels, keeps, startsAfresh };
 }
 
 /** What was written for this day's slot, the version that suits the rider's level first. */
@@ -81,13 +87,11 @@ export function draftedFor(
   draft: Draft,
   day: Day,
 ): { entry: DraftDay; suits: boolean } | undefined {
-  const isFor = ({ date, slot }: DraftDay): boolean =>
-    date === day.date && (slot === null || slot === slotKey(day));
-  const locked = draft.locked.find(isFor);
+  const locked = draft.locked.find((entry) => isFor(entry, day));
   day.isLocked = !!locked;
   if (locked) return { entry: locked, suits: true };
 
-  const entries = draft.days.filter(isFor);
+  const entries = draft.days.filter((entry) => isFor(entry, day));
   const suits = ({ asked }: DraftDay): boolean => {
     const change = asked && day.asked ? day.asked / asked - 1 : 0;
     const mayRise = draft.followsLevels || day.date > plusDays(state.today, CALM_DAYS);
@@ -100,12 +104,13 @@ export function draftedFor(
 export function writeDraft(
   { state, days, goalEvent }: Planning,
   { keeps, startsAfresh }: Draft,
+  unplaced: DraftDay[],
 ): Pick<Memory, 'draft' | 'kept' | 'shown' | 'statedSinceKept'> {
   const { memory, news, today } = state;
   // An event's last fortnight is sized as one, so it is written as one.
   const isEventNear = !!goalEvent && plusDays(goalEvent.date, -2 * TAPER_DAYS) <= draftedThrough(today);
   const through = isEventNear ? state.plan.end : draftedThrough(today);
-  const shown = days
+  const written = days
     .filter(({ slot, date }) => slot && date <= through)
     .map((day): DraftDay => ({
       date: day.date,
@@ -115,13 +120,14 @@ export function writeDraft(
       ...(modelNoteOf(day) && { note: modelNoteOf(day) }),
     }));
 
+  const shown = [...written, ...unplaced];
   const standing = startsAfresh
     ? []
     : memory.draft.filter(({ date, slot }) => date >= today && slot !== null);
   const writtenMondays = new Set(standing.map(({ date }) => mondayOf(date)));
   const stated = news.map(({ id, cause }) => (cause.kind === 'event' ? cause.eventId : id));
   return {
-    draft: [...standing, ...shown.filter(({ date }) => !writtenMondays.has(mondayOf(date)))],
+    draft: [...standing, ...written.filter(({ date }) => !writtenMondays.has(mondayOf(date)))],
     shown,
     kept: keeps ? shown : memory.kept,
     statedSinceKept: keeps ? [] : [...memory.statedSinceKept, ...stated],

@@ -27,10 +27,7 @@ function pastLoads(state: PlanState): { date: LocalDate; tss: number }[] {
       : [];
   });
   const loads = [...unmeasured, ...Array.from(state.ridden, ([date, { tss }]) => ({ date, tss }))];
-  return sortBy(
-    loads.filter(({ date, tss }) => tss > 0 && date < state.today),
-    ['date'],
-  );
+  return sortBy(loads, ['date']).filter(({ date, tss }) => tss > 0 && date < state.today);
 }
 
 /** Takes the fitness of the morning of `from` to this morning. Each load adds to it, and all of it fades alike. */
@@ -59,10 +56,8 @@ function historyStart(state: PlanState): LocalDate | null {
 }
 
 function measuredOn(state: PlanState, first: LocalDate, morning: LocalDate): Fitness {
-  return correctedFitness(
-    carried({ ...state, today: morning }, NO_FITNESS, first),
-    daysBetween(first, morning),
-  );
+  const fitness = carried({ ...state, today: morning }, NO_FITNESS, first);
+  return correctedFitness(fitness, daysBetween(first, morning));
 }
 
 export function measuredFitness(state: PlanState): Fitness | null {
@@ -75,15 +70,10 @@ export function measuredFitness(state: PlanState): Fitness | null {
  * Corrected anew each day, fitness would drift from its own projection, and keep moving workouts for no reason.
  */
 export function morningFitness(state: PlanState): Fitness & { knownFrom: LocalDate } {
-  const {
-    today,
-    plan: { assumed },
-  } = state;
+  const [today, { assumed }] = [state.today, state.plan];
   const first = historyStart(state);
   if (!first) return { ...carried(state, assumed, assumed.date), knownFrom: assumed.date };
   const from = earliestOf(today, latestOf(assumed.date, plusDays(first, DAYS_BEFORE_ADVICE)));
-  return {
-    ...carried(state, measuredOn(state, first, from), from),
-    knownFrom: plusDays(today, -DAYS_BEFORE_ADVICE),
-  };
+  const knownFrom = plusDays(today, -DAYS_BEFORE_ADVICE);
+  return { ...carried(state, measuredOn(state, first, from), from), knownFrom };
 }

@@ -1,18 +1,28 @@
 // Gives each free day a purpose. It reads only the rider's facts, never their figures, so riding doesn't reshuffle a week.
-import { chunk, combinations, maxBy, minBy, range, sortBy, sumBy } from 'es-toolkit';
+import { chunk, clamp, combinations, maxBy, minBy, range, sortBy, sumBy } from 'es-toolkit';
 
 import { plusDays } from '../calendar';
 import { isHardDay } from '../plan/intensity';
 import type { Persona } from '../plan/personas';
-import { FAMILY_ZONES, isLost, type WorkoutFamily } from '../plan/workout';
+import { illnessBefore } from '../plan/safety';
+import { loadBasisFor } from '../plan/targets';
+import { FAMILY_ZONES, isLost, type TrainingZone, type WorkoutFamily } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
 import { SHORTEST_LONG_RIDE_MINUTES } from '../workouts/refit';
-import type { Day, Planning, Slot } from './days';
+import { roundMinutes } from '../workouts/steps';
+import { type Day, hasGroupRide, type Planning, type Slot } from './days';
 import { suitsLateEfforts } from './long-ride';
-import { BASICS_DAYS, TAPER_DAYS } from './outline';
+import { BASICS_DAYS, LEAST_TAPER_SHARE, TAPER_DAYS } from './outline';
 
 const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 60, ampleHard: 120, shortestLong: 90 };
+const LAST_RIDE_MINUTES = { usual: 45, most: 120 };
+/** Who gets the longer day, after the goal's own choice. */
+const ZONES_BY_ROOM: TrainingZone[] = ['threshold', 'sweet_spot', 'anaerobic', 'vo2_max', 'sprint'];
+/** Beyond this, an easy ride can be too big for a hard day to follow it. */
+const BIG_RIDE_MINUTES = { power: 210, hr: 135 };
 const KEY_WORKOUTS = 2;
+/** How much a hard day is to be avoided, by the days since the long ride. */
+const NEAR_LONG_RIDE = [500, 60, 0, 0, 0, 0, 20];
 const DAYS_FOR_A_THIRD_HARD_DAY = 5;
 
 function easySlot({ days }: Planning, day: Day): Slot {
@@ -23,11 +33,9 @@ function easySlot({ days }: Planning, day: Day): Slot {
   return { family, purpose: family, minutes, isKey: false, mayBeHard: false };
 }
 
-/** A lost workout still holds its place in the week, until its make-up takes that over. */
-export function isMeantHard({ fixed }: Planning, day: Day | undefined): boolean {
-  if (!day) return false;
-  if (day.hasEvent || day.slot?.mayBeHard) return true;
-  if (day.fixed.length === 0) return false;
+/** For an event or a fixed workout. A lost one still holds its place in the week, until its make-up takes that over. */
+export function isFixedHard({ fixed }: Planning, day: Day | undefined): boolean {
+  if (!day || day.hasEvent || day.fixed.length === 0) return !!day?.hasEvent;
   const held = day.fixed.filter(({ id }) => fixed.every(({ makeUpFor }) => makeUpFor !== id));
   return (
     isHardDay(held) ||
@@ -35,25 +43,30 @@ export function isMeantHard({ fixed }: Planning, day: Day | undefined): boolean 
   );
 }
 
+export function isMeantHard(planning: Planning, day: Day | undefined): boolean {
+  return day?.slot?.mayBeHard || isFixedHard(planning, day);
+}
+
 function isOnMenu(purpose: WorkoutFamily | null): boolean {
   return purpose !== null && purpose !== 'openers' && isIntervalFamily(purpose);
 }
 
-export function hasHardNeighbour(planning: Planning, { index }: Day): boolean {
+function hasHardNeighbour(planning: Planning, { index }: Day): boolean {
   return isMeantHard(planning, planning.days[index - 1]) || isMeantHard(planning, planning.days[index + 1]);
 }
 
+/** A group ride from earlier in the plan's first week is taken as ridden. */
 export function hardDaysLeft(planning: Planning, week: Day[]): number {
-  return planning.limits.hardDaysPerWeek - week.filter((day) => isMeantHard(planning, day)).length;
+  const { limits, state } = planning;
+  const wasGroupDay = ({ date, usual }: Day): boolean => date < state.plan.start && !!usual?.isGroupRide;
+  return limits.hardDaysPerWeek - week.filter((day) => isMeantHard(planning, day) || wasGroupDay(day)).length;
 }
 
 /** A rider who is free every day rests on the shortest, and Monday wins a tie. */
-function keepDayOff({ state }: Planning, week: Day[]): void {
+function keepDayOff(week: Day[]): void {
   const shortest = (days: Day[]): Day | undefined =>
     minBy(days, ({ minutes, isOneOff }) => minutes + (isOneOff ? 1000 : 0));
-  const isGroupDay = ({ index }: Day): boolean =>
-    state.availability.some(({ weekday, isGroupRide }) => isGroupRide && weekday === (index + 1) % 7);
-  const usual = week.filter((day) => !day.isOneOff && !day.hasEvent && !isGroupDay(day));
+  const usual = week.filter((day) => !day.isOneOff && !day.hasEvent && !day.usual?.isGroupRide);
   const usualRest = week.every(({ minutes, hasEvent }) => minutes > 0 || hasEvent) && shortest(usual);
   if (usualRest) usualRest.freeMinutes = 0;
 
@@ -78,24 +91,23 @@ function familyOf({ picks }: Persona, entry: string): WorkoutFamily {
 type MenuEntry = Pick<Slot, 'purpose' | 'isKey'>;
 
 function menuOf(planning: Planning, { phase, turn }: Day): MenuEntry[] {
-  const { goal, persona, state } = planning;
+  const { goal, persona, state, weekMinutes, limits } = planning;
   const lists = phase === 'base' || phase === 'build' ? goal[phase] : (goal.peak ?? goal.build);
-  return lists
-    .slice(0, state.availability.length >= DAYS_FOR_A_THIRD_HARD_DAY ? undefined : KEY_WORKOUTS)
-    .map((list, place) => ({
-      purpose: familyOf(persona, list[turn % list.length]),
-      isKey: place < KEY_WORKOUTS,
-    }));
+  const affordsThird =
+    state.availability.length >= DAYS_FOR_A_THIRD_HARD_DAY &&
+    persona.mostHardShare * weekMinutes >= limits.hardMinutesPerWeek;
+  return lists.slice(0, affordsThird ? undefined : KEY_WORKOUTS).map((list, place) => ({
+    purpose: familyOf(persona, list[turn % list.length]),
+    isKey: place < KEY_WORKOUTS,
+  }));
 }
 
 function menuLeft(planning: Planning, week: Day[], day: Day): MenuEntry[] {
   const menu = menuOf(planning, day);
   for (const used of usedPurposes(planning, week).filter(isOnMenu)) {
     // With no match this drops the last, and least important.
-    menu.splice(
-      menu.findIndex(({ purpose }) => purpose === used),
-      1,
-    );
+    const place = menu.findIndex(({ purpose }) => purpose === used);
+    menu.splice(place, 1);
   }
   return menu.slice(0, Math.max(0, hardDaysLeft(planning, week)));
 }
@@ -107,80 +119,95 @@ function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefine
   const longest = maxBy(open.filter(suits).reverse(), ({ freeMinutes }) => freeMinutes);
   const least = planning.goal.lateEfforts === 'steady' ? SHORTEST_LONG_RIDE_MINUTES : MINUTES.shortestLong;
   // A longer group ride is the week's long ride already, and one that has had its day doesn't move to a shorter.
-  const { plan, today } = planning.state;
-  const pastMinutes = week
-    .filter(
-      (day) => day.date >= plan.start && day.date < today && suits(day) && !day.timeOff && !day.hasEvent,
-    )
-    .map(({ minutes }) => minutes);
-  const groupMinutes = week
-    .flatMap(({ fixed }) => fixed.filter(({ family }) => family === 'group_ride'))
-    .map(({ recipe }) => recipe.minutes);
-  const usualMinutes = planning.state.availability
-    .filter(({ isGroupRide }) => !isGroupRide)
-    .map(({ minutes }) => Math.min(minutes, MINUTES.shortestLong));
-  return longest && longest.freeMinutes >= Math.max(least, ...pastMinutes, ...groupMinutes, ...usualMinutes)
-    ? longest
-    : undefined;
+  const { plan, today, availability } = planning.state;
+  const hadItsDay = (day: Day): boolean =>
+    day.date >= plan.start && day.date < today && suits(day) && !day.timeOff && !day.hasEvent;
+  const rivals = [
+    ...week.filter(hadItsDay),
+    ...week.flatMap(({ fixed }) =>
+      fixed.flatMap(({ family, recipe }) => (family === 'group_ride' ? recipe : [])),
+    ),
+  ].map(({ minutes }) => minutes);
+  const usual = availability.map((day) =>
+    day.isGroupRide ? 0 : Math.min(day.minutes, MINUTES.shortestLong),
+  );
+  return longest && longest.freeMinutes >= Math.max(least, ...rivals, ...usual) ? longest : undefined;
 }
 
-/** Whether a group ride or an event follows with only one day between. */
-function isCloseBeforeOuting({ days }: Planning, { index }: Day): boolean {
-  const later = days.at(index + 2);
-  return !!later && (later.hasEvent || later.fixed.some(({ family }) => family === 'group_ride'));
+const roomOf = ({ freeMinutes, minutes }: Day): number => Math.min(freeMinutes || minutes, MINUTES.ampleHard);
+
+/** As many as fit with a day between them and away from the long ride, the roomiest first. A taper has one. */
+function bestHardDays(
+  planning: Planning,
+  suitable: Day[],
+  longDay: Day | undefined,
+  { most, hardAlready }: { most: number; hardAlready: number },
+): Day[] {
+  const daysAfterLong = ({ index }: Day): number => (longDay ? (index - longDay.index + 7) % 7 : Infinity);
+  const merit = (day: Day): number => {
+    const later = planning.days.at(day.index + 2);
+    const isNearOuting = later && (later.hasEvent || hasGroupRide(later));
+    const penalty = (NEAR_LONG_RIDE[daysAfterLong(day)] ?? 0) + (isNearOuting ? 15 : 0);
+    const room = 1.5 * Math.min(roomOf(day), MINUTES.roomyHard) + 0.2 * roomOf(day);
+    return 1000 + room - penalty - (day.index % 7) / 10;
+  };
+  // Sunday and Monday are neighbours too, since next week is likely to be the same.
+  const areApart = (days: Day[]): boolean =>
+    days.every(({ index }) => days.every((other) => (other.index - index + 7) % 7 !== 1));
+  const leavesLongRide = (days: Day[]): boolean =>
+    hardAlready + days.length <= KEY_WORKOUTS || days.every((day) => daysAfterLong(day) > 1);
+  const isInTaper = ({ stage, date }: Day): boolean => stage === 'taper' && date < planning.state.plan.end;
+  const suitsTaper = (days: Day[]): boolean =>
+    !days.some(isInTaper) ||
+    [...days, ...planning.days.slice(-21).filter((day) => isMeantHard(planning, day))].filter(isInTaper)
+      .length === 1;
+  const roomiestFirst = suitable.toSorted((a, b) => roomOf(b) - roomOf(a));
+  const options = range(most + 1)
+    .flatMap((count) => combinations(roomiestFirst, count))
+    .filter((days) => areApart(days) && leavesLongRide(days) && suitsTaper(days));
+  const bestOf = (all: Day[][]): Day[] => maxBy(all, (days) => sumBy(days, merit)) ?? [];
+  const keyDays = bestOf(options.filter(({ length }) => length <= KEY_WORKOUTS));
+  if (most <= KEY_WORKOUTS) return keyDays;
+  // A third never pushes a key workout onto a shorter day.
+  const keepsRoom = (days: Day[]): boolean =>
+    sumBy(days.slice(0, KEY_WORKOUTS), roomOf) >= sumBy(keyDays, roomOf);
+  return bestOf(options.filter(keepsRoom));
 }
 
-/** As many as fit with a day between them, on roomy days, and away from the long ride. A taper has one. */
 function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day | undefined): Day[] {
   const { state, goal } = planning;
   const isWholeWeek = week.every(({ date, timeOff }) => date >= state.plan.start && !timeOff);
   const mayTakeLongDay = goal.lateEfforts !== 'steady' && (isWholeWeek || state.availability.length === 1);
-  const longIndex =
-    (longDay ?? week.find(({ fixed }) => fixed.some(({ purpose }) => purpose === 'long_ride')))?.index ?? NaN;
-  // A hard Sunday would bar the Monday after it, and so hand itself on from week to week, always on tired legs.
-  const prefersMonday =
-    longIndex === week[5].index && state.availability.length < 7 && week[0].minutes >= MINUTES.roomyHard;
-  const suitable = week.filter(
+  const long = longDay ?? week.find(({ fixed }) => fixed.some(({ purpose }) => purpose === 'long_ride'));
+  // Where the long ride matters most, it isn't cut short for the sake of intervals on the next day.
+  const isBig =
+    long && goal.lateEfforts === 'steady' && long.minutes > BIG_RIDE_MINUTES[loadBasisFor(state.thresholds)];
+  const usual = week.filter(
+    (day) => day.minutes >= MINUTES.shortestHard && !(isBig && day === week[(long.index + 1) % 7]),
+  );
+  const suitable = usual.filter(
     (day) =>
-      !(day === week[6] && prefersMonday) &&
       day.freeMinutes >= MINUTES.shortestHard &&
       day.ceiling === 'none' &&
       day.stage !== 'recovery' &&
       (day !== longDay || (mayTakeLongDay && !day.isOneOff)) &&
       !hasHardNeighbour(planning, day),
   );
-  const daysAfterLong = ({ index }: Day): number => (index - longIndex + 7) % 7;
-  const merit = (day: Day): number => {
-    const penalty =
-      ({ 0: 500, 1: 60, 6: 20 }[daysAfterLong(day)] ?? 0) + (isCloseBeforeOuting(planning, day) ? 15 : 0);
-    const room =
-      1.5 * Math.min(day.freeMinutes, MINUTES.roomyHard) + 0.2 * Math.min(day.freeMinutes, MINUTES.ampleHard);
-    return 1000 + room - penalty - (day.index % 7) / 10;
-  };
-  // Sunday and Monday are neighbours too, since next week is likely to be the same.
-  const areApart = (days: Day[]): boolean =>
-    days.every(({ index }) => days.every((other) => (other.index - index + 7) % 7 !== 1));
   const hardAlready = week.filter((day) => isMeantHard(planning, day)).length;
-  const leavesLongRide = (days: Day[]): boolean =>
-    hardAlready + days.length <= KEY_WORKOUTS ||
-    days.every((day) => daysAfterLong(day) > 1 || Number.isNaN(longIndex));
-  const isInTaper = ({ stage, date }: Day): boolean => stage === 'taper' && date < state.plan.end;
-  const suitsTaper = (days: Day[]): boolean =>
-    !days.some(isInTaper) ||
-    [...days, ...planning.days.slice(-21).filter((day) => isMeantHard(planning, day))].filter(isInTaper)
-      .length === 1;
-  const options = range(most + 1).flatMap((count) => combinations(suitable, count));
-  return (
-    maxBy(
-      options.filter((days) => areApart(days) && leavesLongRide(days) && suitsTaper(days)),
-      (days) => sumBy(days, merit),
-    ) ?? []
-  );
+  // A hard Sunday would bar the Monday after it, and so hand itself on from week to week.
+  const [monday, sunday] = [week[0], week[6]];
+  const needsMonday =
+    suitable.includes(sunday) &&
+    !suitable.includes(monday) &&
+    state.availability.length < 7 &&
+    usual.includes(monday) &&
+    bestHardDays(planning, usual, long, { most: most + hardAlready, hardAlready: 0 }).includes(monday);
+  return bestHardDays(planning, needsMonday ? suitable.slice(0, -1) : suitable, long, { most, hardAlready });
 }
 
 function layOutWeek(planning: Planning, week: Day[]): void {
-  const { state, goal, persona } = planning;
-  keepDayOff(planning, week);
+  const { goal, persona } = planning;
+  keepDayOff(week);
   const open = week.filter(({ freeMinutes }) => freeMinutes > 0);
   if (open.length === 0) return;
   for (const day of open) day.slot = easySlot(planning, day);
@@ -188,18 +215,16 @@ function layOutWeek(planning: Planning, week: Day[]): void {
   const longDay = longDayOf(planning, week, open);
   const menu = menuLeft(planning, week, open[0]);
   const hardDays = hardDaysOf(planning, week, menu.length, longDay);
-  // Each zone keeps to its day from week to week, and the goal's own has the longest.
-  const zones = goal.build.flat().map((entry) => FAMILY_ZONES[familyOf(persona, entry)]);
-  const chosen = sortBy(menu.slice(0, hardDays.length), [
-    ({ purpose }) => [...zones, FAMILY_ZONES[purpose]].indexOf(FAMILY_ZONES[purpose]),
-  ]);
-  for (const [place, day] of sortBy(hardDays, [
-    ({ freeMinutes }) => -Math.min(freeMinutes, MINUTES.ampleHard),
-  ]).entries()) {
+  // Each zone keeps to its day through the plan, so that it never has to shrink into a shorter one.
+  const zones = [goal.roomiest, ...ZONES_BY_ROOM];
+  const rank = ({ purpose, isKey }: MenuEntry): number => (isKey ? zones.indexOf(FAMILY_ZONES[purpose]) : 99);
+  const chosen = sortBy(menu.slice(0, hardDays.length), [rank]);
+  for (const [place, day] of hardDays.entries()) {
     const isGentle = day.stage === 'basics' || day.stage === 'comeback';
-    const { purpose } = day.stage === 'taper' ? menuOf(planning, day)[0] : chosen[place];
-    const family = isGentle ? persona.picks.gentle : purpose;
-    day.slot = { ...chosen[place], family, minutes: day.freeMinutes, mayBeHard: true };
+    const { purpose, isKey } = chosen[place];
+    const meant = day.stage === 'taper' ? menuOf(planning, day)[0].purpose : purpose;
+    const family = isGentle ? persona.picks.gentle : meant;
+    day.slot = { family, purpose, minutes: day.freeMinutes, isKey, mayBeHard: true };
   }
 
   if (!longDay || hardDays.includes(longDay)) return;
@@ -207,7 +232,7 @@ function layOutWeek(planning: Planning, week: Day[]): void {
     family: 'long_ride',
     purpose: 'long_ride',
     minutes: longDay.freeMinutes,
-    isKey: state.plan.goal.kind === 'event' || goal.lateEfforts === 'steady',
+    isKey: !!goal.lateEfforts,
     mayBeHard:
       suitsLateEfforts(planning, longDay) &&
       hardDaysLeft(planning, week) > 0 &&
@@ -223,13 +248,28 @@ function placeOpeners({ days, state }: Planning): void {
     if (!event || event.priority === 'C') continue;
     const last = days
       .slice(Math.max(0, index - (event.priority === 'A' ? TAPER_DAYS : 3)), index)
-      .findLast(({ slot }) => slot);
-    if (last?.slot?.family === 'endurance' && !last.isAroundEvent && last.date >= from)
-      last.slot = { ...last.slot, family: 'openers', purpose: 'openers' };
+      .findLast(({ slot, isAroundEvent }) => slot && !isAroundEvent);
+    if (last?.slot?.family !== 'endurance' || last.date < from) continue;
+    const minutes = Math.min(last.slot.minutes, last.ceiling === 'easy' ? LAST_RIDE_MINUTES.usual : Infinity);
+    last.slot = { ...last.slot, family: 'openers', purpose: 'openers', minutes };
   }
+}
+
+/** Where most of the week's time lies in the easy days before the event, one of them keeps enough for a taper. */
+function fillTaper({ days, state, weekMinutes, limits }: Planning): void {
+  const taper = days.filter(({ stage, date }) => stage === 'taper' && date < state.plan.end);
+  const day = maxBy(taper.slice(-2), ({ minutes }) => minutes);
+  if (!day?.slot || day.isAroundEvent || illnessBefore(days, day.index)) return;
+  const others = sumBy(taper, ({ index, minutes, ceiling }) =>
+    index === day.index ? 0 : Math.min(minutes, ceiling === 'easy' ? LAST_RIDE_MINUTES.usual : Infinity),
+  );
+  const lacking = LEAST_TAPER_SHARE * Math.min(weekMinutes, 60 * limits.hoursPerWeek) - others;
+  const most = Math.min(day.freeMinutes, LAST_RIDE_MINUTES.most);
+  day.slot.minutes = clamp(roundMinutes(lacking, Math.ceil), day.slot.minutes, most);
 }
 
 export function layOutWeeks(planning: Planning): void {
   for (const week of chunk(planning.days, 7)) layOutWeek(planning, week);
   placeOpeners(planning);
+  fillTaper(planning);
 }

@@ -1,7 +1,7 @@
 // A missed or skipped key workout moves to the first day within a week that can safely take it.
 import { sortBy, uniq } from 'es-toolkit';
 
-import { daysBetween } from '../calendar';
+import { daysBetween, plusDays } from '../calendar';
 import { inForce, type OriginalWorkout } from '../plan/changes';
 import { isHardDay } from '../plan/intensity';
 import { findViolations, illnessBefore } from '../plan/safety';
@@ -11,7 +11,7 @@ import { leastMinutes, resized } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { unridden } from './choices';
 import { type Day, type Planning, project, setSession } from './days';
-import type { Draft } from './draft';
+import { type Draft, isFor } from './draft';
 import { makeSafe, spanOf } from './ease';
 import type { DraftDay } from './state';
 
@@ -40,16 +40,8 @@ function canTake({ days }: Planning, day: Day, lost: OriginalWorkout): boolean {
   const { slot, session, index } = day;
   const { family, minutes } = lost.recipe;
   const gap = daysBetween(lost.date, day.date);
-  if (
-    !slot ||
-    day.makesUp ||
-    isHardDay(day.fixed) ||
-    gap < 1 ||
-    gap > MAKE_UP_DAYS ||
-    day.ceiling !== 'none' ||
-    ['taper', 'comeback'].includes(day.stage)
-  )
-    return false;
+  if (!slot || day.makesUp || gap < 1 || gap > MAKE_UP_DAYS || isHardDay(day.fixed)) return false;
+  if (day.ceiling !== 'none' || day.stage === 'taper' || day.stage === 'comeback') return false;
   // Nothing is made up after an illness.
   if (illnessBefore(days, index) || illnessBefore(days, index - gap)) return false;
 
@@ -73,21 +65,15 @@ function versionsFor({ session, freeMinutes }: Day, recipe: Recipe, isSeen: bool
 
 /** Easy rides may give way to it, but no other key workout. */
 function tryOn(planning: Planning, window: Day[], day: Day, versions: Recipe[]): boolean {
-  const before = window.map(({ session, easedFor }) => ({
-    recipe: session?.recipe ?? null,
-    easedFor: [...easedFor],
-  }));
+  const before = window.map(({ session, easedFor }) => ({ session, easedFor: [...easedFor] }));
+  const easy = window.filter((each) => each !== day && !each.isLocked && !each.makesUp && !each.slot?.isKey);
   for (const recipe of versions) {
     setSession(planning, day, recipe);
-    makeSafe(
-      planning,
-      window,
-      window.filter((other) => other !== day && !other.isLocked && !other.makesUp && !other.slot?.isKey),
-    );
+    makeSafe(planning, window, easy);
     const violations = findViolations(planning.days, spanOf(window), planning.limits);
     if (!violations.some(({ from, to }) => from <= day.date && day.date <= to)) return true;
     for (const [place, other] of window.entries()) {
-      setSession(planning, other, before[place].recipe);
+      setSession(planning, other, before[place].session?.recipe ?? null);
       other.easedFor = [...before[place].easedFor];
     }
   }
@@ -95,25 +81,39 @@ function tryOn(planning: Planning, window: Day[], day: Day, versions: Recipe[]):
   return false;
 }
 
+function isPlaced({ fixed, days }: Planning, lost: OriginalWorkout): boolean {
+  return fixed.some(({ makeUpFor }) => makeUpFor === lost.id) || days.some(({ makesUp }) => makesUp === lost);
+}
+
+/** For the draft to remember. */
+export function unplacedMakeUps(planning: Planning, owed: OriginalWorkout[]): DraftDay[] {
+  return owed
+    .filter(
+      (lost) => daysBetween(lost.date, planning.state.today) <= MAKE_UP_DAYS && !isPlaced(planning, lost),
+    )
+    .map(({ id, date }) => ({ date: plusDays(date, MAKE_UP_DAYS), slot: id, recipe: null }));
+}
+
 export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWorkout[], draft: Draft): void {
   if (owed.length === 0) return;
-  const { days, fixed, state } = planning;
+  const { state } = planning;
   // One that the rider has seen has first pick and never comes sooner, and once its day has begun it stays.
   const seenOf = ({ id }: OriginalWorkout): DraftDay | undefined =>
     [...draft.locked, ...draft.days].find(({ slot, date }) => slot === id && date >= state.today);
   const recent = owed.filter(({ date }) => daysBetween(date, window[0].date) <= MAKE_UP_DAYS);
-  for (const lost of sortBy(recent, [(each) => !seenOf(each)])) {
-    if (fixed.some(({ makeUpFor }) => makeUpFor === lost.id) || days.some(({ makesUp }) => makesUp === lost))
-      continue;
+  for (const lost of sortBy(recent, [(each) => !seenOf(each)?.recipe])) {
+    if (isPlaced(planning, lost)) continue;
 
-    const seen = seenOf(lost);
+    // Where the rider has seen that no day would do, only a day that has changed since can take it.
+    const isRefused = seenOf(lost)?.recipe === null;
+    const seen = isRefused ? undefined : seenOf(lost);
     const recipe = seen?.recipe ?? lost.recipe;
     const hasBegun = !!seen && draft.locked.includes(seen);
     // A long ride gives up its day only if no other in the week will do.
-    const day = sortBy(window, [
-      ({ slot, date }) => slot?.family === 'long_ride' && date !== seen?.date,
-    ]).find((each) => {
+    const isLong = ({ slot, date }: Day): boolean => slot?.family === 'long_ride' && date !== seen?.date;
+    const day = sortBy(window, [isLong]).find((each) => {
       if (each.date < (seen?.date ?? '') || !canTake(planning, each, lost)) return false;
+      if (isRefused && draft.seen.some((entry) => isFor(entry, each))) return false;
       if (!hasBegun || each.date !== state.today)
         return !each.isLocked && tryOn(planning, window, each, versionsFor(each, recipe, !!seen));
       setSession(planning, each, recipe);

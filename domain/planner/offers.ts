@@ -27,12 +27,8 @@ function easierDay({ workouts, memory, today }: PlanState): Proposal | undefined
   const workout = workouts.find(
     ({ date, status, family }) => date === today && status === 'planned' && family !== 'recovery',
   );
-  if (
-    (legs !== 'tired' && legs !== 'sore') ||
-    !workout ||
-    workout.choices.some(({ kind }) => kind === 'ease')
-  )
-    return undefined;
+  if (legs !== 'tired' && legs !== 'sore') return undefined;
+  if (!workout || workout.choices.some(({ kind }) => kind === 'ease')) return undefined;
   const cause: Cause = { ...about(workout), kind: 'ease', legs };
   if (legs === 'sore') {
     const spin = `A recovery spin would replace ${workout.title}`;
@@ -100,18 +96,10 @@ function checkIn(state: PlanState): Proposal | undefined {
   const last = lastRiddenOn(state);
   const days = daysBetween(last, state.today);
   const hasMissed = state.workouts.some(({ status, date }) => status === 'missed' && date >= last);
-  if (
-    days < SILENT_DAYS ||
-    !hasMissed ||
-    wasOffLately(state) ||
-    (state.memory.answeredOn.check_in ?? '') > last
-  )
-    return undefined;
-  return {
-    kind: 'check_in',
-    title: 'Is everything all right?',
-    reason: `No ride has arrived for ${days} days.`,
-  };
+  const isAnswered = (state.memory.answeredOn.check_in ?? '') > last;
+  if (days < SILENT_DAYS || !hasMissed || wasOffLately(state) || isAnswered) return undefined;
+  const reason = `No ride has arrived for ${days} days.`;
+  return { kind: 'check_in', title: 'Is everything all right?', reason };
 }
 
 /** `hoursAdvice` is set where the rider's hours can't hold their fitness. */

@@ -1,7 +1,7 @@
 // The season's shape: its phases, which weeks load and which recover, and the days that must stay easy.
 import { chunk, maxBy } from 'es-toolkit';
 
-import { daysBetween, mondayOf, plusDays } from '../calendar';
+import { daysBetween, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { recoveryDays } from '../events/recovery';
 import { inForce } from '../plan/changes';
 import { AFTER_ILLNESS, easyDaysAfter, illnessBefore } from '../plan/safety';
@@ -10,6 +10,8 @@ import type { Day, Planning, Stage } from './days';
 import { timeOffOf } from './time-off';
 
 export const TAPER_DAYS = 7;
+/** The least of a full week's time that a taper keeps. */
+export const LEAST_TAPER_SHARE = 0.46;
 export const BASICS_DAYS = 14;
 /** A break this long is followed by a gentle week. */
 export const LONG_BREAK_DAYS = 14;
@@ -17,18 +19,15 @@ export const LONG_BREAK_DAYS = 14;
 const RESTFUL_BREAK_DAYS = 5;
 const MOST_LOADING_WEEKS = 3;
 const FROM_WEEK_MINUTES = { recoveryWeeks: 180, easing: 360 };
+/** Counted from the rider's first. A week too small to need recovery eases only then, for a test on fresh legs. */
+const TEST_WEEKS = { first: 4, every: 9 };
 const EASING_FROM_DAY_MINUTES = 120;
 /** The share of the plan at which each phase ends. */
 const PHASE_ENDS = { base: 0.4, build: 0.75 };
 const EASY_DAYS_BEFORE = { A: 2, B: 3, C: 1 };
 export const LOADING_STAGES: Stage[] = ['loading', 'basics'];
 
-function mark(
-  days: Day[],
-  from: number,
-  count: number,
-  change: Partial<Pick<Day, 'stage' | 'ceiling'>>,
-): void {
+function mark(days: Day[], from: number, count: number, change: Partial<Day>): void {
   for (const day of days.slice(Math.max(0, from), Math.max(0, from + count))) Object.assign(day, change);
 }
 
@@ -115,6 +114,20 @@ function blockLength(weeks: number): number {
   return Math.ceil((weeks - recoveryWeeks) / (recoveryWeeks + 1));
 }
 
+/** `run` loading weeks have gone before, and `weeksLeft` remain until a light one. */
+function isRecoveryDue(
+  { weekMinutes, state }: Planning,
+  monday: LocalDate,
+  run: number,
+  weeksLeft: number,
+): boolean {
+  if (weekMinutes >= FROM_WEEK_MINUTES.recoveryWeeks) return run >= blockLength(run + weeksLeft);
+  const week = daysBetween(mondayOf(state.memory.firstDay), monday) / 7;
+  return (
+    !state.thresholds.isByFeel && week % TEST_WEEKS.every === TEST_WEEKS.first && Math.min(run, weeksLeft) > 2
+  );
+}
+
 function phaseOf({ state: { plan } }: Planning, week: Day[]): Phase {
   if (isTaperWeek(week)) return 'taper';
   const share =
@@ -144,8 +157,7 @@ export function outlineSeason(planning: Planning): OutlineWeek[] {
     const begun = week[0].date < today && plan.outline.find((stored) => stored.monday === monday);
     const isDue = begun
       ? (begun.isDue ?? begun.isRecovery)
-      : planning.weekMinutes >= FROM_WEEK_MINUTES.recoveryWeeks &&
-        run >= blockLength(run + (nextLight < 0 ? weeks.length : nextLight) - place);
+      : isRecoveryDue(planning, monday, run, (nextLight < 0 ? weeks.length : nextLight) - place);
     let entry = outline.find((past) => past.monday === monday);
     if (!entry) {
       const phase = phaseOf(planning, week);

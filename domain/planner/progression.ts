@@ -1,20 +1,20 @@
 // Fills a slot with the workout that the rider is ready for, taking each one before it as completed.
-import { mapValues, sumBy } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 
 import type { Ability } from '../ability/ability';
 import { USUAL_STEP } from '../ability/outcome';
 import { daysBetween } from '../calendar';
-import { cappedHardSec } from '../plan/intensity';
 import { firstDifficulty } from '../plan/level-limits';
 import { FAMILY_ZONES, type Recipe, type TrainingZone } from '../plan/workout';
 import { EASY_VARIANTS, TEST_WITH_SPRINTS } from '../workouts/build';
 import { chooseSet, mostDifficulty } from '../workouts/choose-set';
-import { type IntervalFamily, isIntervalFamily } from '../workouts/interval-families';
+import { isIntervalFamily } from '../workouts/interval-families';
 import type { NotedWorkout } from '../workouts/notes';
 import { recoverySpin } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, type Slot, type Stage, weekOf } from './days';
-import { chooseLateEfforts, LIGHT_DAY_MINUTES, practisedFuel } from './long-ride';
+import { hardSecLeft } from './hard-time';
+import { chooseLateEfforts, LONG_RIDE_STEP, practisedFuel } from './long-ride';
 import { BASICS_DAYS } from './outline';
 
 export interface Progression {
@@ -34,20 +34,18 @@ export interface Progression {
 /** Of the rider's next difficulty. */
 const STAGE_SHARES: Record<Stage, number> = {
   loading: 1,
-  basics: 0.4,
+  basics: 0.25,
   comeback: 0.4,
   recovery: 1,
   easing: 0.75,
-  taper: 0.3,
+  taper: 0.4,
 };
-const MINUTES = { test: 75, openers: 45, anyEasyRide: 120, reachStep: 15 };
+const MINUTES = { test: 75, anyEasyRide: 120 };
 /** Of the long ride, for the week's other rides. */
 const SHORTER_RIDE_SHARE = 0.75;
 const RECENT_DAYS = 28;
-/** A warm-up's openers count towards the week's hard minutes. */
-const OPENERS_SEC = 90;
 /** The longest rides belong to the last ten weeks. */
-const LONGEST_RIDES = { fromDaysOut: 70, otherShare: 0.8 };
+const LONGEST_RIDES = { fromDaysOut: 70, extraMinutes: 60 };
 
 export function startingProgression(planning: Planning, { zones, bestPct }: Ability): Progression {
   const { state, limits, days, todayIndex } = planning;
@@ -81,7 +79,7 @@ export function advance(progression: Progression, { index, fixed, session }: Day
     if (family === 'test' || family === 'group_ride') continue;
     next[zone] = Math.max(next[zone], difficulty * USUAL_STEP);
     hardest[zone] = Math.max(hardest[zone], difficulty);
-    const grown = Math.max(recipe.minutes * USUAL_STEP, recipe.minutes + MINUTES.reachStep);
+    const grown = Math.max(recipe.minutes * USUAL_STEP, recipe.minutes + LONG_RIDE_STEP);
     progression.reachMinutes = Math.max(progression.reachMinutes, grown);
     progression.carbsG = recipe.carbsG ?? progression.carbsG;
     if (recipe.set) progression.recent = [...recentOn(progression, index), { index, recipe }];
@@ -109,14 +107,13 @@ export function askedOf(planning: Planning, day: Day, { next }: Progression): nu
     : share * Math.min(full, mostDifficulty({ family, minutes, limits: planning.limits }));
 }
 
-function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: Progression): number {
-  if (day.isOneOff) return slot.minutes;
-  const { fromDaysOut, otherShare } = LONGEST_RIDES;
+function minutesOf(planning: Planning, day: Day, { reachMinutes }: Progression): number {
+  const { slot } = day;
+  if (!slot || day.isOneOff) return slot?.minutes ?? 0;
+  const { fromDaysOut, extraMinutes } = LONGEST_RIDES;
   const daysOut = daysBetween(day.date, planning.state.plan.end);
-  const reach = Math.min(
-    reachMinutes,
-    (daysOut > fromDaysOut ? otherShare : 1) * planning.limits.doses.endurance[1],
-  );
+  const longestMinutes = planning.limits.doses.endurance[1] - (daysOut > fromDaysOut ? extraMinutes : 0);
+  const reach = Math.min(reachMinutes, longestMinutes);
   const week = weekOf(planning, day);
   const longest =
     week.find((other) => other.slot?.purpose === 'long_ride') ??
@@ -126,68 +123,27 @@ function minutesOf(planning: Planning, day: Day, slot: Slot, { reachMinutes }: P
   return Math.min(slot.minutes, roundMinutes(most));
 }
 
-/** The time at 95% or more that a slot's first dose takes. */
-function firstHardSec({ limits, persona, goal }: Planning, { slot }: Day): number {
-  if (slot?.family === 'long_ride')
-    return goal.lateEfforts && persona.lateEffortPct.light >= 95 ? 30 * LIGHT_DAY_MINUTES.steady : 0;
-  const zone = FAMILY_ZONES[slot?.family ?? 'endurance'];
-  return zone === 'endurance' || zone === 'sweet_spot' ? 0 : OPENERS_SEC + 60 * limits.doses[zone][0];
-}
-
-/** The time at 95% or more that a day may hold: its part of what the persona allows, and what the level's limit leaves. */
-function hardSecLeft(planning: Planning, day: Day, progression: Progression): number {
-  const { limits, persona } = planning;
-  const week = weekOf(planning, day);
-  const firstSec = (days: Day[]): number => sumBy(days, (each) => firstHardSec(planning, each));
-  const left =
-    60 * limits.hardMinutesPerWeek -
-    sumBy(week, (other) => (other === day ? 0 : sumBy(other.workouts, cappedHardSec)));
-  const allowed =
-    left - Math.min(firstSec(week.filter(({ index }) => index > day.index)), left / 2) - OPENERS_SEC;
-  if (persona.mostHardShare === 1) return allowed;
-
-  const own = week.flatMap(({ fixed }) => fixed);
-  const minutes =
-    sumBy(own, ({ recipe }) => recipe.minutes) +
-    sumBy(week, (each) => (each.slot ? minutesOf(planning, each, each.slot, progression) : 0));
-  const shared = 60 * persona.mostHardShare * minutes - sumBy(own, cappedHardSec);
-  return Math.min(allowed, (shared * firstSec([day])) / firstSec(week) - OPENERS_SEC);
-}
-
-export function intervalRecipe(
-  planning: Planning,
-  day: Day,
-  progression: Progression,
-  { family, minutes }: { family: IntervalFamily; minutes: number },
-): Recipe {
-  const chosen = chooseSet({
-    family,
-    minutes,
-    difficulty: askedOf(planning, day, progression) ?? (minutes > 30 ? 3 : 2),
-    hardestSoFar:
-      shareOf(planning, day) === 1 && family !== 'openers'
-        ? progression.hardest[FAMILY_ZONES[family]]
-        : undefined,
-    factor: planning.calibration.factor,
-    limits: planning.limits,
-    hardSec: family === 'openers' || family === 'tempo' ? undefined : hardSecLeft(planning, day, progression),
-    bestPct: progression.bestPct,
-    recent: recentOn(progression, day.index).map(({ recipe }) => recipe),
-  });
-  return chosen ?? { family: 'endurance', minutes };
-}
-
 /** As long as the day and the rider allow. The week is fitted to their fitness afterwards. */
 export function freshRecipe(planning: Planning, day: Day, slot: Slot, progression: Progression): Recipe {
   const { family } = slot;
-  const minutes = minutesOf(planning, day, slot, progression);
+  const minutes = minutesOf(planning, day, progression);
+  const hardSec = (): number => hardSecLeft(planning, day, (each) => minutesOf(planning, each, progression));
   if (family === 'recovery') return recoverySpin({ minutes });
-  if (family === 'openers')
-    return intervalRecipe(planning, day, progression, {
+  if (isIntervalFamily(family)) {
+    const isFull = shareOf(planning, day) === 1 && family !== 'openers';
+    const chosen = chooseSet({
       family,
-      minutes: day.ceiling === 'easy' ? Math.min(minutes, MINUTES.openers) : minutes,
+      minutes,
+      difficulty: day.asked ?? (minutes > 30 ? 3 : 2),
+      hardestSoFar: isFull ? progression.hardest[FAMILY_ZONES[family]] : 0,
+      factor: planning.calibration.factor,
+      limits: planning.limits,
+      hardSec: family === 'openers' || family === 'tempo' || family === 'sweet_spot' ? Infinity : hardSec(),
+      bestPct: progression.bestPct,
+      recent: recentOn(progression, day.index).map(({ recipe }) => recipe),
     });
-  if (isIntervalFamily(family)) return intervalRecipe(planning, day, progression, { family, minutes });
+    return chosen ?? { family: 'endurance', minutes };
+  }
   if (family === 'test') {
     const { goal } = planning.state.plan;
     const variant = goal.kind === 'focus' && goal.focus === 'sprint' ? TEST_WITH_SPRINTS : 0;
@@ -196,12 +152,6 @@ export function freshRecipe(planning: Planning, day: Day, slot: Slot, progressio
   const dayNumber = daysBetween(planning.state.memory.firstDay, day.date);
   const variant = Math.abs(family === 'long_ride' ? day.turn : dayNumber) % EASY_VARIANTS;
   if (family !== 'long_ride') return { family, minutes, variant };
-  const efforts = chooseLateEfforts(planning, day, minutes, hardSecLeft(planning, day, progression));
-  return {
-    family,
-    minutes,
-    variant,
-    ...efforts,
-    ...practisedFuel(planning, day, minutes, progression.carbsG),
-  };
+  const fuel = practisedFuel(planning, day, minutes, progression.carbsG);
+  return { family, minutes, variant, ...chooseLateEfforts(planning, day, minutes, hardSec()), ...fuel };
 }

@@ -1,6 +1,6 @@
 // The only way that the coach's workouts come to exist or change. The rider states facts, and this fills in the days
 // around them. Call `takeIn` first, since the rider model needs the factor that it settles.
-import { groupBy, pickBy } from 'es-toolkit';
+import { groupBy, pick, pickBy } from 'es-toolkit';
 
 import type { Ability } from '../ability/ability';
 import { daysBetween, type LocalDate } from '../calendar';
@@ -14,7 +14,7 @@ import { type Day, layFacts, type Planning, project, setSession } from './days';
 import { type Draft, draftedFor, readDraft, writeDraft } from './draft';
 import { makeSafe } from './ease';
 import { layOutWeeks } from './layout';
-import { owedWorkouts, placeMakeUps } from './make-ups';
+import { owedWorkouts, placeMakeUps, unplacedMakeUps } from './make-ups';
 import { proposals } from './offers';
 import { outlineSeason, TAPER_DAYS } from './outline';
 import { advance, askedOf, copyOf, freshRecipe, type Progression, startingProgression } from './progression';
@@ -60,9 +60,9 @@ export function replan(state: Replanning, ability: Ability): Replanned {
   const { days, todayIndex, limits } = planning;
   const outline = outlineSeason(planning);
   layOutWeeks(planning);
-  placeTests(planning);
-
   const draft = readDraft(state);
+  placeTests(planning, draft);
+
   const owed = owedWorkouts(planning);
   const first = startingProgression(planning, ability);
   const progression = copyOf(first);
@@ -80,11 +80,8 @@ export function replan(state: Replanning, ability: Ability): Replanned {
     }
     fitVolume(planning, window);
     placeMakeUps(planning, window, owed, draft);
-    makeSafe(
-      planning,
-      window,
-      window.filter(({ isLocked, makesUp }) => !isLocked && !makesUp),
-    );
+    const editable = window.filter(({ isLocked, makesUp }) => !isLocked && !makesUp);
+    makeSafe(planning, window, editable);
     // Easing the key workouts may have made room.
     placeMakeUps(planning, window, owed, draft);
     for (const day of window) {
@@ -95,21 +92,12 @@ export function replan(state: Replanning, ability: Ability): Replanned {
 
   const span: [number, number] = [todayIndex, days.length - 1];
   project(days, span);
-  const ownDates = days
-    .filter(({ fixed }) => fixed.some(({ status }) => status === 'planned'))
-    .map(({ date }) => date);
-  const warnings =
-    ownDates.length === 0
-      ? []
-      : findViolations(days, span, limits).filter(({ from, to }) =>
-          ownDates.some((date) => from <= date && date <= to),
-        );
+  const own = days.filter(({ fixed }) => fixed.some(({ status }) => status === 'planned'));
+  const isRiders = ({ from, to }: Violation): boolean => own.some(({ date }) => from <= date && date <= to);
+  const warnings = own.length === 0 ? [] : findViolations(days, span, limits).filter(isRiders);
   const workouts = annotate(planning);
-  const eased = new Map(
-    days
-      .filter(({ drafted, easedFor }) => drafted && easedFor.length > 0)
-      .map(({ date, easedFor }) => [date, easedFor]),
-  );
+  const easedDays = days.filter(({ drafted, easedFor }) => drafted && easedFor.length > 0);
+  const eased = new Map(easedDays.map(({ date, easedFor }) => [date, easedFor]));
   const { news, ...unchanged } = state;
   const next: PlanState = {
     ...unchanged,
@@ -118,7 +106,7 @@ export function replan(state: Replanning, ability: Ability): Replanned {
     changes: logChanges(state, { workouts, owed, warnings, isForSafety: eased.size > 0 }),
     memory: {
       ...memory,
-      ...writeDraft(planning, draft),
+      ...writeDraft(planning, draft, unplacedMakeUps(planning, owed)),
       plannedOn: today,
       legs: pickBy(memory.legs, (_, date) => daysBetween(date, today) < 7) as typeof memory.legs,
     },
@@ -134,11 +122,7 @@ export function replan(state: Replanning, ability: Ability): Replanned {
       next: first.next,
       warnings,
       tradeOffs: tradeOffsOf(planning),
-      offers: proposals(next, hoursAdvice(planning)).map(({ kind, title, reason }) => ({
-        kind,
-        title,
-        reason,
-      })),
+      offers: proposals(next, hoursAdvice(planning)).map((offer) => pick(offer, ['kind', 'title', 'reason'])),
     },
     eased,
   };

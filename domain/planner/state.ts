@@ -65,7 +65,7 @@ export interface DraftDay {
   date: LocalDate;
   /** Null fits whatever slot the day has. */
   slot: string | null;
-  /** Null where safety left the day empty. */
+  /** Null where safety left the day empty, or where no day up to `date` could take the make-up that `slot` names. */
   recipe: Recipe | null;
   /** The difficulty that the rider's level called for. */
   asked?: number;

@@ -1,21 +1,23 @@
 // An untested threshold is tested by the fifth week, and then every six to ten, in a recovery week where there is one.
-import { chunk, minBy, sortBy } from 'es-toolkit';
+import { intersection, maxBy, minBy, sumBy } from 'es-toolkit';
 
-import { daysBetween, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
+import { daysBetween, latestOf, type LocalDate, plusDays } from '../calendar';
 import { inForce } from '../plan/changes';
-import { isIntervalFamily } from '../workouts/interval-families';
 import { SHORTEST_TEST_MINUTES } from '../workouts/refit';
-import type { Day, Planning } from './days';
-import { hardDaysLeft, hasHardNeighbour, isMeantHard } from './layout';
+import { type Day, type Planning, type Slot, weekOf } from './days';
+import { CALM_DAYS, type Draft } from './draft';
+import { hardDaysLeft, isFixedHard, isMeantHard } from './layout';
 import { TAPER_DAYS } from './outline';
 
-const DAYS_APART = { fewest: 42, most: 70 };
-const FIRST_TEST = { notBeforeDays: 7, byWeek: 5 };
+/** The first and last day for a test, counted from the rider's first day or from the test before. */
+const DUE_DAYS = { first: [7, 34], later: [42, 70] };
 /** A test that is brought forward leaves the coming week alone. */
-const NOTICE_DAYS = 8;
+const NOTICE_DAYS = CALM_DAYS + 1;
 const FULL_TEST_MINUTES = 40;
 /** Where a test can only follow the long ride, that ride gives way. */
 const EVE_MINUTES = 60;
+const TEST = { family: 'test', isKey: true, mayBeHard: true } as const;
+const EASY = { family: 'endurance', isKey: false, mayBeHard: false } as const;
 
 /** An FTP that the rider accepted from their rides counts as a test. */
 function lastTestedOn({ state, fixed }: Planning): LocalDate | null {
@@ -26,72 +28,96 @@ function lastTestedOn({ state, fixed }: Planning): LocalDate | null {
 }
 
 /** In a loading week it takes a hard workout's place. In a recovery week it is the one hard day. */
-function canHoldTest(planning: Planning, week: Day[], day: Day): boolean {
-  const { slot, stage, ceiling, date } = day;
+function canHoldTest(planning: Planning, day: Day): boolean {
+  const { slot, stage, ceiling, date, index } = day;
   const { end, goal } = planning.state.plan;
   if (!slot || slot.minutes < SHORTEST_TEST_MINUTES || ceiling !== 'none') return false;
   if (goal.kind === 'event' && daysBetween(date, end) <= TAPER_DAYS) return false;
-  if (stage === 'recovery') return hardDaysLeft(planning, week) > 0 && !hasHardNeighbour(planning, day);
+  // The coach's intervals on the day after can give way.
+  if (stage === 'recovery')
+    return (
+      hardDaysLeft(planning, weekOf(planning, day)) > 0 &&
+      !isMeantHard(planning, planning.days[index - 1]) &&
+      !isFixedHard(planning, planning.days[index + 1])
+    );
   return (stage === 'loading' || stage === 'easing') && slot.mayBeHard;
 }
 
-/** A day that is rested, long enough for the full test, clear of races, and not the week's long ride. */
+/** A day that is rested, long enough for the full test, clear of races, and not the longest that could hold it. */
 function merit(planning: Planning, week: Day[], day: Day): number {
   const { index, slot, minutes, stage } = day;
+  const eve = planning.days[index - 1];
   const isTiring = (other: Day): boolean => isMeantHard(planning, other) || other.minutes >= 150;
-  const isLongest =
-    stage === 'recovery'
-      ? week.every((other) => other === day || other.minutes < minutes)
-      : !isIntervalFamily(slot?.family ?? 'long_ride');
+  const rivals = stage === 'recovery' ? week : week.filter((other) => isMeantHard(planning, other));
+  const isLongest = rivals.every((other) => other === day || other.minutes < minutes);
   return (
     (minutes >= FULL_TEST_MINUTES ? 100 : 0) -
     (isMeantHard(planning, planning.days[index - 2]) ? 200 : 0) -
     (planning.days.at(index + 2)?.hasEvent ? 120 : 0) -
     (planning.days.slice(index, index + 4).some(({ hasEvent }) => hasEvent) ? 80 : 0) -
-    (planning.days[index - 1].slot?.purpose === 'long_ride' ? 200 : 0) -
-    (isLongest ? 50 : 0) -
-    (isTiring(planning.days[index - 1]) ? 20 : 0) +
+    (eve.slot?.purpose === 'long_ride' ? (eve.slot.isKey ? 400 : 200) : 0) -
+    (isMeantHard(planning, planning.days[index + 1]) ? 300 : 0) -
+    (slot?.family === 'long_ride' ? 300 : isLongest ? 50 : 0) -
+    (isTiring(eve) ? 20 : 0) +
     (index % 7)
   );
 }
 
-export function placeTests(planning: Planning): void {
+/** The rides on either side give way to it. */
+function holdTest({ days }: Planning, day: Day, slot: Slot): void {
+  const [eve, next] = [days[day.index - 1], days.at(day.index + 1)];
+  day.slot = { ...slot, ...TEST };
+  if (eve.slot?.family === 'long_ride') eve.slot = { ...eve.slot, ...EASY, minutes: EVE_MINUTES };
+  if (next?.slot?.family === 'long_ride') next.slot.mayBeHard = false;
+  if (next?.slot?.mayBeHard) next.slot = { ...next.slot, ...EASY };
+}
+
+/** The best day of the first recovery week that comes in time, or else of the last loading week. */
+function dueDay(planning: Planning, open: Day[], since: LocalDate | null): Day | undefined {
+  const { memory, plan, changes, availability } = planning.state;
+  const [from, by] = DUE_DAYS[since ? 'later' : 'first'].map((days) =>
+    plusDays(since ?? memory.firstDay, days),
+  );
+  const inTime = open.filter(({ date }) => date >= from && date <= by);
+  const isNeeded = !since || by < plusDays(plan.end, -TAPER_DAYS);
+  const bestNear = (days: Day[], day = days.at(0)): Day[] => {
+    const week = day ? weekOf(planning, day) : [];
+    const best = maxBy(intersection(week, days), (each) => merit(planning, week, each));
+    return best ? [best] : [];
+  };
+
+  // Where group rides are most of the riding, a test would leave no recovery in a recovery week.
+  const groupMinutes = sumBy(availability, ({ minutes, isGroupRide }) => (isGroupRide ? minutes : 0));
+  const resting =
+    groupMinutes <= planning.weekMinutes / 2 && inTime.find(({ stage }) => stage === 'recovery');
+  const usual = resting || (isNeeded && inTime.findLast(({ stage }) => stage === 'loading'));
+  const held = inForce(changes, 'raise_held').find(
+    ({ cause, madeOn }) => cause.because === 'untested' && (!since || madeOn > plusDays(since, NOTICE_DAYS)),
+  );
+  const firstFrom = (first: LocalDate): Day[] => bestNear(open.filter(({ date }) => date >= first));
+  const due = usual ? bestNear(inTime, usual) : isNeeded ? firstFrom(from) : [];
+  const early = held ? firstFrom(plusDays(held.madeOn, NOTICE_DAYS)) : [];
+  return minBy([...due, ...early], ({ index }) => index);
+}
+
+export function placeTests(planning: Planning, { seen }: Draft): void {
   const { state, days } = planning;
   if (state.thresholds.isByFeel) return;
-  const { firstDay } = state.memory;
-  const rankedWeeks = chunk(days, 7).map((week) => {
-    const suitable = week.filter((day) => canHoldTest(planning, week, day));
-    return sortBy(suitable, [(day) => -merit(planning, week, day)]);
-  });
-  const bestDaysFrom = (first: LocalDate): Day[] =>
-    rankedWeeks.flatMap((week) => week.find(({ date }) => date >= first) ?? []);
-  const heldOn = inForce(state.changes, 'raise_held')
-    .filter(({ cause }) => cause.because === 'untested')
-    .map(({ madeOn }) => madeOn);
+  const suitable = days.filter((day) => canHoldTest(planning, day));
+  // In the week that the rider has seen, a test keeps its day while it can, and none comes unannounced.
+  const calmEnd = plusDays(state.today, CALM_DAYS);
+  const announced = seen.find(
+    ({ slot, date }) => slot?.startsWith('test ') && date >= state.today && date <= calmEnd,
+  );
+  const kept = suitable.find(({ date }) => date === announced?.date);
+  const isClosed = seen.length > 0 && announced?.recipe?.family !== 'test';
+  const open = isClosed ? suitable.filter(({ date }) => date > calmEnd) : suitable;
 
-  for (let last = lastTestedOn(planning); ;) {
-    const since = last;
-    const wanted = heldOn.find((date) => !since || date > plusDays(since, NOTICE_DAYS));
-    const from = since ? plusDays(since, DAYS_APART.fewest) : plusDays(firstDay, FIRST_TEST.notBeforeDays);
-    const by = since
-      ? plusDays(since, DAYS_APART.most)
-      : plusDays(mondayOf(firstDay), 7 * FIRST_TEST.byWeek - 1);
-    const candidates = bestDaysFrom(from);
-    const inTime = candidates.filter(({ date }) => date <= by);
-    const isNeeded = !since || by < plusDays(state.plan.end, -TAPER_DAYS);
-    const usual =
-      inTime.find(({ stage }) => stage === 'recovery') ??
-      (isNeeded ? (inTime.findLast(({ stage }) => stage === 'loading') ?? candidates.at(0)) : undefined);
-    const early = wanted && bestDaysFrom(plusDays(wanted, NOTICE_DAYS)).at(0);
-    const day = minBy(
-      [usual, early].flatMap((each) => each || []),
-      ({ index }) => index,
-    );
+  for (let since = lastTestedOn(planning); ;) {
+    const isKept = kept && (!since || kept.date > plusDays(since, NOTICE_DAYS));
+    const day: Day | undefined = isKept ? kept : dueDay(planning, open, since);
     if (!day?.slot) return;
-    day.slot = { ...day.slot, family: 'test', isKey: true, mayBeHard: true };
-    const eve = days[day.index - 1];
-    if (eve.slot?.family === 'long_ride')
-      eve.slot = { ...eve.slot, family: 'endurance', minutes: EVE_MINUTES, isKey: false };
-    last = day.date;
+    holdTest(planning, day, day.slot);
+    since = day.date;
   }
 }

@@ -1,21 +1,22 @@
 // How much a stretch of days should hold. These are the coach's aims: the safety rules are checked afterwards.
-import { chunk, groupBy, mean, sumBy } from 'es-toolkit';
+import { chunk, groupBy, partition, sumBy } from 'es-toolkit';
 
 import { daysBetween, plusDays } from '../calendar';
 import { afterRest } from '../load/fitness';
 import { cappedHardSec } from '../plan/intensity';
 import { checkLoad } from '../plan/safety';
 import type { PrescribedWorkout } from '../plan/workout';
-import type { Day, Planning, Stage } from './days';
-import { ease, type Excess, LESS_TIME, LESS_WORK, LIGHT_WEEK, spanOf, TAPER } from './ease';
-import { LOADING_STAGES, TAPER_DAYS } from './outline';
+import { type Day, hasGroupRide, type Planning, type Stage } from './days';
+import { ease, type Excess, spanOf } from './ease';
+import { LEAST_TAPER_SHARE, LOADING_STAGES, TAPER_DAYS } from './outline';
+import { LESS_TIME, LESS_WORK, LIGHT_WEEK, REMEDIES, TAPER, TAPER_WITH_GROUP } from './remedies';
 
 /** Loading weeks stay this far inside the limits, so that an ordinary ride's extra load changes nothing. */
 const MARGIN = { rampShare: 0.9, tsb: 1.5 };
-/** Of the loading weeks' TSS. */
+/** Of the biggest loading week's TSS. */
 const RECOVERY_SHARE = 0.65;
 /** Of the biggest week's time. The figures rest on a meta-analysis by Bosquet and others, 2007. */
-const TIME_SHARES = { easing: 0.8, taper: 0.56, leastTaper: 0.46 };
+const TIME_SHARES = { easing: 0.85, taper: 0.59 };
 /** A small week leaves little fatigue to shed, and little fitness to spare. */
 const SMALL_WEEK = { underMinutes: 240, taperShare: 0.74 };
 /** Form on the event's morning. A rider with little fitness has little fatigue to shed. */
@@ -42,10 +43,11 @@ function excess(days: Day[], remedies: Excess['remedies']): Excess {
 }
 
 /** How much of a usual week's riding time these days are. */
-function weekShare({ state, weekMinutes }: Planning, days: Day[]): number {
-  const usualMinutes = ({ index, timeOff }: Day): number =>
-    timeOff ? 0 : (state.availability.find(({ weekday }) => weekday === (index + 1) % 7)?.minutes ?? 0);
-  return Math.min(1, sumBy(days, usualMinutes) / weekMinutes);
+function weekShare({ weekMinutes }: Planning, days: Day[]): number {
+  return Math.min(
+    1,
+    sumBy(days, ({ usual, timeOff }) => (usual && !timeOff ? usual.minutes : 0)) / weekMinutes,
+  );
 }
 
 /** The week's TSS that raises fitness from `ctl` by `rise`. */
@@ -62,7 +64,7 @@ function isEasedForEvent({ ceiling }: Day, place: number, week: Day[]): boolean 
   return ceiling === 'easy' && week[(place + 1) % 7].event?.priority !== 'C';
 }
 
-/** The mean TSS of the whole loading weeks that have just ended. */
+/** The most TSS of the whole loading weeks that have just ended. */
 function loadingTss(planning: Planning, first: Day): number {
   const isLoading = ({ stage, date, timeOff }: Day): boolean =>
     LOADING_STAGES.includes(stage) && date >= planning.state.plan.start && !timeOff;
@@ -70,7 +72,7 @@ function loadingTss(planning: Planning, first: Day): number {
   const block = weeks
     .slice(weeks.findLastIndex((week) => !week.some(isLoading)) + 1)
     .filter((week) => week.every(isLoading) && !week.some(isEasedForEvent));
-  return block.length > 0 ? mean(block.map(tssOf)) : weekTssFor(planning.days[first.index - 1].ctl, 0);
+  return block.length > 0 ? Math.max(...block.map(tssOf)) : weekTssFor(planning.days[first.index - 1].ctl, 0);
 }
 
 type Aim = () => Excess | false;
@@ -85,14 +87,16 @@ function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean
   if (stage === 'easing' || stage === 'taper') {
     const isSmall = stage === 'taper' && planning.weekMinutes < SMALL_WEEK.underMinutes;
     const mostSec = (isSmall ? SMALL_WEEK.taperShare : TIME_SHARES[stage]) * share * biggestSec(planning);
-    return [() => secOf(days) > mostSec && excess(days, stage === 'taper' ? TAPER : LESS_TIME)];
+    const taper = days.some(hasGroupRide) ? TAPER_WITH_GROUP : TAPER;
+    return [() => secOf(days) > mostSec && excess(days, stage === 'taper' ? taper : LESS_TIME)];
   }
   const rise = stage === 'comeback' ? 0 : MARGIN.rampShare * limits.ctlRisePerWeek;
   const mostTss = share * weekTssFor(planning.days[days[0].index - 1].ctl, rise);
+  const isWholeWeek = share === 1 && (days[0].index % 7) + days.length <= 7;
   return [
     () => isNew && tssOf(days) > mostTss && excess(days, LESS_TIME),
     () =>
-      share === 1 &&
+      isWholeWeek &&
       persona.mostHardShare < 1 &&
       hardSecOf(days) > (persona.mostHardShare + 0.02) * secOf(days) &&
       excess(days, LESS_WORK),
@@ -107,13 +111,12 @@ function biggestSec(planning: Planning): number {
 
 /** If the rider would not be fresh for the event, the taper goes deeper, and then the week before it eases. */
 function freshnessAims(planning: Planning, window: Day[]): Aim[] {
-  const { taper = [] } = groupBy(window, ({ stage }) => stage) as Partial<Record<Stage, Day[]>>;
+  const [taper, before] = partition(window, ({ stage }) => stage === 'taper');
   if (taper.length === 0) return [];
   const eve = planning.days[taper[taper.length - 1].index - 1];
   const isTired = (): boolean =>
     eve.ctl - eve.atl < (eve.ctl >= EVENT_TSB.fromCtl ? EVENT_TSB.fit : EVENT_TSB.unfit);
-  const leastSec = TIME_SHARES.leastTaper * weekShare(planning, taper) * biggestSec(planning);
-  const before = window.filter((day) => !taper.includes(day));
+  const leastSec = LEAST_TAPER_SHARE * weekShare(planning, taper) * biggestSec(planning);
   return [
     () => isTired() && secOf(taper) > leastSec && excess(taper, LESS_TIME),
     () => isTired() && before.length > 0 && excess(before, LIGHT_WEEK),
@@ -126,17 +129,11 @@ export function fitVolume(planning: Planning, window: Day[]): void {
   const fresh = window.filter(({ session, drafted }) => session && !drafted);
   if (fresh.length === 0) return;
   const isNew = window.every(({ drafted, isLocked }) => !drafted || isLocked);
-  const aims = [
-    ...Object.entries(groupBy(window, ({ stage }) => stage)).flatMap(([stage, run]) =>
-      stageAims(planning, stage as Stage, run, isNew),
-    ),
-    ...freshnessAims(planning, window),
-  ];
-  const inside = {
-    ...limits,
-    ctlRisePerWeek: MARGIN.rampShare * limits.ctlRisePerWeek,
-    lowestTsb: limits.lowestTsb + MARGIN.tsb,
-  };
+  const aims = Object.values(groupBy(window, ({ stage }) => stage))
+    .flatMap((run) => stageAims(planning, run[0].stage, run, isNew))
+    .concat(freshnessAims(planning, window));
+  const ctlRisePerWeek = MARGIN.rampShare * limits.ctlRisePerWeek;
+  const inside = { ...limits, ctlRisePerWeek, lowestTsb: limits.lowestTsb + MARGIN.tsb };
 
   ease(planning, window, fresh, function* () {
     for (const aim of aims) {
@@ -145,6 +142,7 @@ export function fitVolume(planning: Planning, window: Day[]): void {
     }
     if (isNew)
       for (const { from, to, rule } of checkLoad(days, spanOf(window), inside)) {
+        if (rule === 'hard_after_big_ride') yield { from, to, remedies: REMEDIES[rule] };
         if (rule === 'ramp') yield { from, to, remedies: LESS_TIME };
         // Fatigue fades within days, so the last few can do the most about it.
         if (rule === 'form') yield { from: plusDays(to, -3), to, remedies: LESS_TIME };

@@ -11,6 +11,7 @@ import {
   type Part,
   type PrescribedWorkout,
   type Recipe,
+  type Step,
   stepsOf,
   type WorkoutDesign,
 } from '../plan/workout';
@@ -19,6 +20,7 @@ import {
   buildingWarmUp,
   CADENCE,
   coolDown,
+  cued,
   EASY_PCT,
   easyStep,
   easyWarmUp,
@@ -46,12 +48,12 @@ export function partsSec(parts: Part[]): number {
 const wholeFives = (sec: number): number => 300 * Math.floor(sec / 300);
 
 /** A few stretches that differ from the cruising pace, spread through `sec`. */
-function withStretches(sec: number, stretch: (sec: number) => Part, stretchSec: number): Part[] {
-  const times = clamp(Math.floor(sec / (3 * stretchSec)), 1, 6);
-  const gapSec = Math.min(3000, 60 * Math.floor((sec / times - stretchSec) / 60));
+function withStretches(sec: number, stretch: Step): Part[] {
+  const times = clamp(Math.floor(sec / (3 * stretch.sec)), 1, 6);
+  const gapSec = Math.min(3000, 60 * Math.floor((sec / times - stretch.sec) / 60));
   if (gapSec < 60) return steadySteps(sec);
-  const round = [...steadySteps(gapSec), stretch(stretchSec)];
-  return [...repeat(times, round), ...steadySteps(sec - times * (gapSec + stretchSec))];
+  const round = [...steadySteps(gapSec), stretch];
+  return [...repeat(times, round), ...steadySteps(sec - times * (gapSec + stretch.sec))];
 }
 
 const EASY_PATTERNS: { title: string; longTitle: string; parts(sec: number): Part[] }[] = [
@@ -60,11 +62,7 @@ const EASY_PATTERNS: { title: string; longTitle: string; parts(sec: number): Par
     title: 'Rolling endurance',
     longTitle: 'Rolling long ride',
     parts: (sec) =>
-      withStretches(
-        sec,
-        (each) => easyStep('steady', each, EASY_PCT.brisk, { label: 'Brisk' }),
-        sec > 5400 ? 600 : 240,
-      ),
+      withStretches(sec, easyStep('steady', sec > 5400 ? 600 : 240, EASY_PCT.brisk, { label: 'Brisk' })),
   },
   {
     title: 'Rising endurance',
@@ -78,12 +76,8 @@ const EASY_PATTERNS: { title: string; longTitle: string; parts(sec: number): Par
     title: 'Endurance with spin-ups',
     longTitle: 'Long ride with spin-ups',
     parts(sec) {
-      const details = {
-        label: 'Spin-up',
-        cadence: CADENCE.spinning,
-        cue: 'A lighter gear and faster legs, without bouncing.',
-      };
-      return withStretches(sec, (each) => easyStep('steady', each, 70, details), 120);
+      const details = cued('Spin-up', 'A lighter gear and faster legs, without bouncing.', CADENCE.spinning);
+      return withStretches(sec, easyStep('steady', 120, 70, details));
     },
   },
 ];
@@ -95,13 +89,10 @@ function easyRide({ family, minutes, variant = 0 }: Recipe): Built {
   const isLong = family === 'long_ride' && minutes >= FOOD_FROM_MINUTES;
   const warmUpSec = 60 * (isLong ? 15 : minutes < 45 ? 5 : 10);
   const coolDownSec = (isLong ? 2 : 1) * LEAST_COOL_DOWN_SEC;
+  const riding = parts(minutes * 60 - warmUpSec - coolDownSec);
   return {
     title: isLong ? longTitle : title,
-    structure: [
-      easyWarmUp(warmUpSec),
-      ...parts(minutes * 60 - warmUpSec - coolDownSec),
-      coolDown(coolDownSec),
-    ],
+    structure: [easyWarmUp(warmUpSec), ...riding, coolDown(coolDownSec)],
   };
 }
 
@@ -109,13 +100,10 @@ export function lateEfforts({ repeats, effortSec, restSec, pct }: IntervalSet, v
   const details = [
     { cue: 'Lift the pace on tired legs, and keep it smooth.' },
     { label: 'Climb', cadence: CADENCE.climbing, cue: "Ride it as you will the event's climbs." },
-    { label: 'Attack', cue: 'Go hard, as the winning move will.' },
+    cued('Attack', 'Go hard, as the winning move will.'),
   ][variant];
-  return repeat(
-    repeats,
-    [effortStep(effortSec, pct, details)],
-    easyStep('recovery', restSec, EASY_PCT.warmUp),
-  );
+  const rest = easyStep('recovery', restSec, EASY_PCT.warmUp);
+  return repeat(repeats, [effortStep(effortSec, pct, details)], rest);
 }
 
 function longRide({ minutes, variant = 0 }: Recipe, set: IntervalSet): Built {
@@ -157,13 +145,10 @@ function intervals(recipe: Recipe, family: IntervalFamily, set: IntervalSet): Bu
 
 function test(recipe: Recipe): Built {
   const roomSec = recipe.minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC;
-  const details = {
-    label: 'Test effort',
-    cue: 'Start a little under what you think you can hold, and finish empty.',
-  };
+  const details = cued('Test effort', 'Start a little under what you think you can hold, and finish empty.');
   const effort =
     roomSec >= FULL_TEST_SEC ? effortStep(FULL_TEST_SEC, 105, details) : effortStep(480, 111, details);
-  const sprint = [sprintStep(15, { label: 'Test sprint', cue: 'Your very best 15 s.' }), recoveryStep(270)];
+  const sprint = [sprintStep(15, cued('Test sprint', 'Your very best 15 s.')), recoveryStep(270)];
   const sprints =
     recipe.variant === TEST_WITH_SPRINTS ? Math.min(2, Math.floor((roomSec - effort.sec) / 300)) : 0;
   const name = sprints > 0 ? 'Sprint and threshold test' : 'Threshold test';

@@ -28,6 +28,8 @@ export interface IntervalRequest {
   recent?: Recipe[];
 }
 
+type SetLimits = Omit<IntervalRequest, 'difficulty'>;
+
 interface Candidate {
   set: IntervalSet;
   variant: number;
@@ -45,7 +47,9 @@ interface Candidate {
 const FACTOR_MARGIN = 1.03;
 const FACTORS = range(80, 116).map((pct) => pct / 100);
 /** Once the hardest set that fits is reached, sets vary down to this share of it. */
-const VARIES_DOWN_TO = 0.86;
+const VARIES_DOWN_TO = 0.88;
+/** A set within this ratio of the wanted difficulty beats any that is not. */
+const NEAR = 1.35;
 const STILL_RISES = 1.02;
 const MOST_WORK_SEC = 2 * 3600;
 const LONGEST_LONE_SEC = 15 * 60;
@@ -60,7 +64,7 @@ const COST = {
 };
 
 /** Short efforts follow the rider's own curve, a little: ordinary rides seldom show a true best. */
-function pctShift({ family, bestPct }: IntervalRequest): number {
+function pctShift({ family, bestPct }: SetLimits): number {
   const shift = (best: number | null | undefined, typical: number, share: number): number =>
     best ? clamp(Math.round((best - typical) * share), -2, 4) : 0;
   if (family === 'anaerobic') return shift(bestPct?.oneMinute, 170, 0.2);
@@ -69,6 +73,7 @@ function pctShift({ family, bestPct }: IntervalRequest): number {
 
 function candidate(family: IntervalFamily, set: IntervalSet, variant: number, oddness: number): Candidate {
   const steps = stepsOf(setParts(family, set, variant));
+  const zone = FAMILY_ZONES[family];
   // The warm-up's openers spend a little of the reserve too.
   const canBeRidden = (factor: number): boolean => lowestWPrime(steps, factor) >= LEAST_W_PRIME + 0.08;
   return {
@@ -77,81 +82,75 @@ function candidate(family: IntervalFamily, set: IntervalSet, variant: number, od
     steps,
     sec: totalSec(steps),
     hardSec: intensityMix(steps).hardSec,
-    difficulty:
-      family === 'openers' ? set.repeats : difficultyOf({ zone: FAMILY_ZONES[family], steps, plannedTss: 0 }),
+    difficulty: family === 'openers' ? set.repeats : difficultyOf({ zone, steps, plannedTss: 0 }),
     mostFactor: FACTORS.findLast(canBeRidden) ?? 0,
     oddness: oddness + (set.repeats === 1 ? COST.loneEffort : 0) + (set.repeats > 4 ? COST.manyEfforts : 0),
   };
 }
 
-const candidatesOf = memoize(
-  ({
-    family,
-    shift,
-    limits,
-  }: Pick<IntervalRequest, 'family' | 'limits'> & { shift: number }): Candidate[] => {
-    if (limits) return candidatesOf({ family, shift }).filter(({ steps }) => doseShare(steps, limits) <= 1);
-    const { repeats, effortSecs, pcts, restSecs } = INTERVAL_FAMILIES[family];
-    const all = effortSecs.flatMap((effortSec) => {
-      const counts = range(effortSec > LONGEST_LONE_SEC ? 2 : repeats[0], repeats[1] + 1);
-      const [[usualPct], [usualRestSec]] = [pcts(effortSec), restSecs(effortSec)];
-      return cartesianProduct(counts, pcts(effortSec), restSecs(effortSec), range(variantsOf(family)))
-        .filter(([count]) => count * effortSec <= MOST_WORK_SEC)
-        .map(([count, pct, restSec, variant]) => {
-          const oddness = COST.unusual * (Number(pct !== usualPct) + 2 * Number(restSec !== usualRestSec));
-          return candidate(
-            family,
-            { repeats: count, effortSec, restSec, pct: pct + shift },
-            variant,
-            oddness,
-          );
-        });
-    });
-    return sortBy(all, ['difficulty']);
-  },
-  { getCacheKey: ({ family, shift, limits }) => `${family} ${shift} ${limits?.hoursPerWeek}` },
+function candidatesOf(family: IntervalFamily, shift: number, limits?: LevelLimits): Candidate[] {
+  const { repeats: counts, effortSecs, pcts, restSecs } = INTERVAL_FAMILIES[family];
+  // A surge into the next zone counts as its effort's own, so that no family outgrows the others of its zone.
+  const mostSec = limits ? 60 * limits.doses[FAMILY_ZONES[family]][1] : MOST_WORK_SEC;
+  const all = effortSecs.flatMap((effortSec) => {
+    const times = range(effortSec > LONGEST_LONE_SEC ? 2 : counts[0], counts[1] + 1);
+    const [[usualPct], [usualRestSec]] = [pcts(effortSec), restSecs(effortSec)];
+    return cartesianProduct(times, pcts(effortSec), restSecs(effortSec), range(variantsOf(family)))
+      .filter(([repeats]) => repeats * effortSec <= mostSec)
+      .map(([repeats, pct, restSec, variant]) => {
+        const oddness = COST.unusual * (Number(pct !== usualPct) + 2 * Number(restSec !== usualRestSec));
+        return candidate(family, { repeats, effortSec, restSec, pct: pct + shift }, variant, oddness);
+      });
+  });
+  return sortBy(all, ['difficulty']).filter(({ steps }) => !limits || doseShare(steps, limits) <= 1);
+}
+
+/** The easiest first. */
+const setsOf = memoize(
+  (request: SetLimits) => candidatesOf(request.family, pctShift(request), request.limits),
+  { getCacheKey: (request) => `${request.family} ${pctShift(request)} ${request.limits?.hoursPerWeek}` },
 );
 
-function fittingSets(request: IntervalRequest): Candidate[] {
-  const { family, minutes, factor = 1, limits, hardSec = Infinity, longestEffortSec = Infinity } = request;
-  const roomSec = minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC;
-  return candidatesOf({ family, shift: pctShift(request), limits }).filter(
-    (each) =>
-      each.sec <= roomSec &&
-      each.hardSec <= hardSec &&
-      each.set.effortSec <= longestEffortSec &&
-      each.mostFactor >= factor * FACTOR_MARGIN,
+function fits(request: SetLimits, { sec, hardSec, set, mostFactor }: Candidate): boolean {
+  return (
+    sec <= request.minutes * 60 - WARM_UP_AND_COOL_DOWN_SEC &&
+    hardSec <= (request.hardSec ?? Infinity) &&
+    set.effortSec <= (request.longestEffortSec ?? Infinity) &&
+    mostFactor >= (request.factor ?? 1) * FACTOR_MARGIN
   );
 }
 
-/** Lower is better. `fitting` has the hardest last. */
+/** The difficulty of the hardest set that fits. */
+export function mostDifficulty(request: SetLimits, sets: Candidate[] = setsOf(request)): number {
+  return sets.findLast((each) => fits(request, each))?.difficulty ?? Infinity;
+}
+
+/** Lower is better. */
 function costOf(
   { family, difficulty: asked, hardestSoFar = 0, recent = [] }: IntervalRequest,
-  fitting: Candidate[],
+  most: number,
 ): (candidate: Candidate) => number {
-  const most = fitting.at(-1)?.difficulty ?? 0;
   const wanted = Math.min(asked, most);
   const least =
     most > STILL_RISES * hardestSoFar
       ? 1.01 * hardestSoFar
-      : Math.min(0.95 * most, VARIES_DOWN_TO * hardestSoFar);
-  const alike = recent.filter((recipe) => recipe.family === family);
+      : Math.min(0.98 * most, VARIES_DOWN_TO * hardestSoFar);
+  const alike = recent.flatMap((each) =>
+    each.family === family ? { variant: each.variant, ...each.set } : [],
+  );
 
   return ({ set, variant, difficulty, oddness }) => {
     const miss = Math.abs(Math.log(difficulty / wanted));
-    if (miss > 0.3) return COST.farOff + miss;
+    if (miss > Math.log(NEAR)) return COST.farOff + miss;
     const uses = alike.filter(
-      (other) =>
-        other.set?.repeats === set.repeats &&
-        other.set.effortSec === set.effortSec &&
-        other.variant === variant,
+      (each) => each.repeats === set.repeats && each.effortSec === set.effortSec && each.variant === variant,
     );
     return (
       (wanted < asked ? miss / 2 : miss) +
       oddness +
       COST.eachRecentUse * uses.length +
-      (difficulty < least ? COST.fallingBack : 0) +
-      (uses.filter((other) => other.set?.pct === set.pct).length >= 2 ? COST.thirdUse : 0)
+      (difficulty < least ? COST.fallingBack * (least / difficulty) ** 2 : 0) +
+      (uses.filter(({ pct }) => pct === set.pct).length >= 2 ? COST.thirdUse : 0)
     );
   };
 }
@@ -162,18 +161,20 @@ function recipeOf({ family, minutes }: IntervalRequest, { set, variant }: Candid
 
 /** Undefined where none of the family's sets fits. */
 export function chooseSet(request: IntervalRequest): Recipe | undefined {
-  const fitting = fittingSets(request);
-  const best = minBy(fitting, costOf(request, fitting));
+  const sets = setsOf(request);
+  const most = mostDifficulty(request, sets);
+  const wanted = Math.min(request.difficulty, most);
+  const near = sets.filter(
+    (each) => each.difficulty >= wanted / NEAR && each.difficulty <= wanted * NEAR && fits(request, each),
+  );
+  const fitting = near.length > 0 ? near : sets.filter((each) => fits(request, each));
+  const best = minBy(fitting, costOf(request, most));
   return best && recipeOf(request, best);
-}
-
-/** The difficulty of the hardest set that fits. */
-export function mostDifficulty(request: Omit<IntervalRequest, 'difficulty'>): number {
-  return fittingSets({ ...request, difficulty: 0 }).at(-1)?.difficulty ?? Infinity;
 }
 
 /** Every set that fits, the best first. */
 export function rankSets(request: IntervalRequest): Recipe[] {
-  const fitting = fittingSets(request);
-  return sortBy(fitting, [memoize(costOf(request, fitting))]).map((each) => recipeOf(request, each));
+  const fitting = setsOf(request).filter((each) => fits(request, each));
+  const cost = memoize(costOf(request, mostDifficulty(request)));
+  return sortBy(fitting, [cost]).map((each) => recipeOf(request, each));
 }

@@ -1,5 +1,5 @@
 // The workouts that a rider can add or swap in. An id spells out its recipe, so a choice made offline needs no lookup.
-import { clamp, range, uniqBy } from 'es-toolkit';
+import { clamp, partition, range, uniqBy } from 'es-toolkit';
 
 import { isHard } from '../plan/intensity';
 import { LEVEL_LIMITS } from '../plan/level-limits';
@@ -57,24 +57,14 @@ export function recipeOf(id: string): Recipe | undefined {
     table.effortSecs.includes(effortSec) &&
     table.restSecs(effortSec).includes(restSec) &&
     isWithin(pct, usualPct - PCT_LEEWAY, usualPct + PCT_LEEWAY);
-  const recipe = {
-    family,
-    minutes,
-    variant,
-    set: { repeats, effortSec, restSec, pct },
-  };
+  const recipe = { family, minutes, variant, set: { repeats, effortSec, restSec, pct } };
   return isKnown && leastMinutes(recipe) <= minutes ? recipe : undefined;
 }
 
 function familiesOf(zone: TrainingZone): IntervalFamily[] {
-  const families = WORKOUT_FAMILIES.filter(isIntervalFamily).filter(
-    (family) => FAMILY_ZONES[family] === zone,
-  );
+  const families = WORKOUT_FAMILIES.filter(isIntervalFamily).filter((each) => FAMILY_ZONES[each] === zone);
   // Tempo is sweet spot's lesser relation, so it comes last.
-  return [
-    ...families.filter((family) => family !== 'tempo'),
-    ...families.filter((family) => family === 'tempo'),
-  ];
+  return partition(families, (family) => family !== 'tempo').flat();
 }
 
 function easyRecipes(family: 'endurance' | 'long_ride', minutes: number): Recipe[] {
@@ -98,15 +88,9 @@ export function libraryWorkouts(
     const recipes = { easier: [spin, steady], right: [steady, spinUps, rolling], harder: [rising, rolling] };
     return recipes[challenge].map((recipe) => workoutOf(recipe, rider.calibration));
   }
-  const limits = LEVEL_LIMITS[rider.level];
+  const [limits, { factor }] = [LEVEL_LIMITS[rider.level], rider.calibration];
   const ranked = familiesOf(zone).map((family) => {
-    const request = {
-      family,
-      minutes,
-      limits,
-      factor: rider.calibration.factor,
-      difficulty: rider.next[zone],
-    };
+    const request = { family, minutes, limits, factor, difficulty: rider.next[zone] };
     // Easier and harder are reckoned from what fits the time. Harder may pass the level's limits, with a warning.
     const right = chooseSet(request);
     if (!right) return [];
@@ -145,10 +129,8 @@ export function similarWorkouts(
       const sameLength = workoutOf(recipe, rider.calibration);
       if (isSimilar(sameLength)) return sameLength;
       const scaled = 5 * Math.round((minutes * workout.plannedTss) / sameLength.plannedTss / 5);
-      return workoutOf(
-        resized(recipe, clamp(scaled, RANGES.workoutMinutes.min, Math.max(minutes, dayMinutes))),
-        rider.calibration,
-      );
+      const fitting = clamp(scaled, RANGES.workoutMinutes.min, Math.max(minutes, dayMinutes));
+      return workoutOf(resized(recipe, fitting), rider.calibration);
     })
     .filter((other) => isSimilar(other) && other.title !== workout.title);
 }

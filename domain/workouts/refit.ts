@@ -44,10 +44,8 @@ export function resized(recipe: Recipe, minutes: number): Recipe {
   const easy: Recipe = { family: 'endurance', minutes };
   if (isIntervalFamily(family)) {
     if (set && minutes >= leastMinutes(recipe)) return { ...recipe, minutes };
-    return (
-      chooseSet({ family, minutes, difficulty: setDifficulty(recipe), longestEffortSec: set?.effortSec }) ??
-      easy
-    );
+    const difficulty = setDifficulty(recipe);
+    return chooseSet({ family, minutes, difficulty, longestEffortSec: set?.effortSec }) ?? easy;
   }
   if (family === 'test' && minutes < SHORTEST_TEST_MINUTES) return easy;
   if (!set || minutes < SHORTEST_LONG_RIDE_MINUTES) return { ...plain, minutes };
@@ -65,15 +63,8 @@ export function lightened(
 ): Recipe {
   const { family, minutes } = recipe;
   if (isIntervalFamily(family)) {
-    return (
-      chooseSet({
-        ...within,
-        family,
-        minutes,
-        difficulty: share * setDifficulty(recipe),
-        longestEffortSec: recipe.set?.effortSec,
-      }) ?? withoutEfforts(recipe)
-    );
+    const [difficulty, longestEffortSec] = [share * setDifficulty(recipe), recipe.set?.effortSec];
+    return chooseSet({ ...within, family, minutes, difficulty, longestEffortSec }) ?? withoutEfforts(recipe);
   }
   const shorter = Math.max(RANGES.workoutMinutes.min, roundMinutes(share * minutes));
   return resized(family === 'test' ? withoutEfforts(recipe) : recipe, shorter);

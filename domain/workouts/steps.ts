@@ -8,12 +8,17 @@ type Details = Partial<Pick<Step, 'role' | 'cadence' | 'label' | 'cue'>>;
 export const EASY_PCT = { recovery: 50, spin: 55, warmUp: 60, endurance: 65, brisk: 72, group: 75 } as const;
 
 export const CADENCE = {
+  fromRest: { low: 50, high: 100 },
   bigGear: { low: 55, high: 65 },
   climbing: { low: 65, high: 75 },
   steady: { low: 85, high: 95 },
   quick: { low: 95, high: 105 },
   spinning: { low: 100, high: 110 },
 } as const;
+
+export function cued(label: string, cue: string, cadence?: Step['cadence']): Details {
+  return cadence ? { label, cadence, cue } : { label, cue };
+}
 
 export function effortStep(sec: number, pct: number, details?: Details): Step {
   return { role: 'effort', sec, lowPct: pct - 5, highPct: pct + 5, ...details };

@@ -101,3 +101,20 @@ test('an FTP that is mistyped, corrected and deleted leaves a raise as it was', 
   expect(rider.state.outlook.factor).toBe(1.03);
   expect(kindsOf(rider)).toEqual(['targets']);
 });
+
+test('a make-up that had no day gets none from riding as planned', () => {
+  const rider = aPlanRider({
+    today: dayOf(4),
+    level: 'advanced',
+    personaId: 'polarized',
+    availability: week(75, 120, 0, 75, 40, 180, 0),
+    events: [anEvent(dayOf(92), { movingSec: 15_300 })],
+    fitness: { ctl: 19.8, atl: 21.2 },
+  });
+  rider.sleep();
+  rider.tell([{ kind: 'day', date: dayOf(11), minutes: 240, isGroupRide: true }]);
+  const tuesday = rider.plannedOn(dayOf(8));
+  rider.ride(rider.coming()[0]);
+  expect(rider.plannedOn(dayOf(8))).toEqual(tuesday);
+  expect(rider.news()).toContainEqual(expect.objectContaining({ kind: 'missed', makeUp: 'none' }));
+});
