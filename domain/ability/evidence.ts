@@ -3,6 +3,7 @@ import type { DatedThreshold, ThresholdKind } from '../load/thresholds';
 import type { Calibration, TrainingZone, WorkoutFamily } from '../plan/workout';
 import type { Level, Thresholds, TimeOff } from '../rider';
 import type { ExecutionScore } from '../score/execution-score';
+import type { OfferAnswer } from './offer';
 
 /** How far back the model looks, which keeps its cost the same after any number of years. */
 export const EVIDENCE_DAYS = 180;
@@ -62,4 +63,5 @@ export interface Evidence {
   rides: RideEvidence[];
   workouts: WorkoutEvidence[];
   illnesses: Pick<TimeOff, 'from' | 'to'>[];
+  answers?: OfferAnswer[];
 }

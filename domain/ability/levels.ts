@@ -39,6 +39,18 @@ interface Standing {
 }
 
 /**
+ * The thresholds to judge a day's riding by. A lower FTP usually corrects a figure that was too high all along. One
+ * that follows lost fitness doesn't, and would credit the rider with what they could do only before the loss.
+ */
+function judgingThresholds(date: LocalDate, { calibration, answers = [] }: Evidence): Thresholds {
+  const kept = answers.reduce((share, { offer, isAccepted, date: answeredOn }) => {
+    const isLoss = offer.kind === 'ftp' && (offer.cause === 'break' || offer.cause === 'watts_per_beat');
+    return isLoss && isAccepted && answeredOn >= date ? (share * offer.value) / Number(offer.current) : share;
+  }, 1);
+  return { ...calibration, ftpW: calibration.ftpW && calibration.ftpW / kept };
+}
+
+/**
  * What the workout amounts to at today's FTP. The factor counts only where it absorbed a change of FTP: a raise or a
  * cut is meant to make workouts harder or easier. Watts that the rider didn't deliver earn nothing.
  */
@@ -60,7 +72,7 @@ function rideDifficulty(ride: RideEvidence, zone: TrainingZone, { ftpW }: Thresh
 }
 
 export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility | undefined {
-  const { today, calibration } = evidence;
+  const { today } = evidence;
   const first = firstDifficulty(evidence.level, zone);
 
   function reduced(standing: Standing, kept: number): Standing {
@@ -87,7 +99,7 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
   function afterWorkout(workout: WorkoutEvidence, standing?: Standing): Standing {
     const before = standing && fadedTo(workout.date, standing);
     const expected = before?.next ?? first;
-    const difficulty = workoutDifficulty(workout, calibration);
+    const difficulty = workoutDifficulty(workout, judgingThresholds(workout.date, evidence));
     const completed = outcomeOf(workout) === 'completed' ? difficulty : 0;
     const step = stepAfter(workout, evidence.workouts);
     // A short day may have held it under what was expected. Doing it well is then no reason to expect less.
@@ -98,7 +110,7 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
   /** A ride with no targets shows the least that the rider can do, never the most. */
   function afterRide(ride: RideEvidence, standing?: Standing): Standing | undefined {
     const before = standing && fadedTo(ride.date, standing);
-    const difficulty = rideDifficulty(ride, zone, calibration);
+    const difficulty = rideDifficulty(ride, zone, judgingThresholds(ride.date, evidence));
     const unknownFrom = zone === 'endurance' ? 0 : first;
     if (difficulty <= (before ? WORK_FROM_SHARE * hardest(before) : unknownFrom)) return standing;
     return worked(before, ride.date, difficulty, Math.max(before?.next ?? first, difficulty));

@@ -109,6 +109,16 @@ describe('a level', () => {
     expect([at({ factor: 1.03 }), at({ factor: 0.95 }), at({ ftpW: 260 }, 1.06)]).toEqual([20, 20, 20]);
   });
 
+  test('gains nothing from an FTP that was lowered for lost fitness', () => {
+    const lowered = (cause) => {
+      const offer = { kind: 'ftp', value: 240, current: 250, cause, date: day(2) };
+      const answers = [{ offer, isAccepted: true, date: day(2) }];
+      return sweetSpotOn(2, { calibration: { ftpW: 240 }, workouts, answers }).difficulty;
+    };
+    expect(['watts_per_beat', 'break'].map(lowered)).toEqual([20, 20]);
+    expect(lowered('test')).toBeCloseTo(20 * (250 / 240) ** 8);
+  });
+
   test('gains nothing from a workout failed at a mistyped FTP', () => {
     expect(after({ calibration: { ftpW: 520 }, score: { workDelivered: 0.45 } }).next).toBe(17);
   });
