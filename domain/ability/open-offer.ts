@@ -6,6 +6,7 @@ import type { ThresholdKind } from '../load/thresholds';
 import { LEVEL_LIMITS } from '../plan/level-limits';
 import { DETECTION_DAYS, impliedFtp } from '../records/detected-ftp';
 import { type Level, LEVELS, RANGES } from '../rider';
+import { confirms } from '../score/test-result';
 import type { Evidence, WorkoutEvidence } from './evidence';
 import type { FtpEstimate } from './ftp-estimate';
 import {
@@ -29,7 +30,6 @@ const WORKOUTS_AT_CAP = 3;
 const MOST_BEATS_LOWERED = 7;
 
 export interface OfferEvidence extends Evidence {
-  /** Oldest first. */
   answers: OfferAnswer[];
   /** The highest detected FTP that the rider has turned down, or 0. */
   declinedFtpW: number;
@@ -71,13 +71,11 @@ function testOffer(kind: ThresholdKind, evidence: Evidence): ThresholdOffer | nu
   const test = rides.findLast(({ testResult }) => testResult?.kind === kind);
   if (!test?.testResult || daysBetween(test.date, today) >= RECENT_DAYS) return null;
   if (thresholdEntries.some((entry) => entry.kind === kind && entry.effectiveDate > test.date)) return null;
-  return {
-    kind,
-    value: test.testResult.value,
-    current: inUse(kind, evidence),
-    cause: 'test',
-    date: test.date,
-  };
+  const [{ value }, current] = [test.testResult, inUse(kind, evidence)];
+  // Any gain in FTP would be detected from the best 20 minutes, so it had better be offered as the test's.
+  const isFtpGain = kind === 'ftp' && value > Number(current);
+  if (confirms(test.testResult, current) && !isFtpGain) return null;
+  return { kind, value, current, cause: 'test', date: test.date };
 }
 
 /** Two workouts that fell short at the threshold in use. */

@@ -9,6 +9,7 @@ import { isHard } from '../plan/intensity';
 import { LEAST_W_PRIME, lowestWPrime } from '../plan/safety';
 import type { Calibration } from '../plan/workout';
 import type { Thresholds } from '../rider';
+import { SAME_THRESHOLD_WITHIN } from '../score/test-result';
 import { calibrationOn, FACTOR_RANGE, scaledFactor } from './factor';
 import { TAPER_DAYS } from './outline';
 import { type MatchedRide, type PlanState, type PlanWorkout, rideOf } from './state';
@@ -96,15 +97,14 @@ interface Measurement {
   factor: number;
 }
 
-function measurement(
-  { thresholds }: PlanState,
-  date: LocalDate,
-  shown: Omit<Thresholds, 'maxHr'>,
-): Measurement[] {
-  const key = thresholds.ftpW === null ? 'thresholdHr' : 'ftpW';
-  const ratio = Number(shown[key]) / Number(thresholds[key]);
-  // A heart-rate target moves half as far as the effort behind it.
-  return ratio > 0 ? [{ date, factor: key === 'ftpW' ? ratio : 2 * ratio - 1 }] : [];
+/** A heart-rate target moves half as far as the effort behind it. */
+function factorFor({ thresholds }: PlanState, thresholdRatio: number): number {
+  return thresholds.ftpW === null ? 2 * thresholdRatio - 1 : thresholdRatio;
+}
+
+function measurement(state: PlanState, date: LocalDate, shown: Omit<Thresholds, 'maxHr'>): Measurement[] {
+  const key = state.thresholds.ftpW === null ? 'thresholdHr' : 'ftpW';
+  return shown[key] ? [{ date, factor: factorFor(state, shown[key] / Number(state.thresholds[key])) }] : [];
 }
 
 /** A test that the rider says left much to spare has not found their limit. */
@@ -182,7 +182,8 @@ function isOverruledByTest(state: PlanState, factor: number): boolean {
   const hasMovedSince = inForce(state.changes, 'targets', 'thresholds').some(
     (change) => change.madeOn > test.date || (change.madeOn === test.date && !isRaise(change)),
   );
-  return !hasMovedSince && (factor > 1 ? test.factor < (1 + factor) / 2 : test.factor >= 1);
+  const confirmedFrom = factorFor(state, 1 - SAME_THRESHOLD_WITHIN);
+  return !hasMovedSince && (factor > 1 ? test.factor < (1 + factor) / 2 : test.factor >= confirmedFrom);
 }
 
 /** What the scores call for, if anything, and the rides whose scores that spends. `workouts` have current statuses. */

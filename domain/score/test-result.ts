@@ -11,6 +11,12 @@ const TESTS = [
   { sec: 480, ftpPct: 90 },
 ];
 
+export const SAME_THRESHOLD_WITHIN = 0.01;
+
+export function confirms({ value }: TestResult, threshold: number | null): boolean {
+  return Math.abs(value - Number(threshold)) < SAME_THRESHOLD_WITHIN * value;
+}
+
 function secOf({ intervals }: JudgedEffort): number {
   return sumBy(intervals, ({ sec }) => sec);
 }

@@ -141,3 +141,9 @@ describe('offers', () => {
     expect([offerAfter({ effortSec: 3600, feel: 4 }), offerAfter({ effortSec: 2400 })]).toEqual([null, null]);
   });
 });
+
+test('a test that confirms a threshold offers no new one, unless it is a gain in FTP', () => {
+  const offered = (ride) => modelOn(1, [ride], { calibration: { thresholdHr: 160 } }).offer?.value;
+  const tests = [aTest(0, 249), aTest(0, 251), aTest(0, 246), aTest(0, 159, 'threshold_hr')];
+  expect(tests.map(offered)).toEqual([undefined, 251, 246, undefined]);
+});

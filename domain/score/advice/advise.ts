@@ -5,6 +5,7 @@ import type { PersonaId } from '@/domain/rider';
 
 import type { Advice, ScoreFigures } from '../execution-score';
 import type { RideReview } from '../ride-review';
+import { confirms } from '../test-result';
 import { amount, dayOf, type Evidence, isTooShortForHr, type PastRide } from './evidence';
 import { unusualHeartRate } from './heart-rate';
 import type { Lesson, LessonKind, Voice } from './lesson';
@@ -36,7 +37,6 @@ import {
 /** No sentence is said twice within this many days. */
 export const FRESH_FOR_DAYS = 14;
 
-const SAME_THRESHOLD_WITHIN = 0.01;
 const VOICES: Record<PersonaId, Voice> = { data: ANALYST, polarized: PURIST, motivational: SPARK };
 const NO_FAULT: LessonKind[] = ['tested', 'hard_done', 'long_done', 'openers_done', 'easy_done'];
 const SHORTFALLS: LessonKind[] = ['too_weak', 'faded'];
@@ -84,10 +84,9 @@ function tested(evidence: Evidence): Lesson | null {
   const { ftpW, thresholdHr } = evidence.workout.calibration;
   const [name, before] = result.kind === 'ftp' ? ['an FTP', ftpW] : ['a threshold heart rate', thresholdHr];
   const [value, gain] = [amount(result.value, evidence), result.value - Number(before)];
-  const change =
-    Math.abs(gain) < SAME_THRESHOLD_WITHIN * result.value
-      ? 'which confirms'
-      : `${amount(Math.abs(gain), evidence)} ${gain > 0 ? 'above' : 'below'}`;
+  const change = confirms(result, before)
+    ? 'which confirms'
+    : `${amount(Math.abs(gain), evidence)} ${gain > 0 ? 'above' : 'below'}`;
   return {
     kind: 'tested',
     summary: `tested at ${value}`,
