@@ -64,7 +64,8 @@ describe('the review', () => {
   });
 
   test("doesn't call a key workout done that fell short or was put off to the next week", () => {
-    expect(review().headline).toContain('the key workout done');
+    expect(review().headline).toContain(', and the key workout done');
+    expect(review({ ride: { tss: 30 } }).headline).toContain(', but the key workout done');
     expect(review({ ride: { didTheWork: false } }).headline).toMatch(/(limit|hard week): two rides\.$/);
     expect(review({ workout: { status: 'missed', madeUpOn: day(8) } }).headline).toMatch(
       /(plan|partial week): two rides\.$/,

@@ -128,7 +128,7 @@ const HABITS: Wordings = [
   ['Check your bike.', 'Five minutes on tyres, chain and brakes can save a whole workout.'],
   [
     'Get ready the night before.',
-    'With your kit laid out and your bottles filled, a ride is much harder to put off.',
+    'With your kit laid out and your bottles filled, all of your time goes into riding.',
   ],
 ];
 

@@ -34,8 +34,8 @@ const OPENERS: Record<PersonaId, Record<Verdict, string[]>> = {
     as_planned: ['What a week', 'You showed up', 'One to be proud of'],
     recovery: ['A breather, well earned', 'A week to recharge'],
     over: ['There was no stopping you', 'A huge week'],
-    short: ['You kept it going', 'Every ride counts'],
-    tough: ['You stuck at it', 'A gutsy week'],
+    short: ['Less than we planned', 'A quieter week'],
+    tough: ['A tough one', 'A week that took guts'],
   },
 };
 
@@ -93,5 +93,6 @@ export function headlineOf(facts: ReviewFacts): string {
     );
   }
   const highlight = highlightOf(facts);
-  return `${openerOf(facts)}: ${NUMBERS[count] ?? count} ride${count === 1 ? '' : 's'}${highlight ? `, and ${highlight}` : ''}.`;
+  const link = ['short', 'tough'].includes(verdictOf(last)) && last.events.length === 0 ? 'but' : 'and';
+  return `${openerOf(facts)}: ${NUMBERS[count] ?? count} ride${count === 1 ? '' : 's'}${highlight ? `, ${link} ${highlight}` : ''}.`;
 }

@@ -29,7 +29,8 @@ type Fact = string | null;
 function comeback({ alike: [last], efforts }: Evidence): Fact {
   if (!last || efforts.length < 2 || last.score.effortsCompleted === last.score.effortsPlanned) return null;
   const { effortsCompleted, effortsPlanned } = last.score;
-  return `you completed ${allOf(efforts.length)}, after ${effortsCompleted} of ${effortsPlanned} on ${dayOf(last.date)}`;
+  const before = effortsCompleted > 0 ? `${effortsCompleted} of ${effortsPlanned}` : 'falling short';
+  return `you completed ${allOf(efforts.length)}, after ${before} on ${dayOf(last.date)}`;
 }
 
 function bestSprint(evidence: Evidence): Fact {

@@ -61,9 +61,8 @@ export function weakEfforts(evidence: Evidence): Lesson | null {
     const facts = [`you ${summary}: ${name} barely showed in your heart rate, at ${weak.ridden} bpm`];
     return { kind: 'no_surge', summary, facts, fix: 'commit to each effort from the first pedal stroke' };
   }
-  const facts = [
-    `you ${summary}: ${againstTarget(weak === whole ? name : `part of ${name}`, weak, evidence)}`,
-  ];
+  const shortfall = againstTarget(weak === whole ? name : `part of ${name}`, weak, evidence);
+  const facts = [evidence.efforts.length > 1 ? `you ${summary}: ${shortfall}` : shortfall];
   const { didTheWork, workDelivered } = evidence.figures;
   const kind = didTheWork && Number(workDelivered) >= FULL_WORK ? 'uneven' : 'too_weak';
   return { kind, summary, facts, fix: `hold at least ${amount(weak.low, evidence)}` };

@@ -74,7 +74,7 @@ export const ANALYST: Voice = {
     'Note what you ate and how you warmed up, because it worked.',
   ],
   long_done: [
-    'The last hour of a long ride is where endurance is built, so keep pacing them to reach it in good shape.',
+    'The last hour of a long ride is where endurance is built, so keep the early hours as calm as these.',
     'A ride this long empties the stores, so make the next meal a big one.',
     'Long rides are your best rehearsal for eating and drinking, so note what sat well.',
   ],

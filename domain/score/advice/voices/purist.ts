@@ -56,10 +56,10 @@ export const PURIST: Voice = {
   hard_done: [
     'That is what a hard day is for. Now let the easy ones be easy.',
     'The work is done, so add nothing to it.',
-    'Hard, controlled and finished is all that I ask.',
+    'You finished the work, and that is all that I ask.',
     'Eat, sleep, and let it sink in.',
     'Days like this come from holding back on the others.',
-    'Come to the next one just as fresh.',
+    'Come to the next one rested.',
   ],
   long_done: [
     'Long and unhurried is the oldest training there is, and still the best.',
@@ -69,7 +69,7 @@ export const PURIST: Voice = {
   openers_done: ['The legs are awake. Now leave them alone.', 'A taste of speed is all that you needed.'],
   easy_done: [
     'That is the discipline, so {fix}.',
-    'If it felt too easy, it was right.',
+    'On a day like this, there is no such thing as too easy.',
     'These quiet hours are most of the training.',
     'You should finish a ride like this wanting more.',
     "There was nothing to prove, and you didn't try to.",
@@ -79,7 +79,7 @@ export const PURIST: Voice = {
     'Restraint is a skill, and you are practising it.',
   ],
   stillTooWeak: [
-    'Once is a bad day, but again means that the targets are too high. Lower your threshold.',
+    'Once is a bad day, but twice means that the targets are too high. Let them come down.',
     'Train the rider that you are today, and let the targets come down to meet you.',
     'There is no virtue in a number that you cannot hold, so take an easier one.',
     'Stop fighting these targets, and find your true threshold.',

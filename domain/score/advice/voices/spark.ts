@@ -2,7 +2,7 @@ import type { Voice } from '../lesson';
 
 export const SPARK: Voice = {
   tested: [
-    'Tests take courage, and you saw this one through. That number is your new starting line!',
+    'Tests take courage, and you saw this one through. We build from here!',
     'Be proud of that one, because now we know just where to build from!',
   ],
   started_too_hard: [
