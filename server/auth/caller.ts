@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
+import { keyBy, noop } from 'es-toolkit';
 
 import type { Access } from '@/contract/route';
 import type { Subscription } from '@/contract/subscription';
@@ -32,7 +34,12 @@ export interface OnboardedCaller extends Caller {
   subscription: Subscription;
 }
 
-/** Requests that arrive together share one statement, which is all that a poll with nothing new costs the database. */
+const LONGEST_GATHERING_MS = 50;
+
+/**
+ * All that a poll with nothing new, or a refused request, costs the database. Requests gather while one statement is
+ * out and share the next, so a flood of them takes one connection.
+ */
 const sessionLookup = oncePerDatabase((db) => {
   const statement = db
     .select({
@@ -52,12 +59,15 @@ const sessionLookup = oncePerDatabase((db) => {
     .leftJoin(adaptations, eq(adaptations.userId, sessions.userId))
     .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')}::text[])`)
     .prepare('session_lookup');
+  let previous: Promise<unknown> = Promise.resolve();
   return new DataLoader(
     async (hashes: readonly string[]) => {
-      const found = keyBy(await promptly(statement.execute({ hashes })), ({ tokenHash }) => tokenHash);
+      const rows = promptly(statement.execute({ hashes }));
+      previous = Promise.race([rows.catch(noop), sleep(LONGEST_GATHERING_MS)]);
+      const found = keyBy(await rows, ({ tokenHash }) => tokenHash);
       return hashes.map((tokenHash) => found[tokenHash]);
     },
-    { cache: false, batchScheduleFn: setImmediate },
+    { cache: false, batchScheduleFn: (send) => void previous.then(() => setImmediate(send)) },
   );
 });
 

@@ -7,7 +7,6 @@ import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 import { type Database, openDatabase } from './database';
 
-const POLL_CONNECTIONS = 4;
 /** Of the event loop: to finish this one, to read a request that is waiting, and to send its first statement. */
 const TURNS_TO_BEGIN = 3;
 /** Polls that never let up delay a piece of other work by no more than this. */
@@ -15,7 +14,7 @@ const LONGEST_WAIT_MS = 10;
 
 /** Unless told, PostgreSQL plans a statement anew for its first five runs on a connection, at five times the cost of Today. */
 export function openPollDatabase(settings: Settings, log: Logger): Database {
-  return openDatabase({ ...settings, DATABASE_POOL_SIZE: POLL_CONNECTIONS }, log, 'force_generic_plan');
+  return openDatabase(settings, log, 'force_generic_plan');
 }
 
 /** Lets the polls that have arrived be answered. Call it before work that holds up the process for milliseconds. */
