@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { isEqual, mapValues, omit, pick } from 'es-toolkit';
+import { chunk, isEqual, mapValues, omit, pick } from 'es-toolkit';
 
 import { midnightOf, plusDays } from '@/domain/calendar';
 import type { PlanState, PlanWorkout } from '@/domain/planner/state';
@@ -19,6 +19,8 @@ import type { StoredPlan } from './load-plan';
 
 /** A device holds no workouts further ahead than this, so it can't act on them late. */
 const RETIRED_DAYS = 70;
+/** Writing a year's workouts as one text would hold up the process for tens of milliseconds. */
+const WORKOUTS_PER_UPSERT = 30;
 
 const columns = Object.entries(getTableColumns(workouts));
 const FIELDS = columns.map(([field]) => field) as (keyof PlanWorkout)[];
@@ -123,7 +125,8 @@ async function saveWorkouts(
       ? []
       : { ...pick(workout, FIELDS), userId: riderId, planId, fingerprint };
   });
-  if (changed.length > 0) await upsertWorkouts(tx).execute({ rows: JSON.stringify(changed) });
+  for (const batch of chunk(changed, WORKOUTS_PER_UPSERT))
+    await upsertWorkouts(tx).execute({ rows: JSON.stringify(batch) });
 }
 
 async function saveChanges({ tx, riderId }: RiderScope, state: PlanState, next: PlanState): Promise<void> {
