@@ -1,7 +1,7 @@
 // A rider who only follows the plan never shows their limit, so the predicted FTP would feed on our own targets and
 // sink. The estimate therefore falls only as far as heart rate or a break says that it should. It moves once a week,
 // and once more for today: moved after every ride, it follows real riders less well.
-import { sumBy } from 'es-toolkit';
+import { inRange, sumBy } from 'es-toolkit';
 
 import { daysBetween, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { type DatedThreshold, thresholdsOn } from '../load/thresholds';
@@ -12,6 +12,7 @@ import { wattsPerBeatOf } from './watts-per-beat';
 
 const BREAK_DAYS = 14;
 const SETTLING_DAYS = 28;
+const AFTER_TEST_DAYS = 14;
 
 export interface FtpEstimate {
   date: LocalDate;
@@ -38,6 +39,19 @@ function breakDays(rides: RideEvidence[], since: LocalDate, date: LocalDate): nu
   });
 }
 
+/**
+ * Watts per beat lag by weeks. A test after illness has measured the loss already, so their catching up with it is no
+ * further fall: the rides just after the test show where they really stood.
+ */
+function wattsPerBeatBehind(
+  { basis, movedOn, wattsPerBeat }: FtpEstimate,
+  rides: RideEvidence[],
+): number | null {
+  if (basis !== 'test' || !wattsPerBeat) return wattsPerBeat;
+  const justAfter = rides.filter(({ date }) => inRange(daysBetween(movedOn, date), AFTER_TEST_DAYS));
+  return Math.min(wattsPerBeat, wattsPerBeatOf(justAfter)?.(movedOn) ?? Infinity);
+}
+
 /** The estimate once the rides of `date` are in, carrying on from the last Sunday's. Null with too few rides. */
 export function estimateOn(date: LocalDate, weekly: FtpEstimate[], history: History): FtpEstimate | null {
   const [oldest, lastSunday] = [plusDays(date, -EVIDENCE_DAYS), plusDays(mondayOf(date), -1)];
@@ -56,7 +70,8 @@ export function estimateOn(date: LocalDate, weekly: FtpEstimate[], history: Hist
 
   function guarded(held: FtpEstimate): FtpEstimate {
     if (predicted && predicted >= held.watts * (1 + LEAST_CHANGE)) return movedTo(predicted, 'rides');
-    const byHeartRate = wattsPerBeat && held.wattsPerBeat ? Math.min(1, wattsPerBeat / held.wattsPerBeat) : 1;
+    const then = wattsPerBeatBehind(held, rides);
+    const byHeartRate = wattsPerBeat && then ? Math.min(1, wattsPerBeat / then) : 1;
     const byBreaks = KEPT_PER_DAY ** breakDays(rides, held.movedOn, date);
     const lowered = Math.max(predicted ?? 0, held.watts * byHeartRate * byBreaks);
     return lowered <= held.watts * (1 - LEAST_CHANGE)

@@ -76,6 +76,12 @@ describe('the estimate', () => {
     expect(rested.watts).toBeGreaterThanOrEqual(Math.round(250 * 0.9985 ** 52));
   });
 
+  test("doesn't fall again for a loss that a test has measured", () => {
+    const planned = (from, to, hrAtBest10Min) =>
+      riding(from, to, 190, { workoutId: 'planned', hrAtBest10Min });
+    expect(modelOn(100, [...planned(0, 42, 150), aTest(50, 235), ...planned(51, 100, 157)]).watts).toBe(235);
+  });
+
   test('is replaced by a test, which older rides can no longer outvote', () => {
     expect(modelOn(16, [...imported(-60, 0, 255), aTest(3, 225)]).watts).toBe(225);
   });
