@@ -3,6 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { Deferred } from '@/components/ui/deferred';
 import { HeaderTitle } from '@/components/ui/header-parts';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { Screen } from '@/components/ui/screen';
@@ -19,7 +20,7 @@ import { showFailure } from '@/lib/toast';
 import { SentRide } from './sent-ride';
 import { UnsentRide } from './unsent-ride';
 
-export function FinishScreen(): ReactNode {
+function Finish(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const riderId = useAccount().id;
   const sent = useSentRides((rides) => rides[id]);
@@ -61,5 +62,14 @@ export function FinishScreen(): ReactNode {
     >
       {sent ? <SentRide id={sent.rideId} /> : <UnsentRide ride={ride} />}
     </Screen>
+  );
+}
+
+/** It opens under the player, so none of it is needed in the first frame. */
+export function FinishScreen(): ReactNode {
+  return (
+    <Deferred>
+      <Finish />
+    </Deferred>
   );
 }

@@ -9,6 +9,7 @@ import { OfferRow } from '@/components/training/offers/ability-offer';
 import { ScoreCard } from '@/components/training/score-card';
 import { Card } from '@/components/ui/card';
 import { CardTitle } from '@/components/ui/card-title';
+import { Deferred } from '@/components/ui/deferred';
 import { Chevron } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -57,11 +58,13 @@ export function SentRide({ id }: { id: string }): ReactNode {
       {(ride) => (
         <>
           {ride.score && <ScoreCard score={ride.score} />}
-          <FeelCard ride={ride} />
-          {ride.score?.testResult && offer && <OfferRow offer={offer} />}
-          {ride.celebration && <CelebrationBanner celebration={ride.celebration} />}
-          {ride.score && <AdviceCard advice={ride.score} />}
-          <Figures ride={ride} />
+          <Deferred>
+            <FeelCard ride={ride} />
+            {ride.score?.testResult && offer && <OfferRow offer={offer} />}
+            {ride.celebration && <CelebrationBanner celebration={ride.celebration} />}
+            {ride.score && <AdviceCard advice={ride.score} />}
+            <Figures ride={ride} />
+          </Deferred>
         </>
       )}
     </QueryView>

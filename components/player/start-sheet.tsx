@@ -33,7 +33,7 @@ export function StartSheet({ ride, sensors, onStart }: StartSheetProps): ReactNo
 
   function saveAsRidden(): void {
     void keepRide({ ...ride, isFinished: true });
-    openFinish(ride);
+    void openFinish(ride);
   }
 
   if (isEnding) {

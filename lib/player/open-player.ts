@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
@@ -17,9 +18,11 @@ export function closePlayer(): void {
   useOpenRide.setState(null, true);
 }
 
-export function openFinish({ id, riderId }: KeptRide): void {
+/** Ending the ride, changing screen and uncovering the app each get a turn. Together they would freeze a slow phone. */
+export async function openFinish({ id, riderId }: KeptRide): Promise<void> {
+  await delay(0);
   if (useSession.getState().riderId === riderId) router.navigate({ pathname: '/finish', params: { id } });
   else showToast('Your ride is safe on this device. Sign in to send it.');
-  // Drawing one screen and uncovering the others together would freeze a slow phone.
-  setTimeout(closePlayer);
+  await delay(0);
+  closePlayer();
 }

@@ -14,6 +14,8 @@ export interface RideFile {
 
 /** The same ride always gives the same bytes, so sending it twice stores it once. Null if it has no samples. */
 export async function rideFileOf(ride: KeptRide): Promise<RideFile | null> {
+  // Each stage waits its turn, so that the screen can be drawn in between.
+  await delay(0);
   const points = await readSamples(ride);
   if (points.length === 0) return null;
 
@@ -33,8 +35,8 @@ export async function rideFileOf(ride: KeptRide): Promise<RideFile | null> {
   });
   let step;
   do {
-    step = writing.next();
     await delay(0);
+    step = writing.next();
   } while (!step.done);
   return { name: `pacewright-ride-${toLocalDate(new Date(points[0].time * 1000))}.fit`, bytes: step.value };
 }

@@ -23,7 +23,7 @@ function KeptRideNotice({ ride }: { ride: KeptRide }): ReactNode {
       />
     );
   }
-  const actions = [{ label: 'See the ride', onPress: () => openFinish(ride) }];
+  const actions = [{ label: 'See the ride', onPress: () => void openFinish(ride) }];
   return refusal ? (
     <Notice icon="alert-circle" tone="bad" title="A ride wasn't added" message={refusal} actions={actions} />
   ) : (
