@@ -11,12 +11,27 @@ const channelsOf = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16))
 const variablesOf = (palette) =>
   Object.fromEntries(Object.entries(palette).map(([name, hex]) => [`--${name}`, channelsOf(hex).join(' ')]));
 
+/** Each would set its variables on every element of the page, which makes a browser slow to style a screen. */
+const UNUSED_UTILITIES = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'transform',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: [path.join(__dirname, 'components/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   // Dark colours come from the variables below. NativeWind's 'media' mode throws on the web.
   darkMode: 'class',
+  corePlugins: Object.fromEntries(UNUSED_UTILITIES.map((name) => [name, false])),
   theme: {
     colors: {
       ...mapValues(PALETTES.light, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),

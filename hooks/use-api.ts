@@ -7,8 +7,8 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { startTransition, useCallback, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { ReplyOf, RouteName } from '@/contract/routes';
 import { api, type InputArgs } from '@/lib/backend/api';
@@ -18,14 +18,15 @@ import { api, type InputArgs } from '@/lib/backend/api';
  * that is refreshed only while it is in front, or as it comes to the front.
  */
 export function useWhileOnShow(): (query: { state: { data: unknown } }) => boolean {
-  // `useIsFocused` would redraw the screen being left and the one being opened before either could show.
-  const [isOnShow, setIsOnShow] = useState(useNavigation().isFocused());
-  useFocusEffect(
-    useCallback(() => {
-      startTransition(() => setIsOnShow(true));
-      return () => startTransition(() => setIsOnShow(false));
-    }, []),
-  );
+  const navigation = useNavigation();
+  const [isOnShow, setIsOnShow] = useState(navigation.isFocused());
+  // `useIsFocused` and `useFocusEffect` would each draw a screen again before it could show.
+  useEffect(() => {
+    const follow = (): void => startTransition(() => setIsOnShow(navigation.isFocused()));
+    const stops = [navigation.addListener('focus', follow), navigation.addListener('blur', follow)];
+    follow();
+    return () => stops.forEach((stop) => stop());
+  }, [navigation]);
   return ({ state }) => isOnShow || state.data === undefined;
 }
 

@@ -1,6 +1,5 @@
 import { queryOptions, useQueries, useQueryClient } from '@tanstack/react-query';
 import { difference, meanBy, partition } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
 
 import { JOB_POLL_MS } from '@/constants/timeouts';
 import type { ImportedFile, RideImport } from '@/contract/imports';
@@ -8,6 +7,7 @@ import { api } from '@/lib/backend/api';
 import { hasCode } from '@/lib/backend/api-error';
 import { allBut } from '@/lib/backend/api-query';
 
+import { useWhileOnShow } from './use-api';
 import { useRemembered } from './use-remembered';
 
 const MOST_FOLLOWED = 20;
@@ -33,7 +33,7 @@ function isDone(reply: RideImport | undefined): boolean {
 /** Follows every upload's import, and keeps its result until the rider dismisses it or the server forgets it. */
 export function useRideImports(): RideImports {
   const client = useQueryClient();
-  const isFocused = useIsFocused();
+  const whileOnShow = useWhileOnShow();
   // Version 1.0 remembered a single id.
   const [remembered, remember] = useRemembered<string[] | string | null>('latest-import');
   const ids = [remembered ?? []].flat();
@@ -52,7 +52,7 @@ export function useRideImports(): RideImports {
         queryFn: () => check(id),
         // A result changes only when one of its rides is deleted.
         staleTime: ({ state }) => (isDone(state.data) ? Infinity : 0),
-        enabled: ({ state }) => isFocused || !isDone(state.data),
+        enabled: (query) => whileOnShow(query) || !isDone(query.state.data),
         refetchInterval: ({ state }) => !isDone(state.data) && !state.error && JOB_POLL_MS,
       }),
     ),

@@ -72,10 +72,9 @@ export function RideReport({ ride, onEdit }: { ride: Ride; onEdit: () => void })
       )}
       {score && <ScoreCard score={score} />}
       <FeelCard ride={ride} />
-      {score && <AdviceCard advice={score} />}
-      {score && <PlanAndRide ride={ride} basis={score.basis} />}
-      {!score && summary}
+      {score ? <AdviceCard advice={score} /> : summary}
       <Deferred>
+        {score && <PlanAndRide ride={ride} basis={score.basis} />}
         {score && summary}
         <LoadCard ride={ride} onAddThreshold={setOverlay} />
         {noScoreReason && (mayLink || !isByFeel) && (

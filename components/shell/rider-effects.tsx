@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { openRide } from '@/components/training/links';
 import { useRenewalReceipt } from '@/hooks/use-billing';
 import { useFreshAccount } from '@/hooks/use-fresh-account';
@@ -7,15 +9,20 @@ import { useRideListTrimming } from '@/hooks/use-rides';
 import { useTrainingSync } from '@/hooks/use-training-sync';
 import { useTravellingTimeZone } from '@/hooks/use-travelling-time-zone';
 
-/** What runs behind every screen once a rider has finished onboarding. */
-export function RiderEffects(): null {
+/** These follow the route. They stand apart so that a change of screen doesn't run the rest again. */
+function RouteEffects(): null {
   useFreshAccount();
+  useRideListTrimming();
+  usePushRegistration();
+  return null;
+}
+
+/** What runs behind every screen once a rider has finished onboarding. */
+export function RiderEffects(): ReactNode {
   useTravellingTimeZone();
   useTrainingSync();
   useRideSending();
-  useRideListTrimming();
   useRenewalReceipt();
-  usePushRegistration();
   usePushEvents(openRide);
-  return null;
+  return <RouteEffects />;
 }

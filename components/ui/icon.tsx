@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorToken } from '@/constants/colors';
 import { useColors } from '@/hooks/use-colors';
@@ -13,9 +13,9 @@ interface IconProps {
 }
 
 /** Decorative: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={useColors()[tone]} aria-hidden />;
-}
+});
 
 /** Ends a row or a card that opens something. */
 export function Chevron(): ReactNode {

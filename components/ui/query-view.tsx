@@ -1,5 +1,6 @@
 import type { FetchStatus } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { hasCode, messageOf } from '@/lib/backend/api-error';
 
@@ -14,31 +15,17 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
-interface QueryViewProps<Data> {
-  query: QueryState<Data>;
+interface NoContentProps {
+  query: QueryState<unknown>;
   /** The heights of the cards to come. */
   skeleton: number[];
-  /** Another reply that the content shows is on its way. Coming later, it would move things under a finger. */
-  isWaiting?: boolean;
-  children: (data: Data) => ReactNode;
 }
 
-/** A query as the rider sees it: a skeleton, then its content or the reason why there is none. */
-export function QueryView<Data>({ query, skeleton, isWaiting, children }: QueryViewProps<Data>): ReactNode {
-  const { data, error, fetchStatus, refetch } = query;
-  const retry = { label: 'Retry', onPress: refetch, busy: fetchStatus === 'fetching' };
-  const isWaitingForNetwork = fetchStatus === 'paused';
-  const isGone = hasCode(error, 'not_found');
-  const isWhole = data !== undefined && !isWaiting;
-  const [hasShown, setHasShown] = useState(isWhole);
-  if (isWhole && !hasShown) setHasShown(true);
-  useFailedRefresh(data !== undefined && error !== null && !isGone);
-
-  if (isGone) {
+function NoContent({ query: { error, fetchStatus, refetch }, skeleton }: NoContentProps): ReactNode {
+  if (hasCode(error, 'not_found')) {
     return <EmptyState icon="search-outline" tone="ink" title="No longer here" message={messageOf(error)} />;
   }
-  if (data !== undefined) return hasShown ? children(data) : <Skeleton heights={skeleton} />;
-  if (isWaitingForNetwork) {
+  if (fetchStatus === 'paused') {
     const message = "It isn't saved on this device yet, and will load as soon as you're connected.";
     return (
       <EmptyState icon="cloud-offline-outline" tone="ink" title="This needs a connection" message={message} />
@@ -51,9 +38,31 @@ export function QueryView<Data>({ query, skeleton, isWaiting, children }: QueryV
         tone="bad"
         title="That didn't load"
         message={messageOf(error)}
-        action={retry}
+        action={{ label: 'Retry', onPress: refetch, busy: fetchStatus === 'fetching' }}
       />
     );
   }
   return <Skeleton heights={skeleton} />;
+}
+
+interface QueryViewProps<Data> extends NoContentProps {
+  query: QueryState<Data>;
+  /** Another reply that the content shows is on its way. Coming later, it would move things under a finger. */
+  isWaiting?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** A query as the rider sees it: a skeleton, then its content or the reason why there is none. */
+export function QueryView<Data>({ query, skeleton, isWaiting, children }: QueryViewProps<Data>): ReactNode {
+  const { data, error } = query;
+  const hasContent = data !== undefined && !hasCode(error, 'not_found');
+  const isWhole = hasContent && !isWaiting;
+  const [hasShown, setHasShown] = useState(isWhole);
+  if (isWhole && !hasShown) setHasShown(true);
+  useFailedRefresh(hasContent && error !== null);
+
+  const content = hasContent && hasShown ? children(data) : <NoContent query={query} skeleton={skeleton} />;
+  // A reply redraws every mounted screen that shows it. For those out of sight, that work gives way to touches.
+  const deferred = useDeferredValue(content);
+  return useNavigation().isFocused() ? content : deferred;
 }

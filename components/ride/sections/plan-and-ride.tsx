@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { EffortTally } from '@/components/training/score-card';
 import { Card } from '@/components/ui/card';
-import { Deferred } from '@/components/ui/deferred';
 import { FoldedRows, Table } from '@/components/ui/table';
 import type { Ride } from '@/contract/rides';
 import type { TargetBasis } from '@/domain/plan/workout';
@@ -27,16 +26,15 @@ export function PlanAndRide({ ride, basis }: { ride: Ride; basis: TargetBasis })
           <EffortTally score={score} />
         </View>
       )}
-      <Deferred>
-        <Table>
-          <IntervalHead />
-          <FoldedRows limit={12} noun="intervals">
-            {withWarmUpAsOne(intervals).map((interval, index) => (
-              <IntervalRow key={index} interval={interval} unit={BASES[basis].unit} />
-            ))}
-          </FoldedRows>
-        </Table>
-      </Deferred>
+
+      <Table>
+        <IntervalHead />
+        <FoldedRows limit={12} noun="intervals">
+          {withWarmUpAsOne(intervals).map((interval, index) => (
+            <IntervalRow key={index} interval={interval} unit={BASES[basis].unit} />
+          ))}
+        </FoldedRows>
+      </Table>
     </Card>
   );
 }
