@@ -21,6 +21,7 @@ export interface JoinedQuery<Data> {
   data: Data | undefined;
   error: Error | null;
   fetchStatus: FetchStatus;
+  isLoading: boolean;
   refetch: () => unknown;
 }
 
@@ -37,6 +38,7 @@ export function joinQueries<Data>(parts: JoinedQuery<unknown>[], data: Data | un
     data,
     error: slowest.error,
     fetchStatus: slowest.fetchStatus,
+    isLoading: slowest.isLoading,
     refetch: () => Promise.all(parts.map((part) => part.refetch())),
   };
 }

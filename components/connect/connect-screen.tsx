@@ -64,7 +64,7 @@ export function ConnectScreen(): ReactNode {
           </>
         )}
       </QueryView>
-      {addFiles && (
+      {addFiles && !query.isLoading && (
         <>
           <ImportStatus />
           <FilesCard isOnline={isOnline} onPick={addFiles} />

@@ -48,7 +48,7 @@ export function PlanCalendar({ period, season, today, children }: PlanCalendarPr
           )
         }
       </QueryView>
-      {(query.data || query.fetchStatus !== 'fetching') && children}
+      {!query.isLoading && children}
       {openDate && <DaySheet date={openDate} onClose={() => setOpenDate(null)} />}
     </>
   );

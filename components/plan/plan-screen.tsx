@@ -46,7 +46,7 @@ export function PlanScreen(): ReactNode {
           <SegmentedControl label="Calendar view" options={PERIOD_NAMES} value={unit} onChange={setUnit} />
         )
       }
-      scrollKey={String(chartTaps)}
+      scrollKey={`${unit} ${chartTaps}`}
     >
       <QueryView query={query} skeleton={[44, 96, 62, 62, 62, 62]}>
         {(season) =>

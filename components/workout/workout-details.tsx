@@ -7,19 +7,19 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { PERSONAS } from '@/domain/plan/personas';
-import { useDays } from '@/hooks/use-days';
+import type { Day } from '@/hooks/use-days';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
 import { Outcome } from './sections/outcome';
 import { ProfileCard } from './sections/profile-card';
 import { StepList } from './sections/step-list';
 
-export function WorkoutDetails({ workout }: { workout: ShownWorkout }): ReactNode {
-  const { date, personaId, note, family, carbsG, plannedSec } = workout;
+export function WorkoutDetails({ workout, day }: { workout: ShownWorkout; day: Day | undefined }): ReactNode {
+  const { personaId, note, family, carbsG, plannedSec } = workout;
   const allCarbsG = 10 * Math.round((carbsG * plannedSec) / 3600 / 10);
   return (
     <>
-      <Outcome workout={workout} day={useDays(date, date).data?.[0]} />
+      <Outcome workout={workout} day={day} />
       <ProfileCard workout={workout} />
       <CoachCard label={PERSONAS[personaId].name} icon={PERSONA_ICONS[personaId]}>
         <Text variant="secondary" tone="ink">

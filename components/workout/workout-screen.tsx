@@ -8,6 +8,7 @@ import { PushedScreen } from '@/components/ui/pushed-screen';
 import { QueryView } from '@/components/ui/query-view';
 import { daysBetween } from '@/domain/calendar';
 import { useCurrentDate } from '@/hooks/use-current-date';
+import { useDays } from '@/hooks/use-days';
 import { useWorkout } from '@/hooks/use-workout';
 import { hasCode } from '@/lib/backend/api-error';
 import { formatDay } from '@/lib/format/dates';
@@ -22,6 +23,8 @@ export function WorkoutScreen(): ReactNode {
   const today = useCurrentDate();
   const [request, setRequest] = useState<SheetRequest | null>(null);
   const shown = hasCode(query.error, 'not_found') ? undefined : query.data;
+  const date = shown?.date ?? today;
+  const days = useDays(date, date);
 
   const isAhead = shown?.status === 'planned' && shown.date >= today;
   const isOwed = shown && shown.status !== 'done' && shown.date <= today;
@@ -45,8 +48,8 @@ export function WorkoutScreen(): ReactNode {
       subtitle={shown && joinFacts(formatDay(shown.date, today), formatWorkoutRole(shown))}
       footer={actions}
     >
-      <QueryView query={query} skeleton={[230, 108, 260]}>
-        {(workout) => <WorkoutDetails workout={workout} />}
+      <QueryView query={query} isWaiting={days.isLoading} skeleton={[230, 108, 260]}>
+        {(workout) => <WorkoutDetails workout={workout} day={days.data?.[0]} />}
       </QueryView>
       {request && <WorkoutSheet {...request} onClose={() => setRequest(null)} />}
     </PushedScreen>

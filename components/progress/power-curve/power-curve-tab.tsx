@@ -15,7 +15,8 @@ import { NoPower } from './sections/no-power';
 export function PowerCurveTab(): ReactNode {
   const [period, setPeriod] = useState<CurvePeriod>('90d');
   const query = usePowerCurve(period);
-  const allTime = usePowerCurve('all').data?.points;
+  const allTimeQuery = usePowerCurve('all');
+  const allTime = allTimeQuery.data?.points;
   const { weightKg, ftpW } = useProfile();
   const today = useCurrentDate();
   const hasPower = Boolean(allTime?.length);
@@ -26,7 +27,7 @@ export function PowerCurveTab(): ReactNode {
       {(ftpW !== null || hasPower) && (
         <SegmentedControl label="Period" options={PERIODS} value={period} onChange={setPeriod} />
       )}
-      <QueryView query={query} skeleton={[328, 264]}>
+      <QueryView query={query} isWaiting={allTimeQuery.isLoading} skeleton={[328, 264]}>
         {({ points }) =>
           points.length > 0 ? (
             <>

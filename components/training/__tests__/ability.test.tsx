@@ -1,8 +1,11 @@
+import { screen } from '@testing-library/react-native';
+
 import { Backend } from '@/test/app/backend';
 import { press, see } from '@/test/app/gestures';
 import { passTime, renderApp } from '@/test/app/render-app';
+import { TODAY } from '@/test/builders/account';
 import { aRide, RIDE_ID } from '@/test/builders/ride';
-import { idOf } from '@/test/builders/training';
+import { aToday, idOf } from '@/test/builders/training';
 
 function rated(backend: Backend, feel: 2 | null) {
   backend.answer('getRide', aRide({ feel }));
@@ -29,4 +32,17 @@ it('says at once what a rating asks for, even offline, and names the workout onc
   await passTime(30_000);
   await see('Tuesday is Sweet spot 3 × 15: a good step up.');
   expect(backend.calls('rateRide')).toMatchObject([{ params: { id: RIDE_ID }, body: { feel: 2 } }]);
+});
+
+it('says on Today what a ride changed only once it is rated', async () => {
+  const backend = rated(new Backend(), null);
+  backend.answer('getToday', aToday({ latestRide: aRide({ localDate: TODAY, feel: null }) }));
+  await renderApp('/', { backend });
+  await see('How did it feel?');
+  await passTime(100);
+  expect(screen.queryByText(/4\.2/)).toBeNull();
+
+  backend.goOffline();
+  await press('Moderate', 'radio');
+  await see('Sweet spot 4.2 → 4.6');
 });

@@ -23,7 +23,7 @@ export function RescheduleSheet({ workout, onAction, onClose }: ActionSheetProps
   const [picked, setPicked] = useState<LocalDate | null>(null);
   const days = useDays(...weeksAround(picked ? [picked] : nearbyDates(workout, today)));
   // Days that the device doesn't hold can still be chosen, with no note on them.
-  const isLoading = !days.data && days.fetchStatus === 'fetching' && !picked;
+  const isLoading = days.isLoading && !picked;
   const move = season.data && { workout, days: days.data ?? [], level, today, planEnd: season.data.end };
 
   function moveTo(date: LocalDate): void {
