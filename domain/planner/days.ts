@@ -1,7 +1,7 @@
 // The calendar that the planner works on: one entry a day, in whole weeks, from four weeks ago to the plan's end.
 import { groupBy, keyBy, sumBy } from 'es-toolkit';
 
-import { datesThrough, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
+import { datesThrough, earliestOf, latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
 import { recoveryDays } from '../events/recovery';
 import { afterRest, loadAfter, NO_FITNESS } from '../load/fitness';
 import { CHOICE_KINDS, inForce, type OriginalWorkout, ownWorkout } from '../plan/changes';
@@ -45,7 +45,9 @@ export interface Day extends LoadedDay {
   fixed: PlanWorkout[];
   /** The load of its rides, its event and its fixed workouts. */
   fixedTss: number;
-  /** What is left for the coach. */
+  /** What the rider's facts leave for the coach. It stays once the day is past, so that its week stays as it was. */
+  openMinutes: number;
+  /** The same, while the day is still to be ridden. */
   freeMinutes: number;
 
   phase: Phase;
@@ -166,6 +168,7 @@ export function layFacts(state: Replanning): Planning {
   const eventOn = keyBy(state.events, ({ date }) => date);
   const setOn = keyBy(inForce(changes, 'day'), ({ cause }) => cause.date);
   const timeOff = timeOffOf(changes);
+  const firstDate = earliestOf(today, plan.start);
   const lastDate = latestOf(today, plan.end, ...Object.keys(fixedOn));
 
   function groupRide(date: LocalDate, minutes: number): PlanWorkout {
@@ -192,14 +195,16 @@ export function layFacts(state: Replanning): Planning {
     const own = fixedOn[date] ?? [];
     const isRidden = own.some(({ status, original }) => status === 'done' && !original);
     const isOpen =
-      date >= today && date <= plan.end && minutes > 0 && !absence && !event && !isRidden && !isClosed(date);
-    if (isOpen && given.isGroupRide) own.push(groupRide(date, minutes));
+      date >= firstDate && date <= plan.end && minutes > 0 && !absence && !event && !isClosed(date);
+    const isAhead = date >= today && !isRidden;
+    if (isOpen && isAhead && given.isGroupRide) own.push(groupRide(date, minutes));
 
     const workouts = own.filter((workout) => !isLost(workout));
     // Time that the rider took off a workout isn't the coach's to fill.
+    const riders = workouts.filter(({ original, family }) => original || family === 'group_ride');
     const left =
-      minutes -
-      sumBy(workouts, ({ recipe, original }) => Math.max(recipe.minutes, original?.recipe.minutes ?? 0));
+      minutes - sumBy(riders, (each) => Math.max(each.recipe.minutes, each.original?.recipe.minutes ?? 0));
+    const openMinutes = isOpen && left >= Math.min(minutes, RANGES.dayMinutes.min) ? Math.floor(left) : 0;
     const fixedTss = fixedTssOf(state, date, own, event);
     return {
       date,
@@ -218,7 +223,8 @@ export function layFacts(state: Replanning): Planning {
       tss: fixedTss,
       ctl: 0,
       atl: 0,
-      freeMinutes: isOpen && left >= Math.min(minutes, RANGES.dayMinutes.min) ? Math.floor(left) : 0,
+      openMinutes,
+      freeMinutes: isAhead ? openMinutes : 0,
       phase: 'base',
       stage: 'loading',
       turn: 0,

@@ -6,7 +6,7 @@ import { isHardDay } from '../plan/intensity';
 import type { Persona } from '../plan/personas';
 import { illnessBefore } from '../plan/safety';
 import { loadBasisFor } from '../plan/targets';
-import { FAMILY_ZONES, isLost, type TrainingZone, type WorkoutFamily } from '../plan/workout';
+import { FAMILY_ZONES, type TrainingZone, type WorkoutFamily } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
 import { SHORTEST_LONG_RIDE_MINUTES } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
@@ -70,9 +70,12 @@ function keepDayOff(week: Day[]): void {
   const usualRest = week.every(({ minutes, hasEvent }) => minutes > 0 || hasEvent) && shortest(usual);
   if (usualRest) usualRest.freeMinutes = 0;
 
-  const isBusy = ({ freeMinutes, hasEvent, fixed }: Day): boolean =>
-    freeMinutes > 0 || hasEvent || fixed.some((workout) => !isLost(workout) || workout.status === 'missed');
-  const rest = week.every(isBusy) && shortest(week.filter(({ freeMinutes }) => freeMinutes > 0));
+  const isTaken = ({ hasEvent, fixed }: Day): boolean =>
+    hasEvent || fixed.some(({ status }) => status !== 'skipped');
+  const spare = week.filter(
+    (day) => day !== usualRest && (day.freeMinutes > 0 || (day.openMinutes > 0 && !isTaken(day))),
+  );
+  const rest = week.every((day) => isTaken(day) || spare.includes(day)) && shortest(spare);
   if (rest) rest.freeMinutes = 0;
 }
 
@@ -119,15 +122,11 @@ function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefine
   const longest = maxBy(open.filter(suits).reverse(), ({ freeMinutes }) => freeMinutes);
   const least = planning.goal.lateEfforts === 'steady' ? SHORTEST_LONG_RIDE_MINUTES : MINUTES.shortestLong;
   // A longer group ride is the week's long ride already, and one that has had its day doesn't move to a shorter.
-  const { plan, today, availability } = planning.state;
-  const hadItsDay = (day: Day): boolean =>
-    day.date >= plan.start && day.date < today && suits(day) && !day.timeOff && !day.hasEvent;
-  const rivals = [
-    ...week.filter(hadItsDay),
-    ...week.flatMap(({ fixed }) =>
-      fixed.flatMap(({ family, recipe }) => (family === 'group_ride' ? recipe : [])),
-    ),
-  ].map(({ minutes }) => minutes);
+  const { today, availability } = planning.state;
+  const rivals = week.flatMap((day) => [
+    day.date <= today && suits(day) ? day.openMinutes : 0,
+    ...day.fixed.map(({ family, recipe }) => (family === 'group_ride' ? recipe.minutes : 0)),
+  ]);
   const usual = availability.map((day) =>
     day.isGroupRide ? 0 : Math.min(day.minutes, MINUTES.shortestLong),
   );

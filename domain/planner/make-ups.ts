@@ -1,5 +1,5 @@
 // A missed or skipped key workout moves to the first day within a week that can safely take it.
-import { sortBy, uniq } from 'es-toolkit';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
 
 import { daysBetween, plusDays } from '../calendar';
 import { inForce, type OriginalWorkout } from '../plan/changes';
@@ -13,7 +13,7 @@ import { unridden } from './choices';
 import { type Day, type Planning, project, setSession } from './days';
 import { type Draft, isFor } from './draft';
 import { makeSafe, spanOf } from './ease';
-import type { DraftDay } from './state';
+import { type DraftDay, rideOf } from './state';
 
 export const MAKE_UP_DAYS = 7;
 /** A long ride is only made up where this much of it fits. */
@@ -27,7 +27,10 @@ export function owedWorkouts({ state, days }: Planning): OriginalWorkout[] {
     day.fixed.flatMap((workout) => {
       const lost = unridden(workout);
       if (!lost || lost.makeUpFor || day.timeOff || day.date < restartedOn) return [];
-      const wasMatched = (state.ridden.get(day.date)?.tss ?? 0) >= workout.plannedTss && workout === lost;
+      // What the day's other workouts asked for can't also stand in for this one.
+      const othersTss = sumBy(day.fixed, (other) => (rideOf(state, other) ? other.plannedTss : 0));
+      const spareTss = (state.ridden.get(day.date)?.tss ?? 0) - othersTss;
+      const wasMatched = spareTss >= workout.plannedTss && workout === lost;
       const isDeclined = state.changes.some(
         ({ cause, isUndone }) => isUndone && cause.kind === 'missed' && cause.workoutId === lost.id,
       );

@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { weekdayOf } from '@/domain/calendar';
+import { daysBetween, plusDays, weekdayOf } from '@/domain/calendar';
 import { isHard } from '@/domain/plan/intensity';
 import { anEvent, aPlanRider, dayOf, type PlanRider, week } from '@/test/builders/plan-rider';
 
-import { move } from '../actions';
+import { add, move } from '../actions';
 
 const BY_HEART_RATE = { ftpW: null, thresholdHr: 160, maxHr: 180 };
 const kindsOf = (rider: PlanRider) => rider.news().map(({ kind }) => kind);
@@ -117,4 +117,53 @@ test('a make-up that had no day gets none from riding as planned', () => {
   rider.ride(rider.coming()[0]);
   expect(rider.plannedOn(dayOf(8))).toEqual(tuesday);
   expect(rider.news()).toContainEqual(expect.objectContaining({ kind: 'missed', makeUp: 'none' }));
+});
+
+function addEasyRide(rider: PlanRider, day: number, minutes: number) {
+  const recipe = { family: 'endurance', minutes } as const;
+  rider.tell([add(rider.state, { id: `own ${day}`, date: dayOf(day), recipe })]);
+}
+
+function expectCalmMidnight(rider: PlanRider) {
+  const dates = range(1, 8).map((days) => plusDays(rider.state.today, days));
+  const titles = () => dates.map((date) => rider.plannedOn(date).map(({ title }) => title));
+  const before = titles();
+  rider.train(1);
+  expect(titles()).toEqual(before);
+}
+
+test('the day off stays where it is when a day that safety left empty has passed', () => {
+  const rider = aPlanRider({
+    today: dayOf(-1),
+    availability: week(90, 0, 60, 60, 60, 90, 30),
+    fitness: { ctl: 40, atl: 40 },
+  });
+  addEasyRide(rider, 1, 480);
+  expect(rider.plannedOn(dayOf(0))).toEqual([]);
+  rider.train(2);
+  expect(rider.state.memory.shown.map(({ date }) => date)).not.toContain(dayOf(6));
+});
+
+test('Sunday keeps the long ride once a Saturday that the rider partly filled has passed', () => {
+  const rider = aPlanRider({
+    today: dayOf(5),
+    level: 'competitive',
+    availability: week(60, 60, 0, 0, 0, 210, 180),
+  });
+  addEasyRide(rider, 5, 60);
+  expect(rider.plannedOn(dayOf(6))[0].family).toBe('long_ride');
+  expectCalmMidnight(rider);
+});
+
+test("a test that safety has taken from today doesn't come back within the week unannounced", () => {
+  const rider = aPlanRider();
+  const day = daysBetween(dayOf(0), rider.coming().find(({ family }) => family === 'test').date);
+  rider.train(day - 1);
+  addEasyRide(rider, day + 1, 480);
+  rider.train(1);
+  expect(rider.plannedOn(dayOf(day)).filter(isHard)).toEqual([]);
+  expectCalmMidnight(rider);
+  expect(rider.state.memory.shown.find(({ slot }) => slot.startsWith('test')).date > dayOf(day + 7)).toBe(
+    true,
+  );
 });

@@ -107,3 +107,20 @@ test('a make-up that the rider has seen keeps its day when an earlier workout tu
   });
   expect(rider.plannedOn(dayOf(9))).toMatchObject([{ makeUpFor: skipped.id }]);
 });
+
+test("riding a day's other workout doesn't stand in for the one that was skipped", () => {
+  const rider = aPlanRider({
+    today: dayOf(1),
+    availability: week(0, 60, 0, 60, 60, 0, 0),
+    level: 'advanced',
+  });
+  const [key] = rider.coming();
+  rider.tell([
+    add(rider.state, { id: 'own', date: dayOf(1), recipe: { family: 'endurance', minutes: 120 } }),
+  ]);
+  rider.tell([skip(key, rider.state, null, false)]);
+  const makeUps = () => rider.coming().filter(({ makeUpFor }) => makeUpFor === key.id);
+  expect(makeUps()).toHaveLength(1);
+  rider.ride(rider.coming()[0]);
+  expect(makeUps()).toHaveLength(1);
+});
