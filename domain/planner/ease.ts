@@ -3,6 +3,7 @@ import type { LocalDate } from '../calendar';
 import { checkCalendar, checkLoad, checkWorkouts, FATIGUE_DAYS, type Violation } from '../plan/safety';
 import type { Recipe } from '../plan/workout';
 import { resized } from '../workouts/refit';
+import { roundMinutes } from '../workouts/steps';
 import { type Day, type Planning, project, setSession } from './days';
 import { type Relief, REMEDIES, type Remedy } from './remedies';
 
@@ -12,6 +13,8 @@ export interface Excess {
   to: LocalDate;
   remedies: Remedy[];
   violation?: Violation;
+  /** At least this many have to go, which saves taking them off a step at a time. */
+  minutes?: number;
 }
 
 type Excesses = () => Iterable<Excess>;
@@ -21,20 +24,30 @@ export function spanOf(window: Day[]): [number, number] {
   return [window[0].index, window[window.length - 1].index + FATIGUE_DAYS - 1];
 }
 
-function relieve(planning: Planning, editable: Day[], { from, to, remedies, violation }: Excess): boolean {
-  const days = editable.filter(({ date }) => from <= date && date <= to);
-  for (const remedy of remedies) {
-    let best: { day: Day; recipe: Recipe; relief: Relief } | undefined;
+/** By `share` of the way to `floor`, and by one step at least. */
+function shortened(recipe: Recipe, floor: number, share: number): Recipe {
+  const byStep = roundMinutes(recipe.minutes - 1, Math.floor);
+  const byShare = roundMinutes(recipe.minutes - share * (recipe.minutes - floor), Math.ceil);
+  return resized(recipe, Math.max(floor, Math.min(byStep, byShare)));
+}
+
+function relieve(planning: Planning, editable: Day[], excess: Excess): boolean {
+  const days = editable.filter(({ date }) => excess.from <= date && date <= excess.to);
+  for (const remedy of excess.remedies) {
+    let best: (Relief & { day: Day; recipe: Recipe }) | undefined;
+    let spareMinutes = 0;
     for (const day of days) {
-      if (!day.session) continue;
-      const relief = remedy(day.session, day, planning);
-      if (relief && (!best || relief.rank > best.relief.rank))
-        best = { day, recipe: day.session.recipe, relief };
+      const relief = day.session && remedy(day.session, day, planning);
+      if (!day.session || !relief) continue;
+      const [{ to, rank }, { recipe }] = [relief, day.session];
+      if (typeof to === 'number') spareMinutes += recipe.minutes - to;
+      if (!best || rank > best.rank) best = { to, rank, day, recipe };
     }
     if (!best) continue;
-    const { day, recipe, relief } = best;
-    setSession(planning, day, typeof relief.to === 'number' ? resized(recipe, relief.to) : relief.to);
-    if (violation) day.easedFor.push(violation);
+    const { to, day, recipe } = best;
+    const share = (excess.minutes ?? 0) / spareMinutes;
+    setSession(planning, day, typeof to === 'number' ? shortened(recipe, to, share) : to);
+    if (excess.violation) day.easedFor.push(excess.violation);
     return true;
   }
   return false;
@@ -59,8 +72,16 @@ export function makeSafe(planning: Planning, window: Day[], editable: Day[]): vo
   ] satisfies [unknown, [number, number]][];
   ease(planning, window, editable, function* () {
     for (const [check, span] of checks) {
-      for (const violation of check(planning.days, span, planning.limits))
-        yield { from: violation.from, to: violation.to, violation, remedies: REMEDIES[violation.rule] };
+      for (const violation of check(planning.days, span, planning.limits)) {
+        const { rule, from, to, value, limit } = violation;
+        yield {
+          from,
+          to,
+          violation,
+          remedies: REMEDIES[rule],
+          minutes: rule === 'week_minutes' ? value - limit : 0,
+        };
+      }
     }
   });
 }

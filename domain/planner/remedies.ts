@@ -19,7 +19,7 @@ import { LOADING_STAGES } from './outline';
 
 /** The day with the highest rank goes first. */
 export interface Relief {
-  /** Another workout, a day off, or the same one in so many minutes. */
+  /** Another workout, a day off, or the fewest minutes that this one may be shortened to. */
   to: Recipe | null | number;
   rank: number;
 }
@@ -31,7 +31,6 @@ const LIGHTER = 0.85;
 
 const isEasy = ({ family }: NotedWorkout): boolean => family === 'endurance' || family === 'recovery';
 const isLight = ({ stage }: Day): boolean => stage === 'recovery' || stage === 'taper';
-const stepDown = ({ minutes }: Recipe): number => roundMinutes(minutes - 1, Math.floor);
 
 /**
  * Every workout gives up about the same share of its spare time, except that a light week levels the longest first.
@@ -43,7 +42,7 @@ function shortenTo(floorOf: (recipe: Recipe, day: Day, planning: Planning) => nu
     if (recipe.minutes <= floor) return false;
     const room = Math.max(1, Math.min(isLight(day) ? 300 : day.minutes, 300) - floor);
     const rank = (recipe.minutes - floor) / room + (day.drafted ? 0 : 10);
-    return { to: Math.max(floor, stepDown(recipe)), rank };
+    return { to: floor, rank };
   };
 }
 
@@ -65,7 +64,7 @@ const shortenAny = shortenTo(() => RANGES.dayMinutes.min);
 const cut = shortenTo(() => MINUTES.shortest);
 /** Its efforts shrink to fit. */
 const squeeze: Remedy = ({ recipe }) =>
-  recipe.minutes > MINUTES.shortest && { to: stepDown(recipe), rank: 0 };
+  recipe.minutes > MINUTES.shortest && { to: MINUTES.shortest, rank: 0 };
 
 const spin: Remedy = ({ family, recipe }, { index }) =>
   family === 'endurance' && { to: recoverySpin(recipe), rank: index };

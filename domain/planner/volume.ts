@@ -38,8 +38,14 @@ const tssOf = totalOf(({ plannedTss }) => plannedTss);
 const secOf = totalOf(({ plannedSec }) => plannedSec);
 const hardSecOf = totalOf(cappedHardSec);
 
-function excess(days: Day[], remedies: Excess['remedies']): Excess {
-  return { from: days[0].date, to: days[days.length - 1].date, remedies };
+function excess(days: Day[], remedies: Excess['remedies'], minutes = 0): Excess {
+  return { from: days[0].date, to: days[days.length - 1].date, remedies, minutes };
+}
+
+/** The minutes that go are easy ones, so they are at least the same share of the time. */
+function overTss(days: Day[], mostTss: number, remedies: Excess['remedies']): Excess | false {
+  const tss = tssOf(days);
+  return tss > mostTss && excess(days, remedies, ((1 - mostTss / tss) * secOf(days)) / 60);
 }
 
 /** How much of a usual week's riding time these days are. */
@@ -82,7 +88,7 @@ function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean
   const share = weekShare(planning, days);
   if (stage === 'recovery') {
     const mostTss = RECOVERY_SHARE * share * loadingTss(planning, days[0]);
-    return [() => tssOf(days) > mostTss && excess(days, LIGHT_WEEK)];
+    return [() => overTss(days, mostTss, LIGHT_WEEK)];
   }
   if (stage === 'easing' || stage === 'taper') {
     const isSmall = stage === 'taper' && planning.weekMinutes < SMALL_WEEK.underMinutes;
@@ -94,7 +100,7 @@ function stageAims(planning: Planning, stage: Stage, days: Day[], isNew: boolean
   const mostTss = share * weekTssFor(planning.days[days[0].index - 1].ctl, rise);
   const isWholeWeek = share === 1 && (days[0].index % 7) + days.length <= 7;
   return [
-    () => isNew && tssOf(days) > mostTss && excess(days, LESS_TIME),
+    () => isNew && overTss(days, mostTss, LESS_TIME),
     () =>
       isWholeWeek &&
       persona.mostHardShare < 1 &&
