@@ -12,6 +12,7 @@ test("the rider's choices outlast each other, a trip and a new coach, and each c
     await expect(day('Wednesday')).toContainText('You moved this from Tuesday');
     await expect(day('Friday')).toContainText('Skipped');
     await expect(day('Sunday')).toContainText(/^Group ride.*You made this a group ride/);
+    await expect(app.text('Waiting to sync')).toBeHidden();
   }
 
   await app.signIn(rider);
@@ -20,10 +21,13 @@ test("the rider's choices outlast each other, a trip and a new coach, and each c
   await app.press('40m', 'radio');
   await app.press('Save');
   await app.press('Plan', 'tab');
+  // A change moves the days below it when it shows, so each is waited for.
+  await expect(day('Monday')).toContainText('You set its length');
   await app.press('Sunday 16 May');
   await app.press('Group ride', 'switch');
   await app.see(/^Workouts that week/);
   await app.press('Save');
+  await expect(day('Sunday')).toContainText('You made this a group ride');
   await app.workoutOn('Tuesday').tap();
   await app.press('Reschedule');
   await app.press(/^Wed 12 May/);
@@ -79,6 +83,7 @@ test.describe('with a key workout on Tuesday', () => {
     await app.press('Skip');
     await app.press('Skip workout');
     await app.see(/^Make-up on /);
+    await expect(app.text('Waiting to sync')).toBeHidden();
     await app.press('Undo: You skipped this');
     await app.see('Start');
     await expect(workout).toHaveText(asPlanned);

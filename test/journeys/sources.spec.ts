@@ -53,6 +53,7 @@ test('when access is revoked Today shows "Reconnect", which mends the link', asy
   await app.press('Allow');
 
   await app.see('Linked', 'Missing from Garmin', /^Any rides on 10 /, 'Add the files');
+  await app.see(/^Garmin is linked/, /^Garmin shares only new rides/);
   await app.press('Dismiss what is missing from Garmin');
   await expect(app.find('button', 'Add the files')).toBeHidden();
   await app.press('Done');
