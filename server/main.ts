@@ -1,5 +1,5 @@
 import { fork } from 'node:child_process';
-import { constants, getPriority, setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 
 import { version } from '@/package.json';
 
@@ -22,9 +22,12 @@ async function startApi(ctx: ServerContext): Promise<Stop> {
   };
 }
 
-/** Where it shares cores with an API, requests go first. Only root may raise a priority, so a lower one stays. */
+/** On a core that it shares with an API, requests go first and the worker still gets a quarter. */
+const WORKER_NICENESS = 5;
+
 async function startBackgroundWorker(ctx: ServerContext): Promise<Stop> {
-  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+  // Only root may become less nice.
+  setPriority(Math.max(getPriority(), WORKER_NICENESS));
   return startWorker(ctx).stop;
 }
 
