@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
+import { noop } from 'es-toolkit';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -25,6 +26,8 @@ export async function startMailCatcher(): Promise<MailCatcher> {
       }, done);
     },
   });
+  // A sender that is cut off in mid-mail would otherwise end this process.
+  smtp.on('error', noop);
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   return {
