@@ -10,8 +10,8 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 const CONNECT_TIMEOUT_MS = 10_000;
-/** A new connection must prepare every statement again, so it outlasts the lulls between requests. */
-const IDLE_TIMEOUT_MS = 300_000;
+/** A new connection must prepare every statement again, so these stay open through a lull. */
+const KEPT_CONNECTIONS = 2;
 export const CASING = 'snake_case';
 
 const connectionOf = new WeakMap<Queryable, NodePgDatabase>();
@@ -44,9 +44,9 @@ export function openDatabase(
 ): Database {
   const pool = new Pool({
     connectionString: settings.DATABASE_URL,
+    min: KEPT_CONNECTIONS,
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     query_timeout: settings.DATABASE_TIMEOUT_SEC * 1000,
     keepAlive: true,
     // A process that freezes, or loses its network, would otherwise keep a rider's lock for hours.

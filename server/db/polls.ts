@@ -14,7 +14,8 @@ const LONGEST_WAIT_MS = 10;
 
 /** Unless told, PostgreSQL plans a statement anew for its first five runs on a connection, at five times the cost of Today. */
 export function openPollDatabase(settings: Settings, log: Logger): Database {
-  return openDatabase(settings, log, 'force_generic_plan');
+  const size = Math.ceil(settings.DATABASE_POOL_SIZE / 2);
+  return openDatabase({ ...settings, DATABASE_POOL_SIZE: size }, log, 'force_generic_plan');
 }
 
 /** Lets the polls that have arrived be answered. Call it before work that holds up the process for milliseconds. */
