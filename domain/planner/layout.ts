@@ -1,7 +1,7 @@
 // Gives each free day a purpose. It reads only the rider's facts, never their figures, so riding doesn't reshuffle a week.
 import { chunk, clamp, combinations, maxBy, minBy, range, sortBy, sumBy } from 'es-toolkit';
 
-import { plusDays } from '../calendar';
+import { mondayOf, plusDays } from '../calendar';
 import { isHardDay } from '../plan/intensity';
 import type { Persona } from '../plan/personas';
 import { illnessBefore } from '../plan/safety';
@@ -13,6 +13,7 @@ import { roundMinutes } from '../workouts/steps';
 import { type Day, hasGroupRide, type Planning, type Slot } from './days';
 import { suitsLateEfforts } from './long-ride';
 import { BASICS_DAYS, LEAST_TAPER_SHARE, TAPER_DAYS } from './outline';
+import type { PlanWorkout } from './state';
 
 const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 60, ampleHard: 120, shortestLong: 90 };
 const LAST_RIDE_MINUTES = { usual: 45, most: 120 };
@@ -37,10 +38,12 @@ function easySlot({ days }: Planning, day: Day): Slot {
 export function isFixedHard({ fixed }: Planning, day: Day | undefined): boolean {
   if (!day || day.hasEvent || day.fixed.length === 0) return !!day?.hasEvent;
   const held = day.fixed.filter(({ id }) => fixed.every(({ makeUpFor }) => makeUpFor !== id));
-  return (
-    isHardDay(held) ||
-    held.some(({ original, purpose, family }) => !original && [purpose, family].some(isOnMenu))
-  );
+  // A gentle make-up from the week before takes no place in this one.
+  const isThisWeeks = ({ date, movedFrom }: PlanWorkout): boolean =>
+    !movedFrom || movedFrom >= mondayOf(date);
+  const holdsPlace = (each: PlanWorkout): boolean =>
+    !each.original && (isOnMenu(each.purpose) || (isOnMenu(each.family) && isThisWeeks(each)));
+  return isHardDay(held) || held.some(holdsPlace);
 }
 
 export function isMeantHard(planning: Planning, day: Day | undefined): boolean {

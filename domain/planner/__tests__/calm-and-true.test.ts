@@ -167,3 +167,15 @@ test("a test that safety has taken from today doesn't come back within the week 
     true,
   );
 });
+
+test("riding last week's gentle make-up leaves this week's tempo alone", () => {
+  const rider = aPlanRider({
+    today: dayOf(5),
+    level: 'beginner',
+    availability: week(90, 45, 50, 90, 60, 45, 75),
+  });
+  rider.tell([{ kind: 'day', date: dayOf(8), minutes: 240, isGroupRide: false }]);
+  rider.sleep(2);
+  expect(rider.plannedOn(dayOf(7))).toMatchObject([{ family: 'tempo', movedFrom: dayOf(6) }]);
+  expectCalmMidnight(rider);
+});
