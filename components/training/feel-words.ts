@@ -42,7 +42,7 @@ function nextLine(
   const days = daysBetween(today, date);
   const day = ['Today', 'Tomorrow'][days] ?? formatDate(date, days < 7 ? 'weekday' : 'mediumWithWeekday');
   const isHeldBack = step < HELD_BACK * asked && stepWords(step) !== stepWords(asked);
-  return `${day} is ${title}: ${isHeldBack ? 'as much as that day has room for' : stepWords(step)}.`;
+  return `${day} is ${title}: ${isHeldBack ? 'as much as your time and training level allow' : stepWords(step)}.`;
 }
 
 /** Until the server has replanned for `feel`, it says what the rating asks for. Then it names the workout. */

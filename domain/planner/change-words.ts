@@ -19,14 +19,13 @@ const KEPT = 'Past workouts, your progress and your own choices are kept.';
 const HELD: Record<HeldBecause, (title: string | null) => string> = {
   missed: (title) => `you missed ${title}. Completing a hard workout will release it.`,
   fell_short: (title) =>
-    `you fell short in ${title}. Holding the middle of a hard workout's targets to its end will release it.`,
+    `you fell short in ${title}. Holding the middle of the targets to the end of a workout like it will release it.`,
   very_hard: (title) =>
-    `${title} was close to your limit. A hard workout with something to spare will release it.`,
+    `${title} was close to your limit. A workout like it with something to spare will release it.`,
   taper: () => 'you are tapering, and freshness matters more now. Raises resume after your event.',
   tested: () =>
-    'they are as high as your threshold and your last test support. A higher threshold or a new test will release it.',
-  untested: () =>
-    'they have risen as far as an untested threshold allows. A test, or a new threshold, will release it.',
+    'they already match the threshold that you have shown. A full hard workout that feels easy, or a stronger test, will release it.',
+  untested: () => 'they have risen as far as scores alone can take them. A test will show where they belong.',
   unrideable: () =>
     'some of your coming intervals would be too hard to finish. It follows once those are behind you.',
 };
@@ -184,6 +183,11 @@ function wordsOf(cause: Cause, day: DayName): Words {
         cause: `You train at ${cause.level} level, by ${cause.ridesBy}. ${KEPT}`,
       };
     case 'thresholds':
+      if (cause.source === 'test' && thresholdLine(cause.before) === thresholdLine(cause.after))
+        return coachWords(
+          'Targets back at 100%',
+          'Your test says more than your scores did, so earlier raises and cuts no longer apply.',
+        );
       return {
         title: `Targets follow your new ${cause.after.ftpW === null ? 'heart rates' : 'FTP'}`,
         cause: 'Workouts still to be ridden use the new figure.',

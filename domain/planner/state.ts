@@ -35,7 +35,7 @@ export interface MatchedRide {
   isHistory: boolean;
   score: number | null;
   workDelivered: number | null;
-  /** At the very end of its last effort. */
+  /** At the end of a late effort. */
   gaveOut: boolean | null;
   /** From 1, easy, to 5, all out. */
   feel: number | null;

@@ -31,7 +31,7 @@ function inUseOver(estimates: DatedValue[], newestFirst: ThresholdEntry[]): Date
 
 function describeEstimate(estimated: number | null, ftpW: number): string {
   if (!estimated) return 'Once five rides have power, your FTP is estimated from them, with no test.';
-  if (estimated === ftpW) return 'Nothing in your rides says that your FTP has changed.';
+  if (estimated === ftpW) return 'Nothing in your rides points to a different FTP.';
   return Math.abs(estimated / ftpW - 1) < LEAST_CHANGE
     ? `Your rides suggest ${estimated} W, too near the ${ftpW} W in use to be worth a change.`
     : `Your rides suggest ${estimated} W${estimated < ftpW ? ', which reads low if few of them were hard' : ''}. Your targets stay on ${ftpW} W.`;
