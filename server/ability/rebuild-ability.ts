@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
-import { differenceBy, isEqual, sortBy, unionBy, xorWith } from 'es-toolkit';
+import { getTableColumns } from 'drizzle-orm';
+import { differenceBy, isEqual, omit, sortBy, unionBy, xorWith } from 'es-toolkit';
 
 import { type Ability, abilityOf } from '@/domain/ability/ability';
 import { EVIDENCE_DAYS, WITHOUT_DIFFICULTY } from '@/domain/ability/evidence';
@@ -11,6 +12,8 @@ import { earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
 import type { PlanState } from '@/domain/planner/state';
 import { timeOffOf } from '@/domain/planner/time-off';
 
+import { oncePerConnection } from '../db/database';
+import { placeholdersFor } from '../db/placeholders';
 import { abilities } from '../db/schema/ability';
 import type { RiderScope } from '../riders/rider-scope';
 import { type EvidenceRead, readEvidence, readStandingAbility, type StoredAbility } from './evidence';
@@ -63,6 +66,15 @@ function fingerprintOf(plan: PlanState): string {
   return hash('md5', JSON.stringify(facts), 'base64');
 }
 
+const saveAbility = oncePerConnection((db) => {
+  const row = placeholdersFor(omit(getTableColumns(abilities), ['reviewedWeek']));
+  return db
+    .insert(abilities)
+    .values(row)
+    .onConflictDoUpdate({ target: abilities.userId, set: omit(row, ['userId']) })
+    .prepare('save_ability');
+});
+
 /** `rideDates` are the days whose rides have changed, oldest first. */
 export async function rebuildAbility(
   scope: RiderScope,
@@ -72,7 +84,8 @@ export async function rebuildAbility(
   const { tx, riderId, today } = scope;
   const fingerprint = fingerprintOf(plan);
   const changedDates = [...rideDates.slice(0, 1), ...scope.workoutDates];
-  const standing = changedDates.length === 0 && (await readStandingAbility(tx, riderId, fingerprint));
+  const mayStand = changedDates.length === 0 && plan.memory.plannedOn === today;
+  const standing = mayStand && (await readStandingAbility(tx, riderId, fingerprint));
   if (standing) return standing;
 
   const changedOn = earliestOf(plusDays(today, -1), ...changedDates);
@@ -92,9 +105,6 @@ export async function rebuildAbility(
     offer: openOffer(evidence, estimate),
     detectedFtp: detectedFtp(evidence),
   };
-  await tx
-    .insert(abilities)
-    .values({ ...row, userId: riderId })
-    .onConflictDoUpdate({ target: abilities.userId, set: row });
+  await saveAbility(tx).execute({ ...row, userId: riderId });
   return ability;
 }
