@@ -54,7 +54,8 @@ function fillSlot(planning: Planning, draft: Draft, day: Day, progression: Progr
   setSession(planning, day, { ...recipe, minutes });
 }
 
-export function replan(state: Replanning, ability: Ability): Replanned {
+/** A replan that can be paused between its weeks, so that a server can answer others meanwhile. */
+export function* replanInSteps(state: Replanning, ability: Ability): Generator<void, Replanned> {
   const { today, plan, memory } = state;
   const planning = layFacts(state);
   const { days, todayIndex, limits } = planning;
@@ -70,6 +71,7 @@ export function replan(state: Replanning, ability: Ability): Replanned {
   for (const day of days) day.isHard ||= day.slot?.mayBeHard && day.stage !== 'basics';
 
   for (const window of windowsOf(planning)) {
+    yield;
     const unfitted = copyOf(progression);
     for (const day of window) {
       day.isHard = state.ridden.get(day.date)?.isHard;
@@ -95,7 +97,9 @@ export function replan(state: Replanning, ability: Ability): Replanned {
   const own = days.filter(({ fixed }) => fixed.some(({ status }) => status === 'planned'));
   const isRiders = ({ from, to }: Violation): boolean => own.some(({ date }) => from <= date && date <= to);
   const warnings = own.length === 0 ? [] : findViolations(days, span, limits).filter(isRiders);
+  yield;
   const workouts = annotate(planning);
+  yield;
   const easedDays = days.filter(({ drafted, easedFor }) => drafted && easedFor.length > 0);
   const eased = new Map(easedDays.map(({ date, easedFor }) => [date, easedFor]));
   const { news, ...unchanged } = state;
@@ -126,4 +130,12 @@ export function replan(state: Replanning, ability: Ability): Replanned {
     },
     eased,
   };
+}
+
+export function replan(state: Replanning, ability: Ability): Replanned {
+  const steps = replanInSteps(state, ability);
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
 }

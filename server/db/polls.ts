@@ -10,7 +10,8 @@ import { type Database, openDatabase } from './database';
 /** Of the event loop: to finish this one, to read a request that is waiting, and to send its first statement. */
 const TURNS_TO_BEGIN = 3;
 /** Polls that never let up delay a piece of other work by no more than this. */
-const LONGEST_WAIT_MS = 10;
+const LONGEST_WAIT_MS = 5;
+const SLICE_MS = 3;
 
 /** Unless told, PostgreSQL plans a statement anew for its first five runs on a connection, at five times the cost of Today. */
 export function openPollDatabase(settings: Settings, log: Logger): Database {
@@ -23,4 +24,19 @@ export async function giveWay({ $client: pool }: Database): Promise<void> {
   const deadline = performance.now() + LONGEST_WAIT_MS;
   for (let turn = 0; turn < TURNS_TO_BEGIN; turn++) await nextTurn();
   while (pool.idleCount < pool.totalCount && performance.now() < deadline) await sleep(1);
+}
+
+/** Runs the steps to their end, giving way before, after and every few milliseconds between. */
+export async function runGivingWay<Result>(
+  pollDb: Database,
+  steps: Generator<void, Result>,
+): Promise<Result> {
+  let step: IteratorResult<void, Result> | undefined;
+  for (;;) {
+    await giveWay(pollDb);
+    if (step?.done) return step.value;
+    const sliceEnd = performance.now() + SLICE_MS;
+    do step = steps.next();
+    while (!step.done && performance.now() < sliceEnd);
+  }
 }

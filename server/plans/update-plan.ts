@@ -5,10 +5,10 @@ import { type LocalDate, plusDays } from '@/domain/calendar';
 import type { Cause, Change } from '@/domain/plan/changes';
 import { takeIn } from '@/domain/planner/causes';
 import { withCurrentStatuses } from '@/domain/planner/choices';
-import { replan, type Replanned } from '@/domain/planner/replan';
+import { replanInSteps, type Replanned } from '@/domain/planner/replan';
 import type { PlanState, PlanWorkout } from '@/domain/planner/state';
 
-import { giveWay } from '../db/polls';
+import { runGivingWay } from '../db/polls';
 import type { ProfileRow } from '../db/schema/riders';
 import type { RiderScope } from '../riders/rider-scope';
 import { readEntries } from '../thresholds/entries';
@@ -69,9 +69,7 @@ export async function updatePlan(
   const plan = stored.isInForce ? stored.state.plan : { ...stored.state.plan, end: plusDays(today, -1) };
   const noted = takeIn({ ...stored.state, plan }, causes);
   const ability = await abilityOf(withCurrentStatuses(noted));
-  await giveWay(ctx.pollDb);
-  const state = replan(noted, ability);
-  await giveWay(ctx.pollDb);
+  const state = await runGivingWay(ctx.pollDb, replanInSteps(noted, ability));
   await savePlan(scope, stored, state);
 
   const [before, after] = [stored.state, state].map(({ workouts }) =>
