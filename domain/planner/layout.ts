@@ -200,7 +200,6 @@ function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day 
   const [monday, sunday] = [week[0], week[6]];
   const needsMonday =
     suitable.includes(sunday) &&
-    !suitable.includes(monday) &&
     state.availability.length < 7 &&
     usual.includes(monday) &&
     bestHardDays(planning, usual, long, { most: most + hardAlready, hardAlready: 0 }).includes(monday);
