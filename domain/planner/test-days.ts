@@ -11,6 +11,8 @@ import { TAPER_DAYS } from './outline';
 
 /** The first and last day for a test, counted from the rider's first day or from the test before. */
 const DUE_DAYS = { first: [7, 34], later: [42, 70] };
+/** After a missed test the next is due this much sooner: in the following recovery week, and not at once. */
+const MISSED_SOONER_DAYS = 28;
 /** A test that is brought forward leaves the coming week alone. */
 const NOTICE_DAYS = CALM_DAYS + 1;
 const FULL_TEST_MINUTES = 40;
@@ -19,11 +21,16 @@ const EVE_MINUTES = 60;
 const TEST = { family: 'test', isKey: true, mayBeHard: true } as const;
 const EASY = { family: 'endurance', isKey: false, mayBeHard: false } as const;
 
-/** An FTP that the rider accepted from their rides counts as a test. */
+/** A higher threshold that rides have shown counts as a test. A lower one is only a guess, which a test should check. */
 function lastTestedOn({ state, fixed }: Planning): LocalDate | null {
   const tests = fixed.filter((workout) => (workout.original ?? workout).recipe.family === 'test');
-  const accepted = inForce(state.changes, 'thresholds').filter(({ cause }) => cause.source === 'rides');
-  const dates = [...tests.map(({ date }) => date), ...accepted.map(({ madeOn }) => madeOn)];
+  const shown = inForce(state.changes, 'thresholds').filter(
+    ({ cause: { source, before, after } }) => source === 'rides' && Number(after.ftpW) >= Number(before.ftpW),
+  );
+  const dates = [
+    ...tests.map(({ date, status }) => (status === 'missed' ? plusDays(date, -MISSED_SOONER_DAYS) : date)),
+    ...shown.map(({ madeOn }) => madeOn),
+  ];
   return dates.length > 0 ? latestOf(...dates) : null;
 }
 
