@@ -61,5 +61,5 @@ export function ratingLine(effect: RideEffect | undefined, feel: Feel | null, to
     return `Noted. This one can raise your next ${ZONE_NAMES[effect.zone]} workout, but won't lower it.`;
   return feel >= VERY_HARD
     ? 'That is a lot for a steady ride. If your legs stay heavy, say so before your next workout.'
-    : "Noted. Steady rides don't change your key workouts.";
+    : 'Noted. A steady ride should leave you with plenty to spare.';
 }
