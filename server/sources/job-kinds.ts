@@ -23,7 +23,8 @@ function perRide(name: string, priority: number): JobKind<RidePayload> {
   return { name, priority, key: ({ connectionId, externalId }) => `${connectionId}:${externalId}` };
 }
 
-export const FETCH_RIDE = perRide('fetch-source-ride', PRIORITY.riderIsWaiting);
+/** It takes its turn. Going first, a stream of synced rides would starve uploads and pushes on a busy worker. */
+export const FETCH_RIDE = perRide('fetch-source-ride', PRIORITY.normal);
 export const RENAME_RIDE = perRide('rename-source-ride', PRIORITY.normal);
 export const REPLACE_RIDE = perRide('replace-source-ride', PRIORITY.normal);
 export const CONFIRM_DELETION = perRide('confirm-source-deletion', PRIORITY.normal);

@@ -6,6 +6,7 @@ import { fileNotice } from '@/dev/sources/garmin/garmin-rides';
 import { STAND_IN_KEYS } from '@/dev/sources/site';
 import { SOURCE_PROVIDERS } from '@/domain/ride/recording';
 import { deliveries } from '@/server/db/schema/sources';
+import { uploadForm } from '@/test/builders/ride-files';
 import { type SourceServer, startSourceServer, THIS_MORNING, upload } from '@/test/server/sources';
 
 let server: SourceServer;
@@ -37,6 +38,18 @@ describe.each(SOURCE_PROVIDERS)('a webhook from %s', (provider) => {
       { provider, name: 'Lanes', plannedWorkoutId: workout.id, score: { total: 100 } },
     ]);
     expect((await rider.connection()).lastSyncAt).toBe(`${workout.date}T19:00:00.000Z`);
+  });
+
+  it('takes its turn behind an upload that came first', async () => {
+    const rider = await server.linked(provider);
+    await rider.call('importRides', { body: uploadForm({ 'ride.fit': 'anything' }) });
+    await rider.add(upload(THIS_MORNING));
+
+    const { rows } = await server.ctx.db.execute(
+      sql`select task_identifier as name from graphile_worker.jobs where run_at <= now() order by priority, run_at`,
+    );
+    expect(rows).toEqual([{ name: 'import-rides' }, { name: 'fetch-source-ride' }]);
+    await server.drain();
   });
 
   it('passes over a run, and takes no power from an e-bike', async () => {
