@@ -27,8 +27,12 @@ function lastTestedOn({ state, fixed }: Planning): LocalDate | null {
   const shown = inForce(state.changes, 'thresholds').filter(
     ({ cause: { source, before, after } }) => source === 'rides' && Number(after.ftpW) >= Number(before.ftpW),
   );
+  // A rider who is back from a long silence needs some weeks of training first.
+  const restartedOn = inForce(state.changes, 'restart').at(-1)?.cause.from ?? '';
   const dates = [
-    ...tests.map(({ date, status }) => (status === 'missed' ? plusDays(date, -MISSED_SOONER_DAYS) : date)),
+    ...tests.map(({ date, status }) =>
+      status === 'missed' && date > restartedOn ? plusDays(date, -MISSED_SOONER_DAYS) : date,
+    ),
     ...shown.map(({ madeOn }) => madeOn),
   ];
   return dates.length > 0 ? latestOf(...dates) : null;
