@@ -100,7 +100,9 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
     const before = standing && fadedTo(workout.date, standing);
     const expected = before?.next ?? first;
     const difficulty = workoutDifficulty(workout, judgingThresholds(workout.date, evidence));
-    const completed = outcomeOf(workout) === 'completed' ? difficulty : 0;
+    // Kept gentle on purpose, it can't show a first level, which would then be under the one assumed.
+    const isTooGentle = workout.isEased && difficulty < expected && !before?.completed.length;
+    const completed = outcomeOf(workout) === 'completed' && !isTooGentle ? difficulty : 0;
     const step = stepAfter(workout, evidence.workouts);
     // A short day may have held it under what was expected. Doing it well is then no reason to expect less.
     const least = setsTheNext(workout) && step <= 1 ? 0 : expected;

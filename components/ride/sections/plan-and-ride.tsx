@@ -26,7 +26,6 @@ export function PlanAndRide({ ride, basis }: { ride: Ride; basis: TargetBasis })
           <EffortTally score={score} />
         </View>
       )}
-
       <Table>
         <IntervalHead />
         <FoldedRows limit={12} noun="intervals">

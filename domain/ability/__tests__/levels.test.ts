@@ -192,3 +192,11 @@ test("a ride's effect is the level that it raised, and its rating counts until t
   ).toEqual(['endurance']);
   expect(rideEffect(day(0), evidence)).toMatchObject({ role: 'superseded', steps: [] });
 });
+
+test("a beginner's gentle first workout leaves the starting level as it was", () => {
+  const levels = (workouts) => {
+    const evidence = evidenceOn(day(1), { level: 'beginner', workouts });
+    return abilityReport(abilityOf(evidence), [], evidence).levels;
+  };
+  expect(levels([aDoneWorkout(day(0), { difficulty: 2, isEased: true })])).toEqual(levels([]));
+});

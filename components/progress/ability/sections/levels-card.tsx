@@ -81,7 +81,7 @@ export function LevelsCard({ levels }: { levels: ZoneLevel[] }): ReactNode {
         <Text variant="caption" className="flex-1">
           Your next key workouts build on these.
           {levels.some(({ isAssumed }) => isAssumed) &&
-            ' A faint bar is a starting point, until you complete a workout in that zone.'}
+            ' A faint bar is a starting point, until you complete a full workout in that zone.'}
         </Text>
         <GlossaryButton terms={['1–10']} />
       </View>
