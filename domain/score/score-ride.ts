@@ -21,13 +21,13 @@ export interface ScoreInput extends RiddenWorkout {
   before?: ExecutionScore | null;
 }
 
-/** Null when the ride can't be judged. Advice once given stands while the figures do, and never changes its coach. */
+/** Null when the ride can't be judged. Advice once given stands while its figures and facts do, and never changes its coach. */
 export function scoreRide({ personaId, memory, before, ...ridden }: ScoreInput): ExecutionScore | null {
   const review = reviewRide(ridden);
   if (!review) return null;
   const figures = figuresOf(review);
-  if (before && isEqual({ ...before, ...figures }, before)) return before;
-  return { ...figures, ...advise(review, figures, before?.personaId ?? personaId, memory) };
+  const given = isEqual({ ...before, ...figures }, before) ? before : null;
+  return { ...figures, ...advise(review, figures, before?.personaId ?? personaId, memory, given) };
 }
 
 function figuresOf(review: RideReview): ScoreFigures {

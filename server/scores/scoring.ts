@@ -1,8 +1,8 @@
 import { and, between, desc, eq, inArray, isNotNull, isNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { omit, sumBy, uniq } from 'es-toolkit';
+import { isEqual, omit, sumBy, uniq } from 'es-toolkit';
 
-import { type LocalDate, plusDays } from '@/domain/calendar';
+import { datesThrough, type LocalDate, plusDays } from '@/domain/calendar';
 import { thresholdsOn } from '@/domain/load/thresholds';
 import type { RideSamples } from '@/domain/ride/samples';
 import { FRESH_FOR_DAYS, type Memory } from '@/domain/score/advice/advise';
@@ -35,6 +35,12 @@ export function storedScore({ score, intervalResults }: RideRow): ExecutionScore
   return score && { ...score, intervals: intervalResults };
 }
 
+/** The later rides whose advice may cite one of these days. */
+function mayCite(days: LocalDate[]): SQL | undefined {
+  const later = uniq(days.flatMap((day) => datesThrough(day, plusDays(day, REMEMBERED_DAYS))));
+  return and(inArray(rides.localDate, later), sql`${rides.score} ->> 'lesson' is not null`);
+}
+
 /** Scores the matched rides of these days, oldest first, so that each one's advice knows what came before. */
 export async function scoreRides(scope: RiderScope, dates: LocalDate[], only?: SQL): Promise<void> {
   if (dates.length === 0) return;
@@ -48,7 +54,7 @@ export async function scoreRides(scope: RiderScope, dates: LocalDate[], only?: S
     .where(
       and(
         eq(rides.userId, riderId),
-        or(inArray(rides.localDate, days), inArray(nextPartsDate, days)),
+        or(inArray(rides.localDate, days), inArray(nextPartsDate, days), mayCite(days)),
         isNull(rides.joinedTo),
         only,
       ),
@@ -65,7 +71,7 @@ export async function scoreRides(scope: RiderScope, dates: LocalDate[], only?: S
       personaId: profile.personaId,
       memory: await readMemory(tx, ride),
     });
-    if (score === before) continue;
+    if (isEqual(score, before)) continue;
     await tx
       .update(rides)
       .set({ score: score && omit(score, ['intervals']), intervalResults: score?.intervals ?? [] })

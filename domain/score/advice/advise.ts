@@ -40,6 +40,7 @@ export const FRESH_FOR_DAYS = 14;
 const VOICES: Record<PersonaId, Voice> = { data: ANALYST, polarized: PURIST, motivational: SPARK };
 const NO_FAULT: LessonKind[] = ['tested', 'hard_done', 'long_done', 'openers_done', 'easy_done'];
 const SHORTFALLS: LessonKind[] = ['too_weak', 'faded'];
+const AS_BEFORE = ', the same pattern as on ';
 const SLOW_HEART = [
   'heart rate is too slow to measure efforts this short, so ride them by feel.',
   'efforts this short end before heart rate catches up, so go by feel.',
@@ -112,12 +113,21 @@ function freshest(texts: string[], heard: string[], remembered: string[]): strin
   return sortBy(unheard, [lastHeard]).at(0)?.join(' ');
 }
 
-/** One measured fact, then what to do about it in the coach's own words. */
+/** It may cite a ride that has since been deleted, unlinked or scored differently. Advice with no lesson cites none. */
+function isStillTrue({ lesson, feedback }: Advice, { kind, facts }: Lesson, echo: string): boolean {
+  const says = (words: string): boolean => feedback.toLowerCase().includes(words.toLowerCase());
+  return (
+    !lesson || (lesson === kind && says(AS_BEFORE) === !!echo && facts.some((fact) => says(fact + echo)))
+  );
+}
+
+/** One measured fact, then what to do about it in the coach's own words. `given` stands while its fact is true. */
 export function advise(
   review: RideReview,
   figures: ScoreFigures,
   personaId: PersonaId,
   memory?: Memory,
+  given?: Advice | null,
 ): Advice {
   const { date = '', rides = [] } = memory ?? {};
   const earlier = rides.filter((ride) => ride.date < date);
@@ -131,13 +141,16 @@ export function advise(
     figures,
     alike: earlier.filter(({ family }) => family === review.workout.family),
   };
-  const { kind, summary, facts, fix } =
-    CHECKS.reduce<Lesson | null>((lesson, check) => lesson ?? check(evidence), null) ?? praise(evidence);
+  const lesson =
+    CHECKS.reduce<Lesson | null>((found, check) => found ?? check(evidence), null) ?? praise(evidence);
+  const { kind, summary, facts, fix } = lesson;
 
   const relapse = recent.find(
     (ride) => ride.date < date && ride.score.lesson === kind && !NO_FAULT.includes(kind),
   );
-  const echo = relapse ? `, the same pattern as on ${dayOf(relapse.date)}` : '';
+  const echo = relapse ? AS_BEFORE + dayOf(relapse.date) : '';
+  if (given && isStillTrue(given, lesson, echo)) return given;
+
   const voice = VOICES[personaId];
   const say = (lines: string[]): string | undefined =>
     freshest(

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { eq, sql } from 'drizzle-orm';
-import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { startTestServer, TEST_START, type TestServer } from '@/test/server/test-server';
 import { hourAt, rideAt, riderInTraining } from '@/test/server/training';
@@ -94,4 +94,37 @@ test('a heart-rate beginner who rides every workout far over its band has their 
     params: { id: (await rider.call('getPlan')).workouts[3].id },
   });
   expect(next.calibration.factor).toBe(0.95);
+});
+
+describe('advice that cites an earlier ride', () => {
+  async function twoShortRides() {
+    const rider = await riderInTraining(server);
+    const ids = [];
+    for (const date of ['2027-02-24', '2027-02-28']) {
+      await rider.plan(date);
+      ids.push((await rider.ride(rideAt(`${date}T09:00Z`, [{ sec: 2400, power: 175 }]))).id);
+    }
+    const feedback = async () => (await rider.readRide(ids[1])).score.feedback;
+    expect(await feedback()).toContain('the same pattern as on 24 February');
+    return { rider, params: { id: ids[0] }, feedback };
+  }
+
+  test.each([
+    ['is deleted', (rider, params) => rider.call('deleteRide', { params })],
+    ['is unlinked', (rider, params) => rider.call('linkRide', { params, body: { workoutId: null } })],
+    ['loses its workout to a better one', (rider) => rider.ride(hourAt('2027-02-24T15:00Z', 175))],
+  ])('stops citing it when that ride %s', async (_, change) => {
+    const { rider, params, feedback } = await twoShortRides();
+    await change(rider, params);
+    expect(await feedback()).toMatch(/^The ride lasted 40 min against 60 min planned\./);
+  });
+
+  test('keeps its words while they are true', async () => {
+    const { rider, params, feedback } = await twoShortRides();
+    const given = await feedback();
+    await rider.plan('2027-02-26', 120);
+    await rider.ride(rideAt('2027-02-26T09:00Z', [{ sec: 7200, power: 175 }]));
+    await rider.call('editRide', { params, body: { name: 'Lunch' } });
+    expect(await feedback()).toBe(given);
+  });
 });
