@@ -17,7 +17,7 @@ import { planEnd } from '../plan/season';
 import { loadBasisFor } from '../plan/targets';
 import { type Goal, RANGES } from '../rider';
 import { followScores, hastyRaise, recentRides, SCORES_TO_ACT } from './adaptation';
-import { fixedWorkouts } from './choices';
+import { fixedWorkouts, withCurrentStatuses } from './choices';
 import { measuredFitness, morningFitness } from './fitness';
 import { LONG_BREAK_DAYS } from './outline';
 import type { Plan, PlanState, Replanning } from './state';
@@ -49,8 +49,9 @@ export function wasOffLately({ changes, today }: PlanState): boolean {
 /** After a long silence the plan restarts with a gentle week, and again each week until the rider is back. */
 function noticeSilence(state: Replanning): Replanning {
   const { today } = state;
+  const current = withCurrentStatuses(state);
   const wasSilentOn = (date: LocalDate): boolean =>
-    daysBetween(lastRiddenOn(state, date), date) >= LONG_BREAK_DAYS;
+    daysBetween(lastRiddenOn(current, date), date) >= LONG_BREAK_DAYS;
   const last = inForce(state.changes, 'restart').at(-1);
   if (last && last.cause.to >= today)
     return wasSilentOn(last.cause.from) && last.madeOn <= today

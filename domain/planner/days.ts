@@ -243,7 +243,7 @@ export function layFacts(state: Replanning): Planning {
     if (event) for (const day of days.slice(index, index + recoveryDays(event) + 1)) day.isAroundEvent = true;
   }
   const todayIndex = days.findIndex(({ date }) => date === today);
-  projectBack(state, days.slice(0, todayIndex));
+  projectBack({ ...state, workouts: settled }, days.slice(0, todayIndex));
 
   const goalEvent = plan.goal.kind === 'event' ? eventOn[plan.end] : undefined;
   const longestFirst = availability.map(({ minutes }) => minutes).sort((a, b) => b - a);

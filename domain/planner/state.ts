@@ -117,7 +117,10 @@ export interface PlanState {
   /** At least those from `lookBackFrom` to three weeks ahead. */
   workouts: PlanWorkout[];
   rides: MatchedRide[];
-  /** Each day of the last year with a ride. `isHard` speaks only of rides that followed no workout. */
+  /**
+   * Each day of the last year with a ride. It also holds the planned load of each workout that was done with nothing to
+   * measure it, if that is left out of `workouts`. `isHard` speaks only of rides that followed no workout.
+   */
   ridden: ReadonlyMap<LocalDate, { tss: number; isHard: boolean }>;
   memory: Memory;
   outlook: Outlook | null;

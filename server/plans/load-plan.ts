@@ -5,12 +5,15 @@ import {
   between,
   desc,
   eq,
+  exists,
   getTableColumns,
+  gt,
   gte,
   inArray,
   isNull,
   lt,
   ne,
+  not,
   or,
   type SQL,
   sql,
@@ -80,8 +83,14 @@ const planStatement = oncePerConnection((db) => {
       .where(and(own, lt(date, from), gte(date, yearAgo), filter))
       .orderBy(desc(date))
       .limit(count)}`;
-  const hasRide = sql`exists ${subquery.select({ id: rides.id }).from(rides).where(eq(rides.plannedWorkoutId, id))}`;
-  const isStale = sql`(${status} = 'planned' or (${status} = 'done') <> (${hasRide} or ${workouts.isDoneByHand}))`;
+  const hasRide = (filter?: SQL): SQL =>
+    exists(
+      subquery
+        .select({ id: rides.id })
+        .from(rides)
+        .where(and(eq(rides.plannedWorkoutId, id), filter)),
+    );
+  const isStale = sql`(${status} = 'planned' or (${status} = 'done') <> (${hasRide()} or ${workouts.isDoneByHand}))`;
   const plannedOn = subquery
     .select({ date: sql`(${adaptations.memory} ->> 'plannedOn')::date` })
     .from(adaptations)
@@ -105,6 +114,30 @@ const planStatement = oncePerConnection((db) => {
   const intensity = sql`sqrt(${rides.tss} * 36 / greatest(${rides.durationSec}, 1))`;
   const isHardRide = sql`${rides.plannedWorkoutId} is null and ${rides.durationSec} >= ${HARD_RIDE.sec}
     and ${intensity} >= case ${rides.tssBasis} when 'hr' then ${HARD_RIDE.hrIntensity}::float8 else ${HARD_RIDE.intensity}::float8 end`;
+  const loads = subquery
+    .select({
+      date: rides.localDate,
+      tss: rides.tss,
+      isHard: sql<boolean>`${isHardRide}`.as('is_hard'),
+    })
+    .from(rides)
+    .where(and(eq(rides.userId, riderId), gte(rides.localDate, yearAgo)))
+    .unionAll(
+      subquery
+        .select({ date, tss: workouts.plannedTss, isHard: sql<boolean>`false`.as('is_hard') })
+        .from(workouts)
+        .where(
+          and(
+            own,
+            lt(date, from),
+            gte(date, yearAgo),
+            eq(status, 'done'),
+            not(isNeeded),
+            not(hasRide(gt(rides.tss, 0))),
+          ),
+        ),
+    )
+    .as('loads');
 
   return db
     .select({
@@ -163,13 +196,12 @@ const planStatement = oncePerConnection((db) => {
       ridden: jsonRows(
         subquery
           .select({
-            date: rides.localDate,
-            tss: sql<number>`sum(${rides.tss})`,
-            isHard: sql<boolean>`bool_or(${isHardRide})`,
+            date: loads.date,
+            tss: sql<number>`sum(${loads.tss})`,
+            isHard: sql<boolean>`bool_or(${loads.isHard})`,
           })
-          .from(rides)
-          .where(and(eq(rides.userId, riderId), gte(rides.localDate, yearAgo)))
-          .groupBy(rides.localDate),
+          .from(loads)
+          .groupBy(loads.date),
       ),
       availability: availabilityOf(riderId),
       changes: jsonRows(
