@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { getTableColumns } from 'drizzle-orm';
-import { differenceBy, isEqual, omit, sortBy, unionBy, xorWith } from 'es-toolkit';
+import { differenceBy, omit, sortBy, unionBy } from 'es-toolkit';
 
 import { type Ability, abilityOf } from '@/domain/ability/ability';
 import { EVIDENCE_DAYS, WITHOUT_DIFFICULTY } from '@/domain/ability/evidence';
@@ -9,6 +9,7 @@ import { estimateOn, type FtpEstimate, weeklyEstimates } from '@/domain/ability/
 import { detectedFtp, type OfferEvidence, openOffer } from '@/domain/ability/open-offer';
 import { abilityReport } from '@/domain/ability/report';
 import { earliestOf, type LocalDate, plusDays } from '@/domain/calendar';
+import { periodsChanged } from '@/domain/load/thresholds';
 import type { PlanState } from '@/domain/planner/state';
 import { timeOffOf } from '@/domain/planner/time-off';
 
@@ -25,10 +26,10 @@ async function replayEstimates(
   changedOn: LocalDate,
 ): Promise<FtpEstimate[]> {
   if (!firstRideDate) return [];
-  const entryDates = xorWith(thresholdEntries, stored?.thresholdEntries ?? [], isEqual).map(
-    ({ effectiveDate }) => effectiveDate,
+  const ftpChangedOn = periodsChanged(stored?.thresholdEntries ?? [], thresholdEntries, 'ftp').map(
+    ({ from }) => from ?? firstRideDate,
   );
-  const earliest = earliestOf(changedOn, stored?.date ?? today, ...entryDates);
+  const earliest = earliestOf(changedOn, stored?.date ?? today, ...ftpChangedOn);
   const canCarryOn = stored !== null && earliest > plusDays(stored.date, 7 - EVIDENCE_DAYS);
   const from = canCarryOn ? earliest : firstRideDate;
   const kept = canCarryOn ? stored.weeklyEstimates.filter(({ date }) => date < from) : [];
@@ -75,15 +76,14 @@ const saveAbility = oncePerConnection((db) => {
     .prepare('save_ability');
 });
 
-/** `rideDates` are the days whose rides have changed, oldest first. */
+/** `changedDates` are the days whose rides have changed, or have been matched again. */
 export async function rebuildAbility(
   scope: RiderScope,
   plan: PlanState,
-  rideDates: LocalDate[],
+  changedDates: LocalDate[],
 ): Promise<Ability> {
   const { tx, riderId, today } = scope;
   const fingerprint = fingerprintOf(plan);
-  const changedDates = [...rideDates.slice(0, 1), ...scope.workoutDates];
   const mayStand = changedDates.length === 0 && plan.memory.plannedOn === today;
   const standing = mayStand && (await readStandingAbility(tx, riderId, fingerprint));
   if (standing) return standing;

@@ -14,14 +14,17 @@ import { matchRides } from '../scores/matching';
 import { scoreRides } from '../scores/scoring';
 import { queueCalendarSync } from '../sources/queue-calendar-sync';
 
-async function matchAndScore(scope: RiderScope, dates: LocalDate[]): Promise<void> {
-  if (dates.length > 0) await scoreRides(scope, [...dates, ...(await matchRides(scope, dates))]);
+/** Gives `dates`, and the days beside them whose rides have gained or lost a workout. */
+async function matchAndScore(scope: RiderScope, dates: LocalDate[]): Promise<LocalDate[]> {
+  const changed = [...dates, ...(await matchRides(scope, dates))];
+  await scoreRides(scope, changed);
+  return changed;
 }
 
 /** Brings everything that follows from a rider's facts up to date, from the earliest changed day on. Safe to repeat. */
 export async function recompute(scope: RiderScope): Promise<PlanUpdate> {
   const rideDates = await takeChangedDays(scope);
-  await matchAndScore(scope, [...rideDates, ...scope.workoutDates]);
+  const changedDates = await matchAndScore(scope, [...rideDates, ...scope.workoutDates]);
   const [earliest] = rideDates;
   if (earliest) {
     await rebuildLoads(scope, earliest);
@@ -29,14 +32,12 @@ export async function recompute(scope: RiderScope): Promise<PlanUpdate> {
     scope.causes.push({ kind: 'rides', from: earliest, to: rideDates[rideDates.length - 1] });
   }
 
-  const update = await updatePlan(scope, (state) => rebuildAbility(scope, state, rideDates));
+  const update = await updatePlan(scope, (state) => rebuildAbility(scope, state, changedDates));
   // A workout that lands on a day already ridden may take that ride, which the plan must then hear of.
   const riddenDates = update.workoutDates.filter((date) => update.state.ridden.has(date));
   if (riddenDates.length > 0) {
-    await matchAndScore(scope, riddenDates);
-    update.state = (
-      await updatePlan(scope, (state) => rebuildAbility(scope, state, riddenDates.sort()))
-    ).state;
+    const rematched = await matchAndScore(scope, riddenDates);
+    update.state = (await updatePlan(scope, (state) => rebuildAbility(scope, state, rematched))).state;
   }
   await queueCalendarSync(scope);
 

@@ -27,6 +27,12 @@ describe('the FTP estimate', () => {
     return rider;
   }
 
+  async function expectSameAsReplay(rider) {
+    const carriedOn = await rider.call('getAbility');
+    await server.ctx.db.delete(abilities).where(eq(abilities.userId, rider.id));
+    expect(await rider.call('getAbility')).toEqual(carriedOn);
+  }
+
   test('is null at first, is offered once history shows it, and changes FTP only when accepted', async () => {
     const newcomer = await (await server.onboard()).call('getAbility');
     expect(newcomer).toMatchObject({ estimatedFtpW: null, offer: null });
@@ -53,11 +59,28 @@ describe('the FTP estimate', () => {
     await rider.ride(effortOn(-20, 300));
     await server.travelTo(`${day(40)}T08:00:00Z`);
     await rider.call('deleteRide', { params: { id: mistake.id } });
-    const carriedOn = await rider.call('getAbility');
-    expect(carriedOn.estimateHistory.length).toBeGreaterThan(10);
+    expect((await rider.call('getAbility')).estimateHistory.length).toBeGreaterThan(10);
+    await expectSameAsReplay(rider);
+  });
 
-    await server.ctx.db.delete(abilities).where(eq(abilities.userId, rider.id));
-    expect(await rider.call('getAbility')).toEqual(carriedOn);
+  test('follows a first FTP back through the weeks before it, as a replay does', async () => {
+    const rider = await riderInTraining(server, { profile: { ftpW: null } });
+    for (const days of range(0, 43, 7)) {
+      server.setNow(`${day(days)}T08:00:00Z`);
+      await rider.ride(effortOn(days, 200));
+    }
+    await rider.call('addThreshold', { body: { kind: 'ftp', value: 240 } });
+    await expectSameAsReplay(rider);
+  });
+
+  test("is replayed for last week when Monday's ride takes Sunday's workout from its ride", async () => {
+    const rider = await riderWithHistory();
+    const workoutId = await rider.plan(day(-1), 20);
+    await rider.ride(effortOn(-1, 266));
+    server.setNow(`${day(2)}T08:00:00Z`);
+    const params = await rider.ride(effortOn(0, 170));
+    await rider.call('linkRide', { params, body: { workoutId } });
+    await expectSameAsReplay(rider);
   });
 });
 
