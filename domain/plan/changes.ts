@@ -46,11 +46,25 @@ export function ownWorkout(id: string, date: LocalDate, recipe: Recipe): Origina
   return { id, date, recipe, purpose: null, isKey: false, isEased: false, makeUpFor: null, movedFrom: null };
 }
 
+/** A workout's targets and note as the rider saw them. */
+export interface SeenWorkout {
+  title: string;
+  plannedSec: number;
+  calibration: Calibration;
+  /** The note's parts, one to a line, with placeholders for its figures. */
+  noteTemplate: string;
+  note: string;
+  carbsG: number;
+  personaId: PersonaId;
+  /** For a key workout, how it compares with the one before it in its zone. */
+  progression: 'up' | 'same' | 'down' | null;
+}
+
 /** What the rider decided about one workout, whose `title` and `date` these were at the time. */
 export type Choice = { original: OriginalWorkout; title: string; date: LocalDate } & (
   | { kind: 'add' | 'complete' }
   | { kind: 'skip'; reason: string | null; isTired: boolean }
-  | { kind: 'move'; to: LocalDate }
+  | { kind: 'move'; to: LocalDate; seen?: SeenWorkout }
   | { kind: 'swap'; recipe: Recipe }
   | { kind: 'resize'; minutes: number }
   | { kind: 'ease'; legs: 'tired' | 'sore' }

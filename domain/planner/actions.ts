@@ -26,6 +26,16 @@ export interface Moment {
 
 /** An action older than this is judged as if it were made this long ago. */
 const LONGEST_OFFLINE_DAYS = 21;
+const SEEN_FIELDS = [
+  'title',
+  'plannedSec',
+  'calibration',
+  'noteTemplate',
+  'note',
+  'carbsG',
+  'personaId',
+  'progression',
+] as const;
 
 function actedOn({ today, madeOn = today }: Moment): LocalDate {
   return latestOf(earliestOf(madeOn, today), plusDays(today, -LONGEST_OFFLINE_DAYS));
@@ -79,7 +89,9 @@ export function move(workout: PlanWorkout, moment: Moment, to: LocalDate): Cause
   requireDayAhead(to, moment);
   // A workout that has been ridden can only follow its ride.
   if (workout.status === 'done' && to > moment.today) refuse(workout);
-  return to === workout.date ? null : { ...about(workout), kind: 'move', to };
+  return to === workout.date
+    ? null
+    : { ...about(workout), kind: 'move', to, seen: pick(workout, SEEN_FIELDS) };
 }
 
 export function swap(workout: PlanWorkout, moment: Moment, recipe: Recipe | undefined): Cause {

@@ -3,7 +3,14 @@
 import { groupBy, unionBy } from 'es-toolkit';
 
 import { latestOf, type LocalDate, mondayOf, plusDays } from '../calendar';
-import { type Change, type Choice, inForce, isChoice, type OriginalWorkout } from '../plan/changes';
+import {
+  type Change,
+  type Choice,
+  inForce,
+  isChoice,
+  type OriginalWorkout,
+  type SeenWorkout,
+} from '../plan/changes';
 import { isLost } from '../plan/workout';
 import { timeOffOn } from '../rider';
 import { workoutOf } from '../workouts/build';
@@ -78,6 +85,18 @@ export function undoUntilOf(
   return rideOf(state, workout) ? null : latestOf(cause.date, workout.date, madeOn);
 }
 
+/** A workout that is past or ridden keeps the targets and the note that the rider saw, also once a move is undone. */
+function seenOf(state: PlanState, { id, date }: Chosen): SeenWorkout | undefined {
+  if (date >= state.today && !rideOf(state, { id })) return undefined;
+  const stored = state.workouts.find((workout) => workout.id === id);
+  const left = state.changes.flatMap(({ cause, isUndone }) =>
+    isUndone && cause.kind === 'move' && cause.original.id === id && cause.date === date
+      ? (cause.seen ?? [])
+      : [],
+  );
+  return stored?.date === date ? stored : (left.at(-1) ?? stored);
+}
+
 function chosenWorkout(state: PlanState, original: OriginalWorkout, changes: ChoiceChange[]): PlanWorkout {
   const chosen = changes.reduce<Chosen>((workout, { cause }) => applied(workout, cause), original);
   const { recipe, date } = chosen;
@@ -93,9 +112,7 @@ function chosenWorkout(state: PlanState, original: OriginalWorkout, changes: Cho
     original: choices.length > 0 ? original : null,
   };
 
-  // A workout that is past or ridden keeps the targets and the note that the rider saw.
-  const stored = state.workouts.find(({ id }) => id === chosen.id);
-  const seen = date < state.today || rideOf(state, chosen) ? stored : undefined;
+  const seen = seenOf(state, chosen);
   const workout = newWorkout(
     state,
     decided,
@@ -103,7 +120,7 @@ function chosenWorkout(state: PlanState, original: OriginalWorkout, changes: Cho
   );
   if (seen?.title !== workout.title || seen.plannedSec !== workout.plannedSec) return workout;
   const { isSkipped, skipReason, isDoneByHand } = workout;
-  return { ...seen, ...decided, isSkipped, skipReason, isDoneByHand };
+  return { ...workout, ...seen, ...decided, isSkipped, skipReason, isDoneByHand };
 }
 
 /** Time off, a day off, a group ride or a plan that ends sooner hides what the rider had put on a day, without destroying it. */

@@ -1,20 +1,21 @@
 // Everything that `replan` reads and writes. The server stores it between calls.
 import type { LocalDate } from '../calendar';
 import type { Fitness } from '../load/fitness';
-import type { Change, CHOICE_KINDS, Legs, Offer, OfferKind, OriginalWorkout } from '../plan/changes';
+import type {
+  Change,
+  CHOICE_KINDS,
+  Legs,
+  Offer,
+  OfferKind,
+  OriginalWorkout,
+  SeenWorkout,
+} from '../plan/changes';
 import type { Violation } from '../plan/safety';
 import type { OutlineWeek } from '../plan/season';
 import type { PrescribedWorkout, Recipe, TrainingZone, WorkoutStatus } from '../plan/workout';
 import type { DayAvailability, Goal, Level, PersonaId, SeasonEvent, Thresholds } from '../rider';
 
-export interface PlanWorkout extends PrescribedWorkout, OriginalWorkout {
-  /** For a key workout, how it compares with the one before it in its zone. */
-  progression: 'up' | 'same' | 'down' | null;
-  /** The note's parts, one to a line, with placeholders for its figures. */
-  noteTemplate: string;
-  note: string;
-  carbsG: number;
-  personaId: PersonaId;
+export interface PlanWorkout extends PrescribedWorkout, OriginalWorkout, SeenWorkout {
   /** Follows from its ride, the two marks below and the date. */
   status: WorkoutStatus;
   isSkipped: boolean;

@@ -150,3 +150,18 @@ test("a choice beyond a new plan's end is hidden until a plan reaches it again",
   rider.recoach({ goal: { kind: 'focus', focus: 'ftp' } });
   expect(on(rider, 81).id).toBe(id);
 });
+
+test('a missed workout whose move is undone has its old targets, note and coach again', () => {
+  const rider = aPlanRider();
+  rider.sleep(3);
+  const missed = rider.state.workouts.find(({ date }) => date === dayOf(2));
+  const before = rider.state.thresholds;
+  const after = { ...before, ftpW: 280 };
+  rider.tell([{ kind: 'thresholds', before, after, source: 'entered' }], { thresholds: after });
+  rider.recoach({ personaId: 'motivational' });
+
+  const moved = rider.tell([move(missed, rider.state, dayOf(4))]);
+  expect(on(rider, 4)).toMatchObject({ id: missed.id, calibration: { ftpW: 280 } });
+  rider.undo(moved);
+  expect(rider.state.workouts.find(({ id }) => id === missed.id)).toEqual(missed);
+});
