@@ -29,6 +29,7 @@ const todaySchema = z.object({
   offers: z.array(offerSchema).describe('The most pressing first.'),
   fitness: currentFitnessSchema,
   latestRide: rideSummarySchema.nullable(),
+  keyRide: rideSummarySchema.nullish().describe('The latest ride of a key workout, since yesterday.'),
   detectedFtp: detectedFtpSchema.nullable(),
   celebrations: z.array(celebrationSchema),
   reconnect: z.array(providerField).describe('Sources whose link has expired or was revoked.'),

@@ -20,12 +20,12 @@ import { LinkNotice } from './sections/link-notice';
 import { useTodayScreen } from './use-today-screen';
 
 export function TodayScreen(): ReactNode {
-  const { query, agenda, isOvertaken, asksFeel } = useTodayScreen();
+  const { query, agenda, isOvertaken, rideToRate, onRate } = useTodayScreen();
   const isNarrow = useIsNarrow();
   const [request, setRequest] = useState<SheetRequest | null>(null);
   const { date, timeOff } = agenda;
   const isIll = timeOff?.kind === 'ill';
-  const isAsking = asksFeel && !isIll;
+  const asked = isIll ? undefined : rideToRate;
 
   return (
     <TabScreen
@@ -42,13 +42,20 @@ export function TodayScreen(): ReactNode {
             <ResumeRide />
             <LegsCard today={today} agenda={agenda} />
             <FitnessCard fitness={today.fitness} hasReading={!isOvertaken} />
-            {isAsking && <LatestRide asksFeel ride={today.latestRide} date={date} />}
+            {asked && (
+              <LatestRide
+                onRate={onRate}
+                lead={asked.id === today.latestRide?.id ? undefined : 'Key workout'}
+                ride={asked}
+                date={date}
+              />
+            )}
             {!isIll && <NewsRows today={today} agenda={agenda} />}
             {isAccessEnding(today.subscription) && <AccessNotice subscription={today.subscription} />}
             {today.latestChange && !isOvertaken && !today.planSummary && (
               <LatestChange change={today.latestChange} date={date} />
             )}
-            {!isAsking && <LatestRide ride={today.latestRide} date={date} />}
+            {!asked && <LatestRide ride={today.latestRide} date={date} />}
             {today.plan.isInForce && date < today.plan.end && !timeOff && (
               <TimeOffButtons planEnd={today.plan.end} />
             )}

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { compact, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 
+import type { RideSummary } from '@/contract/rides';
 import type { Today } from '@/contract/today';
 import { type LocalDate, plusDays } from '@/domain/calendar';
 import { timeOffOn } from '@/domain/rider';
@@ -19,16 +20,24 @@ interface TodayState {
   agenda: Agenda;
   /** The server's sentences may no longer be true: a day has begun, or the rider has acted, since it was last in reach. */
   isOvertaken: boolean;
-  asksFeel: boolean;
+  rideToRate: RideSummary | undefined;
+  onRate: () => void;
 }
 
-/** About today's ride or yesterday's, if it isn't rated. An answer doesn't take the question away. */
-function useAsksFeel(ride: Today['latestRide'] | undefined, date: LocalDate): boolean {
-  const [asked, setAsked] = useState<string>();
-  if (!ride || ride.localDate < plusDays(date, -1)) return false;
-  const question = `${ride.id} ${date}`;
-  if (!ride.feel && asked !== question) setAsked(question);
-  return asked === question;
+/**
+ * An unrated ride of today or yesterday. A key workout comes before a later ride, because its rating sizes the next
+ * one. An answer given here doesn't take the question away, until a new day or ride.
+ */
+function useRideToRate(today: Today | undefined, date: LocalDate): Pick<TodayState, 'rideToRate' | 'onRate'> {
+  const recent = compact([today?.keyRide, today?.latestRide]).filter(
+    ({ localDate }) => localDate >= plusDays(date, -1),
+  );
+  const occasion = [date, ...recent.map(({ id }) => id)].join();
+  const [answered, setAnswered] = useState<{ occasion: string; id: string | undefined }>();
+  const rideToRate = recent.find(({ id, feel }) =>
+    answered?.occasion === occasion ? id === answered.id : !feel,
+  );
+  return { rideToRate, onRate: () => setAnswered({ occasion, id: rideToRate?.id }) };
 }
 
 export function useTodayScreen(): TodayState {
@@ -39,7 +48,7 @@ export function useTodayScreen(): TodayState {
   const season = useSeason().data;
   const isOnline = useIsOnline();
   const today = query.data;
-  const asksFeel = useAsksFeel(today?.latestRide, date);
+  const rating = useRideToRate(today, date);
   const isCurrent = today?.date === date;
 
   // The reply knows nothing of a workout moved here offline, nor of a day that has begun since. The calendar does.
@@ -49,7 +58,7 @@ export function useTodayScreen(): TodayState {
   const rides = uniqBy(compact([today?.latestRide, ...(calendar?.rides ?? [])]), ({ id }) => id);
   return {
     query,
-    asksFeel,
+    ...rating,
     isOvertaken: !isOnline && (!isCurrent || unsent.hasAny),
     agenda: {
       date,

@@ -55,10 +55,11 @@ interface FeelProps {
   ride: Pick<RideSummary, 'id' | 'feel'>;
   /** Says nothing more until it is answered. For a screen that doesn't wait for the ride's effect. */
   isBrief?: boolean;
+  onRate?: () => void;
 }
 
 /** The question and what its answer changes, for inside a card. */
-export function FeelQuestion({ ride, isBrief }: FeelProps): ReactNode {
+export function FeelQuestion({ ride, isBrief, onRate }: FeelProps): ReactNode {
   const { id } = ride;
   const isOnline = useIsOnline();
   const effect = useRideEffect(id).data;
@@ -67,6 +68,7 @@ export function FeelQuestion({ ride, isBrief }: FeelProps): ReactNode {
   const feel = pending?.input.body.feel ?? ride.feel;
 
   function rate(chosen: Feel): void {
+    onRate?.();
     const input = { params: { id }, body: { feel: chosen } };
     if (chosen !== feel) queueAction({ route: 'rateRide', input, refusal: "Your rating wasn't saved." });
   }

@@ -10,6 +10,7 @@ import type { LocalDate } from '@/domain/calendar';
 
 import type { Database } from '../db/database';
 import { jsonRow, jsonRows } from '../db/json-select';
+import { workouts } from '../db/schema/plans';
 import { records } from '../db/schema/records';
 import { rides } from '../db/schema/rides';
 import { subquery } from '../db/subquery';
@@ -87,12 +88,21 @@ export function ridesBetween(
   );
 }
 
-export function latestRide(riderId: SQLWrapper): SQL<RideSummary | null> {
+export function latestRide(riderId: SQLWrapper, condition?: SQL): SQL<RideSummary | null> {
   const newest = subquery
     .select({ id })
     .from(rides)
-    .where(eq(rides.userId, riderId))
+    .where(and(eq(rides.userId, riderId), condition))
     .orderBy(...NEWEST_FIRST)
     .limit(1);
   return jsonRow(subquery.select(summaryFields).from(rides).where(eq(id, newest)));
+}
+
+/** The latest ride of a key workout, since yesterday. */
+export function keyRide(riderId: SQLWrapper, today: SQLWrapper): SQL<RideSummary | null> {
+  const itsKeyWorkout = subquery
+    .select({ id: workouts.id })
+    .from(workouts)
+    .where(and(eq(workouts.id, rides.plannedWorkoutId), eq(workouts.isKey, true)));
+  return latestRide(riderId, and(sql`${localDate} >= ${today}::date - 1`, exists(itsKeyWorkout)));
 }

@@ -8,10 +8,10 @@ import { unreadReview } from '../ability/review';
 import type { Subqueries } from '../db/subquery';
 import { currentFitness, type FormFacts, formFacts } from '../fitness/loads';
 import { type CelebrationRow, celebrationsFrom, openCelebrations } from '../records/read-records';
-import { latestRide } from '../rides/ride-list';
+import { keyRide, latestRide } from '../rides/ride-list';
 
 export interface TrainingPart
-  extends FormFacts, Pick<Today, 'latestRide' | 'detectedFtp' | 'abilityOffer' | 'reviewWeek'> {
+  extends FormFacts, Pick<Today, 'latestRide' | 'keyRide' | 'detectedFtp' | 'abilityOffer' | 'reviewWeek'> {
   celebrations: CelebrationRow[];
 }
 
@@ -19,6 +19,7 @@ export function trainingPart(riderId: SQLWrapper, today: SQLWrapper): Subqueries
   return {
     ...formFacts(riderId, today),
     latestRide: latestRide(riderId),
+    keyRide: keyRide(riderId, today),
     detectedFtp: storedAbility(riderId, 'detectedFtp'),
     abilityOffer: storedAbility(riderId, 'offer'),
     reviewWeek: unreadReview(riderId, today),
@@ -29,10 +30,11 @@ export function trainingPart(riderId: SQLWrapper, today: SQLWrapper): Subqueries
 export function finishTrainingPart(
   part: TrainingPart,
   today: LocalDate,
-): Pick<Today, 'fitness' | 'latestRide' | 'detectedFtp' | 'abilityOffer' | 'reviewWeek' | 'celebrations'> {
+): Omit<TrainingPart, keyof FormFacts | 'celebrations'> & Pick<Today, 'fitness' | 'celebrations'> {
   return {
     fitness: currentFitness(part, today),
     latestRide: part.latestRide,
+    keyRide: part.keyRide,
     detectedFtp: part.detectedFtp,
     abilityOffer: part.abilityOffer,
     reviewWeek: part.reviewWeek,

@@ -28,3 +28,9 @@ export async function pickDate(label: string, date: string) {
   if (inline) fireEvent.press(field);
   await passTime(0);
 }
+
+export async function skipToday() {
+  await press('Skip');
+  await press('Too tired');
+  await press('Skip workout');
+}

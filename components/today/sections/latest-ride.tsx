@@ -38,17 +38,19 @@ function NoRides(): ReactNode {
 interface LatestRideProps {
   ride: RideSummary | null;
   date: LocalDate;
-  asksFeel?: boolean;
+  lead?: string;
+  /** With it, the card asks how the ride felt. */
+  onRate?: () => void;
 }
 
-export function LatestRide({ ride, date, asksFeel }: LatestRideProps): ReactNode {
+export function LatestRide({ ride, date, lead = 'Latest ride', onRate }: LatestRideProps): ReactNode {
   if (!ride) return <NoRides />;
   return (
     <Card>
       <Touchable className="-m-4 flex-row items-center gap-3 p-4" onPress={() => openRide(ride.id)}>
         {ride.score ? <ScoreRing score={ride.score} /> : <IconDisc name="bicycle-outline" />}
         <View className="flex-1">
-          <Text variant="caption">{joinFacts('Latest ride', formatDay(ride.localDate, date))}</Text>
+          <Text variant="caption">{joinFacts(lead, formatDay(ride.localDate, date))}</Text>
           <Text variant="rowTitle" numberOfLines={2}>
             {ride.name}
           </Text>
@@ -58,9 +60,9 @@ export function LatestRide({ ride, date, asksFeel }: LatestRideProps): ReactNode
         </View>
         <Chevron />
       </Touchable>
-      {asksFeel && (
+      {onRate && (
         <View className="mt-4 border-t border-line pt-3">
-          <FeelQuestion isBrief ride={ride} />
+          <FeelQuestion isBrief ride={ride} onRate={onRate} />
         </View>
       )}
     </Card>
