@@ -47,6 +47,12 @@ it('has an FTP estimate, a course with its climbs, and a B race', async () => {
   ]);
 });
 
+it('has earned a level in most zones', async () => {
+  const { levels } = await demo.call('getAbility');
+
+  expect(levels.filter(({ isAssumed }) => !isAssumed).length).toBeGreaterThan(3);
+});
+
 it('is forecast to reach the event fitter than today', async () => {
   const { days, forecast } = await demo.call('getFitness', { query: { range: '3m' } });
 
