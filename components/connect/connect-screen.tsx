@@ -29,8 +29,8 @@ function introduction(hasSources: boolean, hasAccess: boolean, isOnline: boolean
       ? 'Linking a source and adding files need a connection.'
       : 'Adding files needs a connection.';
   return hasSources
-    ? 'Link the place where your rides end up, and each new one is scored as soon as you finish.'
-    : "Automatic sync isn't set up on this server. Add files from your bike computer or training app, and they are scored just the same.";
+    ? 'Link the place where your rides end up, and each new one arrives as soon as you finish.'
+    : "Automatic sync isn't set up on this server. Add files from your bike computer or training app, and they count just the same.";
 }
 
 export function ConnectScreen(): ReactNode {

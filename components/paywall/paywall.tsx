@@ -68,7 +68,7 @@ export function Paywall({ header, onSubscribed }: PaywallProps): ReactNode {
       {!billing && <NoStoreNotice />}
       {offer.isLoading && <Skeleton heights={[248]} />}
       {offer.data?.outlook && <OutlookCard outlook={offer.data.outlook} eventName={event?.eventName} />}
-      <Benefits isByFeel={profile?.isByFeel} />
+      <Benefits profile={profile} />
       {billing && (
         <QueryView query={store} skeleton={[56]}>
           {({ price, period }) => <Price price={price} period={period} />}

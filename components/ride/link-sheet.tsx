@@ -26,7 +26,7 @@ interface Choice {
 
 const NO_WORKOUT: Choice = {
   title: 'No workout',
-  subtitle: 'The ride keeps its load, and loses its score',
+  subtitle: 'The ride keeps its load, and no longer counts as that workout',
   action: 'Unlink ride',
   outcome: 'Unlinked from its workout.',
   body: { workoutId: null },

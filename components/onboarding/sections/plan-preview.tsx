@@ -59,7 +59,7 @@ export function PlanPreview({ plan, hasSources }: { plan: Plan; hasSources: bool
         icon="link-outline"
         tone="accent"
         title="Next, bring your rides"
-        message={`${hasSources ? 'Link a source and each ride counts as it arrives.' : 'Add files from your bike computer or training app.'} Your past rides tell the coach where you start.`}
+        message={`${hasSources ? 'Link a source, and new rides arrive by themselves.' : 'Add files from your bike computer or training app.'} Your past rides tell the coach where you start.`}
       />
     </>
   );

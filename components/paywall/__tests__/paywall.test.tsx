@@ -26,6 +26,15 @@ test('after the trial, Progress shows the Paywall with the forecast, and Setting
   await see(ENDED);
 });
 
+test('a rider without power is promised no power curve', async () => {
+  const account = anAccount({ subscription: expired });
+  const profile = { ...account.profile!, ftpW: null };
+  await renderApp('/', { backend: new Backend(accountReplies({ ...account, profile })) });
+
+  await see('Fitness, levels and records');
+  expect(screen.queryByText(/power curve/)).toBeNull();
+});
+
 test('a 402 while the app is open leads to the Paywall', async () => {
   const { backend } = await renderApp('/changes');
   await screen.findByRole('button', { name: 'Back' });
