@@ -19,3 +19,5 @@ export const TYPE_SCALE = {
 
 /** How far system text size may enlarge text that is already large, or that sits in a fixed bar. */
 export const MAX_DISPLAY_SCALE = 1.4;
+/** Any larger, and a table's columns no longer fit across a small phone. */
+export const MAX_TABLE_SCALE = 1.6;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
+import { MaxTextScale, Text } from '@/components/ui/text';
 import { trainerWatts } from '@/domain/player/live-ride';
 import { pacingOf } from '@/domain/player/pacing';
 import { isWorthSaving, type KeptRide } from '@/lib/player/kept-rides';
@@ -27,6 +27,8 @@ import { useRidingScreen } from './use-riding-screen';
 const BESIDE = { figure: 250, chart: 310, both: 520 };
 /** In points: how much of that is text, which grows with the system's text size. */
 const TEXT_HEIGHT = 200;
+/** Nobody scrolls mid-effort, and any larger the words would push the target off a small phone. */
+const MAX_TEXT_SCALE = 1.2;
 const LEAST = { figure: 64, chart: 32 };
 
 /** The main figure and the chart take the room that the rest leaves. */
@@ -79,7 +81,7 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
   const isSideways = width > height;
   const sizes = sizesIn(
     width - insets.left - insets.right,
-    height - insets.top - insets.bottom - (fontScale - 1) * TEXT_HEIGHT,
+    height - insets.top - insets.bottom - (Math.min(fontScale, MAX_TEXT_SCALE) - 1) * TEXT_HEIGHT,
   );
 
   const finish = useCallback(() => {
@@ -140,26 +142,27 @@ export function RidingScreen({ ride, runner, sensors }: RidingScreenProps): Reac
         paddingLeft: insets.left,
       }}
     >
-      {isSideways ? (
-        <View className="flex-1 flex-row gap-6 px-5 py-2">
-          <Column>{steering}</Column>
-          <View className="min-w-80 flex-1 gap-2">
+      <MaxTextScale value={MAX_TEXT_SCALE}>
+        {isSideways ? (
+          <View className="flex-1 flex-row gap-6 px-5 py-2">
+            <Column>{steering}</Column>
+            <View className="min-w-80 flex-1 gap-2">
+              {topBar}
+              <Column>{record}</Column>
+              {controls}
+            </View>
+          </View>
+        ) : (
+          <View className="flex-1 gap-2 px-5 py-3">
             {topBar}
-            <Column>{record}</Column>
+            <Column>
+              {steering}
+              {record}
+            </Column>
             {controls}
           </View>
-        </View>
-      ) : (
-        <View className="flex-1 gap-2 px-5 py-3">
-          {topBar}
-          <Column>
-            {steering}
-            {record}
-          </Column>
-          {controls}
-        </View>
-      )}
-
+        )}
+      </MaxTextScale>
       {overlay === 'sensors' && (
         <Sheet
           isTall

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { CardTitle } from '@/components/ui/card-title';
@@ -7,22 +7,31 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { ExecutionScore } from '@/domain/score/execution-score';
+import { useIsOneColumn, useTextWidth } from '@/hooks/use-is-narrow';
 import { formatCount } from '@/lib/format/numbers';
 import { BASES } from '@/lib/format/targets';
 
 import { ScoreRing } from './score-ring';
 
-/** In points, at the usual text size. It keeps the three bars the same length. */
-const LABEL_WIDTH = 64;
+/** In points, at the usual text size. They keep the three bars the same length. */
+const LABEL_WIDTH = 68;
+const POINTS_WIDTH = 28;
 
 function SubScore({ label, points }: { label: string; points: number }): ReactNode {
   return (
     <View className="flex-row items-center gap-1">
-      <Text variant="caption" tone="soft" style={{ minWidth: LABEL_WIDTH * useWindowDimensions().fontScale }}>
+      <Text variant="caption" tone="soft" style={{ minWidth: useTextWidth(LABEL_WIDTH) }}>
         {label}
       </Text>
       <ProgressBar label={`${label} score`} share={points / 100} className="flex-1" />
-      <Text tabular variant="chip" weight="bold" tone="ink" className="min-w-7 text-right">
+      <Text
+        tabular
+        variant="chip"
+        weight="bold"
+        tone="ink"
+        className="text-right"
+        style={{ minWidth: useTextWidth(POINTS_WIDTH) }}
+      >
         {points}
       </Text>
     </View>
@@ -41,11 +50,12 @@ export function EffortTally({ score }: { score: ExecutionScore }): ReactNode {
 }
 
 export function ScoreCard({ score }: { score: ExecutionScore }): ReactNode {
+  const isOneColumn = useIsOneColumn();
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-4">
+      <View className={`items-center gap-4 ${isOneColumn ? '' : 'flex-row'}`}>
         <ScoreRing size="large" score={score} />
-        <View className="flex-1 gap-[3px]">
+        <View className={`gap-[3px] ${isOneColumn ? 'w-full' : 'flex-1'}`}>
           <CardTitle title="Execution Score" />
           <SubScore label={BASES[score.basis].name} points={score.power} />
           <SubScore label="Duration" points={score.duration} />

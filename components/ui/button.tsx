@@ -45,7 +45,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-1.5 rounded-full py-2 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-full py-2 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={18} tone={tone} />}
       <Text variant={text} weight="bold" tone={tone} className="shrink text-center">

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MAX_DISPLAY_SCALE } from '@/constants/typography';
 import { goBack } from '@/lib/go-back';
 
 import { IconButton } from './icon-button';
@@ -28,7 +27,7 @@ export function HeaderTitle({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" tone="muted" numberOfLines={2} maxFontSizeMultiplier={MAX_DISPLAY_SCALE}>
+          <Text variant="secondary" tone="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

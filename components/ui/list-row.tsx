@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsOneColumn } from '@/hooks/use-is-narrow';
+
 import { Chevron, Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
 import { Touchable } from './touchable';
@@ -18,10 +20,11 @@ interface ListRowProps {
 const ROW = 'min-h-14 flex-row items-center gap-3 py-3';
 
 export function ListRow({ title, subtitle, icon, tone = 'ink', trailing, onPress }: ListRowProps): ReactNode {
+  const hasRoom = !useIsOneColumn();
   const chevron = onPress && <Chevron />;
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} tone={tone} />}
+      {icon && hasRoom && <Icon name={icon} size={22} tone={tone} />}
       <View className="flex-1">
         <Text variant="rowTitle" tone={tone}>
           {title}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/shape';
 
 import { Entrance } from './entrance';
+import { MaxTextScale } from './text';
 
 interface OverlayProps {
   label: string;
@@ -50,7 +51,8 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
             rise={32}
             style={{ flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }}
           >
-            {children}
+            {/* It starts afresh, even when a pinned footer opens it. */}
+            <MaxTextScale value={undefined}>{children}</MaxTextScale>
           </Entrance>
         </KeyboardAvoidingView>
       </Entrance>

@@ -2,11 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_DISPLAY_SCALE } from '@/constants/typography';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 import { FailedRefreshes, FailedRefreshStrip, OfflineStrip } from './freshness-strip';
 import { Scroller } from './scroller';
+import { MaxTextScale } from './text';
 import { Toasts } from './toasts';
 
 export interface ScreenProps {
@@ -54,8 +56,10 @@ export function Screen({
       {/* Android needs the padding too: drawn edge to edge, its window no longer shrinks for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className={`border-b ${scrolledKey === scrollKey && !toolbar ? 'border-line' : 'border-page'}`}>
-          <View className="min-h-[70px] flex-row items-center gap-3 px-5 py-2.5">{header}</View>
-          {toolbar && <View className="px-5 pb-3">{toolbar}</View>}
+          <MaxTextScale value={MAX_DISPLAY_SCALE}>
+            <View className="min-h-[70px] flex-row items-center gap-3 px-5 py-2.5">{header}</View>
+            {toolbar && <View className="px-5 pb-3">{toolbar}</View>}
+          </MaxTextScale>
         </View>
         <View className="flex-1">
           <FailedRefreshes value={setFailedRefreshes}>
@@ -78,14 +82,16 @@ export function Screen({
           </FailedRefreshes>
           {/* What comes and goes by itself lies over the content, so that nothing moves under a finger. */}
           <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
-            <Toasts />
-            {isOutOfDate && <FailedRefreshStrip onRetry={pull.onRefresh} isRetrying={pull.refreshing} />}
-            {!isOnline && <OfflineStrip />}
+            <MaxTextScale value={MAX_DISPLAY_SCALE}>
+              <Toasts />
+              {isOutOfDate && <FailedRefreshStrip onRetry={pull.onRefresh} isRetrying={pull.refreshing} />}
+              {!isOnline && <OfflineStrip />}
+            </MaxTextScale>
           </View>
         </View>
         {footer && (
           <View className={`gap-1.5 border-t px-5 py-3 ${overflows ? 'border-line' : 'border-page'}`}>
-            {footer}
+            <MaxTextScale value={MAX_DISPLAY_SCALE}>{footer}</MaxTextScale>
           </View>
         )}
       </KeyboardAvoidingView>

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_DISPLAY_SCALE } from '@/constants/typography';
+
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { Scroller } from './scroller';
-import { Text } from './text';
+import { MaxTextScale, Text } from './text';
 
 interface SheetProps {
   title: string;
@@ -34,7 +36,7 @@ export function Sheet({ title, subtitle, onClose, footer, isTall, children }: Sh
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="secondary" tone="muted">
+              <Text variant="secondary" tone="muted" maxFontSizeMultiplier={MAX_DISPLAY_SCALE}>
                 {subtitle}
               </Text>
             ) : null}
@@ -42,7 +44,11 @@ export function Sheet({ title, subtitle, onClose, footer, isTall, children }: Sh
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         <Scroller contentContainerClassName="gap-3 px-5 pb-4 pt-1">{children}</Scroller>
-        {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
+        {footer && (
+          <View className="gap-2 px-5 pb-4 pt-2">
+            <MaxTextScale value={MAX_DISPLAY_SCALE}>{footer}</MaxTextScale>
+          </View>
+        )}
       </View>
     </Overlay>
   );

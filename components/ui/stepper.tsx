@@ -2,8 +2,13 @@ import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextWidth } from '@/hooks/use-is-narrow';
+
 import { IconButton } from './icon-button';
 import { Text } from './text';
+
+/** In points. It holds the longest value, so that the buttons stay under the finger as the value changes. */
+const VALUE_WIDTH = 66;
 
 interface StepperProps {
   /** Spoken as "Decrease …" and "Increase …". */
@@ -17,6 +22,7 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, onChange, min, max, step, format }: StepperProps): ReactNode {
+  const minWidth = useTextWidth(VALUE_WIDTH);
   const moveBy = (change: number): void => onChange(clamp(value + change, min, max));
   return (
     <View className="flex-row items-center">
@@ -26,7 +32,7 @@ export function Stepper({ label, value, onChange, min, max, step, format }: Step
         disabled={value <= min}
         onPress={() => moveBy(-step)}
       />
-      <Text variant="rowTitle" aria-live="polite" className="min-w-[66px] px-1 text-center">
+      <Text variant="rowTitle" aria-live="polite" className="px-1 text-center" style={{ minWidth }}>
         {format(value)}
       </Text>
       <IconButton

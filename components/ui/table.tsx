@@ -1,13 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { MAX_TABLE_SCALE } from '@/constants/typography';
+
 import { Icon } from './icon';
-import { Text, type TextProps } from './text';
+import { MaxTextScale, Text, type TextProps } from './text';
 import { Touchable } from './touchable';
 
 /** Ends a card: its last row takes the place of the card's padding. */
 export function Table({ children }: { children: ReactNode }): ReactNode {
-  return <View className="-mb-3">{children}</View>;
+  return (
+    <View className="-mb-3">
+      <MaxTextScale value={MAX_TABLE_SCALE}>{children}</MaxTextScale>
+    </View>
+  );
 }
 
 /** `columns` gives each heading the class that sets its column's width. */

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { compact } from 'es-toolkit';
+import { Children, createContext, type ReactNode, use } from 'react';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { MAX_DISPLAY_SCALE } from '@/constants/typography';
 import { keepFiguresWhole } from '@/lib/format/facts';
@@ -50,6 +51,18 @@ const VARIANTS = {
   axis: { size: 'text-axis', weight: 'semibold', tone: 'muted', maxScale: MAX_DISPLAY_SCALE },
 } satisfies Record<string, Look>;
 
+/** How far system text size may enlarge the text inside. Pinned bars set it, to leave room for what scrolls. */
+export const MaxTextScale = createContext<number | undefined>(undefined);
+
+/** Text that may grow freely gets more lines with it, so that as much of a name shows at any size. */
+function linesFor(lines: number | undefined): number | undefined {
+  return lines && lines > 1 ? Math.max(lines, Math.round(lines * PixelRatio.getFontScale())) : lines;
+}
+
+function wholeFigures(child: ReactNode): ReactNode {
+  return typeof child === 'string' ? keepFiguresWhole(child) : child;
+}
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
@@ -65,18 +78,23 @@ export function Text({
   tabular,
   className = '',
   style,
+  maxFontSizeMultiplier,
+  numberOfLines,
   children,
   ...props
 }: TextProps): ReactNode {
   const look: Look = VARIANTS[variant];
+  const limits = compact([look.maxScale, use(MaxTextScale), maxFontSizeMultiplier]);
+  const maxScale = limits.length > 0 ? Math.min(...limits) : undefined;
   return (
     <NativeText
       className={`${look.size} ${WEIGHTS[weight ?? look.weight]} ${TONES[tone ?? look.tone]} ${className}`}
       style={[tabular && { fontVariant: ['tabular-nums'] }, style]}
-      maxFontSizeMultiplier={look.maxScale}
+      maxFontSizeMultiplier={maxScale}
+      numberOfLines={maxScale ? numberOfLines : linesFor(numberOfLines)}
       {...props}
     >
-      {typeof children === 'string' ? keepFiguresWhole(children) : children}
+      {Array.isArray(children) ? Children.map(children, wholeFigures) : wholeFigures(children)}
     </NativeText>
   );
 }

@@ -96,7 +96,10 @@ test('Web Bluetooth drives a trainer through each step and a disconnection, and 
   await app.press('Skip step');
   await expectCommands(LET_GO);
   await expect.poll(() => page.evaluate(() => sessionStorage.getItem('tone'))).toBe('played');
-  await app.press('Finish');
+  await page.setViewportSize({ width: 640, height: 360 });
+  await app.press('End the ride');
+  await expect(app.find('button', 'Keep riding')).toBeInViewport({ ratio: 1 });
+  await app.press('Finish and save');
   await app.see('How did it feel?');
   expect(await ridesOf(site, rider)).toMatchObject([{ plannedWorkoutId: workout.id, isIndoor: true }]);
 });

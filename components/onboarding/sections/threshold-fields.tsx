@@ -80,7 +80,7 @@ export function ThresholdFields(): ReactNode {
   return (
     <>
       <View className="mt-1 flex-row flex-wrap items-center justify-between gap-2">
-        <View>
+        <View className="shrink">
           <Text role="heading" aria-level={2} variant="rowTitle">
             Your threshold
           </Text>

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import type { Day } from '@/hooks/use-days';
+import { useIsOneColumn } from '@/hooks/use-is-narrow';
 import { formatDuration } from '@/lib/format/durations';
 import { formatWhole } from '@/lib/format/numbers';
 
@@ -36,17 +37,19 @@ function Meter({ ridden, planned }: { ridden: number; planned: number }): ReactN
 /** Planned against ridden. Every ride counts, whether or not it was the one planned. */
 export function WeekSummary({ days, hasBegun }: { days: Day[]; hasBegun: boolean }): ReactNode {
   const { planned, ridden } = totalsOf(days);
+  const isOneColumn = useIsOneColumn();
+  const share = isOneColumn ? '' : 'flex-1';
   return (
-    <Card className="flex-row gap-6">
+    <Card className={isOneColumn ? 'gap-3' : 'flex-row gap-6'}>
       {MEASURES.map(({ key, format, unit }) =>
         hasBegun ? (
-          <View key={key} accessible className="flex-1 gap-1">
+          <View key={key} accessible className={`justify-end gap-1 ${share}`}>
             <Stat value={format(ridden[key])} unit={`${unit}ridden`} />
             <Meter ridden={ridden[key]} planned={planned[key]} />
             <Text variant="caption">{`${format(planned[key])} planned`}</Text>
           </View>
         ) : (
-          <Stat key={key} className="flex-1" value={format(planned[key])} unit={`${unit}planned`} />
+          <Stat key={key} className={share} value={format(planned[key])} unit={`${unit}planned`} />
         ),
       )}
     </Card>

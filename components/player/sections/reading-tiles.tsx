@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { MAX_DISPLAY_SCALE } from '@/constants/typography';
 import type { Measure } from '@/domain/sensors/latest-readings';
 import { BASES } from '@/lib/format/targets';
 
@@ -21,13 +20,7 @@ function Tile({ measure, value, aim }: { measure: Measure; value: number | null;
     <View accessible className="flex-1 rounded-card border border-line bg-card py-2 pl-4 pr-1">
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={16} tone={aim ? 'accent' : tone} />
-        <Text
-          variant="secondary"
-          tone={aim ? 'accent' : 'soft'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
-          className="flex-1"
-        >
+        <Text variant="secondary" tone={aim ? 'accent' : 'soft'} numberOfLines={1} className="flex-1">
           {aim ?? name}
         </Text>
       </View>

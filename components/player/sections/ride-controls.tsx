@@ -5,6 +5,7 @@ import { type Action, Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Stat } from '@/components/ui/stat';
 import { extendStep, INTENSITY_PCT, skipStep, trimIntensity } from '@/domain/player/progress';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { RideRunner } from '@/lib/player/ride-runner';
 
 const TRIM_PCT = 2;
@@ -25,6 +26,8 @@ export const RideControls = memo(function RideControls({
   isPastEnd,
   onFinish,
 }: RideControlsProps): ReactNode {
+  // Without it the row still fits on one line.
+  const hasIcon = !useIsNarrow();
   const trim = (byPct: number): void => runner.bend((progress) => trimIntensity(progress, byPct));
   const pausing: Action = isRiding
     ? { icon: 'pause', label: 'Pause', onPress: runner.pause }
@@ -64,7 +67,7 @@ export const RideControls = memo(function RideControls({
               <Button
                 variant="quiet"
                 className="grow"
-                icon="play-skip-forward-outline"
+                icon={hasIcon ? 'play-skip-forward-outline' : undefined}
                 label="Skip"
                 spokenLabel="Skip step"
                 onPress={() => runner.bend(skipStep)}

@@ -10,6 +10,7 @@ import { Stat } from '@/components/ui/stat';
 import { type StatusLook, StatusMark } from '@/components/ui/status-mark';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
+import { useIsOneColumn } from '@/hooks/use-is-narrow';
 import type { Sensor, SensorState } from '@/lib/sensors/sensor';
 import type { Sensors } from '@/lib/sensors/sensors';
 
@@ -35,7 +36,7 @@ function LiveReading({ sensor: { kind }, sensors }: SensorProps): ReactNode {
   return (
     <Stat
       size="title"
-      className="items-end"
+      className={useIsOneColumn() ? '' : 'items-end'}
       value={value ?? '–'}
       unit={unit}
       label={value === null ? 'No reading' : live}
@@ -61,16 +62,19 @@ function ErgSwitch({ sensors, hasFtp }: { sensors: Sensors; hasFtp: boolean }): 
 export function SensorCard({ sensor, sensors, hasFtp }: SensorProps & { hasFtp: boolean }): ReactNode {
   const { status, device, found, problem } = useStore(sensor.state);
   const { name, icon, waking } = SENSOR_WORDS[sensor.kind];
+  const isOneColumn = useIsOneColumn();
   const isWaiting = status === 'connecting' || (status === 'searching' && found.length === 0);
   const advice = problem ? adviceFor(problem, sensor.kind) : isWaiting && `${waking} It can join mid-ride.`;
   return (
     <Card className="flex-row gap-3 py-1">
-      <View className="pt-5">
-        <Icon name={icon} size={22} />
-      </View>
+      {!isOneColumn && (
+        <View className="pt-5">
+          <Icon name={icon} size={22} />
+        </View>
+      )}
       <View className="flex-1">
-        <View className="min-h-[72px] flex-row items-center gap-2 py-2">
-          <View className="flex-1 gap-0.5">
+        <View className={`min-h-[72px] gap-2 py-2 ${isOneColumn ? '' : 'flex-row items-center'}`}>
+          <View className={`gap-0.5 ${isOneColumn ? '' : 'flex-1'}`}>
             <Text variant="rowTitle">{name}</Text>
             <StatusMark {...STATUSES[status]} />
           </View>
@@ -111,7 +115,7 @@ export function SensorCard({ sensor, sensors, hasFtp }: SensorProps & { hasFtp: 
         ))}
         {device && (
           <View className="flex-row items-center gap-2 border-t border-line">
-            <Text variant="caption" numberOfLines={1} className="flex-1">
+            <Text variant="caption" className="flex-1">
               {device.name}
             </Text>
             <Button

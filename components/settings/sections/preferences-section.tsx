@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
+import { useIsOneColumn } from '@/hooks/use-is-narrow';
 import type { PushState } from '@/hooks/use-push';
 
 import type { Preferences } from '../use-settings';
@@ -52,7 +53,7 @@ export function PreferencesSection({ preferences, pushState, onChange }: Prefere
       )}
       {preferences.notificationsOn && pushState === 'allowed' && <ReminderSetting />}
       <View className="flex-row flex-wrap items-center justify-end gap-3 py-2.5">
-        <Icon name="swap-horizontal" size={22} />
+        {!useIsOneColumn() && <Icon name="swap-horizontal" size={22} />}
         <Text variant="rowTitle" className="grow">
           Units
         </Text>

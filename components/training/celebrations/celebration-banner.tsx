@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Celebration } from '@/contract/records';
 import { useProfile } from '@/hooks/use-account';
+import { useIsCramped } from '@/hooks/use-is-narrow';
 
 import { celebrationWords } from './celebration-words';
 import { Confetti } from './confetti';
@@ -22,6 +23,7 @@ interface CelebrationBannerProps {
 export function CelebrationBanner({ celebration, onPress, onDismiss }: CelebrationBannerProps): ReactNode {
   const { icon, label, figure, lines } = celebrationWords(celebration, useProfile().units);
   const { hasConfetti, endConfetti } = useFanfare(celebration);
+  const hasRoom = !useIsCramped();
   const Body = onPress ? Touchable : View;
 
   return (
@@ -40,8 +42,8 @@ export function CelebrationBanner({ celebration, onPress, onDismiss }: Celebrati
             </Text>
           ))}
         </View>
-        <View>
-          <Medal icon={icon} />
+        <View className="min-w-8">
+          {hasRoom && <Medal icon={icon} />}
           {hasConfetti && <Confetti onLanded={endConfetti} />}
         </View>
       </Body>

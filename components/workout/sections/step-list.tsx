@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { Workout } from '@/contract/workouts';
 import { type LabelledPart, type LabelledStep, labelStructure } from '@/domain/plan/step-groups';
 import { useColors } from '@/hooks/use-colors';
+import { useIsOneColumn } from '@/hooks/use-is-narrow';
 import { formatEffort } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
 import { formatFreePace, formatRelativeTarget, formatTarget } from '@/lib/format/targets';
@@ -26,11 +27,13 @@ function targetLines(workout: Workout, labelled: LabelledStep): [string, string 
 function StepRow({ workout, labelled }: { workout: Workout; labelled: LabelledStep }): ReactNode {
   const { label, zone, step } = labelled;
   const [target, guide] = targetLines(workout, labelled);
+  const isOneColumn = useIsOneColumn();
+  const align = isOneColumn ? '' : 'text-right';
   return (
     <View accessible className="flex-row gap-3">
       <View className="my-0.5 w-1 rounded-bar" style={{ backgroundColor: useColors()[zoneColor(zone)] }} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row gap-3">
+        <View className={isOneColumn ? '' : 'flex-row gap-3'}>
           <View className="shrink grow">
             <Text variant="secondary" weight="bold" tone="ink">
               {label}
@@ -44,11 +47,11 @@ function StepRow({ workout, labelled }: { workout: Workout; labelled: LabelledSt
             </Text>
           </View>
           <View className="shrink">
-            <Text tabular variant="secondary" weight="bold" tone="ink" className="text-right">
+            <Text tabular variant="secondary" weight="bold" tone="ink" className={align}>
               {target}
             </Text>
             {guide && (
-              <Text tabular variant="caption" className="text-right">
+              <Text tabular variant="caption" className={align}>
                 {guide}
               </Text>
             )}

@@ -41,6 +41,7 @@ test.each([
 test.each([
   ['Hold 145–196 W or 140 bpm', 'Hold 145–196_W or 140_bpm'],
   ['Sweet spot 3 × 8 min · 1h 30m · 94 TSS', 'Sweet spot 3_×_8_min · 1h_30m · 94_TSS'],
+  ['Keep building to 22 August', 'Keep building to 22_August'],
   ['2 sets in 3 Weeks, 5 more to go', '2 sets in 3 Weeks, 5 more to go'],
 ])('"%s" can break only between its figures', (text, joined) => {
   expect(keepFiguresWhole(text)).toBe(joined.replaceAll('_', '\u00a0'));

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { MAX_DISPLAY_SCALE } from '@/constants/typography';
 import type { CurvePeriod } from '@/contract/fitness';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDateFrom } from '@/lib/format/dates';
@@ -43,10 +44,15 @@ export function CurveCard({ period, weightKg, today, ...curves }: CurveCardProps
     <Card className="gap-2">
       <Touchable onPress={() => openRide(rideId)}>
         <View className="flex-row items-center gap-0.5">
-          <Text variant="caption" numberOfLines={1} className="flex-1">
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_DISPLAY_SCALE}
+            className="flex-1"
+          >
             {joinFacts(`Best ${formatEffort(sec)}`, formatDateFrom(today, date, 'short'))}
           </Text>
-          <Text variant="chip" weight="bold" tone="ink">
+          <Text variant="chip" weight="bold" tone="ink" maxFontSizeMultiplier={MAX_DISPLAY_SCALE}>
             Open ride
           </Text>
           <Icon name="chevron-forward" size={16} />

@@ -8,6 +8,7 @@ import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { METRIC_DETAILS } from '@/domain/records/metrics';
+import { useIsOneColumn } from '@/hooks/use-is-narrow';
 import { formatDate } from '@/lib/format/dates';
 import { recordIn } from '@/lib/format/records';
 
@@ -20,10 +21,10 @@ export function PowerRecordRow({ metric, record, units }: RecordProps): ReactNod
       onPress={() => record && openRide(record.rideId)}
       className="flex-row items-center gap-2 py-3"
     >
-      <Text variant="rowTitle" className="min-w-14">
-        {METRIC_DETAILS[metric].label}
-      </Text>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="rowTitle" className={useIsOneColumn() ? 'w-full' : 'min-w-14'}>
+          {METRIC_DETAILS[metric].label}
+        </Text>
         <Text variant="caption">
           {record ? formatDate(record.setAt, 'withYear') : 'No ride this long yet'}
         </Text>

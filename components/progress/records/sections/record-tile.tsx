@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { RideRecord } from '@/contract/records';
 import { METRIC_DETAILS, type RecordMetric } from '@/domain/records/metrics';
 import type { Units } from '@/domain/rider';
+import { useIsOneColumn } from '@/hooks/use-is-narrow';
 import { formatDate } from '@/lib/format/dates';
 import { recordIn } from '@/lib/format/records';
 
@@ -22,7 +23,10 @@ export interface RecordProps {
 
 export function RecordTile({ metric, record, units, icon }: RecordProps & { icon: IconName }): ReactNode {
   return (
-    <Card className="grow basis-36 gap-1" onPress={record && (() => openRide(record.rideId))}>
+    <Card
+      className={`grow gap-1 ${useIsOneColumn() ? 'w-full' : 'basis-36'}`}
+      onPress={record && (() => openRide(record.rideId))}
+    >
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={16} tone="soft" />
         <Text variant="secondary" className="shrink">
