@@ -280,11 +280,12 @@ export function effectWords(
           detail: `Was ${before ? summaryLine(before) : 'clear'}`,
         };
   }
-  if (before.title === after.title)
+  if (before.title === after.title && before.sec !== after.sec)
     return {
       headline: `${day} ${minutesText(before.sec / 60)} → ${minutesText(after.sec / 60)}`,
       detail: after.title,
     };
   const verb = before.isHard === after.isHard ? 'changes' : `becomes ${after.isHard ? 'hard' : 'easy'}`;
-  return { headline: `${day} ${verb}`, detail: `${before.title} → ${summaryLine(after)}` };
+  const was = before.title === after.title ? '' : `${before.title} → `;
+  return { headline: `${day} ${verb}`, detail: was + summaryLine(after) };
 }

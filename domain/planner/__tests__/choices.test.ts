@@ -6,6 +6,7 @@ import { warningText } from '@/domain/plan/warnings';
 import { anEvent, aPlanRider, dayOf, eventOnDay, type PlanRider, week } from '@/test/builders/plan-rider';
 
 import { move, resize, skip, swap } from '../actions';
+import { effectWords } from '../change-words';
 
 const on = (rider: PlanRider, day: number) => rider.plannedOn(dayOf(day))[0];
 const EASY_HOUR = { family: 'endurance', minutes: 60 } as const;
@@ -164,4 +165,13 @@ test('a missed workout whose move is undone has its old targets, note and coach 
   expect(on(rider, 4)).toMatchObject({ id: missed.id, calibration: { ftpW: 280 } });
   rider.undo(moved);
   expect(rider.state.workouts.find(({ id }) => id === missed.id)).toEqual(missed);
+});
+
+test('a ride that keeps its name and length is not said to change its time', () => {
+  const before = { title: 'Long ride, late efforts', sec: 9000, zone: 'endurance', isHard: true } as const;
+  const effect = { date: dayOf(5), before, after: { ...before, isHard: false }, isOutdated: false };
+  expect(effectWords(effect, dayOf(0))).toEqual({
+    headline: 'Saturday becomes easy',
+    detail: 'Long ride, late efforts, 2h 30m',
+  });
 });
