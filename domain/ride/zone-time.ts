@@ -1,10 +1,16 @@
+import { heartRatePct } from '@/domain/plan/targets';
 import { ZONES } from '@/domain/plan/zones';
 
 import { readingsOf } from './readings';
 import { NO_HR, NO_POWER } from './samples';
 
-/** `upToPct` is the zone's top in % of threshold heart rate. The heart can't tell zones 5 to 7 apart. */
-export const HR_ZONES = [68, 83, 94, 105, Infinity].map((upToPct) => ({ upToPct }));
+/**
+ * `upToPct` is the zone's top in % of threshold heart rate. It follows from the power zone as a workout's targets do,
+ * so that the two agree. The heart can't tell zones 5 to 7 apart.
+ */
+export const HR_ZONES = ZONES.slice(0, 5).map(({ zone, upToPct }) => ({
+  upToPct: zone < 5 ? heartRatePct(upToPct) : Infinity,
+}));
 
 function secondsIn(zones: readonly { upToPct: number }[], readings: Int16Array, threshold: number): number[] {
   const seconds = zones.map(() => 0);

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { absoluteTarget, heartRatePct } from '@/domain/plan/targets';
+import { zoneOf } from '@/domain/plan/zones';
 import { cleaned, recordingOf, type Spell } from '@/test/builders/recording';
 
 import { CURVE_DURATIONS_SEC } from '../best-power';
@@ -110,9 +112,17 @@ describe('time in zones', () => {
   });
 
   it('sorts heart rate into five zones', () => {
-    const spells = [100, 120, 145, 160, 175, null].map((hr, index) => ({ sec: index + 1, hr }));
+    const spells = [124, 140, 152, 164, 165, null].map((hr, index) => ({ sec: index + 1, hr }));
     expect(hrZoneTime(rideOf(spells).samples.hr!, 160)).toEqual([1, 2, 3, 4, 5]);
   });
+
+  it.each([50, 65, 70, 82, 98, 112])(
+    'puts the heart rate for %i% of FTP in the zone of that power',
+    (pct) => {
+      const { hr } = rideOf([{ sec: 60, hr: absoluteTarget(heartRatePct(pct), 160) }]).samples;
+      expect(hrZoneTime(hr!, 160).indexOf(60) + 1).toBe(zoneOf(pct));
+    },
+  );
 });
 
 describe('rideChart', () => {
