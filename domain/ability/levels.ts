@@ -8,7 +8,7 @@ import type { TrainingZone } from '../plan/workout';
 import { CURVE_DURATIONS_SEC } from '../ride/best-power';
 import type { Thresholds } from '../rider';
 import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
-import { outcomeOf, ownRides, setsTheNext, stepAfter } from './outcome';
+import { lastAllOut, outcomeOf, ownRides, setsTheNext, stepAfter } from './outcome';
 
 const HARDEST_OF_DAYS = 42;
 const IDLE = { graceDays: 21, keptPerWeek: 0.9 };
@@ -29,6 +29,8 @@ export interface ZoneAbility {
   next: number;
   /** Nothing has been completed lately, so `difficulty` is only the next one's. */
   isUnproven?: true;
+  /** Steps are smaller for some weeks after it. */
+  allOutOn?: LocalDate;
 }
 
 interface Standing {
@@ -144,6 +146,7 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
   return {
     difficulty: hardest(standing),
     next: standing.next,
+    allOutOn: lastAllOut(zone, evidence.workouts),
     ...(standing.completed.length === 0 && { isUnproven: true }),
   };
 }

@@ -1,6 +1,7 @@
 import { keyBy } from 'es-toolkit';
 
-import { daysBetween } from '../calendar';
+import { daysBetween, type LocalDate } from '../calendar';
+import type { TrainingZone } from '../plan/workout';
 import { FULL_WORK } from '../score/execution-score';
 import type { Evidence, RideEvidence, WorkoutEvidence } from './evidence';
 
@@ -10,6 +11,7 @@ export type Outcome = 'completed' | 'nearly' | 'failed';
 export const RIDE_ROLES = ['sets_next', 'superseded', 'easy', 'other'] as const;
 
 export const EASY = 1;
+export const MODERATE = 2;
 export const HARD = 3;
 export const VERY_HARD = 4;
 const ALL_OUT = 5;
@@ -26,8 +28,12 @@ const STEPS: Record<Outcome, number[]> = {
 /** Two usual steps would lead straight back to the workout that took all that the rider had. */
 const NEAR_LIMIT = { step: 1.05, forDays: 42 };
 
-/** What the plan ahead assumes of each key workout. */
 export const USUAL_STEP = STEPS.completed[HARD - 1];
+
+/** After a workout on `date` that goes as planned, which is what the plan ahead assumes of each. */
+export function usualStep(date: LocalDate, allOutOn?: LocalDate): number {
+  return allOutOn && daysBetween(allOutOn, date) < NEAR_LIMIT.forDays ? NEAR_LIMIT.step : USUAL_STEP;
+}
 
 /** An endurance ride's work is its time, as is that of a ride that no sensor could judge. */
 export function outcomeOf({ zone, score, timeShare }: WorkoutEvidence): Outcome {
@@ -51,15 +57,15 @@ function feelOf(workout: WorkoutEvidence): number {
   return workout.feel ?? (workout.score?.gaveOut ? ALL_OUT : wasHeartRateHigh(workout) ? VERY_HARD : HARD);
 }
 
-function hasMetLimitLately({ zone, date }: WorkoutEvidence, workouts: WorkoutEvidence[]): boolean {
-  return workouts.some(
-    (other) =>
-      other.zone === zone &&
-      feelOf(other) === ALL_OUT &&
-      setsTheNext(other) &&
-      other.date < date &&
-      daysBetween(other.date, date) < NEAR_LIMIT.forDays,
+/** The last day on which a workout in the zone took all that the rider had. */
+export function lastAllOut(zone: TrainingZone, workouts: WorkoutEvidence[]): LocalDate | undefined {
+  const allOut = workouts.filter(
+    (each) => each.zone === zone && feelOf(each) === ALL_OUT && setsTheNext(each),
   );
+  return allOut
+    .map(({ date }) => date)
+    .sort()
+    .at(-1);
 }
 
 /** `workouts` are all the rider's. */
@@ -67,7 +73,9 @@ export function stepAfter(workout: WorkoutEvidence, workouts: WorkoutEvidence[])
   const [outcome, feel] = [outcomeOf(workout), feelOf(workout)];
   if (outcome !== 'completed') return STEPS[outcome][feel - 1];
   if (feel === ALL_OUT && workout.score?.gaveOut) return STEPS.nearly[feel - 1];
-  return feel === HARD && hasMetLimitLately(workout, workouts) ? NEAR_LIMIT.step : STEPS.completed[feel - 1];
+  if (feel !== HARD) return STEPS.completed[feel - 1];
+  const earlier = workouts.filter(({ date }) => date < workout.date);
+  return usualStep(workout.date, lastAllOut(workout.zone, earlier));
 }
 
 /** Whether it asked for all that the rider could do, so that how it went sets the next one. */

@@ -1,5 +1,5 @@
 // Turns the filled days into the rider's workouts, each with its id, its note and its make-up.
-import { VERY_HARD } from '../ability/outcome';
+import { HARD, MODERATE, VERY_HARD } from '../ability/outcome';
 import { daysBetween } from '../calendar';
 import type { Occasion } from '../plan/personas/persona';
 import { isLost, type TrainingZone } from '../plan/workout';
@@ -43,8 +43,8 @@ function progressionFrom(
 function comparison({ state }: Planning, last: PlanWorkout, workout: PlanWorkout): Occasion {
   const progression = progressionFrom(last, workout);
   const { feel, workDelivered } = rideOf(state, last) ?? {};
-  if (progression === 'up') return (feel ?? 3) <= 2 ? 'felt_easy' : 'up';
-  return (feel ?? 3) >= VERY_HARD || (workDelivered ?? 1) < 0.9 ? 'struggled' : progression;
+  if (progression === 'up') return (feel ?? HARD) <= MODERATE ? 'felt_easy' : 'up';
+  return (feel ?? HARD) >= VERY_HARD || (workDelivered ?? 1) < 0.9 ? 'struggled' : progression;
 }
 
 function occasionOf({ stage, phase }: Day, { family }: PlanWorkout): Occasion | undefined {

@@ -2,7 +2,7 @@
 import { mapValues } from 'es-toolkit';
 
 import type { Ability } from '../ability/ability';
-import { USUAL_STEP } from '../ability/outcome';
+import { USUAL_STEP, usualStep } from '../ability/outcome';
 import { daysBetween } from '../calendar';
 import { firstDifficulty } from '../plan/level-limits';
 import { FAMILY_ZONES, type Recipe, type TrainingZone } from '../plan/workout';
@@ -28,7 +28,7 @@ export interface Progression {
   carbsG: number;
   /** The interval workouts of the last weeks. */
   recent: { index: number; recipe: Recipe }[];
-  bestPct: Ability['bestPct'];
+  ability: Ability;
 }
 
 /** Of the rider's next difficulty. */
@@ -47,7 +47,8 @@ const RECENT_DAYS = 28;
 /** The longest rides belong to the last ten weeks. */
 const LONGEST_RIDES = { fromDaysOut: 70, extraMinutes: 60 };
 
-export function startingProgression(planning: Planning, { zones, bestPct }: Ability): Progression {
+export function startingProgression(planning: Planning, ability: Ability): Progression {
+  const { zones } = ability;
   const { state, limits, days, todayIndex } = planning;
   const next = mapValues(limits.doses, (_, zone) => zones[zone]?.next ?? firstDifficulty(state.level, zone));
   const hourTss = planning.prescribed({ family: 'endurance', minutes: 180 }, state.plan.end).plannedTss / 3;
@@ -62,7 +63,7 @@ export function startingProgression(planning: Planning, { zones, bestPct }: Abil
     reachMinutes: Math.max(limits.doses.endurance[0], (60 * (zones.endurance?.next ?? 0)) / hourTss),
     carbsG: past.findLast(({ recipe }) => recipe.carbsG)?.recipe.carbsG ?? 0,
     recent: past.filter(({ recipe }) => recipe.set),
-    bestPct,
+    ability,
   };
 }
 
@@ -71,13 +72,13 @@ export function copyOf(progression: Progression): Progression {
 }
 
 /** Mirrors what the rider model will make of the day's workouts once they have been ridden as planned. */
-export function advance(progression: Progression, { index, fixed, session }: Day): void {
-  const { next, hardest } = progression;
+export function advance(progression: Progression, { index, date, fixed, session }: Day): void {
+  const { next, hardest, ability } = progression;
   const workouts: NotedWorkout[] = fixed.filter(({ status }) => status === 'planned');
   if (session) workouts.push(session);
   for (const { zone, difficulty, family, recipe } of workouts) {
     if (family === 'test' || family === 'group_ride') continue;
-    next[zone] = Math.max(next[zone], difficulty * USUAL_STEP);
+    next[zone] = Math.max(next[zone], difficulty * usualStep(date, ability.zones[zone]?.allOutOn));
     hardest[zone] = Math.max(hardest[zone], difficulty);
     const grown = Math.max(recipe.minutes * USUAL_STEP, recipe.minutes + LONG_RIDE_STEP);
     progression.reachMinutes = Math.max(progression.reachMinutes, grown);
@@ -139,7 +140,7 @@ export function freshRecipe(planning: Planning, day: Day, slot: Slot, progressio
       factor: planning.calibration.factor,
       limits: planning.limits,
       hardSec: family === 'openers' || family === 'tempo' || family === 'sweet_spot' ? Infinity : hardSec(),
-      bestPct: progression.bestPct,
+      bestPct: progression.ability.bestPct,
       recent: recentOn(progression, day.index).map(({ recipe }) => recipe),
     });
     return chosen ?? { family: 'endurance', minutes };

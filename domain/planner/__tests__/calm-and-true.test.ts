@@ -179,3 +179,15 @@ test("riding last week's gentle make-up leaves this week's tempo alone", () => {
   expect(rider.plannedOn(dayOf(7))).toMatchObject([{ family: 'tempo', movedFrom: dayOf(6) }]);
   expectCalmMidnight(rider);
 });
+
+test('the small steps after an all-out workout are planned for, so riding them changes nothing', () => {
+  const rider = aPlanRider({ level: 'advanced', availability: week(0, 120, 0, 120, 0, 180, 0) });
+  rider.train(4, () => ({ feel: 5 }));
+  for (let day = 0; day < 45; day++) expectCalmMidnight(rider);
+});
+
+test("a plan that begins on a Tuesday doesn't take a hard Sunday that would cost every later Monday", () => {
+  const rider = aPlanRider({ today: dayOf(1), availability: week(90, 0, 0, 90, 0, 180, 45) });
+  const hard = rider.coming().filter((each) => isHard(each) && each.date < dayOf(21));
+  expect(hard.map(({ date }) => daysBetween(dayOf(0), date))).toEqual([3, 7, 10, 14, 17]);
+});
