@@ -4,7 +4,7 @@ import { sortBy, sumBy, uniq } from 'es-toolkit';
 import { daysBetween, plusDays } from '../calendar';
 import { inForce, type OriginalWorkout } from '../plan/changes';
 import { isHardDay } from '../plan/intensity';
-import { findViolations, illnessBefore } from '../plan/safety';
+import { findViolations, illnessBefore, type Rule } from '../plan/safety';
 import { FAMILY_ZONES, type Recipe } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
 import { leastMinutes, resized } from '../workouts/refit';
@@ -39,8 +39,8 @@ export function owedWorkouts({ state, days }: Planning): OriginalWorkout[] {
   );
 }
 
-function canTake({ days }: Planning, day: Day, lost: OriginalWorkout): boolean {
-  const { slot, session, index } = day;
+function canTake({ days }: Planning, day: Day, lost: OriginalWorkout, seenOn?: string): boolean {
+  const { slot, session, index, date } = day;
   const { family, minutes } = lost.recipe;
   const gap = daysBetween(lost.date, day.date);
   if (!slot || day.makesUp || gap < 1 || gap > MAKE_UP_DAYS || isHardDay(day.fixed)) return false;
@@ -50,7 +50,9 @@ function canTake({ days }: Planning, day: Day, lost: OriginalWorkout): boolean {
 
   const isNextWeek = gap > index % 7;
   const isSameKind = FAMILY_ZONES[slot.family] === FAMILY_ZONES[family] && slot.family !== 'test';
-  const isEasy = !session || (!slot.isKey && session.zone === 'endurance' && !slot.mayBeHard);
+  // A long ride's day may have stood empty when the make-up took it.
+  const isEasy =
+    !session || ((!slot.isKey || date === seenOn) && session.zone === 'endurance' && !slot.mayBeHard);
   const fits =
     slot.minutes >= (family === 'long_ride' ? LEAST_LONG_SHARE * minutes : leastMinutes(lost.recipe));
   return fits && (isEasy || (isNextWeek && (isSameKind || (family === 'test' && slot.mayBeHard))));
@@ -74,7 +76,9 @@ function tryOn(planning: Planning, window: Day[], day: Day, versions: Recipe[]):
     setSession(planning, day, recipe);
     makeSafe(planning, window, easy);
     const violations = findViolations(planning.days, spanOf(window), planning.limits);
-    if (!violations.some(({ from, to }) => from <= day.date && day.date <= to)) return true;
+    // Form that is too low has to be mended first, since what is left of the breach may reach back to this day.
+    const last = (rule: Rule): Day => (rule === 'form' && window.findLast(({ session }) => session)) || day;
+    if (!violations.some(({ rule, from, to }) => from <= last(rule).date && day.date <= to)) return true;
     for (const [place, other] of window.entries()) {
       setSession(planning, other, before[place].session?.recipe ?? null);
       other.easedFor = [...before[place].easedFor];
@@ -104,7 +108,13 @@ export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWo
   const seenOf = ({ id }: OriginalWorkout): DraftDay | undefined =>
     [...draft.locked, ...draft.days].find(({ slot, date }) => slot === id && date >= state.today);
   const recent = owed.filter(({ date }) => daysBetween(date, window[0].date) <= MAKE_UP_DAYS);
-  for (const lost of sortBy(recent, [(each) => !seenOf(each)?.recipe])) {
+  // One that lightens its day goes first, or another would shorten rides for a load that is about to go.
+  const addedTss = (lost: OriginalWorkout): number => {
+    const { recipe, date = '' } = seenOf(lost) ?? {};
+    const replaced = window.find((day) => day.date === date)?.session?.plannedTss ?? 0;
+    return recipe ? planning.prescribed(recipe, date).plannedTss - replaced : Infinity;
+  };
+  for (const lost of sortBy(recent, [addedTss])) {
     if (isPlaced(planning, lost)) continue;
 
     // Where the rider has seen that no day would do, only a day that has changed since can take it.
@@ -115,7 +125,7 @@ export function placeMakeUps(planning: Planning, window: Day[], owed: OriginalWo
     // A long ride gives up its day only if no other in the week will do.
     const isLong = ({ slot, date }: Day): boolean => slot?.family === 'long_ride' && date !== seen?.date;
     const day = sortBy(window, [isLong]).find((each) => {
-      if (each.date < (seen?.date ?? '') || !canTake(planning, each, lost)) return false;
+      if (each.date < (seen?.date ?? '') || !canTake(planning, each, lost, seen?.date)) return false;
       if (isRefused && draft.seen.some((entry) => isFor(entry, each))) return false;
       if (!hasBegun || each.date !== state.today)
         return !each.isLocked && tryOn(planning, window, each, versionsFor(each, recipe, !!seen));
