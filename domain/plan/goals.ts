@@ -50,7 +50,7 @@ const GOALS: Record<Focus | RaceFormat, GoalTable> = {
   sprint: {
     name: 'Sprint',
     base: [['sprints'], ['staple']],
-    build: [['sprints'], ['staple', 'sprints', 'anaerobic'], ['steady']],
+    build: [['sprints'], ['staple', 'sprints', 'staple', 'anaerobic'], ['steady']],
     roomiest: 'sprint',
   },
   criterium: {

@@ -1,7 +1,7 @@
 // Gives each free day a purpose. It reads only the rider's facts, never their figures, so riding doesn't reshuffle a week.
 import { chunk, clamp, combinations, maxBy, minBy, range, sortBy, sumBy } from 'es-toolkit';
 
-import { mondayOf, plusDays } from '../calendar';
+import { mondayOf } from '../calendar';
 import { isHardDay } from '../plan/intensity';
 import type { Persona } from '../plan/personas';
 import { illnessBefore } from '../plan/safety';
@@ -12,11 +12,12 @@ import { SHORTEST_LONG_RIDE_MINUTES } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
 import { type Day, hasGroupRide, type Planning, type Slot } from './days';
 import { suitsLateEfforts } from './long-ride';
-import { BASICS_DAYS, LEAST_TAPER_SHARE, TAPER_DAYS } from './outline';
+import { LEAST_TAPER_SHARE, TAPER_DAYS } from './outline';
 import type { PlanWorkout } from './state';
 
 const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 60, ampleHard: 120, shortestLong: 90 };
-const LAST_RIDE_MINUTES = { usual: 45, most: 120 };
+/** At most, two days before the event and on its eve. */
+const LAST_RIDE_MINUTES = { usual: 45, most: [150, 120] };
 /** Who gets the longer day, after the goal's own choice. */
 const ZONES_BY_ROOM: TrainingZone[] = ['threshold', 'sweet_spot', 'anaerobic', 'vo2_max', 'sprint'];
 /** Beyond this, an easy ride can be too big for a hard day to follow it. */
@@ -37,12 +38,14 @@ function easySlot({ days }: Planning, day: Day): Slot {
 /** For an event or a fixed workout. A lost one still holds its place in the week, until its make-up takes that over. */
 export function isFixedHard({ fixed }: Planning, day: Day | undefined): boolean {
   if (!day || day.hasEvent || day.fixed.length === 0) return !!day?.hasEvent;
-  const held = day.fixed.filter(({ id }) => fixed.every(({ makeUpFor }) => makeUpFor !== id));
-  // A gentle make-up from the week before takes no place in this one.
-  const isThisWeeks = ({ date, movedFrom }: PlanWorkout): boolean =>
-    !movedFrom || movedFrom >= mondayOf(date);
+  // Last week's make-up on an easy day took no place in this one before it was ridden, so it takes none afterwards.
+  const isExtra = ({ date, movedFrom, original, purpose }: PlanWorkout): boolean =>
+    !!movedFrom && movedFrom < mondayOf(date) && !original && !isOnMenu(purpose);
+  const held = day.fixed.filter(
+    (each) => !isExtra(each) && fixed.every(({ makeUpFor }) => makeUpFor !== each.id),
+  );
   const holdsPlace = (each: PlanWorkout): boolean =>
-    !each.original && (isOnMenu(each.purpose) || (isOnMenu(each.family) && isThisWeeks(each)));
+    !each.original && [each.purpose, each.family].some(isOnMenu);
   return isHardDay(held) || held.some(holdsPlace);
 }
 
@@ -54,15 +57,17 @@ function isOnMenu(purpose: WorkoutFamily | null): boolean {
   return purpose !== null && purpose !== 'openers' && isIntervalFamily(purpose);
 }
 
-function hasHardNeighbour(planning: Planning, { index }: Day): boolean {
-  return isMeantHard(planning, planning.days[index - 1]) || isMeantHard(planning, planning.days[index + 1]);
+/** A weekly group ride from before the plan began is taken as ridden. */
+function isTakenAsHard(planning: Planning, day: Day | undefined): boolean {
+  return isMeantHard(planning, day) || (!!day?.usual?.isGroupRide && day.date < planning.state.plan.start);
 }
 
-/** A group ride from earlier in the plan's first week is taken as ridden. */
+function hasHardNeighbour(planning: Planning, { index }: Day): boolean {
+  return [index - 1, index + 1].some((next) => isTakenAsHard(planning, planning.days[next]));
+}
+
 export function hardDaysLeft(planning: Planning, week: Day[]): number {
-  const { limits, state } = planning;
-  const wasGroupDay = ({ date, usual }: Day): boolean => date < state.plan.start && !!usual?.isGroupRide;
-  return limits.hardDaysPerWeek - week.filter((day) => isMeantHard(planning, day) || wasGroupDay(day)).length;
+  return planning.limits.hardDaysPerWeek - week.filter((day) => isTakenAsHard(planning, day)).length;
 }
 
 /** A rider who is free every day rests on the shortest, and Monday wins a tie. */
@@ -71,7 +76,7 @@ function keepDayOff(week: Day[]): void {
     minBy(days, ({ minutes, isOneOff }) => minutes + (isOneOff ? 1000 : 0));
   const usual = week.filter((day) => !day.isOneOff && !day.hasEvent && !day.usual?.isGroupRide);
   const usualRest = week.every(({ minutes, hasEvent }) => minutes > 0 || hasEvent) && shortest(usual);
-  if (usualRest) usualRest.freeMinutes = 0;
+  if (usualRest) usualRest.freeMinutes = usualRest.openMinutes = 0;
 
   const isTaken = ({ hasEvent, fixed }: Day): boolean =>
     hasEvent || fixed.some(({ status }) => status !== 'skipped');
@@ -79,7 +84,7 @@ function keepDayOff(week: Day[]): void {
     (day) => day !== usualRest && (day.freeMinutes > 0 || (day.openMinutes > 0 && !isTaken(day))),
   );
   const rest = week.every((day) => isTaken(day) || spare.includes(day)) && shortest(spare);
-  if (rest) rest.freeMinutes = 0;
+  if (rest) rest.freeMinutes = rest.openMinutes = 0;
 }
 
 /** What the week's past workouts, and those that the rider took over, were for. */
@@ -118,12 +123,14 @@ function menuLeft(planning: Planning, week: Day[], day: Day): MenuEntry[] {
   return menu.slice(0, Math.max(0, hardDaysLeft(planning, week)));
 }
 
+const leastLongMinutes = ({ goal }: Planning): number =>
+  goal.lateEfforts === 'steady' ? SHORTEST_LONG_RIDE_MINUTES : MINUTES.shortestLong;
+
 function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefined {
   if (usedPurposes(planning, week).includes('long_ride')) return undefined;
   const suits = ({ stage, ceiling }: Day): boolean =>
     stage !== 'recovery' && stage !== 'taper' && ceiling !== 'easy';
   const longest = maxBy(open.filter(suits).reverse(), ({ freeMinutes }) => freeMinutes);
-  const least = planning.goal.lateEfforts === 'steady' ? SHORTEST_LONG_RIDE_MINUTES : MINUTES.shortestLong;
   // A longer group ride is the week's long ride already, and one that has had its day doesn't move to a shorter.
   const { today, availability } = planning.state;
   const rivals = week.flatMap((day) => [
@@ -133,7 +140,8 @@ function longDayOf(planning: Planning, week: Day[], open: Day[]): Day | undefine
   const usual = availability.map((day) =>
     day.isGroupRide ? 0 : Math.min(day.minutes, MINUTES.shortestLong),
   );
-  return longest && longest.freeMinutes >= Math.max(least, ...rivals, ...usual) ? longest : undefined;
+  const least = Math.max(leastLongMinutes(planning), ...rivals, ...usual);
+  return longest && longest.freeMinutes >= least ? longest : undefined;
 }
 
 const roomOf = ({ freeMinutes, minutes }: Day): number => Math.min(freeMinutes || minutes, MINUTES.ampleHard);
@@ -151,7 +159,10 @@ function bestHardDays(
     const isNearOuting = later && (later.hasEvent || hasGroupRide(later));
     const penalty = (NEAR_LONG_RIDE[daysAfterLong(day)] ?? 0) + (isNearOuting ? 15 : 0);
     const room = 1.5 * Math.min(roomOf(day), MINUTES.roomyHard) + 0.2 * roomOf(day);
-    return 1000 + room - penalty - (day.index % 7) / 10;
+    // In the week that a beginner's first fortnight ends, only the later days can hold real intervals or a test.
+    const isPastBasics =
+      day.stage !== 'basics' && planning.days[day.index - (day.index % 7)].stage === 'basics';
+    return (isPastBasics ? 1100 : 1000) + room - penalty - (day.index % 7) / 10;
   };
   // Sunday and Monday are neighbours too, since next week is likely to be the same.
   const areApart = (days: Day[]): boolean =>
@@ -176,34 +187,47 @@ function bestHardDays(
   return bestOf(options.filter(keepsRoom));
 }
 
+const isLongDay = (day: Day): boolean =>
+  [day.slot, ...day.fixed].some((each) => each?.purpose === 'long_ride');
+
+/** Where the long ride matters most, it isn't cut short for the sake of intervals on the next day. */
+function isRoomForHard({ state, goal, days }: Planning, day: Day, long: Day | undefined): boolean {
+  const eve = long && (long.index + 1) % 7 === day.index % 7 ? long : days[day.index - 1];
+  const isBig = eve.minutes > BIG_RIDE_MINUTES[loadBasisFor(state.thresholds)];
+  const followsBigRide = goal.lateEfforts === 'steady' && isBig && (eve === long || isLongDay(eve));
+  return day.minutes >= MINUTES.shortestHard && !followsBigRide;
+}
+
+/** A hard Sunday would bar the Monday after it, and so hand itself on from week to week. */
+function needsMonday(planning: Planning, week: Day[]): boolean {
+  const [monday] = week;
+  // The shortest of seven days is the day off.
+  if (monday.minutes === 0 || week.every(({ minutes }) => minutes >= monday.minutes)) return false;
+  const roomy = week.filter((day) => !day.usual?.isGroupRide && day.minutes >= leastLongMinutes(planning));
+  const long = maxBy(roomy.reverse(), ({ minutes }) => minutes);
+  const usual = week.filter((day) => isRoomForHard(planning, day, long));
+  const most = Math.min(planning.limits.hardDaysPerWeek, menuOf(planning, week[6]).length);
+  return bestHardDays(planning, usual, long, { most, hardAlready: 0 }).includes(monday);
+}
+
 function hardDaysOf(planning: Planning, week: Day[], most: number, longDay: Day | undefined): Day[] {
   const { state, goal } = planning;
   const isWholeWeek = week.every(({ date, timeOff }) => date >= state.plan.start && !timeOff);
   const mayTakeLongDay = goal.lateEfforts !== 'steady' && (isWholeWeek || state.availability.length === 1);
-  const long = longDay ?? week.find(({ fixed }) => fixed.some(({ purpose }) => purpose === 'long_ride'));
-  // Where the long ride matters most, it isn't cut short for the sake of intervals on the next day.
-  const isBig =
-    long && goal.lateEfforts === 'steady' && long.minutes > BIG_RIDE_MINUTES[loadBasisFor(state.thresholds)];
-  const usual = week.filter(
-    (day) => day.minutes >= MINUTES.shortestHard && !(isBig && day === week[(long.index + 1) % 7]),
-  );
-  const suitable = usual.filter(
+  const long = longDay ?? week.find(isLongDay);
+  // A day that safety left empty keeps its place once it has passed, or its intervals would land on another.
+  const suitable = week.filter(
     (day) =>
-      day.freeMinutes >= MINUTES.shortestHard &&
+      (day.fixed.length > 0 ? day.freeMinutes : day.openMinutes) >= MINUTES.shortestHard &&
       day.ceiling === 'none' &&
       day.stage !== 'recovery' &&
       (day !== longDay || (mayTakeLongDay && !day.isOneOff)) &&
-      !hasHardNeighbour(planning, day),
+      isRoomForHard(planning, day, long) &&
+      !hasHardNeighbour(planning, day) &&
+      !(day === week[6] && needsMonday(planning, week)),
   );
   const hardAlready = week.filter((day) => isMeantHard(planning, day)).length;
-  // A hard Sunday would bar the Monday after it, and so hand itself on from week to week.
-  const [monday, sunday] = [week[0], week[6]];
-  const needsMonday =
-    suitable.includes(sunday) &&
-    state.availability.length < 7 &&
-    usual.includes(monday) &&
-    bestHardDays(planning, usual, long, { most: most + hardAlready, hardAlready: 0 }).includes(monday);
-  return bestHardDays(planning, needsMonday ? suitable.slice(0, -1) : suitable, long, { most, hardAlready });
+  return bestHardDays(planning, suitable, long, { most, hardAlready });
 }
 
 function layOutWeek(planning: Planning, week: Day[]): void {
@@ -225,7 +249,7 @@ function layOutWeek(planning: Planning, week: Day[]): void {
     const { purpose, isKey } = chosen[place];
     const meant = day.stage === 'taper' ? menuOf(planning, day)[0].purpose : purpose;
     const family = isGentle ? persona.picks.gentle : meant;
-    day.slot = { family, purpose, minutes: day.freeMinutes, isKey, mayBeHard: true };
+    day.slot &&= { family, purpose, minutes: day.freeMinutes, isKey, mayBeHard: true };
   }
 
   if (!longDay || hardDays.includes(longDay)) return;
@@ -238,35 +262,36 @@ function layOutWeek(planning: Planning, week: Day[]): void {
       suitsLateEfforts(planning, longDay) &&
       hardDaysLeft(planning, week) > 0 &&
       !hasHardNeighbour(planning, longDay) &&
-      !(longDay === week[6] && isMeantHard(planning, week[0])),
+      !(longDay === week[6] && (isMeantHard(planning, week[0]) || needsMonday(planning, week))),
   };
 }
 
 /** The last ride before an A or B event wakes the legs. */
-function placeOpeners({ days, state }: Planning): void {
-  const from = plusDays(state.memory.firstDay, state.level === 'beginner' ? BASICS_DAYS : 0);
+function placeOpeners({ days }: Planning): void {
   for (const { event, index } of days) {
     if (!event || event.priority === 'C') continue;
     const last = days
       .slice(Math.max(0, index - (event.priority === 'A' ? TAPER_DAYS : 3)), index)
       .findLast(({ slot, isAroundEvent }) => slot && !isAroundEvent);
-    if (last?.slot?.family !== 'endurance' || last.date < from) continue;
+    if (last?.slot?.family !== 'endurance') continue;
     const minutes = Math.min(last.slot.minutes, last.ceiling === 'easy' ? LAST_RIDE_MINUTES.usual : Infinity);
     last.slot = { ...last.slot, family: 'openers', purpose: 'openers', minutes };
   }
 }
 
-/** Where most of the week's time lies in the easy days before the event, one of them keeps enough for a taper. */
+/** Where most of the week's time lies in the easy days before the event, they keep enough for a taper. */
 function fillTaper({ days, state, weekMinutes, limits }: Planning): void {
   const taper = days.filter(({ stage, date }) => stage === 'taper' && date < state.plan.end);
-  const day = maxBy(taper.slice(-2), ({ minutes }) => minutes);
-  if (!day?.slot || day.isAroundEvent || illnessBefore(days, day.index)) return;
-  const others = sumBy(taper, ({ index, minutes, ceiling }) =>
-    index === day.index ? 0 : Math.min(minutes, ceiling === 'easy' ? LAST_RIDE_MINUTES.usual : Infinity),
-  );
-  const lacking = LEAST_TAPER_SHARE * Math.min(weekMinutes, 60 * limits.hoursPerWeek) - others;
-  const most = Math.min(day.freeMinutes, LAST_RIDE_MINUTES.most);
-  day.slot.minutes = clamp(roundMinutes(lacking, Math.ceil), day.slot.minutes, most);
+  const kept = ({ minutes, ceiling }: Day): number =>
+    Math.min(minutes, ceiling === 'easy' ? LAST_RIDE_MINUTES.usual : Infinity);
+  let lacking = LEAST_TAPER_SHARE * Math.min(weekMinutes, 60 * limits.hoursPerWeek) - sumBy(taper, kept);
+  for (const [place, day] of taper.slice(-2).entries()) {
+    if (day.isAroundEvent || illnessBefore(days, day.index)) continue;
+    const most = Math.min(day.minutes, LAST_RIDE_MINUTES.most[place]);
+    const minutes = Math.min(most, roundMinutes(kept(day) + lacking, Math.ceil));
+    if (day.slot) day.slot.minutes = clamp(minutes, day.slot.minutes, day.freeMinutes);
+    lacking -= Math.max(0, minutes - kept(day));
+  }
 }
 
 export function layOutWeeks(planning: Planning): void {

@@ -1,5 +1,5 @@
 // Fills a slot with the workout that the rider is ready for, taking each one before it as completed.
-import { mapValues } from 'es-toolkit';
+import { clamp, mapValues } from 'es-toolkit';
 
 import type { Ability } from '../ability/ability';
 import { USUAL_STEP, usualStep } from '../ability/outcome';
@@ -7,7 +7,7 @@ import { daysBetween } from '../calendar';
 import { firstDifficulty } from '../plan/level-limits';
 import { FAMILY_ZONES, type Recipe, type TrainingZone } from '../plan/workout';
 import { EASY_VARIANTS, TEST_WITH_SPRINTS } from '../workouts/build';
-import { chooseSet, mostDifficulty } from '../workouts/choose-set';
+import { chooseSet, type IntervalRequest, mostDifficulty } from '../workouts/choose-set';
 import { isIntervalFamily } from '../workouts/interval-families';
 import type { NotedWorkout } from '../workouts/notes';
 import { recoverySpin } from '../workouts/refit';
@@ -34,7 +34,7 @@ export interface Progression {
 /** Of the rider's next difficulty. */
 const STAGE_SHARES: Record<Stage, number> = {
   loading: 1,
-  basics: 0.25,
+  basics: 0.15,
   comeback: 0.4,
   recovery: 1,
   easing: 0.75,
@@ -44,12 +44,15 @@ const MINUTES = { test: 75, anyEasyRide: 120 };
 /** Of the long ride, for the week's other rides. */
 const SHORTER_RIDE_SHARE = 0.75;
 const RECENT_DAYS = 28;
+/** Of the hardest set that fits: for each week that the plan has left, and at the least. A tiny set can spare nothing. */
+const PACE = { perWeek: 0.96, least: 0.65, fromSec: 420 };
+/** A beginner's first fortnight holds nothing above tempo. */
+const FIRST_OPENERS_PCT = 85;
 /** The longest rides belong to the last ten weeks. */
 const LONGEST_RIDES = { fromDaysOut: 70, extraMinutes: 60 };
 
 export function startingProgression(planning: Planning, ability: Ability): Progression {
-  const { zones } = ability;
-  const { state, limits, days, todayIndex } = planning;
+  const [{ state, limits, days, todayIndex }, { zones }] = [planning, ability];
   const next = mapValues(limits.doses, (_, zone) => zones[zone]?.next ?? firstDifficulty(state.level, zone));
   const hourTss = planning.prescribed({ family: 'endurance', minutes: 180 }, state.plan.end).plannedTss / 3;
   const past = days
@@ -124,15 +127,29 @@ function minutesOf(planning: Planning, day: Day, { reachMinutes }: Progression):
   return Math.min(slot.minutes, roundMinutes(most));
 }
 
+/**
+ * A persona's share of a small week, or the few anaerobic minutes allowed, would be used up at once and leave months
+ * of the same workout. So the hardest set that they hold is kept for the plan's end, and built up to.
+ */
+function paced({ persona, state }: Planning, { date }: Day, request: IntervalRequest): IntervalRequest {
+  const most = mostDifficulty(request);
+  const isShared = persona.mostHardShare < 1 && most < mostDifficulty({ ...request, hardSec: Infinity });
+  if (request.family !== 'anaerobic' && !(isShared && Number(request.hardSec) >= PACE.fromSec))
+    return request;
+  const share = clamp(PACE.perWeek ** (daysBetween(date, state.plan.end) / 7 - 1), PACE.least, 1);
+  return { ...request, difficulty: Math.min(request.difficulty, share * most) };
+}
+
 /** As long as the day and the rider allow. The week is fitted to their fitness afterwards. */
 export function freshRecipe(planning: Planning, day: Day, slot: Slot, progression: Progression): Recipe {
   const { family } = slot;
   const minutes = minutesOf(planning, day, progression);
   const hardSec = (): number => hardSecLeft(planning, day, (each) => minutesOf(planning, each, progression));
+  const dayNumber = daysBetween(planning.state.memory.firstDay, day.date);
   if (family === 'recovery') return recoverySpin({ minutes });
   if (isIntervalFamily(family)) {
     const isFull = shareOf(planning, day) === 1 && family !== 'openers';
-    const chosen = chooseSet({
+    const request = {
       family,
       minutes,
       difficulty: day.asked ?? (minutes > 30 ? 3 : 2),
@@ -142,15 +159,18 @@ export function freshRecipe(planning: Planning, day: Day, slot: Slot, progressio
       hardSec: family === 'openers' || family === 'tempo' || family === 'sweet_spot' ? Infinity : hardSec(),
       bestPct: progression.ability.bestPct,
       recent: recentOn(progression, day.index).map(({ recipe }) => recipe),
-    });
-    return chosen ?? { family: 'endurance', minutes };
+    };
+    const chosen = chooseSet(isFull ? paced(planning, day, request) : request);
+    if (!chosen?.set) return { family: 'endurance', minutes };
+    const isTempoOnly =
+      family === 'openers' && planning.state.level === 'beginner' && dayNumber < BASICS_DAYS;
+    return isTempoOnly ? { ...chosen, set: { ...chosen.set, pct: FIRST_OPENERS_PCT } } : chosen;
   }
   if (family === 'test') {
     const { goal } = planning.state.plan;
     const variant = goal.kind === 'focus' && goal.focus === 'sprint' ? TEST_WITH_SPRINTS : 0;
     return { family, minutes: Math.min(minutes, MINUTES.test), variant };
   }
-  const dayNumber = daysBetween(planning.state.memory.firstDay, day.date);
   const variant = Math.abs(family === 'long_ride' ? day.turn : dayNumber) % EASY_VARIANTS;
   if (family !== 'long_ride') return { family, minutes, variant };
   const fuel = practisedFuel(planning, day, minutes, progression.carbsG);

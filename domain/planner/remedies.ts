@@ -13,7 +13,7 @@ import {
   withoutEfforts,
 } from '../workouts/refit';
 import { roundMinutes } from '../workouts/steps';
-import type { Day, Planning } from './days';
+import { type Day, type Planning, weekOf } from './days';
 import { grownMinutes, neededMinutes } from './long-ride';
 import { LOADING_STAGES } from './outline';
 
@@ -28,6 +28,7 @@ export type Remedy = (session: NotedWorkout, day: Day, planning: Planning) => Re
 
 const MINUTES = { worthwhile: 45, shortest: RANGES.workoutMinutes.min };
 const LIGHTER = 0.85;
+const FEWEST_RIDES = 4;
 
 const isEasy = ({ family }: NotedWorkout): boolean => family === 'endurance' || family === 'recovery';
 const isLight = ({ stage }: Day): boolean => stage === 'recovery' || stage === 'taper';
@@ -69,6 +70,13 @@ const squeeze: Remedy = ({ recipe }) =>
 const spin: Remedy = ({ family, recipe }, { index }) =>
   family === 'endurance' && { to: recoverySpin(recipe), rank: index };
 const dropEasy: Remedy = (session, { minutes }) => isEasy(session) && { to: null, rank: -minutes };
+/** A week with a key long ride loses one of many short rides before that ride stops growing. */
+const dropSpare: Remedy = (session, day, planning) => {
+  const week = weekOf(planning, day);
+  const hasKeyRide = week.some((each) => each.slot?.isKey && each.session?.family === 'long_ride');
+  const isSpare = !day.isOneOff && week.filter(({ workouts }) => workouts.length > 0).length > FEWEST_RIDES;
+  return hasKeyRide && isSpare && LOADING_STAGES.includes(day.stage) && dropEasy(session, day, planning);
+};
 const drop: Remedy = ({ plannedTss }) => ({ to: null, rank: -plannedTss });
 
 const lighten: Remedy = (session, { date }, { prescribed, limits, calibration }) => {
@@ -83,10 +91,10 @@ const makeHardEasy: Remedy = (session, ...rest) => isHard(session) && makeEasy(s
 const makeWorkEasy: Remedy = (session, ...rest) => session.family !== 'test' && makeEasy(session, ...rest);
 const shortenBigRide: Remedy = (session, ...rest) => !isHard(session) && shorten(session, ...rest);
 
-export const LESS_TIME = [trim, spareKeyRide, shorten];
+export const LESS_TIME = [trim, spareKeyRide, dropSpare, shorten];
 export const LESS_WORK = [lighten, makeWorkEasy];
 export const LIGHT_WEEK = [trim, shorten, spin, dropEasy];
-export const TAPER = [trim, shorten, dropEasy, lighten, cut, squeeze];
+export const TAPER = [trim, shorten, cut, dropEasy, lighten, squeeze];
 /** A group ride keeps a taper lively enough by itself. */
 export const TAPER_WITH_GROUP = [...TAPER, drop];
 const LESS_LOAD = [trim, shorten, shortenAny, spin, dropEasy, lighten, makeEasy, drop];

@@ -122,10 +122,13 @@ function freshnessAims(planning: Planning, window: Day[]): Aim[] {
   const eve = planning.days[taper[taper.length - 1].index - 1];
   const isTired = (): boolean =>
     eve.ctl - eve.atl < (eve.ctl >= EVENT_TSB.fromCtl ? EVENT_TSB.fit : EVENT_TSB.unfit);
+  // Another event leaves more to recover from than any taper allows for.
+  const followsEvent = taper.slice(0, -1).some(({ isAroundEvent }) => isAroundEvent);
   const leastSec = LEAST_TAPER_SHARE * weekShare(planning, taper) * biggestSec(planning);
   return [
     () => isTired() && secOf(taper) > leastSec && excess(taper, LESS_TIME),
     () => isTired() && before.length > 0 && excess(before, LIGHT_WEEK),
+    () => isTired() && followsEvent && excess(taper, TAPER),
   ];
 }
 
@@ -135,7 +138,7 @@ export function fitVolume(planning: Planning, window: Day[]): void {
   const fresh = window.filter(({ session, drafted }) => session && !drafted);
   if (fresh.length === 0) return;
   const isNew = window.every(({ drafted, isLocked }) => !drafted || isLocked);
-  const aims = Object.values(groupBy(window, ({ stage }) => stage))
+  const aims = Object.values(groupBy(window, ({ stage }) => (stage === 'basics' ? 'loading' : stage)))
     .flatMap((run) => stageAims(planning, run[0].stage, run, isNew))
     .concat(freshnessAims(planning, window));
   const ctlRisePerWeek = MARGIN.rampShare * limits.ctlRisePerWeek;

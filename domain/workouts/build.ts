@@ -67,10 +67,10 @@ const EASY_PATTERNS: { title: string; longTitle: string; parts(sec: number): Par
   {
     title: 'Rising endurance',
     longTitle: 'Long ride, brisk finish',
-    parts: (sec) => [
-      ...steadySteps(sec - wholeFives(sec / 3)),
-      ...steadySteps(wholeFives(sec / 3), EASY_PCT.brisk),
-    ],
+    parts(sec) {
+      const briskSec = wholeFives(sec / 3) || sec / 2;
+      return [...steadySteps(sec - briskSec), ...steadySteps(briskSec, EASY_PCT.brisk)];
+    },
   },
   {
     title: 'Endurance with spin-ups',

@@ -1,7 +1,7 @@
-import { range, sumBy } from 'es-toolkit';
+import { range, sumBy, uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { mondayOf, weekdayOf } from '@/domain/calendar';
+import { daysBetween, mondayOf, weekdayOf } from '@/domain/calendar';
 import { isHard, workSec } from '@/domain/plan/intensity';
 import { anEvent, aPlanRider, dayOf, week } from '@/test/builders/plan-rider';
 
@@ -92,4 +92,80 @@ test('openers come before a weekly race where the only later day is for recovery
   const races = range(4, 40, 7).map((day) => anEvent(dayOf(day), { priority: 'C', type: 'race', tss: 65 }));
   const events = [...races, anEvent(dayOf(41), { priority: 'B' })];
   expect(aPlanRider({ events }).plannedOn(dayOf(38))[0].family).toBe('openers');
+});
+
+const hardDays = (workouts: PlanWorkout[]) =>
+  workouts.filter((each) => each.isKey && isHard(each)).map(({ date }) => daysBetween(dayOf(0), date));
+const expectRising = (workouts: PlanWorkout[]) => {
+  const difficulties = workouts.map(({ difficulty }) => difficulty);
+  expect(difficulties.length).toBeGreaterThan(5);
+  expect(difficulties).toEqual(uniq(difficulties).sort((a, b) => a - b));
+};
+
+test('a small polarized week builds up to the hardest set that its share holds', () => {
+  const rider = aPlanRider({ level: 'competitive', personaId: 'polarized', availability: week(0, 0, 75) });
+  expectRising(rider.coming().filter(({ zone, family }) => zone === 'threshold' && family !== 'test'));
+});
+
+test("a criterium rider's anaerobic work still grows after months", () => {
+  const events = [anEvent(dayOf(209), { type: 'race', raceFormat: 'criterium' })];
+  const workouts = between(aPlanRider({ events }).coming(), 0, 195);
+  expectRising(workouts.filter(({ family }) => family === 'anaerobic'));
+});
+
+test('a rider who is free every day, and starts on a Saturday, keeps Monday for intervals', () => {
+  const rider = aPlanRider({ today: dayOf(5), availability: week(90, 30, 60, 90, 60, 180, 60) });
+  expect(hardDays(between(rider.coming(), 0, 13))).toEqual([7, 10]);
+});
+
+test("a plan's first Monday is easy after the usual Sunday group ride", () => {
+  expect(
+    hardDays(between(aPlanRider({ availability: week(90, 60, 0, 0, 0, 180, -90) }).coming(), 0, 6)),
+  ).toEqual([1]);
+});
+
+test("the week before a B event doesn't cut Sunday's long ride short for Monday's intervals", () => {
+  const events = [anEvent(dayOf(48), { priority: 'B' }), anEvent(dayOf(139))];
+  const rider = aPlanRider({ level: 'advanced', availability: week(60, 0, 60, 30, 0, 45, 300), events });
+  expect(hardDays(between(rider.coming(), 42, 44))).toEqual([44]);
+});
+
+test("a beginner's long ride keeps its length in the week that the first fortnight ends", () => {
+  const rider = aPlanRider({
+    today: dayOf(5),
+    level: 'beginner',
+    personaId: 'polarized',
+    availability: week(90, 30, 75, 60, 90, 100, 0),
+    goal: { kind: 'focus', focus: 'endurance' },
+  });
+  expect(longRides(rider.coming()).slice(0, 3).map(minutesOf)).toEqual([90, 100, 100]);
+});
+
+test("a beginner's first openers stay at tempo", () => {
+  const rider = aPlanRider({ level: 'beginner', events: [anEvent(dayOf(12), { priority: 'B' })] });
+  expect(rider.plannedOn(dayOf(10))).toMatchObject([{ family: 'openers', recipe: { set: { pct: 85 } } }]);
+});
+
+test("a weekend rider's taper before a Monday event keeps two fifths of the biggest week", () => {
+  const rider = aPlanRider({
+    level: 'advanced',
+    availability: week(0, 0, 0, 30, 0, 360, 360),
+    events: [anEvent(dayOf(140))],
+  });
+  const weeks = range(0, 140, 7).map((day) => sumBy(between(rider.coming(), day, day + 6), minutesOf));
+  expect(weeks.at(-1)).toBeGreaterThanOrEqual(0.4 * Math.max(...weeks));
+});
+
+test('a taper that follows a huge B event gives up its intervals', () => {
+  const events = [
+    anEvent(dayOf(58), { priority: 'B', tss: 570 }),
+    anEvent(dayOf(67), { type: 'race', tss: 50 }),
+  ];
+  const rider = aPlanRider({
+    level: 'advanced',
+    thresholds: BY_HEART_RATE,
+    availability: week(60, 150, 75),
+    events,
+  });
+  expect(between(rider.coming(), 60, 66).filter(isHard)).toEqual([]);
 });
