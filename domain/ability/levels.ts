@@ -17,6 +17,8 @@ const ILLNESS = { fromDays: 4, kept: 0.8 };
 const LEAST_SHARE = 0.5;
 /** Of the level. Almost any ride holds a moment in every zone, which doesn't keep that zone trained. */
 const WORK_FROM_SHARE = 0.5;
+/** Of the difficulty expected. A workout that the rider swaps in is seldom an exact match. */
+const FULL_FROM_SHARE = 0.8;
 
 const ONE_EFFORT = mapValues(INTERVAL_ZONES, (_, zone) =>
   CURVE_DURATIONS_SEC.map((sec) => repeatsDifficulty(zone, 1, sec)),
@@ -103,7 +105,8 @@ export function zoneAbility(zone: TrainingZone, evidence: Evidence): ZoneAbility
     const expected = before?.next ?? first;
     const difficulty = workoutDifficulty(workout, judgingThresholds(workout.date, evidence));
     // Kept gentle on purpose, it can't show a first level, which would then be under the one assumed.
-    const isTooGentle = workout.isEased && difficulty < expected && !before?.completed.length;
+    const isTooGentle =
+      workout.isEased && difficulty < FULL_FROM_SHARE * expected && !before?.completed.length;
     const completed = outcomeOf(workout) === 'completed' && !isTooGentle ? difficulty : 0;
     const step = stepAfter(workout, evidence.workouts);
     // A short day may have held it under what was expected. Doing it well is then no reason to expect less.

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { repeatsDifficulty } from '@/domain/plan/difficulty';
+import { firstDifficulty } from '@/domain/plan/level-limits';
 import { aDoneWorkout, aRide, curveOf, day, evidenceOn } from '@/test/builders/ability';
 
 import { abilityOf } from '../ability';
@@ -199,4 +200,11 @@ test("a beginner's gentle first workout leaves the starting level as it was", ()
     return abilityReport(abilityOf(evidence), [], evidence).levels;
   };
   expect(levels([aDoneWorkout(day(0), { difficulty: 2, isEased: true })])).toEqual(levels([]));
+});
+
+test('a swapped-in workout of nearly the expected difficulty sets a first level', () => {
+  const difficulty = 0.9 * firstDifficulty('intermediate', 'threshold');
+  const workouts = [aDoneWorkout(day(0), { zone: 'threshold', difficulty, isEased: true })];
+  const { zones } = abilityOf(evidenceOn(day(1), { level: 'intermediate', workouts }));
+  expect(zones.threshold.difficulty).toBeCloseTo(difficulty);
 });
