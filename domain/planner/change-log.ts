@@ -16,6 +16,7 @@ import {
 import { isHardDay } from '../plan/intensity';
 import type { Violation } from '../plan/safety';
 import { basisFor } from '../plan/targets';
+import { minutesText } from '../plan/warnings';
 import { undoUntilOf } from './choices';
 import { MAKE_UP_DAYS } from './make-ups';
 import type { PlanWorkout, Replanning } from './state';
@@ -56,7 +57,12 @@ function summariser(workouts: PlanWorkout[]): (date: LocalDate) => DaySummary | 
     const day = byDate[date]?.toSorted((a, b) => a.title.localeCompare(b.title));
     if (!day) return null;
     return {
-      title: day.map(({ title }) => title).join(' and '),
+      // One of a day's workouts may take the time that another gives up.
+      title: day
+        .map(({ title, plannedSec }) =>
+          day.length > 1 ? `${title} (${minutesText(plannedSec / 60)})` : title,
+        )
+        .join(' and '),
       sec: sumBy(day, ({ plannedSec }) => plannedSec),
       zone: day[0].zone,
       isHard: isHardDay(day),

@@ -5,7 +5,7 @@ import { isHard } from '@/domain/plan/intensity';
 import { warningText } from '@/domain/plan/warnings';
 import { anEvent, aPlanRider, dayOf, eventOnDay, type PlanRider, week } from '@/test/builders/plan-rider';
 
-import { move, resize, skip, swap } from '../actions';
+import { add, move, resize, skip, swap } from '../actions';
 import { effectWords } from '../change-words';
 
 const on = (rider: PlanRider, day: number) => rider.plannedOn(dayOf(day))[0];
@@ -174,4 +174,14 @@ test('a ride that keeps its name and length is not said to change its time', () 
     headline: 'Saturday becomes easy',
     detail: 'Long ride, late efforts, 2h 30m',
   });
+});
+
+test("the log names a day on which the coach's ride gives its time to the rider's own", () => {
+  const rider = aPlanRider({ availability: week(0, 75, 0, 75, 0, 180, 90) });
+  const recipe = { ...EASY_HOUR, minutes: 30 };
+  rider.tell([add(rider.state, { id: 'own', date: dayOf(6), recipe })]);
+  const own = rider.plannedOn(dayOf(6)).find(({ id }) => id === 'own');
+  rider.tell([resize(own, rider.state, 45)]);
+  expect(rider.plannedOn(dayOf(6)).map(({ plannedSec }) => plannedSec / 60)).toEqual([45, 45]);
+  expect(rider.news()[0].effects.map(({ date }) => date)).toContain(dayOf(6));
 });
