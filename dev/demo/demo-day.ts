@@ -29,7 +29,7 @@ const HILL_CLIMB = { kind: 'record', sec: 300, watts: 318 } as const;
 /** Days of the plan, counted from its first Monday. */
 const MISSED_DAY = 29;
 const BAD_DAY = 8;
-/** Library workouts that the rider takes in place of the coach's, so that most zones have a level. A gentle one would set none. */
+/** Library workouts that the rider takes in place of the coach's, so that most zones have a level. */
 const SWAPS: Record<number, TrainingZone> = { 11: 'anaerobic', 18: 'vo2_max', 32: 'threshold' };
 const FEELS: Record<RideStyle, Feel> = { exact: 2, outdoors: 2, trainer: 2, fading: 3, badly: 5 };
 
@@ -83,7 +83,7 @@ async function swapWorkout(season: Season, date: LocalDate, zone: TrainingZone):
   const workout = await workoutOn(season, date);
   if (!workout) return;
   const rider = await readLibraryRider(ctx.db, riderId, date);
-  const [{ recipe }] = libraryWorkouts({ zone, minutes: 90, challenge: 'harder' }, rider);
+  const [{ recipe }] = libraryWorkouts({ zone, minutes: 75, challenge: 'right' }, rider);
   await stateFact({ ctx, rider: { id: riderId }, body: { actionId: randomUUID() } }, async (_, moment) => ({
     cause: swap(workout, moment, recipe),
     date,
