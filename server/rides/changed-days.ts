@@ -15,13 +15,18 @@ export const RECOMPUTE: JobKind<{ riderId: string }> = {
 const LEFTOVERS_AFTER_SEC = 10;
 const queuedIn = new WeakSet<RiderScope>();
 
+const markStatement = oncePerConnection((db) =>
+  db
+    .insert(unsettledDays)
+    .select(sql`select ${sql.placeholder('riderId')}::uuid, unnest(${sql.placeholder('dates')}::date[])`)
+    .onConflictDoNothing()
+    .prepare('mark_days_changed'),
+);
+
 /** Notes that the rides of these days have changed. Should the caller die before it recomputes, a job does. */
 export async function markDaysChanged(scope: RiderScope, dates: LocalDate[]): Promise<void> {
   const { tx, riderId } = scope;
-  await tx
-    .insert(unsettledDays)
-    .select(sql`select ${riderId}::uuid, unnest(${sql.param(dates)}::date[])`)
-    .onConflictDoNothing();
+  await markStatement(tx).execute({ riderId, dates });
   if (!queuedIn.has(scope)) await enqueue(tx, RECOMPUTE, { riderId }, LEFTOVERS_AFTER_SEC);
   queuedIn.add(scope);
 }

@@ -3,7 +3,7 @@ import { max } from 'date-fns/max';
 import { maxBy, pick } from 'es-toolkit';
 
 import { type DatedThreshold, thresholdsOn } from '@/domain/load/thresholds';
-import { type RideStress, rideStress } from '@/domain/load/tss';
+import { rideStress } from '@/domain/load/tss';
 import { impliedFtp } from '@/domain/records/detected-ftp';
 import { countedCopy, mergeSamples } from '@/domain/ride/duplicates';
 import { measureRide } from '@/domain/ride/measure-ride';
@@ -22,6 +22,11 @@ const OWN_FIGURES = [
   ...POWER_FIGURES,
   ...HR_FIGURES,
 ] as const;
+export const COUNTED_FIELDS = [
+  ...OWN_FIGURES,
+  ...(['tss', 'tssBasis', 'working', 'distanceM', 'elevationM', 'avgCadence', 'impliedFtpW'] as const),
+  ...(['name', 'startAt', 'localDate', 'localTime', 'isEbike', 'isIndoor', 'isVirtual'] as const),
+] as const;
 
 const WITHOUT_POWER = {
   ...{ avgPower: null, np: null, powerSec: 0, isPowerStream: false, bestWatts: [] },
@@ -38,9 +43,7 @@ const PARTS_OF_DAY = [
 const MIN_DISTANCE_SHARE = 0.25;
 
 type Choices = Partial<Pick<RideRow, 'ownName' | 'feel' | 'isPowerExcluded' | 'isHrExcluded'>>;
-type CountedRide = RideStress &
-  Pick<RideRow, (typeof OWN_FIGURES)[number] | 'distanceM' | 'elevationM' | 'avgCadence' | 'impliedFtpW'> &
-  Pick<RideRow, 'name' | 'startAt' | 'localDate' | 'localTime' | 'isEbike' | 'isIndoor' | 'isVirtual'>;
+type CountedRide = Pick<RideRow, (typeof COUNTED_FIELDS)[number]>;
 
 function nameAt(localTime: string): string {
   return PARTS_OF_DAY.find(({ from, to }) => localTime >= from && localTime < to)?.name ?? 'Night ride';
