@@ -26,6 +26,7 @@ export function TodayScreen(): ReactNode {
   const { date, timeOff } = agenda;
   const isIll = timeOff?.kind === 'ill';
   const asked = isIll ? undefined : rideToRate;
+  const asksOfLatest = !!asked && asked.id === query.data?.latestRide?.id;
 
   return (
     <TabScreen
@@ -45,7 +46,7 @@ export function TodayScreen(): ReactNode {
             {asked && (
               <LatestRide
                 onRate={onRate}
-                lead={asked.id === today.latestRide?.id ? undefined : 'Key workout'}
+                lead={asksOfLatest ? undefined : 'Key workout'}
                 ride={asked}
                 date={date}
               />
@@ -55,7 +56,7 @@ export function TodayScreen(): ReactNode {
             {today.latestChange && !isOvertaken && !today.planSummary && (
               <LatestChange change={today.latestChange} date={date} />
             )}
-            {!asked && <LatestRide ride={today.latestRide} date={date} />}
+            {!asksOfLatest && <LatestRide ride={today.latestRide} date={date} />}
             {today.plan.isInForce && date < today.plan.end && !timeOff && (
               <TimeOffButtons planEnd={today.plan.end} />
             )}

@@ -206,7 +206,7 @@ describe('what Today shows', () => {
     const keyRide = aRide({ id: idOf(81), name: 'Intervals', localDate: plusDays(TODAY, -1), feel: null });
     const latestRide = aRide({ id: idOf(82), name: 'Commute', localDate: TODAY, feel: null });
     const { backend } = await openToday({ keyRide, latestRide });
-    await see('Key workout · Yesterday', 'Intervals');
+    await see('Key workout · Yesterday', 'Intervals', 'Latest ride · Today');
 
     backend.answer('getToday', aToday({ keyRide: { ...keyRide, name: 'Rated', feel: 3 }, latestRide }));
     await press('Hard', 'radio');
