@@ -36,9 +36,9 @@ export function storedScore({ score, intervalResults }: RideRow): ExecutionScore
 }
 
 /** The later rides whose advice may cite one of these days. */
-function mayCite(days: LocalDate[]): SQL | undefined {
+function mayCite(days: LocalDate[]): SQL {
   const later = uniq(days.flatMap((day) => datesThrough(day, plusDays(day, REMEMBERED_DAYS))));
-  return and(inArray(rides.localDate, later), sql`${rides.score} ->> 'lesson' is not null`);
+  return sql`(${rides.localDate} = any(${sql.param(later)}::date[]) and ${rides.score} ->> 'lesson' is not null)`;
 }
 
 /** Scores the matched rides of these days, oldest first, so that each one's advice knows what came before. */
