@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Icon } from '@/components/ui/icon';
 import type { Alternative } from '@/contract/workouts';
 import { useColors } from '@/hooks/use-colors';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 
 import { layOutIntervals } from './interval-bars';
 import { zoneFill } from './zone-colors';

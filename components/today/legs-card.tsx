@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/text';
 import type { Today } from '@/contract/today';
 import type { Legs } from '@/domain/plan/changes';
 import { usePendingActions, useQueueAction } from '@/hooks/use-actions';
-import { useIsCramped } from '@/hooks/use-is-narrow';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsCramped } from '@/hooks/use-room-for-text';
 
 import type { Agenda } from './agenda';
 import { isQuestion, OfferChoice } from './sections/question-row';

@@ -7,7 +7,7 @@ import { ResumeRide } from '@/components/training/player/resume-ride';
 import { TimeOffButtons } from '@/components/training/time-off/time-off-buttons';
 import { QueryView } from '@/components/ui/query-view';
 import { TabScreen } from '@/components/ui/tab-screen';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 import { formatDate } from '@/lib/format/dates';
 
 import { LegsCard } from './legs-card';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { type Feel, FEEL_WORDS, FEELS } from '@/domain/ride/feel';
-import { useIsCramped } from '@/hooks/use-is-narrow';
+import { useIsCramped } from '@/hooks/use-room-for-text';
 
 function EffortBars({ feel, isChosen }: { feel: Feel; isChosen: boolean }): ReactNode {
   return (

@@ -5,7 +5,7 @@ import { Swatch } from '@/components/ui/swatch';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { ColorToken } from '@/constants/colors';
-import { useIsCramped, useIsOneColumn } from '@/hooks/use-is-narrow';
+import { useIsCramped, useIsOneColumn } from '@/hooks/use-room-for-text';
 
 interface PillsProps<Value> {
   /** Spoken, not shown. */

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { StatusMark } from '@/components/ui/status-mark';
 import { Text } from '@/components/ui/text';
 import type { ExecutionScore } from '@/domain/score/execution-score';
-import { useIsOneColumn, useTextWidth } from '@/hooks/use-is-narrow';
+import { useIsOneColumn, useTextWidth } from '@/hooks/use-room-for-text';
 import { formatCount } from '@/lib/format/numbers';
 import { BASES } from '@/lib/format/targets';
 

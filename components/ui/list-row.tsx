@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsOneColumn } from '@/hooks/use-is-narrow';
+import { useIsOneColumn } from '@/hooks/use-room-for-text';
 
 import { Chevron, Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';

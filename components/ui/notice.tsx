@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 
 import { type Action, ButtonRow } from './button';
 import { Card } from './card';

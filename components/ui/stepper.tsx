@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTextWidth } from '@/hooks/use-is-narrow';
+import { useTextWidth } from '@/hooks/use-room-for-text';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';

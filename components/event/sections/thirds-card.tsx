@@ -6,7 +6,7 @@ import { CardTitle } from '@/components/ui/card-title';
 import { Cell } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { PacingReview } from '@/domain/events/debrief';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 import { formatSigned } from '@/lib/format/numbers';
 import { BASES } from '@/lib/format/targets';
 

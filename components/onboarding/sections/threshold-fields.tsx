@@ -9,7 +9,7 @@ import { InlineError } from '@/components/ui/inline-error';
 import { Revealed } from '@/components/ui/scroller';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 
 import type { Answers } from '../draft';
 import { typicalFtp } from '../estimates';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { LocalDate } from '@/domain/calendar';
 import type { Day } from '@/hooks/use-days';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 import { formatDate } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/durations';
 

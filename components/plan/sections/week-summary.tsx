@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import type { Day } from '@/hooks/use-days';
-import { useIsOneColumn } from '@/hooks/use-is-narrow';
+import { useIsOneColumn } from '@/hooks/use-room-for-text';
 import { formatDuration } from '@/lib/format/durations';
 import { formatWhole } from '@/lib/format/numbers';
 

@@ -5,7 +5,7 @@ import { type Action, Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Stat } from '@/components/ui/stat';
 import { extendStep, INTENSITY_PCT, skipStep, trimIntensity } from '@/domain/player/progress';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 import type { RideRunner } from '@/lib/player/ride-runner';
 
 const TRIM_PCT = 2;

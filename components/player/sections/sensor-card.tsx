@@ -10,7 +10,7 @@ import { Stat } from '@/components/ui/stat';
 import { type StatusLook, StatusMark } from '@/components/ui/status-mark';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { useIsOneColumn } from '@/hooks/use-is-narrow';
+import { useIsOneColumn } from '@/hooks/use-room-for-text';
 import type { Sensor, SensorState } from '@/lib/sensors/sensor';
 import type { Sensors } from '@/lib/sensors/sensors';
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Swatch } from '@/components/ui/swatch';
 import { Cell, TableHead, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
-import { useIsCramped } from '@/hooks/use-is-narrow';
+import { useIsCramped } from '@/hooks/use-room-for-text';
 import { formatEffort } from '@/lib/format/durations';
 
 import type { RiddenInterval } from '../ridden-intervals';

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Stat } from '@/components/ui/stat';
 import type { Ride } from '@/contract/rides';
 import type { Units } from '@/domain/rider';
-import { useIsCramped, useIsOneColumn } from '@/hooks/use-is-narrow';
+import { useIsCramped, useIsOneColumn } from '@/hooks/use-room-for-text';
 import { formatDuration } from '@/lib/format/durations';
 import { distanceIn, elevationIn } from '@/lib/format/units';
 

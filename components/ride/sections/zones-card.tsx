@@ -9,7 +9,7 @@ import { Cell } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { Ride } from '@/contract/rides';
 import { ZONES } from '@/domain/plan/zones';
-import { useIsCramped } from '@/hooks/use-is-narrow';
+import { useIsCramped } from '@/hooks/use-room-for-text';
 import { formatDuration } from '@/lib/format/durations';
 import { BASES } from '@/lib/format/targets';
 

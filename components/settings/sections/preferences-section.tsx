@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
-import { useIsOneColumn } from '@/hooks/use-is-narrow';
 import type { PushState } from '@/hooks/use-push';
+import { useIsOneColumn } from '@/hooks/use-room-for-text';
 
 import type { Preferences } from '../use-settings';
 import { SettingsGroup } from './settings-group';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 import type { ShownWorkout } from '@/lib/offline/workout-action';
 
 import type { SheetRequest } from './workout-sheet';

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Celebration } from '@/contract/records';
 import { useProfile } from '@/hooks/use-account';
-import { useIsCramped } from '@/hooks/use-is-narrow';
+import { useIsCramped } from '@/hooks/use-room-for-text';
 
 import { celebrationWords } from './celebration-words';
 import { Confetti } from './confetti';

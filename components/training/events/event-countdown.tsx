@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/chip';
 import { Touchable } from '@/components/ui/touchable';
 import type { EventSummary } from '@/contract/events';
 import { daysBetween, type LocalDate } from '@/domain/calendar';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-room-for-text';
 import { formatCount } from '@/lib/format/numbers';
 
 import { openEvent } from './event-links';

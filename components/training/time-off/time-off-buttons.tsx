@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import type { LocalDate } from '@/domain/calendar';
 import { TIME_OFF_KINDS, type TimeOffKind } from '@/domain/rider';
-import { useIsCramped } from '@/hooks/use-is-narrow';
+import { useIsCramped } from '@/hooks/use-room-for-text';
 
 import { TimeOffSheet } from './time-off-sheet';
 import { TIME_OFF_WORDS } from './time-off-words';

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { Workout } from '@/contract/workouts';
 import { type LabelledPart, type LabelledStep, labelStructure } from '@/domain/plan/step-groups';
 import { useColors } from '@/hooks/use-colors';
-import { useIsOneColumn } from '@/hooks/use-is-narrow';
+import { useIsOneColumn } from '@/hooks/use-room-for-text';
 import { formatEffort } from '@/lib/format/durations';
 import { joinFacts } from '@/lib/format/facts';
 import { formatFreePace, formatRelativeTarget, formatTarget } from '@/lib/format/targets';

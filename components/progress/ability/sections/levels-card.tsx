@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { ZoneLevel } from '@/domain/ability/report';
 import { ZONE_NAMES } from '@/domain/ability/zone-names';
 import { useColors } from '@/hooks/use-colors';
-import { useIsCramped } from '@/hooks/use-is-narrow';
+import { useIsCramped } from '@/hooks/use-room-for-text';
 
 function changeWords({ isAssumed, change }: ZoneLevel): { shown: string; spoken: string } {
   if (isAssumed) return { shown: 'Start', spoken: 'a starting point' };

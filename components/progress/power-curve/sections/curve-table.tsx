@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Cell, Table, TableHead, TableRow } from '@/components/ui/table';
 import { Text } from '@/components/ui/text';
 import type { CurvePeriod, CurvePoint } from '@/contract/fitness';
-import { useIsCramped } from '@/hooks/use-is-narrow';
+import { useIsCramped } from '@/hooks/use-room-for-text';
 import { formatDate } from '@/lib/format/dates';
 import { formatEffort } from '@/lib/format/durations';
 import { formatWhole } from '@/lib/format/numbers';

@@ -8,7 +8,7 @@ import { Stat } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { METRIC_DETAILS } from '@/domain/records/metrics';
-import { useIsOneColumn } from '@/hooks/use-is-narrow';
+import { useIsOneColumn } from '@/hooks/use-room-for-text';
 import { formatDate } from '@/lib/format/dates';
 import { recordIn } from '@/lib/format/records';
 

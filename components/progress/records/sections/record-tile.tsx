@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { RideRecord } from '@/contract/records';
 import { METRIC_DETAILS, type RecordMetric } from '@/domain/records/metrics';
 import type { Units } from '@/domain/rider';
-import { useIsOneColumn } from '@/hooks/use-is-narrow';
+import { useIsOneColumn } from '@/hooks/use-room-for-text';
 import { formatDate } from '@/lib/format/dates';
 import { recordIn } from '@/lib/format/records';
 
