@@ -27,7 +27,10 @@ export function scoreRide({ personaId, memory, before, ...ridden }: ScoreInput):
   if (!review) return null;
   const figures = figuresOf(review);
   const given = isEqual({ ...before, ...figures }, before) ? before : null;
-  return { ...figures, ...advise(review, figures, before?.personaId ?? personaId, memory, given) };
+  return {
+    ...figures,
+    ...advise(review, figures, { personaId: before?.personaId ?? personaId, memory, given }),
+  };
 }
 
 function figuresOf(review: RideReview): ScoreFigures {
