@@ -125,7 +125,7 @@ function isStillTrue({ lesson, feedback }: Advice, { kind, facts }: Lesson, echo
 export function advise(
   review: RideReview,
   figures: ScoreFigures,
-  { personaId, memory, given }: { personaId: PersonaId; memory?: Memory; given: Advice | null },
+  { personaId, memory, given }: { personaId: PersonaId; memory?: Memory; given?: Advice | null },
 ): Advice {
   const { date = '', rides = [] } = memory ?? {};
   const earlier = rides.filter((ride) => ride.date < date);
