@@ -1,23 +1,19 @@
 // Gives each free day a purpose. It reads only the rider's facts, never their figures, so riding doesn't reshuffle a week.
-import { chunk, clamp, combinations, maxBy, minBy, range, sortBy, sumBy } from 'es-toolkit';
+import { chunk, combinations, maxBy, minBy, range, sortBy, sumBy } from 'es-toolkit';
 
 import { mondayOf } from '../calendar';
 import { isHardDay } from '../plan/intensity';
 import type { Persona } from '../plan/personas';
-import { illnessBefore } from '../plan/safety';
 import { loadBasisFor } from '../plan/targets';
 import { FAMILY_ZONES, type TrainingZone, type WorkoutFamily } from '../plan/workout';
 import { isIntervalFamily } from '../workouts/interval-families';
 import { SHORTEST_LONG_RIDE_MINUTES } from '../workouts/refit';
-import { roundMinutes } from '../workouts/steps';
 import { type Day, hasGroupRide, type Planning, type Slot } from './days';
+import { fillTaper, placeOpeners } from './last-rides';
 import { suitsLateEfforts } from './long-ride';
-import { LEAST_TAPER_SHARE, TAPER_DAYS } from './outline';
 import type { PlanWorkout } from './state';
 
 const MINUTES = { easyDay: 60, shortestHard: 25, roomyHard: 60, ampleHard: 120, shortestLong: 90 };
-/** At most, two days before the event and on its eve. */
-const LAST_RIDE_MINUTES = { usual: 45, most: [150, 120] };
 /** Who gets the longer day, after the goal's own choice. */
 const ZONES_BY_ROOM: TrainingZone[] = ['threshold', 'sweet_spot', 'anaerobic', 'vo2_max', 'sprint'];
 /** Beyond this, an easy ride can be too big for a hard day to follow it. */
@@ -264,34 +260,6 @@ function layOutWeek(planning: Planning, week: Day[]): void {
       !hasHardNeighbour(planning, longDay) &&
       !(longDay === week[6] && (isMeantHard(planning, week[0]) || needsMonday(planning, week))),
   };
-}
-
-/** The last ride before an A or B event wakes the legs. */
-function placeOpeners({ days }: Planning): void {
-  for (const { event, index } of days) {
-    if (!event || event.priority === 'C') continue;
-    const last = days
-      .slice(Math.max(0, index - (event.priority === 'A' ? TAPER_DAYS : 3)), index)
-      .findLast(({ slot, isAroundEvent }) => slot && !isAroundEvent);
-    if (last?.slot?.family !== 'endurance') continue;
-    const minutes = Math.min(last.slot.minutes, last.ceiling === 'easy' ? LAST_RIDE_MINUTES.usual : Infinity);
-    last.slot = { ...last.slot, family: 'openers', purpose: 'openers', minutes };
-  }
-}
-
-/** Where most of the week's time lies in the easy days before the event, they keep enough for a taper. */
-function fillTaper({ days, state, weekMinutes, limits }: Planning): void {
-  const taper = days.filter(({ stage, date }) => stage === 'taper' && date < state.plan.end);
-  const kept = ({ minutes, ceiling }: Day): number =>
-    Math.min(minutes, ceiling === 'easy' ? LAST_RIDE_MINUTES.usual : Infinity);
-  let lacking = LEAST_TAPER_SHARE * Math.min(weekMinutes, 60 * limits.hoursPerWeek) - sumBy(taper, kept);
-  for (const [place, day] of taper.slice(-2).entries()) {
-    if (day.isAroundEvent || illnessBefore(days, day.index)) continue;
-    const most = Math.min(day.minutes, LAST_RIDE_MINUTES.most[place]);
-    const minutes = Math.min(most, roundMinutes(kept(day) + lacking, Math.ceil));
-    if (day.slot) day.slot.minutes = clamp(minutes, day.slot.minutes, day.freeMinutes);
-    lacking -= Math.max(0, minutes - kept(day));
-  }
 }
 
 export function layOutWeeks(planning: Planning): void {
